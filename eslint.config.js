@@ -1,0 +1,62 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+
+const tests = ['**/*.test.*', '**/testing/**'];
+const above = (...folders) => ({
+  group: folders.map((folder) => `@/${folder}/*`),
+  message: 'Imports run one way: app, components, stores, lib.',
+});
+const platform = {
+  group: [
+    'react',
+    'react-*',
+    '@react-*',
+    'expo',
+    'expo-*',
+    '@expo*',
+    'zustand',
+    '@/lib/device/*',
+    '**/device/*',
+  ],
+  message: 'This folder is pure: pass the device in.',
+};
+const forbid = (files, patterns, ignores = []) => ({
+  files,
+  ignores: [...tests, ...ignores],
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+
+module.exports = defineConfig([
+  { ignores: ['dist/', 'dist-phones/', '.expo/', 'test-results/', 'ios/', 'android/'] },
+  expo,
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      // A schema and the type that it yields share a name; tsc catches real clashes.
+      '@typescript-eslint/no-redeclare': 'off',
+      // tsc checks these, and much faster.
+      'import/namespace': 'off',
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
+  },
+  { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  forbid(['components/**'], [above('app')]),
+  forbid(['stores/**'], [above('app', 'components')]),
+  forbid(['lib/device/**'], [above('app', 'components', 'stores')]),
+  forbid(['lib/**'], [above('app', 'components', 'stores'), platform], ['lib/device/**']),
+  forbid(['server/**', 'contract/**'], [{ group: ['@/*'], message: 'The server shares only contract/.' }]),
+  {
+    files: ['app/**', 'components/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
+          message: 'Take colours from constants/tokens.',
+        },
+      ],
+    },
+  },
+]);
