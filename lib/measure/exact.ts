@@ -1,0 +1,33 @@
+import Fraction from 'fraction.js';
+
+export const ZERO = new Fraction(0);
+export const ONE = new Fraction(1);
+
+/** A whole number, a ratio of two, or text such as "1181/8" or "4.5". Floats go through `fromFloat`. */
+export function exact(value: number | string, over = 1): Fraction {
+  return typeof value === 'string' ? new Fraction(value).div(over) : new Fraction(value, over);
+}
+
+const FLOAT_GRID = 2 ** 30;
+
+/** Brings a root, an angle or π back into exact arithmetic, to a billionth. */
+export const fromFloat = (value: number): Fraction =>
+  new Fraction(BigInt(Math.round(value * FLOAT_GRID)), BigInt(FLOAT_GRID));
+
+export const squareRoot = (value: Fraction): Fraction => fromFloat(Math.sqrt(value.valueOf()));
+
+export const hypotenuse = (a: Fraction, b: Fraction): Fraction => squareRoot(a.mul(a).add(b.mul(b)));
+
+export const sum = (values: readonly Fraction[]): Fraction =>
+  values.reduce((total, value) => total.add(value), ZERO);
+
+/** How many whole pieces to buy. */
+export const roundUp = (value: Fraction): number => value.ceil().valueOf();
+
+export const withWaste = (amount: Fraction, percent: number): Fraction => amount.mul(100 + percent).div(100);
+
+/** The area of a rectangle whose sides are in inches. */
+export const squareFeet = (length: Fraction, width: Fraction): Fraction => length.mul(width).div(144);
+
+/** Lossless text for storage; `exact` reads it back. */
+export const toRatio = (value: Fraction): string => value.toFraction();
