@@ -1,0 +1,53 @@
+import type { CalculationSettings } from '@/lib/settings';
+
+import { goldQuantity, type Calculation, type Row } from './calculation';
+import { findCalculator } from './catalogue';
+import type { Fields, Form } from './fields';
+import { activeFields, fillForm, initialText, itemsAt, textAt } from './form';
+import { showField } from './read-field';
+import { restoreForm } from './read-form';
+
+function describeGroup(fields: Fields, own: Form, whole: Form, settings: CalculationSettings): Row[] {
+  return activeFields(fields, own, whole).flatMap(([name, field]) => {
+    if (field.hidden && field.quiet) return [];
+    if (field.kind === 'list') {
+      return itemsAt(own, name).map((item, at) => ({
+        label: `${field.itemLabel} ${at + 1}`,
+        value: describeGroup(field.fields, item, whole, settings)
+          .map(({ label, value }) => `${label} ${value}`)
+          .join(', '),
+      }));
+    }
+    const value = showField(field, textAt(own, name));
+    const untouched = field.quiet && value === showField(field, initialText(field, settings));
+    return value && !untouched ? [{ label: field.label, value }] : [];
+  });
+}
+
+/** A calculation's inputs in words, for Copy and the PDF. */
+export function describeInputs({ type, inputs, settings }: Calculation): Row[] {
+  const fields = findCalculator(type)?.load().fields ?? {};
+  const form = fillForm(fields, restoreForm(fields, inputs), settings);
+  return describeGroup(fields, form, form, settings);
+}
+
+const line = ({ label, value }: Row) => `${label}: ${value}`;
+
+/** What Copy puts on the clipboard: the answer first, so that it shows in a message's preview. */
+export function copyText(calculation: Calculation): string {
+  const { type, results, warnings } = calculation;
+  return [
+    [
+      `${findCalculator(type)?.title ?? type}: ${goldQuantity(calculation)}`,
+      results.sentence,
+      ...results.figures.map(line),
+    ],
+    warnings.map((warning) => `Warning: ${warning}`),
+    describeInputs(calculation).map(line),
+    ...results.sections.map(({ title, rows }) => [title, ...rows.map(line)]),
+    results.notes,
+  ]
+    .filter((block) => block.length)
+    .map((block) => block.join('\n'))
+    .join('\n\n');
+}

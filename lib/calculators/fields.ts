@@ -1,0 +1,129 @@
+import type Fraction from 'fraction.js';
+
+import type { BareUnit } from '@/lib/measure/parse';
+import { MAX_WASTE, type CalculationSettings } from '@/lib/settings';
+
+/** What the user has entered, as text. A list field holds one form for each of its items. */
+export type Form = { [name: string]: string | Form[] };
+
+type Common = {
+  label: string;
+  /** Shown under the field. */
+  hint?: string;
+  /** The text that an untouched field holds. */
+  initial?: string | ((settings: CalculationSettings) => string);
+  /** Whether the field applies, given its own form or list item and the whole form, defaults filled in. */
+  when?: (own: Form, whole: Form) => boolean;
+  /** The heading that the field folds away under. */
+  fold?: string;
+  /** Survives "Save and next room". */
+  carry?: boolean;
+  /** Survives Clear and links too: a rate or a habit, not a measurement. */
+  remember?: boolean;
+  /** Kept and stored, but not laid out with the other fields. */
+  hidden?: boolean;
+  /** Left out of Copy and the PDF while it holds its initial text. */
+  quiet?: boolean;
+};
+
+type Keyed = Common & {
+  /** May stay empty, and then reads as null. */
+  optional?: boolean;
+  /** One-tap values. */
+  quick?: readonly string[];
+};
+
+export type LengthField = Keyed & {
+  kind: 'length';
+  bare: BareUnit;
+  /** An offset, such as a sill or an overhang, may be 0. */
+  offset?: boolean;
+  /** Shown as 16", never 1' 4". */
+  inchesOnly?: boolean;
+  /** The range in inches outside which feet and inches were probably mixed up. */
+  usual?: readonly [min: number, max: number];
+};
+
+export type DecimalField = Keyed & {
+  kind: 'decimal';
+  max: number;
+  allowZero?: boolean;
+  unit?: string;
+  /** What people write beside the number, in lower case. */
+  written?: RegExp;
+};
+
+export type CountField = Keyed & {
+  kind: 'count';
+  min?: number;
+  max?: number;
+  unit?: string;
+  /** Adds minus and plus buttons, and takes the field out of the keypad's Next run. */
+  stepper?: boolean;
+};
+
+export type Option<Value extends string = string> = { value: Value; label: string };
+export type ChoiceField<Value extends string = string> = Common & {
+  kind: 'choice';
+  options: readonly Option<Value>[];
+};
+export type ToggleField = Common & { kind: 'toggle' };
+export type TextField = Common & { kind: 'text'; maxLength: number };
+export type ListField<Item extends Fields = Fields> = Common & {
+  kind: 'list';
+  /** Names one item: "Wall". */
+  itemLabel: string;
+  fields: Item;
+  max: number;
+};
+
+export type KeyedField = LengthField | DecimalField | CountField;
+export type SingleField = KeyedField | ChoiceField | ToggleField | TextField;
+export type Field = SingleField | ListField;
+export type Fields = { readonly [name: string]: Field };
+
+type OrEmpty<F, Value> = F extends { optional: true } ? Value | null : Value;
+
+type ValueOf<F> = F extends { kind: 'length' | 'decimal' }
+  ? OrEmpty<F, Fraction>
+  : F extends { kind: 'count' }
+    ? OrEmpty<F, number>
+    : F extends { kind: 'choice'; options: readonly Option<infer Value>[] }
+      ? Value
+      : F extends { kind: 'toggle' }
+        ? boolean
+        : F extends { kind: 'list'; fields: infer Item }
+          ? Values<Item>[]
+          : string;
+
+/**
+ * A form once it is read; lengths are in inches. A field that does not apply holds its initial value,
+ * or null, false or no items. One with none of those is absent, so read it only in its own mode.
+ */
+export type Values<F> = { -readonly [Name in keyof F]: ValueOf<F[Name]> };
+
+export const isKeyed = (field: Field): field is KeyedField =>
+  field.kind === 'length' || field.kind === 'decimal' || field.kind === 'count';
+
+export const inMode =
+  (...modes: string[]) =>
+  (_own: Form, whole: Form): boolean =>
+    typeof whole.mode === 'string' && modes.includes(whole.mode);
+
+/** Spread into an area field, with its label. */
+export const AREA = {
+  kind: 'decimal',
+  max: 1_000_000,
+  unit: 'sq ft',
+  written: /(?:sq(?:uare)?\.? ?(?:feet|foot|ft)\.?|s\.?f\.?|ft\^?2)$/,
+} as const;
+
+export const WASTE = {
+  kind: 'count',
+  label: 'Waste',
+  max: MAX_WASTE,
+  unit: '%',
+  stepper: true,
+  carry: true,
+  initial: (settings: CalculationSettings) => String(settings.wastePct),
+} as const;

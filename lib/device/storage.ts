@@ -1,0 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValue } from '@/lib/key-value';
+
+export const deviceStorage: KeyValue = AsyncStorage;

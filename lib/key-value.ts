@@ -1,0 +1,8 @@
+/** The part of AsyncStorage that the app uses, so that pure code can be handed it or a stand-in. */
+export type KeyValue = {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+  getAllKeys(): Promise<readonly string[]>;
+  multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+};

@@ -1,0 +1,30 @@
+import * as v from 'valibot';
+
+const whole = (min: number, max: number) => v.pipe(v.number(), v.integer(), v.minValue(min), v.maxValue(max));
+
+export const MAX_WASTE = 30;
+
+/** The settings that can change a result. Every calculation stores the ones that it was made with. */
+export const CalculationSettings = v.object({
+  wastePct: v.optional(whole(0, MAX_WASTE), 10),
+  /** Concrete and paint open at no waste until the user has set a default. */
+  wasteChosen: v.optional(v.boolean(), false),
+  fractionDenom: v.optional(v.picklist([8, 16]), 16),
+  bagLb: v.optional(v.picklist([40, 60, 80]), 80),
+  paintCoverage: v.optional(whole(1, 999), 350),
+  blocksPerMortarBag: v.optional(whole(1, 999), 30),
+  bricksPerMortarBag: v.optional(whole(1, 999), 100),
+});
+export type CalculationSettings = v.InferOutput<typeof CalculationSettings>;
+
+export const Settings = v.looseObject({
+  ...CalculationSettings.entries,
+  companyName: v.optional(v.string(), ''),
+  companyPhone: v.optional(v.string(), ''),
+  logoPath: v.optional(v.nullable(v.string()), null),
+  diagnostics: v.optional(v.boolean(), true),
+  haptics: v.optional(v.boolean(), true),
+});
+export type Settings = v.InferOutput<typeof Settings>;
+
+export const INSTALLED_SETTINGS: Settings = v.parse(Settings, {});
