@@ -1,0 +1,60 @@
+import * as v from 'valibot';
+
+import { AccountEntitlement } from './entitlement';
+import { LIMITS } from './limits';
+import { Identifier, Instant } from './values';
+
+export const RECORD_KINDS = ['project', 'calculation', 'branding'] as const;
+
+/** `kind` is open here, so that this release can hold what a later one wrote. */
+export const WireRecord = v.pipe(
+  v.object({
+    id: Identifier,
+    kind: Identifier,
+    v: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1_000_000)),
+    updatedAt: Instant,
+    editId: Identifier,
+    deleted: v.boolean(),
+    /** JSON text that the server never reads; null when deleted. */
+    body: v.nullable(v.string()),
+  }),
+  v.check((record) => record.deleted || record.body !== null, 'A live record needs a body.'),
+);
+export type WireRecord = v.InferOutput<typeof WireRecord>;
+
+type Stamp = { updatedAt: number; editId: string };
+
+/** The one conflict rule, for the server and every device. */
+export const isNewer = (a: Stamp, b: Stamp): boolean =>
+  a.updatedAt === b.updatedAt ? a.editId > b.editId : a.updatedAt > b.updatedAt;
+
+/** Records are checked one by one, so that a bad one holds back no other. */
+export const PushRequest = v.object({
+  records: v.pipe(
+    v.custom<unknown[]>(Array.isArray, 'The records must be a list.'),
+    v.maxLength(LIMITS.pushRecords, `A push holds at most ${LIMITS.pushRecords} records.`),
+  ),
+});
+
+export type RefusalCode = 'invalid_record' | 'unknown_kind' | 'record_too_large' | 'account_full';
+
+export const PushReply = v.object({
+  acked: v.array(v.string()),
+  newer: v.array(WireRecord),
+  rejected: v.array(v.object({ index: v.number(), code: v.string() })),
+});
+export type PushReply = v.InferOutput<typeof PushReply>;
+
+export const PullQuery = v.object({ since: v.optional(v.string('Give one cursor.'), '') });
+
+export const PullReply = v.object({
+  records: v.array(WireRecord),
+  cursor: v.string(),
+  more: v.boolean(),
+  entitlement: AccountEntitlement,
+});
+export type PullReply = v.InferOutput<typeof PullReply>;
+
+/** The SHA-256 of the image, in hex; null once cleared. */
+export const LogoReply = v.object({ hash: v.nullable(v.string()) });
+export type LogoReply = v.InferOutput<typeof LogoReply>;
