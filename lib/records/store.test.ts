@@ -1,0 +1,195 @@
+import { createRecordStore } from './store';
+import { memoryStorage, newId, startDevice } from './testing/device';
+
+const NOW = 1_800_000_000_000;
+const put = (records, id, name) => records.edit((draft) => draft.put('project', id, { name, createdAt: 1 }));
+const wire = (id, name, updatedAt, more = {}) => ({
+  id,
+  kind: 'project',
+  v: 1,
+  updatedAt,
+  editId: newId(),
+  deleted: name === null,
+  body: name === null ? null : JSON.stringify({ name, createdAt: 1 }),
+  ...more,
+});
+const names = (records) => records.all().flatMap((entry) => entry.data?.name ?? []);
+const ackAll = (records, uid) => records.settle(uid, { acked: records.pending(uid).map((r) => r.editId) });
+
+async function signedIn(uid = 'ann') {
+  const device = await startDevice();
+  await device.records.join(uid);
+  return device;
+}
+
+describe('edits', () => {
+  test('a stamp rises even when the clock goes back', async () => {
+    const { records, clock } = await startDevice();
+    await put(records, 'p', 'One');
+    const first = records.get('p');
+    clock.time -= 60_000;
+    await put(records, 'p', 'Two');
+    expect(records.get('p').updatedAt).toBe(NOW + 1);
+    expect(records.get('p').editId).not.toBe(first.editId);
+  });
+
+  test('an edit keeps fields that this release does not know', async () => {
+    const { records } = await signedIn();
+    const body = JSON.stringify({ name: 'Old', createdAt: 1, colour: 'red' });
+    await records.takePulled('ann', [wire('p', 'Old', 5, { body })], 'c1');
+    await records.edit((draft) => draft.put('project', 'p', { name: 'New' }));
+    expect(JSON.parse(records.pending('ann')[0].body)).toEqual({ name: 'New', createdAt: 1, colour: 'red' });
+  });
+
+  test('a newer version or an unknown kind is kept as it is, and refuses edits', async () => {
+    const { records, storage } = await signedIn();
+    const later = [
+      wire('p', 'Later', 5, { v: 2, body: '{"title":"Later"}' }),
+      wire('q', 'x', 5, { kind: 'photo' }),
+    ];
+    await records.takePulled('ann', later, 'c1');
+    const again = (await startDevice(storage)).records;
+    await expect(put(again, 'p', 'Mine')).rejects.toThrow('Update the app to open');
+    await again.markAllPending('ann');
+    expect(again.pending('ann')).toEqual(later);
+    expect(again.setAside()).toBe(0);
+  });
+
+  test('a record over 64 kB is refused, counted in bytes', async () => {
+    const { records } = await startDevice();
+    await expect(put(records, 'p', '家'.repeat(22_000))).rejects.toThrow('64 kB');
+    expect(records.all()).toEqual([]);
+  });
+
+  test('a failed read is not an empty store, and nothing is written until a read works', async () => {
+    const { records, storage } = await startDevice();
+    await put(records, 'p', 'Kept');
+    storage.faults.unreadable = true;
+    const next = createRecordStore({ storage, now: () => NOW, newId });
+    await expect(put(next, 'p', 'Over')).rejects.toThrow("couldn't be read");
+    expect(next.isLoaded()).toBe(false);
+    storage.faults.unreadable = false;
+    await next.load();
+    expect(names(next)).toEqual(['Kept']);
+  });
+
+  test.each([
+    '{"id":"bad","kind":"proj',
+    'null',
+    '',
+    JSON.stringify({ ...wire('bad', 'x', 1), syncState: 'synced' }),
+  ])('the damaged entry %j is set aside, the rest kept, and the cursor cleared', async (text) => {
+    const { records, storage } = await signedIn();
+    await records.takePulled('ann', [wire('good', 'Good', 1), wire('bad', 'Bad', 1)], 'c9');
+    storage.data.set('record/first/bad', text);
+    const next = (await startDevice(storage)).records;
+    expect([names(next), next.setAside(), next.cursor()]).toEqual([['Good'], 1, '']);
+    expect(storage.data.get(`set-aside/record/first/bad/${NOW}`)).toBe(text);
+    const later = (await startDevice(storage)).records;
+    expect([later.setAside(), later.cursor()]).toEqual([0, '']);
+  });
+});
+
+describe('sync', () => {
+  test('an ack or a refusal of an earlier edit leaves the record pending', async () => {
+    const { records } = await signedIn();
+    await put(records, 'p', 'Sent');
+    const [{ editId }] = records.pending('ann');
+    await put(records, 'p', 'Edited during the push');
+    await records.settle('ann', { acked: [editId], refused: [{ editId, reason: 'No' }] });
+    expect(records.counts()).toEqual({ pending: 1, error: 0 });
+  });
+
+  test('a refusal survives a restart, and Retry clears it', async () => {
+    const { records, storage } = await signedIn();
+    await put(records, 'p', 'One');
+    await records.settle('ann', { refused: [{ editId: records.get('p').editId, reason: 'Too large' }] });
+    const next = (await startDevice(storage)).records;
+    expect(next.refused()).toMatchObject([{ id: 'p', syncError: 'Too large' }]);
+    await next.retryRefused();
+    expect(next.counts()).toEqual({ pending: 1, error: 0 });
+  });
+
+  test('an acked tombstone is purged, and undo still stamps above it', async () => {
+    const { records, storage, clock } = await signedIn();
+    await put(records, 'p', 'One');
+    const removed = await records.edit((draft) => draft.remove('p'));
+    await ackAll(records, 'ann');
+    expect(storage.data.has('record/first/p')).toBe(false);
+    clock.time -= 1000;
+    await records.edit((draft) => draft.undo(removed));
+    expect(records.pending('ann')).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 2 }]);
+  });
+
+  test('a pull takes only what is absent or newer', async () => {
+    const { records } = await signedIn();
+    for (const id of ['older', 'newer', 'gone']) await put(records, id, 'Mine');
+    const pulled = [wire('older', 'No', NOW - 1), wire('newer', 'Yes', NOW + 1), wire('gone', null, NOW + 1)];
+    await records.takePulled('ann', [...pulled, wire('absent', 'New', 1), wire('never', null, 1)], 'c1');
+    expect(Object.fromEntries(records.all().map(({ id, data }) => [id, data.name]))).toEqual({
+      older: 'Mine',
+      newer: 'Yes',
+      absent: 'New',
+    });
+  });
+
+  test('a pull that is cut short leaves the cursor where it was', async () => {
+    const { records, storage } = await signedIn();
+    storage.faults.writesLeft = 1;
+    await expect(records.takePulled('ann', [wire('a', 'A', 1), wire('b', 'B', 1)], 'c1')).rejects.toThrow();
+    expect((await startDevice(storage)).records.cursor()).toBe('');
+  });
+
+  test('a restored record outlives a tombstone from the server, until it is acked', async () => {
+    const { records } = await signedIn();
+    const record = { ...wire('p', 'Back', 5), body: { name: 'Back', createdAt: 1 } };
+    await records.edit((draft) => draft.restore(record));
+    await records.settle('ann', { acked: [record.editId], newer: [wire('p', null, NOW + 500)] });
+    expect(records.pending('ann')).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 501 }]);
+    await ackAll(records, 'ann');
+    await records.takePulled('ann', [wire('p', null, NOW + 900)], 'c2');
+    expect(records.all()).toEqual([]);
+  });
+});
+
+describe('profiles', () => {
+  test('another account gets its own profile, and a late reply for the first is ignored', async () => {
+    const { records, storage } = await signedIn();
+    await put(records, 'p', "Ann's");
+    await records.join('bob');
+    await records.takePulled('ann', [wire('q', "Ann's too", 1)], 'c1');
+    expect([names(records), records.pending('ann'), records.cursor()]).toEqual([[], [], '']);
+    const next = (await startDevice(storage)).records;
+    expect(next.owner()).toBe('bob');
+    await next.join('ann');
+    expect(names(next)).toEqual(["Ann's"]);
+  });
+
+  test("a deleted account's records all upload to the next, after one write", async () => {
+    const { records, storage } = await signedIn();
+    await records.takePulled('ann', [wire('p', 'Synced', 1)], 'c1');
+    storage.faults.writesLeft = 1;
+    await records.leave('ann').catch(() => {});
+    const next = (await startDevice(memoryStorage(storage.data))).records;
+    await next.join('bob');
+    expect([next.pending('bob').length, next.cursor()]).toEqual([1, '']);
+  });
+
+  test('freed records move in with an account that already has a profile here', async () => {
+    const { records, storage } = await signedIn();
+    await put(records, 'p', "Ann's");
+    await records.join('bob');
+    await put(records, 'q', 'Freed');
+    await records.leave('bob');
+    await records.join('ann');
+    expect(names((await startDevice(storage)).records).sort()).toEqual(["Ann's", 'Freed']);
+  });
+
+  test('a damaged profile list is rebuilt with each owner', async () => {
+    const { records, storage } = await signedIn();
+    await records.takePulled('ann', [wire('p', "Ann's", 1)], 'c1');
+    storage.data.set('profiles', '{"v":1,"prof');
+    const next = (await startDevice(storage)).records;
+    expect([names(next), next.owner()]).toEqual([["Ann's"], 'ann']);
+  });
+});

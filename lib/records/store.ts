@@ -1,0 +1,255 @@
+import { isNewer, type WireRecord } from '@calc/contract';
+
+import type { KeyValue } from '@/lib/key-value';
+
+import type { Body, Kind } from './bodies';
+import { createDraft, stampAbove, type Draft, type Stamper } from './draft';
+import { dataOf, parseJson, readEntry, toWire, writeEntry, type Entry } from './entry';
+import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
+import { cursorKey, readProfiles, recordPrefix, writeCursor, writeProfiles, type Profiles } from './profiles';
+import { createQueue } from './queue';
+import { asPending, readProfile } from './read-profile';
+
+export type RecordStoreOptions = Stamper & {
+  storage: KeyValue;
+  /** Awaited between batches of a load, to let taps through. */
+  breathe?: () => Promise<void>;
+};
+
+/** `load` means that any record may have changed. An `edit` is the user's own, and is a reason to sync. */
+export type Change = { cause: 'load' | 'edit' | 'sync'; ids: readonly string[] };
+
+export type PushOutcome = {
+  acked?: readonly string[];
+  newer?: readonly WireRecord[];
+  refused?: readonly { editId: string; reason: string }[];
+};
+
+/** Null removes the record's key. */
+type Writes = Map<string, Entry | null>;
+
+const asAcked = (entry: Entry, round: string): Entry | null =>
+  entry.deleted ? null : { ...entry, syncState: 'synced', syncError: undefined, round, restored: undefined };
+
+/**
+ * Every record of the profile in use, in memory and under one key each. Reads are synchronous, and empty
+ * until `load` is done; every write loads first, waits its turn, and shows in memory only once it is stored.
+ */
+export function createRecordStore(options: RecordStoreOptions) {
+  const { storage, newId } = options;
+  const inTurn = createQueue();
+  const listeners = new Set<(change: Change) => void>();
+  let profiles: Profiles | null = null;
+  let entries = new Map<string, Entry>();
+  let cursor = '';
+  let setAside = 0;
+  const unsynced = { pending: new Map<string, Entry>(), error: new Map<string, Entry>() };
+
+  const announce = (change: Change) => listeners.forEach((listener) => listener(change));
+
+  function remember(id: string, entry: Entry | null) {
+    unsynced.pending.delete(id);
+    unsynced.error.delete(id);
+    if (entry) entries.set(id, entry);
+    else entries.delete(id);
+    if (entry && entry.syncState !== 'synced') unsynced[entry.syncState].set(id, entry);
+  }
+
+  function show(next: Profiles, read: Awaited<ReturnType<typeof readProfile>>) {
+    profiles = next;
+    entries = new Map();
+    unsynced.pending.clear();
+    unsynced.error.clear();
+    read.entries.forEach((entry, id) => remember(id, entry));
+    cursor = read.cursor;
+    setAside = read.damaged;
+    announce({ cause: 'load', ids: [] });
+  }
+
+  const loaded = <T>(job: (profiles: Profiles) => Promise<T>): Promise<T> =>
+    inTurn(async () => {
+      if (profiles) return job(profiles);
+      const { found, read } = await readAll();
+      show(found, read);
+      return job(found);
+    });
+
+  async function readAll() {
+    try {
+      const found = await readProfiles(storage, newId);
+      return { found, read: await readProfile(options, found[0]) };
+    } catch (cause) {
+      throw new RecordError(NOT_READ, { cause });
+    }
+  }
+
+  const store = (profile: string, id: string, entry: Entry | null | undefined) =>
+    entry
+      ? storage.setItem(recordPrefix(profile) + id, writeEntry(entry))
+      : storage.removeItem(recordPrefix(profile) + id);
+
+  async function commit([{ id: profile }]: Profiles, writes: Writes, cause: Change['cause']) {
+    const written: [string, Entry | null][] = [];
+    try {
+      for (const [id, entry] of writes) {
+        await store(profile, id, entry);
+        written.push([id, entry]);
+      }
+    } catch (failure) {
+      // Half a copied job would give a wrong order, so an edit is taken back as far as storage allows.
+      try {
+        for (const [id] of cause === 'edit' ? [...written].reverse() : []) {
+          await store(profile, id, entries.get(id));
+          written.pop();
+        }
+      } catch {}
+      throw new RecordError(NOT_WRITTEN, { cause: failure });
+    } finally {
+      written.forEach(([id, entry]) => remember(id, entry));
+      if (written.length) announce({ cause, ids: written.map(([id]) => id) });
+    }
+  }
+
+  /** A sync that outlives a switch of accounts must not touch the other account's records. */
+  const pinned = (uid: string, job: (profiles: Profiles) => Promise<void>): Promise<void> =>
+    loaded(async (current) => (current[0].uid === uid ? job(current) : undefined));
+
+  function merge(records: readonly WireRecord[], round: string): Writes {
+    const writes: Writes = new Map();
+    for (const record of records) {
+      const own = writes.get(record.id) ?? entries.get(record.id);
+      if (own && !isNewer(record, own)) {
+        if (own.editId === record.editId && own.syncState !== 'synced')
+          writes.set(own.id, asAcked(own, round));
+      } else if (!record.deleted) {
+        const body = parseJson(record.body ?? '');
+        // A damaged record stays on the server, and never replaces a sound one here.
+        const entry = body !== undefined && readEntry({ ...record, body, syncState: 'synced', round });
+        if (entry) writes.set(record.id, entry);
+      } else if (own) {
+        const survivor = own.restored && asPending({ ...own, ...stampAbove(options, record.updatedAt) });
+        writes.set(record.id, survivor || null);
+      }
+    }
+    return writes;
+  }
+
+  async function startRound([active, ...others]: Profiles, uid: string | null) {
+    const next: Profiles = [{ ...active, uid, round: newId() }, ...others];
+    await writeProfiles(storage, next);
+    const pending = new Map([...entries].map(([id, entry]) => [id, asPending(entry)]));
+    show(next, { entries: pending, cursor: '', damaged: setAside });
+  }
+
+  async function switchTo(uid: string, [active, ...others]: Profiles) {
+    const target = others.find((profile) => profile.uid === uid) ?? { id: newId(), uid, round: newId() };
+    const read = await readProfile(options, target);
+    // The account has a profile here already, so work that belongs to no account moves into it.
+    const moving = active.uid === null ? [...entries.values()] : [];
+    for (const entry of moving) {
+      const own = read.entries.get(entry.id);
+      if (own && !isNewer(entry, own)) continue;
+      await store(target.id, entry.id, asPending(entry));
+      read.entries.set(entry.id, asPending(entry));
+    }
+    const kept = [...(active.uid === null ? [] : [active]), ...others.filter((other) => other !== target)];
+    await writeProfiles(storage, [target, ...kept]);
+    show([target, ...kept], read);
+    for (const { id } of moving) await store(active.id, id, null);
+  }
+
+  return {
+    /** Safe to call again: it reads only until it has once succeeded. */
+    load: (): Promise<void> => loaded(async () => undefined),
+    isLoaded: (): boolean => profiles !== null,
+    /** How many damaged entries the load found. */
+    setAside: (): number => setAside,
+    subscribe(listener: (change: Change) => void): () => void {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+
+    /** Tombstones included. */
+    get: (id: string): Entry | undefined => entries.get(id),
+    all: (): Entry[] => [...entries.values()],
+    read: <K extends Kind>(kind: K, id: string): Body<K> | null => dataOf(kind, entries.get(id)),
+
+    /** Resolves once all that `plan` drafted is stored. If it rejects, with a RecordError, none of it is. */
+    edit: <T>(plan: (draft: Draft) => T): Promise<T> =>
+      loaded(async (current) => {
+        const draft = createDraft(options, (id) => entries.get(id));
+        const result = plan(draft);
+        await commit(current, draft.edits, 'edit');
+        return result;
+      }),
+
+    profileId: (): string | null => profiles?.[0].id ?? null,
+    /** The account that the profile in use belongs to, signed in or not. */
+    owner: (): string | null => profiles?.[0].uid ?? null,
+
+    /** On sign-in. Signing out needs no call: the profile stays, for that account's return. */
+    join: (uid: string): Promise<void> =>
+      loaded(async (current) => {
+        if (current[0].uid === uid) return;
+        const known = current.some((profile) => profile.uid === uid);
+        return current[0].uid === null && !known ? startRound(current, uid) : switchTo(uid, current);
+      }),
+
+    /** When the account is deleted. Every record stays, pending for the next account. */
+    leave: (uid: string): Promise<void> =>
+      pinned(uid, async (current) => {
+        await startRound(current, null);
+        await storage.removeItem(cursorKey(current[0].id));
+      }),
+
+    counts: () => ({ pending: unsynced.pending.size, error: unsynced.error.size }),
+    refused: (): Entry[] => [...unsynced.error.values()],
+    cursor: (): string => cursor,
+
+    /** The oldest edits first. */
+    pending(uid: string, limit = Infinity): WireRecord[] {
+      const batch: WireRecord[] = [];
+      if (profiles?.[0].uid !== uid) return batch;
+      for (const entry of unsynced.pending.values()) {
+        if (batch.length >= limit) break;
+        batch.push(toWire(entry));
+      }
+      return batch;
+    },
+
+    /** Applies a push's reply. An ack or a refusal counts only while the record is still at that edit. */
+    settle: (uid: string, { acked = [], newer = [], refused = [] }: PushOutcome): Promise<void> =>
+      pinned(uid, async (current) => {
+        const { round } = current[0];
+        const writes = merge(newer, round);
+        const acks = new Set(acked);
+        const reasons = new Map(refused.map(({ editId, reason }) => [editId, reason]));
+        for (const [id, entry] of unsynced.pending) {
+          if (writes.has(id)) continue;
+          const syncError = reasons.get(entry.editId);
+          if (syncError !== undefined) writes.set(id, { ...entry, syncState: 'error', syncError, round });
+          else if (acks.has(entry.editId)) writes.set(id, asAcked(entry, round));
+        }
+        await commit(current, writes, 'sync');
+      }),
+
+    /** Applies one page of a pull: the records first, and the cursor last. */
+    takePulled: (uid: string, records: readonly WireRecord[], next: string): Promise<void> =>
+      pinned(uid, async (current) => {
+        await commit(current, merge(records, current[0].round), 'sync');
+        if (next !== cursor) await writeCursor(storage, current[0], next);
+        cursor = next;
+      }),
+
+    /** Clears the cursor too. */
+    markAllPending: (uid: string): Promise<void> => pinned(uid, (current) => startRound(current, uid)),
+
+    /** Makes every refused record pending again. */
+    retryRefused: (): Promise<void> =>
+      loaded((current) =>
+        commit(current, new Map([...unsynced.error].map(([id, entry]) => [id, asPending(entry)])), 'sync'),
+      ),
+  };
+}
+
+export type RecordStore = ReturnType<typeof createRecordStore>;
