@@ -1,7 +1,15 @@
+import { areaVolume } from './area-volume';
+import { concrete } from './concrete';
 import type { Calculator } from './definition';
 import { drywall } from './drywall';
+import { flooring } from './flooring';
 import { fraction } from './fraction';
+import { masonry } from './masonry';
+import { paint } from './paint';
+import { rafter } from './rafter';
 import { rightAngle } from './right-angle';
+import { stairs } from './stairs';
+import { studs } from './studs';
 
 export const CATEGORIES = ['Finishes', 'Layout and Math', 'Framing', 'Concrete and Masonry'] as const;
 export type Category = (typeof CATEGORIES)[number];
@@ -22,8 +30,16 @@ type Entry = {
 // prettier-ignore
 export const CATALOGUE = [
   { type: 'drywall', title: 'Drywall', blurb: 'Sheets, supplies and a hanging plan', category: 'Finishes', icon: 'browsers-outline', keywords: 'sheetrock gypsum plasterboard board mud tape screws wall ceiling', load: () => drywall },
+  { type: 'paint', title: 'Paint', blurb: 'Gallons and quarts by coat', category: 'Finishes', icon: 'color-fill-outline', keywords: 'primer painting wall ceiling coverage', load: () => paint },
+  { type: 'flooring', title: 'Flooring and Tile', blurb: 'Tiles and boxes for a floor', category: 'Finishes', icon: 'grid-outline', keywords: 'laminate vinyl plank lvp hardwood ceramic', load: () => flooring },
   { type: 'right-angle', title: 'Right Angle', blurb: 'Square a layout with 3-4-5', category: 'Layout and Math', icon: 'crop-outline', keywords: 'diagonal squaring 345 pythagoras hypotenuse forms stakes corner deck', load: () => rightAngle },
+  { type: 'area-volume', title: 'Area and Volume', blurb: 'Square feet and cubic yards', category: 'Layout and Math', icon: 'cube-outline', keywords: 'gravel mulch soil sand fill footage', load: () => areaVolume },
   { type: 'fraction', title: 'Fractions', blurb: 'To decimals and back, always free', category: 'Layout and Math', icon: 'swap-horizontal-outline', keywords: 'converter conversion inches feet', load: () => fraction },
+  { type: 'stairs', title: 'Stairs', blurb: 'Risers, treads and total run', category: 'Framing', icon: 'trending-up-outline', keywords: 'steps stringer staircase rise irc code', load: () => stairs },
+  { type: 'rafter', title: 'Rafters', blurb: 'Common, hip and valley lengths', category: 'Framing', icon: 'home-outline', keywords: 'roof pitch slope overhang ridge', load: () => rafter },
+  { type: 'studs', title: 'Studs', blurb: 'Studs and plates for a wall', category: 'Framing', icon: 'barcode-outline', keywords: 'lumber 2x4 2x6 king jack corner', load: () => studs },
+  { type: 'concrete', title: 'Concrete', blurb: 'Yards and bags for a pour', category: 'Concrete and Masonry', icon: 'layers-outline', keywords: 'slab column footing pier post cement ready-mix pre-mix', load: () => concrete },
+  { type: 'masonry', title: 'Block and Brick', blurb: 'Units and mortar for a wall', category: 'Concrete and Masonry', icon: 'apps-outline', keywords: 'cmu cinder blocks bricks cement', load: () => masonry },
 ] as const satisfies readonly Entry[];
 
 export type CalculatorType = (typeof CATALOGUE)[number]['type'];

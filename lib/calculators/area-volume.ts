@@ -1,0 +1,74 @@
+import { squareFeet, withWaste } from '@/lib/measure/exact';
+import { formatDecimal, formatExactLength } from '@/lib/measure/format';
+
+import { defineCalculator } from './definition';
+import { WASTE } from './fields';
+import {
+  BY_THE_YARD,
+  cubicYards,
+  formatCubicFeet,
+  materialLine,
+  PRODUCT,
+  wasteWords,
+  yardsToOrder,
+} from './order';
+import { formatArea } from './wall-area';
+
+const SIDE = { kind: 'length', bare: 'ft', usual: [6, 1000 * 12] } as const;
+
+const FILL = { id: 'fill', name: 'Fill', ...BY_THE_YARD };
+const COVER = { id: 'cover', name: 'Cover', unit: { one: 'sq ft', many: 'sq ft' }, pooling: 'bulk' } as const;
+
+export const areaVolume = defineCalculator({
+  version: 1,
+  fields: {
+    length: { ...SIDE, label: 'Length' },
+    width: { ...SIDE, label: 'Width' },
+    depth: {
+      kind: 'length',
+      label: 'Depth',
+      hint: 'Leave empty for the area alone',
+      bare: 'in',
+      optional: true,
+      usual: [0, 20 * 12],
+      carry: true,
+    },
+    waste: WASTE,
+    product: {
+      ...PRODUCT,
+      label: 'Material',
+      hint: 'Such as gravel. The same name adds up to one order line.',
+    },
+  },
+  compute({ length, width, depth, waste, product }) {
+    const area = squareFeet(length, width);
+    const needed = withWaste(area, waste);
+    const size = (depth ? [length, width, depth] : [length, width]).map(formatExactLength).join(' × ');
+    const sentence = `For ${size}, ${wasteWords(waste)}.`;
+    const measured = { label: 'Area', value: formatArea(area) };
+    // Unnamed, it might be gravel or mulch, so it goes by its size and is not pooled with the rest.
+    const material = product || size;
+
+    if (!depth) {
+      const text = formatDecimal(needed, 2);
+      return {
+        gold: { label: 'Area', text, quantity: Number(text), unit: 'sq ft' },
+        sentence,
+        figures: [{ ...measured, label: 'Before waste' }],
+        materials: [materialLine(COVER, needed, material)],
+      };
+    }
+
+    const cubicFeet = needed.mul(depth).div(12);
+    return {
+      gold: yardsToOrder(cubicFeet),
+      sentence,
+      figures: [
+        { label: 'Cubic feet', value: formatCubicFeet(cubicFeet) },
+        measured,
+        { label: 'Area with waste', value: formatArea(needed) },
+      ],
+      materials: [materialLine(FILL, cubicYards(cubicFeet), material)],
+    };
+  },
+});

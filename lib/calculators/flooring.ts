@@ -1,0 +1,115 @@
+import type Fraction from 'fraction.js';
+
+import { exact, roundUp, squareFeet, toRatio, withWaste } from '@/lib/measure/exact';
+import { formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
+
+import { defineCalculator, type Answer, type Refusal } from './definition';
+import { AREA, inMode, WASTE, type Form, type Values } from './fields';
+import { textAt } from './form';
+import { materialLine, piecesToOrder, PRODUCT, refuseSpeck, wasteWords } from './order';
+import { formatArea } from './wall-area';
+
+const BOXES = { one: 'box', many: 'boxes' };
+const TILES = { one: 'tile', many: 'tiles' };
+
+const FLOOR_SIDE = {
+  kind: 'length',
+  bare: 'ft',
+  usual: [18, 100 * 12],
+  when: (form: Form) => !textAt(form, 'area').trim(),
+} as const;
+
+const TILE_SIDE = {
+  kind: 'length',
+  bare: 'in',
+  inchesOnly: true,
+  carry: true,
+  when: inMode('tile'),
+} as const;
+
+const FIELDS = {
+  mode: {
+    kind: 'choice',
+    label: 'Sold by',
+    carry: true,
+    options: [
+      { value: 'tile', label: 'By tile size' },
+      { value: 'box', label: 'By box area' },
+    ],
+  },
+  length: { ...FLOOR_SIDE, label: 'Length' },
+  width: { ...FLOOR_SIDE, label: 'Width' },
+  area: { ...AREA, label: 'Floor area', hint: 'In place of length and width', optional: true },
+  tileLength: { ...TILE_SIDE, label: 'Tile length', usual: [2, 72] },
+  tileWidth: { ...TILE_SIDE, label: 'Tile width', usual: [2, 48] },
+  perBox: {
+    kind: 'count',
+    label: 'Tiles per box',
+    min: 1,
+    optional: true,
+    carry: true,
+    when: inMode('tile'),
+  },
+  boxArea: { ...AREA, label: 'Area per box', carry: true, when: inMode('box') },
+  waste: WASTE,
+  product: { ...PRODUCT, label: 'Product', hint: 'Each name gets its own order line.' },
+} as const;
+
+type Floor = Values<typeof FIELDS>;
+
+function byBox({ boxArea, product }: Floor, needed: Fraction): Answer | Refusal {
+  const boxes = needed.div(boxArea);
+  const size = `${formatExactNumber(boxArea)} sq ft`;
+  const goods = { id: `flooring:${toRatio(boxArea)}`, name: `Flooring, ${size} a box`, unit: BOXES };
+  return (
+    refuseSpeck(boxes, 'boxArea', 'Area per box') ?? {
+      gold: piecesToOrder(boxes, BOXES),
+      sentence: `Boxes of ${size}`,
+      figures: [{ label: 'Boxes cover', value: formatArea(boxes.ceil().mul(boxArea)) }],
+      materials: [materialLine({ ...goods, pooling: 'counted' }, boxes, product)],
+    }
+  );
+}
+
+function byTile({ tileLength, tileWidth, perBox, product }: Floor, needed: Fraction): Answer | Refusal {
+  const tiles = needed.div(squareFeet(tileLength, tileWidth));
+  const refusal = refuseSpeck(tiles, 'tileLength', 'The tile');
+  if (refusal) return refusal;
+
+  // 12 × 24 and 24 × 12 are the same tile.
+  const sides = [tileLength, tileWidth].sort((a, b) => a.compare(b));
+  const size = sides.map(formatExactInches).join(' × ');
+  const count = roundUp(tiles);
+  const [amount, unit] = perBox ? [exact(count, perBox), BOXES] : [tiles, TILES];
+  const goods = {
+    id: `tile:${sides.map(toRatio).join('x')}:${perBox ?? 'loose'}`,
+    name: `Tile ${size}${perBox ? `, ${perBox} a box` : ''}`,
+    unit,
+  };
+  return {
+    gold: piecesToOrder(amount, unit),
+    sentence: `${formatCount(count, 'tile')} of ${size}${perBox ? `, ${perBox} to a box,` : ''}`,
+    figures: perBox ? [{ label: 'Tiles', value: String(count) }] : [],
+    materials: [materialLine({ ...goods, pooling: 'counted' }, amount, product)],
+  };
+}
+
+export const flooring = defineCalculator({
+  version: 1,
+  fields: FIELDS,
+  compute(floor) {
+    const area = floor.area ?? squareFeet(floor.length, floor.width);
+    const needed = withWaste(area, floor.waste);
+    const answer = (floor.mode === 'tile' ? byTile : byBox)(floor, needed);
+    if ('errors' in answer) return answer;
+    return {
+      ...answer,
+      sentence: `${answer.sentence} for ${formatArea(area)}, ${wasteWords(floor.waste)}.`,
+      figures: [
+        { label: 'Floor', value: formatArea(area) },
+        { label: 'With waste', value: formatArea(needed) },
+        ...(answer.figures ?? []),
+      ],
+    };
+  },
+});

@@ -1,0 +1,82 @@
+import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
+
+import { defineCalculator } from './definition';
+import { AREA, WASTE } from './fields';
+import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords } from './order';
+import { formatArea, refuseOpenings } from './wall-area';
+
+const UNITS = {
+  block: {
+    name: '8×16 block',
+    unit: { one: 'block', many: 'blocks' },
+    perSquareFoot: '1.125',
+    perCementBag: 'blocksPerMortarBag',
+    perPreMixBag: 13,
+  },
+  brick: {
+    name: 'Modular brick',
+    unit: { one: 'brick', many: 'bricks' },
+    perSquareFoot: '6.75',
+    perCementBag: 'bricksPerMortarBag',
+    perPreMixBag: 37,
+  },
+} as const;
+
+const CEMENT = {
+  id: 'masonry-cement',
+  name: 'Masonry cement (sand extra)',
+  unit: BAGS,
+  pooling: 'bulk',
+} as const;
+
+export const masonry = defineCalculator({
+  version: 1,
+  fields: {
+    mode: {
+      kind: 'choice',
+      label: 'Laid in',
+      carry: true,
+      options: [
+        { value: 'block', label: 'Block' },
+        { value: 'brick', label: 'Brick' },
+      ],
+    },
+    length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [16, 1000 * 12] },
+    height: { kind: 'length', label: 'Wall height', bare: 'ft', usual: [8, 30 * 12], carry: true },
+    openingArea: { ...AREA, label: 'Openings', allowZero: true, optional: true },
+    waste: WASTE,
+    product: {
+      ...PRODUCT,
+      label: 'Product',
+      hint: 'Such as 12" split-face. Each name gets its own order line.',
+    },
+  },
+  compute({ mode, length, height, openingArea, waste, product }, settings) {
+    const wall = squareFeet(length, height);
+    const openings = openingArea ?? ZERO;
+    const refusal = refuseOpenings(wall, openings, 'openingArea');
+    if (refusal) return refusal;
+
+    const { name, unit, perSquareFoot, perCementBag, perPreMixBag } = UNITS[mode];
+    const net = wall.sub(openings);
+    const amount = withWaste(net.mul(exact(perSquareFoot)), waste);
+    const cement = amount.div(settings[perCementBag]);
+
+    return {
+      gold: piecesToOrder(amount, unit),
+      sentence: `${name} for ${formatArea(net)}, ${wasteWords(waste)}.`,
+      figures: [
+        { label: 'Mortar bags', value: String(roundUp(cement)) },
+        { label: 'Or 80 lb pre-mix', value: String(roundUp(amount.div(perPreMixBag))) },
+        { label: 'Net wall', value: formatArea(net) },
+      ],
+      notes: [
+        `Mortar bags are masonry cement at ${settings[perCementBag]} ${unit.many} a bag; sand is extra, about 3 ft³ a bag. A bag of 80 lb pre-mix has its sand in it and lays up to ${perPreMixBag} ${unit.many}.`,
+      ],
+      materials: [
+        materialLine({ id: mode, name, unit, pooling: 'counted' }, amount, product),
+        materialLine(CEMENT, cement),
+      ],
+    };
+  },
+});

@@ -1,0 +1,70 @@
+import { roundUp, withWaste } from '@/lib/measure/exact';
+import { formatCount } from '@/lib/measure/format';
+
+import { defineCalculator } from './definition';
+import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from './order';
+import {
+  countedOpenings,
+  formatArea,
+  grossArea,
+  OPENING_FIELDS,
+  refuseOpenings,
+  ROOM_FIELDS,
+  ROOM_MODES,
+} from './wall-area';
+
+const PAINT = {
+  id: 'paint',
+  name: 'Paint',
+  unit: { one: 'gallon', many: 'gallons' },
+  pooling: 'bulk',
+  step: '1/4',
+} as const;
+
+/** "2 gallons + 1 quart". */
+function inCans(quarts: number): string {
+  const gallons = formatCount(Math.floor(quarts / 4), 'gallon');
+  const rest = formatCount(quarts % 4, 'quart');
+  if (quarts % 4 === 0) return gallons;
+  return quarts < 4 ? rest : `${gallons} + ${rest}`;
+}
+
+export const paint = defineCalculator({
+  version: 1,
+  fields: {
+    mode: { kind: 'choice', label: 'Measured by', carry: true, options: ROOM_MODES },
+    ...ROOM_FIELDS,
+    ...OPENING_FIELDS,
+    coats: { kind: 'count', label: 'Coats', min: 1, initial: '2', stepper: true, carry: true },
+    waste: OPTIONAL_WASTE,
+    product: { ...PRODUCT, label: 'Colour and finish', hint: 'Each name gets its own order line.' },
+  },
+  compute(job, { paintCoverage }) {
+    const { walls, ceiling } = grossArea(job.mode, job);
+    const openings = countedOpenings(job);
+    const refusal = refuseOpenings(walls, openings, job.doors ? 'doors' : 'windows');
+    if (refusal) return refusal;
+
+    const gross = walls.add(ceiling);
+    const net = gross.sub(openings);
+    const amount = withWaste(net.mul(job.coats), job.waste).div(paintCoverage);
+    const quarts = roundUp(amount.mul(4));
+    const gallons = quarts / 4;
+
+    return {
+      gold: {
+        label: 'Order',
+        text: String(gallons),
+        quantity: gallons,
+        unit: gallons === 1 ? PAINT.unit.one : PAINT.unit.many,
+      },
+      sentence: `${inCans(quarts)} for ${formatCount(job.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(job.waste)}.`,
+      figures: [
+        { label: 'Gross', value: formatArea(gross) },
+        { label: 'Openings', value: formatArea(openings) },
+        { label: 'Net', value: formatArea(net) },
+      ],
+      materials: [materialLine(PAINT, amount, job.product)],
+    };
+  },
+});

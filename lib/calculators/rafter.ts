@@ -1,0 +1,79 @@
+import type Fraction from 'fraction.js';
+
+import { squareRoot, ZERO } from '@/lib/measure/exact';
+import { formatExactLength, formatExactNumber, formatLength, roundLength } from '@/lib/measure/format';
+
+import { defineCalculator } from './definition';
+
+const NAMES = { common: 'Common', hip: 'Hip', valley: 'Valley' } as const;
+
+export const rafter = defineCalculator({
+  version: 1,
+  fields: {
+    mode: {
+      kind: 'choice',
+      label: 'Rafter',
+      carry: true,
+      options: [
+        { value: 'common', label: NAMES.common },
+        { value: 'hip', label: NAMES.hip },
+        { value: 'valley', label: NAMES.valley },
+      ],
+    },
+    run: {
+      kind: 'length',
+      label: 'Run',
+      hint: 'Level and square to the wall, out to the centre of the ridge',
+      bare: 'ft',
+      usual: [12, 50 * 12],
+    },
+    pitch: {
+      kind: 'decimal',
+      label: 'Pitch',
+      hint: 'Inches of rise per foot of run',
+      max: 48,
+      unit: '/12',
+      written: /"? ?(?:(?:[/:-]|in|on|over|to) ?12"?(?: pitch)?|(?:per |\/)f(?:oo)?t|pitch)$|"$/,
+      quick: ['4', '6', '8', '12'],
+      carry: true,
+    },
+    overhang: {
+      kind: 'length',
+      label: 'Overhang (level)',
+      bare: 'in',
+      offset: true,
+      optional: true,
+      usual: [3, 72],
+      carry: true,
+    },
+  },
+  compute({ mode, run, pitch, overhang }, { fractionDenom }) {
+    const slope = pitch.div(12);
+    // A hip or valley crosses the plan at 45°, so its level length squared is twice the run's.
+    const stretchSquared = slope.mul(slope).add(mode === 'common' ? 1 : 2);
+    const along = (level: Fraction) => squareRoot(level.mul(level).mul(stretchSquared));
+    const show = (inches: Fraction) => formatLength(inches, fractionDenom);
+    const tail = overhang ?? ZERO;
+    const total = along(run.add(tail));
+    const rise = { label: 'Rise', value: show(run.mul(slope)) };
+
+    return {
+      gold: {
+        label: `${NAMES[mode]} rafter length`,
+        text: show(total),
+        quantity: roundLength(total, fractionDenom).valueOf(),
+      },
+      sentence: `For a run of ${formatExactLength(run)} at ${formatExactNumber(pitch)} in 12, with ${
+        tail.equals(0) ? 'no overhang' : `an overhang of ${formatExactLength(tail)}`
+      }.`,
+      figures: tail.equals(0)
+        ? [rise]
+        : [
+            { label: 'Ridge to wall', value: show(along(run)) },
+            { label: 'Tail', value: show(along(tail)) },
+            rise,
+          ],
+      notes: ["The length is to the ridge's centre line: shorten it for the ridge board."],
+    };
+  },
+});

@@ -1,0 +1,86 @@
+import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
+import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
+
+import { defineCalculator } from './definition';
+
+// The 2021 International Residential Code's limits, in inches.
+const MAX_RISER = '7.75';
+const MIN_TREAD = 10;
+const MAX_FLIGHT = 151;
+const NOSING = { min: '0.75', max: '1.25', underTread: 11 };
+
+const INCHES = { kind: 'length', bare: 'in', inchesOnly: true, carry: true } as const;
+
+export const stairs = defineCalculator({
+  version: 1,
+  fields: {
+    rise: {
+      kind: 'length',
+      label: 'Total rise',
+      hint: 'Finished floor to finished floor',
+      bare: 'in',
+      usual: [12, 30 * 12],
+    },
+    tread: {
+      ...INCHES,
+      label: 'Tread depth',
+      initial: '10"',
+      quick: ['10"', '10 1/2"', '11"'],
+      usual: [3, 72],
+    },
+    nosing: { ...INCHES, label: 'Nosing', initial: '3/4"', offset: true, usual: [0, 6] },
+    risers: {
+      kind: 'count',
+      label: 'Risers',
+      hint: 'Leave empty for the fewest that meet code',
+      min: 1,
+      optional: true,
+    },
+  },
+  compute({ rise, tread, nosing, risers: chosen }, { fractionDenom }) {
+    const fewest = roundUp(rise.div(exact(MAX_RISER)));
+    const risers = chosen ?? fewest;
+    const riser = rise.div(risers);
+    const treads = risers - 1;
+    const run = tread.mul(treads);
+    const riserText = formatInches(riser, fractionDenom);
+    const runText = formatLength(run, fractionDenom);
+
+    const warnings: string[] = [];
+    if (risers < fewest) warnings.push(`The riser is over the 7 3/4" limit. Use at least ${fewest} risers.`);
+    if (tread.lt(MIN_TREAD)) warnings.push('The tread is under the 10" minimum.');
+    if (rise.gt(MAX_FLIGHT)) warnings.push(`The rise is over 151" (12' 7"), so the stair needs a landing.`);
+    if (tread.lt(NOSING.underTread) && (nosing.lt(NOSING.min) || nosing.gt(NOSING.max))) {
+      warnings.push('A tread under 11" needs a nosing of 3/4" to 1 1/4".');
+    }
+
+    return {
+      gold: {
+        label: 'Stair',
+        text: String(risers),
+        quantity: risers,
+        unit: risers === 1 ? 'riser' : 'risers',
+      },
+      sentence: `${formatCount(risers, 'riser')} at ${riserText}, ${formatCount(treads, 'tread')} and a total run of ${runText}.`,
+      figures: [
+        { label: 'Riser height', value: riserText },
+        { label: 'Treads', value: String(treads) },
+        { label: 'Total run', value: runText },
+      ],
+      sections: [
+        {
+          title: 'Layout',
+          rows: [
+            { label: 'Stringer length', value: formatLength(hypotenuse(rise, run), fractionDenom) },
+            // Stepping off the rounded riser piles its error up in the last step.
+            { label: 'Riser, unrounded', value: `${formatDecimal(riser, 3)}"` },
+          ],
+        },
+      ],
+      warnings,
+      notes: [
+        'The stringer length is the diagonal of the total rise and run. Limits are those of the 2021 International Residential Code.',
+      ],
+    };
+  },
+});

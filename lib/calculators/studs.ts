@@ -1,0 +1,94 @@
+import { exact, roundUp, withWaste } from '@/lib/measure/exact';
+import { formatExactInches, formatExactLength, formatLength } from '@/lib/measure/format';
+
+import { defineCalculator } from './definition';
+import { materialLine, piecesToOrder, PRODUCT, refuseSpeck, wasteWords } from './order';
+
+const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
+
+const STUDS = {
+  id: 'stud',
+  name: 'Studs',
+  unit: { one: 'stud', many: 'studs' },
+  pooling: 'counted',
+} as const;
+const PLATES = {
+  id: 'plate',
+  name: 'Plate stock',
+  unit: { one: 'ft', many: 'ft' },
+  pooling: 'bulk',
+} as const;
+
+export const studs = defineCalculator({
+  version: 1,
+  fields: {
+    length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [18, 1000 * 12] },
+    spacing: {
+      kind: 'length',
+      label: 'Spacing',
+      hint: 'On centre',
+      bare: 'in',
+      inchesOnly: true,
+      initial: '16"',
+      quick: ['12"', '16"', '19.2"', '24"'],
+      usual: [6, 48],
+      carry: true,
+    },
+    corners: { ...COUNT, label: 'Corners' },
+    tees: { ...COUNT, label: 'T-walls' },
+    openings: { ...COUNT, label: 'Openings' },
+    waste: {
+      kind: 'choice',
+      label: 'Waste',
+      carry: true,
+      initial: ({ wastePct }) => String(Math.min(15, Math.max(5, Math.round(wastePct / 5) * 5))),
+      options: [
+        { value: '5', label: '5%' },
+        { value: '10', label: '10%' },
+        { value: '15', label: '15%' },
+      ],
+    },
+    product: {
+      ...PRODUCT,
+      label: 'Lumber',
+      hint: 'Such as 2×6, 9 ft wall. Each name gets its own order line.',
+    },
+  },
+  compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }) {
+    const bays = length.div(spacing);
+    const refusal = refuseSpeck(bays, 'spacing', 'Spacing');
+    if (refusal) return refusal;
+
+    const field = roundUp(bays) + 1;
+    const extras = [
+      { label: 'Corners', count: 2 * corners },
+      { label: 'T-walls', count: 2 * tees },
+      { label: 'King studs', count: 2 * openings },
+      { label: 'Jack studs', count: 2 * openings },
+    ].filter(({ count }) => count);
+    const framed = extras.reduce((total, { count }) => total + count, field);
+    const waste = Number(wall.waste);
+    const amount = withWaste(exact(framed), waste);
+    const plates = length.mul(3);
+
+    return {
+      gold: piecesToOrder(amount, STUDS.unit),
+      sentence: `For ${formatExactLength(length)} of wall at ${formatExactInches(spacing)} on centre, ${wasteWords(waste)}.`,
+      figures: [
+        { label: 'Field studs', value: String(field) },
+        { label: 'Before waste', value: String(framed) },
+        { label: 'Plates', value: formatLength(plates, fractionDenom) },
+      ],
+      sections: extras.length
+        ? [
+            {
+              title: 'Added studs',
+              rows: extras.map(({ label, count }) => ({ label, value: String(count) })),
+            },
+          ]
+        : [],
+      notes: ['Plates are one bottom and two top, with no waste. Headers and cripples are extra.'],
+      materials: [materialLine(STUDS, amount, product), materialLine(PLATES, plates.div(12), product)],
+    };
+  },
+});
