@@ -17,11 +17,9 @@ export const CalculationSettings = v.object({
 });
 export type CalculationSettings = v.InferOutput<typeof CalculationSettings>;
 
+/** Company name, phone and logo are the branding record, since they sync with an account. */
 export const Settings = v.looseObject({
   ...CalculationSettings.entries,
-  companyName: v.optional(v.string(), ''),
-  companyPhone: v.optional(v.string(), ''),
-  logoPath: v.optional(v.nullable(v.string()), null),
   diagnostics: v.optional(v.boolean(), true),
   haptics: v.optional(v.boolean(), true),
 });
