@@ -1,0 +1,50 @@
+import { exact } from '@/lib/measure/exact';
+import { formatLength } from '@/lib/measure/format';
+
+import { LETTERING } from './check';
+import { MAX_READINGS } from './fields';
+import type { Layout } from './layout';
+import { amount, formatAngle } from './wording';
+
+// Stakes set by eye land within a few degrees. More is usually a misread foot mark.
+const LIKELY_SKEW_DEGREES = 5;
+const MISREAD = exact(1, 16);
+
+/** Why the other side should be held, or null when this one will do. */
+export function holdAdvice(layout: Layout): string | null {
+  const { base, side, overA } = LETTERING[layout.held];
+  if (layout.mode === 'side' || layout[side].lte(layout[base].mul(2))) return null;
+  const swing = formatLength(MISREAD.mul(layout.diagonal).div(layout[base]), 16);
+  return `${side} is over twice ${base}, so 1/16" on the diagonal puts ${overA} ${swing} off. Hold ${side} instead if you can.`;
+}
+
+export function warningsOn(layout: Layout): string[] {
+  const { mode, AD, diagonal, check } = layout;
+  return [
+    check &&
+      Math.abs(check.angle - 90) > LIKELY_SKEW_DEGREES &&
+      `This makes the corner at A ${formatAngle(check.angle)}, which is a long way out. Check the tape before you move a stake.`,
+    holdAdvice(layout),
+    mode === 'side' &&
+      diagonal.gt(AD.mul(4)) &&
+      'The diagonal is barely longer than AB, so a small misread changes AD a lot. Measure AD itself if you can.',
+  ].filter((warning) => typeof warning === 'string');
+}
+
+export function notesOn({ mode, AB, AD, diagonal, tape, check, run }: Layout): string[] {
+  const opposite = check?.oppositeSides.map(({ line }) => line) ?? [];
+  const assumed = [!opposite.includes('DC') && 'DC matches AB', !opposite.includes('BC') && 'BC matches AD'];
+  return [
+    mode === 'rectangle' &&
+      opposite.length < 2 &&
+      check?.verdict !== 'conflict' &&
+      `This assumes that ${assumed.filter(Boolean).join(' and ')}. A trapezoid has equal diagonals too, so add the opposite sides to be sure.`,
+    opposite.length > 0 &&
+      `The moves make a ${amount(AB)} × ${amount(AD)} rectangle, so set AB and AD to the plan first.`,
+    check?.batterMove && 'Keep the string crossing over A as it swings.',
+    tape?.lt(diagonal) &&
+      !check &&
+      `The diagonal is longer than your ${amount(tape)} tape, so pull the 3-4-5.`,
+    run.length === MAX_READINGS && `A run keeps its first reading and the latest ${MAX_READINGS - 1}.`,
+  ].filter((note) => typeof note === 'string');
+}

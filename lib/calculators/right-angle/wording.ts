@@ -1,0 +1,118 @@
+import type Fraction from 'fraction.js';
+
+import { formatExactLength, formatLength } from '@/lib/measure/format';
+
+import { LETTERING, type Check, type Move, type TapedLine, type Verdict } from './check';
+import type { Layout } from './layout';
+import { marksOf } from './triples';
+
+export const VERDICT_WORDS: Record<Verdict, string> = {
+  square: 'Square',
+  within: 'Within tolerance',
+  out: 'Out of square',
+  conflict: "Readings don't agree",
+};
+
+/** An error or a move without its sign, which the words or the arrow carry. */
+export const amount = (inches: Fraction): string => formatExactLength(inches.abs());
+
+export const formatAngle = (degrees: number): string => `${Number(degrees.toFixed(2))}°`;
+
+export const offWords = ({ off }: TapedLine): string =>
+  off.equals(0) ? 'on the mark' : `${amount(off)} ${off.gt(0) ? 'long' : 'short'}`;
+
+const listed = (parts: string[]) =>
+  parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
+
+const pastTolerance = ({ tolerance }: Layout, lines: TapedLine[]) =>
+  lines.filter(({ off }) => off.abs().gt(tolerance));
+
+/** What the tape showed, in a sentence or two. */
+export function finding(layout: Layout, check: Check): string {
+  const { verdict, diagonals, oppositeSides, difference } = check;
+  const isOff = (taped: TapedLine) => `${taped.line} is ${offWords(taped)}`;
+  const trueDiagonal = formatLength(layout.diagonal, layout.precision);
+  if (verdict === 'conflict') {
+    return `They can't all be true: no layout with these sides has both diagonals. ${listed(diagonals.map(isOff))}, against a true ${trueDiagonal}.`;
+  }
+  if (layout.mode === 'corner') return `${listed(diagonals.map(isOff))}.`;
+
+  const compared = difference.equals(0)
+    ? 'The diagonals are equal'
+    : `${difference.gt(0) ? 'AC' : 'BD'} is ${amount(difference)} longer than ${difference.gt(0) ? 'BD' : 'AC'}`;
+  const sides = listed(oppositeSides.filter(({ off }) => !off.equals(0)).map(isOff));
+  if (difference.abs().lte(layout.tolerance) && pastTolerance(layout, oppositeSides).length) {
+    return `${compared}, but ${sides}: this is a trapezoid, not a rectangle.`;
+  }
+  if (sides) return `${compared}. ${sides}.`;
+  const bothOff = difference.equals(0) && diagonals.find(({ off }) => !off.equals(0));
+  return bothOff ? `${compared}, but both are ${offWords(bothOff)}.` : `${compared}.`;
+}
+
+function alongWords({ held }: Layout, along: Fraction): string {
+  const { base, end } = LETTERING[held];
+  return `${amount(along)} toward ${along.gt(0) ? end : 'A'}'s end, parallel to ${base}`;
+}
+
+function moveWords(layout: Layout, { along, across }: Move): string {
+  const { base } = LETTERING[layout.held];
+  const acrossWords = `${amount(across)} ${across.gt(0) ? 'away from' : 'toward'} ${base}`;
+  if (along.equals(0)) return acrossWords;
+  return across.equals(0) ? alongWords(layout, along) : `${alongWords(layout, along)}, and ${acrossWords}`;
+}
+
+function measureAgainWords(layout: Layout, { diagonals, oppositeSides }: Check): string {
+  const [suspect, ...others] = pastTolerance(layout, [...diagonals, ...oppositeSides]);
+  const first = suspect && !others.length ? suspect.line : 'AC and BD';
+  return oppositeSides.length === 2
+    ? `Measure ${first} again, then all four sides.`
+    : `Measure ${first} again, then AB and AD, and add the opposite sides DC and BC.`;
+}
+
+/** What to do next, a sentence for each thing. */
+export function instructions(layout: Layout, check: Check): string[] {
+  const { verdict, moves, batterMove } = check;
+  if (verdict === 'conflict') return [measureAgainWords(layout, check)];
+  if (verdict === 'square') return ['Leave the stakes where they are.'];
+  if (!moves.length) return ['No move is as large as 1/16".'];
+
+  const ways = moves.map((move) => moveWords(layout, move));
+  const sentences =
+    ways[0] === ways[1]
+      ? [`Move ${moves.map(({ stake }) => stake).join(' and ')} ${ways[0]}.`]
+      : moves.map(({ stake }, at) => `Move ${stake} ${ways[at]}.`);
+  if (!batterMove || !layout.batter) return sentences;
+  const board = `the batter board ${formatExactLength(layout.batter)} past ${LETTERING[layout.held].overA}`;
+  return [...sentences, `At ${board}, move the string ${amount(batterMove)} the same way.`];
+}
+
+/** One reading of a run: `AC 46' 8", BD 46' 7"`. */
+export const readingWords = ({ diagonals, oppositeSides }: Check): string =>
+  [...diagonals, ...oppositeSides]
+    .map(({ line, length }) => `${line} ${formatExactLength(length)}`)
+    .join(', ');
+
+/** A reading's verdict with its size: `Out of square, 1/2" long`. */
+export function outcomeWords({ verdict, diagonals, oppositeSides, difference }: Check): string {
+  if (verdict === 'square' || verdict === 'conflict') return VERDICT_WORDS[verdict];
+  const worst = [...diagonals, ...oppositeSides].reduce((one, other) =>
+    other.off.abs().gt(one.off.abs()) ? other : one,
+  );
+  const size = difference.abs().gt(worst.off.abs())
+    ? `diagonals ${amount(difference)} apart`
+    : `${worst.line} ${offWords(worst)}`;
+  return `${VERDICT_WORDS[verdict]}, ${size}`;
+}
+
+/** How to pull the largest 3-4-5. Empty when none fits. */
+export function pullingSteps({ triples, held }: Layout): string[] {
+  if (!triples.largest) return [];
+  const { base, side, overA } = LETTERING[held];
+  const marks = marksOf(triples.largest, triples.fourOn);
+  return [
+    `Hook the tape on A and mark ${amount(marks[base])} along ${base}.`,
+    `From A again, mark ${amount(marks[side])} along ${side}.`,
+    `Pull the tape between the two marks. Hold ${base}, and swing ${overA} until it reads ${amount(marks.across)}.`,
+    `Fix ${overA}, then check the whole diagonal BD.`,
+  ];
+}
