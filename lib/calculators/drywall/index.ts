@@ -1,69 +1,122 @@
-import { roundUp, toRatio, withWaste } from '@/lib/measure/exact';
+import { roundUp, sum, toRatio } from '@/lib/measure/exact';
+import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import { defineCalculator } from '../definition';
-import { WASTE } from '../fields';
-import {
-  countedOpenings,
-  formatArea,
-  grossArea,
-  OPENING_FIELDS,
-  refuseOpenings,
-  ROOM_FIELDS,
-  ROOM_MODES,
-} from '../wall-area';
+import type { MaterialLine, Row } from '../calculation';
+import { defineCalculator, type Preset } from '../definition';
+import { formatArea, refuseOpenings } from '../wall-area';
+import { boardId, boardName, sheetArea } from './boards';
+import { checkJob } from './check-job';
+import { codeNotes } from './code-notes';
+import { DRYWALL_FIELDS, type Job } from './fields';
+import { wideBoardSavesSeam } from './sizes';
+import { boardWeight, suppliesFor } from './supplies';
+import { measureJob, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
 
-const SHEET_AREA = { '4x8': 32, '4x10': 40, '4x12': 48 };
+const SHEET = { one: 'sheet', many: 'sheets' };
+
+const DEDUCTED = {
+  all: 'Less openings',
+  large: 'Less openings over 32 sq ft',
+  none: 'Openings, not deducted',
+};
+
+const room = (label: string, length: string, width: string, changes: Preset['changes']): Preset => ({
+  label,
+  when: ({ mode }) => mode === 'room',
+  changes: { length, width, ceiling: 'yes', board: 'regular', use: 'living', ...changes },
+});
+
+const PRESETS = [
+  room('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
+  room('Bath', "8'", "5'", { doors: '1', windows: '0', board: 'moisture' }),
+  room('Closet', "6'", "2'", { doors: '1', windows: '0' }),
+  room('Garage', "22'", "22'", { doors: '1', windows: '0', use: 'garage' }),
+];
+
+function sentenceFor(job: Job, areas: Areas, lines: BoardLine[], extra: number): string {
+  const boards = lines.map(({ board, place, sheets }) =>
+    place ? `${formatAmount(sheets)} of ${boardName(board)} for the ${place}` : boardName(board),
+  );
+  const layers = job.layers === '2' && job.ceilingLayers !== '1' ? ' in two layers' : '';
+  const covers = lines[0]?.place ? '' : ` for ${formatArea(areas.net)}${layers}`;
+  const spare = extra ? ` and ${formatCount(extra, 'extra sheet')}` : '';
+  return `${boards.join(' and ') || 'No board'}${covers}, with ${job.waste}% waste${spare}.`;
+}
+
+function working(job: Job, areas: Areas, lines: BoardLine[]): Row[] {
+  const hung = sum(lines.map(({ area }) => area));
+  const rows = [
+    { label: 'Walls', area: areas.walls },
+    { label: 'Ceiling', area: areas.ceiling },
+    { label: DEDUCTED[job.deduct], area: job.deduct === 'none' ? areas.openings : areas.deducted },
+    { label: 'Second layer', area: hung.sub(areas.net) },
+    { label: `Waste, ${job.waste}%`, area: hung.mul(job.waste).div(100) },
+  ];
+  return [
+    ...rows.filter(({ area }) => area.gt(0)).map(({ label, area }) => ({ label, value: formatArea(area) })),
+    ...lines.map(({ board, place, amount, extra }) => {
+      const each = sheetArea(board.size);
+      const needed = amount.sub(extra);
+      // Rounded up, so that a hair over 11 sheets never reads as 11 beside an order for 12.
+      const sheets = formatAmount(needed.ceil(2));
+      return {
+        label: place ? `Sheets for the ${place}` : 'Sheets',
+        value: `${formatAmount(needed.mul(each))} ÷ ${each} = ${sheets}${extra ? `, plus ${extra}` : ''}`,
+      };
+    }),
+  ];
+}
+
+const boardMaterial = ({ board, amount }: BoardLine): MaterialLine => ({
+  id: boardId(board),
+  name: `${boardName(board)} drywall`,
+  unit: SHEET,
+  amount: toRatio(amount),
+  pooling: 'counted',
+});
 
 export const drywall = defineCalculator({
   version: 1,
-  fields: {
-    mode: { kind: 'choice', label: 'Measured by', carry: true, options: ROOM_MODES },
-    ...ROOM_FIELDS,
-    ...OPENING_FIELDS,
-    sheet: {
-      kind: 'choice',
-      label: 'Sheet',
-      carry: true,
-      options: [
-        { value: '4x8', label: '4×8' },
-        { value: '4x10', label: '4×10' },
-        { value: '4x12', label: '4×12' },
-      ],
-    },
-    waste: WASTE,
-  },
+  fields: DRYWALL_FIELDS,
+  presets: PRESETS,
   compute(job) {
-    const { walls, ceiling } = grossArea(job.mode, job);
-    const openings = countedOpenings(job);
-    const refusal = refuseOpenings(walls, openings, job.doors ? 'doors' : 'windows');
+    const errors = checkJob(job);
+    if (errors.length) return { errors };
+    const areas = measureJob(job);
+    const culprit = job.doors ? 'doors' : job.windows ? 'windows' : 'openings';
+    const refusal = refuseOpenings(areas.walls, areas.openings, culprit);
     if (refusal) return refusal;
-    const net = walls.add(ceiling).sub(openings);
-    const amount = withWaste(net, job.waste).div(SHEET_AREA[job.sheet]);
-    const sheets = roundUp(amount);
-    const size = job.sheet.replace('x', '×');
-    const unit = { one: 'sheet', many: 'sheets' };
+
+    const lines = orderBoard(job, areas).filter(({ sheets }) => sheets > 0);
+    const sheets = totalSheets(lines);
+    const supplies = suppliesFor(job, areas);
+    const { notes, warnings } = codeNotes(job, areas);
+    if (wideBoardSavesSeam(job)) notes.push('54" board would save a seam along these walls.');
+    const truck = [
+      ...lines.map((line) => ({ label: boardName(line.board), value: formatCount(line.sheets, 'sheet') })),
+      ...supplies.map(({ row }) => row),
+      { label: 'Weight of the board', value: `${formatAmount(roundUp(boardWeight(job, lines)))} lb` },
+    ];
     return {
       gold: {
         label: 'Order',
-        text: String(sheets),
+        text: formatAmount(sheets),
         quantity: sheets,
-        unit: sheets === 1 ? unit.one : unit.many,
+        unit: sheets === 1 ? SHEET.one : SHEET.many,
       },
-      sentence: `${size} board for ${formatArea(net)}, with ${job.waste}% waste.`,
+      sentence: sentenceFor(job, areas, lines, job.extraSheets + job.extraCeilingSheets),
       figures: [
-        { label: 'Gross', value: formatArea(walls.add(ceiling)) },
-        { label: 'Openings', value: formatArea(openings) },
-        { label: 'Net', value: formatArea(net) },
+        { label: 'Gross', value: formatArea(areas.walls.add(areas.ceiling)) },
+        { label: 'Openings', value: formatArea(areas.deducted) },
+        { label: 'Net', value: formatArea(areas.net) },
       ],
-      materials: [
-        {
-          id: `board:${job.sheet}`,
-          name: `${size} drywall`,
-          unit,
-          amount: toRatio(amount),
-          pooling: 'counted',
-        },
+      sections: [
+        { title: 'On the truck', rows: truck },
+        { title: 'The working', rows: working(job, areas, lines) },
       ],
+      notes,
+      warnings,
+      materials: [...lines.map(boardMaterial), ...supplies.map(({ material }) => material)],
     };
   },
 });

@@ -1,0 +1,36 @@
+/** In inches. */
+export const SHEETS = {
+  '4x8': { label: '4×8', width: 48, length: 96 },
+  '4x9': { label: '4×9', width: 48, length: 108 },
+  '4x10': { label: '4×10', width: 48, length: 120 },
+  '4x12': { label: '4×12', width: 48, length: 144 },
+  '4x14': { label: '4×14', width: 48, length: 168 },
+  '4x16': { label: '4×16', width: 48, length: 192 },
+  '54x12': { label: `54"×12'`, width: 54, length: 144 },
+} as const;
+export type SheetSize = keyof typeof SHEETS;
+
+export const BOARD_TYPES = {
+  regular: { label: '1/2" regular' },
+  lightweight: { label: '1/2" lightweight' },
+  moisture: { label: '1/2" moisture-resistant' },
+  typeX: { label: '5/8" Type X' },
+} as const;
+export type BoardType = keyof typeof BOARD_TYPES;
+
+export type Board = { size: SheetSize; type: BoardType };
+
+/** In square feet; whole for every size. */
+export const sheetArea = (size: SheetSize): number => (SHEETS[size].width * SHEETS[size].length) / 144;
+
+export const boardId = ({ type, size }: Board): string => `board:${type}:${size}`;
+
+export const boardName = ({ type, size }: Board): string =>
+  `${SHEETS[size].label} ${BOARD_TYPES[type].label}`;
+
+/** In inches. Baseboard hides this much bare wall at the floor. */
+export const FLOOR_GAP = 1.5;
+
+/** How many courses cover a wall of this height, in inches. */
+export const wallCourses = (height: number, size: SheetSize): number =>
+  Math.max(1, Math.ceil((height - FLOOR_GAP) / SHEETS[size].width));
