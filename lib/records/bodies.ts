@@ -11,8 +11,10 @@ export const Time = WireRecord.entries.updatedAt;
 
 const text = v.optional(v.string(), '');
 const whole = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-/** The edit in a backup that this record is a copy of, so that restoring twice makes one copy. */
-const restoredFrom = v.optional(v.string());
+
+/** For one buying unit of a material. `at` is when it was typed, so that the latest can be carried on. */
+const Price = v.looseObject({ material: v.string(), cents: v.nullable(whole), at: Time });
+export type Price = v.InferOutput<typeof Price>;
 
 const Extra = v.looseObject({
   id: v.string(),
@@ -33,14 +35,11 @@ export const BODIES = {
     phone: text,
     notes: text,
     archived: v.optional(v.boolean(), false),
-    /** Cents for one buying unit, by material id. */
-    prices: v.optional(v.record(v.string(), whole), () => ({})),
+    prices: v.optional(v.array(Price), () => []),
     /** In thousandths of a percent: 8.875% is 8875. */
     taxRate: v.optional(whole, 0),
-    /** When a price or the tax was last set. */
-    pricedAt: v.optional(Time, 0),
+    taxedAt: v.optional(Time, 0),
     extras: v.optional(v.array(Extra), () => []),
-    restoredFrom,
   }),
   calculation: v.object({
     projectId: v.string(),
@@ -50,7 +49,6 @@ export const BODIES = {
     excluded: v.optional(v.boolean(), false),
     createdAt: Time,
     calculation: Calculation,
-    restoredFrom,
   }),
   branding: v.object({
     companyName: text,

@@ -30,19 +30,25 @@ export function createDraft(stamper: Stamper, stored: (id: string) => Entry | un
     edits.set(entry.id, entry);
   }
 
+  function write<K extends Kind>(kind: K, id: string, base: Entry | undefined, fields: Partial<Body<K>>) {
+    if (base && !base.deleted && !base.data)
+      throw new RecordError(`${NEEDS_UPDATE} what a newer version saved.`);
+    const before = get(id);
+    const body = Object.assign({}, base?.body, fields);
+    const stamp = stampAbove(stamper, before?.updatedAt);
+    stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body }, before?.restored);
+  }
+
   return {
     edits,
     get,
 
     /** Creates a record, or changes the given fields of one and keeps the rest. */
-    put<K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>): void {
-      const before = get(id);
-      if (before && !before.deleted && !before.data)
-        throw new RecordError(`${NEEDS_UPDATE} and change this.`);
-      const body = Object.assign({}, before?.body, fields);
-      const stamp = stampAbove(stamper, before?.updatedAt);
-      stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body }, before?.restored);
-    },
+    put: <K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>): void =>
+      write(kind, id, get(id), fields),
+
+    copy: <K extends Kind>(kind: K, fromId: string, id: string, fields: Partial<Body<K>>): void =>
+      write(kind, id, get(fromId), fields),
 
     /** Null when there was nothing to delete. */
     remove(id: string): Removed | null {

@@ -1,0 +1,51 @@
+import { findCalculator } from '@/lib/calculators/catalogue';
+
+import type { Project } from './project';
+import { folded, withSuffix } from './text';
+
+const ROOMS = ['Room', 'Bedroom', 'Bath', 'Closet', 'Kitchen', 'Living', 'Hall', 'Garage'];
+
+/** What each calculator usually measures. The first is the plain one. */
+const PLACES: Partial<Record<string, readonly string[]>> = {
+  drywall: ROOMS,
+  paint: ROOMS,
+  flooring: ROOMS,
+  'right-angle': ['Layout', 'Foundation', 'Slab', 'Deck', 'Addition'],
+  studs: ['Wall'],
+  masonry: ['Wall'],
+  concrete: ['Pour', 'Slab', 'Footing', 'Piers'],
+};
+
+export const measuresRooms = (type: string): boolean => PLACES[type] === ROOMS;
+
+/** Labels to offer as one tap. */
+export const quickLabels = (type: string): readonly string[] => PLACES[type]?.slice(1) ?? [];
+
+const labelsOf = (project: Project | null, type: string): string[] =>
+  (project?.calculations ?? [])
+    .filter((saved) => saved.calculation?.type === type)
+    .map((saved) => saved.label);
+
+function numbered(taken: readonly string[], stem: string, from: number): string {
+  const used = new Set(taken.map(folded));
+  let number = from;
+  while (used.has(folded(withSuffix(stem, String(number))))) number++;
+  return withSuffix(stem, String(number));
+}
+
+export const labelInUse = (project: Project | null, type: string, label: string): boolean =>
+  labelsOf(project, type).some((other) => other !== '' && folded(other) === folded(label));
+
+/** "Bedroom", then "Bedroom 2". */
+export const freeLabel = (project: Project | null, type: string, stem: string): string =>
+  labelInUse(project, type, stem) || labelInUse(project, type, `${stem} 1`)
+    ? numbered(labelsOf(project, type), stem, 2)
+    : stem;
+
+/** Carries on the user's own numbering ("Unit 101", then "Unit 102"), or else counts: "Room 3". */
+export function suggestLabel(project: Project | null, type: string): string {
+  const taken = labelsOf(project, type);
+  const [, stem, number] = /^(.+) ([1-9]\d{0,5})$/.exec(taken.at(-1) ?? '') ?? [];
+  if (stem && number) return numbered(taken, stem, Number(number) + 1);
+  return numbered(taken, PLACES[type]?.[0] ?? findCalculator(type)?.title ?? 'Item', taken.length + 1);
+}

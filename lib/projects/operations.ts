@@ -1,0 +1,167 @@
+import type { Calculation } from '@/lib/calculators/calculation';
+import type { Reading } from '@/lib/measure/reading';
+import type { Body, Extra, Price } from '@/lib/records/bodies';
+import type { Draft, Removed, Stamper } from '@/lib/records/draft';
+import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
+import type { RecordStore } from '@/lib/records/store';
+
+import type { Library } from './library';
+import type { Project, SavedCalculation } from './project';
+import { readText, TEXT_RULES, withSuffix } from './text';
+
+export const DETAIL_FIELDS = ['name', 'client', 'address', 'phone', 'notes'] as const;
+export type Details = Partial<Record<(typeof DETAIL_FIELDS)[number], string>>;
+
+/** A project that exists, or one to create in the same action. */
+export type Destination = { projectId: string } | { newName: string };
+
+/** Enough for any trade's list, and well inside a record's size. */
+const PRICES_CARRIED = 200;
+
+function valid<T>({ value, error }: Reading<T>): T {
+  if (error !== undefined) throw new RecordError(error);
+  return value;
+}
+
+const cleaned = <Field extends keyof typeof TEXT_RULES>(texts: Partial<Record<Field, string>>) =>
+  Object.fromEntries(
+    Object.entries<string | undefined>(texts).flatMap(([field, typed]) =>
+      typed === undefined ? [] : [[field, valid(readText(TEXT_RULES[field as Field], typed))]],
+    ),
+  );
+
+/** The price last typed for each material, and the last tax rate, in any project. */
+function lastPrices(projects: readonly Project[]): Partial<Body<'project'>> {
+  const latest = new Map<string, Price>();
+  for (const price of projects.flatMap(({ prices }) => prices).sort((a, b) => b.at - a.at)) {
+    if (!latest.has(price.material)) latest.set(price.material, price);
+  }
+  const [taxed] = [...projects].sort((a, b) => b.taxedAt - a.taxedAt);
+  return {
+    prices: [...latest.values()].filter(({ cents }) => cents !== null).slice(0, PRICES_CARRIED),
+    taxRate: taxed?.taxRate ?? 0,
+    taxedAt: taxed?.taxedAt ?? 0,
+  };
+}
+
+/** Everything that a user can do to projects. Each resolves once it is stored, or rejects with a RecordError. */
+export function createOperations(records: RecordStore, library: Library, { now, newId }: Stamper) {
+  function projectAt(id: string): Project {
+    const project = library.project(id);
+    if (project?.standing === 'ordinary') return project;
+    throw new RecordError(
+      project?.standing === 'newer' ? `${NEEDS_UPDATE} this project.` : 'That project has been deleted.',
+    );
+  }
+
+  function savedAt(id: string): SavedCalculation {
+    const saved = library.calculation(id);
+    if (!saved) throw new RecordError('That calculation has been deleted.');
+    return saved;
+  }
+
+  function create(draft: Draft, details: Details): string {
+    const id = newId();
+    draft.put('project', id, { ...cleaned(details), createdAt: now(), ...lastPrices(library.projects()) });
+    return id;
+  }
+
+  /** Where a calculation goes: last in its project, whatever the clock says. */
+  function place(draft: Draft, to: Destination) {
+    if ('newName' in to) return { projectId: create(draft, { name: to.newName }), createdAt: now() };
+    const last = projectAt(to.projectId).calculations.at(-1);
+    return { projectId: to.projectId, createdAt: Math.max(now(), (last?.createdAt ?? 0) + 1) };
+  }
+
+  const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
+    records.edit((draft) => draft.put('project', id, changes(projectAt(id))));
+
+  const removeAll = (draft: Draft, ids: readonly string[]) => ids.flatMap((id) => draft.remove(id) ?? []);
+
+  return {
+    createProject: (details: Details & { name: string }) => records.edit((draft) => create(draft, details)),
+
+    editProject: (id: string, details: Details) => changeProject(id, () => cleaned(details)),
+
+    setArchived: (id: string, archived: boolean) => changeProject(id, () => ({ archived })),
+
+    duplicateProject: (id: string) =>
+      records.edit((draft) => {
+        const { name, calculations } = projectAt(id);
+        const projectId = newId();
+        draft.copy('project', id, projectId, {
+          name: withSuffix(name, 'copy'),
+          createdAt: now(),
+          archived: false,
+        });
+        for (const saved of calculations) draft.copy('calculation', saved.id, newId(), { projectId });
+        return projectId;
+      }),
+
+    /** The project goes last, so that a delete cut short leaves a project that can be deleted again. */
+    deleteProject: (id: string) =>
+      records.edit((draft) =>
+        removeAll(draft, [...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id]),
+      ),
+
+    deleteCalculation: (id: string) => records.edit((draft) => removeAll(draft, [id])),
+
+    undo: (removed: readonly Removed[]) =>
+      records.edit((draft) => [...removed].reverse().forEach((each) => draft.undo(each))),
+
+    save: (to: Destination, label: string, calculation: Calculation) =>
+      records.edit((draft) => {
+        const id = newId();
+        const placed = place(draft, to);
+        draft.put('calculation', id, { ...placed, ...cleaned({ label }), calculation });
+        return { id, projectId: placed.projectId };
+      }),
+
+    editCalculation: (
+      id: string,
+      {
+        label,
+        note,
+        ...rest
+      }: Partial<Pick<Body<'calculation'>, 'label' | 'note' | 'excluded' | 'calculation'>>,
+    ) =>
+      records.edit((draft) =>
+        draft.put('calculation', savedAt(id).id, { ...cleaned({ label, note }), ...rest }),
+      ),
+
+    /** Resolves to the project that it went to, as does a copy. */
+    moveCalculation: (id: string, to: Destination) =>
+      records.edit((draft) => {
+        const placed = place(draft, to);
+        draft.put('calculation', savedAt(id).id, placed);
+        return placed.projectId;
+      }),
+
+    copyCalculation: (id: string, to: Destination) =>
+      records.edit((draft) => {
+        const { label, projectId } = savedAt(id);
+        const placed = place(draft, to);
+        const renamed = placed.projectId === projectId && label ? { label: withSuffix(label, 'copy') } : {};
+        draft.copy('calculation', id, newId(), { ...placed, ...renamed });
+        return placed.projectId;
+      }),
+
+    setPrice: (id: string, material: string, cents: number | null) =>
+      changeProject(id, ({ prices }) => ({
+        prices: [...prices.filter((price) => price.material !== material), { material, cents, at: now() }],
+      })),
+
+    setTaxRate: (id: string, taxRate: number) => changeProject(id, () => ({ taxRate, taxedAt: now() })),
+
+    /** Changes the line with the same id, or else adds it. */
+    putExtra: (id: string, extra: Extra) =>
+      changeProject(id, ({ extras }) => ({
+        extras: extras.some((other) => other.id === extra.id)
+          ? extras.map((other) => (other.id === extra.id ? { ...other, ...extra } : other))
+          : [...extras, extra],
+      })),
+
+    removeExtra: (id: string, extraId: string) =>
+      changeProject(id, ({ extras }) => ({ extras: extras.filter((extra) => extra.id !== extraId) })),
+  };
+}

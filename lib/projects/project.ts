@@ -1,0 +1,38 @@
+import type { Calculation } from '@/lib/calculators/calculation';
+import { findCalculator } from '@/lib/calculators/catalogue';
+import type { Body } from '@/lib/records/bodies';
+import type { SyncState } from '@/lib/records/entry';
+
+export type SavedCalculation = Omit<Body<'calculation'>, 'calculation'> & {
+  id: string;
+  updatedAt: number;
+  syncState: SyncState;
+  /** Null when a newer release saved it in a form that this one can't read. */
+  calculation: Calculation | null;
+};
+
+export type Project = Body<'project'> & {
+  id: string;
+  /** A `newer` project was saved by a later release. `recovered` holds calculations whose project is gone. */
+  standing: 'ordinary' | 'newer' | 'recovered';
+  /** In the order that they were saved. */
+  calculations: SavedCalculation[];
+  /** The latest edit of the project or of any of its calculations. */
+  editedAt: number;
+  /** The worst of the project's and its calculations'. */
+  syncState: SyncState;
+};
+
+export const RECOVERED_ID = 'recovered';
+
+export const typeTitle = ({ calculation }: SavedCalculation): string =>
+  findCalculator(calculation?.type ?? '')?.title ?? 'Calculation';
+
+/** A label may be empty. */
+export const titleOf = (saved: SavedCalculation): string => saved.label || typeTitle(saved);
+
+/** Whether this release has the calculator that made it, at that version. */
+export function canReopen({ calculation }: SavedCalculation): boolean {
+  const entry = calculation && findCalculator(calculation.type);
+  return !!entry && calculation.inputVersion <= entry.load().version;
+}

@@ -1,0 +1,102 @@
+import { dataOf, portable, type Entry, type Portable } from '@/lib/records/entry';
+import type { RecordStore } from '@/lib/records/store';
+import { INSTALLED_SETTINGS, type Settings } from '@/lib/settings';
+
+import type { Backup } from './backup-file';
+import { withSuffix } from './text';
+
+/** `kept` is for what there can be only one of: the device's own differs from the backup's, and stays. */
+type Single = 'none' | 'restored' | 'kept';
+
+export type RestorePlan = {
+  /** Projects first, so that a restore cut short strands no calculation. */
+  records: Portable[];
+  /** What each project gains, for the preview. */
+  projects: { id: string; name: string; isNew: boolean; added: number; copies: number }[];
+  identical: number;
+  branding: Single;
+};
+
+/** The same text for the same content, in whatever order an editor left its keys. */
+const canonical = (value: unknown): string =>
+  JSON.stringify(value, (_key, part: unknown) =>
+    part && typeof part === 'object' && !Array.isArray(part)
+      ? Object.fromEntries(Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)))
+      : part,
+  );
+
+const sameContent = (a: Entry, b: Entry) =>
+  JSON.stringify(a.body) === JSON.stringify(b.body) || canonical(a.body) === canonical(b.body);
+
+/** The copy's id is the edit that it copies, so restoring the same file again finds it and adds no other. */
+function copyOf(entry: Entry, own: Entry): Portable {
+  const project = dataOf('project', entry);
+  const saved = dataOf('calculation', entry);
+  const body = Object.assign(
+    {},
+    entry.body,
+    project && { name: withSuffix(project.name, '(restored)') },
+    saved && {
+      label: withSuffix(saved.label, '(restored)'),
+      // Two versions of one room must not both be ordered.
+      excluded: saved.excluded || saved.projectId === dataOf('calculation', own)?.projectId,
+    },
+  );
+  return { ...portable(entry), id: entry.editId, editId: `${entry.editId.slice(0, 90)}.copy`, body };
+}
+
+export function planRestore(backup: Backup, stored: (id: string) => Entry | undefined): RestorePlan {
+  const live = (id: string) => (stored(id)?.deleted ? undefined : stored(id));
+  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none' };
+  const gains = new Map<string, RestorePlan['projects'][number]>();
+
+  function gainOf(id: string, newName?: string) {
+    const name = newName ?? dataOf('project', live(id))?.name ?? 'Recovered';
+    const gain = gains.get(id) ?? { id, name, isNew: newName !== undefined, added: 0, copies: 0 };
+    gains.set(id, gain);
+    return gain;
+  }
+
+  const isProject = (entry: Entry) => Number(entry.kind === 'project');
+  for (const entry of [...backup.records].sort((a, b) => isProject(b) - isProject(a))) {
+    const own = live(entry.id);
+    if (entry.kind === 'branding') {
+      if (!own) plan.records.push(portable(entry));
+      if (!own || !sameContent(own, entry)) plan.branding = own ? 'kept' : 'restored';
+    } else if (own && (live(entry.editId) || sameContent(own, entry))) {
+      plan.identical++;
+    } else {
+      const record = own ? copyOf(entry, own) : portable(entry);
+      plan.records.push(record);
+      const name = dataOf('project', entry)?.name ?? 'Project';
+      if (entry.kind === 'project') gainOf(record.id, own ? withSuffix(name, '(restored)') : name);
+      if (entry.kind === 'calculation') {
+        gainOf(dataOf('calculation', entry)?.projectId ?? '')[own ? 'copies' : 'added']++;
+      }
+    }
+  }
+  return { ...plan, projects: [...gains.values()] };
+}
+
+/** Plans again as it writes, since a sync may have run while the preview was open. */
+export const restoreRecords = (records: RecordStore, backup: Backup): Promise<RestorePlan> =>
+  records.edit((draft) => {
+    const plan = planRestore(backup, draft.get);
+    plan.records.forEach(draft.restore);
+    return plan;
+  });
+
+/** A setting comes back only where this device still has it as installed. */
+export function planSettings(backup: Backup, own: Settings): { changes: Partial<Settings>; outcome: Single } {
+  const [now, installed]: Record<string, unknown>[] = [own, INSTALLED_SETTINGS];
+  const differing = Object.entries(backup.settings ?? {}).filter(
+    ([name, value]) => value !== now?.[name] && value !== installed?.[name],
+  );
+  const free = differing.filter(
+    ([name]) => now?.[name] === installed?.[name] && !(name === 'wastePct' && own.wasteChosen),
+  );
+  return {
+    changes: Object.fromEntries(free),
+    outcome: free.length ? 'restored' : differing.length ? 'kept' : 'none',
+  };
+}
