@@ -4,11 +4,11 @@ import type { Row, Section } from '../calculation';
 import type { Answer } from '../definition';
 import { notesOn, warningsOn } from './advice';
 import { LETTERING, type Check } from './check';
-import { degrees } from './geometry';
 import type { Layout } from './layout';
 import { tripleName } from './triples';
 import {
   amount,
+  anglesOf,
   finding,
   formatAngle,
   instructions,
@@ -18,11 +18,6 @@ import {
   readingWords,
   VERDICT_WORDS,
 } from './wording';
-
-export function anglesOf({ AB, AD }: Layout): { B: string; D: string } {
-  const atB = degrees(Math.atan2(AD.valueOf(), AB.valueOf()));
-  return { B: formatAngle(atB), D: formatAngle(90 - atB) };
-}
 
 function tripleRows({ triples: { largest, nearest } }: Layout): Row[] {
   const rows = largest ? [{ label: 'Largest 3-4-5', value: tripleName(largest) }] : [];

@@ -1,7 +1,8 @@
+import type { Calculation } from '../calculation';
 import { defineCalculator } from '../definition';
 import { answerFor } from './answer';
 import { FIELDS } from './fields';
-import { solveLayout } from './layout';
+import { solveLayout, type Layout } from './layout';
 import { extendRun } from './run';
 
 export const rightAngle = defineCalculator({
@@ -13,3 +14,10 @@ export const rightAngle = defineCalculator({
     return 'errors' in layout ? layout : answerFor(layout);
   },
 });
+
+/** The layout behind a stored calculation, for drawing. Null if this version can't read it. */
+export function layoutOf(calculation: Calculation): Layout | null {
+  const input = rightAngle.inputOf(calculation);
+  const layout = input && solveLayout(input, calculation.settings.fractionDenom);
+  return layout && !('errors' in layout) ? layout : null;
+}

@@ -8,7 +8,7 @@ import type { Layout } from './layout';
 const shown = (form: Form, name: 'mode' | 'a' | 'b' | keyof typeof READING_FIELDS) =>
   showField(FIELDS[name], textAt(form, name));
 
-const layoutOf = (form: Form) => [shown(form, 'mode'), shown(form, 'a'), shown(form, 'b')].join();
+const layoutKey = (form: Form) => [shown(form, 'mode'), shown(form, 'a'), shown(form, 'b')].join();
 
 const readingOf = (form: Form): Record<string, string> =>
   Object.fromEntries(
@@ -20,7 +20,7 @@ const readingOf = (form: Form): Record<string, string> =>
 
 /** A new reading of the same layout moves the one on show into the run. A new layout starts a new run. */
 export function extendRun(form: Form, previous: Form | null): Changes {
-  if (!previous || layoutOf(previous) !== layoutOf(form)) return { earlier: [] };
+  if (!previous || layoutKey(previous) !== layoutKey(form)) return { earlier: [] };
   const earlier = itemsAt(previous, 'earlier');
   const last = readingOf(previous);
   const taken = Object.values(last).some(Boolean);

@@ -3,6 +3,7 @@ import type Fraction from 'fraction.js';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 
 import { LETTERING, type Check, type Move, type TapedLine, type Verdict } from './check';
+import { degrees } from './geometry';
 import type { Layout } from './layout';
 import { marksOf } from './triples';
 
@@ -16,7 +17,12 @@ export const VERDICT_WORDS: Record<Verdict, string> = {
 /** An error or a move without its sign, which the words or the arrow carry. */
 export const amount = (inches: Fraction): string => formatExactLength(inches.abs());
 
-export const formatAngle = (degrees: number): string => `${Number(degrees.toFixed(2))}°`;
+export const formatAngle = (angle: number): string => `${Number(angle.toFixed(2))}°`;
+
+export function anglesOf({ AB, AD }: Layout): { B: string; D: string } {
+  const atB = degrees(Math.atan2(AD.valueOf(), AB.valueOf()));
+  return { B: formatAngle(atB), D: formatAngle(90 - atB) };
+}
 
 export const offWords = ({ off }: TapedLine): string =>
   off.equals(0) ? 'on the mark' : `${amount(off)} ${off.gt(0) ? 'long' : 'short'}`;
@@ -115,4 +121,32 @@ export function pullingSteps({ triples, held }: Layout): string[] {
     `Pull the tape between the two marks. Hold ${base}, and swing ${overA} until it reads ${amount(marks.across)}.`,
     `Fix ${overA}, then check the whole diagonal BD.`,
   ];
+}
+
+/** Where the largest 3-4-5's marks go, or null when none fits. */
+export function marksWords({ triples: { largest, fourOn } }: Layout): string | null {
+  if (!largest) return null;
+  const { AB, AD, across } = marksOf(largest, fourOn);
+  return `3-4-5 marks: ${amount(AB)} on AB, ${amount(AD)} on AD, ${amount(across)} apart`;
+}
+
+/** The drawing, for a screen reader. */
+export function drawingWords(layout: Layout): string {
+  const { mode, held, AB, AD, diagonal, precision, check } = layout;
+  const { base, end, overA } = LETTERING[held];
+  const [near, far] = held === 'a' ? ['left', 'right'] : ['right', 'left'];
+  const corners = `A is near ${near}, ${end} near ${far}, ${overA} far ${near}`;
+  const marks = marksWords(layout);
+  return [
+    mode === 'rectangle'
+      ? `Drawing of a rectangle. ${corners} and C far ${far}.`
+      : `Drawing of a corner. ${corners}.`,
+    `AB is ${amount(AB)} and AD is ${mode === 'side' ? formatLength(AD, precision) : amount(AD)}.`,
+    mode !== 'side' && `${base} is held.`,
+    `The true diagonal is ${formatLength(diagonal, precision)}.`,
+    check && `Measured: ${readingWords(check)}. ${instructions(layout, check).join(' ')}`,
+    marks && `${marks}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
