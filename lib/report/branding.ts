@@ -1,18 +1,13 @@
-import * as v from 'valibot';
+import type { Reading } from '@/lib/measure/reading';
+import { readText, TEXT_RULES } from '@/lib/projects/text';
 
-const line = (label: string, max: number) =>
-  v.pipe(
-    v.string(),
-    v.transform((text) => text.replace(/\s+/g, ' ').trim()),
-    v.check((text) => [...text].length <= max, `${label} takes at most ${max} characters`),
-  );
+export const readCompanyName = (typed: string): Reading<string> =>
+  readText({ label: 'Company name', max: 80 }, typed);
 
-/** What a user may type. The phone number is only printed, so any way of writing one will do. */
-export const BRANDING_TEXT = {
-  companyName: line('Company name', 80),
-  companyPhone: v.pipe(
-    line('Phone', 40),
-    v.check((text) => !text || /\p{Nd}/u.test(text), 'Phone needs digits, as in 555-010-0123'),
-  ),
-};
-export type BrandingText = keyof typeof BRANDING_TEXT;
+/** The number is only printed, so any way of writing one will do. */
+export function readCompanyPhone(typed: string): Reading<string> {
+  const reading = readText(TEXT_RULES.phone, typed);
+  return reading.value && !/\p{Nd}/u.test(reading.value)
+    ? { error: 'Phone needs digits, as in (406) 555-0123' }
+    : reading;
+}

@@ -44,7 +44,7 @@ dd { text-align: right; }
 .warning { padding: 4pt 8pt; border-left: 3pt solid ${WARNING.text}; background: ${WARNING.fill}; color: ${WARNING.text}; }
 .note { font-size: 0.9em; color: ${GREY}; }
 .long .sides { display: block; }
-.long dl { margin-bottom: 6pt; font-size: 0.85em; }
+.long dl { margin-bottom: 6pt; font-size: 0.8em; line-height: 1.25; }
 .long dl > div, .long dt, .long dd { display: inline; border: 0; }
 .long dt { font-weight: bold; }
 .long dd { margin-right: 0.8em; }
@@ -54,7 +54,7 @@ th, td { padding: 4pt 0 4pt 12pt; border-bottom: 1px solid ${RULE}; text-align: 
 tr > :first-child { padding-left: 0; text-align: left; overflow-wrap: anywhere; }
 tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
-.totals > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
+.totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
 @media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 11pt; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }

@@ -1,29 +1,28 @@
-import { goldQuantity, type Calculation, type Row, type Section } from '@/lib/calculators/calculation';
-import { findCalculator } from '@/lib/calculators/catalogue';
+import { format } from 'date-fns/format';
+
+import { goldQuantity, type Row, type Section } from '@/lib/calculators/calculation';
 import { describeInputs } from '@/lib/calculators/describe';
+import { formatCount } from '@/lib/measure/format';
+import { formatMoney, formatTaxRate } from '@/lib/projects/money';
+import { orderFor, quantityText, type Order, type OrderLine } from '@/lib/projects/order';
+import { missingFromOrder } from '@/lib/projects/order-export';
+import { titleOf, typeTitle, type Project, type SavedCalculation } from '@/lib/projects/project';
+import { withSuffix } from '@/lib/projects/text';
 
 import { html, type Markup } from './markup';
 import { PAPER_STYLE } from './paper';
 
-export type ReportItem = { label: string; excluded: boolean; calculation: Calculation };
-
-export type ReportOrder = {
-  lines: { name: string; detail: string; quantity: string; price: string; cost: string }[];
-  /** Null leaves every price out. */
-  totals: Row[] | null;
-  notes: string[];
-};
-
 export type Report = {
-  /** A browser suggests it as the name of the saved file. */
-  title: string;
+  project: Project;
+  /** The logo is a data address. */
   company: { name: string; phone: string; logo: string | null };
-  project: { name: string; client: string; address: string };
-  date: string;
-  items: ReportItem[];
-  order: ReportOrder;
-  warnings: string[];
+  date: Date;
+  withPrices: boolean;
 };
+
+/** The file's name, without its extension. A long project name gives way to the date. */
+export const reportName = ({ project, date }: Pick<Report, 'project' | 'date'>): string =>
+  withSuffix(project.name, format(date, 'yyyy-MM-dd'));
 
 // Past this many lines in a column, a calculation's rows run on as text, so that it still fits one page.
 const MAX_LINES = 32;
@@ -60,19 +59,28 @@ function letterhead({ name, phone, logo }: Report['company']): Markup | null {
   </header>`;
 }
 
-function calculationCard({ label, excluded, calculation }: ReportItem): Markup {
-  const { type, results, warnings } = calculation;
-  const kind = findCalculator(type)?.title ?? type;
+function calculationCard(saved: SavedCalculation): Markup {
+  const { label, excluded, calculation } = saved;
+  if (!calculation) {
+    return html`<article class="calculation">
+      <h3>${titleOf(saved)}</h3>
+      <p class="soft">Saved by a newer version of the app, which is needed to print it.</p>
+    </article>`;
+  }
+  const { results, warnings } = calculation;
   const sides = [
     [{ title: 'Inputs', rows: describeInputs(calculation) }],
     [{ title: 'Results', rows: results.figures }, ...results.sections],
   ];
   const long = sides.some((sections) => linesOf(sections) > MAX_LINES);
-  const caption = [label && kind, excluded ? 'Alternative, not in the order list' : results.goldLabel];
+  const caption = [
+    label && typeTitle(saved),
+    excluded ? 'Alternative, not in the order list' : results.goldLabel,
+  ];
   return html`<article class="calculation${long && ' long'}">
     <div class="across">
       <div>
-        <h3>${label || kind}</h3>
+        <h3>${titleOf(saved)}</h3>
         <p class="soft">${caption.filter(Boolean).join(' · ')}</p>
       </div>
       <p class="gold">${goldQuantity(calculation)}</p>
@@ -84,27 +92,43 @@ function calculationCard({ label, excluded, calculation }: ReportItem): Markup {
   </article>`;
 }
 
+const money = (cents: number | null) => (cents === null ? '–' : formatMoney(cents));
+
+function totals({ subtotal, taxRate, tax, total, unpriced }: NonNullable<Order['cost']>): Markup {
+  const taxed = [
+    { label: 'Subtotal', value: money(subtotal) },
+    { label: `Tax ${formatTaxRate(taxRate)}%`, value: money(tax) },
+  ];
+  return html`<div class="totals">
+    <dl>${rowList([...(taxRate ? taxed : []), { label: 'Total', value: money(total) }])}</dl>
+    ${noteList(unpriced ? [`Leaves out ${formatCount(unpriced, 'line')} with no price.`] : [])}
+  </div>`;
+}
+
 // prettier-ignore
-function orderList({ lines, totals, notes }: ReportOrder): Markup | null {
-  if (!lines.length) return null;
+const orderRow = (line: OrderLine, priced: boolean) => html`<tr>
+  <th scope="row">${line.name}</th>
+  <td><span class="gold">${quantityText(line)}</span></td>
+  ${priced && html`<td>${money(line.cents)}</td><td>${money(line.totalCents)}</td>`}
+</tr>`;
+
+// prettier-ignore
+function orderList(order: Order, withPrices: boolean): Markup | null {
+  if (!order.lines.length) return null;
+  const cost = withPrices && order.cost;
   return html`<h2>Order list</h2>
+    ${warningList(order.unreadable ? [missingFromOrder(order)] : [])}
     <table>
-      <thead><tr><th>Material</th><th>Quantity</th>${totals && html`<th>Each</th><th>Amount</th>`}</tr></thead>
-      <tbody>${lines.map(({ name, detail, quantity, price, cost }) => html`
-        <tr>
-          <th scope="row">${name}${detail && html`<p class="note">${detail}</p>`}</th>
-          <td><span class="gold">${quantity}</span></td>
-          ${totals && html`<td>${price}</td><td>${cost}</td>`}
-        </tr>`)}
-      </tbody>
+      <thead><tr><th>Material</th><th>Quantity</th>${cost && html`<th>Each</th><th>Amount</th>`}</tr></thead>
+      <tbody>${order.lines.map((line) => orderRow(line, !!cost))}</tbody>
     </table>
-    ${totals && html`<dl class="totals">${rowList(totals)}</dl>`}
-    ${noteList(notes)}`;
+    ${cost && totals(cost)}`;
 }
 
 /** The one document behind the preview and the PDF. It runs no script and fetches nothing. */
-export function reportHtml({ title, company, project, date, items, order, warnings }: Report): string {
-  const details = [project.client, project.address, date].filter(Boolean);
+export function reportHtml({ project, company, date, withPrices }: Report): string {
+  const { client, address, calculations } = project;
+  const details = [client, address, format(date, 'MMMM d, yyyy')].filter(Boolean);
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -115,7 +139,7 @@ export function reportHtml({ title, company, project, date, items, order, warnin
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
         />
-        <title>${title}</title>
+        <title>${reportName({ project, date })}</title>
         <style>
           ${PAPER_STYLE}
         </style>
@@ -124,8 +148,9 @@ export function reportHtml({ title, company, project, date, items, order, warnin
         <main>
           ${letterhead(company)}
           <h1>${project.name}</h1>
-          ${details.map((detail) => html`<p class="soft">${detail}</p>`)} ${warningList(warnings)}
-          ${orderList(order)} ${items.length > 0 && html`<h2>Calculations</h2>`} ${items.map(calculationCard)}
+          ${details.map((detail) => html`<p class="soft">${detail}</p>`)}
+          ${orderList(orderFor(project), withPrices)}
+          ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map(calculationCard)}
         </main>
       </body>
     </html>`.markup;
