@@ -1,0 +1,116 @@
+import { boardId, type Board } from '../boards';
+import type { Job } from '../fields';
+import { NARROW_RIP, sheetLength, sheetWidth } from './runs';
+import { layOut, type Layout, type Placed } from './search';
+import { heightOf, sheetsByArea, surfacesOf, type Box, type Surface } from './surfaces';
+
+export const MAX_SURFACE_SHEETS = 400;
+export const MAX_PLAN_SHEETS = 2000;
+
+/** The rectangle to cut; rakes and openings are then cut out of it. */
+export type Piece = Box & {
+  letter: string;
+  surface: Surface;
+  layer: number;
+  narrow: boolean;
+  /** Its sheet's number, and its place in that sheet. */
+  sheet: number;
+  cutAt: { x: number; y: number };
+};
+
+/** An end joint that breaks a rule, because no layout of its surface was found that keeps them all. */
+export type MarkedJoint = { layer: number; x: number; y0: number; y1: number; fault: 'stagger' | 'corner' };
+
+export type Drawing = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[] };
+export type Sheet = { number: number; board: Board; pieces: Piece[] };
+
+export type Plan = {
+  /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
+  drawings: Drawing[];
+  sheets: Sheet[];
+  tooLarge: { surface: Surface; limit: 'surface' | 'plan' }[];
+};
+
+// I and O read as digits on a pencilled offcut.
+const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+const letterAt = (at: number): string =>
+  (at < LETTERS.length ? '' : letterAt(Math.floor(at / LETTERS.length) - 1)) +
+  LETTERS.charAt(at % LETTERS.length);
+
+function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
+  const groups = new Map<Key, [Item, ...Item[]]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return groups;
+}
+
+function markedJoints({ joints }: Layout) {
+  return [...joints].flatMap(([run, own]) =>
+    own.flatMap((x) => {
+      const { surface, layer, y0, y1 } = run;
+      // Of two joints in line, the one that is hung later carries the mark.
+      const linedUp = run.beside.some(
+        (other) => (layer - other.layer || other.y0 - y0) > 0 && joints.get(other)?.includes(x),
+      );
+      const faults = [
+        ...(linedUp ? ['stagger' as const] : []),
+        ...(run.tight.has(x) ? ['corner' as const] : []),
+      ];
+      return faults.map((fault) => ({ surface, joint: { layer, x, y0, y1, fault } }));
+    }),
+  );
+}
+
+const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
+  a.run.layer - b.run.layer || b.run.y0 - a.run.y0 || a.x0 - b.x0;
+
+export function planJob(job: Job): Plan {
+  const tooLarge: Plan['tooLarge'] = [];
+  let room = MAX_PLAN_SHEETS;
+  const surfaces = surfacesOf(job).filter((surface) => {
+    const sheets = sheetsByArea(surface);
+    // A long sliver takes few sheets but many pieces.
+    const spans = Math.max(surface.length / sheetLength(surface), heightOf(surface) / sheetWidth(surface));
+    const size = Math.max(sheets, spans * surface.layers);
+    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : size > room ? 'plan' : null;
+    if (limit) tooLarge.push({ surface, limit });
+    else room -= size;
+    return !limit;
+  });
+
+  const layouts = [...groupBy(surfaces, ({ board }) => boardId(board)).values()].map(layOut);
+  const placed = groupBy(
+    layouts.flatMap((layout) => layout.placed),
+    ({ blank }) => blank.run.surface,
+  );
+  const marked = groupBy(layouts.flatMap(markedJoints), ({ surface }) => surface);
+
+  const sheets = new Map<string, Sheet>();
+  let lettered = 0;
+  const drawings = surfaces.map((surface) => ({
+    surface,
+    marked: marked.get(surface)?.map(({ joint }) => joint) ?? [],
+    pieces: (placed.get(surface)?.sort(hangingOrder) ?? []).map(
+      ({ blank: { run, ...box }, sheet: at, x, y }) => {
+        const key = `${boardId(surface.board)}:${at}`;
+        const sheet = sheets.get(key) ?? { number: sheets.size + 1, board: surface.board, pieces: [] };
+        const piece = {
+          ...box,
+          letter: letterAt(lettered++),
+          surface,
+          layer: run.layer,
+          narrow: box.y1 - box.y0 < NARROW_RIP,
+          sheet: sheet.number,
+          cutAt: { x, y },
+        };
+        sheets.set(key, sheet);
+        sheet.pieces.push(piece);
+        return piece;
+      },
+    ),
+  }));
+  return { drawings, sheets: [...sheets.values()], tooLarge };
+}

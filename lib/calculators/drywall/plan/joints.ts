@@ -1,0 +1,85 @@
+import { cheapestCut, takeCut, type Cut, type Pile, type Stock } from './offcuts';
+import { blankFor, sheetLength, type Run } from './runs';
+
+/** The end joints of each run, left to right. */
+export type Joints = Map<Run, readonly number[]>;
+
+// In sheets. Any fault outweighs any board, and stagger is given up before corner clearance.
+export const LINED_UP = 1e3;
+export const AT_CORNER = 1e7;
+
+function faultAt(run: Run, x: number, joints: Joints): number {
+  let fault = run.tight.has(x) ? AT_CORNER : 0;
+  for (const other of run.beside) if (joints.get(other)?.includes(x)) fault += LINED_UP;
+  return fault;
+}
+
+/** Each pair of joints that line up counts once. */
+export function faultsIn(runs: readonly Run[], joints: Joints): number {
+  const earlier: Joints = new Map();
+  let faults = 0;
+  for (const run of runs) {
+    const own = joints.get(run) ?? [];
+    for (const x of own) faults += faultAt(run, x, earlier);
+    earlier.set(run, own);
+  }
+  return faults;
+}
+
+/** Hangs each run from one end, always with the longest piece that breaks the fewest rules. */
+export function longestPieces(runs: readonly Run[], start: 'left' | 'right'): Joints {
+  const joints: Joints = new Map();
+  for (const run of runs) {
+    const longest = sheetLength(run.surface);
+    const [studs, first, last] =
+      start === 'left' ? [run.studs, run.x0, run.x1] : [[...run.studs].reverse(), run.x1, run.x0];
+    const own: number[] = [];
+    for (let from = first, ahead = 0; Math.abs(last - from) > longest; own.push(from)) {
+      const reached = studs
+        .slice(ahead, ahead + Math.ceil(longest / run.surface.bay))
+        .filter((x) => Math.abs(x - from) <= longest);
+      from = reached.reduce((best, x) => (faultAt(run, x, joints) <= faultAt(run, best, joints) ? x : best));
+      ahead += reached.indexOf(from) + 1;
+    }
+    joints.set(
+      run,
+      own.sort((a, b) => a - b),
+    );
+  }
+  return joints;
+}
+
+type Stop = { x: number; cost: number; pile: Pile; before: Stop | null };
+
+/**
+ * The cheapest end joints for one run, given those of its neighbours: a shortest path from stud to stud.
+ * Each stop carries the offcuts left on the way to it, so a piece can come from the sheet before it.
+ */
+export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, jointCost: number) {
+  const stops: Stop[] = [{ x: run.x0, cost: 0, pile, before: null }];
+  for (const x of [...run.studs, run.x1]) {
+    let best: { before: Stop; cut: Cut; cost: number; height: number } | null = null;
+    for (let at = stops.length - 1; at >= 0; at--) {
+      const before = stops[at];
+      if (!before || x - before.x > stock.length) break;
+      const blank = blankFor(run, before.x, x);
+      const height = blank.y1 - blank.y0;
+      const cut = cheapestCut(stock, before.pile, x - before.x, height);
+      const cost = before.cost + cut.loss;
+      // A tie goes to the longer first piece, as a hanger would start.
+      if (!best || cost < best.cost - 1e-6) best = { before, cut, cost, height };
+    }
+    if (!best) continue;
+    const { before, cut, cost, height } = best;
+    stops.push({
+      x,
+      cost: cost + (x < run.x1 ? jointCost + faultAt(run, x, joints) : 0),
+      pile: takeCut(stock, before.pile, cut, x - before.x, height),
+      before,
+    });
+  }
+  const end = stops.at(-1);
+  const chosen: number[] = [];
+  for (let stop = end?.before; stop?.before; stop = stop.before) chosen.push(stop.x);
+  return { chosen: chosen.reverse(), pile: end?.pile ?? pile };
+}

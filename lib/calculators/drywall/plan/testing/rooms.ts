@@ -1,0 +1,160 @@
+import fc from 'fast-check';
+
+import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { readForm } from '@/lib/calculators/read-form';
+import { INSTALLED_SETTINGS } from '@/lib/settings';
+
+import { ceilingLine } from './check-plan';
+
+export function jobFrom(form) {
+  const { input, errors } = readForm(DRYWALL_FIELDS, form, INSTALLED_SETTINGS);
+  if (errors.length) throw new Error(JSON.stringify(errors));
+  return input;
+}
+
+const text = (inches) => `${inches}"`;
+
+/** The form that a user would fill in for a room given in plain inches. */
+export const formOf = ({ walls, covering, ceiling }) => ({
+  mode: 'walls',
+  sheet: covering.size,
+  board: covering.type,
+  layers: String(covering.layers),
+  framing: String(covering.bay),
+  walls: walls.map(({ length, height, peak, rightHeight, bothFaces }) => ({
+    length: text(length),
+    height: text(height),
+    bothFaces: bothFaces ? 'yes' : 'no',
+    ...(peak && { shape: 'gable', peak: text(peak) }),
+    ...(rightHeight && { shape: 'raked', rightHeight: text(rightHeight) }),
+  })),
+  openings: walls.flatMap(({ holes }, at) =>
+    holes.map(({ left, right, bottom, top }) => ({
+      wall: String(at + 1),
+      position: text(left),
+      width: text(right - left),
+      sill: text(bottom),
+      height: text(top - bottom),
+    })),
+  ),
+  ...(ceiling && {
+    ceilingShape: ceiling.rise ? 'vaulted' : 'flat',
+    ceilingLength: text(ceiling.length),
+    ceilingWidth: text(ceiling.width),
+    ceilingRise: text(ceiling.rise),
+    joists: ceiling.turned ? 'long' : 'short',
+    ceilingBoard: ceiling.covering.type,
+    ceilingSheet: ceiling.covering.size,
+    ceilingLayers: String(ceiling.covering.layers),
+    ceilingFraming: String(ceiling.covering.bay),
+  }),
+});
+
+/** Any sixteenth, with plenty of values on or just off the framing and the seams, where the rules bite. */
+const inches = (least, most) =>
+  fc.oneof(
+    fc.noBias(fc.integer({ min: least * 16, max: most * 16 })).map((sixteenths) => sixteenths / 16),
+    fc
+      .tuple(
+        fc.noBias(fc.integer({ min: least, max: most })),
+        fc.constantFrom(0, 0, 0, 1 / 16, 1.125, 1.5, 2, 4),
+      )
+      .map(([whole, over]) => Math.max(least, whole - (whole % 8) + over)),
+  );
+
+const covering = fc.record({
+  size: fc.constantFrom('4x8', '4x8', '4x8', '4x9', '4x10', '4x12', '4x14', '4x16', '54x12'),
+  type: fc.constantFrom('regular', 'typeX'),
+  layers: fc.constantFrom(1, 1, 2),
+  bay: fc.constantFrom(16, 24),
+});
+
+const holes = (length, count) =>
+  fc.array(
+    fc
+      .tuple(inches(0, length), inches(6, 120), fc.oneof(fc.constant(0), inches(0, 90)), inches(6, 96))
+      .map(([left, width, bottom, height]) => ({ left, right: left + width, bottom, top: bottom + height })),
+    { maxLength: count, size: 'max' },
+  );
+
+/** Drops the openings that don't fit, or that overlap an earlier one. */
+function withFittingHoles(wall) {
+  const { length, height, peak, rightHeight = height } = wall;
+  const face = { length, tops: [height, peak ?? (height + rightHeight) / 2, rightHeight] };
+  const kept = [];
+  for (const hole of wall.holes) {
+    const fits =
+      hole.right <= length && [hole.left, hole.right].every((x) => hole.top <= ceilingLine(face, x));
+    const clear = kept.every(
+      (other) =>
+        other.right <= hole.left ||
+        hole.right <= other.left ||
+        other.top <= hole.bottom ||
+        hole.top <= other.bottom,
+    );
+    if (fits && clear) kept.push(hole);
+  }
+  return { ...wall, holes: kept };
+}
+
+const wall = fc
+  .tuple(
+    fc.record({
+      length: inches(4, 400),
+      height: inches(20, 150),
+      bothFaces: fc.boolean(),
+      holes: holes(300, 12),
+    }),
+    fc.constantFrom('level', 'level', 'gable', 'raked'),
+    inches(1, 120),
+  )
+  .map(([plain, shape, more]) =>
+    withFittingHoles({
+      ...plain,
+      ...(shape === 'gable' && { peak: plain.height + more }),
+      ...(shape === 'raked' && { rightHeight: more + 20 }),
+    }),
+  );
+
+export const anyRoom = fc.record({
+  covering,
+  walls: fc.array(wall, { minLength: 1, maxLength: 4 }),
+  ceiling: fc.option(
+    fc.record({
+      length: inches(20, 400),
+      width: inches(20, 300),
+      rise: fc.oneof(fc.constant(0), inches(12, 96)),
+      turned: fc.boolean(),
+      covering,
+    }),
+  ),
+});
+
+/** An 8' wall on 24" studs with narrow windows whose jambs crowd the studs: these often have no clean plan. */
+export const crowdedWall = fc
+  .tuple(
+    inches(97, 190),
+    fc.array(
+      fc.tuple(
+        fc.constantFrom(24, 48, 72, 96, 120, 144),
+        fc.constantFrom(10, 24),
+        fc.constantFrom(20, 30, 60),
+      ),
+      {
+        minLength: 2,
+        maxLength: 8,
+      },
+    ),
+  )
+  .map(([length, windows]) =>
+    withFittingHoles({
+      length,
+      height: 96,
+      holes: windows.map(([left, width, bottom]) => ({
+        left,
+        right: left + width,
+        bottom,
+        top: bottom + 22,
+      })),
+    }),
+  );
