@@ -6,6 +6,7 @@ export const colour = {
   card: '#1A2540',
   well: '#0F1829',
   edge: '#FFFFFF1A',
+  chipEdge: '#FFFFFF33',
   inputEdge: '#6B7A99',
   scrim: '#03060ED9',
   text: '#F0F4FF',
@@ -44,7 +45,8 @@ export const typeface = {
 } as const;
 
 export const typeSize = {
-  gold: 52,
+  gold: 56,
+  longGold: 48,
   figure: 22,
   input: 20,
   title: 18,

@@ -1,3 +1,4 @@
+import { formatCount } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { goldQuantity, type Calculation, type Row } from './calculation';
@@ -29,6 +30,24 @@ export function describeInputs({ type, inputs, settings }: Calculation): Row[] {
   const fields = findCalculator(type)?.load().fields ?? {};
   const form = fillForm(fields, restoreForm(fields, inputs), settings);
   return describeGroup(fields, form, form, settings);
+}
+
+/** Enough of the inputs to tell one calculation from the next: 12' × 10' × 8'. */
+export function briefInputs({ type, inputs, results }: Calculation): string {
+  const fields = findCalculator(type)?.load().fields ?? {};
+  const form = restoreForm(fields, inputs);
+  const measurements = Object.entries(fields).flatMap(([name, field]) => {
+    if (field.fold || field.hidden) return [];
+    if (field.kind === 'list')
+      return itemsAt(form, name).length
+        ? formatCount(itemsAt(form, name).length, field.itemLabel.toLowerCase())
+        : [];
+    return field.kind === 'length' || field.kind === 'decimal'
+      ? showField(field, textAt(form, name)) || []
+      : [];
+  });
+  const allLengths = measurements.every((text) => /['"]$/.test(text));
+  return measurements.join(allLengths ? ' × ' : ', ') || results.goldLabel;
 }
 
 const line = ({ label, value }: Row) => `${label}: ${value}`;

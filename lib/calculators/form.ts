@@ -1,6 +1,6 @@
 import type { CalculationSettings } from '@/lib/settings';
 
-import type { Field, Fields, Form, SingleField } from './fields';
+import { isKeyed, type Field, type Fields, type Form, type SingleField } from './fields';
 import { readChoice, readToggle } from './read-field';
 
 /** A field's place in a form: `height`, or `walls.2.height` inside a list. */
@@ -90,3 +90,22 @@ export const activeFields = (fields: Fields, own: Form, whole: Form = own): [str
 /** Only the entries whose fields pass `keep`. */
 export const keepEntries = (fields: Fields, form: Form, keep: (field: Field) => boolean | undefined): Form =>
   Object.fromEntries(Object.entries(form).filter(([name]) => fields[name] && keep(fields[name])));
+
+/** The fields that the keypad's Next key runs through from `path`: its neighbours in the same fold or list. */
+export function keypadRun(fields: Fields, form: Form, path: Path): Path[] {
+  const inRun = ([, field]: [string, Field]) =>
+    isKeyed(field) && !field.hidden && !('stepper' in field && field.stepper);
+  const [name = ''] = path.split('.');
+  const top = fields[name];
+  const run =
+    top?.kind === 'list'
+      ? itemsAt(form, name).flatMap((item, at) =>
+          activeFields(top.fields, item, form)
+            .filter((entry) => inRun(entry) && entry[1].fold === fieldAt(fields, path)?.fold)
+            .map(([inner]) => `${name}.${at}.${inner}`),
+        )
+      : activeFields(fields, form)
+          .filter((entry) => inRun(entry) && entry[1].fold === top?.fold)
+          .map(([other]) => other);
+  return run.includes(path) ? run : [path];
+}

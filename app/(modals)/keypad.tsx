@@ -1,0 +1,1 @@
+export { KeypadSheet as default } from '@/components/keypad/KeypadSheet';

@@ -1,0 +1,1 @@
+export { SandboxSheet as default } from '@/components/paywall/SandboxSheet';

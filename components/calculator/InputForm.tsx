@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Fold } from '@/components/ui/Fold';
+import { Labelled } from '@/components/ui/Labelled';
+import { gap } from '@/constants/tokens';
+import type { Preset } from '@/lib/calculators/definition';
+import type { Field, Form } from '@/lib/calculators/fields';
+import { activeFields, itemsAt, textAt } from '@/lib/calculators/form';
+import { showField } from '@/lib/calculators/read-field';
+
+import { FieldGrid } from './FieldGrid';
+import { FieldInput } from './FieldInput';
+import { useFormActions, useFormState } from './form-context';
+
+type Named = [name: string, field: Field];
+
+function Fields({ fields }: { fields: Named[] }) {
+  const { editors } = useFormActions().views;
+  return (
+    <FieldGrid>
+      {fields.map(([name]) => {
+        const Editor = editors?.[name];
+        return Editor ? (
+          <View key={name} style={styles.whole}>
+            <Editor />
+          </View>
+        ) : (
+          <FieldInput key={name} path={name} />
+        );
+      })}
+    </FieldGrid>
+  );
+}
+
+/** A closed fold says what it holds, so that nothing changes the answer unseen. */
+function summarise(fields: Named[], form: Form): string {
+  return fields
+    .flatMap(([name, field]) => {
+      if (field.kind === 'list')
+        return itemsAt(form, name).length ? `${field.label}: ${itemsAt(form, name).length}` : [];
+      const value = showField(field, textAt(form, name));
+      if (field.kind === 'toggle') return value === 'Yes' ? field.label : [];
+      return value ? `${field.label}: ${value}` : [];
+    })
+    .join(' · ');
+}
+
+function Presets({ presets }: { presets: readonly Preset[] }) {
+  const { edit } = useFormActions();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.presets}
+      contentContainerStyle={styles.presetRow}
+    >
+      {presets.map(({ label, changes }) => (
+        <Chip
+          key={label}
+          label={label}
+          spokenLabel={`Preset: ${label}`}
+          icon="flash-outline"
+          grow
+          onPress={() => edit(changes)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+export const InputForm = memo(function InputForm({ presets = [] }: { presets?: readonly Preset[] }) {
+  const { fields, views } = useFormActions();
+  const { form, errors, refusals } = useFormState();
+  const shown = activeFields(fields, form).filter(([name, field]) => !field.hidden && name !== 'mode');
+  const inFold = (fold: string | undefined) => shown.filter(([, field]) => field.fold === fold);
+  const folds = [...new Set(shown.flatMap(([, field]) => field.fold ?? []))];
+  const fieldOf = (path: string) => fields[path.split('.')[0] ?? ''];
+  const offered = presets.filter((preset) => preset.when?.(form) ?? true);
+
+  return (
+    <>
+      <FieldInput path="mode" />
+      {offered.length > 0 && <Presets presets={offered} />}
+      <Card>
+        {views.AboveInputs && <views.AboveInputs />}
+        <Fields fields={inFold(undefined)} />
+        {/* A link can give a bad value to a field that has no control here. */}
+        {errors
+          .filter(({ path }) => fieldOf(path)?.hidden)
+          .map(({ path, message }) => (
+            <Labelled key={path} error={message} attention={refusals} />
+          ))}
+      </Card>
+      {folds.map((fold) => (
+        <Fold
+          key={fold}
+          title={fold}
+          summary={summarise(inFold(fold), form)}
+          demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
+        >
+          <Fields fields={inFold(fold)} />
+        </Fold>
+      ))}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  presets: { flexGrow: 0 },
+  presetRow: { flexGrow: 1, gap: gap.sm },
+});

@@ -1,0 +1,43 @@
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Heading } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { colour, gap } from '@/constants/tokens';
+import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
+import { briefInputs } from '@/lib/calculators/describe';
+import { formatWhen } from '@/lib/when';
+import { useRecent } from '@/stores/records';
+
+const FIRST_FEW = 3;
+
+type Props = { type: string; onRestore: (calculation: Calculation) => void };
+
+export const RecentList = memo(function RecentList({ type, onRestore }: Props) {
+  const recent = useRecent(type);
+  const [all, setAll] = useState(false);
+  if (!recent.length) return null;
+  return (
+    <View style={styles.list}>
+      <Heading>Recent</Heading>
+      {recent.slice(0, all ? undefined : FIRST_FEW).map(({ id, createdAt, calculation }) => (
+        <ListRow
+          key={id}
+          testID="recent-row"
+          title={briefInputs(calculation)}
+          quantity={goldQuantity(calculation)}
+          detail={formatWhen(createdAt)}
+          mark={<Icon name="refresh-outline" tint={colour.muted} />}
+          onPress={() => onRestore(calculation)}
+        />
+      ))}
+      {!all && recent.length > FIRST_FEW && (
+        <Button look="plain" label={`Show all ${recent.length}`} onPress={() => setAll(true)} />
+      )}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ list: { gap: gap.sm, marginTop: gap.md } });

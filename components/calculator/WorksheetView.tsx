@@ -1,0 +1,139 @@
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { Button, IconButton } from '@/components/ui/Button';
+import { EmptyView } from '@/components/ui/EmptyView';
+import { Frame } from '@/components/ui/Frame';
+import { categoryColour, gap, size } from '@/constants/tokens';
+import type { Calculation } from '@/lib/calculators/calculation';
+import type { CatalogueEntry } from '@/lib/calculators/catalogue';
+import { isKeyed } from '@/lib/calculators/fields';
+import { fieldAt, fillForm, keypadRun, labelAt, textAt } from '@/lib/calculators/form';
+import { textScale } from '@/lib/device/text-scale';
+import { freeUsesLeft, isPro, useBilling } from '@/stores/billing';
+import type { Worksheet } from '@/stores/calculator';
+import { openKeypad } from '@/stores/keypad';
+import { notify } from '@/stores/notice';
+import { useSettings } from '@/stores/settings';
+
+import { viewsFor } from './deep-views';
+import { FormActionsContext, FormStateContext, type FormActions } from './form-context';
+import { InputForm } from './InputForm';
+import { RecentList } from './RecentList';
+import { ResultPanel } from './ResultPanel';
+
+function CalculateButton({ free, onPress }: { free?: boolean; onPress: () => void }) {
+  const caption = useBilling((billing) =>
+    free || isPro(billing) ? undefined : `${freeUsesLeft(billing)} free left`,
+  );
+  return (
+    <Button testID="calculate" look="filled" large label="Calculate" caption={caption} onPress={onPress} />
+  );
+}
+
+export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; worksheet: Worksheet }) {
+  const { calculator, useDraft } = worksheet;
+  const { fields } = calculator;
+  const accent = categoryColour[entry.category];
+  const { form, shown, refused, savedId } = useDraft();
+  const settings = useSettings();
+  const sideBySide = useWindowDimensions().width >= size.tablet * textScale();
+  const [refusals, setRefusals] = useState(0);
+  // A saved calculation opens on its result.
+  const [arrivals, setArrivals] = useState(shown && savedId ? 1 : 0);
+
+  const calculate = useCallback(() => {
+    const outcome = worksheet.calculate();
+    if (outcome !== 'paywall') (outcome === 'shown' ? setArrivals : setRefusals)((count) => count + 1);
+  }, [worksheet]);
+
+  const restore = useCallback(
+    (calculation: Calculation) => {
+      void worksheet.restore(calculation);
+      setArrivals((count) => count + 1);
+    },
+    [worksheet],
+  );
+
+  function clear() {
+    const before = useDraft.getState();
+    void worksheet.start({});
+    notify({ message: 'Cleared', action: { label: 'Undo', run: () => void useDraft.update(before) } });
+  }
+
+  const actions = useMemo<FormActions>(
+    () => ({
+      fields,
+      views: viewsFor(entry.type),
+      edit: worksheet.edit,
+      adopt: worksheet.adopt,
+      openField(path, run = keypadRun(fields, worksheet.filled(), path)) {
+        const filled = worksheet.filled();
+        const stops = run.flatMap((id) => {
+          const field = fieldAt(fields, id);
+          if (!field || !isKeyed(field)) return [];
+          return {
+            id,
+            field,
+            label: labelAt(fields, id),
+            text: textAt(filled, id),
+            commit: (text: string) => worksheet.edit({ [id]: text }),
+          };
+        });
+        openKeypad({ accent, stops, finish: { label: 'Calculate', run: calculate } }, run.indexOf(path));
+      },
+    }),
+    [accent, calculate, entry.type, fields, worksheet],
+  );
+  const state = useMemo(
+    () => ({
+      form: fillForm(fields, form, settings),
+      errors: worksheet.errorsIn(form, refused, settings),
+      refusals,
+    }),
+    [fields, form, refusals, refused, settings, worksheet],
+  );
+  const stale = useMemo(
+    () => worksheet.isOutOfDate({ form, shown }, settings),
+    [form, settings, shown, worksheet],
+  );
+
+  return (
+    <Frame
+      title={entry.title}
+      accent={accent}
+      action={<IconButton testID="clear" icon="trash-outline" label="Clear the inputs" onPress={clear} />}
+      footer={<CalculateButton free={calculator.free} onPress={calculate} />}
+    >
+      <FormActionsContext value={actions}>
+        <FormStateContext value={state}>
+          <View style={[styles.stack, sideBySide && styles.columns]}>
+            <View style={[styles.stack, sideBySide && styles.column]}>
+              <InputForm presets={calculator.presets} />
+            </View>
+            <View style={[styles.stack, sideBySide && styles.column]}>
+              {shown ? (
+                <ResultPanel calculation={shown} stale={stale} arrivals={arrivals} />
+              ) : (
+                sideBySide && (
+                  <EmptyView
+                    icon={entry.icon}
+                    headline="The answer shows here"
+                    hint="Enter the measurements and press Calculate."
+                  />
+                )
+              )}
+              <RecentList type={entry.type} onRestore={restore} />
+            </View>
+          </View>
+        </FormStateContext>
+      </FormActionsContext>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: gap.md },
+  columns: { flexDirection: 'row', alignItems: 'flex-start', gap: gap.lg },
+  column: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+import type { DeepViews } from '@/components/calculator/deep-views';
+
+export const drywallViews: DeepViews = {};

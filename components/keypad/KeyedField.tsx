@@ -1,0 +1,143 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { Labelled, wellStyles, type LabelledProps } from '@/components/ui/Labelled';
+import { Touch } from '@/components/ui/Touch';
+import { colour, gap, size, wash } from '@/constants/tokens';
+import type { CountField, KeyedField as Rules } from '@/lib/calculators/fields';
+import { countRange, readKeyed, showField } from '@/lib/calculators/read-field';
+import { textScale } from '@/lib/device/text-scale';
+import { feel } from '@/stores/feel';
+import { activeStop, openKeypad, useKeypad } from '@/stores/keypad';
+
+type Props = Omit<LabelledProps, 'label' | 'hint'> & {
+  /** Unique on the screen. The test id is `field-` and this. */
+  id: string;
+  field: Rules;
+  /** In full, for the keypad and screen readers: "Wall 2: Height". */
+  fullLabel?: string;
+  hideLabel?: boolean;
+  text: string;
+  onChange: (text: string) => void;
+  /** In place of opening the keypad on this field alone. */
+  onOpen?: () => void;
+};
+
+function Step({
+  by,
+  field,
+  label,
+  text,
+  onChange,
+}: { by: 1 | -1; field: CountField; label: string } & Pick<Props, 'text' | 'onChange'>) {
+  const accent = useAccent();
+  const { min, max } = countRange(field);
+  const now = readKeyed(field, text).value?.valueOf();
+  const next = now === undefined ? min : now + by;
+  const disabled = next < min || next > max;
+  return (
+    <Touch
+      label={`${by > 0 ? 'More' : 'Less'}: ${label}`}
+      disabled={disabled}
+      onPress={() => {
+        feel('choice');
+        onChange(String(next));
+      }}
+      style={styles.step}
+    >
+      <Icon name={by > 0 ? 'add' : 'remove'} size={24} tint={disabled ? colour.inputEdge : accent} />
+    </Touch>
+  );
+}
+
+/** A length or a number. Tapping it opens the keypad, never the system keyboard. */
+export function KeyedField({
+  id,
+  field,
+  fullLabel = field.label,
+  hideLabel,
+  text,
+  error,
+  attention,
+  style,
+  onChange,
+  onOpen,
+}: Props) {
+  const accent = useAccent();
+  // The sheet's height while it is on this field, so that the field is revealed again as the sheet grows.
+  const keypadHeight = useKeypad((keypad) => activeStop(keypad)?.id === id && keypad.height);
+  const open =
+    onOpen ??
+    (() => openKeypad({ accent, stops: [{ id, label: fullLabel, field, text, commit: onChange }] }));
+  const shown = showField(field, text);
+  const placeholder = field.optional
+    ? 'Optional'
+    : field.kind === 'length'
+      ? field.bare === 'ft'
+        ? 'ft  in'
+        : 'in'
+      : (field.unit ?? '');
+  const step = (by: 1 | -1) =>
+    field.kind === 'count' &&
+    field.stepper && <Step by={by} field={field} label={fullLabel} text={text} onChange={onChange} />;
+  const stepper = field.kind === 'count' && field.stepper;
+
+  return (
+    <Labelled
+      label={hideLabel ? undefined : field.label}
+      hint={field.hint}
+      error={error}
+      attention={keypadHeight || attention}
+      style={style}
+    >
+      <View style={styles.row}>
+        <View
+          style={[
+            wellStyles.well,
+            styles.well,
+            { flexBasis: 104 * textScale() },
+            Boolean(error) && wellStyles.wrong,
+            keypadHeight !== false && { borderColor: accent, backgroundColor: wash(accent) },
+          ]}
+        >
+          {step(-1)}
+          <Touch
+            testID={`field-${id}`}
+            label={`${fullLabel}, ${shown || 'empty'}`}
+            onPress={open}
+            style={[styles.value, stepper && styles.stepped]}
+          >
+            <AppText
+              variant={shown ? 'input' : 'body'}
+              tint={shown ? undefined : colour.muted}
+              numberOfLines={3}
+            >
+              {shown || placeholder}
+            </AppText>
+          </Touch>
+          {step(1)}
+        </View>
+        {field.quick?.map((quick) => (
+          <Chip
+            key={quick}
+            label={quick}
+            spokenLabel={`${fullLabel} ${quick}`}
+            selected={showField(field, quick) === shown}
+            onPress={() => onChange(quick)}
+          />
+        ))}
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs + 2 },
+  well: { flexDirection: 'row', flexGrow: 1, flexShrink: 1, paddingHorizontal: 0 },
+  value: { flex: 1, justifyContent: 'center', paddingHorizontal: gap.md },
+  stepped: { alignItems: 'center', paddingHorizontal: 0 },
+  step: { width: size.target, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,36 @@
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { leaveKeypad, useKeypad } from '@/stores/keypad';
+
+import { Keys } from './Keys';
+import { Readout } from './Readout';
+
+export function KeypadSheet() {
+  const live = useKeypad((keypad) => keypad.run);
+  const at = useKeypad((keypad) => keypad.at);
+  // The last run is held on to, so that the sheet does not go blank while it closes.
+  const [run, setRun] = useState(live);
+  if (live && live !== run) setRun(live);
+  useEffect(() => (run ? () => leaveKeypad(run) : undefined), [run]);
+
+  const stop = run?.stops[at];
+  // A reload in a browser lands here with no field to edit.
+  if (!run || !stop) return <Redirect href="/" />;
+  return (
+    <Sheet
+      tight
+      testID="keypad"
+      title={`Keypad for ${stop.label}`}
+      accent={run.accent}
+      header={<Readout stop={stop} />}
+      onLayout={({ nativeEvent }) => live && useKeypad.setState({ height: nativeEvent.layout.height })}
+    >
+      <Keys
+        pad={stop.field.kind}
+        nextLabel={at === run.stops.length - 1 && run.finish ? run.finish.label : 'Next'}
+      />
+    </Sheet>
+  );
+}

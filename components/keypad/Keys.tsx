@@ -1,0 +1,138 @@
+import { memo } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, outline, size, wash } from '@/constants/tokens';
+import type { KeyedField } from '@/lib/calculators/fields';
+import { backspace, CLEARED, pressKey } from '@/lib/calculators/keypad-entry';
+import type { Key } from '@/lib/measure/keyed-length';
+import { changeEntry, confirmEntry } from '@/stores/keypad';
+
+type Cap = Key | 'back' | 'clear' | 'next' | 'done';
+
+// Digits, Next and Done keep their places on every pad, so the thumb needs no second look.
+// A key written twice is two columns wide.
+const PADS: Record<KeyedField['kind'], Cap[][]> = {
+  length: [
+    ['1/2', '1/4', '1/8', '1/16', 'slash'],
+    ['7', '8', '9', 'ft', 'back'],
+    ['4', '5', '6', 'in', 'clear'],
+    ['1', '2', '3', 'next', 'next'],
+    ['0', '0', 'dot', 'done', 'done'],
+  ],
+  decimal: [
+    ['7', '8', '9', 'back', 'back'],
+    ['4', '5', '6', 'clear', 'clear'],
+    ['1', '2', '3', 'next', 'next'],
+    ['0', '0', 'dot', 'done', 'done'],
+  ],
+  count: [
+    ['7', '8', '9', 'back', 'back'],
+    ['4', '5', '6', 'clear', 'clear'],
+    ['1', '2', '3', 'next', 'next'],
+    ['0', '0', '0', 'done', 'done'],
+  ],
+};
+
+const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
+  ft: ["ft '", 'Feet'],
+  in: ['in "', 'Inches'],
+  slash: ['/', 'Fraction slash'],
+  dot: ['.', 'Decimal point'],
+  '1/2': ['1/2', 'Add a half'],
+  '1/4': ['1/4', 'Add a quarter'],
+  '1/8': ['1/8', 'Add an eighth'],
+  '1/16': ['1/16', 'Add a sixteenth'],
+  back: ['', 'Backspace'],
+  clear: ['C', 'Clear'],
+  done: ['Done', 'Done'],
+};
+
+function press(cap: Cap): void {
+  if (cap === 'next' || cap === 'done') confirmEntry(cap);
+  else
+    changeEntry((entry) =>
+      cap === 'back' ? backspace(entry) : cap === 'clear' ? CLEARED : pressKey(entry, cap),
+    );
+}
+
+const KeyCap = memo(function KeyCap({
+  cap,
+  columns,
+  label = cap,
+}: {
+  cap: Cap;
+  columns: number;
+  label?: string;
+}) {
+  const accent = useAccent();
+  const [face, spoken] = FACES[cap] ?? [label, label];
+  const digit = /^\d$|dot/.test(cap);
+  const tint = cap === 'clear' ? colour.error : accent;
+  const fill =
+    cap === 'done'
+      ? { backgroundColor: accent, borderColor: accent }
+      : digit || cap === 'back'
+        ? styles.digit
+        : { backgroundColor: wash(tint), borderColor: cap === 'next' ? accent : outline(tint) };
+  return (
+    <View style={[styles.cell, { width: `${columns * 20}%` }]}>
+      <Touch testID={`key-${cap}`} label={spoken} onPress={() => press(cap)} style={[styles.key, fill]}>
+        {cap === 'back' ? (
+          <Icon name="backspace-outline" size={26} />
+        ) : (
+          <AppText
+            aria-hidden
+            variant={digit ? 'figure' : 'title'}
+            tint={cap === 'done' ? colour.ink : undefined}
+            numberOfLines={1}
+            style={digit ? styles.digitFace : styles.face}
+            allowFontScaling={false}
+          >
+            {face}
+          </AppText>
+        )}
+      </Touch>
+    </View>
+  );
+});
+
+// In a browser, a click on a key would take the hardware keyboard away from the input.
+const keepFocus = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
+
+export const Keys = memo(function Keys({ pad, nextLabel }: { pad: KeyedField['kind']; nextLabel: string }) {
+  const caps = PADS[pad].flat();
+  return (
+    <View style={styles.pad} {...keepFocus}>
+      {[...new Set(caps)].map((cap) => (
+        <KeyCap
+          key={cap}
+          cap={cap}
+          columns={caps.filter((other) => other === cap).length}
+          label={cap === 'next' ? nextLabel : undefined}
+        />
+      ))}
+    </View>
+  );
+});
+
+const MARGIN = 2.5;
+
+const styles = StyleSheet.create({
+  pad: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -MARGIN },
+  cell: { padding: MARGIN },
+  key: {
+    height: size.key,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.tile,
+    borderWidth: 1,
+  },
+  digit: { backgroundColor: colour.card, borderColor: colour.chipEdge },
+  // Key faces are already large, and five must fit across, so they don't follow the text size.
+  digitFace: { fontSize: 28, lineHeight: 34 },
+  face: { fontSize: 20, lineHeight: 26 },
+});

@@ -1,0 +1,119 @@
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText, textStyles } from '@/components/ui/AppText';
+import { FieldError, useAnnouncement } from '@/components/ui/Callout';
+import { Chip } from '@/components/ui/Chip';
+import { colour, gap, size } from '@/constants/tokens';
+import type { KeyedField } from '@/lib/calculators/fields';
+import { readEntry, typedText, typeText, type EntryReading } from '@/lib/calculators/keypad-entry';
+import { readKeyed, withUnit } from '@/lib/calculators/read-field';
+import { formatExactLength, formatExactNumber } from '@/lib/measure/format';
+import { changeEntry, confirmEntry, useKeypad, type KeypadStop } from '@/stores/keypad';
+
+function previewOf({ field, text }: KeypadStop, reading: EntryReading): string {
+  const value =
+    reading.kind === 'value' ? reading.value : reading.kind === 'untouched' && readKeyed(field, text).value;
+  if (!value) return '';
+  return field.kind === 'length' ? formatExactLength(value) : withUnit(field, formatExactNumber(value));
+}
+
+const promptFor = (field: KeyedField) =>
+  field.kind !== 'length' ? 'Type a number' : field.bare === 'ft' ? 'Type feet' : 'Type inches';
+
+/** The field's name, what was typed, and what it was read as. */
+export function Readout({ stop }: { stop: KeypadStop }) {
+  const accent = useAccent();
+  const entry = useKeypad((keypad) => keypad.entry);
+  const reading = readEntry(stop.field, entry);
+  const preview = previewOf(stop, reading);
+  const offers = 'offers' in reading ? reading.offers : [];
+  useAnnouncement(reading.kind === 'ask' ? 'Choose which length you mean' : preview);
+
+  return (
+    <View>
+      <View style={styles.row}>
+        <View style={styles.typed}>
+          <AppText variant="label" role="heading" aria-level={1} tint={accent}>
+            {stop.label}
+          </AppText>
+          <TextInput
+            testID="keypad-input"
+            aria-label={stop.label}
+            value={typedText(entry)}
+            placeholder={promptFor(stop.field)}
+            placeholderTextColor={colour.muted}
+            selectionColor={accent}
+            onChangeText={(text) => changeEntry((before) => typeText(before, text))}
+            onSubmitEditing={() => confirmEntry('next')}
+            submitBehavior="submit"
+            blurOnSubmit={false}
+            autoFocus
+            autoCorrect={false}
+            autoCapitalize="none"
+            autoComplete="off"
+            inputMode="none"
+            showSoftInputOnFocus={false}
+            style={styles.input}
+          />
+        </View>
+        <AppText
+          testID="keypad-preview"
+          role="status"
+          variant="figure"
+          tint={entry.touched ? colour.text : colour.muted}
+          style={styles.preview}
+        >
+          {preview}
+        </AppText>
+      </View>
+      {reading.kind === 'error' && (
+        <View style={styles.under}>
+          <FieldError testID="keypad-error" message={reading.error} />
+        </View>
+      )}
+      {offers.length > 0 && (
+        <View style={[styles.row, styles.under]}>
+          <AppText variant="small">{reading.kind === 'ask' ? 'Which one?' : 'Or'}</AppText>
+          {offers.map(({ index, length }) => (
+            <Chip
+              key={index}
+              testID="keypad-reading"
+              label={formatExactLength(length)}
+              grow={reading.kind === 'ask'}
+              onPress={() => changeEntry((before) => ({ ...before, chosen: index }))}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: gap.sm,
+    paddingHorizontal: gap.sm,
+  },
+  typed: { flexGrow: 1, flexBasis: 100 },
+  input: {
+    minHeight: size.target,
+    marginTop: -gap.sm,
+    padding: 0,
+    color: colour.second,
+    fontFamily: textStyles.body.fontFamily,
+    fontSize: textStyles.title.fontSize,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  preview: {
+    flexShrink: 1,
+    marginLeft: 'auto',
+    fontSize: textStyles.figure.fontSize * 1.3,
+    lineHeight: textStyles.figure.lineHeight * 1.3,
+  },
+  under: { paddingHorizontal: gap.sm, paddingBottom: gap.sm },
+});

@@ -1,0 +1,162 @@
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
+import { Frame } from '@/components/ui/Frame';
+import { ListRow } from '@/components/ui/ListRow';
+import { gap } from '@/constants/tokens';
+import { FREE_USES, type PlanId } from '@/lib/billing/entitlement';
+import type { Plan } from '@/lib/billing/service';
+import { formatWhen } from '@/lib/when';
+import {
+  billingService,
+  buy,
+  entitlement,
+  freeUsesLeft,
+  isPro,
+  restorePurchase,
+  useBilling,
+} from '@/stores/billing';
+import { feel } from '@/stores/feel';
+import { goBack, goTo } from '@/stores/navigation';
+import { notify } from '@/stores/notice';
+
+import { PlanCard } from './PlanCard';
+
+const BENEFITS = [
+  { icon: 'infinite-outline', title: 'Unlimited calculations' },
+  { icon: 'folder-outline', title: 'Projects, with one order list' },
+  { icon: 'sync-outline', title: 'Sync between phone and tablet' },
+  { icon: 'document-text-outline', title: 'PDFs with your name and logo' },
+] as const;
+
+const NO_STORE = 'The store could not be reached. Try again.';
+
+function Standing() {
+  const standing = useBilling((billing) => {
+    const { plan, expiresAt } = entitlement(billing);
+    if (isPro(billing) && expiresAt)
+      return `You have Pro on the ${plan} plan. Paid until: ${formatWhen(expiresAt)}.`;
+    const left = freeUsesLeft(billing);
+    const uses = left
+      ? `You have ${left} of ${FREE_USES} free calculations left.`
+      : `You have used your ${FREE_USES} free calculations.`;
+    return `${expiresAt ? 'Your subscription has ended. Your projects can still be viewed and exported. ' : ''}${uses} The fraction converter is always free.`;
+  });
+  return <AppText>{standing}</AppText>;
+}
+
+/** Each resolves to why the user is still not Pro, or null. */
+async function purchase(plan: PlanId): Promise<string | null> {
+  const outcome = await buy(plan);
+  if (outcome.status === 'success') return null;
+  return outcome.status === 'cancelled'
+    ? 'The purchase was cancelled. Nothing was charged.'
+    : `The purchase failed. ${outcome.reason} Nothing was charged.`;
+}
+
+async function restore(): Promise<string | null> {
+  const found = await restorePurchase();
+  return found === 'active'
+    ? null
+    : found === 'ended'
+      ? 'Your last subscription has ended, so there is nothing to restore.'
+      : 'No purchase was found to restore.';
+}
+
+export function PaywallScreen() {
+  const [plans, setPlans] = useState<Plan[]>([]);
+  const [chosen, setChosen] = useState<PlanId>('monthly');
+  const [busy, setBusy] = useState(false);
+  const [problem, setProblem] = useState<string | null>(null);
+  useEffect(() => {
+    billingService()
+      .getPlans()
+      .then(setPlans, () => setProblem(NO_STORE));
+  }, []);
+
+  async function attempt(action: () => Promise<string | null>) {
+    setBusy(true);
+    setProblem(null);
+    const refusal = await action().catch(() => NO_STORE);
+    feel(refusal ? 'refused' : 'done');
+    if (refusal) {
+      setProblem(refusal);
+      setBusy(false);
+    } else {
+      goBack();
+      notify({ message: 'Pro is on. Thank you.' });
+    }
+  }
+
+  const plan = plans.find(({ id }) => id === chosen);
+  return (
+    <Frame
+      title="Go Pro"
+      testID="paywall"
+      bar={
+        <>
+          <AppText variant="figure" role="heading" aria-level={1} style={styles.title}>
+            Go Pro
+          </AppText>
+          <IconButton testID="paywall-close" icon="close" label="Close" onPress={goBack} />
+        </>
+      }
+      footer={
+        <>
+          {problem && <Callout testID="paywall-message" tone="error" message={problem} />}
+          <Button
+            testID="paywall-buy"
+            look="filled"
+            large
+            label="Subscribe"
+            caption={plan && `${plan.price} ${plan.period}`}
+            disabled={!plan}
+            busy={busy}
+            onPress={() => attempt(() => purchase(chosen))}
+          />
+        </>
+      }
+    >
+      <Standing />
+      <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+        {plans.map((offer) => (
+          <PlanCard
+            key={offer.id}
+            plan={offer}
+            selected={offer.id === chosen}
+            onPress={() => setChosen(offer.id)}
+          />
+        ))}
+      </View>
+      <Callout tone="note" message="Purchases in this version are a sandbox and charge nothing." />
+      <Card>
+        {BENEFITS.map((benefit) => (
+          <ListRow key={benefit.title} inset {...benefit} />
+        ))}
+      </Card>
+      <ButtonRow>
+        <Button
+          testID="paywall-restore"
+          icon="refresh-outline"
+          label="Restore"
+          grow
+          disabled={busy}
+          onPress={() => attempt(restore)}
+        />
+        <Button
+          testID="open-sandbox"
+          icon="flask-outline"
+          label="Sandbox"
+          grow
+          onPress={() => goTo('/sandbox')}
+        />
+      </ButtonRow>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({ title: { flex: 1 }, plans: { gap: gap.sm } });

@@ -1,0 +1,47 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { colour, typeface, typeSize } from '@/constants/tokens';
+import { fontSize } from '@/lib/device/text-scale';
+import { speak } from '@/lib/measure/speak';
+
+export type TextVariant = keyof typeof textStyles;
+
+type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
+
+/** All of the app's text. A string with feet and inches in it is read aloud as words. */
+export function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
+  const spoken = typeof children === 'string' && /\d['"]|ft|³|×/.test(children) ? speak(children) : undefined;
+  return (
+    <Text
+      aria-label={spoken === children ? undefined : spoken}
+      {...rest}
+      style={[textStyles[variant], tint !== undefined && { color: tint }, centred && styles.centred, style]}
+    >
+      {children}
+    </Text>
+  );
+}
+
+const face = (family: string, points: number, color: string, leading = 1.35) => ({
+  fontFamily: family,
+  fontSize: fontSize(points),
+  lineHeight: Math.round(fontSize(points) * leading),
+  color,
+});
+
+export const textStyles = StyleSheet.create({
+  gold: { ...face(typeface.bold, typeSize.gold, colour.gold, 1.15), letterSpacing: -1 },
+  figure: face(typeface.bold, typeSize.figure, colour.text, 1.25),
+  input: face(typeface.strong, typeSize.input, colour.text, 1.25),
+  title: face(typeface.bold, typeSize.title, colour.text),
+  strong: face(typeface.strong, typeSize.body, colour.text),
+  body: face(typeface.regular, typeSize.body, colour.second, 1.45),
+  small: face(typeface.regular, typeSize.small, colour.muted),
+  label: {
+    ...face(typeface.strong, typeSize.label, colour.muted),
+    textTransform: 'uppercase',
+    letterSpacing: 0.8,
+  },
+});
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -1,0 +1,30 @@
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { colour } from '@/constants/tokens';
+
+import { Button } from './Button';
+import { EmptyView } from './EmptyView';
+
+/** In place of a screen that threw. Inputs live in stores and on the device, so none go with it. */
+export function CrashView({ retry }: ErrorBoundaryProps) {
+  function goHome() {
+    router.dismissTo('/');
+    void retry();
+  }
+  return (
+    <View role="main" testID="crash" style={styles.page}>
+      <EmptyView
+        icon="construct-outline"
+        headline="This screen hit a problem"
+        hint="Your measurements and projects are safe on this device."
+        action={{ label: 'Go to Home', icon: 'home-outline', onPress: goHome }}
+      />
+      <Button look="plain" label="Try again" onPress={retry} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center', justifyContent: 'center', backgroundColor: colour.page },
+});

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colour, corner, gap } from '@/constants/tokens';
+import { goBack } from '@/stores/navigation';
+
+import { AppText } from './AppText';
+import { ButtonRow } from './Button';
+import { Overlay } from './Overlay';
+
+type Props = {
+  title: string;
+  buttons: ReactNode;
+  tapOutsideCloses?: boolean;
+  onClose?: () => void;
+  testID?: string;
+  children: ReactNode;
+};
+
+/** A centred card, for a route under app/(modals). */
+export function Dialog({ title, buttons, tapOutsideCloses, onClose = goBack, testID, children }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Overlay title={title} tapOutsideCloses={tapOutsideCloses} onClose={onClose} style={styles.stage}>
+      <View testID={testID} style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+          <AppText variant="title" role="heading" aria-level={1}>
+            {title}
+          </AppText>
+          {children}
+          <ButtonRow>{buttons}</ButtonRow>
+        </ScrollView>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  stage: { alignItems: 'center', justifyContent: 'center', padding: gap.lg },
+  card: {
+    width: '100%',
+    maxWidth: 440,
+    flexShrink: 1,
+    borderRadius: corner.panel,
+    borderWidth: 1,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+  body: { gap: gap.lg, padding: gap.xl },
+});

@@ -1,0 +1,43 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { colour, corner, outline, wash } from '@/constants/tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap;
+
+export const isIconName = (name: string): name is IconName => name in Ionicons.glyphMap;
+
+type Props = { name: IconName; size?: number; tint?: string };
+
+/** Decoration only: the control around it carries the label. The font is loaded once, at start. */
+export function Icon({ name, size = 22, tint = colour.text }: Props) {
+  return (
+    <Text
+      aria-hidden
+      selectable={false}
+      allowFontScaling={false}
+      style={[styles.glyph, { fontSize: size, width: size, color: tint }]}
+    >
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
+}
+
+/** An icon on a tinted square, as on tiles and list rows. */
+export function IconSquare({ name, tint, size = 44 }: Props & { tint: string }) {
+  return (
+    <View
+      style={[
+        styles.square,
+        { width: size, height: size, backgroundColor: wash(tint), borderColor: outline(tint) },
+      ]}
+    >
+      <Icon name={name} tint={tint} size={Math.round(size * 0.55)} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), textAlign: 'center', flexShrink: 0 },
+  square: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.button, borderWidth: 1 },
+});

@@ -1,0 +1,70 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colour, corner, gap, size } from '@/constants/tokens';
+import { dismissNotice, useNotice, type Notice } from '@/stores/notice';
+
+import { AppText } from './AppText';
+import { Button, IconButton } from './Button';
+import { useAnnouncement } from './Callout';
+import { Icon } from './Icon';
+
+function Bar({ notice }: { notice: Notice }) {
+  const { message, tone, action, testID = 'notice' } = notice;
+  const problem = tone === 'problem';
+  useAnnouncement(message);
+  useEffect(() => {
+    if (notice.tone === 'problem') return;
+    const timer = setTimeout(dismissNotice, notice.action ? 10_000 : 4000);
+    return () => clearTimeout(timer);
+  }, [notice]);
+
+  return (
+    <View testID={testID} role={problem ? 'alert' : 'status'} style={styles.bar}>
+      <Icon
+        name={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
+        tint={problem ? colour.error : colour.good}
+      />
+      <AppText variant="strong" style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Button
+          label={action.label}
+          testID="notice-action"
+          onPress={() => {
+            dismissNotice();
+            action.run();
+          }}
+        />
+      )}
+      <IconButton look="plain" icon="close" label="Dismiss" onPress={dismissNotice} />
+    </View>
+  );
+}
+
+/** The latest notice, on whichever screen is in front. */
+export function NoticeBar() {
+  const notice = useNotice((state) => state.notice);
+  return useIsFocused() && notice ? <Bar notice={notice} /> : null;
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'center',
+    gap: gap.sm,
+    width: '94%',
+    maxWidth: size.content - gap.xxl,
+    marginVertical: gap.sm,
+    padding: gap.xs,
+    paddingLeft: gap.md,
+    borderRadius: corner.tile,
+    borderWidth: 1,
+    borderColor: colour.inputEdge,
+    backgroundColor: colour.card,
+  },
+  message: { flex: 1, paddingVertical: gap.xs },
+});

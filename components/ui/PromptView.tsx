@@ -1,0 +1,141 @@
+import { Redirect } from 'expo-router';
+import { useEffect, useState } from 'react';
+
+import { colour } from '@/constants/tokens';
+import { goBack } from '@/stores/navigation';
+import { answerPrompt, promptFor, type Confirmation, type Picker, type TextQuestion } from '@/stores/prompts';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Dialog } from './Dialog';
+import { Icon, isIconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Sheet } from './Sheet';
+import { TextField } from './TextField';
+
+type Answering = { answer: (answer: string | null) => void };
+
+const Cancel = ({ answer }: Answering) => (
+  <Button label="Cancel" look="plain" grow onPress={() => answer(null)} testID="prompt-cancel" />
+);
+
+function ConfirmDialog({ title, message, action, destructive, answer }: Confirmation & Answering) {
+  const buttons = (
+    <>
+      <Cancel answer={answer} />
+      <Button
+        label={action}
+        look={destructive ? 'danger' : 'filled'}
+        grow
+        onPress={() => answer('yes')}
+        testID="prompt-confirm"
+      />
+    </>
+  );
+  return (
+    <Dialog title={title} buttons={buttons} onClose={() => answer(null)} testID="prompt">
+      <AppText>{message}</AppText>
+    </Dialog>
+  );
+}
+
+function TextDialog({
+  title,
+  label,
+  action,
+  initial = '',
+  multiline,
+  check,
+  save,
+  inputTestID = 'prompt-text',
+  answer,
+}: TextQuestion & Answering) {
+  const [text, setText] = useState(initial);
+  const [tried, setTried] = useState(false);
+  const [saving, setSaving] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const { error, hint } = check?.(text) ?? {};
+
+  async function submit() {
+    setTried(true);
+    if (error || saving) return;
+    setSaving(true);
+    try {
+      await save?.(text);
+      answer(text);
+    } catch (cause) {
+      setFailure(cause instanceof Error ? cause.message : 'That could not be saved.');
+      setSaving(false);
+    }
+  }
+
+  const buttons = (
+    <>
+      <Cancel answer={answer} />
+      <Button label={action} look="filled" grow busy={saving} onPress={submit} testID="prompt-confirm" />
+    </>
+  );
+  return (
+    <Dialog
+      title={title}
+      buttons={buttons}
+      tapOutsideCloses={text === initial}
+      onClose={() => answer(null)}
+      testID="prompt"
+    >
+      <TextField
+        label={label}
+        value={text}
+        onChangeText={setText}
+        onSubmitEditing={multiline ? undefined : submit}
+        multiline={multiline}
+        autoFocus
+        selectTextOnFocus={!multiline}
+        error={(tried || text ? error : undefined) ?? failure}
+        hint={hint}
+        testID={inputTestID}
+      />
+    </Dialog>
+  );
+}
+
+function PickerSheet({ title, options, selected, answer }: Picker & Answering) {
+  return (
+    <Sheet title={title} onClose={() => answer(null)} testID="prompt">
+      {options.map(({ value, label, detail, icon = '', destructive }) => (
+        <ListRow
+          key={value}
+          inset
+          title={label}
+          detail={detail}
+          icon={isIconName(icon) ? icon : undefined}
+          tint={destructive ? colour.error : undefined}
+          mark={value === selected && <Icon name="checkmark-circle" tint={colour.accent} />}
+          spokenLabel={value === selected ? `${label}, selected` : undefined}
+          onPress={() => answer(value)}
+          testID={`pick-${value}`}
+        />
+      ))}
+    </Sheet>
+  );
+}
+
+/** Shows what `confirm`, `askText` or `pick` asked. */
+export function PromptView({ id }: { id: string }) {
+  const [prompt] = useState(() => promptFor(id));
+  // The system's back button cancels.
+  useEffect(() => () => answerPrompt(id, null), [id]);
+  if (!prompt) return <Redirect href="/" />;
+
+  function answer(given: string | null) {
+    if (!promptFor(id)) return;
+    goBack();
+    answerPrompt(id, given);
+  }
+  if (prompt.kind === 'confirm') return <ConfirmDialog {...prompt} answer={answer} />;
+  return prompt.kind === 'text' ? (
+    <TextDialog {...prompt} answer={answer} />
+  ) : (
+    <PickerSheet {...prompt} answer={answer} />
+  );
+}

@@ -1,0 +1,47 @@
+import { expect } from '@playwright/test';
+import axe from 'axe-core';
+
+/** Runs in the page: controls that are too small, and text that is cut off or runs past the screen. */
+function layoutFaults() {
+  const faults = [];
+  const name = (element) => (element.getAttribute('aria-label') ?? element.textContent).slice(0, 50);
+  const live = (selector) =>
+    [...document.querySelectorAll(selector)].filter(
+      (element) => !element.closest('[inert]') && element.checkVisibility(),
+    );
+
+  for (const control of live(
+    '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input:not([type=file]), textarea',
+  )) {
+    const { width, height } = control.getBoundingClientRect();
+    const least = control.dataset.testid?.startsWith('key-') ? 56 : 48;
+    if (Math.min(width, height) < least - 0.5) faults.push(`${name(control)}: ${width} by ${height}`);
+  }
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  for (const text of live('[dir=auto]')) {
+    const { left, right } = text.getBoundingClientRect();
+    if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(text))
+      faults.push(`${name(text)}: off the screen`);
+    if (text.clientWidth && text.scrollWidth > text.clientWidth + 2) faults.push(`${name(text)}: cut off`);
+  }
+  return faults;
+}
+
+/** What is in front passes axe, with 7:1 contrast, and has glove-sized controls and no clipped text. */
+export async function expectAccessible(page) {
+  await page.evaluate(axe.source);
+  const violations = await page.evaluate(async () => {
+    await document.fonts.ready;
+    const results = await window.axe.run({
+      iframes: false,
+      resultTypes: ['violations'],
+      rules: { 'color-contrast-enhanced': { enabled: true } },
+    });
+    return results.violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+    );
+  });
+  expect([...violations, ...(await page.evaluate(layoutFaults))]).toEqual([]);
+}

@@ -1,0 +1,72 @@
+import { test as base, expect } from '@playwright/test';
+
+import { keepOnLoopback } from './browser';
+
+export { expect };
+
+/** Fails a test whose app throws or calls anything but its own backend. */
+async function watch(context) {
+  const problems = await keepOnLoopback(context);
+  context.on('weberror', (error) => problems.push(error.error().stack));
+  return problems;
+}
+
+export const test = base.extend({
+  async context({ context }, provide) {
+    const problems = await watch(context);
+    await provide(context);
+    expect(problems).toEqual([]);
+  },
+  /** A page on a device of its own. */
+  async secondDevice({ browser, baseURL, viewport }, provide) {
+    const context = await browser.newContext({ baseURL, viewport });
+    const problems = await watch(context);
+    await provide(await context.newPage());
+    await context.close();
+    expect(problems).toEqual([]);
+  },
+});
+
+export const linkTo = (type, fields = {}) => `/calc/${type}?${new URLSearchParams(fields)}`;
+
+/** Opens a calculator by link and presses Calculate. */
+export async function calculate(page, type, fields) {
+  await page.goto(linkTo(type, fields));
+  await page.getByTestId('calculate').click();
+}
+
+const KEY_IDS = { "'": 'ft', '"': 'in', '/': 'slash', '.': 'dot' };
+
+/** Taps keys: a list of key ids, or text such as `3'53/8"`. */
+export async function tapKeys(page, keys) {
+  for (const key of keys) await page.getByTestId(`key-${KEY_IDS[key] ?? key}`).click();
+}
+
+/** Enters one field on the keypad. */
+export async function keyIn(page, name, keys) {
+  await page.getByTestId(`field-${name}`).click();
+  await tapKeys(page, [...keys, 'done']);
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+}
+
+/** Stores a value (settings, billing, sandbox) before the app first starts; later changes survive a reload. */
+export const startWith = (page, name, data) =>
+  page.addInitScript(
+    ([key, text]) => window === top && localStorage.getItem(key) === null && localStorage.setItem(key, text),
+    [`calc:${name}`, JSON.stringify({ v: 1, data })],
+  );
+
+/** Starts as if the monthly plan had been bought. Pass a time in the past for a lapsed subscriber. */
+export async function startAsPro(page, expiresAt = Date.now() + 20 * 86_400_000) {
+  const receipt = { id: crypto.randomUUID(), plan: 'monthly', expiresAt };
+  await startWith(page, 'sandbox', { receipt });
+  const fromStore = { isPro: expiresAt > Date.now(), plan: 'monthly', expiresAt, lastCheckedAt: Date.now() };
+  await startWith(page, 'billing', { receipt, fromStore });
+}
+
+/** As the browser's own text size setting would. Call it before the app loads. */
+export async function enlargeText(page, scale = 2) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Page.enable');
+  await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
+}

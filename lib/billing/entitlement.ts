@@ -1,0 +1,40 @@
+import * as v from 'valibot';
+
+export const FREE_USES = 15;
+const TRUST_MS = 7 * 24 * 60 * 60 * 1000;
+
+export const PlanId = v.picklist(['monthly', 'yearly']);
+export type PlanId = v.InferOutput<typeof PlanId>;
+
+/** A subscription as last heard of. Times are in milliseconds; `isPro` is what that check found. */
+export const Entitlement = v.object({
+  isPro: v.boolean(),
+  plan: v.nullable(PlanId),
+  expiresAt: v.nullable(v.number()),
+  lastCheckedAt: v.number(),
+});
+export type Entitlement = v.InferOutput<typeof Entitlement>;
+
+export type Term = { plan: PlanId; expiresAt: number };
+
+export const NO_ENTITLEMENT: Entitlement = { isPro: false, plan: null, expiresAt: null, lastCheckedAt: 0 };
+
+/** What a check that succeeded at `now` says. */
+export const checked = (term: Term | null, now: number): Entitlement => ({
+  isPro: term !== null && now < term.expiresAt,
+  plan: term?.plan ?? null,
+  expiresAt: term?.expiresAt ?? null,
+  lastCheckedAt: now,
+});
+
+/** Past its end, a subscription is trusted for 7 days, unless a check has since found it ended. */
+export function holdsPro({ expiresAt, lastCheckedAt }: Entitlement, now: number): boolean {
+  if (expiresAt === null) return false;
+  return now < expiresAt || (lastCheckedAt < expiresAt && now <= expiresAt + TRUST_MS);
+}
+
+/** The one that runs longer; of two that end together, the one checked last. */
+export const laterOf = (one: Entitlement, other: Entitlement): Entitlement =>
+  ((one.expiresAt ?? 0) - (other.expiresAt ?? 0) || one.lastCheckedAt - other.lastCheckedAt) >= 0
+    ? one
+    : other;

@@ -1,0 +1,15 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  selectionAsync,
+} from 'expo-haptics';
+
+export const VIBRATIONS = {
+  // Medium, because a light tap is lost in a glove.
+  key: () => impactAsync(ImpactFeedbackStyle.Medium),
+  choice: () => selectionAsync(),
+  done: () => notificationAsync(NotificationFeedbackType.Success),
+  refused: () => notificationAsync(NotificationFeedbackType.Error),
+};

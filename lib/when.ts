@@ -1,0 +1,6 @@
+import { format } from 'date-fns/format';
+import { isSameDay } from 'date-fns/isSameDay';
+
+/** "Today, 9:41 AM" or "Jan 5, 2027". */
+export const formatWhen = (time: number, now = Date.now()): string =>
+  format(time, isSameDay(time, now) ? "'Today,' h:mm a" : 'MMM d, yyyy');

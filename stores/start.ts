@@ -1,0 +1,17 @@
+import { onWake } from '@/lib/device/network';
+
+import { checkEntitlement, useBilling } from './billing';
+import { useFavourites } from './favourites';
+import { loadRecords } from './records';
+import { useSettings } from './settings';
+
+/** The few small values that the first screen needs. */
+export const loadEssentials = () =>
+  Promise.all([useSettings.load(), useBilling.load(), useFavourites.load()]);
+
+/** Everything that can wait until the first screen has painted. Returns how to stop it. */
+export function startBackgroundWork(): () => void {
+  void loadRecords();
+  void checkEntitlement();
+  return onWake(() => void checkEntitlement());
+}
