@@ -29,13 +29,9 @@ export type Backup = Omit<BackupContents, 'records'> & {
   damaged: number;
 };
 
-/** Only the settings that this release knows, and no path, which would mean nothing on another device. */
+/** Only the settings that this release knows, so that nothing else can ride along. */
 const travelling = (settings: Partial<Settings>): Partial<Settings> =>
-  Object.fromEntries(
-    Object.entries(settings).filter(
-      ([name]) => Object.hasOwn(INSTALLED_SETTINGS, name) && name !== 'logoPath',
-    ),
-  );
+  Object.fromEntries(Object.entries(settings).filter(([name]) => Object.hasOwn(INSTALLED_SETTINGS, name)));
 
 export function backupText({ records, settings, logo }: BackupContents, now: number): Reading<string> {
   const value = JSON.stringify({
