@@ -1,3 +1,4 @@
+import { Receipt } from '@calc/contract';
 import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
@@ -12,7 +13,7 @@ import {
   type Term,
 } from '@/lib/billing/entitlement';
 import { localBilling, Sandbox } from '@/lib/billing/local-billing';
-import { Receipt, type BillingService, type Purchase } from '@/lib/billing/service';
+import type { BillingService, Purchase } from '@/lib/billing/service';
 import { isOnline } from '@/lib/device/network';
 
 import { goTo } from './navigation';

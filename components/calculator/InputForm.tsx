@@ -7,9 +7,11 @@ import { Fold } from '@/components/ui/Fold';
 import { Labelled } from '@/components/ui/Labelled';
 import { gap } from '@/constants/tokens';
 import type { Preset } from '@/lib/calculators/definition';
+import { describeField } from '@/lib/calculators/describe';
 import type { Field, Form } from '@/lib/calculators/fields';
 import { activeFields, itemsAt, textAt } from '@/lib/calculators/form';
-import { showField } from '@/lib/calculators/read-field';
+import type { CalculationSettings } from '@/lib/settings';
+import { useSettings } from '@/stores/settings';
 
 import { FieldGrid } from './FieldGrid';
 import { FieldInput } from './FieldInput';
@@ -36,12 +38,12 @@ function Fields({ fields }: { fields: Named[] }) {
 }
 
 /** A closed fold says what it holds, so that nothing changes the answer unseen. */
-function summarise(fields: Named[], form: Form): string {
+function summarise(fields: Named[], form: Form, settings: CalculationSettings): string {
   return fields
     .flatMap(([name, field]) => {
       if (field.kind === 'list')
         return itemsAt(form, name).length ? `${field.label}: ${itemsAt(form, name).length}` : [];
-      const value = showField(field, textAt(form, name));
+      const value = describeField(field, textAt(form, name), settings);
       if (field.kind === 'toggle') return value === 'Yes' ? field.label : [];
       return value ? `${field.label}: ${value}` : [];
     })
@@ -98,7 +100,7 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
         <Fold
           key={fold}
           title={fold}
-          summary={summarise(inFold(fold), form)}
+          summary={summarise(inFold(fold), form, useSettings.getState())}
           demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
         >
           <Fields fields={inFold(fold)} />

@@ -106,7 +106,7 @@ export function KeyedField({
           {step(-1)}
           <Touch
             testID={`field-${id}`}
-            label={`${fullLabel}, ${shown || 'empty'}`}
+            label={`${fullLabel}, ${shown || `empty, ${placeholder}`}`}
             onPress={open}
             style={[styles.value, stepper && styles.stepped]}
           >

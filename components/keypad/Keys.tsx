@@ -38,16 +38,16 @@ const PADS: Record<KeyedField['kind'], Cap[][]> = {
 };
 
 const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
-  ft: ["ft '", 'Feet'],
-  in: ['in "', 'Inches'],
+  ft: ["ft '", 'ft, feet'],
+  in: ['in "', 'in, inches'],
   slash: ['/', 'Fraction slash'],
   dot: ['.', 'Decimal point'],
-  '1/2': ['1/2', 'Add a half'],
-  '1/4': ['1/4', 'Add a quarter'],
-  '1/8': ['1/8', 'Add an eighth'],
-  '1/16': ['1/16', 'Add a sixteenth'],
+  '1/2': ['1/2', 'Add 1/2'],
+  '1/4': ['1/4', 'Add 1/4'],
+  '1/8': ['1/8', 'Add 1/8'],
+  '1/16': ['1/16', 'Add 1/16'],
   back: ['', 'Backspace'],
-  clear: ['C', 'Clear'],
+  clear: ['C', 'C, clear'],
   done: ['Done', 'Done'],
 };
 

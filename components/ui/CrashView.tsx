@@ -18,7 +18,7 @@ export function CrashView({ retry }: ErrorBoundaryProps) {
         icon="construct-outline"
         headline="This screen hit a problem"
         hint="Your measurements and projects are safe on this device."
-        action={{ label: 'Go to Home', icon: 'home-outline', onPress: goHome }}
+        action={{ label: 'Go to Home', icon: 'home-outline', onPress: goHome, testID: 'crash-home' }}
       />
       <Button look="plain" label="Try again" onPress={retry} />
     </View>

@@ -1,5 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -20,12 +21,18 @@ type Props = Omit<PressableProps, 'style' | 'children'> & {
   ref?: Ref<ViewHandle>;
 };
 
+/** Lengths are read as words. A browser's voice control also needs the name to hold the text as written. */
+function nameFor(label: string): string {
+  const spoken = speak(label);
+  return Platform.OS === 'web' && spoken !== label ? `${label} (${spoken})` : spoken;
+}
+
 /** The base of every control: a role, a spoken label, room for a glove, and a visible press. */
 export function Touch({ label, style, ...rest }: Props) {
   return (
     <Pressable
       role="button"
-      aria-label={speak(label)}
+      aria-label={nameFor(label)}
       {...rest}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

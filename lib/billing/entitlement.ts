@@ -1,9 +1,9 @@
+import { GRACE_MS, Receipt } from '@calc/contract';
 import * as v from 'valibot';
 
 export const FREE_USES = 15;
-const TRUST_MS = 7 * 24 * 60 * 60 * 1000;
 
-export const PlanId = v.picklist(['monthly', 'yearly']);
+export const PlanId = Receipt.entries.plan;
 export type PlanId = v.InferOutput<typeof PlanId>;
 
 /** A subscription as last heard of. Times are in milliseconds; `isPro` is what that check found. */
@@ -30,7 +30,7 @@ export const checked = (term: Term | null, now: number): Entitlement => ({
 /** Past its end, a subscription is trusted for 7 days, unless a check has since found it ended. */
 export function holdsPro({ expiresAt, lastCheckedAt }: Entitlement, now: number): boolean {
   if (expiresAt === null) return false;
-  return now < expiresAt || (lastCheckedAt < expiresAt && now <= expiresAt + TRUST_MS);
+  return now < expiresAt || (lastCheckedAt < expiresAt && now <= expiresAt + GRACE_MS);
 }
 
 /** The one that runs longer; of two that end together, the one checked last. */

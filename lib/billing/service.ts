@@ -1,6 +1,6 @@
-import * as v from 'valibot';
+import type { Receipt } from '@calc/contract';
 
-import { PlanId } from './entitlement';
+import type { PlanId } from './entitlement';
 
 export type Plan = {
   id: PlanId;
@@ -8,9 +8,6 @@ export type Plan = {
   /** As the store writes it, with its currency. */ price: string;
   period: string;
 };
-
-export const Receipt = v.object({ id: v.string(), plan: PlanId, expiresAt: v.number() });
-export type Receipt = v.InferOutput<typeof Receipt>;
 
 export type Purchase =
   { status: 'success'; receipt: Receipt } | { status: 'cancelled' } | { status: 'failed'; reason: string };

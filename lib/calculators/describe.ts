@@ -3,10 +3,16 @@ import type { CalculationSettings } from '@/lib/settings';
 
 import { goldQuantity, type Calculation, type Row } from './calculation';
 import { findCalculator } from './catalogue';
-import type { Fields, Form } from './fields';
+import type { Fields, Form, SingleField } from './fields';
 import { activeFields, fillForm, initialText, itemsAt, textAt } from './form';
 import { showField } from './read-field';
 import { restoreForm } from './read-form';
+
+/** A field's value in words, or nothing for a quiet one that still holds its initial text. */
+export function describeField(field: SingleField, text: string, settings: CalculationSettings): string {
+  const value = showField(field, text);
+  return field.quiet && value === showField(field, initialText(field, settings)) ? '' : value;
+}
 
 function describeGroup(fields: Fields, own: Form, whole: Form, settings: CalculationSettings): Row[] {
   return activeFields(fields, own, whole).flatMap(([name, field]) => {
@@ -19,9 +25,8 @@ function describeGroup(fields: Fields, own: Form, whole: Form, settings: Calcula
           .join(', '),
       }));
     }
-    const value = showField(field, textAt(own, name));
-    const untouched = field.quiet && value === showField(field, initialText(field, settings));
-    return value && !untouched ? [{ label: field.label, value }] : [];
+    const value = describeField(field, textAt(own, name), settings);
+    return value ? [{ label: field.label, value }] : [];
   });
 }
 
