@@ -23,8 +23,10 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['**/*.test.ts'],
+      // @fastify/static requires this ES module, which Node can do and Jest can't.
+      transformIgnorePatterns: ['/node_modules/(?!content-disposition/)'],
       transform: {
-        '\\.ts$': [
+        '\\.ts$|content-disposition.*\\.js$': [
           'babel-jest',
           {
             configFile: false,
