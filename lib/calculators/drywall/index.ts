@@ -8,7 +8,7 @@ import { boardId, boardName, sheetArea } from './boards';
 import { checkJob } from './check-job';
 import { codeNotes } from './code-notes';
 import { DRYWALL_FIELDS, type Job } from './fields';
-import { wideBoardSavesSeam } from './sizes';
+import { wideBoardSavesSeam } from './wide-board';
 import { boardWeight, suppliesFor } from './supplies';
 import { measureJob, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
 

@@ -1,13 +1,68 @@
-import { wallCourses } from './boards';
-import type { Job } from './fields';
-import { wallsOf } from './room';
+import type Fraction from 'fraction.js';
 
-/** Whether 54" board covers some wall in fewer courses than 48" board does. */
-export function wideBoardSavesSeam(job: Job): boolean {
-  if (job.sheet === '54x12') return false;
-  const heights =
-    job.mode === 'perimeter'
-      ? [job.height.valueOf()]
-      : wallsOf(job).map(({ left, middle, right }) => Math.max(...[left, middle, right].map(Number)));
-  return heights.some((height) => wallCourses(height, '54x12') < wallCourses(height, job.sheet));
+import { sum } from '@/lib/measure/exact';
+
+import { FLOOR_GAP, sheetArea, SHEETS, wallCourses, type SheetSize } from './boards';
+import type { Job } from './fields';
+import { faceStretches, sheetLength } from './plan/runs';
+import { INCH, surfacesOf, type Surface } from './plan/surfaces';
+import { coveringsOf, measureJob, orderBoard, shapelessAreas, totalSheets } from './takeoff';
+
+export type SizeOption = {
+  size: SheetSize;
+  sheets: number;
+  /** Board bought less board hung, in square feet. */
+  leftOver: Fraction;
+  jointFeet: number;
+};
+
+/** Long seams, and the fewest end joints that the sheet's length allows. Corners are the same in every size. */
+function surfaceJointFeet(surface: Surface): number {
+  let length = 0;
+  for (const { x0, x1, y0, y1 } of faceStretches(surface)) {
+    length += (Math.ceil((x1 - x0) / sheetLength(surface)) - 1) * (y1 - y0);
+    if (y0 <= (surface.kind === 'wall' ? FLOOR_GAP * INCH : 0)) continue;
+    length += x1 - x0;
+    for (const hole of surface.openings) {
+      if (hole.y0 <= y0 && hole.y1 >= y0)
+        length -= Math.max(0, Math.min(hole.x1, x1) - Math.max(hole.x0, x0));
+    }
+  }
+  return length / INCH / 12;
+}
+
+/** With no shape to go by, each sheet is taken to add one long edge and one end. */
+function areaJointFeet(area: Fraction, size: SheetSize): number {
+  const { length, width } = SHEETS[size];
+  return ((area.valueOf() / sheetArea(size)) * (length + width)) / 12;
+}
+
+function perimeterJointFeet({ perimeter, height, sheet }: Job): number {
+  const [round, high] = [perimeter.valueOf(), height.valueOf()];
+  return ((wallCourses(high, sheet) - 1) * round + (Math.ceil(round / SHEETS[sheet].length) - 1) * high) / 12;
+}
+
+function jointFeet(job: Job): number {
+  const shapeless = shapelessAreas(job);
+  return (
+    surfacesOf(job).reduce((feet, surface) => feet + surfaceJointFeet(surface), 0) +
+    (job.mode === 'perimeter' ? perimeterJointFeet(job) : 0) +
+    areaJointFeet(shapeless.walls, job.sheet) +
+    areaJointFeet(shapeless.ceiling, coveringsOf(job).ceiling.board.size)
+  );
+}
+
+/** The same job in every sheet size. A ceiling that has its own size keeps it. */
+export function compareSizes(job: Job): SizeOption[] {
+  const areas = measureJob(job);
+  return (Object.keys(SHEETS) as SheetSize[]).map((size) => {
+    const resized = { ...job, sheet: size };
+    const lines = orderBoard(resized, areas);
+    return {
+      size,
+      sheets: totalSheets(lines),
+      leftOver: sum(lines.map(({ board, sheets, area }) => area.neg().add(sheets * sheetArea(board.size)))),
+      jointFeet: Math.round(jointFeet(resized)),
+    };
+  });
 }

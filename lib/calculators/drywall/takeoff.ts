@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { roundUp, squareFeet, sum, withWaste, ZERO } from '@/lib/measure/exact';
 
-import { grossArea } from '../wall-area';
+import { grossArea, type GrossArea } from '../wall-area';
 import { boardId, sheetArea, type Board } from './boards';
 import type { Job } from './fields';
 import { ceilingArea, ceilingOf, faceArea, wallsOf } from './room';
@@ -19,24 +19,28 @@ export type Areas = {
   net: Fraction;
 };
 
-export const extraArea = ({ by, area, length, width }: Job['extras'][number]): Fraction =>
+const extraArea = ({ by, area, length, width }: Job['extras'][number]): Fraction =>
   by === 'size' ? squareFeet(length, width) : area;
 
-export const extrasOf = (job: Job, overhead: boolean): Fraction =>
+const extrasOf = (job: Job, overhead: boolean): Fraction =>
   sum(job.extras.filter((extra) => extra.overhead === overhead).map(extraArea));
+
+/** What is known only by its area, so that no drawing shows it. */
+export const shapelessAreas = (job: Job): GrossArea => ({
+  walls: extrasOf(job, false).add(job.mode === 'area' ? job.wallArea : ZERO),
+  ceiling: extrasOf(job, true).add(job.ceilingArea ?? ZERO),
+});
 
 export function measureJob(job: Job): Areas {
   const shaped = wallsOf(job);
   const overhead = ceilingOf(job);
-  const gross =
-    job.mode === 'perimeter' || job.mode === 'area'
-      ? grossArea(job.mode, job)
-      : {
-          walls: sum(shaped.map((wall) => faceArea(wall).mul(wall.faces))),
-          ceiling: overhead ? ceilingArea(overhead) : (job.ceilingArea ?? ZERO),
-        };
-  const walls = gross.walls.add(extrasOf(job, false));
-  const ceiling = gross.ceiling.add(extrasOf(job, true));
+  const shapeless = shapelessAreas(job);
+  const measured =
+    job.mode === 'perimeter'
+      ? grossArea(job.mode, job).walls
+      : sum(shaped.map((wall) => faceArea(wall).mul(wall.faces)));
+  const walls = shapeless.walls.add(measured);
+  const ceiling = shapeless.ceiling.add(overhead ? ceilingArea(overhead) : ZERO);
 
   const holes = [
     { area: job.doorArea, count: job.doors },

@@ -48,9 +48,12 @@ function bestCourses(surface: Surface, seams: number[]): Course[] {
     .reduce((best, courses) => (trouble(courses) < trouble(best) ? courses : best));
 }
 
+// Under a rake, a seam at the top plate lines up with the seams of the walls beside it.
+const faceCourses = (surface: Surface): Course[] =>
+  bestCourses(surface, [Math.min(surface.left, surface.right), heightOf(surface)]);
+
 function layersOf(surface: Surface): Course[][] {
-  // Under a rake, a seam at the top plate lines up with the seams of the walls beside it.
-  const face = bestCourses(surface, [Math.min(surface.left, surface.right), heightOf(surface)]);
+  const face = faceCourses(surface);
   if (surface.layers === 1) return [face];
   const seam = face[1]?.[1];
   if (seam === undefined) return [face, face];
@@ -110,6 +113,10 @@ function stretches(surface: Surface, [y0, y1]: Course): Box[] {
   }
   return found;
 }
+
+/** The runs of the layer that gets taped, as bare rectangles. */
+export const faceStretches = (surface: Surface): Box[] =>
+  faceCourses(surface).flatMap((course) => stretches(surface, course));
 
 function mustStagger(a: Run, b: Run): boolean {
   if (a.x0 >= b.x1 || b.x0 >= a.x1) return false;

@@ -1,0 +1,60 @@
+import { INSTALLED_SETTINGS } from '@/lib/settings';
+
+import { drywall } from '.';
+import { fillForm, withChanges } from '../form';
+import {
+  centredPosition,
+  duplicateWall,
+  measureCounted,
+  OPENING_PRESETS,
+  removeWall,
+  roomToWalls,
+} from './edits';
+
+const filled = (form) => fillForm(drywall.fields, form, INSTALLED_SETTINGS);
+const edited = (form, edit, ...rest) => withChanges(form, edit(filled(form), ...rest));
+const results = (form) => drywall.run('drywall', form, INSTALLED_SETTINGS).results;
+
+const ROOM = { length: `14' 3"`, width: "11'", height: "9'", doors: '1', windows: '2' };
+const WALLS = {
+  mode: 'walls',
+  walls: [{ length: '10' }, { name: 'North', length: '11' }, { length: '12' }],
+  openings: ['1', '2', '3'].map((wall) => ({ wall, width: wall, height: '4' })),
+};
+const places = ({ openings }) => openings.map(({ wall, width }) => `${width} on ${wall}`);
+
+it.each([{}, { ceiling: 'yes' }, { ceiling: 'yes', rise: `3' 7"` }, { rise: "4'" }])(
+  'a room with %j gives the same answer as its four walls',
+  (more) => {
+    const walls = edited({ ...ROOM, ...more }, roomToWalls);
+    expect([walls.mode, walls.walls.length]).toEqual(['walls', 4]);
+    expect(results(walls)).toEqual(results({ ...ROOM, ...more }));
+  },
+);
+
+it('removing a wall takes its openings, and keeps the others on their walls', () => {
+  expect(places(edited(WALLS, removeWall, 1))).toEqual(['1 on 1', '3 on 2']);
+});
+
+it('duplicating a wall copies its openings', () => {
+  const form = edited(WALLS, duplicateWall, 1);
+  expect(form.walls[3]).toMatchObject({ name: 'North copy', length: '11' });
+  expect(places(form)).toEqual(['1 on 1', '2 on 2', '3 on 3', '2 on 4']);
+});
+
+it('counted openings become measured ones of the same area, up to the limit', () => {
+  const form = edited(ROOM, measureCounted);
+  expect([form.doors, form.windows, form.openings.length]).toEqual(['0', '0', 3]);
+  expect(results(form)).toEqual(results(ROOM));
+  expect(edited({ ...ROOM, doors: '99' }, measureCounted)).toMatchObject({ doors: '0', windows: '1' });
+});
+
+it('centres an opening on its own wall', () => {
+  expect(centredPosition(filled(ROOM), { wall: '2', width: "3'" })).toBe("4'");
+  expect(centredPosition(filled(ROOM), { wall: '2', width: "16'" })).toBeNull();
+});
+
+it.each(OPENING_PRESETS)("$label fits an 8' wall with no warning", ({ opening }) => {
+  const form = { length: '20', width: '20', openings: [{ ...opening, position: '1' }] };
+  expect(drywall.run('drywall', form, INSTALLED_SETTINGS).warnings).toEqual([]);
+});

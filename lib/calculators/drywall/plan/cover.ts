@@ -1,0 +1,68 @@
+import { roundUp, sum } from '@/lib/measure/exact';
+import { MAX_WASTE } from '@/lib/settings';
+
+import type { Plan } from '.';
+import type { Changes } from '../../form';
+import { boardId, sheetArea, type Board } from '../boards';
+import type { Job } from '../fields';
+import { coveringsOf, measureJob, orderBoard, shapelessAreas, totalSheets } from '../takeoff';
+
+export type Shortage = { board: Board; place: 'walls' | 'ceiling' | null; sheets: number };
+
+/** How the order stands against the plan. */
+export type Cover = {
+  planned: number;
+  /** Sheets by area for what is not drawn. */
+  undrawn: number;
+  spare: number;
+  /** One board's spare sheets don't make up for another's shortage. */
+  shortages: Shortage[];
+  /** The least waste that ends every shortage, or null when the most allowed does not. */
+  waste: number | null;
+  /** Adds just the missing sheets. */
+  topUp: Changes;
+  /** Openings with no position, whose walls are hung solid. */
+  unplaced: number;
+};
+
+export function coverPlan(job: Job, plan: Plan): Cover {
+  const areas = measureJob(job);
+  const { walls, ceiling } = coveringsOf(job);
+  const shapeless = shapelessAreas(job);
+  const notDrawn = [
+    { ...walls, area: shapeless.walls },
+    { ...ceiling, area: shapeless.ceiling },
+    ...plan.tooLarge.map(({ surface }) => surface),
+  ];
+
+  const lines = orderBoard(job, areas).map((line) => {
+    const isSame = ({ board }: { board: Board }) => boardId(board) === boardId(line.board);
+    const area = sum(notDrawn.filter(isSame).map((part) => part.area.mul(part.layers)));
+    const needed = plan.sheets.filter(isSame).length + roundUp(area.div(sheetArea(line.board.size)));
+    return { ...line, needed };
+  });
+  const needed = lines.reduce((total, line) => total + line.needed, 0);
+  const shortages = lines
+    .filter((line) => line.needed > line.sheets)
+    .map(({ board, place, sheets, needed: own }) => ({ board, place, sheets: own - sheets }));
+
+  const covers = (waste: number) =>
+    orderBoard({ ...job, waste }, areas).every(({ sheets }, at) => sheets >= (lines[at]?.needed ?? 0));
+  let waste = job.waste;
+  while (waste <= MAX_WASTE && !covers(waste)) waste++;
+
+  const topUp: Changes = {};
+  for (const { place, sheets } of shortages) {
+    const field = place === 'ceiling' ? 'extraCeilingSheets' : 'extraSheets';
+    topUp[field] = String(job[field] + sheets);
+  }
+  return {
+    planned: plan.sheets.length,
+    undrawn: needed - plan.sheets.length,
+    spare: Math.max(0, totalSheets(lines) - needed),
+    shortages,
+    waste: waste <= MAX_WASTE ? waste : null,
+    topUp,
+    unplaced: job.doors + job.windows + job.openings.filter(({ position }) => !position).length,
+  };
+}
