@@ -52,6 +52,8 @@ export const PullReply = v.object({
   cursor: v.string(),
   more: v.boolean(),
   entitlement: AccountEntitlement,
+  /** Which logo the server holds, so that a device can tell without fetching it. */
+  logoHash: v.nullable(v.string()),
 });
 export type PullReply = v.InferOutput<typeof PullReply>;
 

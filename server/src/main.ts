@@ -1,23 +1,50 @@
-import { resolve } from 'node:path';
+import { setTimeout as pause } from 'node:timers/promises';
 
-import fastify from 'fastify';
+import { createApp } from './app';
+import { type Config, readConfig } from './config';
+import { backUpSqlite, restoreSqlite, startNewEpoch } from './database/backup';
+import { openDatabase } from './database/open';
+import { trustLocalReceipt } from './entitlements';
+import { createMailer } from './mail';
 
-import { asksForPage, serveWebApp } from './web-app';
+const USAGE = 'Usage: npm run server [-- backup <file> | restore <file> | new-epoch]';
+const SHUTDOWN_GRACE_MS = 10_000;
 
-async function main(): Promise<void> {
-  const app = fastify();
-  await serveWebApp(app, resolve(process.env.WEB_DIR ?? 'dist'));
-  app.get('/health', () => ({ status: 'ok' }));
-  app.setNotFoundHandler((request, reply) =>
-    asksForPage(request)
-      ? reply.sendFile('index.html')
-      : reply.code(404).send({ code: 'not_found', message: 'There is no such route.' }),
-  );
-  const address = await app.listen({
-    host: process.env.HOST ?? '127.0.0.1',
-    port: Number(process.env.PORT ?? 3000),
+async function serve(config: Config): Promise<string> {
+  const app = await createApp(config, {
+    db: await openDatabase(config),
+    mailer: createMailer(config),
+    verifyReceipt: trustLocalReceipt,
+    now: Date.now,
   });
-  console.log(`Listening on ${address}`);
+  const stop = () => {
+    // Requests under way may finish, but a stalled upload does not hold the process.
+    void pause(SHUTDOWN_GRACE_MS, null, { ref: false }).then(() => app.server.closeAllConnections());
+    void app.close();
+  };
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  return `Listening on ${await app.listen({ host: config.HOST, port: config.PORT })}`;
 }
 
-void main();
+async function run([command, file]: string[]): Promise<string> {
+  const config = readConfig(process.env);
+  if (command === undefined) return serve(config);
+  if (command === 'new-epoch') {
+    const db = await openDatabase(config);
+    await startNewEpoch(db).finally(() => db.destroy());
+    return 'Every device will send its records again.';
+  }
+  if (!file || (command !== 'backup' && command !== 'restore')) throw new Error(USAGE);
+  if (config.DATABASE_URL) throw new Error('On PostgreSQL, use pg_dump and pg_restore: see docs/server.md.');
+  if (command === 'backup') {
+    await backUpSqlite(config.DATA_DIR, file);
+    return `Backed up to ${file}`;
+  }
+  const kept = await restoreSqlite(config.DATA_DIR, file);
+  return `Restored ${file}${kept ? `. The database that it replaced is ${kept}` : ''}`;
+}
+
+run(process.argv.slice(2)).then(console.log, (error: Error) => {
+  console.error(error.message || error);
+  process.exit(1);
+});

@@ -1,0 +1,38 @@
+import type { Receipt } from '@calc/contract';
+import type { Kysely } from 'kysely';
+
+export type UserRow = {
+  uid: string;
+  email: string;
+  password_hash: string;
+  /** Changes when a backup is restored, which voids every cursor. */
+  epoch: string;
+  /** The last `seq` handed to one of this user's records. */
+  counter: number;
+  record_count: number;
+  stored_bytes: number;
+};
+
+export type RecordRow = {
+  uid: string;
+  id: string;
+  seq: number;
+  kind: string;
+  version: number;
+  updated_at: number;
+  edit_id: string;
+  /** The body as a JSON string literal, since a text column would mangle NUL or half an emoji. */
+  quoted_body: string | null;
+  bytes: number;
+};
+
+export type Tables = {
+  users: UserRow;
+  records: RecordRow;
+  sessions: { token_hash: string; uid: string; created_at: number };
+  reset_codes: { uid: string; code_hash: string; expires_at: number; tries: number };
+  receipts: { id: string; uid: string; plan: Receipt['plan']; expires_at: number };
+  logos: { uid: string; hash: string; media_type: string; base64: string };
+};
+
+export type Database = Kysely<Tables>;

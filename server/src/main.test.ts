@@ -1,0 +1,113 @@
+import { once } from 'node:events';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { createInterface } from 'node:readline';
+import { setTimeout as pause } from 'node:timers/promises';
+
+import { readConfig } from './config';
+import { restoreSqlite } from './database/backup';
+import { createMailer } from './mail';
+import { runMain, startServerProcess } from './testing/server-process';
+import { PASSWORD, wireRecord } from './testing/stand-in';
+
+let folder, env, server;
+beforeEach(() => {
+  folder = mkdtempSync(join(tmpdir(), 'server-'));
+  env = { DATA_DIR: join(folder, 'data') };
+});
+afterEach(async () => {
+  await server?.stop('SIGKILL');
+  rmSync(folder, { recursive: true });
+});
+
+const everyByte = () =>
+  readdirSync(env.DATA_DIR, { recursive: true, withFileTypes: true })
+    .filter((entry) => entry.isFile())
+    .map((entry) => readFileSync(join(entry.parentPath, entry.name), 'latin1'))
+    .join();
+
+test('killing the server 20 times during pushes loses no acknowledged record', async () => {
+  server = await startServerProcess(env);
+  const { token } = await server.register();
+  const acknowledged = [];
+
+  for (let kill = 0; kill < 20; kill++) {
+    const user = server.as(token);
+    let killed;
+    // Three writers keep pushes in flight; the kill comes a varying moment after the first ack.
+    const writer = async () => {
+      for (;;) {
+        const records = Array.from({ length: 10 }, () => wireRecord());
+        const { body } = await user.push(...records);
+        acknowledged.push(...records.filter(({ editId }) => body.acked.includes(editId)));
+        killed ??= pause(kill * 2).then(() => server.stop('SIGKILL'));
+      }
+    };
+    await Promise.allSettled([writer(), writer(), writer()]);
+    await killed;
+    server = await startServerProcess(env);
+  }
+
+  const stored = new Map((await server.as(token).pullAll()).records.map((record) => [record.id, record]));
+  expect(acknowledged.length).toBeGreaterThanOrEqual(200);
+  expect(acknowledged.map(({ id }) => stored.get(id))).toEqual(acknowledged);
+  expect(stored.size % 10).toBe(0);
+}, 240_000);
+
+test('a backup taken while serving restores under a new epoch, and a stop is clean', async () => {
+  server = await startServerProcess(env);
+  const user = await server.register();
+  const early = wireRecord();
+  await user.push(early);
+  const { cursor } = await user.pullAll();
+  const backup = join(folder, 'backup.sqlite');
+  expect(await runMain(env, 'backup', backup).ended).toEqual({ code: 0, errors: '' });
+  await user.push(wireRecord());
+  expect(await server.stop()).toEqual({ code: 0, errors: '' });
+  expect(readdirSync(env.DATA_DIR)).toEqual(['server.sqlite']);
+
+  writeFileSync(join(folder, 'notes.txt'), 'not a database');
+  await expect(restoreSqlite(env.DATA_DIR, join(folder, 'notes.txt'))).rejects.toMatchObject({
+    code: 'SQLITE_NOTADB',
+  });
+  expect(readdirSync(env.DATA_DIR)).toEqual(['server.sqlite']);
+
+  expect(await runMain(env, 'restore', backup).ended).toEqual({ code: 0, errors: '' });
+  server = await startServerProcess(env);
+  expect((await server.as(user.token).pull(cursor)).status).toBe(409);
+  expect((await server.as(user.token).pullAll()).records).toEqual([early]);
+});
+
+test('a deleted account leaves no trace in the data folder', async () => {
+  server = await startServerProcess(env);
+  const user = await server.register();
+  await user.push(wireRecord({ body: '{"name":"Harbour Lane"}' }));
+  await server.call('POST /auth/reset', { json: { email: user.email } });
+  const traces = () =>
+    [user.email, user.uid, 'Harbour Lane', 'Your code is'].filter((text) => everyByte().includes(text));
+  expect(traces()).toHaveLength(4);
+  await user.call('DELETE /account', { json: { password: PASSWORD } });
+  expect(traces()).toEqual([]);
+});
+
+test('mail goes to SMTP_URL when it is set', async () => {
+  const heard = [];
+  const smtp = createServer((socket) => {
+    let inMessage = false;
+    socket.write('220 ready\r\n');
+    createInterface(socket).on('line', (line) => {
+      heard.push(line);
+      if (inMessage && line !== '.') return;
+      inMessage = line === 'DATA';
+      socket.write(inMessage ? '354 go on\r\n' : '250 ok\r\n');
+    });
+  }).listen(0, '127.0.0.1');
+  await once(smtp, 'listening');
+  const mailer = createMailer(readConfig({ ...env, SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}` }));
+  await mailer
+    .send({ to: 'ana@example.com', subject: 'Code', text: 'Your code is 12345678' })
+    .finally(() => smtp.close());
+  expect(heard).toEqual(expect.arrayContaining(['RCPT TO:<ana@example.com>', 'Your code is 12345678']));
+});

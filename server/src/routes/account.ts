@@ -1,0 +1,54 @@
+import {
+  DeleteAccountRequest,
+  LoginRequest,
+  RegisterRequest,
+  ResetConfirmRequest,
+  ResetRequest,
+} from '@calc/contract';
+import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
+
+import { deleteAccount, logIn, logOut, register } from '../accounts';
+import { mailResetCode, resetPassword } from '../password-reset';
+import { read } from '../refusal';
+import { bearerToken, type RouteContext, signedIn } from './context';
+
+export function accountRoutes(app: FastifyInstance, context: RouteContext): void {
+  const { db, mailer, now, spend } = context;
+  const guarded: RouteShorthandOptions = { onRequest: (_, reply) => spend('signIns', reply) };
+
+  app.post('/auth/register', guarded, ({ body }) => register(db, read(RegisterRequest, body), now()));
+
+  app.post('/auth/login', guarded, async ({ body }, reply) => {
+    const credentials = read(LoginRequest, body);
+    await spend('passwordTries', reply, credentials.email);
+    return logIn(db, credentials, now());
+  });
+
+  app.post('/auth/logout', { onRequest: signedIn(context) }, async (request, reply) => {
+    await logOut(db, bearerToken(request));
+    return reply.code(204).send();
+  });
+
+  app.post('/auth/reset', guarded, async ({ body, log }, reply) => {
+    const { email } = read(ResetRequest, body);
+    await spend('resetMails', reply, email);
+    await mailResetCode(db, mailer, email, now()).catch((err: unknown) =>
+      log.error({ err }, 'reset code not sent'),
+    );
+    return reply.code(202).send();
+  });
+
+  app.post('/auth/reset/confirm', guarded, async ({ body }, reply) => {
+    const request = read(ResetConfirmRequest, body);
+    await spend('codeTries', reply, request.email);
+    await resetPassword(db, request, now());
+    return reply.code(204).send();
+  });
+
+  app.delete('/account', { onRequest: signedIn(context) }, async ({ uid, body }, reply) => {
+    const { password } = read(DeleteAccountRequest, body);
+    await spend('passwordTries', reply, uid);
+    await mailer.forget(await deleteAccount(db, uid, password));
+    return reply.code(204).send();
+  });
+}

@@ -1,0 +1,43 @@
+import { type EntitlementReply, EntitlementRequest, LIMITS, PullQuery, PushRequest } from '@calc/contract';
+import type { FastifyInstance } from 'fastify';
+
+import { entitlementOf, keepReceipt } from '../entitlements';
+import { keepLogo, logoOf } from '../logos';
+import { pullRecords } from '../pull';
+import { pushRecords } from '../push';
+import { read } from '../refusal';
+import { type RouteContext, signedIn, subscribed } from './context';
+
+export async function syncRoutes(app: FastifyInstance, context: RouteContext): Promise<void> {
+  const { db, now, verifyReceipt } = context;
+  const reader = { onRequest: signedIn(context) };
+  const writer = { onRequest: [signedIn(context), subscribed(context)] };
+
+  app.put('/entitlement', reader, async ({ uid, body }): Promise<EntitlementReply> => {
+    const { receipt } = read(EntitlementRequest, body);
+    if (receipt) await keepReceipt(db, uid, await verifyReceipt(receipt, now()));
+    return { entitlement: await entitlementOf(db, uid) };
+  });
+
+  app.post('/sync/push', { ...writer, bodyLimit: LIMITS.pushBytes }, ({ uid, body }) =>
+    pushRecords(db, uid, read(PushRequest, body).records),
+  );
+
+  app.get('/sync/pull', reader, ({ uid, query }) => pullRecords(db, uid, read(PullQuery, query).since));
+
+  app.get('/media/logo', reader, async ({ uid }, reply) => {
+    const { mediaType, image } = await logoOf(db, uid);
+    return reply.type(mediaType).send(image);
+  });
+
+  // An image is judged by its content, whatever type it claims.
+  await app.register(async (uploads) => {
+    uploads.removeAllContentTypeParsers();
+    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_, image, done) => done(null, image));
+    uploads.put<{ Body?: Buffer }>(
+      '/media/logo',
+      { ...writer, bodyLimit: LIMITS.logoBytes },
+      ({ uid, body }) => keepLogo(db, uid, body ?? Buffer.alloc(0)),
+    );
+  });
+}
