@@ -1,0 +1,18 @@
+/** A call to the backend that did not succeed. Its message is fit to show. */
+export class ServerError extends Error {
+  /** The HTTP status, or null when no usable reply came. */
+  readonly status: number | null;
+  readonly retryAfterMs: number;
+
+  constructor(status: number | null, message: string, retryAfterMs = 0) {
+    super(message);
+    this.status = status;
+    this.retryAfterMs = retryAfterMs;
+  }
+}
+
+export const unreadableReply = (): ServerError =>
+  new ServerError(null, "The server's reply couldn't be read. This Wi-Fi may need a sign-in first.");
+
+export const hasStatus = (error: unknown, ...statuses: number[]): error is ServerError =>
+  error instanceof ServerError && statuses.some((status) => status === error.status);

@@ -1,0 +1,291 @@
+import { randomUUID } from 'node:crypto';
+import { createServer } from 'node:http';
+import { once } from 'node:events';
+
+import { createBackend } from '@/lib/account/backend';
+import { ServerError } from '@/lib/account/server-error';
+import { BRANDING_ID } from '@/lib/records/bodies';
+import { startNewEpoch } from '@/server/src/database/backup';
+import { DAY, PASSWORD, pngOf, startStandIn, wireRecord } from '@/server/src/testing/stand-in';
+
+import { startPhone } from './testing/phone';
+
+let server, backend, user, phone;
+const FAIR = { delay: 0, offline: false, refuse: null, retryAfter: null, only: null };
+const weather = (conditions) => Object.assign(server.conditions, FAIR, conditions);
+const credentials = ({ email }) => ({ email, password: PASSWORD });
+const namesOnServer = async (who = user) =>
+  (await who.pullAll()).records
+    .filter(({ kind, deleted }) => kind === 'project' && !deleted)
+    .map(({ body }) => JSON.parse(body).name)
+    .sort();
+
+async function signedInPhone(who = user, changes = {}) {
+  const started = startPhone({ backend: { ...backend, ...changes } });
+  await started.account.logIn(credentials(who));
+  await started.engine.sync();
+  return started;
+}
+
+async function setLogo(on, text) {
+  const logoHash = text && (await on.logos.write(pngOf(text)));
+  await on.records.edit((draft) => draft.put('branding', BRANDING_ID, { logoHash }));
+  return logoHash;
+}
+
+beforeAll(async () => {
+  server = await startStandIn();
+  backend = createBackend(() => server.address);
+});
+beforeEach(async () => {
+  weather();
+  user = await server.register();
+  phone = await signedInPhone();
+});
+afterAll(() => server.close());
+
+describe('when the server is out of reach', () => {
+  test.each([
+    ['offline', { offline: true }],
+    ['failing', { refuse: 503, only: '/sync/push' }],
+    ['busy', { refuse: 429, only: '/sync/push' }],
+  ])('%s: a save stays pending, and tries come further apart', async (_, conditions) => {
+    weather(conditions);
+    await phone.save('Oak');
+    const waits = [];
+    for (let tries = 0; tries < 10; tries++) {
+      await phone.engine.sync();
+      waits.push(phone.timer.afterMs / 1000);
+    }
+    expect(waits).toEqual([2, 4, 8, 16, 32, 64, 128, 256, 300, 300]);
+    expect([phone.projects(), phone.status.phase]).toEqual([['Oak: pending'], 'waiting']);
+
+    weather();
+    phone.timer.fire();
+    await phone.engine.sync();
+    expect([phone.projects(), phone.timer]).toEqual([['Oak: synced'], null]);
+  });
+
+  test('slow: a push that timed out and landed anyway is sent again harmlessly', async () => {
+    const hasty = await signedInPhone(user, {
+      push: createBackend(() => server.address, { transfer: 20 }).push,
+    });
+    weather({ delay: 300, only: '/sync/push' });
+    await hasty.save('Oak');
+    await hasty.engine.sync();
+    expect([hasty.projects(), hasty.status.phase]).toEqual([['Oak: pending'], 'waiting']);
+
+    weather();
+    const restarted = startPhone({ backend, storage: hasty.storage });
+    await restarted.engine.sync();
+    expect([restarted.projects(), await namesOnServer()]).toEqual([['Oak: synced'], ['Oak']]);
+  });
+
+  test('Retry-After is honoured, even by a save', async () => {
+    weather({ refuse: 429, retryAfter: 90 });
+    await phone.engine.sync();
+    weather();
+    await phone.save('Oak');
+    await phone.engine.sync();
+    expect([phone.projects(), phone.timer.afterMs]).toEqual([['Oak: pending'], 90_000]);
+  });
+
+  test("a Wi-Fi sign-in page's 200 acks nothing", async () => {
+    const portal = createServer((_, reply) => reply.end('<html>Welcome</html>')).listen(0, '127.0.0.1');
+    await once(portal, 'listening');
+    const caught = await signedInPhone(user, {
+      push: createBackend(() => `http://127.0.0.1:${portal.address().port}`).push,
+    });
+    await caught.save('Oak');
+    await caught.engine.sync().finally(() => portal.close());
+    expect([caught.projects(), caught.status.phase]).toEqual([['Oak: pending'], 'waiting']);
+  });
+
+  test('with no connection nothing is tried', async () => {
+    phone.online = false;
+    await phone.save('Oak');
+    await phone.engine.sync();
+    expect([phone.status.phase, phone.timer, await namesOnServer()]).toEqual(['offline', null, []]);
+  });
+});
+
+describe('refusals', () => {
+  test('401 signs out and keeps the data, which syncs when the account returns', async () => {
+    await phone.save('Oak');
+    weather({ refuse: 401 });
+    await phone.engine.sync();
+    expect(phone).toMatchObject({ session: null, expired: true, entitlement: null });
+    weather();
+    await phone.account.logIn(credentials(user));
+    await phone.engine.sync();
+    expect(phone.projects()).toEqual(['Oak: synced']);
+  });
+
+  test("an old token's 401 leaves the new sign-in alone", async () => {
+    const old = phone.session;
+    await phone.account.logIn(credentials(user));
+    await phone.account.expire(old);
+    expect(phone.session.uid).toBe(user.uid);
+  });
+
+  test('403 stays pending and shows the Paywall once', async () => {
+    weather({ refuse: 403, only: '/sync/push' });
+    await phone.save('Oak');
+    for (let tries = 0; tries < 3; tries++) await phone.engine.sync();
+    expect([phone.projects(), phone.paywalls, phone.status.phase]).toEqual([['Oak: pending'], 1, 'barred']);
+  });
+
+  test.each([400, 413, 422])('%i halves the batch until the one bad record is found', async (status) => {
+    let picky = true;
+    const push = async (caller, batch) => {
+      if (picky && batch.some(({ id }) => id === 'c')) throw new ServerError(status, 'Not that one.');
+      return backend.push(caller, batch);
+    };
+    const sender = await signedInPhone(user, { push });
+    for (const id of 'abcde') await sender.save(id);
+    await sender.engine.sync();
+    expect(await namesOnServer()).toEqual([...'abde']);
+    expect(sender.records.refused()).toMatchObject([{ id: 'c', syncError: 'Not that one.' }]);
+
+    picky = false;
+    await sender.engine.retry();
+    expect(await namesOnServer()).toEqual([...'abcde']);
+  });
+
+  test('a refused record says why, and an edit sends it again', async () => {
+    const fill = (record_count) =>
+      server.db.updateTable('users').set({ record_count }).where('uid', '=', user.uid).execute();
+    await fill(500_000);
+    await phone.save('Oak');
+    await phone.engine.sync();
+    expect(phone.records.get('Oak')).toMatchObject({
+      syncState: 'error',
+      syncError: expect.stringMatching(/full/),
+    });
+    await fill(0);
+    await phone.save('Oak', 'Oak Street');
+    await phone.engine.sync();
+    expect(phone.projects()).toEqual(['Oak Street: synced']);
+  });
+
+  test('a damaged newer copy on the server replaces nothing and blocks nothing', async () => {
+    await user.push(wireRecord({ id: 'Oak', updatedAt: Date.now() + DAY, body: '{"name":' }));
+    await phone.save('Oak');
+    await phone.save('Elm');
+    await phone.engine.sync();
+    expect(phone.projects()).toEqual(['Elm: synced', 'Oak: error']);
+  });
+
+  test('after the server is restored from a backup, the device sends what it lost', async () => {
+    await phone.save('Oak');
+    await phone.engine.sync();
+    await server.db.deleteFrom('records').where('uid', '=', user.uid).execute();
+    await startNewEpoch(server.db);
+    await phone.engine.sync();
+    expect([phone.projects(), await namesOnServer()]).toEqual([['Oak: synced'], ['Oak']]);
+  });
+});
+
+describe('subscriptions', () => {
+  test('a lapsed user gets one download at sign-in, and no more', async () => {
+    await phone.save('Oak');
+    await phone.engine.sync();
+    phone.receipt = { ...user.receipt, expiresAt: Date.now() };
+    await phone.remove('Oak');
+    await phone.engine.sync();
+    expect(phone).toMatchObject({ entitlement: { expiresAt: phone.receipt.expiresAt }, paywalls: 0 });
+
+    weather({ offline: true, only: '/sync/pull' });
+    const { storage } = await signedInPhone();
+    weather();
+    const newPhone = startPhone({ backend, storage });
+    await newPhone.engine.sync();
+    await user.push(wireRecord());
+    await newPhone.engine.sync();
+    expect([newPhone.projects(), newPhone.status.phase]).toEqual([['Oak: synced'], 'barred']);
+  });
+
+  test("another account's receipt is named, and opens nothing", async () => {
+    const other = await signedInPhone(await server.register({ subscribed: false }));
+    other.receipt = user.receipt;
+    await other.engine.sync();
+    expect(other.status).toEqual({ phase: 'barred', problem: expect.stringMatching(/another account/) });
+    expect(other.entitlement).toBeNull();
+  });
+});
+
+describe('the logo', () => {
+  test('reaches a second device, and is cleared', async () => {
+    const hash = await setLogo(phone, 'first');
+    await phone.engine.sync();
+    expect(await (await signedInPhone()).logos.read(hash)).toEqual(pngOf('first'));
+    await setLogo(phone, null);
+    await phone.engine.sync();
+    expect((await user.call('GET /media/logo')).status).toBe(404);
+  });
+
+  test('when refused holds no record back, and goes again on Retry', async () => {
+    weather({ refuse: 415, only: '/media/logo' });
+    await setLogo(phone, 'first');
+    await phone.save('Oak');
+    await phone.engine.sync();
+    expect([phone.projects(), phone.status.problem]).toEqual([
+      ['Oak: synced'],
+      expect.stringMatching(/logo/),
+    ]);
+    weather();
+    await phone.engine.retry();
+    expect([(await user.call('GET /media/logo')).body, phone.status.problem]).toEqual([pngOf('first'), null]);
+  });
+});
+
+describe('accounts on one device', () => {
+  test('the next person gets none of the last one, who loses nothing', async () => {
+    const other = await server.register();
+    await setLogo(phone, 'first');
+    await phone.account.logOut();
+    await phone.save('Oak');
+    await phone.account.logIn(credentials(other));
+    await phone.engine.sync();
+    expect([phone.records.all(), (await other.pull()).body]).toMatchObject([
+      [],
+      { records: [], logoHash: null },
+    ]);
+
+    await phone.account.logIn(credentials(user));
+    await phone.engine.sync();
+    expect(await namesOnServer()).toEqual(['Oak']);
+  });
+
+  test('a wrong password does not delete the account or sign it out', async () => {
+    await expect(phone.account.erase(phone.session, 'not it')).rejects.toThrow('That password is wrong.');
+    expect(phone.session.uid).toBe(user.uid);
+  });
+
+  test("a deleted account's records stay, and all go to the next account", async () => {
+    await phone.save('Oak');
+    await phone.engine.sync();
+    await phone.account.erase(phone.session, PASSWORD);
+    expect([phone.projects(), phone.session, phone.last]).toEqual([['Oak: pending'], null, null]);
+    const next = await server.register();
+    await phone.account.logIn(credentials(next));
+    await phone.engine.sync();
+    expect(await namesOnServer(next)).toEqual(['Oak']);
+  });
+
+  test('when it was deleted elsewhere, the same address gets the records back', async () => {
+    await phone.save('Oak');
+    await user.call('DELETE /account', { json: { password: PASSWORD } });
+    await phone.engine.sync();
+    phone.receipt = { ...user.receipt, id: randomUUID() };
+    await phone.account.register(credentials(user));
+    await phone.engine.sync();
+    expect(await namesOnServer(server.as(phone.session.token))).toEqual(['Oak']);
+  });
+
+  test('a token left in the keychain by an earlier install signs nobody in', async () => {
+    const reinstalled = startPhone({ backend });
+    await reinstalled.storage.setItem('vault', await phone.storage.getItem('vault'));
+    expect((await reinstalled.account.load()).session).toBeNull();
+  });
+});

@@ -1,0 +1,140 @@
+import type { Receipt } from '@calc/contract';
+
+import type { Account } from '@/lib/account/account';
+import type { Backend } from '@/lib/account/backend';
+import { hasStatus, ServerError } from '@/lib/account/server-error';
+import { RecordError } from '@/lib/records/errors';
+import type { RecordStore } from '@/lib/records/store';
+
+import { createLogoSync, type LogoFiles } from './logo';
+import { runRound } from './round';
+
+const FIRST_WAIT_MS = 2000;
+const LONGEST_WAIT_MS = 5 * 60_000;
+const LONGEST_RETRY_AFTER_MS = 60 * 60_000;
+
+export type SyncStatus = {
+  /** `waiting` is the time between a failure and the next try; `barred` is for want of a subscription. */
+  phase: 'idle' | 'syncing' | 'offline' | 'waiting' | 'barred';
+  /** What went wrong last, fit to show. */
+  problem: string | null;
+};
+
+export type EngineOptions = {
+  account: Account;
+  backend: Backend;
+  records: RecordStore;
+  logos: LogoFiles;
+  receipt: () => Promise<Receipt | null>;
+  isOnline: () => boolean;
+  now: () => number;
+  random: () => number;
+  /** Returns a way to cancel. */
+  schedule: (job: () => void, afterMs: number) => () => void;
+  onStatus: (status: SyncStatus) => void;
+  /** The server's 403: called once, and not again until a sync has got through or the user retries. */
+  onPaywall: () => void;
+};
+
+const explain = (error: unknown): string =>
+  error instanceof ServerError || error instanceof RecordError
+    ? error.message
+    : "Sync couldn't use this device's storage. It may be full.";
+
+/** Decides when to sync: one round at a time, again if asked meanwhile, and with backoff after a failure. */
+export function createSyncEngine(options: EngineOptions) {
+  const { account, backend, records, now, onStatus } = options;
+  const logo = createLogoSync(options.logos);
+  let running: Promise<void> | null = null;
+  let askedAgain = false;
+  let attempt = new AbortController();
+  let failures = 0;
+  let paywallShown = false;
+  let retry: { cancel: () => void; imposed: boolean } | null = null;
+
+  async function syncAccount(signal: AbortSignal): Promise<SyncStatus> {
+    const { session, last } = await account.load();
+    if (!session) return { phase: 'idle', problem: null };
+    if (!options.isOnline()) return { phase: 'offline', problem: null };
+    onStatus({ phase: 'syncing', problem: null });
+    try {
+      const { barred, warning } = await runRound({
+        link: { backend, records, uid: session.uid, caller: { token: session.token, signal } },
+        session,
+        account,
+        logo,
+        receipt: await options.receipt(),
+        downloadOwed: last?.downloadOwed ?? false,
+        now,
+      });
+      if (barred === 'refused' && !paywallShown) options.onPaywall();
+      paywallShown = barred === 'refused';
+      return { phase: barred ? 'barred' : 'idle', problem: warning };
+    } catch (error) {
+      if (!hasStatus(error, 401)) throw error;
+      await account.expire(session);
+      return { phase: 'idle', problem: null };
+    }
+  }
+
+  function backOff(error: unknown): void {
+    const imposed = error instanceof ServerError ? Math.min(error.retryAfterMs, LONGEST_RETRY_AFTER_MS) : 0;
+    // Jitter keeps phones that lost the server together from all coming back together.
+    const wait = Math.min(FIRST_WAIT_MS * 2 ** failures++, LONGEST_WAIT_MS) * (1 - options.random() / 2);
+    const cancel = options.schedule(
+      () => {
+        retry = null;
+        void sync();
+      },
+      Math.max(imposed, wait),
+    );
+    retry = { cancel, imposed: imposed > 0 };
+    onStatus({ phase: 'waiting', problem: explain(error) });
+  }
+
+  async function runWhileAsked(): Promise<void> {
+    do {
+      askedAgain = false;
+      retry?.cancel();
+      retry = null;
+      attempt = new AbortController();
+      try {
+        onStatus(await syncAccount(attempt.signal));
+        failures = 0;
+      } catch (error) {
+        if (!attempt.signal.aborted) backOff(error);
+      }
+    } while (askedAgain && !heldByServer());
+    running = null;
+  }
+
+  const heldByServer = (): boolean => retry?.imposed ?? false;
+
+  /** Syncs now, unless the server has asked for a pause. Never rejects. */
+  async function sync(): Promise<void> {
+    if (heldByServer()) return;
+    askedAgain = true;
+    return (running ??= runWhileAsked());
+  }
+
+  return {
+    sync,
+
+    /** For a new account or a new connection: the request under way is no longer worth waiting for. */
+    restart(): Promise<void> {
+      attempt.abort();
+      failures = 0;
+      return sync();
+    },
+
+    /** The user's Retry: refused records and a refused logo go again. */
+    async retry(): Promise<void> {
+      paywallShown = false;
+      logo.forgetRefusal();
+      await records.retryRefused();
+      return sync();
+    },
+  };
+}
+
+export type SyncEngine = ReturnType<typeof createSyncEngine>;
