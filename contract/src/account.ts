@@ -12,13 +12,13 @@ const LONGEST_PASSWORD = 256;
 const MAILBOX = /^[^\s\p{C}@<>()[\],;:\\"]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]+$/u;
 
 const Email = v.pipe(
-  v.string('Enter your e-mail address.'),
+  v.string('Enter your email address.'),
   v.trim(),
-  v.nonEmpty('Enter your e-mail address.'),
-  v.maxLength(254, 'An e-mail address is at most 254 characters.'),
+  v.nonEmpty('Enter your email address.'),
+  v.maxLength(254, 'An email address is at most 254 characters.'),
   v.normalize('NFC'),
   v.toLowerCase(),
-  v.regex(MAILBOX, 'Enter an e-mail address like name@example.com.'),
+  v.regex(MAILBOX, 'Enter an email address like name@example.com.'),
 );
 
 // Keyboards differ in how they compose accents, so passwords are compared normalised.
@@ -34,7 +34,7 @@ const NewPassword = v.pipe(
   v.minLength(SHORTEST_PASSWORD, `Use at least ${SHORTEST_PASSWORD} characters for the password.`),
 );
 
-const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the e-mail.`;
+const NOT_A_CODE = `Enter the ${RESET_CODE_DIGITS}-digit code from the email.`;
 
 const ResetCode = v.pipe(
   v.string(NOT_A_CODE),

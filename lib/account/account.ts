@@ -70,6 +70,7 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     // The iOS keychain outlives the app, so a token counts only beside the account that it was for.
     const session = kept && kept.uid === last?.uid ? kept : null;
     if (session) await records.join(session.uid);
+    else if (last) onEntitlement(null);
     return change({ session, last, expired: false });
   }
 

@@ -1,3 +1,5 @@
+import { RecordError } from '@/lib/records/errors';
+
 /** A call to the backend that did not succeed. Its message is fit to show. */
 export class ServerError extends Error {
   /** The HTTP status, or null when no usable reply came. */
@@ -16,3 +18,9 @@ export const unreadableReply = (): ServerError =>
 
 export const hasStatus = (error: unknown, ...statuses: number[]): error is ServerError =>
   error instanceof ServerError && statuses.some((status) => status === error.status);
+
+/** Apart from the server, the only thing that an account or a sync can fail on is the device's storage. */
+export const explainFailure = (error: unknown): string =>
+  error instanceof ServerError || error instanceof RecordError
+    ? error.message
+    : "This device's storage couldn't be used. Free some space and try again.";

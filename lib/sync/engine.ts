@@ -2,8 +2,7 @@ import type { Receipt } from '@calc/contract';
 
 import type { Account } from '@/lib/account/account';
 import type { Backend } from '@/lib/account/backend';
-import { hasStatus, ServerError } from '@/lib/account/server-error';
-import { RecordError } from '@/lib/records/errors';
+import { explainFailure, hasStatus, ServerError } from '@/lib/account/server-error';
 import type { RecordStore } from '@/lib/records/store';
 
 import { createLogoSync, type LogoFiles } from './logo';
@@ -13,7 +12,7 @@ const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * 60_000;
 const LONGEST_RETRY_AFTER_MS = 60 * 60_000;
 
-export type SyncStatus = {
+export type SyncProgress = {
   /** `waiting` is the time between a failure and the next try; `barred` is for want of a subscription. */
   phase: 'idle' | 'syncing' | 'offline' | 'waiting' | 'barred';
   /** What went wrong last, fit to show. */
@@ -26,24 +25,19 @@ export type EngineOptions = {
   records: RecordStore;
   logos: LogoFiles;
   receipt: () => Promise<Receipt | null>;
-  isOnline: () => boolean;
+  isOnline: () => Promise<boolean>;
   now: () => number;
   random: () => number;
   /** Returns a way to cancel. */
   schedule: (job: () => void, afterMs: number) => () => void;
-  onStatus: (status: SyncStatus) => void;
+  onProgress: (progress: SyncProgress) => void;
   /** The server's 403: called once, and not again until a sync has got through or the user retries. */
   onPaywall: () => void;
 };
 
-const explain = (error: unknown): string =>
-  error instanceof ServerError || error instanceof RecordError
-    ? error.message
-    : "Sync couldn't use this device's storage. It may be full.";
-
 /** Decides when to sync: one round at a time, again if asked meanwhile, and with backoff after a failure. */
 export function createSyncEngine(options: EngineOptions) {
-  const { account, backend, records, now, onStatus } = options;
+  const { account, backend, records, now, onProgress } = options;
   const logo = createLogoSync(options.logos);
   let running: Promise<void> | null = null;
   let askedAgain = false;
@@ -52,11 +46,11 @@ export function createSyncEngine(options: EngineOptions) {
   let paywallShown = false;
   let retry: { cancel: () => void; imposed: boolean } | null = null;
 
-  async function syncAccount(signal: AbortSignal): Promise<SyncStatus> {
+  async function syncAccount(signal: AbortSignal): Promise<SyncProgress> {
     const { session, last } = await account.load();
     if (!session) return { phase: 'idle', problem: null };
-    if (!options.isOnline()) return { phase: 'offline', problem: null };
-    onStatus({ phase: 'syncing', problem: null });
+    if (!(await options.isOnline())) return { phase: 'offline', problem: null };
+    onProgress({ phase: 'syncing', problem: null });
     try {
       const { barred, warning } = await runRound({
         link: { backend, records, uid: session.uid, caller: { token: session.token, signal } },
@@ -89,7 +83,7 @@ export function createSyncEngine(options: EngineOptions) {
       Math.max(imposed, wait),
     );
     retry = { cancel, imposed: imposed > 0 };
-    onStatus({ phase: 'waiting', problem: explain(error) });
+    onProgress({ phase: 'waiting', problem: explainFailure(error) });
   }
 
   async function runWhileAsked(): Promise<void> {
@@ -99,7 +93,7 @@ export function createSyncEngine(options: EngineOptions) {
       retry = null;
       attempt = new AbortController();
       try {
-        onStatus(await syncAccount(attempt.signal));
+        onProgress(await syncAccount(attempt.signal));
         failures = 0;
       } catch (error) {
         if (!attempt.signal.aborted) backOff(error);
@@ -128,11 +122,12 @@ export function createSyncEngine(options: EngineOptions) {
     },
 
     /** The user's Retry: refused records and a refused logo go again. */
-    async retry(): Promise<void> {
+    retry(): Promise<void> {
       paywallShown = false;
       logo.forgetRefusal();
-      await records.retryRefused();
-      return sync();
+      return records
+        .retryRefused()
+        .then(sync, (error: unknown) => onProgress({ phase: 'waiting', problem: explainFailure(error) }));
     },
   };
 }

@@ -13,7 +13,7 @@ import { sha256 } from './sha256';
 const SESSIONS_PER_ACCOUNT = 100;
 
 const wrongCredentials = () =>
-  new Refusal(401, 'wrong_credentials', 'The e-mail address or password is wrong.');
+  new Refusal(401, 'wrong_credentials', 'The email address or password is wrong.');
 
 export const findUser = (db: Database, email: string): Promise<UserRow | undefined> =>
   db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
@@ -62,7 +62,7 @@ export async function register(
 ): Promise<SignedIn> {
   const user = await insertUser(db, email, await hash(password));
   if (!user)
-    throw new Refusal(409, 'email_taken', 'That e-mail address already has an account. Sign in instead.');
+    throw new Refusal(409, 'email_taken', 'That email address already has an account. Sign in instead.');
   return openSession(db, user, now);
 }
 

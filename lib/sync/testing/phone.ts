@@ -41,14 +41,14 @@ export function startPhone({
     records: tamper(records),
     logos,
     receipt: async () => phone.receipt,
-    isOnline: () => phone.online,
+    isOnline: async () => phone.online,
     now,
     random: () => 0,
     schedule(job, afterMs) {
       phone.timer = { afterMs, fire: () => ((phone.timer = null), job()) };
       return () => (phone.timer = null);
     },
-    onStatus: (status) => (phone.status = status),
+    onProgress: (status) => (phone.status = status),
     onPaywall: () => phone.paywalls++,
   });
 

@@ -1,0 +1,1 @@
+export { DeleteAccountDialog as default } from '@/components/account/DeleteAccountDialog';

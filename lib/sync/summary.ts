@@ -1,0 +1,69 @@
+import { formatCount } from '@/lib/measure/format';
+
+import type { SyncProgress } from './engine';
+
+export type SyncFacts = SyncProgress & {
+  signedIn: boolean;
+  /** The server ended the last session. */
+  expired: boolean;
+  pending: number;
+  refused: number;
+  /** Why the first refused record was refused. */
+  refusal: string | undefined;
+};
+
+export type SyncSummary = {
+  state: 'local' | 'synced' | 'pending' | 'error';
+  title: string;
+  detail?: string;
+  offer?: 'sign-in' | 'plans' | 'retry';
+};
+
+/** Where sync stands, in one line, and what the user can do about it. */
+export function summariseSync({
+  signedIn,
+  expired,
+  phase,
+  problem,
+  pending,
+  refused,
+  refusal,
+}: SyncFacts): SyncSummary {
+  if (!signedIn) {
+    const detail = expired ? 'You were signed out. Sign in again to sync.' : undefined;
+    return { state: 'local', title: 'Projects are on this device only', detail, offer: 'sign-in' };
+  }
+  if (phase === 'barred') {
+    if (problem)
+      return { state: 'error', title: 'Sync is off', detail: `${problem} Sign in to that account to sync.` };
+    return {
+      state: 'local',
+      title: 'Sync needs Pro',
+      detail: 'Changes stay on this device.',
+      offer: 'plans',
+    };
+  }
+  if (refused > 0) {
+    return {
+      state: 'error',
+      title: `${formatCount(refused, 'change')} didn't sync`,
+      detail: refusal,
+      offer: 'retry',
+    };
+  }
+  const waiting = pending > 0 ? `${formatCount(pending, 'change')} waiting to sync` : undefined;
+  if (phase === 'offline') {
+    return { state: 'pending', title: waiting ?? 'Offline', detail: 'Sync resumes when you have a signal.' };
+  }
+  if (phase === 'waiting') {
+    return {
+      state: 'pending',
+      title: waiting ?? "Couldn't check for changes",
+      detail: problem ?? undefined,
+      offer: 'retry',
+    };
+  }
+  if (phase === 'syncing' || waiting) return { state: 'pending', title: 'Syncing…' };
+  if (problem) return { state: 'error', title: 'Projects are synced', detail: problem, offer: 'retry' };
+  return { state: 'synced', title: 'Everything is synced' };
+}
