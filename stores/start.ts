@@ -4,6 +4,7 @@ import { checkEntitlement, useBilling } from './billing';
 import { useFavourites } from './favourites';
 import { loadRecords } from './records';
 import { useSettings } from './settings';
+import { startSync } from './sync';
 
 /** The few small values that the first screen needs. */
 export const loadEssentials = () =>
@@ -13,5 +14,6 @@ export const loadEssentials = () =>
 export function startBackgroundWork(): () => void {
   void loadRecords();
   void checkEntitlement();
-  return onWake(() => void checkEntitlement());
+  const stops = [onWake(() => void checkEntitlement()), startSync()];
+  return () => stops.forEach((stop) => stop());
 }

@@ -1,13 +1,17 @@
 import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour } from '@/constants/tokens';
+import { reportError } from '@/stores/diagnostics';
 
 import { Button } from './Button';
 import { EmptyView } from './EmptyView';
 
 /** In place of a screen that threw. Inputs live in stores and on the device, so none go with it. */
-export function CrashView({ retry }: ErrorBoundaryProps) {
+export function CrashView({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => void reportError(error), [error]);
+
   function goHome() {
     router.dismissTo('/');
     void retry();
