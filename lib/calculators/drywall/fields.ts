@@ -7,8 +7,8 @@ export const MAX_WALLS = 40;
 export const MAX_OPENINGS = 100;
 const MAX_EXTRAS = 20;
 
-export const FOLD = {
-  openings: 'Measured openings',
+const FOLD = {
+  deductions: 'Deductions',
   shape: 'Vault, soffits and corners',
   board: 'Board and framing',
   rates: 'Rates',
@@ -190,32 +190,16 @@ export const DRYWALL_FIELDS = {
   ceilingArea: { ...ROOM_FIELDS.ceilingArea, when: takesCeilingArea },
   doors: OPENING_FIELDS.doors,
   windows: OPENING_FIELDS.windows,
-  waste: WASTE,
-
   openings: {
     kind: 'list',
     label: 'Measured openings',
     itemLabel: 'Opening',
     fields: MEASURED_OPENING_FIELDS,
     max: MAX_OPENINGS,
-    fold: FOLD.openings,
   },
-  deduct: {
-    kind: 'choice',
-    label: 'Deduct',
-    fold: FOLD.openings,
-    carry: true,
-    quiet: true,
-    options: [
-      { value: 'all', label: 'All' },
-      { value: 'large', label: 'Over 32 sq ft' },
-      { value: 'none', label: 'None' },
-    ],
-  },
-  doorArea: { ...OPENING_FIELDS.doorArea, label: 'Each counted door', fold: FOLD.openings },
-  windowArea: { ...OPENING_FIELDS.windowArea, label: 'Each counted window', fold: FOLD.openings },
+  sheet: { kind: 'choice', label: 'Sheet', carry: true, options: optionsOf(SHEETS) },
+  waste: WASTE,
 
-  sheet: { ...BOARD, label: 'Sheet', options: optionsOf(SHEETS) },
   board: { ...BOARD, label: 'Board', options: optionsOf(BOARD_TYPES) },
   layers: { ...BOARD, label: 'Layers', quiet: true, options: LAYERS },
   framing: { ...BOARD, label: 'Framing', options: SPACINGS },
@@ -297,6 +281,21 @@ export const DRYWALL_FIELDS = {
     max: MAX_EXTRAS,
     fold: FOLD.shape,
   },
+
+  deduct: {
+    kind: 'choice',
+    label: 'Deduct',
+    fold: FOLD.deductions,
+    carry: true,
+    quiet: true,
+    options: [
+      { value: 'all', label: 'All' },
+      { value: 'large', label: 'Over 32 sq ft' },
+      { value: 'none', label: 'None' },
+    ],
+  },
+  doorArea: { ...OPENING_FIELDS.doorArea, label: 'Each counted door', fold: FOLD.deductions },
+  windowArea: { ...OPENING_FIELDS.windowArea, label: 'Each counted window', fold: FOLD.deductions },
 
   wallScrews16: screwsPerSheet('Wall screws', '28', (form) => form.framing === '16'),
   wallScrews24: screwsPerSheet('Wall screws', '25', (form) => form.framing === '24'),

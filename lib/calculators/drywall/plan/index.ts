@@ -37,7 +37,10 @@ const letterAt = (at: number): string =>
   (at < LETTERS.length ? '' : letterAt(Math.floor(at / LETTERS.length) - 1)) +
   LETTERS.charAt(at % LETTERS.length);
 
-function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key): Map<Key, [Item, ...Item[]]> {
+export function groupBy<Item, Key>(
+  items: Iterable<Item>,
+  keyOf: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
   const groups = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     const group = groups.get(keyOf(item));
@@ -113,4 +116,19 @@ export function planJob(job: Job): Plan {
     ),
   }));
   return { drawings, sheets: [...sheets.values()], tooLarge };
+}
+
+/** The same for any two plans with the same pieces, so that ticks outlast a change of waste or of rates. */
+export function fingerprint({ drawings }: Plan): string {
+  let hash = 0;
+  for (const { surface, pieces } of drawings) {
+    const text = [
+      surface.name,
+      boardId(surface.board),
+      ...pieces.map((p) => [p.x0, p.x1, p.y0, p.y1, p.sheet]),
+    ].join();
+    // The largest prime under 2^45 keeps each step within a double's whole numbers.
+    for (let at = 0; at < text.length; at++) hash = (hash * 131 + text.charCodeAt(at)) % 35_184_372_088_777;
+  }
+  return hash.toString(36);
 }

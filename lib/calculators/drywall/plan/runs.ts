@@ -69,7 +69,7 @@ function layersOf(surface: Surface): Course[][] {
 }
 
 /** How far a course reaches before the rake cuts it off. */
-function reach({ length, left, right, peak }: Surface, y0: number): [number, number] {
+export function reach({ length, left, right, peak }: Surface, y0: number): [number, number] {
   const inset = (low: number, high: number, span: number) =>
     y0 > low ? Math.floor((span * (y0 - low)) / (high - low)) : 0;
   if (peak !== null) return [inset(left, peak, length / 2), length - inset(right, peak, length / 2)];

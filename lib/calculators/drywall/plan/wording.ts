@@ -1,8 +1,9 @@
-import { formatInches } from '@/lib/measure/format';
+import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
-import type { Piece } from '.';
+import { MAX_PLAN_SHEETS, MAX_SURFACE_SHEETS, type MarkedJoint, type Piece, type Plan } from '.';
 import { OPENING_KINDS } from '../fields';
-import { toInches, topAt, type Box } from './surfaces';
+import type { Cover } from './cover';
+import { toInches, topAt, type Box, type Surface } from './surfaces';
 
 /** Always to the sixteenth: rounding each piece to an eighth would walk its joints off the framing. */
 export const onTape = (sixteenths: number): string => formatInches(toInches(sixteenths), 16);
@@ -53,4 +54,53 @@ export function cutNotes(piece: Piece): string[] {
       return `${OPENING_KINDS[hole.kind].label}: ${across}, ${upright}`;
     });
   return [...rakeNotes, ...openingNotes];
+}
+
+export function countText({ planned, undrawn, spare, shortages }: Cover): string {
+  if (!planned) return 'No hanging plan';
+  const rest = undrawn ? `, plus ${formatAmount(undrawn)} for areas not drawn` : '';
+  const over = spare && !shortages.length ? `, ${formatAmount(spare)} spare` : '';
+  return `Hanging plan: ${formatCount(planned, 'sheet')}${rest}${over}`;
+}
+
+export function shortageText({ shortages, unplaced }: Cover): string {
+  const missing = shortages.map(
+    ({ place, sheets }) => `${formatCount(sheets, 'more sheet')}${place ? ` for the ${place}` : ''}`,
+  );
+  const why = unplaced ? ' It hangs over the openings that have no position.' : '';
+  return `The plan needs ${missing.join(' and ')} than this order has.${why}`;
+}
+
+const inFeet = (sixteenths: number) => formatLength(toInches(sixteenths), 16);
+
+/** A surface's size, and which way its drawing faces. */
+export function surfaceText({ kind, length, left, right, peak, bay, reversed }: Surface): string {
+  const top = peak !== null ? `, ${inFeet(peak)} at the peak` : left !== right ? ` to ${inFeet(right)}` : '';
+  const { view, framing } = {
+    wall: { view: 'from the room', framing: 'Studs' },
+    ceiling: { view: 'from below', framing: 'Joists' },
+    slope: { view: 'from below, ridge at the top', framing: 'Rafters' },
+  }[kind];
+  return `${inFeet(length)} × ${inFeet(left)}${top}, seen ${view}. ${framing} (dashed) are ${onTape(bay)} on center from the ${reversed ? 'right' : 'left'} end.`;
+}
+
+export function markText({ x, y0, y1, fault }: MarkedJoint, pieces: readonly Piece[]): string {
+  const sides = pieces.filter(
+    (piece) => (piece.x1 === x || piece.x0 === x) && piece.y0 < y1 && piece.y1 > y0,
+  );
+  const joint = `The joint between ${sides.map(({ letter }) => letter).join(' and ')}`;
+  return fault === 'corner'
+    ? `${joint} is within 4" of an opening's corner, as no stud in reach is clear of one. Watch it for cracks.`
+    : `${joint} shares its framing with the joint next to it or under it, as no layout was found that staggers both.`;
+}
+
+export function tooLargeText(tooLarge: Plan['tooLarge']): string[] {
+  const names = (limit: string) =>
+    tooLarge.flatMap((left) => (left.limit === limit ? left.surface.name : [])).join('; ');
+  return [
+    names('surface') &&
+      `${names('surface')}: not drawn, as a surface of over ${MAX_SURFACE_SHEETS} sheets is too large to plan. The order still counts it.`,
+    names('plan') &&
+      `${names('plan')}: not drawn, as one plan stops at about ${formatAmount(MAX_PLAN_SHEETS)} sheets. The order still counts them.`,
+  ].filter(Boolean);
 }

@@ -1,0 +1,98 @@
+import { memo, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, gap, outline } from '@/constants/tokens';
+import type { Piece } from '@/lib/calculators/drywall/plan';
+import { cutNotes, sizeOf } from '@/lib/calculators/drywall/plan/wording';
+import { changeTicks, ticksOn, useCutTicks } from '@/stores/cut-ticks';
+import { feel } from '@/stores/feel';
+
+export function useTicked(planId: string): ReadonlySet<string> {
+  const letters = useCutTicks((ticks) => ticksOn(ticks, planId));
+  return useMemo(() => new Set(letters), [letters]);
+}
+
+/** Listed by surface, a piece names its sheet; listed by sheet, its surface. */
+type Props = { piece: Piece; planId: string; ticked: boolean; by: 'surface' | 'sheet' };
+
+export const PieceRow = memo(function PieceRow({ piece, planId, ticked, by }: Props) {
+  const accent = useAccent();
+  const { letter, surface } = piece;
+  const layer = surface.layers > 1 ? (piece.layer ? ', face layer' : ', base layer') : '';
+  const place = by === 'surface' ? `Sheet ${piece.sheet}` : surface.name + layer;
+  const notes = [...(piece.narrow ? ['Narrow rip'] : []), ...cutNotes(piece)];
+
+  function flip() {
+    feel('choice');
+    void changeTicks(planId, (letters) =>
+      letters.includes(letter) ? letters.filter((other) => other !== letter) : [...letters, letter],
+    );
+  }
+  return (
+    <Touch
+      testID={`${by}-piece-${letter}`}
+      role="checkbox"
+      aria-checked={ticked}
+      label={[letter, sizeOf(piece), place, ...notes].join(', ')}
+      onPress={flip}
+      style={styles.row}
+    >
+      <View style={[styles.badge, { borderColor: outline(accent) }]}>
+        <AppText variant="strong">{letter}</AppText>
+      </View>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <AppText
+            variant="title"
+            tint={ticked ? colour.muted : undefined}
+            style={[styles.shrink, ticked && styles.struck]}
+          >
+            {sizeOf(piece)}
+          </AppText>
+          <AppText variant="small" style={styles.shrink}>
+            {place}
+          </AppText>
+        </View>
+        {notes.map((note, at) => (
+          <AppText key={at} variant="small" tint={colour.second}>
+            {note}
+          </AppText>
+        ))}
+      </View>
+      <Icon name={ticked ? 'checkbox' : 'square-outline'} size={28} tint={ticked ? accent : colour.muted} />
+    </Touch>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+    paddingVertical: gap.sm,
+    borderTopWidth: 1,
+    borderTopColor: colour.edge,
+  },
+  badge: {
+    minWidth: 34,
+    alignItems: 'center',
+    padding: gap.xs,
+    borderRadius: corner.small,
+    borderWidth: 1,
+    backgroundColor: colour.well,
+  },
+  words: { flex: 1 },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: gap.sm,
+  },
+  shrink: { flexShrink: 1 },
+  struck: { textDecorationLine: 'line-through' },
+});

@@ -1,0 +1,89 @@
+import { StyleSheet } from 'react-native';
+
+import type { ResultViewProps } from '@/components/calculator/deep-views';
+import { useFormActions } from '@/components/calculator/form-context';
+import { Summary } from '@/components/calculator/Summary';
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout, useAnnouncement } from '@/components/ui/Callout';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, gap } from '@/constants/tokens';
+import type { Cover } from '@/lib/calculators/drywall/plan/cover';
+import { countText, shortageText } from '@/lib/calculators/drywall/plan/wording';
+import { totalSheets } from '@/lib/calculators/drywall/takeoff';
+import { formatCount } from '@/lib/measure/format';
+
+import { toPlan } from './jumps';
+import { hasPlan, useWorkup } from './use-workup';
+
+function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
+  const { adopt } = useFormActions();
+  const { shortages, topUp, waste } = cover;
+  const message = shortageText(cover);
+  useAnnouncement(message);
+  return (
+    <Callout testID="plan-shortage" tone="warning" message={message}>
+      <ButtonRow>
+        <Button
+          testID="add-sheets"
+          label={`Add ${formatCount(totalSheets(shortages), 'sheet')}`}
+          grow
+          disabled={stale}
+          onPress={() => adopt(topUp)}
+        />
+        {waste !== null && (
+          <Button
+            testID="raise-waste"
+            label={`Use ${waste}% waste`}
+            grow
+            disabled={stale}
+            onPress={() => adopt({ waste: String(waste) })}
+          />
+        )}
+      </ButtonRow>
+    </Callout>
+  );
+}
+
+/** Under the gold number: what the hanging plan takes, and how to cover it when the order falls short. */
+export function PlanCount({ calculation, stale }: ResultViewProps) {
+  const accent = useAccent();
+  const workup = useWorkup(calculation);
+  const cover = workup?.calculation === calculation ? workup.hanging?.cover : undefined;
+  const text = cover ? countText(cover) : 'Laying out the sheets…';
+  return (
+    <>
+      {hasPlan(calculation) && workup !== null && (
+        <Touch
+          testID="plan-count"
+          label={`${text}. Show the plan`}
+          onPress={() => toPlan.go()}
+          style={styles.line}
+        >
+          <Icon name="grid-outline" size={20} tint={accent} />
+          <AppText variant="strong" style={styles.words}>
+            {text}
+          </AppText>
+          <Icon name="arrow-down" size={20} tint={colour.muted} />
+        </Touch>
+      )}
+      {cover && cover.shortages.length > 0 && <Shortage cover={cover} stale={stale} />}
+      <Summary calculation={calculation} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.xs,
+    borderRadius: corner.tile,
+    backgroundColor: colour.well,
+  },
+  words: { flex: 1 },
+});

@@ -1,0 +1,152 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { ButtonRow, IconButton } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Chip, ChipChoice } from '@/components/ui/Chip';
+import { gap } from '@/constants/tokens';
+import { boardName } from '@/lib/calculators/drywall/boards';
+import type { Drawing, Plan } from '@/lib/calculators/drywall/plan';
+import { partsOf } from '@/lib/calculators/drywall/plan/labels';
+import { markText, surfaceText } from '@/lib/calculators/drywall/plan/wording';
+
+import { PieceRow, useTicked } from './PieceRow';
+import { ShowMore } from './ShowMore';
+import { SurfaceDrawing } from './SurfaceDrawing';
+
+const LAYERS = [
+  { value: 0, label: 'Base layer' },
+  { value: 1, label: 'Face layer' },
+];
+
+function PartPager({ at, count, onChange }: { at: number; count: number; onChange: (at: number) => void }) {
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous part"
+        disabled={at === 0}
+        onPress={() => onChange(at - 1)}
+      />
+      <AppText variant="strong" centred style={styles.words}>{`Part ${at + 1} of ${count}`}</AppText>
+      <IconButton
+        icon="chevron-forward"
+        label="Next part"
+        disabled={at === count - 1}
+        onPress={() => onChange(at + 1)}
+      />
+    </View>
+  );
+}
+
+function SurfacePlan({ drawing, planId }: { drawing: Drawing; planId: string }) {
+  const { surface } = drawing;
+  const [layer, setLayer] = useState(0);
+  const [part, setPart] = useState(0);
+  const ticked = useTicked(planId);
+  const inLayer = useMemo(() => drawing.pieces.filter((piece) => piece.layer === layer), [drawing, layer]);
+  const parts = useMemo(() => partsOf(inLayer), [inLayer]);
+  const pieces = parts[part] ?? [];
+  const marked = drawing.marked.filter(
+    (mark) =>
+      mark.layer === layer && pieces.some(({ x0, y0, y1 }) => x0 === mark.x && y0 < mark.y1 && y1 > mark.y0),
+  );
+  const narrow = pieces.filter((piece) => piece.narrow).map(({ letter }) => letter);
+
+  return (
+    <>
+      {surface.layers > 1 && (
+        <ChipChoice
+          testID="plan-layer"
+          label="Layer"
+          options={LAYERS}
+          value={layer}
+          onChange={(chosen) => {
+            setLayer(chosen);
+            setPart(0);
+          }}
+        />
+      )}
+      {parts.length > 1 && <PartPager at={part} count={parts.length} onChange={setPart} />}
+      <SurfaceDrawing
+        surface={surface}
+        pieces={pieces}
+        marked={marked}
+        ticked={ticked}
+        whole={parts.length < 2}
+      />
+      <AppText variant="small">{`${surfaceText(surface)} Board: ${boardName(surface.board)}.`}</AppText>
+      {narrow.length > 0 && (
+        <Callout
+          testID="plan-narrow"
+          tone="warning"
+          message={`Ripped under 6", and easy to break: ${narrow.join(', ')}.`}
+        />
+      )}
+      {marked.map((mark) => (
+        <Callout
+          key={`${mark.x} ${mark.y0} ${mark.fault}`}
+          testID="plan-mark"
+          tone="warning"
+          message={markText(mark, inLayer)}
+        />
+      ))}
+      <View>
+        <ShowMore key={`${layer} ${part}`} items={pieces} step={16} noun="pieces">
+          {(piece) => (
+            <PieceRow
+              key={piece.letter}
+              piece={piece}
+              planId={planId}
+              ticked={ticked.has(piece.letter)}
+              by="surface"
+            />
+          )}
+        </ShowMore>
+      </View>
+    </>
+  );
+}
+
+/** One surface at a time, in hanging order: its drawing, and then its pieces. */
+export const SurfacePlans = memo(function SurfacePlans({
+  plan: { drawings },
+  planId,
+}: {
+  plan: Plan;
+  planId: string;
+}) {
+  const [chosen, setChosen] = useState(0);
+  const ticked = useTicked(planId);
+  const shown = chosen < drawings.length ? chosen : 0;
+  const drawing = drawings[shown];
+  return (
+    <>
+      <ButtonRow role="radiogroup" aria-label="Surface">
+        {drawings.map(({ surface, pieces }, at) => {
+          const done = pieces.every(({ letter }) => ticked.has(letter));
+          return (
+            <Chip
+              key={at}
+              testID={`plan-surface-${at}`}
+              role="radio"
+              label={surface.name}
+              spokenLabel={done ? `${surface.name}, all ticked` : undefined}
+              icon={done ? 'checkmark' : undefined}
+              selected={at === shown}
+              grow
+              onPress={() => setChosen(at)}
+            />
+          );
+        })}
+      </ButtonRow>
+      {drawing && <SurfacePlan key={`${planId} ${shown}`} drawing={drawing} planId={planId} />}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,98 @@
+import { groupBy, type Piece } from '.';
+import { reach } from './runs';
+import { INCH, type Box } from './surfaces';
+import { onTape, rakeCuts, sizeOf } from './wording';
+
+/** In points: the labels' type size, their line height, and a character's width at its widest. */
+export const LABEL = { size: 12, line: 14, character: 7.2 } as const;
+
+/** Centred on a point of the surface. A turned label reads upward. */
+export type Label = { x: number; y: number; lines: string[]; turned: boolean };
+
+export const labelWidth = (lines: readonly string[]): number =>
+  Math.max(
+    ...lines.map(
+      (line) => line.replace(/[ "]/g, '').length * LABEL.character + (line.match(/[ "]/g)?.length ?? 0) * 4.5,
+    ),
+  );
+
+const areaOf = ({ x0, x1, y0, y1 }: Box) => (x1 - x0) * (y1 - y0);
+
+/** The first wording that fits some box, in the largest such box. `scale` is points to a sixteenth. */
+export function fitLabel(boxes: readonly Box[], wordings: string[][], scale: number): Label | null {
+  for (const lines of wordings) {
+    const [wide, high] = [labelWidth(lines) + 4, lines.length * LABEL.line];
+    for (const turned of [false, true]) {
+      const box = boxes.find(
+        ({ x0, x1, y0, y1 }) =>
+          (x1 - x0) * scale >= (turned ? high : wide) && (y1 - y0) * scale >= (turned ? wide : high),
+      );
+      if (box) return { x: (box.x0 + box.x1) / 2, y: (box.y0 + box.y1) / 2, lines, turned };
+    }
+  }
+  return null;
+}
+
+/** Rectangles of a piece that are left after its rakes and openings are cut, largest first. */
+function clearBoxes(piece: Piece): Box[] {
+  const { surface, x0, x1, y0, y1 } = piece;
+  const underRake = (share: number) => {
+    const top = y0 + (y1 - y0) * share;
+    const [from, to] = reach(surface, top);
+    return { x0: Math.max(x0, from), x1: Math.min(x1, to), y0, y1: top };
+  };
+  const largest = (boxes: Box[]) =>
+    boxes
+      .filter((box) => box.x1 > box.x0 && box.y1 > box.y0)
+      .sort((a, b) => areaOf(b) - areaOf(a))
+      .slice(0, 8);
+  const whole = rakeCuts(piece).length ? [1, 0.8, 0.65, 0.5, 0.35, 0.2].map(underRake) : [{ x0, x1, y0, y1 }];
+  return surface.openings.reduce(
+    (boxes, hole) =>
+      largest(
+        boxes.flatMap((box) =>
+          hole.x0 >= box.x1 || hole.x1 <= box.x0 || hole.y0 >= box.y1 || hole.y1 <= box.y0
+            ? box
+            : [
+                { ...box, x1: hole.x0 },
+                { ...box, x0: hole.x1 },
+                { ...box, y1: hole.y0 },
+                { ...box, y0: hole.y1 },
+              ],
+        ),
+      ),
+    largest(whole),
+  );
+}
+
+/** As much of a piece's letter and size as fits on it. A strip too thin for that is labelled just outside. */
+export function labelPiece(piece: Piece, scale: number): Label & { outside: boolean } {
+  const { letter, x0, x1, y0, y1 } = piece;
+  const [length, height] = [onTape(x1 - x0), onTape(y1 - y0)];
+  const oneLine = [[`${letter} ${sizeOf(piece)}`], [`${letter} ${length}`], [letter]];
+  const boxes = clearBoxes(piece);
+  const stacked = [
+    [letter, sizeOf(piece)],
+    [letter, length, `× ${height}`],
+    [`${letter} ${sizeOf(piece)}`],
+    [letter, length],
+  ];
+  const inside = fitLabel(boxes, [...stacked, ...oneLine.slice(1)], scale);
+  if (inside) return { ...inside, outside: false };
+
+  const margin = (LABEL.line / 2 + 2) / scale;
+  const y = y0 <= 2 * INCH ? -margin : y1 + margin;
+  const beside = fitLabel([{ x0, x1, y0: y - margin, y1: y + margin }], oneLine, scale);
+  return { ...(beside ?? { x: (x0 + x1) / 2, y, lines: [letter], turned: false }), outside: true };
+}
+
+// A phone can't hold a much larger picture in memory.
+const PART = { length: 48 * 12 * INCH, height: 40 * 12 * INCH };
+
+/** A large surface's pieces, split into parts that are drawn one at a time. */
+export const partsOf = (pieces: readonly Piece[]): Piece[][] => [
+  ...groupBy(
+    pieces,
+    ({ x0, y0 }) => `${Math.floor(x0 / PART.length)} ${Math.floor(y0 / PART.height)}`,
+  ).values(),
+];
