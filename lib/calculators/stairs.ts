@@ -56,7 +56,7 @@ export const stairs = defineCalculator({
 
     return {
       gold: {
-        label: 'Stair',
+        label: 'Riser count',
         text: String(risers),
         quantity: risers,
         unit: risers === 1 ? 'riser' : 'risers',

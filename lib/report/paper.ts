@@ -47,6 +47,7 @@ dd { text-align: right; }
 .long dl { margin-bottom: 6pt; font-size: 0.8em; line-height: 1.25; }
 .long dl > div, .long dt, .long dd { display: inline; border: 0; }
 .long dt { font-weight: bold; }
+.long dt::after { content: ":"; }
 .long dd { margin-right: 0.8em; }
 table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; page-break-inside: avoid; }
@@ -55,6 +56,7 @@ tr > :first-child { padding-left: 0; text-align: left; overflow-wrap: anywhere; 
 tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
 .totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
+@media print { .fine dl { font-size: 0.65em; line-height: 1.15; } }
 @media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 11pt; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }

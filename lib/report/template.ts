@@ -26,6 +26,8 @@ export const reportName = ({ project, date }: Pick<Report, 'project' | 'date'>):
 
 // Past this many lines in a column, a calculation's rows run on as text, so that it still fits one page.
 const MAX_LINES = 32;
+// Past this many, they need fine print too.
+const MAX_RUN_ON_LINES = 160;
 const CHARACTERS_A_LINE = 44;
 
 const linesOf = (sections: Section[]) =>
@@ -72,12 +74,14 @@ function calculationCard(saved: SavedCalculation): Markup {
     [{ title: 'Inputs', rows: describeInputs(calculation) }],
     [{ title: 'Results', rows: results.figures }, ...results.sections],
   ];
-  const long = sides.some((sections) => linesOf(sections) > MAX_LINES);
+  const lines = Math.max(...sides.map(linesOf));
   const caption = [
     label && typeTitle(saved),
     excluded ? 'Alternative, not in the order list' : results.goldLabel,
   ];
-  return html`<article class="calculation${long && ' long'}">
+  return html`<article
+    class="calculation${lines > MAX_LINES && ' long'}${lines > MAX_RUN_ON_LINES && ' fine'}"
+  >
     <div class="across">
       <div>
         <h3>${titleOf(saved)}</h3>
