@@ -4,6 +4,10 @@ const whole = (min: number, max: number) => v.pipe(v.number(), v.integer(), v.mi
 
 export const MAX_WASTE = 30;
 
+/** What one gallon or one bag can be set to cover. */
+export const RATE_RANGE = { min: 1, max: 999 };
+const Rate = whole(RATE_RANGE.min, RATE_RANGE.max);
+
 /** The settings that can change a result. Every calculation stores the ones that it was made with. */
 export const CalculationSettings = v.object({
   wastePct: v.optional(whole(0, MAX_WASTE), 10),
@@ -11,9 +15,9 @@ export const CalculationSettings = v.object({
   wasteChosen: v.optional(v.boolean(), false),
   fractionDenom: v.optional(v.picklist([8, 16]), 16),
   bagLb: v.optional(v.picklist([40, 60, 80]), 80),
-  paintCoverage: v.optional(whole(1, 999), 350),
-  blocksPerMortarBag: v.optional(whole(1, 999), 30),
-  bricksPerMortarBag: v.optional(whole(1, 999), 100),
+  paintCoverage: v.optional(Rate, 350),
+  blocksPerMortarBag: v.optional(Rate, 30),
+  bricksPerMortarBag: v.optional(Rate, 100),
 });
 export type CalculationSettings = v.InferOutput<typeof CalculationSettings>;
 

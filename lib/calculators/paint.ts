@@ -37,7 +37,7 @@ export const paint = defineCalculator({
     ...OPENING_FIELDS,
     coats: { kind: 'count', label: 'Coats', min: 1, initial: '2', stepper: true, carry: true },
     waste: OPTIONAL_WASTE,
-    product: { ...PRODUCT, label: 'Colour and finish', hint: 'Each name gets its own order line.' },
+    product: { ...PRODUCT, label: 'Color and finish', hint: 'Each name gets its own order line.' },
   },
   compute(job, { paintCoverage }) {
     const { walls, ceiling } = grossArea(job.mode, job);

@@ -23,7 +23,7 @@ export const rafter = defineCalculator({
     run: {
       kind: 'length',
       label: 'Run',
-      hint: 'Level and square to the wall, out to the centre of the ridge',
+      hint: 'Level and square to the wall, out to the center of the ridge',
       bare: 'ft',
       usual: [12, 50 * 12],
     },
@@ -73,7 +73,7 @@ export const rafter = defineCalculator({
             { label: 'Tail', value: show(along(tail)) },
             rise,
           ],
-      notes: ["The length is to the ridge's centre line: shorten it for the ridge board."],
+      notes: ["The length is to the ridge's center line: shorten it for the ridge board."],
     };
   },
 });

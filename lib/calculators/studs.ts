@@ -26,7 +26,7 @@ export const studs = defineCalculator({
     spacing: {
       kind: 'length',
       label: 'Spacing',
-      hint: 'On centre',
+      hint: 'On center',
       bare: 'in',
       inchesOnly: true,
       initial: '16"',
@@ -73,7 +73,7 @@ export const studs = defineCalculator({
 
     return {
       gold: piecesToOrder(amount, STUDS.unit),
-      sentence: `For ${formatExactLength(length)} of wall at ${formatExactInches(spacing)} on centre, ${wasteWords(waste)}.`,
+      sentence: `For ${formatExactLength(length)} of wall at ${formatExactInches(spacing)} on center, ${wasteWords(waste)}.`,
       figures: [
         { label: 'Field studs', value: String(field) },
         { label: 'Before waste', value: String(framed) },

@@ -57,7 +57,7 @@ tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
 .totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
 @media print { .fine dl { font-size: 0.65em; line-height: 1.15; } }
-@media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 11pt; } }
+@media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
   .across { flex-wrap: wrap; gap: 6pt; }

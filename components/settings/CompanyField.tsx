@@ -1,0 +1,50 @@
+import { useState, type ComponentProps } from 'react';
+
+import { TextField } from '@/components/ui/TextField';
+import type { Reading } from '@/lib/measure/reading';
+import { saveBranding, useBranding } from '@/stores/branding';
+
+type Props = ComponentProps<typeof TextField> & {
+  name: 'companyName' | 'companyPhone';
+  read: (typed: string) => Reading<string>;
+};
+
+/** Saves as it is typed, so that leaving the screen loses nothing. */
+export function CompanyField({ name, read, ...field }: Props) {
+  const saved = useBranding()[name];
+  const [typed, setTyped] = useState<string | null>(null);
+  const [editing, setEditing] = useState(false);
+  const [failure, setFailure] = useState<string>();
+  const refusal = typed === null ? undefined : read(typed).error;
+
+  function change(text: string) {
+    setTyped(text);
+    setEditing(true);
+    const { value } = read(text);
+    if (value === undefined) return;
+    saveBranding({ [name]: value }).then(
+      () => setFailure(undefined),
+      (cause: Error) => setFailure(cause.message),
+    );
+  }
+
+  function leave() {
+    setEditing(false);
+    // Follows the record again, which sync or a restore can change.
+    if (!refusal && !failure) setTyped(null);
+  }
+
+  // "(" and "+" are how a sound phone number starts.
+  const justBegun = editing && (typed?.length ?? 0) < 3;
+  return (
+    <TextField
+      {...field}
+      testID={`setting-${name}`}
+      value={typed ?? saved}
+      error={(justBegun ? undefined : refusal) ?? failure}
+      onChangeText={change}
+      onBlur={leave}
+      returnKeyType="done"
+    />
+  );
+}
