@@ -30,7 +30,7 @@ export const studs = defineCalculator({
       bare: 'in',
       inchesOnly: true,
       initial: '16"',
-      quick: ['12"', '16"', '19.2"', '24"'],
+      quick: ['12"', '16"', '24"'],
       usual: [6, 48],
       carry: true,
     },

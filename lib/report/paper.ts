@@ -61,6 +61,7 @@ tbody th { font-weight: normal; }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
   .across { flex-wrap: wrap; gap: 6pt; }
+  .logo { max-width: 1.25in; max-height: 0.5in; }
   .sides { display: block; }
   .sides > * + * { margin-top: 8pt; }
   .calculation .gold { max-width: 100%; }

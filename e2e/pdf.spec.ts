@@ -1,0 +1,169 @@
+import { execFileSync } from 'node:child_process';
+
+import cases from '@/fixtures/calculators.json';
+
+import { expectAccessible } from './support/access';
+import { calculate, enlargeText, expect, startAsPro, test } from './support/app';
+import { startWithProject } from './support/saved-project';
+
+const NAME = '<b>Smith & "Sons"</b>';
+const TWO = [
+  ['North wall', 'studs', { length: 20, corners: 2, openings: 1 }],
+  ['Shed slab', 'concrete', { length: 10, width: 10, thickness: 4 }],
+];
+
+const preview = (page) => page.getByTestId('pdf-preview').contentFrame();
+
+// A headless browser has no print dialog, so this notes what the dialog was opened on.
+test.beforeEach(({ page }) =>
+  page.addInitScript(() =>
+    document.addEventListener(
+      'load',
+      ({ target }) => {
+        if (!(target instanceof HTMLIFrameElement)) return;
+        target.contentWindow.print = () => (window.printed = { html: target.srcdoc, name: document.title });
+      },
+      true,
+    ),
+  ),
+);
+
+/** Taps Share, prints what it offered to a real PDF, and reads each page's text back. */
+async function share(page) {
+  await page.getByTestId('pdf-share').click();
+  const { html, name } = await (await page.waitForFunction(() => window.printed)).jsonValue();
+  expect(html).toBe(await page.getByTestId('pdf-preview').getAttribute('srcdoc'));
+
+  const paper = await page.context().newPage();
+  await paper.setContent(html);
+  const path = test.info().outputPath('report.pdf');
+  await paper.pdf({ path, preferCSSPageSize: true });
+  const read = (tool, ...options) => execFileSync(tool, options, { encoding: 'utf8' });
+  expect(read('pdfinfo', path)).toContain('612 x 792 pts');
+  const pages = read('pdftotext', '-layout', path, '-').split('\f').slice(0, -1);
+  return {
+    name,
+    pages: pages.map((text) => text.replace(/\s+/g, ' ')),
+    images: read('pdfimages', '-list', path),
+  };
+}
+
+async function openPreview(page, id) {
+  await page.goto(`/projects/${id}`);
+  await page.getByRole('button', { name: 'Export PDF' }).click();
+}
+
+test('acceptance check 9: the PDF shows the company, both calculations and their gold quantities', async ({
+  page,
+  context,
+}) => {
+  await page.clock.setFixedTime(new Date(2027, 2, 9, 12));
+  await startAsPro(page, new Date(2027, 3).getTime());
+  const id = await startWithProject(page, NAME, TWO, { prices: [{ material: 'stud', cents: 398, at: 1 }] });
+  await page.goto('/settings');
+  await page.getByTestId('setting-companyName').fill('Ridgeline Builders');
+  await page.getByTestId('setting-companyPhone').fill('(406) 555-0123');
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-logo').click();
+  await (await chooser).setFiles('assets/icon.png');
+  await expect(page.getByTestId('logo')).toBeVisible();
+
+  await openPreview(page, id);
+  await context.setOffline(true);
+  await expect(preview(page).getByRole('heading', { level: 1 })).toHaveText(NAME);
+  await expect(preview(page).locator('article .gold')).toHaveText(['27 studs', '1.23 yd³']);
+  await expect(preview(page).locator('article .gold').first()).toHaveCSS('color', 'rgb(251, 191, 36)');
+  await expect(preview(page).locator('body')).not.toContainText('$');
+  await page.getByTestId('pdf-prices').click();
+  await expect(preview(page).locator('body')).toContainText('$107.46');
+  await expectAccessible(page);
+
+  const { name, pages, images } = await share(page);
+  expect(name).toBe(`${NAME} 2027-03-09`);
+  expect(images).toMatch(/image +240 +240/);
+  for (const text of [
+    'Ridgeline Builders',
+    '(406) 555-0123',
+    NAME,
+    'March 9, 2027',
+    'Studs 27 studs $3.98 $107.46',
+    'North wall',
+    "Wall length 20'",
+    'Shed slab',
+    '1.23 yd³',
+    '56 bags',
+  ])
+    expect(pages.join(' ')).toContain(text);
+});
+
+test('acceptance check 11: a lapsed subscriber views and exports, and saving shows the Paywall', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
+  await startAsPro(page, Date.now() - 60_000);
+  const id = await startWithProject(page, 'Maple Street', TWO);
+  await page.goto(`/projects/${id}`);
+  await expect(page.getByTestId('calculation-row').first()).toContainText('27 studs');
+
+  await openPreview(page, id);
+  await expect(preview(page).getByRole('heading', { level: 1 })).toHaveText('Maple Street');
+  await expectAccessible(page);
+  expect((await share(page)).pages.join(' ')).toMatch(/27 studs.*1\.23 yd³/);
+
+  await calculate(page, 'stairs', { rise: 106 });
+  await page.getByTestId('save-to-project').click();
+  await expect(page.getByTestId('paywall')).toBeVisible();
+});
+
+test('100 calculations print in full, and none is split across pages', async ({ page }) => {
+  const answered = cases.filter(({ error }) => !error);
+  const jobs = Array.from({ length: 99 }, (_, at) => answered[at % answered.length]);
+  const walls = Array.from({ length: 40 }, (_, at) => [`walls.${at}.length`, `14' 3 5/8"`]);
+  const openings = Array.from({ length: 100 }, (_, at) =>
+    Object.entries({ width: 3, height: 4, wall: (at % 40) + 1 }).map(([key, value]) => [
+      `openings.${at}.${key}`,
+      value,
+    ]),
+  );
+  // The longest that a calculation gets: (4,576.67 − 1,200) × 1.1 ÷ 32 = 116.07.
+  const fields = Object.fromEntries([['mode', 'walls'], ...walls, ...openings.flat()]);
+  jobs.push({ type: 'drywall', fields, primary: '117' });
+  const entries = jobs.map((job, at) => [`Room #${at + 1}#`, job.type, job.fields]);
+  await page.goto(`/projects/${await startWithProject(page, NAME, entries)}/pdf`);
+
+  const cards = preview(page).locator('article');
+  await expect(cards).toHaveCount(100);
+  const shown = await cards.allTextContents();
+  const { pages } = await share(page);
+  expect(pages[0]).toContain(NAME);
+
+  // Columns interleave when read back, so each card is compared by the characters on its own page.
+  const ink = (text) =>
+    [
+      ...text
+        .toUpperCase()
+        .normalize('NFKC')
+        .replace(/[\s:-]/g, ''),
+    ]
+      .sort()
+      .join('');
+  const printed = pages.flatMap((text) =>
+    text
+      .replace(/Page \d+ of \d+/, '')
+      .split(/(?=Room #)/)
+      .filter((part) => part.startsWith('Room #')),
+  );
+  expect(printed).toHaveLength(100);
+  jobs.forEach(({ primary }, at) => {
+    expect(printed[at]).toContain(`Room #${at + 1}# ${primary}`);
+    expect(ink(printed[at]), printed[at]).toBe(ink(shown[at]));
+  });
+});
+
+test('an empty project says what to do, and a missing one is not found', async ({ page }) => {
+  await page.goto(`/projects/${await startWithProject(page, 'Empty', [])}/pdf`);
+  await expect(page.getByText('Nothing to export yet')).toBeVisible();
+  await page.goto('/projects/gone/pdf');
+  await expect(page.getByText('There is nothing at this link')).toBeVisible();
+});

@@ -1,0 +1,93 @@
+import { expectAccessible } from './support/access';
+import { calculate, enlargeText, expect, keyIn, tapKeys, test } from './support/app';
+
+/** A photo-sized picture of noise, the worst case for compression. */
+async function noisyPhoto(page) {
+  const base64 = await page.evaluate(() => {
+    const canvas = Object.assign(document.createElement('canvas'), { width: 1500, height: 600 });
+    const image = new ImageData(canvas.width, canvas.height);
+    let seed = 1;
+    image.data.set(image.data.map(() => (seed = (seed * 48271) % 2147483647) & 255));
+    canvas.getContext('2d').putImageData(image, 0, 0);
+    return canvas.toDataURL().split(',')[1];
+  });
+  return { name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from(base64, 'base64') };
+}
+
+async function chooseLogo(page, file) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-logo').click();
+  await (await chooser).setFiles(file);
+}
+
+test('each setting survives a restart and takes effect in the next calculation', async ({ page }) => {
+  await page.goto('/settings');
+  await keyIn(page, 'wastePct', '15');
+  await keyIn(page, 'paintCoverage', '400');
+  await keyIn(page, 'blocksPerMortarBag', '35');
+  await keyIn(page, 'bricksPerMortarBag', '125');
+  for (const id of ['fractionDenom-8', 'bagLb-60', 'haptics', 'diagnostics'])
+    await page.getByTestId(`setting-${id}`).click();
+
+  await page.reload();
+  await expect(page.getByTestId('setting-haptics')).not.toBeChecked();
+  await expect(page.getByTestId('setting-diagnostics')).not.toBeChecked();
+
+  for (const [type, fields, shown] of [
+    // 106 ÷ 14 = 7.571
+    ['stairs', { rise: 106 }, '14 risers at 7 5/8"'],
+    // 33.33 × 1.15 ÷ 0.45 = 85.2
+    ['concrete', { length: 10, width: 10, thickness: 4 }, '86 bags of 60 lb'],
+    // 800 × 2 × 1.15 ÷ 400 = 4.6
+    ['paint', { mode: 'area', wallArea: 800 }, '4 gallons + 3 quarts'],
+    // 1,035 blocks ÷ 35 = 29.6, and 6,210 bricks ÷ 125 = 49.7
+    ['masonry', { length: 100, height: 8 }, /1035 blocks.*30\s*Mortar bags/],
+    ['masonry', { mode: 'brick', length: 100, height: 8 }, /6210 bricks.*50\s*Mortar bags/],
+  ]) {
+    await calculate(page, type, fields);
+    await expect(page.getByTestId('result-panel')).toContainText(shown);
+  }
+});
+
+test('a bad entry names its cause and leaves the setting as it was', async ({ page }) => {
+  await page.goto('/settings');
+  await page.getByTestId('field-paintCoverage').click();
+  await tapKeys(page, ['0', 'done']);
+  await expect(page.getByTestId('keypad')).toContainText('from 1 to 999');
+  await tapKeys(page, ['clear', 'done']);
+  await expect(page.getByTestId('field-error')).toHaveText(
+    "Paint coverage can't be empty, so it is still 350",
+  );
+
+  await page.getByTestId('setting-companyName').pressSequentially('Peña & Sons');
+  await page.getByTestId('setting-companyPhone').fill('call me');
+  await expect(page.getByTestId('field-error').first()).toContainText('Phone needs digits');
+  await chooseLogo(page, { name: 'logo.png', mimeType: 'image/png', buffer: Buffer.from('not a picture') });
+  await expect(page.getByTestId('logo-error')).toContainText("couldn't be read as a picture");
+  await expectAccessible(page);
+
+  await page.reload();
+  await expect(page.getByTestId('setting-companyName')).toHaveValue('Peña & Sons');
+  await expect(page.getByTestId('setting-companyPhone')).toHaveValue('');
+  await expect(page.getByTestId('field-paintCoverage')).toHaveText('350 sq ft');
+});
+
+test('a large logo is shrunk under 1 MB and kept, on a small phone with large text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
+  await page.goto('/settings');
+  const photo = await noisyPhoto(page);
+  expect(photo.buffer.length).toBeGreaterThan(3e6);
+  await chooseLogo(page, photo);
+  const logo = page.getByRole('img', { name: 'Your logo' });
+  await expect(logo).toBeVisible();
+
+  await page.reload();
+  await expect(logo).toHaveJSProperty('naturalWidth', 600);
+  const [, base64] = (await logo.getAttribute('src')).split('data:image/png;base64,');
+  expect(Buffer.from(base64, 'base64').length).toBeLessThan(1e6);
+  await expectAccessible(page);
+
+  await page.getByTestId('remove-logo').click();
+  await expect(logo).toHaveCount(0);
+});

@@ -1,0 +1,23 @@
+import { startDevice } from '@/lib/records/testing/device';
+import { calculate } from '@/testing/calculate';
+
+/** Stores a project of `[label, type, link fields]` entries before the app first starts. Resolves to its id. */
+export async function startWithProject(page, name, entries, details = {}) {
+  const { records, storage, newId, now } = await startDevice();
+  const id = newId();
+  await records.edit((draft) => {
+    draft.put('project', id, { name, createdAt: now(), ...details });
+    entries.forEach(([label, type, fields], at) => {
+      const calculation = calculate(type, fields);
+      draft.put('calculation', newId(), { projectId: id, label, createdAt: now() + at, calculation });
+    });
+  });
+  await page.addInitScript(
+    (stored) => {
+      if (window !== top || localStorage.getItem(stored[0][0]) !== null) return;
+      for (const [key, text] of stored) localStorage.setItem(key, text);
+    },
+    [...storage.data],
+  );
+  return id;
+}
