@@ -47,7 +47,7 @@ beforeAll(async () => {
 beforeEach(() => {
   Sharing.shareAsync.mockClear();
   Print.printToFileAsync.mockImplementation(async () => {
-    const file = new File('file:///printed.pdf');
+    const file = new File(Paths.cache, 'printed.pdf');
     file.create({ overwrite: true });
     await file.write('%PDF');
     return { uri: file.uri };

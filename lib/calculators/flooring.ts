@@ -39,8 +39,6 @@ const FIELDS = {
   },
   length: { ...FLOOR_SIDE, label: 'Length' },
   width: { ...FLOOR_SIDE, label: 'Width' },
-  area: { ...AREA, label: 'Floor area', hint: 'In place of length and width', optional: true },
-  waste: WASTE,
   tileLength: { ...TILE_SIDE, label: 'Tile length', usual: [2, 72] },
   tileWidth: { ...TILE_SIDE, label: 'Tile width', usual: [2, 48] },
   perBox: {
@@ -52,6 +50,9 @@ const FIELDS = {
     when: inMode('tile'),
   },
   boxArea: { ...AREA, label: 'Area per box', carry: true, when: inMode('box') },
+  // After the tile's fields, so that the keypad's Next never lands on it between width and tile.
+  area: { ...AREA, label: 'Floor area', hint: 'In place of length and width', optional: true },
+  waste: WASTE,
   product: { ...PRODUCT, label: 'Product', hint: 'Each name gets its own order line.' },
 } as const;
 
