@@ -18,14 +18,16 @@ describe('a corner', () => {
   // (240.5² − 192² − 144²) ÷ 384 = 0.626, and asin(0.626 ÷ 144) = 0.249°.
   it('closes when the diagonal is long', () => {
     const fields = { ...corner, measured: `20' 0 1/2"` };
-    expect(said(fields)).toBe(`Out of square. BD is 1/2" long. Move D 5/8" toward B's end, parallel to AB.`);
+    expect(said(fields)).toBe(
+      `Out of square. BD reads 1/2" long. Move D 5/8" toward B's end, parallel to AB.`,
+    );
     expect(shown(fields)).toContain('Angle at A: 90.25°');
     expect(copyText(solve(fields))).toContain(`Move D 5/8" toward B's end, parallel to AB.`);
   });
 
   it('opens when the diagonal is short', () => {
     expect(said({ ...corner, measured: `19' 11"` })).toContain(
-      `BD is 1" short. Move D 1 1/4" toward A's end`,
+      `BD reads 1" short. Move D 1 1/4" toward A's end`,
     );
   });
 
@@ -83,7 +85,7 @@ describe('the verdict', () => {
     [8, `21' 2 15/16"`],
   ])('at 1/%i" calls the rounded diagonal %s square, with no move', (fractionDenom, measured) => {
     expect(said({ a: `16' 4"`, b: `13' 7"`, measured }, { fractionDenom })).toBe(
-      'Square. BD is on the mark. Leave the stakes where they are.',
+      'Square. BD reads true. Leave the stakes where they are.',
     );
   });
 
@@ -111,7 +113,7 @@ describe('the 3-4-5', () => {
 
   it('puts the 4 on the longer side, and lists the smaller ones', () => {
     const text = shown({ a: 12, b: 16 });
-    expect(text).toMatch(/mark 12' along AB.*\n.*mark 16' along AD.*\n.*swing D until it reads 20'/);
+    expect(text).toMatch(/mark 12' along AB.*\n.*mark 16' along AD.*\n.*swing D until the tape reads 20'/);
     expect(text).toContain('Smaller: 9-12-15 ft, 6-8-10 ft, 3-4-5 ft');
     expect(text).not.toContain('Nearest');
   });
@@ -146,7 +148,7 @@ describe('a rectangle', () => {
     'catches the trapezoid whose diagonals are equal, given %j',
     (opposite) => {
       expect(said({ ...trapezoid, ...opposite })).toBe(
-        `Out of square. The diagonals are equal, but DC is 2" short: this is a trapezoid, not a rectangle. ` +
+        `Out of square. The diagonals are equal, but DC reads 2" short: this is a trapezoid, not a rectangle. ` +
           `Move C 1" toward B's end, parallel to AB. Move D 1" toward A's end, parallel to AB.`,
       );
     },
@@ -236,6 +238,13 @@ describe('the run of readings', () => {
   it('starts again for new sides or a new mode', () => {
     expect(run(first, { measured: '20' }, { b: `12' 1"` })).toHaveLength(1);
     expect(run(first, { mode: 'rectangle', d1: '20', d2: '20' })).toEqual([`AC 20', BD 20'. Square`]);
+  });
+
+  it("does not hide a refusal's cause behind readings from another mode", () => {
+    const form = { mode: 'rectangle', a: '16', b: '12', d1: '200', d2: '20', earlier: [{ measured: '20' }] };
+    expect(rightAngle.run('right-angle', form, INSTALLED_SETTINGS).errors.map(({ path }) => path)).toEqual([
+      'd1',
+    ]);
   });
 
   it('keeps its first reading and its latest when it is full', () => {

@@ -19,14 +19,14 @@ import {
   VERDICT_WORDS,
 } from './wording';
 
-function tripleRows({ triples: { largest, nearest } }: Layout): Row[] {
+export function tripleRows({ triples: { largest, nearest } }: Layout): Row[] {
   const rows = largest ? [{ label: 'Largest 3-4-5', value: tripleName(largest) }] : [];
   const same = rows[0]?.value === tripleName(nearest);
   return same ? rows : [...rows, { label: 'Nearest 3-4-5', value: tripleName(nearest) }];
 }
 
 function checkFigures({ mode }: Layout, { verdict, diagonals, difference, angle }: Check): Row[] {
-  const errors = diagonals.map((taped) => ({ label: taped.line, value: offWords(taped) }));
+  const errors = diagonals.map((taped) => ({ label: `${taped.line} reads`, value: offWords(taped) }));
   const angles = verdict === 'conflict' ? [] : [{ label: 'Angle at A', value: formatAngle(angle) }];
   return [...(mode === 'corner' ? errors : [{ label: 'Difference', value: amount(difference) }]), ...angles];
 }

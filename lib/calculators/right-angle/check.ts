@@ -116,8 +116,9 @@ function checkCorner(target: Target, measured: Fraction): Check {
   };
 }
 
-function checkRectangle(target: Target, reading: Reading): Check {
+function checkRectangle(target: Target, reading: Reading): Check | null {
   const { d1, d2, a2, b2 } = reading;
+  if (!d1 || !d2) return null;
   const letters = LETTERING[target.held];
   const sides = sidesOf(target, reading);
   const [base, side] = [sides[letters.base].valueOf(), sides[letters.side].valueOf()];

@@ -58,7 +58,7 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
     const x = outward * (Math.max(...ends.map((end) => end.x * outward)) + 16);
     return { x, y: square.overA.y / 2 + 6 };
   };
-  const measured = (line: Line, spot: Point, turned = false): WantedLabel[] => {
+  const measured = (line: Line, spot: WantedLabel['spot'], turned = false): WantedLabel[] => {
     const length = reading(line);
     return length
       ? [{ text: `${turned ? '' : `${line} `}${dimension(length)}`, tone: 'reading', turned, spot }]
@@ -75,11 +75,18 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
   ];
   if (mode === 'rectangle') {
     const top = Math.min(now.overA.y, now.overEnd.y, square.overA.y);
+    // Pulled in from the side next to it, which its ground would otherwise cut.
+    const inside =
+      ({ x, y }: Point) =>
+      (width: number) => {
+        const edge = between(now.end, now.overEnd, y / now.overEnd.y).x * away - 6;
+        return { x: Math.min(x * away, edge - width / 2) * away, y };
+      };
     labels.push(
       ...measured(letters.endSide, beside(away, now.end, now.overEnd), true),
       ...measured(letters.farSide, { x: between(now.overA, now.overEnd).x, y: top - 16 }),
-      ...measured('AC', between(now.A, now.overEnd, 0.68)),
-      ...measured('BD', between(now.end, now.overA, 0.3)),
+      ...measured('AC', inside(between(now.A, now.overEnd, 0.72))),
+      ...measured('BD', inside(between(now.end, now.overA, 0.22))),
     );
     return { labels };
   }

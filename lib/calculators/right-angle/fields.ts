@@ -18,14 +18,22 @@ export const READING_FIELDS = {
   measured: {
     ...LENGTH,
     label: 'Measured diagonal BD',
+    brief: 'BD',
     hint: 'Add it to see which stake to move',
     optional: true,
     when: inMode('corner'),
   },
-  d1: { ...LENGTH, label: 'Diagonal AC', when: inMode('rectangle') },
-  d2: { ...LENGTH, label: 'Diagonal BD', when: inMode('rectangle') },
+  d1: { ...LENGTH, label: 'Diagonal AC', brief: 'AC', when: inMode('rectangle') },
+  d2: { ...LENGTH, label: 'Diagonal BD', brief: 'BD', when: inMode('rectangle') },
   a2: { ...OPPOSITE_SIDE, label: 'Side DC', hint: 'As measured, opposite AB' },
   b2: { ...OPPOSITE_SIDE, label: 'Side BC', hint: 'As measured, opposite AD' },
+} as const;
+
+// Between a change of mode and Calculate, the run still holds readings that have no AC.
+const EARLIER_FIELDS = {
+  ...READING_FIELDS,
+  d1: { ...READING_FIELDS.d1, optional: true },
+  d2: { ...READING_FIELDS.d2, optional: true },
 } as const;
 
 export const FIELDS = {
@@ -40,7 +48,7 @@ export const FIELDS = {
   },
   a: { ...SIDE, label: 'Side AB' },
   b: { ...SIDE, label: 'Side AD', when: checking },
-  diagonal: { ...LENGTH, label: 'Diagonal BD', when: inMode('side') },
+  diagonal: { ...LENGTH, label: 'Diagonal BD', brief: 'BD', when: inMode('side') },
   ...READING_FIELDS,
   batter: {
     ...LENGTH,
@@ -90,7 +98,7 @@ export const FIELDS = {
     kind: 'list',
     label: 'Earlier readings',
     itemLabel: 'Reading',
-    fields: READING_FIELDS,
+    fields: EARLIER_FIELDS,
     max: MAX_READINGS - 1,
     hidden: true,
     quiet: true,
@@ -99,6 +107,6 @@ export const FIELDS = {
 } as const;
 
 export type RightAngleInput = Values<typeof FIELDS>;
-export type Reading = Values<typeof READING_FIELDS>;
+export type Reading = Values<typeof EARLIER_FIELDS>;
 export type Mode = RightAngleInput['mode'];
 export type Held = RightAngleInput['held'];

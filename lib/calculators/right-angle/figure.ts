@@ -1,4 +1,4 @@
-import { LETTERING, type Stake } from './check';
+import { LETTERING, type Line, type Stake } from './check';
 import type { Held, Mode } from './fields';
 import type { Point } from './geometry';
 import { boundsOf, placeLabels, type Box, type Label, type WantedLabel } from './labels';
@@ -9,7 +9,7 @@ const MAX_WIDTH = 340;
 const MARGIN = 4;
 const RIGHT_ANGLE_MARK = 24;
 
-export type Stroke = 'held' | 'side' | 'diagonal' | 'square' | 'marks' | 'string' | 'board';
+export type Stroke = 'held' | 'side' | 'diagonal' | 'square' | 'marks' | 'string' | 'board' | 'asked';
 export type Segment = { from: Point; to: Point };
 
 /** A drawing as plain shapes, in units of about a pixel on a phone, with y running down. */
@@ -91,8 +91,8 @@ export function finishFigure(
   return { ...shapes, labels, view };
 }
 
-/** The letters alone, for beside the inputs. */
-export function sketch(mode: Mode, held: Held): Figure {
+/** The letters alone, for beside the inputs, with the line that is being asked for picked out. */
+export function sketch(mode: Mode, held: Held, asked?: Line): Figure {
   const corners = squareCorners(held, 190, 64);
   const { A, end, overA, overEnd } = corners;
   const { lines, stakes } = outline(mode, held, corners);
@@ -101,6 +101,8 @@ export function sketch(mode: Mode, held: Held): Figure {
     mode === 'rectangle'
       ? [named('AC', between(A, overEnd, 0.72)), named('BD', between(end, overA, 0.72))]
       : [named('BD', between(end, overA))];
+  const [from, to] = stakes.filter(({ letter }) => asked?.includes(letter)).map(({ at }) => at);
+  if (from && to) lines.push({ from, to, stroke: 'asked' });
   const corner = mode === 'rectangle' ? [] : rightAngleMark(held);
   return finishFigure({ lines: [...corner, ...lines], stakes, homes: [], marks: [], arrows: [] }, names, 0);
 }

@@ -5,12 +5,13 @@ import { formatExactLength, type Precision } from '@/lib/measure/format';
 
 import type { FieldError } from '../read-form';
 import { checkReading, sidesOf, toleranceFor, type Check, type Target } from './check';
-import type { Reading, RightAngleInput } from './fields';
+import type { RightAngleInput } from './fields';
 import { findTriples, type Triples } from './triples';
 
 /** Everything that the result says or draws. */
 export type Layout = Target & {
   tape: Fraction | null;
+  choices: Pick<RightAngleInput, 'tape' | 'tolerance'>;
   triples: Triples;
   /** Of the reading just entered. */
   check: Check | null;
@@ -35,7 +36,7 @@ function triangleErrors(path: string, line: string, diagonal: Fraction, pairs: [
   return [];
 }
 
-function readingErrors(target: Target, reading: Reading): FieldError[] {
+function readingErrors(target: Target, reading: RightAngleInput): FieldError[] {
   const sides = sidesOf(target, reading);
   const pair = (one: keyof typeof sides, other: keyof typeof sides): [Side, Side] => [
     [one, sides[one]],
@@ -70,6 +71,7 @@ export function solveLayout(input: RightAngleInput, precision: Precision): Layou
   return {
     ...target,
     tape,
+    choices: { tape: input.tape, tolerance: input.tolerance },
     triples: findTriples(a, b, diagonal, tape),
     check,
     run: [...earlier, check].filter((one) => one !== null),

@@ -1,21 +1,19 @@
 import type { Form } from '../fields';
-import { activeFields, itemsAt, textAt, type Changes } from '../form';
+import { itemsAt, textAt, type Changes } from '../form';
 import { showField } from '../read-field';
 import { FIELDS, MAX_READINGS, READING_FIELDS } from './fields';
 import type { Layout } from './layout';
 
 /** The same for 24, 24' and 288". */
-const shown = (form: Form, name: 'mode' | 'a' | 'b' | keyof typeof READING_FIELDS) =>
-  showField(FIELDS[name], textAt(form, name));
+const shown = (form: Form, name: 'mode' | 'a' | 'b') => showField(FIELDS[name], textAt(form, name));
 
 const layoutKey = (form: Form) => [shown(form, 'mode'), shown(form, 'a'), shown(form, 'b')].join();
 
 const readingOf = (form: Form): Record<string, string> =>
   Object.fromEntries(
-    activeFields(READING_FIELDS, form).map(([name, field]) => [
-      name,
-      field.kind === 'list' ? '' : showField(field, textAt(form, name)),
-    ]),
+    Object.entries(READING_FIELDS)
+      .filter(([, field]) => field.when(form, form))
+      .map(([name, field]) => [name, showField(field, textAt(form, name))]),
   );
 
 /** A new reading of the same layout moves the one on show into the run. A new layout starts a new run. */
@@ -30,11 +28,15 @@ export function extendRun(form: Form, previous: Form | null): Changes {
   return { earlier: [...kept, last] };
 }
 
-/** What "Measure again" empties, and the field that the keypad opens on. */
-export function nextReading({ mode, check }: Layout): { field: string; changes: Changes } {
-  if (mode === 'side') return { field: 'diagonal', changes: {} };
-  if (mode === 'corner') return { field: 'measured', changes: { measured: '' } };
-  // Moving C and D changes an opposite side that was off, so its old reading would give wrong moves.
-  const moved = check?.moves.length && check.oppositeSides.some(({ off }) => !off.equals(0));
-  return { field: 'd1', changes: { d1: '', d2: '', ...(moved ? { a2: '', b2: '' } : {}) } };
+/**
+ * The fields that "Measure again" asks for. Where there are several, it empties them first, since a new
+ * reading beside an old one would give a wrong move.
+ */
+export function nextReading({ mode, check }: Layout): { fields: [string, ...string[]]; changes: Changes } {
+  if (mode !== 'rectangle') return { fields: [mode === 'side' ? 'diagonal' : 'measured'], changes: {} };
+  const opposite = check?.oppositeSides ?? [];
+  // The moves change an opposite side that was off, and after a conflict any reading may be the wrong one.
+  const inDoubt = check?.verdict === 'conflict' || opposite.some(({ off }) => !off.equals(0));
+  const fields: [string, ...string[]] = inDoubt ? ['d1', 'd2', 'a2', 'b2'] : ['d1', 'd2'];
+  return { fields, changes: Object.fromEntries(fields.map((name) => [name, ''])) };
 }

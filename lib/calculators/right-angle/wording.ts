@@ -3,6 +3,7 @@ import type Fraction from 'fraction.js';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 
 import { LETTERING, type Check, type Move, type TapedLine, type Verdict } from './check';
+import type { Held, Mode } from './fields';
 import { degrees } from './geometry';
 import type { Layout } from './layout';
 import { marksOf } from './triples';
@@ -25,7 +26,7 @@ export function anglesOf({ AB, AD }: Layout): { B: string; D: string } {
 }
 
 export const offWords = ({ off }: TapedLine): string =>
-  off.equals(0) ? 'on the mark' : `${amount(off)} ${off.gt(0) ? 'long' : 'short'}`;
+  off.equals(0) ? 'true' : `${amount(off)} ${off.gt(0) ? 'long' : 'short'}`;
 
 const listed = (parts: string[]) =>
   parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
@@ -36,23 +37,25 @@ const pastTolerance = ({ tolerance }: Layout, lines: TapedLine[]) =>
 /** What the tape showed, in a sentence or two. */
 export function finding(layout: Layout, check: Check): string {
   const { verdict, diagonals, oppositeSides, difference } = check;
-  const isOff = (taped: TapedLine) => `${taped.line} is ${offWords(taped)}`;
-  const trueDiagonal = formatLength(layout.diagonal, layout.precision);
+  const isOff = (taped: TapedLine) => `${taped.line} reads ${offWords(taped)}`;
+  const errorsIn = (lines: TapedLine[]) => listed(lines.filter(({ off }) => !off.equals(0)).map(isOff));
   if (verdict === 'conflict') {
-    return `They can't all be true: no layout with these sides has both diagonals. ${listed(diagonals.map(isOff))}, against a true ${trueDiagonal}.`;
+    const errors = errorsIn([...diagonals, ...oppositeSides]);
+    return `They can't all be true: no layout with these sides has both diagonals.${errors && ` ${errors}.`}`;
   }
   if (layout.mode === 'corner') return `${listed(diagonals.map(isOff))}.`;
 
   const compared = difference.equals(0)
     ? 'The diagonals are equal'
     : `${difference.gt(0) ? 'AC' : 'BD'} is ${amount(difference)} longer than ${difference.gt(0) ? 'BD' : 'AC'}`;
-  const sides = listed(oppositeSides.filter(({ off }) => !off.equals(0)).map(isOff));
-  if (difference.abs().lte(layout.tolerance) && pastTolerance(layout, oppositeSides).length) {
-    return `${compared}, but ${sides}: this is a trapezoid, not a rectangle.`;
+  const sides = errorsIn(oppositeSides);
+  const unequalPairs = pastTolerance(layout, oppositeSides).length;
+  if (difference.abs().lte(layout.tolerance) && unequalPairs) {
+    return `${compared}, but ${sides}: this is ${unequalPairs === 1 ? 'a trapezoid, ' : ''}not a rectangle.`;
   }
   if (sides) return `${compared}. ${sides}.`;
   const bothOff = difference.equals(0) && diagonals.find(({ off }) => !off.equals(0));
-  return bothOff ? `${compared}, but both are ${offWords(bothOff)}.` : `${compared}.`;
+  return bothOff ? `${compared}, but both read ${offWords(bothOff)}.` : `${compared}.`;
 }
 
 function alongWords({ held }: Layout, along: Fraction): string {
@@ -80,7 +83,8 @@ export function instructions(layout: Layout, check: Check): string[] {
   const { verdict, moves, batterMove } = check;
   if (verdict === 'conflict') return [measureAgainWords(layout, check)];
   if (verdict === 'square') return ['Leave the stakes where they are.'];
-  if (!moves.length) return ['No move is as large as 1/16".'];
+  if (!moves.length)
+    return [`No move is as large as 1/16".${verdict === 'out' ? ' Measure the sides again.' : ''}`];
 
   const ways = moves.map((move) => moveWords(layout, move));
   const sentences =
@@ -92,11 +96,11 @@ export function instructions(layout: Layout, check: Check): string[] {
   return [...sentences, `At ${board}, move the string ${amount(batterMove)} the same way.`];
 }
 
-/** One reading of a run: `AC 46' 8", BD 46' 7"`. */
-export const readingWords = ({ diagonals, oppositeSides }: Check): string =>
-  [...diagonals, ...oppositeSides]
-    .map(({ line, length }) => `${line} ${formatExactLength(length)}`)
-    .join(', ');
+/** Each line of one reading: `AC 46' 8"`. */
+export const tapedWords = ({ diagonals, oppositeSides }: Check): string[] =>
+  [...diagonals, ...oppositeSides].map(({ line, length }) => `${line} ${formatExactLength(length)}`);
+
+export const readingWords = (check: Check): string => tapedWords(check).join(', ');
 
 /** A reading's verdict with its size: `Out of square, 1/2" long`. */
 export function outcomeWords({ verdict, diagonals, oppositeSides, difference }: Check): string {
@@ -116,10 +120,10 @@ export function pullingSteps({ triples, held }: Layout): string[] {
   const { base, side, overA } = LETTERING[held];
   const marks = marksOf(triples.largest, triples.fourOn);
   return [
-    `Hook the tape on A and mark ${amount(marks[base])} along ${base}.`,
+    `From A, mark ${amount(marks[base])} along ${base}.`,
     `From A again, mark ${amount(marks[side])} along ${side}.`,
-    `Pull the tape between the two marks. Hold ${base}, and swing ${overA} until it reads ${amount(marks.across)}.`,
-    `Fix ${overA}, then check the whole diagonal BD.`,
+    `Pull the tape between the two marks. Hold ${base}, and swing ${overA} until the tape reads ${amount(marks.across)}.`,
+    `Stake ${overA} on that line, then check the whole diagonal BD.`,
   ];
 }
 
@@ -127,22 +131,27 @@ export function pullingSteps({ triples, held }: Layout): string[] {
 export function marksWords({ triples: { largest, fourOn } }: Layout): string | null {
   if (!largest) return null;
   const { AB, AD, across } = marksOf(largest, fourOn);
-  return `3-4-5 marks: ${amount(AB)} on AB, ${amount(AD)} on AD, ${amount(across)} apart`;
+  return `3-4-5: ${amount(AB)} on AB, ${amount(AD)} on AD, ${amount(across)} apart`;
+}
+
+/** The lettering, for a screen reader. */
+export function sketchWords(mode: Mode, held: Held): string {
+  const { end, overA } = LETTERING[held];
+  const [near, far] = held === 'a' ? ['left', 'right'] : ['right', 'left'];
+  const corners = `A is near ${near}, ${end} near ${far}, ${overA} far ${near}`;
+  return mode === 'rectangle'
+    ? `Drawing of a rectangle. ${corners} and C far ${far}. The diagonals are AC and BD.`
+    : `Drawing of a corner. ${corners}. The diagonal is BD.`;
 }
 
 /** The drawing, for a screen reader. */
 export function drawingWords(layout: Layout): string {
   const { mode, held, AB, AD, diagonal, precision, check } = layout;
-  const { base, end, overA } = LETTERING[held];
-  const [near, far] = held === 'a' ? ['left', 'right'] : ['right', 'left'];
-  const corners = `A is near ${near}, ${end} near ${far}, ${overA} far ${near}`;
   const marks = marksWords(layout);
   return [
-    mode === 'rectangle'
-      ? `Drawing of a rectangle. ${corners} and C far ${far}.`
-      : `Drawing of a corner. ${corners}.`,
+    sketchWords(mode, held),
     `AB is ${amount(AB)} and AD is ${mode === 'side' ? formatLength(AD, precision) : amount(AD)}.`,
-    mode !== 'side' && `${base} is held.`,
+    mode !== 'side' && `${LETTERING[held].base} is held.`,
     `The true diagonal is ${formatLength(diagonal, precision)}.`,
     check && `Measured: ${readingWords(check)}. ${instructions(layout, check).join(' ')}`,
     marks && `${marks}.`,

@@ -1,0 +1,73 @@
+import { useMemo } from 'react';
+
+import type { ResultViewProps } from '@/components/calculator/deep-views';
+import { useFormActions, useFormState } from '@/components/calculator/form-context';
+import { Figures, Summary } from '@/components/calculator/Summary';
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { useAnnouncement } from '@/components/ui/Callout';
+import { layoutOf } from '@/lib/calculators/right-angle';
+import { LETTERING } from '@/lib/calculators/right-angle/check';
+import type { Layout } from '@/lib/calculators/right-angle/layout';
+import { nextReading } from '@/lib/calculators/right-angle/run';
+
+import { LayoutDrawing } from './LayoutDrawing';
+import { StayAwake } from './StayAwake';
+import { VerdictBox } from './Verdict';
+
+function NextSteps({ layout, stale }: { layout: Layout; stale: boolean }) {
+  const { edit, adopt, openField } = useFormActions();
+  const modeChanged = useFormState().form.mode !== layout.mode;
+  const { mode, held, check, run } = layout;
+
+  function measureAgain() {
+    const { fields, changes } = nextReading(layout);
+    edit(changes);
+    openField(fields[0], fields);
+  }
+
+  return (
+    <ButtonRow>
+      <Button
+        testID="measure-again"
+        icon="resize-outline"
+        label={mode === 'corner' && !check && !run.length ? 'Measure BD' : 'Measure again'}
+        look={check?.verdict === 'square' || mode === 'side' ? 'tinted' : 'filled'}
+        grow
+        disabled={modeChanged}
+        onPress={measureAgain}
+      />
+      {mode !== 'side' && (
+        <Button
+          testID="swap-held"
+          icon="swap-horizontal-outline"
+          label={`Hold ${LETTERING[held].side}`}
+          grow
+          disabled={stale}
+          onPress={() => adopt({ held: held === 'a' ? 'b' : 'a' })}
+        />
+      )}
+    </ButtonRow>
+  );
+}
+
+/** All that is needed on one knee: the verdict, the move, the drawing, and the way to the next reading. */
+export function Outcome({ calculation, stale }: ResultViewProps) {
+  const layout = useMemo(() => layoutOf(calculation), [calculation]);
+  const { sentence, figures } = calculation.results;
+  useAnnouncement(layout?.check && !stale ? sentence : null);
+  if (!layout) return <Summary calculation={calculation} />;
+  return (
+    <>
+      <StayAwake />
+      {layout.check ? (
+        <VerdictBox layout={layout} check={layout.check} stale={stale} />
+      ) : (
+        <AppText>{sentence}</AppText>
+      )}
+      <LayoutDrawing layout={layout} />
+      <NextSteps layout={layout} stale={stale} />
+      <Figures figures={figures} />
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { useMemo } from 'react';
+
+import { useFormState } from '@/components/calculator/form-context';
+import { colour } from '@/constants/tokens';
+import type { Line } from '@/lib/calculators/right-angle/check';
+import { sketch } from '@/lib/calculators/right-angle/figure';
+import { sketchWords } from '@/lib/calculators/right-angle/wording';
+import { activeStop, useKeypad } from '@/stores/keypad';
+
+import { FigureView } from './FigureView';
+
+const LINE_OF_FIELD: Partial<Record<string, Line>> = {
+  a: 'AB',
+  b: 'AD',
+  a2: 'DC',
+  b2: 'BC',
+  d1: 'AC',
+  d2: 'BD',
+  measured: 'BD',
+  diagonal: 'BD',
+};
+
+/** Shows which letter is where, and lights up the line that the keypad is asking for. */
+export function Sketch() {
+  const { form } = useFormState();
+  const mode = form.mode === 'rectangle' || form.mode === 'side' ? form.mode : 'corner';
+  const held = form.held === 'b' && mode !== 'side' ? 'b' : 'a';
+  const asked = useKeypad((keypad) => LINE_OF_FIELD[activeStop(keypad)?.id ?? '']);
+  const figure = useMemo(() => sketch(mode, held, asked), [mode, held, asked]);
+  return (
+    <FigureView
+      figure={figure}
+      words={sketchWords(mode, held)}
+      ground={colour.card}
+      maxScale={1}
+      testID="layout-sketch"
+    />
+  );
+}

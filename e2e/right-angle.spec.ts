@@ -1,0 +1,130 @@
+import { expectAccessible } from './support/access';
+import { calculate, enlargeText, expect, startWith, tapKeys, test } from './support/app';
+
+const freeLeft = (page, count) => expect(page.getByTestId('calculate')).toContainText(`${count} free left`);
+
+/** The drawing's texts that touch another or leave the frame, as the browser really sets them. */
+const crowdedLabels = (page) =>
+  page.getByTestId('layout-diagram').evaluate(async (drawing) => {
+    await document.fonts.ready;
+    const frame = drawing.getBoundingClientRect();
+    const texts = [...drawing.querySelectorAll('text')].map((text) => [
+      text.textContent,
+      text.getBoundingClientRect(),
+    ]);
+    const touch = (p, q) => p.left < q.right && q.left < p.right && p.top < q.bottom && q.top < p.bottom;
+    const outside = (box) =>
+      box.left < frame.left || box.right > frame.right || box.top < frame.top || box.bottom > frame.bottom;
+    return texts
+      .filter(([, box], at) => outside(box) || texts.slice(at + 1).some(([, other]) => touch(box, other)))
+      .map(([text]) => text);
+  });
+
+test("squares 24' × 40' forms in two readings", async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.goto('/');
+  await page.getByTestId('tile-right-angle').click();
+  await page.getByRole('radio', { name: 'Rectangle' }).click();
+  await expect(page.getByTestId('layout-sketch')).toContainText('AC');
+
+  await page.getByTestId('field-a').click();
+  await tapKeys(page, [...'40', 'next', ...'24', 'next', ..."46'8", '1/4', 'next', ..."46'7", '1/4', 'next']);
+  await expect(page.getByTestId('result-primary')).toHaveText(`46' 7 3/4"`);
+  await expect(page.getByTestId('verdict')).toHaveText('Out of square');
+  await expect(page.getByTestId('instruction')).toHaveText(
+    `Move C and D 9/16" toward A's end, parallel to AB.`,
+  );
+  await expect(page.getByTestId('move-arrow')).toHaveCount(2);
+  for (const id of ['result-primary', 'layout-diagram', 'measure-again']) {
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  }
+  await expectAccessible(page);
+
+  // The phone may be put away between readings.
+  await page.reload();
+  await page.getByTestId('measure-again').click();
+  await expect(page.getByTestId('keypad')).toContainText('Diagonal AC');
+  const square = [..."46'7", '1/2', '1/4', 'next'];
+  await tapKeys(page, [...square, ...square]);
+  await expect(page.getByTestId('verdict')).toHaveText('Square');
+  await expect(page.getByTestId('move-arrow')).toHaveCount(0);
+  await expect(page.getByTestId('reading')).toHaveCount(2);
+  await freeLeft(page, 13);
+
+  await page.getByTestId('copy').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain(
+      `Reading 1: AC 46' 8 1/4", BD 46' 7 1/4". Out of square, diagonals 1" apart\n` +
+        `Reading 2: AC 46' 7 3/4", BD 46' 7 3/4". Square`,
+    );
+});
+
+test('changes the held side, tolerance and tape on a result with no credits left', async ({ page }) => {
+  await startWith(page, 'billing', { freeUsed: 14 });
+  await calculate(page, 'right-angle', { a: '32', b: '24', measured: `40' 1/2"` });
+  await freeLeft(page, 0);
+  await expect(page.getByTestId('instruction')).toHaveText(`Move D 5/8" toward B's end, parallel to AB.`);
+
+  await page.getByTestId('swap-held').click();
+  await expect(page.getByTestId('instruction')).toHaveText(`Move B 13/16" toward D's end, parallel to AD.`);
+  await page.getByTestId('field-tolerance-1/2').click();
+  await expect(page.getByTestId('verdict')).toHaveText('Within tolerance');
+  await page.getByTestId('field-tape-25').click();
+  await expect(page.getByTestId('triple-step').nth(2)).toContainText("swing B until the tape reads 25'");
+  await expect(page.getByTestId('reading')).toHaveCount(1);
+  await expect(page.getByTestId('paywall')).toHaveCount(0);
+});
+
+test('names a diagonal that no triangle has, and uses no credit', async ({ page }) => {
+  await calculate(page, 'right-angle', { a: '16', b: '12', measured: '200' });
+  await expect(page.getByTestId('field-error')).toContainText("The diagonal BD can't be 200'");
+  await freeLeft(page, 15);
+});
+
+test('keeps the screen awake only while a result shows, and carries on when that is refused', async ({
+  page,
+}) => {
+  await page.addInitScript(() => {
+    window.locks = { asked: 0, held: 0 };
+    navigator.wakeLock.request = async () => {
+      if (window.locks.asked++) throw new DOMException('Refused', 'NotAllowedError');
+      window.locks.held++;
+      return { release: () => window.locks.held-- };
+    };
+  });
+  const locks = () => expect.poll(() => page.evaluate(() => window.locks));
+  await calculate(page, 'right-angle', { a: '16', b: '12' });
+  await locks().toEqual({ asked: 1, held: 1 });
+  await page.getByTestId('clear').click();
+  await locks().toEqual({ asked: 1, held: 0 });
+
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await locks().toEqual({ asked: 2, held: 0 });
+  await expect(page.getByTestId('result-primary')).toHaveText("20'");
+  await page.getByTestId('clear').click();
+  await expect(page.getByTestId('result-panel')).toHaveCount(0);
+});
+
+test('draws crowded layouts legibly on a small phone with large text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
+  for (const fields of [
+    { mode: 'side', a: `28' 10 13/16"`, diagonal: `40' 10 11/16"` },
+    { a: '1', b: '100', measured: `100' 1/8"`, batter: '4' },
+    {
+      mode: 'rectangle',
+      a: '40',
+      b: '30',
+      d1: `49' 10 13/16"`,
+      d2: `50' 1"`,
+      a2: `40' 1 1/4"`,
+      b2: `29' 10"`,
+    },
+  ]) {
+    await calculate(page, 'right-angle', fields);
+    expect(await crowdedLabels(page)).toEqual([]);
+  }
+  await page.getByTestId('smaller-triples').click();
+  await expectAccessible(page);
+});
