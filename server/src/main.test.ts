@@ -10,7 +10,7 @@ import { readConfig } from './config';
 import { restoreSqlite } from './database/backup';
 import { createMailer } from './mail';
 import { runMain, startServerProcess } from './testing/server-process';
-import { PASSWORD, wireRecord } from './testing/stand-in';
+import { httpClient, PASSWORD, wireRecord } from './testing/stand-in';
 
 let folder, env, server;
 beforeEach(() => {
@@ -22,6 +22,9 @@ afterEach(async () => {
   rmSync(folder, { recursive: true });
 });
 
+const start = () =>
+  startServerProcess(env).then((running) => ({ ...running, ...httpClient(running.address) }));
+
 const everyByte = () =>
   readdirSync(env.DATA_DIR, { recursive: true, withFileTypes: true })
     .filter((entry) => entry.isFile())
@@ -29,7 +32,7 @@ const everyByte = () =>
     .join();
 
 test('killing the server 20 times during pushes loses no acknowledged record', async () => {
-  server = await startServerProcess(env);
+  server = await start();
   const { token } = await server.register();
   const acknowledged = [];
 
@@ -47,7 +50,7 @@ test('killing the server 20 times during pushes loses no acknowledged record', a
     };
     await Promise.allSettled([writer(), writer(), writer()]);
     await killed;
-    server = await startServerProcess(env);
+    server = await start();
   }
 
   const stored = new Map((await server.as(token).pullAll()).records.map((record) => [record.id, record]));
@@ -57,7 +60,7 @@ test('killing the server 20 times during pushes loses no acknowledged record', a
 }, 240_000);
 
 test('a backup taken while serving restores under a new epoch, and a stop is clean', async () => {
-  server = await startServerProcess(env);
+  server = await start();
   const user = await server.register();
   const early = wireRecord();
   await user.push(early);
@@ -75,13 +78,13 @@ test('a backup taken while serving restores under a new epoch, and a stop is cle
   expect(readdirSync(env.DATA_DIR)).toEqual(['server.sqlite']);
 
   expect(await runMain(env, 'restore', backup).ended).toEqual({ code: 0, errors: '' });
-  server = await startServerProcess(env);
+  server = await start();
   expect((await server.as(user.token).pull(cursor)).status).toBe(409);
   expect((await server.as(user.token).pullAll()).records).toEqual([early]);
 });
 
 test('a deleted account leaves no trace in the data folder', async () => {
-  server = await startServerProcess(env);
+  server = await start();
   const user = await server.register();
   await user.push(wireRecord({ body: '{"name":"Harbour Lane"}' }));
   await server.call('POST /auth/reset', { json: { email: user.email } });

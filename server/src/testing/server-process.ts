@@ -3,13 +3,12 @@ import { once } from 'node:events';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { httpClient } from './stand-in';
+type Settings = Record<string, string>;
 
-/** Runs main.ts as `npm run server` does, but as one process, so that a signal reaches the server itself. */
-export function runMain(env, ...args) {
+/** Runs main.ts as `npm run server` does, on a free loopback port. */
+export function runMain(settings: Settings, ...args: string[]) {
   const child = spawn(process.execPath, ['--import', 'tsx', join(__dirname, '../main.ts'), ...args], {
-    env: { PATH: process.env.PATH, PORT: '0', RATE_LIMIT_SCALE: '1000', ...env },
-    stdio: ['ignore', 'pipe', 'pipe'],
+    env: { NODE_ENV: 'test', PORT: '0', RATE_LIMIT_SCALE: '1000', ...settings },
   });
   let errors = '';
   child.stderr.on('data', (text) => (errors += text));
@@ -17,12 +16,18 @@ export function runMain(env, ...args) {
   return { child, lines, ended: once(child, 'close').then(([code]) => ({ code, errors })) };
 }
 
-export async function startServerProcess(env) {
-  const { child, lines, ended } = runMain(env);
-  const address = await new Promise((resolve, reject) => {
-    lines.on('line', (line) => line.startsWith('Listening on ') && resolve(line.split(' ')[2]));
-    ended.then(({ errors }) => reject(new Error(errors)));
+export async function startServerProcess(settings: Settings) {
+  const { child, lines, ended } = runMain(settings);
+  const address = await new Promise<string>((resolve, reject) => {
+    lines.on(
+      'line',
+      (line) => line.startsWith('Listening on ') && resolve(line.replace('Listening on ', '')),
+    );
+    void ended.then(({ errors }) => reject(new Error(errors)));
   });
-  const stop = (signal = 'SIGTERM') => (child.kill(signal), ended);
-  return { address, pid: child.pid, stop, ...httpClient(address) };
+  return {
+    address,
+    pid: child.pid,
+    stop: (signal: NodeJS.Signals = 'SIGTERM') => (child.kill(signal), ended),
+  };
 }
