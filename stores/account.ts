@@ -7,6 +7,7 @@ import { deviceStorage } from '@/lib/device/storage';
 import { tokenVault } from '@/lib/device/token';
 
 import { setAccountTerm } from './billing';
+import { notify } from './notice';
 import { records } from './records';
 
 export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
@@ -21,7 +22,13 @@ export const account = createAccount({
   records,
   storage: deviceStorage,
   vault: tokenVault,
-  onChange: (state) => useAccount.setState({ ...state, status: 'ready' }),
+  onChange(state) {
+    const before = useAccount.getState().last;
+    useAccount.setState({ ...state, status: 'ready' });
+    if (before && state.last && before.email !== state.last.email) {
+      notify({ message: `The projects of ${before.email} are put away until that account signs in again.` });
+    }
+  },
   onEntitlement: (entitlement) => void setAccountTerm(entitlement),
 });
 

@@ -89,7 +89,8 @@ function SignIn() {
 export function AccountScreen() {
   const { status, session, last } = useAccount();
   return (
-    <Frame title="Account" testID="account">
+    // Keyed, so that signing in or out starts from the top of the page.
+    <Frame key={session?.uid} title="Account" testID="account">
       {status === 'failed' && (
         <Callout tone="error" message="Your sign-in couldn't be read from this device.">
           <Button label="Try again" onPress={loadAccount} />

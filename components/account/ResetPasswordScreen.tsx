@@ -8,7 +8,7 @@ import { TextField } from '@/components/ui/TextField';
 import { askForResetCode, resetPassword } from '@/stores/account';
 import { notify } from '@/stores/notice';
 
-import { EmailField, knownEmail, PasswordField } from './fields';
+import { EmailField, forgetTypedEmail, knownEmail, PasswordField } from './fields';
 import { FormCard } from './FormCard';
 import { useForm } from './use-form';
 
@@ -36,6 +36,7 @@ function EnterCode({ onBack }: { onBack: () => void }) {
     { email: knownEmail(), code: '', password: '' },
     async (request) => {
       const signedIn = await resetPassword(request);
+      forgetTypedEmail();
       router.dismissTo('/account');
       notify({ message: signedIn ? 'Password changed.' : 'Password changed. Sign in with the new one.' });
     },
@@ -65,7 +66,7 @@ function EnterCode({ onBack }: { onBack: () => void }) {
 export function ResetPasswordScreen() {
   const [hasCode, setHasCode] = useState(false);
   return (
-    <Frame title="Reset password" testID="reset-password">
+    <Frame key={String(hasCode)} title="Reset password" testID="reset-password">
       {hasCode ? (
         <EnterCode onBack={() => setHasCode(false)} />
       ) : (
