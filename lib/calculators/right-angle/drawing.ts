@@ -21,7 +21,7 @@ import type { Layout } from './layout';
 import { marksOf } from './triples';
 import { amount, anglesOf, formatAngle } from './wording';
 
-export const DRAWING_WIDTH = 310;
+const DRAWING_WIDTH = 310;
 
 // A long thin layout is drawn stubbier than it is, so that every label has room.
 const WIDTH = { least: 170, most: 200 };
