@@ -13,10 +13,16 @@ import { Touch, type ViewHandle } from '@/components/ui/Touch';
 import { colour, corner, gap, outline } from '@/constants/tokens';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import type { Fields, Form } from '@/lib/calculators/fields';
-import { itemsAt, type Changes } from '@/lib/calculators/form';
+import { itemsAt, type Changes, type Path } from '@/lib/calculators/form';
+import { activeStop, useKeypad } from '@/stores/keypad';
 import { notify } from '@/stores/notice';
 
 type ListName = 'walls' | 'openings' | 'extras';
+
+function itemIn(name: ListName, path: Path | undefined): number | null {
+  const [list, at] = path?.split('.') ?? [];
+  return list === name && at ? Number(at) : null;
+}
 
 /** A list field's items, of which one at a time is open for editing. */
 export function useItemList(name: ListName) {
@@ -29,9 +35,12 @@ export function useItemList(name: ListName) {
   const [answered, setAnswered] = useState(refusals);
   if (answered !== refusals) {
     setAnswered(refusals);
-    const [list, at] = errors[0]?.path.split('.') ?? [];
-    if (list === name && at) setOpen(Number(at));
+    setOpen(itemIn(name, errors[0]?.path) ?? open);
   }
+
+  // The keypad's Next runs on into the next item, which opens to show the field.
+  const keyed = useKeypad((keypad) => itemIn(name, activeStop(keypad)?.id));
+  if (keyed !== null && keyed !== open) setOpen(keyed);
 
   return {
     name,

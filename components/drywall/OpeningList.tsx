@@ -3,16 +3,9 @@ import { useFormActions, useFormState } from '@/components/calculator/form-conte
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
-import {
-  centredPosition,
-  OPENING_PRESETS,
-  wallFormName,
-  wallForms,
-  wallOf,
-} from '@/lib/calculators/drywall/edits';
-import { describeOpening } from '@/lib/calculators/drywall/item-text';
+import { centredPosition, OPENING_PRESETS, wallForms, wallOf } from '@/lib/calculators/drywall/edits';
+import { describeOpening, wallLabel } from '@/lib/calculators/drywall/item-text';
 import type { Form } from '@/lib/calculators/fields';
-import { textAt } from '@/lib/calculators/form';
 import { pick } from '@/stores/prompts';
 
 import { ItemFields, ItemList, useItemList } from './ItemList';
@@ -47,7 +40,7 @@ function WallChoice({ opening, at }: { opening: Form; at: number }) {
   const error = errors.find((candidate) => candidate.path === path);
   const options = wallForms(form).map((wall, index) => ({
     value: index + 1,
-    label: [wallFormName(wall, index), textAt(wall, 'length')].filter(Boolean).join(' · '),
+    label: wallLabel(wall, index),
   }));
   return (
     <Labelled

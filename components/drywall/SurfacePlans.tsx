@@ -1,8 +1,8 @@
 import { memo, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { ButtonRow, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Chip, ChipChoice } from '@/components/ui/Chip';
 import { gap } from '@/constants/tokens';
@@ -123,7 +123,14 @@ export const SurfacePlans = memo(function SurfacePlans({
   const drawing = drawings[shown];
   return (
     <>
-      <ButtonRow role="radiogroup" aria-label="Surface">
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Surface"
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.chips}
+      >
         {drawings.map(({ surface, pieces }, at) => {
           const done = pieces.every(({ letter }) => ticked.has(letter));
           return (
@@ -140,13 +147,15 @@ export const SurfacePlans = memo(function SurfacePlans({
             />
           );
         })}
-      </ButtonRow>
+      </ScrollView>
       {drawing && <SurfacePlan key={`${planId} ${shown}`} drawing={drawing} planId={planId} />}
     </>
   );
 });
 
 const styles = StyleSheet.create({
+  strip: { flexGrow: 0, marginHorizontal: -gap.lg },
+  chips: { flexGrow: 1, gap: gap.xs, paddingHorizontal: gap.sm },
   pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   words: { flex: 1 },
 });

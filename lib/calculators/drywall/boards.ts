@@ -25,8 +25,9 @@ export const sheetArea = (size: SheetSize): number => (SHEETS[size].width * SHEE
 
 export const boardId = ({ type, size }: Board): string => `board:${type}:${size}`;
 
+/** The size comes last: 4×8 1/2" would read as a length. */
 export const boardName = ({ type, size }: Board): string =>
-  `${SHEETS[size].label} ${BOARD_TYPES[type].label}`;
+  `${BOARD_TYPES[type].label} ${SHEETS[size].label}`;
 
 /** In inches. Baseboard hides this much bare wall at the floor. */
 export const FLOOR_GAP = 1.5;

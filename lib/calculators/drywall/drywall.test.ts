@@ -29,7 +29,7 @@ describe('measuring', () => {
       352 + 30 + 64,
     ],
   ])('finds the gross area of %s', (_, fields, area) => {
-    expect(figure(fields, 'Gross')).toBe(`${area} sq ft`);
+    expect(figure(fields, 'Gross sq ft')).toBe(String(area));
   });
 
   it.each([
@@ -38,12 +38,12 @@ describe('measuring', () => {
     ['none', 0],
   ])('deducts %s', (deduct, area) => {
     const openings = { ...opening(0, { width: 8, height: 4 }), ...opening(1, { width: 8, height: 5 }) };
-    expect(figure({ ...ROOM, doors: 1, ...openings, deduct }, 'Openings')).toBe(`${area} sq ft`);
+    expect(figure({ ...ROOM, doors: 1, ...openings, deduct }, 'Openings')).toBe(String(area));
   });
 
   it("deducts a partition's door from both faces", () => {
     const fields = { ...wall(0, { length: 10, bothFaces: 'yes' }), ...opening(0, { width: 3, height: 7 }) };
-    expect(figure(fields, 'Net')).toBe('118 sq ft');
+    expect(figure(fields, 'Net sq ft')).toBe('118');
   });
 });
 

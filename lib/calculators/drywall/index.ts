@@ -23,24 +23,29 @@ const DEDUCTED = {
 const room = (label: string, length: string, width: string, changes: Preset['changes']): Preset => ({
   label,
   when: ({ mode }) => mode === 'room',
-  changes: { length, width, ceiling: 'yes', board: 'regular', use: 'living', ...changes },
+  changes: { length, width, ceiling: 'yes', use: 'living', ...changes },
 });
 
 const PRESETS = [
   room('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
-  room('Bath', "8'", "5'", { doors: '1', windows: '0', board: 'moisture' }),
+  room('Bath', "8'", "5'", { doors: '1', windows: '0' }),
   room('Closet', "6'", "2'", { doors: '1', windows: '0' }),
   room('Garage', "22'", "22'", { doors: '1', windows: '0', use: 'garage' }),
 ];
 
-function sentenceFor(job: Job, areas: Areas, lines: BoardLine[], extra: number): string {
-  const boards = lines.map(({ board, place, sheets }) =>
-    place ? `${formatAmount(sheets)} of ${boardName(board)} for the ${place}` : boardName(board),
+function sentenceFor(job: Job, areas: Areas, lines: BoardLine[]): string {
+  const extra = job.extraSheets + job.extraCeilingSheets;
+  const allowance = `${job.waste}% waste${extra ? ` and ${formatCount(extra, 'extra sheet')}` : ''}`;
+  const [first] = lines;
+  if (!first) return 'There is nothing left to cover.';
+  if (!first.place) {
+    const layers = first.area.gt(areas.net) ? ' and a second layer' : '';
+    return `${boardName(first.board)} for ${formatArea(areas.net)}${layers}, with ${allowance}.`;
+  }
+  const boards = lines.map(
+    ({ board, place, sheets }) => `${formatCount(sheets, 'sheet')} of ${boardName(board)} for the ${place}`,
   );
-  const layers = job.layers === '2' && job.ceilingLayers !== '1' ? ' in two layers' : '';
-  const covers = lines[0]?.place ? '' : ` for ${formatArea(areas.net)}${layers}`;
-  const spare = extra ? ` and ${formatCount(extra, 'extra sheet')}` : '';
-  return `${boards.join(' and ') || 'No board'}${covers}, with ${job.waste}% waste${spare}.`;
+  return `${boards.join(' and ')}, with ${allowance}.`;
 }
 
 function working(job: Job, areas: Areas, lines: BoardLine[]): Row[] {
@@ -69,7 +74,7 @@ function working(job: Job, areas: Areas, lines: BoardLine[]): Row[] {
 
 const boardMaterial = ({ board, amount }: BoardLine): MaterialLine => ({
   id: boardId(board),
-  name: `${boardName(board)} drywall`,
+  name: `Drywall, ${boardName(board)}`,
   unit: SHEET,
   amount: toRatio(amount),
   pooling: 'counted',
@@ -104,11 +109,11 @@ export const drywall = defineCalculator({
         quantity: sheets,
         unit: sheets === 1 ? SHEET.one : SHEET.many,
       },
-      sentence: sentenceFor(job, areas, lines, job.extraSheets + job.extraCeilingSheets),
+      sentence: sentenceFor(job, areas, lines),
       figures: [
-        { label: 'Gross', value: formatArea(areas.walls.add(areas.ceiling)) },
-        { label: 'Openings', value: formatArea(areas.deducted) },
-        { label: 'Net', value: formatArea(areas.net) },
+        { label: 'Gross sq ft', value: formatAmount(areas.walls.add(areas.ceiling), 1) },
+        { label: 'Openings', value: formatAmount(areas.deducted, 1) },
+        { label: 'Net sq ft', value: formatAmount(areas.net, 1) },
       ],
       sections: [
         { title: 'On the truck', rows: truck },

@@ -16,6 +16,10 @@ const reader = (fields: Fields, item: Form) => (name: string) => {
 
 const listed = (...parts: (string | false)[]) => parts.filter(Boolean).join(' · ');
 
+/** For choosing among walls, whose lengths tell them apart when they have no names. */
+export const wallLabel = (wall: Form, at: number): string =>
+  listed(wallFormName(wall, at), reader(DRYWALL_FIELDS.walls.fields, wall)('length'));
+
 export function describeWall(form: Form, wall: Form, at: number): ItemText {
   const show = reader(DRYWALL_FIELDS.walls.fields, wall);
   const openings = itemsAt(form, 'openings').filter((opening) => opening.wall === String(at + 1)).length;

@@ -1,5 +1,6 @@
 import { cheapestCut, takeCut, type Cut, type Pile, type Stock } from './offcuts';
 import { blankFor, sheetLength, type Run } from './runs';
+import { INCH } from './surfaces';
 
 /** The end joints of each run, left to right. */
 export type Joints = Map<Run, readonly number[]>;
@@ -7,6 +8,11 @@ export type Joints = Map<Run, readonly number[]>;
 // In sheets. Any fault outweighs any board, and stagger is given up before corner clearance.
 export const LINED_UP = 1e3;
 export const AT_CORNER = 1e7;
+
+// No hanger would patch a wall together from scraps to save a little board. Two neighbouring pieces go up as one
+// when that one would be no more than this area, which is a 4' square.
+const PATCH_AREA = (48 * INCH) ** 2;
+const PATCHWORK = 2;
 
 function faultAt(run: Run, x: number, joints: Joints): number {
   let fault = run.tight.has(x) ? AT_CORNER : 0;
@@ -49,14 +55,15 @@ export function longestPieces(runs: readonly Run[], start: 'left' | 'right'): Jo
   return joints;
 }
 
-type Stop = { x: number; cost: number; pile: Pile; before: Stop | null };
+/** `height` is that of the piece that ends here. */
+type Stop = { x: number; height: number; cost: number; pile: Pile; before: Stop | null };
 
 /**
  * The cheapest end joints for one run, given those of its neighbours: a shortest path from stud to stud.
  * Each stop carries the offcuts left on the way to it, so a piece can come from the sheet before it.
  */
 export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, jointCost: number) {
-  const stops: Stop[] = [{ x: run.x0, cost: 0, pile, before: null }];
+  const stops: Stop[] = [{ x: run.x0, height: 0, cost: 0, pile, before: null }];
   for (const x of [...run.studs, run.x1]) {
     let best: { before: Stop; cut: Cut; cost: number; height: number } | null = null;
     for (let at = stops.length - 1; at >= 0; at--) {
@@ -65,7 +72,9 @@ export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, joi
       const blank = blankFor(run, before.x, x);
       const height = blank.y1 - blank.y0;
       const cut = cheapestCut(stock, before.pile, x - before.x, height);
-      const cost = before.cost + cut.loss;
+      const both = before.before ? x - before.before.x : Infinity;
+      const patchy = both <= stock.length && both * Math.max(height, before.height) <= PATCH_AREA;
+      const cost = before.cost + cut.loss + (patchy ? PATCHWORK : 0);
       // A tie goes to the longer first piece, as a hanger would start.
       if (!best || cost < best.cost - 1e-6) best = { before, cut, cost, height };
     }
@@ -73,6 +82,7 @@ export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, joi
     const { before, cut, cost, height } = best;
     stops.push({
       x,
+      height,
       cost: cost + (x < run.x1 ? jointCost + faultAt(run, x, joints) : 0),
       pile: takeCut(stock, before.pile, cut, x - before.x, height),
       before,

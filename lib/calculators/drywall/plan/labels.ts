@@ -18,11 +18,11 @@ export const labelWidth = (lines: readonly string[]): number =>
 
 const areaOf = ({ x0, x1, y0, y1 }: Box) => (x1 - x0) * (y1 - y0);
 
-/** The first wording that fits some box, in the largest such box. `scale` is points to a sixteenth. */
+/** The first wording that fits some box, level if it can be and else turned. `scale` is points to a sixteenth. */
 export function fitLabel(boxes: readonly Box[], wordings: string[][], scale: number): Label | null {
-  for (const lines of wordings) {
-    const [wide, high] = [labelWidth(lines) + 4, lines.length * LABEL.line];
-    for (const turned of [false, true]) {
+  for (const turned of [false, true]) {
+    for (const lines of wordings) {
+      const [wide, high] = [labelWidth(lines) + 4, lines.length * LABEL.line];
       const box = boxes.find(
         ({ x0, x1, y0, y1 }) =>
           (x1 - x0) * scale >= (turned ? high : wide) && (y1 - y0) * scale >= (turned ? wide : high),
@@ -69,20 +69,17 @@ function clearBoxes(piece: Piece): Box[] {
 export function labelPiece(piece: Piece, scale: number): Label & { outside: boolean } {
   const { letter, x0, x1, y0, y1 } = piece;
   const [length, height] = [onTape(x1 - x0), onTape(y1 - y0)];
-  const oneLine = [[`${letter} ${sizeOf(piece)}`], [`${letter} ${length}`], [letter]];
+  const [inFull, inShort] = [`${letter} ${sizeOf(piece)}`, `${letter} ${length}`];
   const boxes = clearBoxes(piece);
-  const stacked = [
-    [letter, sizeOf(piece)],
-    [letter, length, `× ${height}`],
-    [`${letter} ${sizeOf(piece)}`],
-    [letter, length],
-  ];
-  const inside = fitLabel(boxes, [...stacked, ...oneLine.slice(1)], scale);
+  const inside =
+    fitLabel(boxes, [[letter, sizeOf(piece)], [letter, length, `× ${height}`], [inFull]], scale) ??
+    fitLabel(boxes, [[letter, length], [inShort]], scale) ??
+    fitLabel(boxes, [[letter]], scale);
   if (inside) return { ...inside, outside: false };
 
   const margin = (LABEL.line / 2 + 2) / scale;
   const y = y0 <= 2 * INCH ? -margin : y1 + margin;
-  const beside = fitLabel([{ x0, x1, y0: y - margin, y1: y + margin }], oneLine, scale);
+  const beside = fitLabel([{ x0, x1, y0: y - margin, y1: y + margin }], [[inFull], [inShort]], scale);
   return { ...(beside ?? { x: (x0 + x1) / 2, y, lines: [letter], turned: false }), outside: true };
 }
 

@@ -39,10 +39,10 @@ function coursesThrough(surface: Surface, seam: number): Course[] {
   return courses;
 }
 
-/** The first of the seams that gives the fewest narrow rips, and then the fewest courses. */
+/** The first of the seams that gives the fewest narrow rips, best kept behind the baseboard, and the fewest courses. */
 function bestCourses(surface: Surface, seams: number[]): Course[] {
   const trouble = (courses: Course[]) =>
-    courses.length + 2 * courses.filter((course) => isNarrow(...course)).length;
+    courses.reduce((sum, [y0, y1]) => sum + 1 + (isNarrow(y0, y1) ? (y0 === 0 ? 2 : 3) : 0), 0);
   return seams
     .map((seam) => coursesThrough(surface, seam))
     .reduce((best, courses) => (trouble(courses) < trouble(best) ? courses : best));

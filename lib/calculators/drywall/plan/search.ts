@@ -32,7 +32,7 @@ const BEST_FIT: Thrift = { keep: 0.5, shortLoss: 0.5, narrowLoss: 0.3 };
 const STUD_BUDGET = 3000;
 const SWEEP_BUDGET = 1_000_000;
 const MAX_SWEEP_CASES = 1024;
-const RECUT_BUDGET = 4000;
+const RECUT_BUDGET = 2000;
 
 const total = <Item>(items: readonly Item[], sizeOf: (item: Item) => number) =>
   items.reduce((sum, item) => sum + sizeOf(item), 0);
@@ -82,19 +82,25 @@ function jointSurface(runs: Run[], start: Joints, stock: Stock, pile: Pile, join
 
 const byThrift = (a: Layout, b: Layout) => a.sheets - b.sheets || a.placed.length - b.placed.length;
 
+/** The better of cutting the pieces in the order of `runs` and largest first. */
+function cutUp(runs: readonly Run[], joints: Joints, stock: Stock): Layout {
+  const blanks = blanksOf(runs, joints);
+  const [sorted, inOrder] = [cutLargestFirst(blanks, joints, stock), cutInOrder(blanks, joints, stock)];
+  return sorted.sheets <= inOrder.sheets ? sorted : inOrder;
+}
+
 /** Hangs each run in as few pieces as it can take, wherever that costs no sheet. */
 function withFewerJoints(runs: readonly Run[], layout: Layout, stock: Stock): Layout {
   let best = layout;
   let budget = RECUT_BUDGET;
-  for (const run of runs) {
+  const spare = (run: Run) =>
+    (best.joints.get(run)?.length ?? 0) + 1 - Math.ceil((run.x1 - run.x0) / stock.length);
+  for (const run of runs.filter((each) => spare(each) > 0).sort((a, b) => spare(b) - spare(a))) {
     if (budget < best.placed.length) break;
-    const now = best.joints.get(run)?.length ?? 0;
-    if (now < Math.ceil((run.x1 - run.x0) / stock.length)) continue;
     const { chosen } = jointRun(run, best.joints, stock, EMPTY_PILE, FEWEST_JOINTS.jointCost);
-    if (chosen.length >= now) continue;
+    if (chosen.length >= (best.joints.get(run)?.length ?? 0)) continue;
     budget -= best.placed.length;
-    const joints = new Map(best.joints).set(run, chosen);
-    const recut = cutLargestFirst(blanksOf(runs, joints), joints, stock);
+    const recut = cutUp(runs, new Map(best.joints).set(run, chosen), stock);
     if (byThrift(recut, best) < 0) best = recut;
   }
   return best;
@@ -140,9 +146,8 @@ export function layOut(surfaces: readonly [Surface, ...Surface[]]): Layout {
       pile = jointed.pile;
       faults += jointed.faults;
     }
-    const blanks = blanksOf(order.flat(), joints);
-    const sorted = cutLargestFirst(blanks, joints, stock);
-    return { faults, layout: sorted.sheets <= pile.sheets ? sorted : cutInOrder(blanks, joints, stock) };
+    const ordered = order.flat();
+    return { faults, ordered, stock, layout: cutUp(ordered, joints, stock) };
   }
 
   const best = TACTICS.slice(0, Math.max(1, STUD_BUDGET / stopsIn(runs)))
@@ -150,5 +155,5 @@ export function layOut(surfaces: readonly [Surface, ...Surface[]]): Layout {
     .reduce((kept, next) =>
       (next.faults - kept.faults || byThrift(next.layout, kept.layout)) < 0 ? next : kept,
     );
-  return withFewerJoints(runs, best.layout, stockFor(FEWEST_JOINTS));
+  return withFewerJoints(best.ordered, best.layout, best.stock);
 }

@@ -10,8 +10,8 @@ const cuts = (wall, openings = []) =>
 it('measures a window on both pieces that it crosses', () => {
   const window = { kind: 'window', position: `4' 0 1/2"`, width: '3', sill: '3', height: '4' };
   expect(cuts({ length: '16' }, [window])).toEqual([
-    ['192" × 48"', 'Window: 48 1/2" to 84 1/2" from the left, 12" to 48" from the top'],
-    ['192" × 48"', 'Window: 48 1/2" to 84 1/2" from the left, 0" to 12" from the top'],
+    ['192" × 48"', 'Window: 48 1/2" to 84 1/2" from the left,\n12" to 48" from the top'],
+    ['192" × 48"', 'Window: 48 1/2" to 84 1/2" from the left,\n0" to 12" from the top'],
   ]);
 });
 

@@ -51,7 +51,7 @@ export function cutNotes(piece: Piece): string[] {
       const upright = rakes.length
         ? `${onTape(low - y0)} to ${onTape(high - y0)} from the bottom`
         : `${onTape(y1 - high)} to ${onTape(y1 - low)} from the top`;
-      return `${OPENING_KINDS[hole.kind].label}: ${across}, ${upright}`;
+      return `${OPENING_KINDS[hole.kind].label}: ${across},\n${upright}`;
     });
   return [...rakeNotes, ...openingNotes];
 }
