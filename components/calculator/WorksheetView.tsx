@@ -1,9 +1,11 @@
-import { useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
+import { useReveal } from '@/components/ui/reveal';
+import type { ViewHandle } from '@/components/ui/Touch';
 import { categoryColour, gap, size } from '@/constants/tokens';
 import type { Calculation } from '@/lib/calculators/calculation';
 import type { CatalogueEntry } from '@/lib/calculators/catalogue';
@@ -29,6 +31,18 @@ function CalculateButton({ free, onPress }: { free?: boolean; onPress: () => voi
   return (
     <Button testID="calculate" look="filled" large label="Calculate" caption={caption} onPress={onPress} />
   );
+}
+
+/** Comes back into view when the result is cleared, as by "Save and next room". */
+function InputColumn({ fresh, ...rest }: ViewProps & { fresh: boolean }) {
+  const column = useRef<ViewHandle>(null);
+  const reveal = useReveal();
+  const wasFresh = useRef(fresh);
+  useEffect(() => {
+    if (fresh && !wasFresh.current) reveal(column.current, 'top');
+    wasFresh.current = fresh;
+  }, [fresh, reveal]);
+  return <View {...rest} ref={column} collapsable={false} />;
 }
 
 export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; worksheet: Worksheet }) {
@@ -108,9 +122,9 @@ export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; wor
       <FormActionsContext value={actions}>
         <FormStateContext value={state}>
           <View style={[styles.stack, sideBySide && styles.columns]}>
-            <View style={[styles.stack, sideBySide && styles.column]}>
+            <InputColumn fresh={!shown} style={[styles.stack, sideBySide && styles.column]}>
               <InputForm presets={calculator.presets} />
-            </View>
+            </InputColumn>
             <View style={[styles.stack, sideBySide && styles.column]}>
               {shown ? (
                 <ResultPanel calculation={shown} stale={stale} arrivals={arrivals} />

@@ -1,4 +1,4 @@
-import { StyleSheet, Text, type TextProps } from 'react-native';
+import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
 
 import { colour, typeface, typeSize } from '@/constants/tokens';
 import { fontSize } from '@/lib/device/text-scale';
@@ -7,6 +7,26 @@ import { speak } from '@/lib/measure/speak';
 export type TextVariant = keyof typeof textStyles;
 
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
+
+const MIXED_INCHES = /(\d+ \d+\/\d+")/;
+const NO_WRAP = { whiteSpace: 'nowrap' } as TextStyle;
+
+/** Broken across two lines, 1 1/4" reads as 1/4". A browser has a style for that; a phone needs a hard space. */
+function keepInchesWhole(text: string) {
+  const parts = text.split(MIXED_INCHES);
+  if (parts.length === 1) return text;
+  if (Platform.OS !== 'web')
+    return parts.map((part, at) => (at % 2 ? part.replace(' ', '\u00A0') : part)).join('');
+  return parts.map((part, at) =>
+    at % 2 ? (
+      <Text key={at} style={NO_WRAP}>
+        {part}
+      </Text>
+    ) : (
+      part
+    ),
+  );
+}
 
 /** All of the app's text. A string with feet and inches in it is read aloud as words. */
 export function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
@@ -17,7 +37,7 @@ export function AppText({ variant = 'body', tint, centred, style, children, ...r
       {...rest}
       style={[textStyles[variant], tint !== undefined && { color: tint }, centred && styles.centred, style]}
     >
-      {children}
+      {spoken && typeof children === 'string' ? keepInchesWhole(children) : children}
     </Text>
   );
 }

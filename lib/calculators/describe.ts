@@ -41,8 +41,13 @@ export function describeInputs({ type, inputs, settings }: Calculation): Row[] {
 export function briefInputs({ type, inputs, results }: Calculation): string {
   const fields = findCalculator(type)?.load().fields ?? {};
   const form = restoreForm(fields, inputs);
+  const named: string[] = [];
   const measurements = Object.entries(fields).flatMap(([name, field]) => {
     if (field.fold || field.hidden) return [];
+    if (field.kind === 'length' && field.brief) {
+      if (textAt(form, name)) named.push(`${field.brief} ${showField(field, textAt(form, name))}`);
+      return [];
+    }
     if (field.kind === 'list')
       return itemsAt(form, name).length
         ? formatCount(itemsAt(form, name).length, field.itemLabel.toLowerCase())
@@ -52,7 +57,7 @@ export function briefInputs({ type, inputs, results }: Calculation): string {
       : [];
   });
   const allLengths = measurements.every((text) => /['"]$/.test(text));
-  return measurements.join(allLengths ? ' × ' : ', ') || results.goldLabel;
+  return [measurements.join(allLengths ? ' × ' : ', ') || results.goldLabel, ...named].join(', ');
 }
 
 const line = ({ label, value }: Row) => `${label}: ${value}`;

@@ -40,6 +40,8 @@ export type LengthField = Keyed & {
   offset?: boolean;
   /** Shown as 16", never 1' 4". */
   inchesOnly?: boolean;
+  /** Names it in a one-line summary, where it would otherwise pass for one more side: BD 20'. */
+  brief?: string;
   /** The range in inches outside which feet and inches were probably mixed up. */
   usual?: readonly [min: number, max: number];
 };
@@ -48,6 +50,8 @@ export type DecimalField = Keyed & {
   kind: 'decimal';
   max: number;
   allowZero?: boolean;
+  /** The most decimals that it takes, as for money. */
+  places?: number;
   unit?: string;
   /** What people write beside the number, in lower case. */
   written?: RegExp;

@@ -34,6 +34,8 @@ export function rangeError(field: KeyedField, value: Fraction): string | null {
   }
   if (field.kind === 'length')
     return value.gt(MAX_FEET * 12) ? `${field.label} must be at most ${MAX_FEET}'` : null;
+  if (field.places !== undefined && value.mul(10 ** field.places).d !== 1n)
+    return `${field.label} takes at most ${field.places} decimals`;
   return value.gt(field.max)
     ? `${field.label} must be at most ${withUnit(field, formatAmount(field.max))}`
     : null;
