@@ -26,6 +26,9 @@ const SCALE = 1.2 / INCH;
 function SheetDrawing({ sheet: { board, pieces }, ticked }: { sheet: Sheet; ticked: ReadonlySet<string> }) {
   const accent = useAccent();
   const whole = { x0: 0, x1: SHEETS[board.size].length * INCH, y0: 0, y1: SHEETS[board.size].width * INCH };
+  if (pieces.some(({ x0, x1, y0, y1 }) => x1 - x0 === whole.x1 && y1 - y0 === whole.y1)) {
+    return <AppText variant="small">Whole sheet</AppText>;
+  }
   const to = projection(whole, SCALE, { x: 1, y: 1 });
   return (
     <View aria-hidden>

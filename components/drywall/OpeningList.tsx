@@ -24,10 +24,10 @@ const pickSize = () =>
         detail: 'Key in the width and height',
         icon: 'resize-outline',
       },
-      ...OPENING_PRESETS.map(({ label, opening: { kind, width, height } }) => ({
+      ...OPENING_PRESETS.map(({ label, opening: { kind, width, height, sill } }) => ({
         value: label,
         label,
-        detail: `Opening of ${width} × ${height}`,
+        detail: kind === 'window' ? `Sill at ${sill}` : `Opening of ${width} × ${height}`,
         icon: ICONS[kind],
       })),
     ],

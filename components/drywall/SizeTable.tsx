@@ -15,17 +15,18 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 
 type Props = { job: Job; sizes: SizeOption[]; disabled: boolean };
 
-const HEADINGS = ['Size', 'Sheets', 'Left over, sq ft', 'Joints, ft'];
+const HEADINGS = ['Size', 'Sheets', 'Left over\nsq ft', 'Joints\nft'];
 
 export function SizeTable({ job, sizes, disabled }: Props) {
   const { adopt } = useFormActions();
   const accent = useAccent();
   const savesSeam = wideBoardSavesSeam(job);
   // Large text folds the four columns into two.
+  const folded = textScale() > 1.3;
   const cell = (column: number) => [
     styles.cell,
-    textScale() > 1.3 && styles.half,
-    column > 0 && styles.number,
+    folded && styles.half,
+    (folded ? column % 2 : column) > 0 && styles.number,
   ];
 
   return (
@@ -84,7 +85,7 @@ export function SizeTable({ job, sizes, disabled }: Props) {
 
 const styles = StyleSheet.create({
   rows: { gap: gap.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: gap.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: gap.sm },
   head: { alignItems: 'flex-end' },
   option: {
     alignItems: 'center',

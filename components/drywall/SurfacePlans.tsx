@@ -121,15 +121,18 @@ export const SurfacePlans = memo(function SurfacePlans({
   const ticked = useTicked(planId);
   const shown = chosen < drawings.length ? chosen : 0;
   const drawing = drawings[shown];
+  // Wrapped, a house's worth of walls would push the drawing off the screen.
+  const many = drawings.length > 8;
   return (
     <>
       <ScrollView
-        horizontal
+        horizontal={many}
+        scrollEnabled={many}
         role="radiogroup"
         aria-label="Surface"
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
-        contentContainerStyle={styles.chips}
+        contentContainerStyle={[styles.chips, !many && styles.wrapped]}
       >
         {drawings.map(({ surface, pieces }, at) => {
           const done = pieces.every(({ letter }) => ticked.has(letter));
@@ -156,6 +159,7 @@ export const SurfacePlans = memo(function SurfacePlans({
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -gap.lg },
   chips: { flexGrow: 1, gap: gap.xs, paddingHorizontal: gap.sm },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
   pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   words: { flex: 1 },
 });

@@ -81,6 +81,23 @@ describe('refusals', () => {
   });
 });
 
+it('stores the largest job well inside the 64 kB that a record may take', () => {
+  const fields = {};
+  for (let at = 0; at < 100; at++) {
+    const size = { name: '𝒲'.repeat(30), length: `99' 11 15/16"`, height: `9' 1 15/16"` };
+    Object.assign(fields, wall(at % 40, { ...size, shape: 'gable', peak: `15' 1 15/16"` }));
+    Object.assign(fields, item('extras', at % 20, { ...size, by: 'size', width: `2' 1 15/16"` }));
+    const [width, height, sill] = Array(3).fill(`2' 1 15/16"`);
+    Object.assign(
+      fields,
+      opening(at, { wall: (at % 40) + 1, position: `${at * 11} 1/16"`, width, height, sill }),
+    );
+  }
+  const calculation = take(fields);
+  expect(calculation.inputs.openings).toHaveLength(100);
+  expect(Buffer.byteLength(JSON.stringify(calculation))).toBeLessThan(55_000);
+});
+
 describe('board', () => {
   it.each(Object.entries({ '4x9': 28, '4x14': 18, '4x16': 16, '54x12': 19 }))('in %s', (sheet, sheets) => {
     expect(take({ mode: 'area', wallArea: 1000, waste: 0, sheet }).primaryQty).toBe(sheets);

@@ -3,6 +3,7 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 
 import type { MaterialLine, Row } from '../calculation';
 import { defineCalculator, type Preset } from '../definition';
+import { itemsAt, textAt, type Changes } from '../form';
 import { formatArea, refuseOpenings } from '../wall-area';
 import { boardId, boardName, sheetArea } from './boards';
 import { checkJob } from './check-job';
@@ -84,6 +85,9 @@ export const drywall = defineCalculator({
   version: 1,
   fields: DRYWALL_FIELDS,
   presets: PRESETS,
+  // Walls are cleared for the next room, and its first wall starts at the room's height.
+  onCalculate: (form): Changes =>
+    form.mode === 'walls' && itemsAt(form, 'walls').length ? { height: textAt(form, 'walls.0.height') } : {},
   compute(job) {
     const errors = checkJob(job);
     if (errors.length) return { errors };
