@@ -9,7 +9,7 @@ const host = options.some((option) => option.endsWith('localhost')) ? '127.0.0.1
 const { result } = concurrently(
   [
     {
-      command: 'node --import tsx server/src/main.ts',
+      command: 'node --require tsx/cjs server/src/main.ts',
       env: { HOST: host, CORS_ORIGIN: '*', LOG_LEVEL: 'warn', ...process.env, PORT: port },
     },
     { command: 'node scripts/expo.mjs start {@}', env: { EXPO_PUBLIC_SERVER_PORT: port } },

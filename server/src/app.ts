@@ -53,7 +53,7 @@ export async function createApp(
     );
     accountRoutes(api, context);
     monitoringRoutes(api, context);
-    await syncRoutes(api, context);
+    syncRoutes(api, context);
   });
   return app;
 }

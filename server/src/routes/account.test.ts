@@ -52,7 +52,9 @@ describe.each(DATABASES)('account routes on %s', (_, open) => {
   test('signing out ends that token and no other', async () => {
     const phone = await server.register();
     const tablet = server.as((await logIn(phone.email)).body.token);
-    expect((await phone.call('POST /auth/logout')).status).toBe(204);
+    expect(
+      (await phone.call('POST /auth/logout', { headers: { 'content-type': 'application/json' } })).status,
+    ).toBe(204);
     expect((await phone.pull()).status).toBe(401);
     expect((await tablet.pull()).status).toBe(200);
   });

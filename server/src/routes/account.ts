@@ -10,7 +10,7 @@ import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 import { deleteAccount, logIn, logOut, register } from '../accounts';
 import { mailResetCode, resetPassword } from '../password-reset';
 import { read } from '../refusal';
-import { bearerToken, type RouteContext, signedIn } from './context';
+import { acceptAnyBody, bearerToken, type RouteContext, signedIn } from './context';
 
 export function accountRoutes(app: FastifyInstance, context: RouteContext): void {
   const { db, mailer, now, spend } = context;
@@ -24,9 +24,13 @@ export function accountRoutes(app: FastifyInstance, context: RouteContext): void
     return logIn(db, credentials, now());
   });
 
-  app.post('/auth/logout', { onRequest: signedIn(context) }, async (request, reply) => {
-    await logOut(db, bearerToken(request));
-    return reply.code(204).send();
+  // It needs no body, and a malformed one must not leave the token alive.
+  void app.register(async (bodiless) => {
+    acceptAnyBody(bodiless);
+    bodiless.post('/auth/logout', { onRequest: signedIn(context) }, async (request, reply) => {
+      await logOut(db, bearerToken(request));
+      return reply.code(204).send();
+    });
   });
 
   app.post('/auth/reset', guarded, async ({ body, log }, reply) => {

@@ -1,4 +1,4 @@
-import type { FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
+import type { FastifyInstance, FastifyRequest, onRequestAsyncHookHandler } from 'fastify';
 
 import { ownerOfToken } from '../accounts';
 import type { Database } from '../database/schema';
@@ -32,3 +32,9 @@ export const subscribed =
   ({ db, now }: RouteContext): onRequestAsyncHookHandler =>
   (request) =>
     requireEntitlement(db, request.uid, now());
+
+/** Routes in this scope get their body as bytes, whatever type it claims. */
+export function acceptAnyBody(scope: FastifyInstance): void {
+  scope.removeAllContentTypeParsers();
+  scope.addContentTypeParser('*', { parseAs: 'buffer' }, (_, bytes, done) => done(null, bytes));
+}

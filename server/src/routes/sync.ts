@@ -6,9 +6,9 @@ import { keepLogo, logoOf } from '../logos';
 import { pullRecords } from '../pull';
 import { pushRecords } from '../push';
 import { read } from '../refusal';
-import { type RouteContext, signedIn, subscribed } from './context';
+import { acceptAnyBody, type RouteContext, signedIn, subscribed } from './context';
 
-export async function syncRoutes(app: FastifyInstance, context: RouteContext): Promise<void> {
+export function syncRoutes(app: FastifyInstance, context: RouteContext): void {
   const { db, now, verifyReceipt } = context;
   const reader = { onRequest: signedIn(context) };
   const writer = { onRequest: [signedIn(context), subscribed(context)] };
@@ -31,9 +31,8 @@ export async function syncRoutes(app: FastifyInstance, context: RouteContext): P
   });
 
   // An image is judged by its content, whatever type it claims.
-  await app.register(async (uploads) => {
-    uploads.removeAllContentTypeParsers();
-    uploads.addContentTypeParser('*', { parseAs: 'buffer' }, (_, image, done) => done(null, image));
+  void app.register(async (uploads) => {
+    acceptAnyBody(uploads);
     uploads.put<{ Body?: Buffer }>(
       '/media/logo',
       { ...writer, bodyLimit: LIMITS.logoBytes },

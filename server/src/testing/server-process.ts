@@ -7,7 +7,7 @@ type Settings = Record<string, string>;
 
 /** Runs main.ts as `npm run server` does, on a free loopback port. */
 export function runMain(settings: Settings, ...args: string[]) {
-  const child = spawn(process.execPath, ['--import', 'tsx', join(__dirname, '../main.ts'), ...args], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', join(__dirname, '../main.ts'), ...args], {
     env: { NODE_ENV: 'test', PORT: '0', RATE_LIMIT_SCALE: '1000', ...settings },
   });
   let errors = '';
