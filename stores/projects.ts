@@ -1,10 +1,13 @@
 import { useEffect } from 'react';
+import * as v from 'valibot';
 import { create } from 'zustand';
 
 import { createLibrary } from '@/lib/projects/library';
 import { createOperations } from '@/lib/projects/operations';
-import type { Project, SavedCalculation } from '@/lib/projects/project';
+import type { Project } from '@/lib/projects/project';
+import { SORT_NAMES } from '@/lib/projects/search';
 
+import { persisted } from './persisted';
 import { loadRecords, records, stamper } from './records';
 
 export const library = createLibrary(records);
@@ -25,5 +28,8 @@ export const useProjects = (): Project[] => useLibrary(library.projects);
 export const useProject = (id: string | undefined): Project | null =>
   useLibrary(() => (id ? library.project(id) : null));
 
-export const useSavedCalculation = (id: string | undefined): SavedCalculation | null =>
-  useLibrary(() => (id ? library.calculation(id) : null));
+export const useProjectList = persisted(
+  'project-list',
+  'list options',
+  v.object({ sort: v.optional(v.picklist(SORT_NAMES), 'edited') }),
+);

@@ -1,48 +1,49 @@
-import type Fraction from 'fraction.js';
-
-import { readAmount, tidy } from '@/lib/measure/amount';
+import type { DecimalField } from '@/lib/calculators/fields';
+import { readKeyed } from '@/lib/calculators/read-field';
 import { exact } from '@/lib/measure/exact';
 import { formatDecimal, formatFixed } from '@/lib/measure/format';
 import type { Reading } from '@/lib/measure/reading';
 
-type AmountRule = { label: string; example: string; places: number; max: number; marks?: RegExp };
+const OPTIONAL = { kind: 'decimal', optional: true, allowZero: true } as const;
 
-/** Null for an empty field. */
-function readTyped(
-  { label, example, places, max, marks }: AmountRule,
+export const PRICE_FIELD: DecimalField = {
+  ...OPTIONAL,
+  label: 'A price',
+  max: 1_000_000,
+  places: 2,
+  written: /^\$|\$$/,
+};
+export const TAX_FIELD: DecimalField = {
+  ...OPTIONAL,
+  label: 'Tax',
+  max: 100,
+  places: 3,
+  unit: '%',
+  written: /%$/,
+};
+const QUANTITY_FIELD: DecimalField = { kind: 'decimal', label: 'A quantity', max: 1_000_000, places: 3 };
+
+function readScaled<Empty>(
+  field: DecimalField,
   typed: string,
-): Reading<Fraction | null> {
-  const text = tidy(typed);
-  if (!text) return { value: null };
-  const read = readAmount(marks ? text.replace(marks, '').trim() : text);
-  if (!read) return { error: `${label} must be a number, such as ${example}` };
-  if (!read.value) return read;
-  if (read.value.gt(max)) return { error: `${label} can be at most ${max}` };
-  return read.value.mul(10 ** places).d === 1n
-    ? read
-    : { error: `${label} takes at most ${places} decimals` };
+  scale: number,
+  empty: Empty,
+): Reading<number | Empty> {
+  if (!typed.trim()) return { value: empty };
+  const read = readKeyed(field, typed);
+  return read.value ? { value: read.value.mul(scale).valueOf() } : read;
 }
 
-/** In cents. */
-export function readPrice(typed: string): Reading<number | null> {
-  const rule = { label: 'A price', example: '14.98', places: 2, max: 1_000_000, marks: /^\$|\$$/ };
-  const { value, error } = readTyped(rule, typed);
-  return error === undefined ? { value: value && value.mul(100).valueOf() } : { error };
-}
+/** In cents; null for no price. */
+export const readPrice = (typed: string) => readScaled(PRICE_FIELD, typed, 100, null);
 
 /** In thousandths of a percent. */
-export function readTaxRate(typed: string): Reading<number> {
-  const { value, error } = readTyped(
-    { label: 'Tax', example: '8.25', places: 3, max: 100, marks: /%$/ },
-    typed,
-  );
-  return error === undefined ? { value: value?.mul(1000).valueOf() ?? 0 } : { error };
-}
+export const readTaxRate = (typed: string) => readScaled(TAX_FIELD, typed, 1000, 0);
 
 export function readQuantity(typed: string): Reading<string> {
-  const { value, error } = readTyped({ label: 'A quantity', example: '2', places: 3, max: 1_000_000 }, typed);
-  if (error !== undefined) return { error };
-  return value?.gt(0) ? { value: formatDecimal(value, 3) } : { error: 'Enter a quantity above 0' };
+  if (!typed.trim()) return { error: 'Enter a quantity' };
+  const read = readKeyed(QUANTITY_FIELD, typed);
+  return read.value ? { value: formatDecimal(read.value, 3) } : read;
 }
 
 /** "1234.50", as a field or a spreadsheet takes it. */

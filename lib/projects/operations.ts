@@ -146,10 +146,18 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         return placed.projectId;
       }),
 
-    setPrice: (id: string, material: string, cents: number | null) =>
-      changeProject(id, ({ prices }) => ({
-        prices: [...prices.filter((price) => price.material !== material), { material, cents, at: now() }],
-      })),
+    /** For a material or an extra line. */
+    setPrice: (id: string, line: string, cents: number | null) =>
+      changeProject(id, ({ prices, extras }) =>
+        extras.some((extra) => extra.id === line)
+          ? { extras: extras.map((extra) => (extra.id === line ? { ...extra, cents } : extra)) }
+          : {
+              prices: [
+                ...prices.filter(({ material }) => material !== line),
+                { material: line, cents, at: now() },
+              ],
+            },
+      ),
 
     setTaxRate: (id: string, taxRate: number) => changeProject(id, () => ({ taxRate, taxedAt: now() })),
 

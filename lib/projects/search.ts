@@ -1,8 +1,9 @@
 import { titleOf, type Project } from './project';
 import { folded } from './text';
 
-export const SORTS = { edited: 'Last edited', name: 'Name', created: 'Newest' } as const;
-export type Sort = keyof typeof SORTS;
+export const SORT_NAMES = ['edited', 'name', 'created'] as const;
+export type Sort = (typeof SORT_NAMES)[number];
+export const SORTS: Record<Sort, string> = { edited: 'Last edited', name: 'Name', created: 'Newest' };
 
 /** `labels` are the calculations that the search matched, when the project's own words didn't. */
 export type Found = { project: Project; labels: string[] };

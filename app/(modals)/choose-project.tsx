@@ -1,0 +1,1 @@
+export { ProjectChooser as default } from '@/components/projects/ProjectChooser';

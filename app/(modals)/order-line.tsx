@@ -1,0 +1,1 @@
+export { ExtraLineDialog as default } from '@/components/projects/ExtraLineDialog';

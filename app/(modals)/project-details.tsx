@@ -1,0 +1,1 @@
+export { DetailsDialog as default } from '@/components/projects/DetailsDialog';

@@ -1,0 +1,1 @@
+export { RestoreSheet as default } from '@/components/projects/RestoreSheet';

@@ -1,0 +1,1 @@
+export { SaveSheet as default } from '@/components/projects/SaveSheet';

@@ -1,0 +1,56 @@
+import { memo } from 'react';
+
+import { IconButton } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { categoryColour, colour } from '@/constants/tokens';
+import { goldQuantity } from '@/lib/calculators/calculation';
+import { findCalculator } from '@/lib/calculators/catalogue';
+import { formatCount } from '@/lib/measure/format';
+import { canReopen, dimensionsOf, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
+import { clip } from '@/lib/projects/text';
+import { NEEDS_UPDATE } from '@/lib/records/errors';
+import { showCalculationMenu } from '@/stores/projects-menus';
+import { reopenSaved } from '@/stores/projects-saving';
+
+const NOTE_SHOWN = 120;
+
+function noteLine(note: string): string {
+  const start = clip(note, NOTE_SHOWN);
+  return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
+}
+
+export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
+  const { calculation, excluded, note } = saved;
+  const entry = findCalculator(calculation?.type ?? '');
+  const warnings = calculation?.warnings.length ?? 0;
+  const lines = [
+    [typeTitle(saved), dimensionsOf(saved), warnings && formatCount(warnings, 'warning')]
+      .filter(Boolean)
+      .join(' · '),
+    excluded && 'Left out of the order',
+    !canReopen(saved) && NEEDS_UPDATE,
+    noteLine(note),
+  ];
+  return (
+    <ListRow
+      testID="calculation-row"
+      icon={excluded ? 'remove-circle-outline' : (entry?.icon ?? 'help-outline')}
+      tint={entry && !excluded ? categoryColour[entry.category] : colour.muted}
+      title={titleOf(saved)}
+      quantity={calculation ? goldQuantity(calculation) : undefined}
+      detail={lines.filter(Boolean).join('\n')}
+      mark={warnings > 0 && <Icon name="warning-outline" size={20} tint={colour.warning} />}
+      onPress={() => reopenSaved(saved)}
+      trailing={
+        <IconButton
+          testID="calculation-menu"
+          look="plain"
+          icon="ellipsis-vertical"
+          label={`Actions for ${titleOf(saved)}`}
+          onPress={() => showCalculationMenu(saved)}
+        />
+      }
+    />
+  );
+});

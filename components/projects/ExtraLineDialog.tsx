@@ -1,0 +1,73 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { plainDollars, readPrice, readQuantity } from '@/lib/projects/money';
+import { TEXT_RULES } from '@/lib/projects/text';
+import type { Extra } from '@/lib/records/bodies';
+import { library, operations } from '@/stores/projects';
+import { offerUndo } from '@/stores/projects-feedback';
+import { stamper } from '@/stores/records';
+
+import { FormDialog, textField } from './FormDialog';
+import { useSubmit } from './use-submit';
+
+function DeleteLine({ projectId, extra }: { projectId: string; extra: Extra }) {
+  const { submit, busy, failure } = useSubmit();
+  async function remove() {
+    await operations.removeExtra(projectId, extra.id);
+    offerUndo(`Deleted ${extra.name}`, () => operations.putExtra(projectId, extra));
+  }
+  return (
+    <>
+      <Button
+        testID="delete-line"
+        look="danger"
+        icon="trash-outline"
+        label="Delete this line"
+        busy={busy}
+        onPress={() => submit(remove)}
+      />
+      {failure && <Callout tone="error" message={failure} />}
+    </>
+  );
+}
+
+/** Something for the order that no calculator counts: delivery, a lift, a box of blades. */
+export function ExtraLineDialog() {
+  const params = useLocalSearchParams<{ project: string; line?: string }>();
+  const [project] = useState(() => library.project(params.project));
+  if (!project) return <Redirect href="/projects" />;
+  const extra = project.extras.find(({ id }) => id === params.line);
+  const cents = extra?.cents ?? null;
+  return (
+    <FormDialog<Pick<Extra, 'name' | 'quantity' | 'unit' | 'cents'>>
+      title={extra ? 'Edit the line' : 'Add a line'}
+      fields={{
+        name: { ...textField(TEXT_RULES.item, extra?.name ?? ''), autoFocus: !extra },
+        quantity: {
+          label: 'Quantity',
+          inputMode: 'decimal',
+          initial: extra?.quantity ?? '1',
+          read: readQuantity,
+        },
+        unit: {
+          ...textField(TEXT_RULES.unit, extra?.unit ?? ''),
+          placeholder: 'Optional, such as tubes',
+          autoCapitalize: 'none',
+        },
+        cents: {
+          label: 'Price each, $',
+          placeholder: 'Optional',
+          inputMode: 'decimal',
+          initial: cents === null ? '' : plainDollars(cents),
+          read: readPrice,
+        },
+      }}
+      save={(line) => operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line })}
+    >
+      {extra && <DeleteLine projectId={project.id} extra={extra} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState, type ComponentProps, type ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import type { Reading } from '@/lib/measure/reading';
+import { readText, type TextRule } from '@/lib/projects/text';
+import { requirePro } from '@/stores/billing';
+import { goBack } from '@/stores/navigation';
+
+import { useSubmit } from './use-submit';
+
+export type FormField<Value> = Pick<
+  ComponentProps<typeof TextField>,
+  'label' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'autoFocus'
+> & {
+  initial: string;
+  read: (typed: string) => Reading<Value> & { hint?: string };
+};
+
+type Props<Values> = {
+  title: string;
+  fields: { [Name in keyof Values]: FormField<Values[Name]> };
+  save: (values: Values) => Promise<unknown>;
+  children?: ReactNode;
+};
+
+/** A few typed fields, each with its error beside it. The test id of each is `edit-` and its name. */
+export function FormDialog<Values>({ title, fields, save, children }: Props<Values>) {
+  const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
+  const [tried, setTried] = useState(false);
+  const { submit, busy, failure } = useSubmit();
+  const rows = Object.entries<FormField<unknown>>(fields).map(([name, { initial, read, ...input }]) => {
+    const text = typed[name] ?? initial;
+    return { name, text, input, ...read(text) };
+  });
+
+  function confirm() {
+    setTried(true);
+    if (rows.some((row) => row.error) || !requirePro()) return;
+    // Each value came from its own field's reader.
+    void submit(() => save(Object.fromEntries(rows.map(({ name, value }) => [name, value])) as Values));
+  }
+
+  const buttons = (
+    <>
+      <Button label="Cancel" look="plain" grow onPress={goBack} />
+      <Button testID="form-save" label="Save" look="filled" grow busy={busy} onPress={confirm} />
+    </>
+  );
+  return (
+    <Dialog title={title} buttons={buttons} tapOutsideCloses={!Object.keys(typed).length}>
+      {rows.map(({ name, text, input, error, hint }) => (
+        <TextField
+          key={name}
+          {...input}
+          testID={`edit-${name}`}
+          value={text}
+          onChangeText={(next) => setTyped((all) => ({ ...all, [name]: next }))}
+          error={tried || text ? error : undefined}
+          hint={hint}
+        />
+      ))}
+      {children}
+      {failure && <Callout tone="error" message={failure} />}
+    </Dialog>
+  );
+}
+
+export const textField = (rule: TextRule, initial: string): FormField<string> => ({
+  label: rule.label,
+  multiline: rule.multiline,
+  initial,
+  read: (typed) => readText(rule, typed),
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+
+import { EmptyView } from '@/components/ui/EmptyView';
+import { colour, gap } from '@/constants/tokens';
+import { loadRecords, useRecords } from '@/stores/records';
+
+/** Holds its children back until the records are read, so that a failed read never looks like "No projects yet". */
+export function RecordsGate({ children }: { children: ReactNode }) {
+  const status = useRecords((state) => state.status);
+  if (status === 'ready') return children;
+  if (status === 'loading') {
+    return (
+      <ActivityIndicator
+        aria-label="Loading projects"
+        size="large"
+        color={colour.accent}
+        style={styles.spinner}
+      />
+    );
+  }
+  return (
+    <EmptyView
+      icon="alert-circle-outline"
+      headline="Your projects couldn't be read"
+      hint="Nothing was changed or deleted. Try again, or restart the app."
+      action={{ label: 'Try again', icon: 'refresh-outline', onPress: loadRecords }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { margin: gap.page } });

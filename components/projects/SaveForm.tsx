@@ -1,0 +1,194 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Chip, ChipChoice } from '@/components/ui/Chip';
+import { Labelled } from '@/components/ui/Labelled';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { categoryColour, corner, gap } from '@/constants/tokens';
+import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
+import type { CatalogueEntry } from '@/lib/calculators/catalogue';
+import { freeLabel, labelInUse, measuresRooms, quickLabels, suggestLabel } from '@/lib/projects/labels';
+import { titleOf, type Project } from '@/lib/projects/project';
+import { openProjects } from '@/lib/projects/search';
+import { readText, TEXT_RULES } from '@/lib/projects/text';
+import { requirePro } from '@/stores/billing';
+import { worksheetFor } from '@/stores/calculator';
+import { library } from '@/stores/projects';
+import { checkProjectName } from '@/stores/projects-menus';
+import {
+  askForProject,
+  chooseForSaving,
+  saveAsNew,
+  saveOver,
+  typeLabel,
+  useSaving,
+} from '@/stores/projects-saving';
+
+import { useSubmit } from './use-submit';
+
+const PROJECTS_OFFERED = 3;
+
+/** The latest few, and always the chosen one. They keep their places as the choice changes. */
+function ProjectChips({ projects, chosen }: { projects: Project[]; chosen: Project | null }) {
+  const latest = projects.slice(0, PROJECTS_OFFERED);
+  const offered =
+    chosen && !latest.some(({ id }) => id === chosen.id) ? [chosen, ...latest.slice(0, -1)] : latest;
+  return (
+    <Labelled label="Project">
+      <ChipChoice
+        testID="save-project"
+        label="Project"
+        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
+        value={chosen?.id ?? null}
+        onChange={chooseForSaving}
+      />
+      {projects.length > offered.length && (
+        <Button
+          testID="save-other-project"
+          look="plain"
+          icon="search-outline"
+          label={`All ${projects.length} projects`}
+          onPress={() => askForProject({ title: 'Save to', choose: chooseForSaving })}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+type Props = { entry: CatalogueEntry; calculation: Calculation; savedId: string | null };
+
+export function SaveForm({ entry, calculation, savedId }: Props) {
+  const { type } = entry;
+  const { projectId, newName, labels, visit } = useSaving();
+  const { submit, busy, failure } = useSubmit();
+  // Read once, so that nothing shifts under a thumb when a sync arrives or the save lands.
+  const [projects] = useState(() => openProjects(library.projects()));
+  const [original] = useState(() => (savedId ? library.calculation(savedId) : null));
+  // Only a deliberate reopening starts on Update. After a plain save, new numbers are most often the next room.
+  const [updating, setUpdating] = useState(original !== null && visit?.reopenedId === original.id);
+  const [tried, setTried] = useState(false);
+
+  const last = library.project(projectId ?? original?.projectId ?? '');
+  const chosen = newName.trim() ? null : last?.standing === 'ordinary' ? last : (projects[0] ?? null);
+  const replaced = updating ? original : null;
+  const label = labels[type] ?? replaced?.label ?? suggestLabel(chosen, type);
+  const name = chosen || replaced ? {} : checkProjectName(newName);
+  const labelError = readText(TEXT_RULES.label, label).error;
+  const repeated =
+    label !== replaced?.label &&
+    labelInUse(replaced ? library.project(replaced.projectId) : chosen, type, label);
+
+  function save(then: 'stay' | 'next') {
+    setTried(true);
+    if (name.error || labelError || !requirePro()) return;
+    void submit(async () => {
+      const to = chosen ? { projectId: chosen.id } : { newName };
+      const id = await (replaced
+        ? saveOver(replaced, label, calculation)
+        : saveAsNew(to, label, calculation));
+      const { nextRoom, useDraft } = worksheetFor(entry);
+      void (then === 'next' ? nextRoom() : useDraft.update({ savedId: id }));
+    });
+  }
+
+  const offersNext = !replaced && calculation.results.materials.length > 0;
+  const footer = (
+    <>
+      {failure && <Callout testID="save-failed" tone="error" message={failure} />}
+      <ButtonRow>
+        {offersNext && (
+          <Button
+            testID="save-next"
+            label={measuresRooms(type) ? 'Save and next room' : 'Save and next'}
+            grow
+            disabled={busy}
+            style={styles.tall}
+            onPress={() => save('next')}
+          />
+        )}
+        <Button
+          testID="save-confirm"
+          look="filled"
+          large
+          grow
+          label={replaced ? 'Update' : 'Save'}
+          busy={busy}
+          onPress={() => save('stay')}
+        />
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={`Save ${goldQuantity(calculation)}`}
+      accent={categoryColour[entry.category]}
+      footer={footer}
+      testID="save-sheet"
+    >
+      {original && (
+        <ChipChoice
+          testID="save-as"
+          label="Update, or save as new"
+          value={updating ? 'update' : 'new'}
+          onChange={(value) => setUpdating(value === 'update')}
+          options={[
+            { value: 'update', label: `Update ${titleOf(original)}` },
+            { value: 'new', label: 'Save as new' },
+          ]}
+        />
+      )}
+      {replaced ? (
+        <AppText>
+          {`Replaces ${replaced.calculation ? goldQuantity(replaced.calculation) : 'the saved result'} in ${library.project(replaced.projectId)?.name ?? 'Recovered'}.`}
+        </AppText>
+      ) : (
+        <>
+          {(chosen || projects.length > 0) && <ProjectChips projects={projects} chosen={chosen} />}
+          <TextField
+            testID="new-project-name"
+            label={projects.length ? 'Or a new project' : 'New project'}
+            placeholder="Project name"
+            autoCapitalize="words"
+            value={newName}
+            onChangeText={(typed) => useSaving.setState({ newName: typed })}
+            error={tried || newName.trim() ? name.error : undefined}
+            hint={busy ? undefined : name.hint}
+          />
+        </>
+      )}
+      <TextField
+        testID="save-label"
+        label="Label"
+        value={label}
+        onChangeText={(typed) => typeLabel(type, typed)}
+        selectTextOnFocus
+        error={labelError}
+        hint={repeated && !busy ? 'This project already has one with this label.' : undefined}
+      />
+      {!replaced && quickLabels(type).length > 0 && (
+        <ScrollView
+          horizontal
+          keyboardShouldPersistTaps="always"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.quick}
+        >
+          {quickLabels(type).map((stem) => (
+            <Chip
+              key={stem}
+              label={stem}
+              spokenLabel={`Label it ${stem}`}
+              onPress={() => typeLabel(type, freeLabel(chosen, type, stem))}
+            />
+          ))}
+        </ScrollView>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ quick: { gap: gap.sm }, tall: { borderRadius: corner.tile } });

@@ -1,0 +1,30 @@
+import { RecordError } from '@/lib/records/errors';
+
+import { feel } from './feel';
+import { notify } from './notice';
+import { records } from './records';
+
+/** Only a RecordError's message is written for the user. */
+export const causeOf = (failure: unknown, otherwise = 'That could not be done. Try again.'): string =>
+  failure instanceof RecordError ? failure.message : otherwise;
+
+export function complain(message: string): void {
+  feel('refused');
+  notify({ tone: 'problem', message });
+}
+
+/** Runs an action from a menu or a button, where a failure has no field to stand beside. */
+export async function attempt(action: () => unknown, otherwise?: string): Promise<void> {
+  try {
+    await action();
+  } catch (failure) {
+    complain(causeOf(failure, otherwise));
+  }
+}
+
+export function offerUndo(message: string, undo: () => Promise<unknown>, testID?: string): void {
+  const profile = records.profileId();
+  // After a switch of accounts, undoing would put one user's work among another's.
+  const run = () => void (records.profileId() === profile && attempt(undo));
+  notify({ message, testID, action: { label: 'Undo', run } });
+}
