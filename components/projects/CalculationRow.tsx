@@ -6,8 +6,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { categoryColour, colour } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculators/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
+import { briefInputs } from '@/lib/calculators/describe';
 import { formatCount } from '@/lib/measure/format';
-import { canReopen, dimensionsOf, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
+import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { showCalculationMenu } from '@/stores/projects-menus';
@@ -25,7 +26,11 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
   const entry = findCalculator(calculation?.type ?? '');
   const warnings = calculation?.warnings.length ?? 0;
   const lines = [
-    [typeTitle(saved), dimensionsOf(saved), warnings && formatCount(warnings, 'warning')]
+    [
+      typeTitle(saved),
+      calculation && canReopen(saved) && briefInputs(calculation),
+      warnings && formatCount(warnings, 'warning'),
+    ]
       .filter(Boolean)
       .join(' · '),
     excluded && 'Left out of the order',

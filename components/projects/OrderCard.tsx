@@ -4,8 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card, ValueRow } from '@/components/ui/Card';
+import { ValueRow } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Fold } from '@/components/ui/Fold';
 import { Touch } from '@/components/ui/Touch';
 import { colour, gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
@@ -42,14 +43,13 @@ function Cost({ cost, onTax }: { cost: NonNullable<Order['cost']>; onTax: () => 
   );
 }
 
-export const OrderCard = memo(function OrderCard({ project }: { project: Project }) {
-  const order = useMemo(() => orderFor(project), [project]);
+function Lines({ project, order }: { project: Project; order: Order }) {
   const { lines, cost, leftOut, unreadable } = order;
   const editable = project.standing === 'ordinary';
   const priceFrom = (stop?: string) => () => editable && editPrices(project, order, stop);
 
   return (
-    <Card testID="order-list" title="Order list">
+    <>
       {unreadable > 0 && <Callout tone="warning" message={missingFromOrder(order)} />}
       {lines.length ? (
         <View>
@@ -101,7 +101,20 @@ export const OrderCard = memo(function OrderCard({ project }: { project: Project
           />
         )}
       </ButtonRow>
-    </Card>
+    </>
+  );
+}
+
+/** It folds away, so that a long order needn't be scrolled past to reach the calculations. */
+export const OrderCard = memo(function OrderCard({ project }: { project: Project }) {
+  const order = useMemo(() => orderFor(project), [project]);
+  const summary = [formatCount(order.lines.length, 'line'), order.cost && formatMoney(order.cost.total)];
+  return (
+    <View testID="order-list">
+      <Fold testID="order-fold" title="Order list" summary={summary.filter(Boolean).join(', ')} startOpen>
+        <Lines project={project} order={order} />
+      </Fold>
+    </View>
   );
 });
 

@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Chip, ChipChoice } from '@/components/ui/Chip';
+import { Chip } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
 import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
@@ -32,29 +32,40 @@ import { useSubmit } from './use-submit';
 
 const PROJECTS_OFFERED = 3;
 
+/** Marked, so that a lone chosen option doesn't pass for the sheet's main button. */
+const Option = (props: { label: string; selected: boolean; onPress: () => void; testID: string }) => (
+  <Chip {...props} role="radio" icon={props.selected ? 'checkmark-circle' : 'ellipse-outline'} />
+);
+
 /** The latest few, and always the chosen one. They keep their places as the choice changes. */
 function ProjectChips({ projects, chosen }: { projects: Project[]; chosen: Project | null }) {
   const latest = projects.slice(0, PROJECTS_OFFERED);
   const offered =
-    chosen && !latest.some(({ id }) => id === chosen.id) ? [chosen, ...latest.slice(0, -1)] : latest;
+    chosen && !latest.some(({ id }) => id === chosen.id)
+      ? [chosen, ...latest].slice(0, PROJECTS_OFFERED)
+      : latest;
   return (
     <Labelled label="Project">
-      <ChipChoice
-        testID="save-project"
-        label="Project"
-        options={offered.map(({ id, name }) => ({ value: id, label: name }))}
-        value={chosen?.id ?? null}
-        onChange={chooseForSaving}
-      />
-      {projects.length > offered.length && (
-        <Button
-          testID="save-other-project"
-          look="plain"
-          icon="search-outline"
-          label={`All ${projects.length} projects`}
-          onPress={() => askForProject({ title: 'Save to', choose: chooseForSaving })}
-        />
-      )}
+      <ButtonRow role="radiogroup" aria-label="Project">
+        {offered.map(({ id, name }) => (
+          <Option
+            key={id}
+            testID="save-project"
+            label={name}
+            selected={id === chosen?.id}
+            onPress={() => chooseForSaving(id)}
+          />
+        ))}
+        {projects.length > offered.length && (
+          <Chip
+            testID="save-other-project"
+            icon="search-outline"
+            label="Other"
+            spokenLabel="Other projects"
+            onPress={() => askForProject({ title: 'Save to', choose: chooseForSaving })}
+          />
+        )}
+      </ButtonRow>
     </Labelled>
   );
 }
@@ -131,16 +142,20 @@ export function SaveForm({ entry, calculation, savedId }: Props) {
       testID="save-sheet"
     >
       {original && (
-        <ChipChoice
-          testID="save-as"
-          label="Update, or save as new"
-          value={updating ? 'update' : 'new'}
-          onChange={(value) => setUpdating(value === 'update')}
-          options={[
-            { value: 'update', label: `Update ${titleOf(original)}` },
-            { value: 'new', label: 'Save as new' },
-          ]}
-        />
+        <ButtonRow role="radiogroup" aria-label="Update, or save as new">
+          <Option
+            testID="save-as-update"
+            label={`Update ${titleOf(original)}`}
+            selected={updating}
+            onPress={() => setUpdating(true)}
+          />
+          <Option
+            testID="save-as-new"
+            label="Save as new"
+            selected={!updating}
+            onPress={() => setUpdating(false)}
+          />
+        </ButtonRow>
       )}
       {replaced ? (
         <AppText>

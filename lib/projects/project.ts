@@ -1,7 +1,5 @@
 import type { Calculation } from '@/lib/calculators/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
-import { exact } from '@/lib/measure/exact';
-import { formatExactLength } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
 import type { SyncState } from '@/lib/records/entry';
 
@@ -38,25 +36,3 @@ export function canReopen({ calculation }: SavedCalculation): boolean {
   const entry = calculation && findCalculator(calculation.type);
   return !!entry && calculation.inputVersion <= entry.load().version;
 }
-
-const MAIN_LENGTHS = [
-  'length',
-  'perimeter',
-  'width',
-  'height',
-  'thickness',
-  'depth',
-  'a',
-  'b',
-  'rise',
-  'run',
-];
-
-/** Enough to tell one room from the next: 12' × 10' × 8'. */
-export const dimensionsOf = ({ calculation }: SavedCalculation): string => {
-  const lengths = MAIN_LENGTHS.flatMap((name) => {
-    const input = calculation?.inputs[name];
-    return typeof input === 'object' && 'ratio' in input ? formatExactLength(exact(input.ratio)) : [];
-  });
-  return lengths.length > 1 ? lengths.join(' × ') : '';
-};
