@@ -24,7 +24,7 @@ const engine = createSyncEngine({
     const timer = setTimeout(job, afterMs);
     return () => clearTimeout(timer);
   },
-  onProgress: (progress) => useSync.setState(progress),
+  onProgress: (progress) => useSync.setState(progress, true),
   onPaywall: openPaywall,
 });
 

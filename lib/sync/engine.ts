@@ -17,6 +17,8 @@ export type SyncProgress = {
   phase: 'idle' | 'syncing' | 'offline' | 'waiting' | 'barred';
   /** What went wrong last, fit to show. */
   problem: string | null;
+  /** Why this device's subscription doesn't count for the account. */
+  receiptRefusal?: string | null;
 };
 
 export type EngineOptions = {
@@ -52,7 +54,7 @@ export function createSyncEngine(options: EngineOptions) {
     if (!(await options.isOnline())) return { phase: 'offline', problem: null };
     onProgress({ phase: 'syncing', problem: null });
     try {
-      const { barred, warning } = await runRound({
+      const { barred, logoRefusal, receiptRefusal } = await runRound({
         link: { backend, records, uid: session.uid, caller: { token: session.token, signal } },
         session,
         account,
@@ -63,7 +65,7 @@ export function createSyncEngine(options: EngineOptions) {
       });
       if (barred === 'refused' && !paywallShown) options.onPaywall();
       paywallShown = barred === 'refused';
-      return { phase: barred ? 'barred' : 'idle', problem: warning };
+      return { phase: barred ? 'barred' : 'idle', problem: logoRefusal, receiptRefusal };
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
       await account.expire(session);

@@ -21,8 +21,8 @@ export type Round = {
 export type RoundResult = {
   /** The account has no subscription: `lapsed` by its own dates, `refused` by the server's 403. */
   barred: 'lapsed' | 'refused' | null;
-  /** A refused receipt or logo. Neither holds a record back. */
-  warning: string | null;
+  logoRefusal: string | null;
+  receiptRefusal: string | null;
 };
 
 async function askEntitlement({ link: { backend, caller }, receipt }: Round) {
@@ -63,14 +63,15 @@ export async function runRound(round: Round): Promise<RoundResult> {
   const { entitlement, refusal } = await askEntitlement(round);
   await round.account.takeEntitlement(round.session, entitlement);
 
+  // Whose an ended subscription was is of no interest.
+  const receiptRefusal = round.receipt && round.receipt.expiresAt > round.now() ? refusal : null;
   const entitled = entitlement !== null && entitlement.expiresAt > round.now();
   try {
-    if (entitled) return { barred: null, warning: await exchangeOrStartOver(round, true) };
+    if (entitled)
+      return { barred: null, logoRefusal: await exchangeOrStartOver(round, true), receiptRefusal };
   } catch (error) {
     if (!hasStatus(error, 403)) throw error;
   }
   if (round.downloadOwed) await exchangeOrStartOver(round, false);
-  // A receipt that has run out is no reason for the bar, whoever it belongs to.
-  const paying = round.receipt !== null && round.receipt.expiresAt > round.now();
-  return { barred: entitled ? 'refused' : 'lapsed', warning: paying ? refusal : null };
+  return { barred: entitled ? 'refused' : 'lapsed', logoRefusal: null, receiptRefusal };
 }

@@ -25,6 +25,7 @@ export function summariseSync({
   expired,
   phase,
   problem,
+  receiptRefusal,
   pending,
   refused,
   refusal,
@@ -34,8 +35,7 @@ export function summariseSync({
     return { state: 'local', title: 'Projects are on this device only', detail, offer: 'sign-in' };
   }
   if (phase === 'barred') {
-    if (problem)
-      return { state: 'error', title: 'Sync is off', detail: `${problem} Sign in to that account to sync.` };
+    if (receiptRefusal) return { state: 'error', title: 'Sync is off', detail: receiptRefusal };
     return {
       state: 'local',
       title: 'Sync needs Pro',
@@ -65,5 +65,5 @@ export function summariseSync({
   }
   if (phase === 'syncing' || waiting) return { state: 'pending', title: 'Syncing…' };
   if (problem) return { state: 'error', title: 'Projects are synced', detail: problem, offer: 'retry' };
-  return { state: 'synced', title: 'Everything is synced' };
+  return { state: 'synced', title: 'Everything is synced', detail: receiptRefusal ?? undefined };
 }

@@ -43,7 +43,7 @@ export function keepReceipt(db: Database, uid: string, { id, plan, expiresAt }: 
       .onConflict((conflict) => conflict.column('id').doUpdateSet(term).where('receipts.uid', '=', uid))
       .returning('id')
       .executeTakeFirstOrThrow(
-        () => new Refusal(409, 'receipt_in_use', 'This subscription belongs to another account.'),
+        () => new Refusal(409, 'receipt_in_use', "This device's subscription belongs to another account."),
       );
     const kept = latestReceipts(trx, uid).select('id').limit(RECEIPTS_PER_ACCOUNT);
     await trx.deleteFrom('receipts').where('uid', '=', uid).where('id', 'not in', kept).execute();
