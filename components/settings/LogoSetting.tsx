@@ -39,7 +39,14 @@ export function LogoSetting() {
       />
       {logo ? (
         <View style={styles.paper}>
-          <Image source={logo} alt="Your logo" contentFit="contain" style={styles.logo} testID="logo" />
+          <Image
+            source={logo}
+            accessible
+            accessibilityLabel="Your logo"
+            contentFit="contain"
+            style={styles.logo}
+            testID="logo"
+          />
         </View>
       ) : null}
       <ButtonRow>
