@@ -162,9 +162,9 @@ test('100 calculations print in full, and none is split across pages', async ({ 
   });
 });
 
-test('an empty project says what to do, and a missing one is not found', async ({ page }) => {
+test('an empty or missing project says so', async ({ page }) => {
   await page.goto(`/projects/${await startWithProject(page, 'Empty', [])}/pdf`);
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
   await page.goto('/projects/gone/pdf');
-  await expect(page.getByText('There is nothing at this link')).toBeVisible();
+  await expect(page.getByText("This project isn't here")).toBeVisible();
 });

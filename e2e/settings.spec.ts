@@ -1,5 +1,6 @@
 import { expectAccessible } from './support/access';
 import { calculate, enlargeText, expect, keyIn, tapKeys, test } from './support/app';
+import { downloadedBy } from './support/projects';
 
 /** A photo-sized picture of noise, the worst case for compression. */
 async function noisyPhoto(page) {
@@ -90,4 +91,25 @@ test('a large logo is shrunk under 1 MB and kept, on a small phone with large te
 
   await page.getByTestId('remove-logo').click();
   await expect(logo).toHaveCount(0);
+});
+
+test('a backup made in Settings brings the company, logo and rates to another device', async ({
+  page,
+  secondDevice,
+}) => {
+  await page.goto('/settings');
+  await page.getByTestId('setting-companyName').fill('Ridgeline Builders');
+  await page.getByTestId('setting-bagLb-60').click();
+  await chooseLogo(page, 'assets/icon.png');
+  await expect(page.getByTestId('logo')).toBeVisible();
+  const { name, text } = await downloadedBy(page, () => page.getByTestId('settings-backup').click());
+
+  await secondDevice.goto('/settings');
+  const chooser = secondDevice.waitForEvent('filechooser');
+  await secondDevice.getByTestId('settings-restore').click();
+  await (await chooser).setFiles({ name, mimeType: 'application/json', buffer: Buffer.from(text) });
+  await secondDevice.getByTestId('restore-confirm').click();
+  await expect(secondDevice.getByTestId('setting-companyName')).toHaveValue('Ridgeline Builders');
+  await expect(secondDevice.getByTestId('setting-bagLb-60')).toBeChecked();
+  await expect(secondDevice.getByTestId('logo')).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { colour } from '@/constants/tokens';
 import { readCompanyName, readCompanyPhone } from '@/lib/report/branding';
+import { backUpEverything, restoreFromFile } from '@/stores/backup';
 import { goTo } from '@/stores/navigation';
 import { useSettings } from '@/stores/settings';
 
@@ -59,6 +60,23 @@ export function SettingsScreen() {
 
       <CalculatorSettings />
 
+      <SettingsGroup title="Backup">
+        <ActionRow
+          icon="share-outline"
+          title="Back up everything"
+          detail="Projects and settings, in one file"
+          onPress={backUpEverything}
+          testID="settings-backup"
+        />
+        <ActionRow
+          icon="download-outline"
+          title="Restore from a file"
+          detail="Adds to what is here, after a preview"
+          onPress={restoreFromFile}
+          testID="settings-restore"
+        />
+      </SettingsGroup>
+
       <SettingsGroup title="This device">
         <SwitchRow
           name="haptics"
@@ -75,7 +93,7 @@ export function SettingsScreen() {
         <ActionRow
           icon="flask-outline"
           title="Billing sandbox"
-          detail="Try a purchase or an expiry, at no charge"
+          detail="Try a purchase or an expiry"
           onPress={() => goTo('/sandbox')}
           testID="open-sandbox"
         />
