@@ -18,7 +18,7 @@ import { retrySync, syncNow, useSync } from '@/stores/sync';
 const MARKS = {
   local: { name: 'phone-portrait-outline', tint: colour.muted },
   synced: { name: 'cloud-done-outline', tint: colour.good },
-  pending: { name: 'cloud-upload-outline', tint: colour.accent },
+  pending: { name: 'cloud-upload-outline', tint: colour.muted },
   error: { name: 'alert-circle-outline', tint: colour.error },
 } as const;
 

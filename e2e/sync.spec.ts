@@ -1,0 +1,132 @@
+import { expectAccessible } from './support/access';
+import { expectSync, PASSWORD, register, signIn, submitAccountForm } from './support/account';
+import { calculate, expect, startAsPro, test } from './support/app';
+import { fromMenu, saveResult } from './support/projects';
+import { startWithProject } from './support/saved-project';
+
+// 1,600 sq ft and 10% waste is 55 sheets of 32 sq ft.
+const ROOM = { mode: 'area', wallArea: 1600 };
+const rows = (page) => page.getByTestId('project-row');
+
+async function startSynced(page) {
+  await startAsPro(page);
+  await startWithProject(page, 'Oak Street', [['Kitchen', 'drywall', ROOM]]);
+  const email = await register(page);
+  await expectSync(page, 'Everything is synced');
+  return email;
+}
+
+/** Sets the company's name and logo. Resolves to the logo as the app shows it. */
+async function brand(page, companyName) {
+  await page.goto('/settings');
+  await page.getByTestId('setting-companyName').fill(companyName);
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByTestId('choose-logo').click();
+  await (await chooser).setFiles('assets/icon.png');
+  return page.getByRole('img', { name: 'Your logo' }).getAttribute('src');
+}
+
+test('acceptance check 8: a save made offline is pending, then syncs to a second device', async ({
+  page,
+  context,
+  secondDevice,
+}) => {
+  await startAsPro(page);
+  const email = await register(page);
+  const logo = await brand(page, 'Peña & Sons');
+  await calculate(page, 'drywall', ROOM);
+
+  await context.setOffline(true);
+  await saveResult(page, { project: 'Oak Street', label: 'Kitchen' });
+  await page.getByTestId('back').click();
+  await page.getByTestId('open-projects').click();
+  await expect(rows(page).getByTestId('sync-pending')).toBeVisible();
+  await expectSync(page, 'waiting to sync');
+
+  await context.setOffline(false);
+  await expect(rows(page).getByTestId('sync-synced')).toBeVisible();
+  await expectSync(page, 'Everything is synced');
+
+  await signIn(secondDevice, email);
+  await expectSync(secondDevice, 'Everything is synced');
+  await secondDevice.goto('/');
+  await expect(secondDevice.getByTestId('credit-badge')).toHaveText('Pro');
+  await secondDevice.getByTestId('open-projects').click();
+  await rows(secondDevice).filter({ hasText: 'Oak Street' }).click();
+  await expect(secondDevice.getByTestId('calculation-row')).toContainText(/Kitchen.*55 sheets/);
+  await secondDevice.goto('/settings');
+  await expect(secondDevice.getByTestId('setting-companyName')).toHaveValue('Peña & Sons');
+  await expect(secondDevice.getByRole('img', { name: 'Your logo' })).toHaveAttribute('src', logo);
+});
+
+test('acceptance check 10: a deleted project is gone here and on the other device', async ({
+  page,
+  secondDevice,
+}) => {
+  await signIn(secondDevice, await startSynced(page));
+  await secondDevice.goto('/projects');
+  await expect(rows(secondDevice)).toContainText('Oak Street');
+
+  await page.goto('/projects');
+  await expect(rows(page).getByTestId('sync-synced')).toBeVisible();
+  await fromMenu(page, 'project', 'Oak Street', 'delete');
+  await page.getByTestId('prompt-confirm').click();
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await expectSync(page, 'Everything is synced');
+
+  await secondDevice.getByTestId('back').click();
+  await secondDevice.getByTestId('open-projects').click();
+  await expect(secondDevice.getByText('No projects yet')).toBeVisible();
+});
+
+test('a refused record shows its reason until Retry, and a 403 opens the Paywall', async ({ page }) => {
+  const refuse = (status) =>
+    page.route('**/sync/push', (route) =>
+      route.fulfill({ status, json: { code: 'refused', message: 'Not today.' } }),
+    );
+  await refuse(422);
+  await startAsPro(page);
+  await startWithProject(page, 'Oak Street', []);
+  await register(page);
+  await page.goto('/projects');
+  await expect(rows(page).getByTestId('sync-error')).toBeVisible();
+  await expectSync(page, "1 change didn't syncNot today.");
+  await expectAccessible(page);
+
+  await refuse(403);
+  await page.getByTestId('sync-retry').click();
+  await page.getByTestId('paywall-close').click();
+  await expectSync(page, 'Sync needs Pro');
+  await expect(rows(page).getByTestId('sync-pending')).toBeVisible();
+  await expect(page.getByTestId('paywall')).toHaveCount(0);
+
+  await page.unrouteAll();
+  await page.reload();
+  await expect(rows(page).getByTestId('sync-synced')).toBeVisible();
+});
+
+test("the next account on a device gets none of the last one's projects or branding", async ({ page }) => {
+  const first = await startSynced(page);
+  await brand(page, 'Peña & Sons');
+  await page.goto('/account');
+  await page.getByTestId('sign-out').click();
+  await page.getByTestId('open-register').waitFor();
+  await page.goto('/projects');
+  await expectSync(page, 'Projects are on this device only');
+  await expect(rows(page)).toContainText('Oak Street');
+
+  await register(page);
+  await expectSync(page, 'belongs to another account');
+  await page.goto('/projects');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await page.goto('/settings');
+  await expect(page.getByTestId('setting-companyName')).toHaveValue('');
+  await expect(page.getByRole('img', { name: 'Your logo' })).toHaveCount(0);
+
+  await page.goto('/account');
+  await page.getByTestId('sign-out').click();
+  await submitAccountForm(page, { email: first, password: PASSWORD });
+  await expectSync(page, 'Everything is synced');
+  await page.goto('/projects');
+  await expect(rows(page)).toContainText('Oak Street');
+});
