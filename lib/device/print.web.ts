@@ -14,12 +14,9 @@ export async function sharePdf(name: string, html: string): Promise<void> {
     document.body.append(frame);
   });
 
-  // The dialog names the file after the top page.
+  // The dialog names the file after the top page, and may open only after print() has returned.
   const { title } = document;
+  frame.contentWindow?.addEventListener('afterprint', () => (document.title = title));
   document.title = name;
-  try {
-    frame.contentWindow?.print();
-  } finally {
-    document.title = title;
-  }
+  frame.contentWindow?.print();
 }

@@ -53,10 +53,11 @@ table { width: 100%; border-collapse: collapse; }
 tr { break-inside: avoid; page-break-inside: avoid; }
 th, td { padding: 4pt 0 4pt 12pt; border-bottom: 1px solid ${RULE}; text-align: right; overflow-wrap: break-word; }
 tr > :first-child { padding-left: 0; text-align: left; overflow-wrap: anywhere; }
+td:last-child .gold { white-space: nowrap; }
 tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
 .totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
-@media print { .fine dl { font-size: 0.65em; line-height: 1.15; } }
+@media print { td { white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
 @media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
