@@ -52,7 +52,8 @@ export function createSyncEngine(options: EngineOptions) {
     const { session, last } = await account.load();
     if (!session) return { phase: 'idle', problem: null };
     if (!(await options.isOnline())) return { phase: 'offline', problem: null };
-    onProgress({ phase: 'syncing', problem: null });
+    // A problem stays on show through the automatic tries, so that it doesn't blink.
+    if (failures === 0) onProgress({ phase: 'syncing', problem: null });
     try {
       const { barred, logoRefusal, receiptRefusal } = await runRound({
         link: { backend, records, uid: session.uid, caller: { token: session.token, signal } },
@@ -125,6 +126,7 @@ export function createSyncEngine(options: EngineOptions) {
 
     /** The user's Retry: refused records and a refused logo go again. */
     retry(): Promise<void> {
+      failures = 0;
       paywallShown = false;
       logo.forgetRefusal();
       return records
