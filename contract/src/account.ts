@@ -18,7 +18,7 @@ const Email = v.pipe(
   v.maxLength(254, 'An email address is at most 254 characters.'),
   v.normalize('NFC'),
   v.toLowerCase(),
-  v.regex(MAILBOX, 'Enter an email address like name@example.com.'),
+  v.regex(MAILBOX, 'Enter one email address, with its @ and domain.'),
 );
 
 // Keyboards differ in how they compose accents, so passwords are compared normalised.

@@ -32,7 +32,7 @@ describe.each(DATABASES)('bad requests on %s', (_, open) => {
       'POST /auth/register',
       { json: { email: 'a@b.co,c@d.co', password: PASSWORD } },
       400,
-      /email.*like name@/,
+      /email.*one email address/,
     ],
     ['POST /auth/login', { json: { email: 'a\u0000@b.co', password: PASSWORD } }, 400, /email/],
     ['POST /auth/login', { json: { email: 'a@b.co' } }, 400, /password.*missing/],
