@@ -112,6 +112,9 @@ export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; wor
     [form, settings, shown, worksheet],
   );
 
+  const { Wide } = actions.views;
+  const wide = shown && Wide && <Wide calculation={shown} stale={stale} />;
+
   return (
     <Frame
       title={entry.title}
@@ -137,9 +140,11 @@ export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; wor
                   />
                 )
               )}
+              {!sideBySide && wide}
               <RecentList type={entry.type} onRestore={restore} />
             </View>
           </View>
+          {sideBySide && wide}
         </FormStateContext>
       </FormActionsContext>
     </Frame>

@@ -21,6 +21,8 @@ export type DeepViews = {
   UnderGold?: ComponentType<ResultViewProps>;
   /** After the result card. */
   Details?: ComponentType<ResultViewProps>;
+  /** After the details, and across both columns on a tablet. */
+  Wide?: ComponentType<ResultViewProps>;
   /** Whether the result card lists a section; false for those that the views above draw. */
   listsSection?: (title: string) => boolean;
 };

@@ -59,5 +59,5 @@ export function FieldError({ message, testID = 'field-error' }: { message: strin
 const styles = StyleSheet.create({
   box: { gap: gap.sm, padding: gap.md, borderRadius: corner.tile, borderWidth: 1 },
   line: { flexDirection: 'row', gap: gap.sm },
-  words: { flex: 1 },
+  words: { flex: 1, minWidth: 0 },
 });

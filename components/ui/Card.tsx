@@ -54,6 +54,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: gap.md,
   },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
   value: { flexShrink: 1, flexGrow: 1, textAlign: 'right' },
 });

@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     backgroundColor: colour.bar,
   },
   grow: { flexGrow: 1 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

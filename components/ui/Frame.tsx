@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colour, corner, gap, outline, size } from '@/constants/tokens';
+import { colour, corner, gap, outline, size, typeSize } from '@/constants/tokens';
 import { goBack } from '@/stores/navigation';
 
-import { AppText } from './AppText';
+import { AppText, textStyles } from './AppText';
 import { IconButton } from './Button';
 import { Layer } from './Layer';
 import { NoticeBar } from './NoticeBar';
@@ -55,6 +55,7 @@ export function Frame({
                   role="heading"
                   aria-level={1}
                   numberOfLines={2}
+                  maxFontSizeMultiplier={TITLE_GROWTH}
                   centred
                   style={styles.title}
                 >
@@ -75,6 +76,10 @@ export function Frame({
   );
 }
 
+// Between its buttons, a title any larger would break in the middle of a word.
+const TITLE_GROWTH = 1.3;
+const titleSize = Math.min(textStyles.title.fontSize, typeSize.title * TITLE_GROWTH);
+
 const centred = {
   width: '100%',
   maxWidth: size.content,
@@ -93,7 +98,7 @@ const styles = StyleSheet.create({
   barRow: { ...centred, flexDirection: 'row', alignItems: 'center' },
   titleBox: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: gap.sm },
   dot: { width: 10, height: 10, borderRadius: corner.pill },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, fontSize: titleSize, lineHeight: Math.round(titleSize * 1.35) },
   action: { flexDirection: 'row', justifyContent: 'flex-end', gap: gap.sm, minWidth: size.target },
   content: { flex: 1 },
   footer: { backgroundColor: colour.bar, borderTopWidth: 1, borderTopColor: colour.edge },

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { colour, corner, gap } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 
 import { useAccent } from './accent';
 import { AppText } from './AppText';
@@ -40,10 +41,12 @@ export function ListRow({
   testID,
 }: Props) {
   const accent = useAccent();
+  // With large text on a narrow screen, the words need the icon's room.
+  const roomForIcon = useWindowDimensions().width >= 240 * textScale();
   const main = [styles.main, !inset && styles.padded];
   const content = (
     <>
-      {icon && <IconSquare name={icon} tint={tint ?? accent} size={40} />}
+      {icon && roomForIcon && <IconSquare name={icon} tint={tint ?? accent} size={40} />}
       <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         {quantity !== undefined && (

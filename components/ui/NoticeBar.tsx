@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour, corner, gap, size } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 import { dismissNotice, useNotice, type Notice } from '@/stores/notice';
 
 import { AppText } from './AppText';
@@ -26,7 +27,11 @@ function Bar({ notice }: { notice: Notice }) {
         name={problem ? 'alert-circle-outline' : 'checkmark-circle-outline'}
         tint={problem ? colour.error : colour.good}
       />
-      <AppText variant="strong" style={styles.message}>
+      <AppText
+        variant="strong"
+        numberOfLines={problem ? undefined : 3}
+        style={[styles.message, { flexBasis: 100 * textScale() }]}
+      >
         {message}
       </AppText>
       {action && (
@@ -53,6 +58,8 @@ export function NoticeBar() {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     alignSelf: 'center',
     gap: gap.sm,
@@ -66,5 +73,5 @@ const styles = StyleSheet.create({
     borderColor: colour.inputEdge,
     backgroundColor: colour.card,
   },
-  message: { flex: 1, paddingVertical: gap.xs },
+  message: { flexGrow: 1, flexShrink: 1, minWidth: 0, paddingVertical: gap.xs },
 });

@@ -103,6 +103,7 @@ export function Sheet({
           </GestureDetector>
           <ScrollView
             bounces={false}
+            tabIndex={tight ? undefined : 0}
             keyboardShouldPersistTaps="always"
             style={styles.scroll}
             contentContainerStyle={[margins, !tight && styles.body]}

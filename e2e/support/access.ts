@@ -24,7 +24,9 @@ function layoutFaults() {
     const { left, right } = text.getBoundingClientRect();
     if ((left < -1 || right > innerWidth + 1) && !scrollsSideways(text))
       faults.push(`${name(text)}: off the screen`);
-    if (text.clientWidth && text.scrollWidth > text.clientWidth + 2) faults.push(`${name(text)}: cut off`);
+    // A one-line input scrolls with its caret.
+    if (!text.matches('input') && text.clientWidth && text.scrollWidth > text.clientWidth + 2)
+      faults.push(`${name(text)}: cut off`);
   }
   return faults;
 }

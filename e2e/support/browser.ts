@@ -1,8 +1,11 @@
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
 
-const onPath = (names) =>
-  process.env.PATH.split(delimiter)
+import type { BrowserContext } from '@playwright/test';
+
+const onPath = (names: string[]) =>
+  (process.env.PATH ?? '')
+    .split(delimiter)
     .flatMap((folder) => names.map((name) => join(folder, name)))
     .find(existsSync);
 
@@ -15,8 +18,8 @@ export const CHROMIUM = {
 const LOOPBACK = /^(?:https?:\/\/(?:127\.0\.0\.1|localhost)[:/]|data:|blob:|about:)/;
 
 /** Refuses every request but loopback. Returns the list that refused addresses are added to. */
-export async function keepOnLoopback(context) {
-  const refused = [];
+export async function keepOnLoopback(context: BrowserContext) {
+  const refused: string[] = [];
   await context.route(
     (url) => !LOOPBACK.test(url.href),
     (route) => {
