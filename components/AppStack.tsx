@@ -29,6 +29,9 @@ function prepare(): Promise<unknown> {
   return Promise.all([loadEssentials(), Platform.OS !== 'web' && settled]);
 }
 
+// Begun as the app loads, so that it overlaps the router's own start.
+const prepared = prepare();
+
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: colour.page, card: colour.bar } };
 const PAGE = { headerShown: false, contentStyle: { backgroundColor: colour.page } };
 const MODAL = {
@@ -42,7 +45,7 @@ const optionsFor = ({ route }: { route: { name: string } }) =>
 
 export function AppStack() {
   const [ready, setReady] = useState(false);
-  useEffect(() => void prepare().then(() => setReady(true)), []);
+  useEffect(() => void prepared.then(() => setReady(true)), []);
   useEffect(() => {
     if (!ready) return;
     hide();

@@ -46,7 +46,7 @@ export const typeface = {
 
 export const typeSize = {
   gold: 56,
-  longGold: 48,
+
   figure: 22,
   input: 20,
   title: 18,

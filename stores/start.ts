@@ -2,6 +2,7 @@ import { onWake } from '@/lib/device/network';
 
 import { checkEntitlement, useBilling } from './billing';
 import { useFavourites } from './favourites';
+import { inQuietMoments } from './idle';
 import { loadRecords } from './records';
 import { useSettings } from './settings';
 import { startSync } from './sync';
@@ -12,8 +13,13 @@ export const loadEssentials = () =>
 
 /** Everything that can wait until the first screen has painted. Returns how to stop it. */
 export function startBackgroundWork(): () => void {
-  void loadRecords();
-  void checkEntitlement();
-  const stops = [onWake(() => void checkEntitlement()), startSync()];
+  const stops: (() => void)[] = [
+    inQuietMoments([
+      checkEntitlement,
+      () => stops.push(onWake(() => void checkEntitlement())),
+      loadRecords,
+      () => stops.push(startSync()),
+    ]),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
@@ -96,16 +97,18 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
             <Labelled key={path} error={message} attention={refusals} />
           ))}
       </Card>
-      {folds.map((fold) => (
-        <Fold
-          key={fold}
-          title={fold}
-          summary={summarise(inFold(fold), form, useSettings.getState())}
-          demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
-        >
-          <Fields fields={inFold(fold)} />
-        </Fold>
-      ))}
+      <AfterPaint>
+        {folds.map((fold) => (
+          <Fold
+            key={fold}
+            title={fold}
+            summary={summarise(inFold(fold), form, useSettings.getState())}
+            demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
+          >
+            <Fields fields={inFold(fold)} />
+          </Fold>
+        ))}
+      </AfterPaint>
     </>
   );
 });

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -8,15 +8,21 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colour, gap } from '@/constants/tokens';
 import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
 import { briefInputs } from '@/lib/calculators/describe';
+import type { Recent } from '@/lib/records/recent';
 import { formatWhen } from '@/lib/when';
 import { useRecent } from '@/stores/records';
 
 const FIRST_FEW = 3;
+const NONE: Recent[] = [];
 
 type Props = { type: string; onRestore: (calculation: Calculation) => void };
 
-export const RecentList = memo(function RecentList({ type, onRestore }: Props) {
-  const recent = useRecent(type);
+export function RecentList({ type, onRestore }: Props) {
+  // Never ahead of the form or a new result.
+  return <Rows recent={useDeferredValue(useRecent(type), NONE)} onRestore={onRestore} />;
+}
+
+const Rows = memo(function Rows({ recent, onRestore }: { recent: Recent[] } & Pick<Props, 'onRestore'>) {
   const [all, setAll] = useState(false);
   if (!recent.length) return null;
   return (

@@ -1,16 +1,16 @@
 import { setStringAsync } from 'expo-clipboard';
-import { memo, useEffect, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SaveToProjectButton } from '@/components/projects/SaveToProjectButton';
 import { useAccent } from '@/components/ui/accent';
-import { AppText, textStyles } from '@/components/ui/AppText';
+import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { Card, Heading, ValueRow } from '@/components/ui/Card';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
-import { colour, gap, outline, typeSize } from '@/constants/tokens';
+import { colour, gap, outline, size, typeSize } from '@/constants/tokens';
 import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
 import { copyText } from '@/lib/calculators/describe';
 import { speak } from '@/lib/measure/speak';
@@ -27,12 +27,21 @@ async function copy(calculation: Calculation): Promise<void> {
   );
 }
 
+/** In ems: no mix of digits, marks and spaces averages more. */
+const GOLD_GLYPH_WIDTH = 0.52;
+
 function GoldQuantity({ calculation, stale }: ResultViewProps) {
   const { results, primaryUnit } = calculation;
   const tint = stale ? colour.muted : colour.gold;
+  const [across, setAcross] = useState(Math.min(useWindowDimensions().width, size.content / 2) - 4 * gap.lg);
+  // As large as fits on one line, whatever the text size: a length that wraps can be misread.
+  const points = Math.min(typeSize.gold, Math.floor(across / (results.goldText.length * GOLD_GLYPH_WIDTH)));
   useAnnouncement(stale ? null : `${results.goldLabel}: ${goldQuantity(calculation)}`);
   return (
-    <View role="status">
+    <View
+      role="status"
+      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setAcross(nativeEvent.layout.width)}
+    >
       <Heading>{results.goldLabel}</Heading>
       <AppText
         testID="result-primary"
@@ -40,7 +49,7 @@ function GoldQuantity({ calculation, stale }: ResultViewProps) {
         aria-label={speak(goldQuantity(calculation))}
         tint={tint}
         maxFontSizeMultiplier={1}
-        style={results.goldText.length > 9 ? styles.longGold : styles.gold}
+        style={{ fontSize: points, lineHeight: Math.round(points * 1.15) }}
       >
         {results.goldText}
         {primaryUnit ? (
@@ -53,20 +62,48 @@ function GoldQuantity({ calculation, stale }: ResultViewProps) {
   );
 }
 
+const Breakdown = memo(function Breakdown({ results }: Pick<Calculation, 'results'>) {
+  const { listsSection } = useFormActions().views;
+  return (
+    <>
+      {results.sections
+        .filter(({ title }) => listsSection?.(title) ?? true)
+        .map(({ title, rows }) => (
+          <View key={title} style={styles.section}>
+            <Heading>{title}</Heading>
+            {rows.map((row, at) => (
+              <ValueRow key={at} {...row} />
+            ))}
+          </View>
+        ))}
+      {results.notes.map((note) => (
+        <Callout key={note} tone="note" message={note} />
+      ))}
+    </>
+  );
+});
+
 /** `arrivals` counts the times that the panel should be scrolled to. */
 export const ResultPanel = memo(function ResultPanel({
   calculation,
   stale,
   arrivals,
 }: ResultViewProps & { arrivals: number }) {
-  const { UnderGold = Summary, Details, listsSection } = useFormActions().views;
+  const { UnderGold = Summary, Details } = useFormActions().views;
   const accent = useAccent();
   const reveal = useReveal();
   const panel = useRef<ViewHandle>(null);
+  // The gold quantity is drawn first. What lies below it follows, and gives the page the length to scroll.
+  const settled = useDeferredValue<Calculation | null>(calculation, null);
+  const settledArrivals = useDeferredValue(arrivals, 0);
   useEffect(() => {
     if (arrivals) reveal(panel.current, 'top');
-  }, [arrivals, reveal]);
-  const { type, results, warnings } = calculation;
+  }, [arrivals, settledArrivals, reveal]);
+  const details = useMemo(
+    () => settled && Details && <Details calculation={settled} stale={stale} />,
+    [Details, settled, stale],
+  );
+  const { type, warnings } = calculation;
 
   return (
     <View ref={panel} collapsable={false} testID="result-panel" style={styles.panel}>
@@ -94,36 +131,18 @@ export const ResultPanel = memo(function ResultPanel({
             onPress={() => copy(calculation)}
           />
         </ButtonRow>
-        {results.sections
-          .filter(({ title }) => listsSection?.(title) ?? true)
-          .map(({ title, rows }) => (
-            <View key={title} style={styles.section}>
-              <Heading>{title}</Heading>
-              {rows.map((row, at) => (
-                <ValueRow key={at} {...row} />
-              ))}
-            </View>
-          ))}
-        {results.notes.map((note) => (
-          <Callout key={note} tone="note" message={note} />
-        ))}
+        {settled && <Breakdown results={settled.results} />}
       </Card>
-      {Details && <Details calculation={calculation} stale={stale} />}
+      {details}
     </View>
   );
 });
 
-// The gold quantity is as large as a phone's width allows, so it does not follow the text size.
-const goldSize = (points: number) => ({ fontSize: points, lineHeight: Math.round(points * 1.15) });
-
 const styles = StyleSheet.create({
   panel: { gap: gap.md },
-  gold: goldSize(typeSize.gold),
-  longGold: goldSize(typeSize.longGold),
   unit: {
     letterSpacing: 0,
     lineHeight: undefined,
-    fontSize: Math.min(textStyles.figure.fontSize, typeSize.longGold),
   },
   section: { gap: gap.sm, paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colour.edge },
 });

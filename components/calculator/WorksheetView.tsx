@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { warmUpKeypad } from '@/components/keypad/warm-up';
 import { Button, IconButton } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
@@ -14,6 +15,7 @@ import { fieldAt, fillForm, keypadRun, labelAt, textAt } from '@/lib/calculators
 import { textScale } from '@/lib/device/text-scale';
 import { freeUsesLeft, isPro, useBilling } from '@/stores/billing';
 import type { Worksheet } from '@/stores/calculator';
+import { inQuietMoments } from '@/stores/idle';
 import { openKeypad } from '@/stores/keypad';
 import { notify } from '@/stores/notice';
 import { useSettings } from '@/stores/settings';
@@ -68,6 +70,8 @@ export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; wor
     },
     [worksheet],
   );
+
+  useEffect(() => inQuietMoments(warmUpKeypad()), []);
 
   function clear() {
     const before = useDraft.getState();

@@ -1,6 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { warmUpCalculators } from '@/components/calculator/warm-up';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Heading } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -12,9 +14,13 @@ import { CATEGORIES, searchCalculators } from '@/lib/calculators/catalogue';
 import { textScale } from '@/lib/device/text-scale';
 import { freeUsesLeft, isPro, openPaywall, useBilling } from '@/stores/billing';
 import { useFavourites } from '@/stores/favourites';
+import { inQuietMoments } from '@/stores/idle';
 
 import { HomeBar } from './HomeBar';
 import { Tile, TILE_MARGIN } from './Tile';
+
+/** As many categories as a phone shows without scrolling. */
+const FIRST_GROUPS = 2;
 
 function CreditBadge() {
   const label = useBilling((billing) =>
@@ -46,6 +52,23 @@ export function HomeScreen() {
     })),
   ].filter(({ entries }) => entries.length);
 
+  const sections = groups.map(({ title, tint, entries }) => (
+    <View key={title} style={styles.group}>
+      <Heading tint={tint}>{title}</Heading>
+      <View style={styles.grid}>
+        {entries.map((entry) => (
+          <Tile
+            key={entry.type}
+            entry={entry}
+            favourite={favourites.includes(entry.type)}
+            columns={columns}
+          />
+        ))}
+      </View>
+    </View>
+  ));
+  useEffect(() => inQuietMoments(warmUpCalculators()), []);
+
   return (
     <Frame title="Home" bar={<HomeBar />}>
       <View style={styles.top}>
@@ -54,21 +77,8 @@ export function HomeScreen() {
         </View>
         <CreditBadge />
       </View>
-      {groups.map(({ title, tint, entries }) => (
-        <View key={title} style={styles.group}>
-          <Heading tint={tint}>{title}</Heading>
-          <View style={styles.grid}>
-            {entries.map((entry) => (
-              <Tile
-                key={entry.type}
-                entry={entry}
-                favourite={favourites.includes(entry.type)}
-                columns={columns}
-              />
-            ))}
-          </View>
-        </View>
-      ))}
+      {sections.slice(0, FIRST_GROUPS)}
+      <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
       {!groups.length && (
         <EmptyView
           icon="search-outline"
