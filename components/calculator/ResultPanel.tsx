@@ -28,7 +28,7 @@ async function copy(calculation: Calculation): Promise<void> {
 }
 
 /** In ems: no mix of digits, marks and spaces averages more. */
-const GOLD_GLYPH_WIDTH = 0.52;
+const GOLD_GLYPH_WIDTH = 0.54;
 
 function GoldQuantity({ calculation, stale }: ResultViewProps) {
   const { results, primaryUnit } = calculation;

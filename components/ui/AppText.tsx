@@ -9,14 +9,17 @@ export type TextVariant = keyof typeof textStyles;
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
 
 const MIXED_INCHES = /(\d+ \d+\/\d+")/;
-const NO_WRAP = { whiteSpace: 'nowrap' } as TextStyle;
+const NO_WRAP = { whiteSpace: 'nowrap', wordSpacing: '0.2em' } as TextStyle;
 
-/** Broken across two lines, 1 1/4" reads as 1/4". A browser has a style for that; a phone needs a hard space. */
+/**
+ * Broken across two lines, 1 1/16" reads as 1/16", and on this typeface's narrow space as 11/16".
+ * A browser has styles for both; a phone takes two hard spaces.
+ */
 function keepInchesWhole(text: string) {
   const parts = text.split(MIXED_INCHES);
   if (parts.length === 1) return text;
   if (Platform.OS !== 'web')
-    return parts.map((part, at) => (at % 2 ? part.replace(' ', '\u00A0') : part)).join('');
+    return parts.map((part, at) => (at % 2 ? part.replace(' ', '\u00A0\u00A0') : part)).join('');
   return parts.map((part, at) =>
     at % 2 ? (
       <Text key={at} style={NO_WRAP}>
@@ -50,7 +53,7 @@ const face = (family: string, points: number, color: string, leading = 1.35) => 
 });
 
 export const textStyles = StyleSheet.create({
-  gold: { ...face(typeface.bold, typeSize.gold, colour.gold, 1.15), letterSpacing: -1 },
+  gold: { ...face(typeface.bold, typeSize.gold, colour.gold, 1.15), letterSpacing: 1 },
   figure: face(typeface.bold, typeSize.figure, colour.text, 1.25),
   input: face(typeface.strong, typeSize.input, colour.text, 1.25),
   title: face(typeface.bold, typeSize.title, colour.text),

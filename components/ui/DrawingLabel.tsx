@@ -32,6 +32,8 @@ export function DrawingLabel({
       fontFamily={typeface.strong}
       fontSize={size}
       textAnchor={anchor}
+      // As in AppText, so that 1 1/16" can't pass for 11/16".
+      wordSpacing={size * 0.12}
       transform={turn ? `rotate(${turn} ${x} ${y})` : undefined}
     >
       {text}
