@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormActions } from '@/components/calculator/form-context';
@@ -17,7 +18,7 @@ type Props = { job: Job; sizes: SizeOption[]; disabled: boolean };
 
 const HEADINGS = ['Size', 'Sheets', 'Left over\nsq ft', 'Joints\nft'];
 
-export function SizeTable({ job, sizes, disabled }: Props) {
+export const SizeTable = memo(function SizeTable({ job, sizes, disabled }: Props) {
   const { adopt } = useFormActions();
   const accent = useAccent();
   const savesSeam = wideBoardSavesSeam(job);
@@ -81,7 +82,7 @@ export function SizeTable({ job, sizes, disabled }: Props) {
       </AppText>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   rows: { gap: gap.xs },

@@ -1,3 +1,5 @@
+import { memo } from 'react';
+
 import type { DeepViews, ResultViewProps } from '@/components/calculator/deep-views';
 
 import { ExtraList } from './ExtraList';
@@ -8,21 +10,21 @@ import { SizeTable } from './SizeTable';
 import { useWorkup } from './use-workup';
 import { RoomCeiling, WallList } from './WallList';
 
+// Both keep the last workup on screen until the next is ready, so that the page does not jump.
+
 function Details({ calculation, stale }: ResultViewProps) {
-  // The last workup stays until the next is ready, so that the page does not jump.
   const workup = useWorkup(calculation);
-  if (!workup) return null;
-  const locked = stale || workup.calculation !== calculation;
-  return (
-    <>
-      <SizeTable job={workup.job} sizes={workup.sizes} disabled={locked} />
-      {workup.hanging && <HangingPlan {...workup.hanging} stale={stale} />}
-    </>
-  );
+  return workup && <SizeTable job={workup.job} sizes={workup.sizes} disabled={stale} />;
 }
+
+const Wide = memo(function Wide({ calculation, stale }: ResultViewProps) {
+  const hanging = useWorkup(calculation)?.hanging;
+  return hanging && <HangingPlan {...hanging} stale={stale} />;
+});
 
 export const drywallViews: DeepViews = {
   editors: { walls: WallList, ceiling: RoomCeiling, openings: OpeningList, extras: ExtraList },
   UnderGold: PlanCount,
   Details,
+  Wide,
 };
