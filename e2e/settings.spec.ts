@@ -50,6 +50,20 @@ test('each setting survives a restart and takes effect in the next calculation',
   }
 });
 
+test('a new default replaces the waste and bag size left on a calculator', async ({ page }) => {
+  await calculate(page, 'concrete', { length: 10, width: 10, thickness: 4, bag: 40, waste: 5 });
+  // 33.33 × 1.05 ÷ 0.30 = 116.7
+  await expect(page.getByTestId('result-panel')).toContainText('117 bags of 40 lb');
+  await page.goto('/settings');
+  await keyIn(page, 'wastePct', '15');
+  await page.getByTestId('setting-bagLb-60').click();
+  await page.getByTestId('back').click();
+  await page.getByTestId('tile-concrete').click();
+  await expect(page.getByTestId('result-stale')).toBeVisible();
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('result-panel')).toContainText('86 bags of 60 lb');
+});
+
 test('a bad entry names its cause and leaves the setting as it was', async ({ page }) => {
   await page.goto('/settings');
   await page.getByTestId('field-paintCoverage').click();

@@ -10,6 +10,7 @@ import { WASTE, type CountField } from '@/lib/calculators/fields';
 import { readKeyed } from '@/lib/calculators/read-field';
 import { textScale } from '@/lib/device/text-scale';
 import { RATE_RANGE } from '@/lib/settings';
+import { changeDefaults } from '@/stores/defaults';
 import { useSettings } from '@/stores/settings';
 
 import { SettingsGroup } from './SettingsGroup';
@@ -40,7 +41,7 @@ function NumberSetting({ name, paired }: { name: keyof typeof NUMBERS; paired?: 
     const next = readKeyed(field, text).value?.valueOf();
     setCleared(next === undefined);
     if (next === undefined) return;
-    void useSettings.update({ [name]: next, ...(name === 'wastePct' && { wasteChosen: true }) });
+    void changeDefaults({ [name]: next, ...(name === 'wastePct' && { wasteChosen: true }) });
   }
 
   return (
@@ -67,7 +68,7 @@ export function CalculatorSettings() {
         <Toggle
           label="Also for concrete and paint"
           value={wasteChosen}
-          onChange={(on) => void useSettings.update({ wasteChosen: on })}
+          onChange={(on) => void changeDefaults({ wasteChosen: on })}
           testID="setting-wasteChosen"
         />
       </>
@@ -83,7 +84,7 @@ export function CalculatorSettings() {
           label="Fraction precision"
           options={PRECISIONS}
           value={fractionDenom}
-          onChange={(next) => void useSettings.update({ fractionDenom: next })}
+          onChange={(next) => void changeDefaults({ fractionDenom: next })}
           testID="setting-fractionDenom"
         />
       </>
@@ -109,7 +110,7 @@ export function CalculatorSettings() {
           label="Concrete bag size"
           options={BAG_SIZES}
           value={bagLb}
-          onChange={(next) => void useSettings.update({ bagLb: next })}
+          onChange={(next) => void changeDefaults({ bagLb: next })}
           testID="setting-bagLb"
         />
       </>
