@@ -3,7 +3,7 @@ import type { CalculationSettings } from '@/lib/settings';
 
 import { goldQuantity, type Calculation, type Row } from './calculation';
 import { findCalculator } from './catalogue';
-import type { Fields, Form, SingleField } from './fields';
+import type { Field, Fields, Form, SingleField } from './fields';
 import { activeFields, fillForm, initialText, itemsAt, textAt } from './form';
 import { showField } from './read-field';
 import { restoreForm } from './read-form';
@@ -37,27 +37,30 @@ export function describeInputs({ type, inputs, settings }: Calculation): Row[] {
   return describeGroup(fields, form, form, settings);
 }
 
+function briefField(field: Field, form: Form, name: string): string {
+  if (field.kind === 'list') {
+    const { length } = itemsAt(form, name);
+    return length ? formatCount(length, field.itemLabel.toLowerCase()) : '';
+  }
+  if (field.kind !== 'length' && field.kind !== 'decimal') return '';
+  const value = showField(field, textAt(form, name));
+  return value && field.kind === 'length' && field.brief ? `${field.brief} ${value}` : value;
+}
+
 /** Enough of the inputs to tell one calculation from the next: 12' × 10' × 8'. */
 export function briefInputs({ type, inputs, results }: Calculation): string {
   const fields = findCalculator(type)?.load().fields ?? {};
   const form = restoreForm(fields, inputs);
-  const named: string[] = [];
-  const measurements = Object.entries(fields).flatMap(([name, field]) => {
-    if (field.fold || field.hidden) return [];
-    if (field.kind === 'length' && field.brief) {
-      if (textAt(form, name)) named.push(`${field.brief} ${showField(field, textAt(form, name))}`);
-      return [];
-    }
-    if (field.kind === 'list')
-      return itemsAt(form, name).length
-        ? formatCount(itemsAt(form, name).length, field.itemLabel.toLowerCase())
-        : [];
-    return field.kind === 'length' || field.kind === 'decimal'
-      ? showField(field, textAt(form, name)) || []
-      : [];
-  });
-  const allLengths = measurements.every((text) => /['"]$/.test(text));
-  return [measurements.join(allLengths ? ' × ' : ', ') || results.goldLabel, ...named].join(', ');
+  const parts: string[] = [];
+  let afterLength = false;
+  for (const [name, field] of Object.entries(fields)) {
+    const text = field.fold || field.hidden ? '' : briefField(field, form, name);
+    if (!text) continue;
+    const isNextSide = afterLength && field.kind === 'length' && !field.brief;
+    parts.push(isNextSide ? `${parts.pop()} × ${text}` : text);
+    afterLength = field.kind === 'length';
+  }
+  return parts.join(', ') || results.goldLabel;
 }
 
 const line = ({ label, value }: Row) => `${label}: ${value}`;

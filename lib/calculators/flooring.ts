@@ -39,7 +39,7 @@ const FIELDS = {
   },
   length: { ...FLOOR_SIDE, label: 'Length' },
   width: { ...FLOOR_SIDE, label: 'Width' },
-  tileLength: { ...TILE_SIDE, label: 'Tile length', usual: [2, 72] },
+  tileLength: { ...TILE_SIDE, label: 'Tile length', brief: 'tile', usual: [2, 72] },
   tileWidth: { ...TILE_SIDE, label: 'Tile width', usual: [2, 48] },
   perBox: {
     kind: 'count',

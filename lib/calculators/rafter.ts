@@ -23,6 +23,7 @@ export const rafter = defineCalculator({
     run: {
       kind: 'length',
       label: 'Run',
+      brief: 'run',
       hint: 'Level and square to the wall, out to the center of the ridge',
       bare: 'ft',
       usual: [12, 50 * 12],
@@ -40,6 +41,7 @@ export const rafter = defineCalculator({
     overhang: {
       kind: 'length',
       label: 'Overhang (level)',
+      brief: 'overhang',
       bare: 'in',
       offset: true,
       optional: true,

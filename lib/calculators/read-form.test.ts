@@ -81,6 +81,13 @@ it('runs Next through neighbours, past folds and steppers', () => {
   ]);
 });
 
+it('names each length that would pass for one more side', () => {
+  const floor = calculate('flooring', { length: 12, width: 10, tileLength: 24, tileWidth: 12 });
+  expect(briefInputs(floor)).toBe(`12' × 10', tile 24" × 12"`);
+  const room = calculate('drywall', { length: 12, width: 10, 'openings.0.width': 3, 'openings.0.height': 7 });
+  expect(briefInputs(room)).toBe("12' × 10' × 8', 1 opening");
+});
+
 it('describes a calculation for Recent and Copy', () => {
   const room = calculate('drywall', { length: 12, width: 10, height: 96 });
   expect(briefInputs(room)).toBe("12' × 10' × 96'");

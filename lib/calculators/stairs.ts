@@ -2,6 +2,7 @@ import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
 import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
 
 import { defineCalculator } from './definition';
+import { piecesToOrder } from './order';
 
 // The 2021 International Residential Code's limits, in inches.
 const MAX_RISER = '7.75';
@@ -17,6 +18,7 @@ export const stairs = defineCalculator({
     rise: {
       kind: 'length',
       label: 'Total rise',
+      brief: 'rise',
       hint: 'Finished floor to finished floor',
       bare: 'in',
       usual: [12, 30 * 12],
@@ -24,11 +26,12 @@ export const stairs = defineCalculator({
     tread: {
       ...INCHES,
       label: 'Tread depth',
+      brief: 'tread',
       initial: '10"',
       quick: ['10"', '10 1/2"', '11"'],
       usual: [3, 72],
     },
-    nosing: { ...INCHES, label: 'Nosing', initial: '3/4"', offset: true, usual: [0, 6] },
+    nosing: { ...INCHES, label: 'Nosing', brief: 'nosing', initial: '3/4"', offset: true, usual: [0, 6] },
     risers: {
       kind: 'count',
       label: 'Risers',
@@ -55,12 +58,7 @@ export const stairs = defineCalculator({
     }
 
     return {
-      gold: {
-        label: 'Riser count',
-        text: String(risers),
-        quantity: risers,
-        unit: risers === 1 ? 'riser' : 'risers',
-      },
+      gold: { ...piecesToOrder(exact(risers), { one: 'riser', many: 'risers' }), label: 'Riser count' },
       sentence: `${formatCount(risers, 'riser')} at ${riserText}, ${formatCount(treads, 'tread')} and a total run of ${runText}.`,
       figures: [
         { label: 'Riser height', value: riserText },

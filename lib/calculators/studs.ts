@@ -26,6 +26,7 @@ export const studs = defineCalculator({
     spacing: {
       kind: 'length',
       label: 'Spacing',
+      brief: 'spacing',
       hint: 'On center',
       bare: 'in',
       inchesOnly: true,
