@@ -38,7 +38,7 @@ h4, thead th { font-size: 0.85em; letter-spacing: 0.05em; text-transform: upperc
 .sides { display: flex; gap: 18pt; }
 .sides > * { flex: 1; min-width: 0; }
 dl + h4 { margin-top: 6pt; }
-dl > div { display: flex; justify-content: space-between; gap: 10pt; padding: 1.5pt 0; border-bottom: 1px solid ${RULE}; }
+dl > div { display: flex; justify-content: space-between; gap: 10pt; padding: 0.75pt 0; border-bottom: 1px solid ${RULE}; }
 dt { flex: none; max-width: 55%; color: ${GREY}; }
 dd { text-align: right; }
 .warning { padding: 4pt 8pt; border-left: 3pt solid ${WARNING.text}; background: ${WARNING.fill}; color: ${WARNING.text}; }
@@ -57,7 +57,8 @@ td:last-child .gold { white-space: nowrap; }
 tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
 .totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
-@media print { td { white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
+/* Small enough for two rooms to a page. */
+@media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
 @media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
