@@ -44,7 +44,7 @@ function Standing() {
     const uses = left
       ? `You have ${left} of ${FREE_USES} free calculations left.`
       : `You have used your ${FREE_USES} free calculations.`;
-    return `${expiresAt ? 'Your subscription has ended. Your projects can still be viewed and exported. ' : ''}${uses} The fraction converter is always free.`;
+    return `${expiresAt ? 'Your subscription has ended. Your projects can still be viewed and exported. ' : 'Saving to projects needs Pro. '}${uses} The fraction converter is always free.`;
   });
   return <AppText>{standing}</AppText>;
 }
