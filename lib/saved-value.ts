@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import type { KeyValue } from './key-value';
+import { createQueue } from './queue';
 
 const FORMAT = 1;
 const Envelope = v.object({ v: v.number(), data: v.unknown() });
@@ -23,13 +24,7 @@ export function savedValue<T extends object>({ storage, key, schema, onChange, o
   /** Changes made before the stored value was read; null once it has been. */
   let early: Partial<T> | null = {};
   let written: T | null = null;
-  let queue: Promise<unknown> = Promise.resolve();
-
-  function inTurn(step: () => Promise<boolean>): Promise<boolean> {
-    const done = queue.then(step);
-    queue = done;
-    return done;
-  }
+  const inTurn = createQueue();
 
   function fail(trouble: Trouble): false {
     onTrouble(trouble);

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import type { KeyValue } from '@/lib/key-value';
 import { parseJson } from '@/lib/records/entry';
-import { createQueue } from '@/lib/records/queue';
+import { createQueue } from '@/lib/queue';
 import type { RecordStore } from '@/lib/records/store';
 
 import type { Backend } from './backend';

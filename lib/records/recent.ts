@@ -6,7 +6,7 @@ import type { KeyValue } from '@/lib/key-value';
 import { Time } from './bodies';
 import type { Stamper } from './draft';
 import { parseJson } from './entry';
-import { createQueue } from './queue';
+import { createQueue } from '../queue';
 
 export const MAX_RECENT = 10;
 

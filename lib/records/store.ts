@@ -7,7 +7,7 @@ import { createDraft, stampAbove, type Draft, type Stamper } from './draft';
 import { dataOf, parseJson, readEntry, toWire, writeEntry, type Entry } from './entry';
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import { cursorKey, readProfiles, recordPrefix, writeCursor, writeProfiles, type Profiles } from './profiles';
-import { createQueue } from './queue';
+import { createQueue } from '../queue';
 import { asPending, readProfile } from './read-profile';
 
 export type RecordStoreOptions = Stamper & {

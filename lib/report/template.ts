@@ -8,6 +8,7 @@ import { orderFor, quantityText, type Order, type OrderLine } from '@/lib/projec
 import { missingFromOrder } from '@/lib/projects/order-export';
 import { titleOf, typeTitle, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { withSuffix } from '@/lib/projects/text';
+import { formatFileDate } from '@/lib/when';
 
 import { html, type Markup } from './markup';
 import { PAPER_STYLE } from './paper';
@@ -22,7 +23,7 @@ export type Report = {
 
 /** The file's name, without its extension. A long project name gives way to the date. */
 export const reportName = ({ project, date }: Pick<Report, 'project' | 'date'>): string =>
-  withSuffix(project.name, format(date, 'yyyy-MM-dd'));
+  withSuffix(project.name, formatFileDate(date));
 
 // Past this many lines in a column, a calculation's rows run on as text, so that it still fits one page.
 const MAX_LINES = 32;
