@@ -1,8 +1,13 @@
-// Runs the Expo CLI with no account look-ups, telemetry or desktop tools, on any shell.
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { pathToFileURL } from 'node:url';
 
-const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
-const { status } = spawnSync(process.execPath, [cli, ...process.argv.slice(2)], { env, stdio: 'inherit' });
-process.exit(status ?? 1);
+/** Runs the Expo CLI with no account look-ups or telemetry, on any shell. A failure ends the process. */
+export function expo(...options) {
+  const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  const env = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', ...process.env };
+  const { status } = spawnSync(process.execPath, [cli, ...options], { env, stdio: 'inherit' });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+if (import.meta.url === pathToFileURL(process.argv[1]).href) expo(...process.argv.slice(2));

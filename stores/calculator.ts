@@ -49,7 +49,12 @@ function createWorksheet({ type, title, load }: CatalogueEntry) {
     if (!shown) return false;
     const inputs = (of: Form, given: CalculationSettings) =>
       JSON.stringify(readForm(fields, of, given).stored);
-    return inputs(form, settings) !== inputs(restoreForm(fields, shown.inputs), shown.settings);
+    const now = inputs(form, settings);
+    // A record from another version may hold other fields, or the same in another order.
+    return (
+      now !== JSON.stringify(shown.inputs) &&
+      now !== inputs(restoreForm(fields, shown.inputs), shown.settings)
+    );
   }
 
   /** Before Calculate, only what is there and wrong; a field that is merely empty has not been reached yet. */

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactNode } from 'react';
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FieldInput } from '@/components/calculator/FieldInput';
@@ -16,6 +16,8 @@ import type { Fields, Form } from '@/lib/calculators/fields';
 import { itemsAt, type Changes, type Path } from '@/lib/calculators/form';
 import { activeStop, useKeypad } from '@/stores/keypad';
 import { notify } from '@/stores/notice';
+
+const FIRST_SCREENFUL = 8;
 
 type ListName = 'walls' | 'openings' | 'extras';
 
@@ -131,6 +133,8 @@ type Props = {
 export function ItemList({ list: { name, items, open, setOpen, full }, describe, editor, children }: Props) {
   const { errors, refusals } = useFormState();
   const { label, max } = DRYWALL_FIELDS[name];
+  // The first screenful is drawn first. A link can hold far more than the limit; one more shows what to remove.
+  const shown = useDeferredValue(max + 1, FIRST_SCREENFUL);
   const ownError = errors.find(({ path }) => path === name);
   return (
     <Labelled
@@ -139,8 +143,7 @@ export function ItemList({ list: { name, items, open, setOpen, full }, describe,
       error={ownError?.message}
       attention={ownError !== undefined && ownError === errors[0] && refusals}
     >
-      {/* A link can hold far more than the limit; one more shows what to remove. */}
-      {items.slice(0, max + 1).map((item, at) => (
+      {items.slice(0, shown).map((item, at) => (
         <Item
           key={at}
           id={`item-${name}.${at}`}

@@ -1,5 +1,5 @@
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { Sheet } from '@/components/ui/Sheet';
 
@@ -9,6 +9,7 @@ import { Readout } from './Readout';
 /** A module runs when it is first named, and a sheet's libraries are too large to leave to the first tap. */
 export const warmUpKeypad = (): (() => unknown)[] => [
   () => useSharedValue,
+  () => [Animated.View, useAnimatedStyle, withTiming],
   () => [GestureDetector, usePanGesture],
   () => [Sheet, Readout, Keys],
 ];

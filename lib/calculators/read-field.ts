@@ -41,7 +41,7 @@ export function rangeError(field: KeyedField, value: Fraction): string | null {
     : null;
 }
 
-export function readKeyed(field: KeyedField, text: string): Reading<Fraction> {
+function parseKeyed(field: KeyedField, text: string): Reading<Fraction> {
   const reading =
     field.kind === 'length'
       ? parseLength(text, field.bare)
@@ -51,6 +51,18 @@ export function readKeyed(field: KeyedField, text: string): Reading<Fraction> {
         );
   const error = reading.value && rangeError(field, reading.value);
   return error ? { error } : reading;
+}
+
+// A job of 40 walls has hundreds of entries, and every edit reads them all again.
+const KEPT_READINGS = 500;
+const readings = new WeakMap<KeyedField, Map<string, Reading<Fraction>>>();
+
+export function readKeyed(field: KeyedField, text: string): Reading<Fraction> {
+  const kept = readings.get(field) ?? new Map<string, Reading<Fraction>>();
+  if (kept.size > KEPT_READINGS) kept.clear();
+  const reading = kept.get(text) ?? parseKeyed(field, text);
+  readings.set(field, kept.set(text, reading));
+  return reading;
 }
 
 /** The text that a field keeps for a value. It reads back as exactly that value. */
