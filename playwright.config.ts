@@ -19,6 +19,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     launchOptions: CHROMIUM,
   },
+  projects: [{ name: 'checks' }, { name: 'screenshots', testMatch: 'screenshots.ts' }],
   webServer: {
     command: 'npm run server',
     url: `${address}/health`,
