@@ -5,7 +5,7 @@ import { downloadedBy, fromMenu, saveResult, shownOrder, startJob } from './supp
 // With 10% waste, 352 sq ft is 12.1 sheets of 4×8, and 480 sq ft is 16.5.
 const DEN = { length: 12, width: 10, height: 8 };
 const HALL = { length: 20, width: 10, height: 8 };
-const REGULAR = '4×8 1/2" regular drywall';
+const REGULAR = 'Drywall, 1/2" regular 4×8';
 
 async function answer(page, text) {
   await page.getByTestId('prompt').getByRole('textbox').fill(text);
@@ -50,6 +50,7 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
     await page.getByTestId('calculate').click();
     await saveResult(page, { project: at ? undefined : 'Alder Ct', button: 'save-next' });
     await expect(page.getByTestId('save-done')).toContainText(`Saved Room ${at + 1} to Alder Ct`);
+    await expect(page.getByTestId('field-length')).toBeInViewport();
   }
 
   await page.getByTestId('back').click();
@@ -78,7 +79,7 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
     .poll(() => shownOrder(page))
     .toEqual({
       [REGULAR]: `${sheets(regular, 32)} sheets`,
-      '4×12 5/8" Type X drywall': `${sheets(typeX, 48)} sheets`,
+      'Drywall, 5/8" Type X 4×12': `${sheets(typeX, 48)} sheets`,
       '1 1/4" drywall screws': `${Math.ceil((plain * 28) / 32 / 238)} lb`,
       '1 5/8" drywall screws': `${Math.ceil((rated * 28) / 32 / 150)} lb`,
       'Joint tape, 250 ft': `${Math.ceil(((plain + rated) * 370) / 250_000)} rolls`,
@@ -109,7 +110,7 @@ test('acceptance check 11: lapsed, a project opens and exports, and saving shows
   await page.getByTestId('project-row').click();
   const csv = await downloadedBy(page, () => page.getByTestId('share-csv').click());
   expect(csv.name).toBe('=Smith 2 order.csv');
-  expect(csv.text).toContain(`"'=Smith/2","4×8 1/2"" regular drywall",13,sheets`);
+  expect(csv.text).toContain(`"'=Smith/2","Drywall, 1/2"" regular 4×8",13,sheets`);
   await page.getByTestId('calculation-row').click();
   await expect(page.getByTestId('result-primary')).toHaveText('13 sheets');
   await page.getByTestId('save-to-project').click();
@@ -246,7 +247,6 @@ test('the screens are accessible at 320 px with 200% text and a long name', asyn
   await startAsPro(page);
   await calculate(page, 'drywall', DEN);
   await saveResult(page, { project: 'Wolfeschlegelsteinhausenbergerdorff kitchen and bath' });
-  await page.getByRole('button', { name: 'Dismiss' }).click();
   await page.getByTestId('save-to-project').click();
   await page.getByTestId('save-label').waitFor();
   await expectAccessible(page);

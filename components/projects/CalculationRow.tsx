@@ -53,7 +53,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
           look="plain"
           icon="ellipsis-vertical"
           label={`Actions for ${titleOf(saved)}`}
-          onPress={() => showCalculationMenu(saved)}
+          onPress={() => void showCalculationMenu(saved)}
         />
       }
     />

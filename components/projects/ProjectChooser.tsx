@@ -31,7 +31,7 @@ export function ProjectChooser() {
   );
   if (!choice) return <Redirect href="/projects" />;
 
-  const choose = (id: string | null) => id && submit(() => choice.choose(id));
+  const choose = (id: string | null) => void (id && submit(() => choice.choose(id)));
   return (
     <Frame
       title={choice.title}
@@ -43,7 +43,7 @@ export function ProjectChooser() {
             testID="choose-new-project"
             icon="add"
             label="New project"
-            onPress={async () => choose(await askForNewProject())}
+            onPress={() => void askForNewProject().then(choose)}
           />
         </>
       }

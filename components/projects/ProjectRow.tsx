@@ -56,7 +56,7 @@ export const ProjectRow = memo(function ProjectRow({
           look="plain"
           icon="ellipsis-vertical"
           label={`Actions for ${name}`}
-          onPress={() => showProjectMenu(project)}
+          onPress={() => void showProjectMenu(project)}
         />
       }
     />

@@ -128,7 +128,7 @@ export function ProjectScreen() {
           testID="project-actions"
           icon="ellipsis-vertical"
           label="Actions for this project"
-          onPress={() => showProjectMenu(project, toList)}
+          onPress={() => void showProjectMenu(project, toList)}
         />
       }
       footer={
@@ -148,7 +148,7 @@ export function ProjectScreen() {
               icon="add"
               label="Add"
               grow
-              onPress={() => addCalculation(id)}
+              onPress={() => void addCalculation(id)}
             />
           )}
         </ButtonRow>

@@ -62,7 +62,7 @@ const renderRow = ({ item: { project, labels } }: { item: Found }) => (
 const CREATE = {
   label: 'Create a project',
   icon: 'add',
-  onPress: createProject,
+  onPress: () => void createProject(),
   testID: 'create-first-project',
 } as const;
 
@@ -127,7 +127,7 @@ export function ProjectsScreen() {
             testID="project-sort"
             icon="swap-vertical-outline"
             label={`Sort by: ${SORTS[sort]}`}
-            onPress={chooseSort}
+            onPress={() => void chooseSort()}
           />
         </View>
       )}
@@ -157,14 +157,14 @@ export function ProjectsScreen() {
             testID="backup-menu"
             icon="save-outline"
             label="Back up or restore"
-            onPress={showBackupMenu}
+            onPress={() => void showBackupMenu()}
           />
           <IconButton
             testID="create-project"
             look="filled"
             icon="add"
             label="Create a project"
-            onPress={createProject}
+            onPress={() => void createProject()}
           />
         </>
       }

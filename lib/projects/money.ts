@@ -6,22 +6,22 @@ import type { Reading } from '@/lib/measure/reading';
 
 const OPTIONAL = { kind: 'decimal', optional: true, allowZero: true } as const;
 
-export const PRICE_FIELD = {
+export const PRICE_FIELD: DecimalField = {
   ...OPTIONAL,
   label: 'A price',
   max: 1_000_000,
   places: 2,
   written: /^\$|\$$/,
-} as const;
-export const TAX_FIELD = {
+};
+export const TAX_FIELD: DecimalField = {
   ...OPTIONAL,
   label: 'Tax',
   max: 100,
   places: 3,
   unit: '%',
   written: /%$/,
-} as const;
-const QUANTITY_FIELD = { kind: 'decimal', label: 'A quantity', max: 1_000_000, places: 3 } as const;
+};
+const QUANTITY_FIELD: DecimalField = { kind: 'decimal', label: 'A quantity', max: 1_000_000, places: 3 };
 
 function readScaled<Empty>(
   field: DecimalField,
@@ -31,7 +31,7 @@ function readScaled<Empty>(
 ): Reading<number | Empty> {
   if (!typed.trim()) return { value: empty };
   const read = readKeyed(field, typed);
-  return read.value ? { value: read.value.mul(scale).round().valueOf() } : read;
+  return read.value ? { value: read.value.mul(scale).valueOf() } : read;
 }
 
 /** In cents; null for no price. */

@@ -54,6 +54,7 @@ test('amounts are read as people type them', () => {
 
 test.each([
   [readPrice, '14,98', 'Use a point'],
+  [readPrice, '1.999', 'at most 2 decimals'],
   [readPrice, '-4', '0 or greater'],
   [readTaxRate, '101', 'at most 100'],
   [readQuantity, '0', 'greater than 0'],

@@ -1,0 +1,46 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File } from 'expo-file-system';
+import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { becomePro, openApp, tap } from '@/testing/screens';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+
+it('saves a room, shares its order, and restores it from a shared backup after a delete', async () => {
+  const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await becomePro();
+  await openApp('/calc/drywall?length=12&width=10&height=9');
+  await tap('calculate');
+  await tap('save-to-project');
+  await fireEvent.changeText(await screen.findByTestId('new-project-name'), 'Smith / 2 🏠');
+  await tap('save-next');
+  await screen.findByTestId('save-done');
+  expect(screen.getByTestId('field-height')).toHaveTextContent("9'");
+  expect(screen.getByTestId('field-length')).not.toHaveTextContent("12'");
+
+  await tap('notice-action');
+  await tap('share-order');
+  // 396 sq ft and 10% is 13.6 sheets.
+  expect(shareText.mock.calls[0][0].message).toMatch(/^Order for Smith \/ 2 🏠\n\n14 sheets: /);
+
+  await tap('project-actions');
+  await tap('pick-backup');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const [uri, options] = shareAsync.mock.calls[0];
+  expect(decodeURIComponent(uri)).toMatch(/backup Smith 2 🏠\.json$/);
+  expect(options).toMatchObject({ mimeType: 'application/json', UTI: 'public.json' });
+  expect(JSON.parse(await new File(uri).text()).records).toHaveLength(2);
+
+  await tap('project-actions');
+  await tap('pick-delete');
+  await tap('prompt-confirm');
+  await screen.findByText('No projects yet');
+  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+  await tap('backup-menu');
+  await tap('pick-restore');
+  await tap('restore-confirm');
+  expect(await screen.findByTestId('project-row')).toHaveTextContent(/Smith \/ 2 🏠1 calculation/);
+});
