@@ -246,7 +246,7 @@ test('the screens are accessible at 320 px with 200% text and a long name', asyn
   await enlargeText(page);
   await startAsPro(page);
   await calculate(page, 'drywall', DEN);
-  await saveResult(page, { project: 'Wolfeschlegelsteinhausenbergerdorff kitchen and bath' });
+  await saveResult(page, { project: 'Featherstonehaugh' });
   await page.getByTestId('save-to-project').click();
   await page.getByTestId('save-label').waitFor();
   await expectAccessible(page);

@@ -60,7 +60,7 @@ export function ProjectChooser() {
             onPress={() => choose(project.id)}
           />
         )}
-        ListHeaderComponent={<SearchField label="Search projects" value={query} onChangeText={setQuery} />}
+        ListHeaderComponent={<SearchField label="Search" value={query} onChangeText={setQuery} />}
         ListEmptyComponent={
           <AppText centred>{query ? 'No project matches.' : 'There is no other active project yet.'}</AppText>
         }

@@ -116,12 +116,7 @@ export function ProjectsScreen() {
       {projects.length > 0 && (
         <View style={styles.tools}>
           <View style={styles.search}>
-            <SearchField
-              testID="project-search"
-              label="Search projects"
-              value={typed}
-              onChangeText={setTyped}
-            />
+            <SearchField testID="project-search" label="Search" value={typed} onChangeText={setTyped} />
           </View>
           <IconButton
             testID="project-sort"
