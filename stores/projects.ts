@@ -4,7 +4,7 @@ import { create } from 'zustand';
 
 import { createLibrary } from '@/lib/projects/library';
 import { createOperations } from '@/lib/projects/operations';
-import type { Project } from '@/lib/projects/project';
+import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { SORT_NAMES } from '@/lib/projects/search';
 
 import { persisted } from './persisted';
@@ -27,6 +27,9 @@ export const useProjects = (): Project[] => useLibrary(library.projects);
 
 export const useProject = (id: string | undefined): Project | null =>
   useLibrary(() => (id ? library.project(id) : null));
+
+export const useSavedCalculation = (id: string): SavedCalculation | null =>
+  useLibrary(() => library.calculation(id));
 
 export const useProjectList = persisted(
   'project-list',
