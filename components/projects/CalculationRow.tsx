@@ -7,6 +7,7 @@ import { categoryColour, colour } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculators/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { briefInputs } from '@/lib/calculators/describe';
+import { storedVerdict } from '@/lib/calculators/right-angle/answer';
 import { formatCount } from '@/lib/measure/format';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
@@ -33,6 +34,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
     ]
       .filter(Boolean)
       .join(' · '),
+    calculation?.type === 'right-angle' && storedVerdict(calculation),
     excluded && 'Left out of the order',
     !canReopen(saved) && NEEDS_UPDATE,
     noteLine(note),

@@ -54,7 +54,7 @@ export function ExtraLineDialog() {
         },
         unit: {
           ...textField(TEXT_RULES.unit, extra?.unit ?? ''),
-          placeholder: 'Optional, such as tubes',
+          placeholder: 'Optional',
           autoCapitalize: 'none',
         },
         cents: {

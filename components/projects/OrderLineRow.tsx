@@ -7,7 +7,7 @@ import { ValueRow } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
-import { formatAmount } from '@/lib/measure/format';
+import { exact } from '@/lib/measure/exact';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, shareText, type OrderLine } from '@/lib/projects/order';
 import { reopenSaved } from '@/stores/projects-saving';
@@ -71,8 +71,8 @@ export function OrderLineRow({ line, onPrice, onEdit }: Props) {
   const { name, kind, cents, totalCents, poolingSaves } = line;
   const extra = kind === 'extra';
   const notes = [
-    poolingSaves > 0 && `Pooling would save ${formatAmount(poolingSaves)}`,
-    cents !== null && totalCents !== null && `${formatMoney(totalCents)} at ${formatMoney(cents)}`,
+    poolingSaves > 0 && `Pooling would save ${shareText(line, exact(poolingSaves))}`,
+    cents !== null && totalCents !== null && `${formatMoney(totalCents)} at ${formatMoney(cents)} each`,
   ].filter((note) => note !== false);
   return (
     <View testID="order-line" style={styles.line}>

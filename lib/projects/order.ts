@@ -52,6 +52,9 @@ const priced = (quantity: Fraction, cents: number | null) => ({
 
 type Pool = { material: MaterialLine; trade: number; sources: Source[]; amounts: Fraction[] };
 
+/** A material's id is its kind, and then its size or product after a colon. */
+const familyOf = (id: string) => id.split(':')[0];
+
 function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
   const pools = new Map<string, Pool>();
   const trades: string[] = [];
@@ -74,9 +77,11 @@ function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
       pool.sources.push({ saved, title: titleOf(saved), amount: share });
     }
   }
-  // Trade by trade, with its pieces before its supplies.
+  // Trade by trade, with its pieces before its supplies, and the sizes of one thing together.
   const rank = ({ trade, material }: Pool) => 2 * trade + Number(material.pooling === 'bulk');
-  return [...pools.values()].sort((a, b) => rank(a) - rank(b));
+  const families = [...pools.keys()].map(familyOf);
+  const place = ({ material }: Pool) => families.indexOf(familyOf(material.id));
+  return [...pools.values()].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
 }
 
 export function orderFor({ calculations, prices, taxRate, extras }: Project): Order {

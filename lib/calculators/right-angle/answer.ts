@@ -1,6 +1,6 @@
-import { formatLength } from '@/lib/measure/format';
+import { formatCount, formatLength } from '@/lib/measure/format';
 
-import type { Row, Section } from '../calculation';
+import type { Calculation, Row, Section } from '../calculation';
 import type { Answer } from '../definition';
 import { notesOn, warningsOn } from './advice';
 import { LETTERING, type Check } from './check';
@@ -18,6 +18,9 @@ import {
   readingWords,
   VERDICT_WORDS,
 } from './wording';
+
+const CHECK = 'Check';
+const READINGS = 'Readings';
 
 export function tripleRows({ triples: { largest, nearest } }: Layout): Row[] {
   const rows = largest ? [{ label: 'Largest 3-4-5', value: tripleName(largest) }] : [];
@@ -55,8 +58,8 @@ function sectionsOf(layout: Layout): Section[] {
     ...(smaller ? [{ label: 'Smaller', value: smaller }] : []),
   ];
   return [
-    { title: 'Check', rows: verdictRows ?? [] },
-    { title: 'Readings', rows: readings },
+    { title: CHECK, rows: verdictRows ?? [] },
+    { title: READINGS, rows: readings },
     {
       title: '3-4-5',
       rows: [...(check || mode === 'side' ? tripleRows(layout) : []), ...(check ? [] : howTo)],
@@ -89,4 +92,11 @@ export function answerFor(layout: Layout): Answer {
     warnings: warningsOn(layout),
     notes: notesOn(layout),
   };
+}
+
+/** "Square after 3 readings", from a stored result. Empty for one that checked no layout. */
+export function storedVerdict({ results }: Calculation): string {
+  const rowsOf = (title: string) => results.sections.find((section) => section.title === title)?.rows ?? [];
+  const [verdict] = rowsOf(CHECK);
+  return verdict ? `${verdict.value} after ${formatCount(rowsOf(READINGS).length || 1, 'reading')}` : '';
 }
