@@ -1,11 +1,11 @@
 import { memo, useMemo, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Chip, ChipChoice } from '@/components/ui/Chip';
-import { gap } from '@/constants/tokens';
+import { gap, size } from '@/constants/tokens';
 import { boardName } from '@/lib/calculators/drywall/boards';
 import type { Drawing, Plan } from '@/lib/calculators/drywall/plan';
 import { partsOf } from '@/lib/calculators/drywall/plan/labels';
@@ -123,6 +123,9 @@ export const SurfacePlans = memo(function SurfacePlans({
   const drawing = drawings[shown];
   // Wrapped, a house's worth of walls would push the drawing off the screen.
   const many = drawings.length > 8;
+  // On a phone, five or more go in two even rows, so that the last doesn't get a row to itself.
+  const twoRows = useWindowDimensions().width < size.tablet && drawings.length > 4;
+  const evenWidth = twoRows ? (`${100 / (Math.ceil(drawings.length / 2) + 1)}%` as const) : undefined;
   return (
     <>
       <ScrollView
@@ -137,17 +140,17 @@ export const SurfacePlans = memo(function SurfacePlans({
         {drawings.map(({ surface, pieces }, at) => {
           const done = pieces.every(({ letter }) => ticked.has(letter));
           return (
-            <Chip
-              key={at}
-              testID={`plan-surface-${at}`}
-              role="radio"
-              label={surface.name}
-              spokenLabel={done ? `${surface.name}, all ticked` : undefined}
-              icon={done ? 'checkmark' : undefined}
-              selected={at === shown}
-              grow
-              onPress={() => setChosen(at)}
-            />
+            <View key={at} style={!many && [styles.cell, { minWidth: evenWidth }]}>
+              <Chip
+                testID={`plan-surface-${at}`}
+                role="radio"
+                label={surface.name}
+                spokenLabel={done ? `${surface.name}, all ticked` : undefined}
+                icon={done ? 'checkmark' : undefined}
+                selected={at === shown}
+                onPress={() => setChosen(at)}
+              />
+            </View>
           );
         })}
       </ScrollView>
@@ -160,6 +163,7 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, marginHorizontal: -gap.lg },
   chips: { flexGrow: 1, gap: gap.xs, paddingHorizontal: gap.sm },
   wrapped: { flexDirection: 'row', flexWrap: 'wrap' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
   pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   words: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import { itemsAt, textAt } from '../form';
 import { OPENING_FIELDS, ROOM_FIELDS, ROOM_MODES } from '../wall-area';
 import { BOARD_TYPES, SHEETS, type BoardType } from './boards';
 
-export const MAX_WALLS = 40;
+const MAX_WALLS = 40;
 export const MAX_OPENINGS = 100;
 const MAX_EXTRAS = 20;
 
@@ -59,6 +59,7 @@ const ceilingOn =
 const NAME = { kind: 'text', label: 'Name', maxLength: 30 } as const;
 const SPAN = { kind: 'length', bare: 'ft', usual: [18, 100 * 12] } as const;
 const HEIGHT = { kind: 'length', bare: 'ft', usual: [12, 40 * 12] } as const;
+const RISES = ["2'", "4'", "6'"];
 
 const WALL_FIELDS = {
   name: NAME,
@@ -177,12 +178,15 @@ export const DRYWALL_FIELDS = {
   ceilingLength: {
     ...SPAN,
     label: 'Ceiling length',
+    brief: 'ceiling',
     when: (form: Form) => ceilingIs(form, 'flat', 'vaulted'),
   },
   ceilingWidth: { ...SPAN, label: 'Ceiling width', when: (form: Form) => ceilingIs(form, 'flat', 'vaulted') },
   ceilingRise: {
     ...HEIGHT,
     label: 'Ceiling rise',
+    brief: 'rise',
+    quick: RISES,
     hint: 'From the top of the walls to the ridge, which runs the length',
     when: (form: Form) => ceilingIs(form, 'vaulted'),
   },
@@ -259,6 +263,7 @@ export const DRYWALL_FIELDS = {
   rise: {
     ...HEIGHT,
     label: 'Vault rise',
+    quick: RISES,
     hint: 'From the top of the walls to the ridge, which runs the length. Both end walls become gables.',
     optional: true,
     fold: FOLD.shape,
