@@ -1,4 +1,3 @@
-import { format } from 'date-fns/format';
 import { create } from 'zustand';
 
 import { pickFile, shareAsFile } from '@/lib/device/files';
@@ -15,7 +14,9 @@ import type { Project } from '@/lib/projects/project';
 import { planSettings, restoreRecords } from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
+import { formatFileDate } from '@/lib/when';
 
+import { changeDefaults } from './defaults';
 import { goTo } from './navigation';
 import { dismissNotice, notify } from './notice';
 import { attempt, complain } from './projects-feedback';
@@ -27,7 +28,7 @@ function backUp(name: string, gather: () => BackupContents | Promise<BackupConte
     await records.load();
     const { value, error } = backupText(await gather(), Date.now());
     if (error !== undefined) return complain(error);
-    await shareAsFile(`${format(Date.now(), 'yyyy-MM-dd')} backup ${name}`, 'json', value);
+    await shareAsFile(`${formatFileDate(Date.now())} backup ${name}`, 'json', value);
   }, "The backup couldn't be written. This device's storage may be full.");
 }
 
@@ -77,7 +78,7 @@ export async function restore(backup: Backup): Promise<void> {
   await restoreRecords(records, backup);
   const { changes, outcome } = planSettings(backup, useSettings.getState());
   const missed = [
-    outcome === 'restored' && !(await useSettings.update(changes)) && 'settings',
+    outcome === 'restored' && !(await changeDefaults(changes)) && 'settings',
     backup.logo !== undefined && !(await restoreLogo(backup.logo)) && 'logo',
   ].filter(Boolean);
   if (missed.length) complain(`The backup is restored, except for its ${missed.join(' and ')}.`);

@@ -9,7 +9,7 @@ import type { Library } from './library';
 import type { Project, SavedCalculation } from './project';
 import { readText, TEXT_RULES, withSuffix } from './text';
 
-export const DETAIL_FIELDS = ['name', 'client', 'address', 'phone', 'notes'] as const;
+const DETAIL_FIELDS = ['name', 'client', 'address', 'phone', 'notes'] as const;
 export type Details = Partial<Record<(typeof DETAIL_FIELDS)[number], string>>;
 
 /** A project that exists, or one to create in the same action. */

@@ -1,6 +1,6 @@
 import type { Reading } from '@/lib/measure/reading';
 
-export const MAX_NAME = 60;
+const MAX_NAME = 60;
 
 // What reads as one character: a flag, or a code point with its marks, skin tone, tags and joined emoji.
 const CHARACTER =

@@ -4,7 +4,7 @@ import type { KeyValue } from '@/lib/key-value';
 
 import { parseJson } from './entry';
 
-export const PROFILES_KEY = 'profiles';
+const PROFILES_KEY = 'profiles';
 export const recordPrefix = (profile: string): string => `record/${profile}/`;
 export const cursorKey = (profile: string): string => `cursor/${profile}`;
 export const setAsideKey = (key: string, time: number): string => `set-aside/${key}/${time}`;

@@ -8,7 +8,7 @@ import type { Stamper } from './draft';
 import { parseJson } from './entry';
 import { createQueue } from '../queue';
 
-export const MAX_RECENT = 10;
+const MAX_RECENT = 10;
 
 const Recent = v.object({ id: v.string(), createdAt: Time, calculation: Calculation });
 export type Recent = v.InferOutput<typeof Recent>;

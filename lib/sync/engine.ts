@@ -135,5 +135,3 @@ export function createSyncEngine(options: EngineOptions) {
     },
   };
 }
-
-export type SyncEngine = ReturnType<typeof createSyncEngine>;

@@ -11,7 +11,7 @@ const LIKELY_SKEW_DEGREES = 5;
 const MISREAD = exact(1, 16);
 
 /** Why the other side should be held, or null when this one will do. */
-export function holdAdvice(layout: Layout): string | null {
+function holdAdvice(layout: Layout): string | null {
   const { base, side, overA } = LETTERING[layout.held];
   if (layout.mode === 'side' || layout[side].lte(layout[base].mul(2))) return null;
   const swing = formatLength(MISREAD.mul(layout.diagonal).div(layout[base]), 16);

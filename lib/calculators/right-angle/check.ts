@@ -52,7 +52,7 @@ export type Check = {
 };
 
 /** Rounds to the user's precision, or to 1/16" where that would hide the amount. */
-export function roundToShow(inches: Fraction, precision: Precision): Fraction {
+function roundToShow(inches: Fraction, precision: Precision): Fraction {
   const rounded = roundLength(inches, precision);
   return rounded.equals(0) ? roundLength(inches, 16) : rounded;
 }
