@@ -29,7 +29,7 @@ function SignedIn({ email }: { email: string }) {
           icon="ribbon-outline"
           title={pro ? `Pro, ${plan}` : 'Free plan'}
           detail={
-            expiresAt === null ? undefined : `${pro ? 'Paid until' : 'Pro ended'} ${formatWhen(expiresAt)}`
+            expiresAt === null ? undefined : `${pro ? 'Paid until' : 'Pro ended'}: ${formatWhen(expiresAt)}`
           }
           testID="account-plan"
         />
