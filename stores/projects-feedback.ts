@@ -1,12 +1,8 @@
-import { RecordError } from '@/lib/records/errors';
+import { causeOf } from '@/lib/failure';
 
 import { feel } from './feel';
 import { notify } from './notice';
 import { records } from './records';
-
-/** Only a RecordError's message is written for the user. */
-export const causeOf = (failure: unknown, otherwise = 'That could not be done. Try again.'): string =>
-  failure instanceof RecordError ? failure.message : otherwise;
 
 export function complain(message: string): void {
   feel('refused');

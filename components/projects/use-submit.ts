@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
 import { useRef, useState } from 'react';
 
+import { causeOf } from '@/lib/failure';
 import { feel } from '@/stores/feel';
 import { goBack } from '@/stores/navigation';
-import { causeOf, complain } from '@/stores/projects-feedback';
+import { complain } from '@/stores/projects-feedback';
 
 /** Runs a sheet's write once however fast it is tapped. The sheet closes on success, and stays to show a failure. */
 export function useSubmit() {

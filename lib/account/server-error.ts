@@ -1,7 +1,7 @@
-import { RecordError } from '@/lib/records/errors';
+import { causeOf, ExplainedError } from '@/lib/failure';
 
-/** A call to the backend that did not succeed. Its message is fit to show. */
-export class ServerError extends Error {
+/** A call to the backend that did not succeed. */
+export class ServerError extends ExplainedError {
   /** The HTTP status, or null when no usable reply came. */
   readonly status: number | null;
   readonly retryAfterMs: number;
@@ -21,6 +21,4 @@ export const hasStatus = (error: unknown, ...statuses: number[]): error is Serve
 
 /** Apart from the server, the only thing that an account or a sync can fail on is the device's storage. */
 export const explainFailure = (error: unknown): string =>
-  error instanceof ServerError || error instanceof RecordError
-    ? error.message
-    : "This device's storage couldn't be used. Free some space and try again.";
+  causeOf(error, "This device's storage couldn't be used. Free some space and try again.");

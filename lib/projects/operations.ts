@@ -9,8 +9,7 @@ import type { Library } from './library';
 import type { Project, SavedCalculation } from './project';
 import { readText, TEXT_RULES, withSuffix } from './text';
 
-const DETAIL_FIELDS = ['name', 'client', 'address', 'phone', 'notes'] as const;
-export type Details = Partial<Record<(typeof DETAIL_FIELDS)[number], string>>;
+export type Details = Partial<Pick<Project, 'name' | 'client' | 'address' | 'phone' | 'notes'>>;
 
 /** A project that exists, or one to create in the same action. */
 export type Destination = { projectId: string } | { newName: string };

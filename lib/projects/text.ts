@@ -23,8 +23,8 @@ export function clip(text: string, max: number): string {
 }
 
 /** "Kitchen copy", shortened to fit a name. */
-export const withSuffix = (name: string, suffix: string): string =>
-  `${clip(name, MAX_NAME - codePoints(suffix) - 1)} ${suffix}`.trim();
+export const withSuffix = (name: string, suffix: string, max = MAX_NAME): string =>
+  `${clip(name, max - codePoints(suffix) - 1)} ${suffix}`.trim();
 
 export type TextRule = { label: string; max: number; required?: boolean; multiline?: boolean };
 

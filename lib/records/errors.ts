@@ -1,5 +1,6 @@
-/** Its message is written for the user. */
-export class RecordError extends Error {}
+import { ExplainedError } from '@/lib/failure';
+
+export class RecordError extends ExplainedError {}
 
 export const NOT_WRITTEN =
   "Not saved: this device's storage is full or can't be written. Free some space and try again.";

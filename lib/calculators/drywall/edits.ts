@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { formatExactLength, formatLength } from '@/lib/measure/format';
+import { withSuffix } from '@/lib/projects/text';
 
 import type { Form, KeyedField } from '../fields';
 import { itemsAt, textAt, type Changes } from '../form';
@@ -56,11 +57,7 @@ export function addWall(form: Form): Changes {
 export function duplicateWall(form: Form, at: number): Changes {
   const [walls, openings] = [itemsAt(form, 'walls'), itemsAt(form, 'openings')];
   const name = textAt(form, `walls.${at}.name`).trim();
-  const suffix = ' copy';
-  const copy = {
-    ...walls[at],
-    name: name && [...name].slice(0, WALL.name.maxLength - suffix.length).join('') + suffix,
-  };
+  const copy = { ...walls[at], name: name && withSuffix(name, 'copy', WALL.name.maxLength) };
   const copied = openings
     .filter((opening) => wallOf(opening) === at)
     .map((opening) => onWall(opening, walls.length));
