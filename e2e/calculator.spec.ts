@@ -142,3 +142,27 @@ test('Home finds calculators by trade words and keeps favorites', async ({ page 
   await page.reload();
   await expect(page.getByTestId(/^tile-/).first()).toContainText('Fractions');
 });
+
+test('a fast run of 20 keys on a slow phone drops none', async ({ page, context }) => {
+  const digits = '1.234567890123456789';
+  await page.goto('/calc/fraction');
+  await page.getByTestId('field-value').click();
+  const centres = {};
+  for (const digit of new Set(digits)) {
+    const key = page.getByTestId(digit === '.' ? 'key-dot' : `key-${digit}`);
+    await key.hover();
+    const { x, y, width, height } = await key.boundingBox();
+    centres[digit] = { x: x + width / 2, y: y + height / 2 };
+  }
+  const session = await context.newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  // Sent at once, without waiting for the page to take each one.
+  await Promise.all(
+    [...digits].flatMap((digit) =>
+      ['mousePressed', 'mouseReleased'].map((type) =>
+        session.send('Input.dispatchMouseEvent', { type, ...centres[digit], button: 'left', clickCount: 1 }),
+      ),
+    ),
+  );
+  await expect(page.getByTestId('keypad-preview')).toHaveText(`${digits}"`);
+});

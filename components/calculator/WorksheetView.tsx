@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { warmUpKeypad } from '@/components/keypad/warm-up';
@@ -47,7 +47,9 @@ function InputColumn({ fresh, ...rest }: ViewProps & { fresh: boolean }) {
   return <View {...rest} ref={column} collapsable={false} />;
 }
 
-export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; worksheet: Worksheet }) {
+type Props = { entry: CatalogueEntry; worksheet: Worksheet };
+
+export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: Props) {
   const { calculator, useDraft } = worksheet;
   const { fields } = calculator;
   const accent = categoryColour[entry.category];
@@ -153,7 +155,7 @@ export function WorksheetView({ entry, worksheet }: { entry: CatalogueEntry; wor
       </FormActionsContext>
     </Frame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   stack: { gap: gap.md },

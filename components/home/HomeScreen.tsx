@@ -38,6 +38,8 @@ export function HomeScreen() {
   const [query, setQuery] = useState('');
   const favourites = useFavourites((state) => state.types);
   const columns = useColumns();
+  // No category has four tiles, so four columns are two categories side by side.
+  const abreast = columns === 4;
   const found = searchCalculators(query);
   const groups = [
     {
@@ -53,7 +55,7 @@ export function HomeScreen() {
   ].filter(({ entries }) => entries.length);
 
   const sections = groups.map(({ title, tint, entries }) => (
-    <View key={title} style={styles.group}>
+    <View key={title} style={[styles.group, abreast && styles.half]}>
       <Heading tint={tint}>{title}</Heading>
       <View style={styles.grid}>
         {entries.map((entry) => (
@@ -61,7 +63,7 @@ export function HomeScreen() {
             key={entry.type}
             entry={entry}
             favourite={favourites.includes(entry.type)}
-            columns={columns}
+            columns={abreast ? 2 : columns}
           />
         ))}
       </View>
@@ -77,8 +79,10 @@ export function HomeScreen() {
         </View>
         <CreditBadge />
       </View>
-      {sections.slice(0, FIRST_GROUPS)}
-      <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
+      <View style={styles.grid}>
+        {sections.slice(0, FIRST_GROUPS)}
+        <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
+      </View>
       {!groups.length && (
         <EmptyView
           icon="search-outline"
@@ -94,6 +98,7 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
   search: { flexGrow: 1, flexShrink: 1 },
-  group: { gap: gap.sm, marginTop: gap.xs },
+  group: { width: '100%', gap: gap.sm, padding: TILE_MARGIN, marginTop: gap.xs },
+  half: { width: '50%' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
 });

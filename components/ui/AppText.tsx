@@ -9,7 +9,7 @@ export type TextVariant = keyof typeof textStyles;
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
 
 const MIXED_INCHES = /(\d+ \d+\/\d+")/;
-const NO_WRAP = { whiteSpace: 'nowrap', wordSpacing: '0.2em' } as TextStyle;
+const NO_WRAP = { whiteSpace: 'nowrap', wordSpacing: '0.15em' } as TextStyle;
 
 /**
  * Broken across two lines, 1 1/16" reads as 1/16", and on this typeface's narrow space as 11/16".

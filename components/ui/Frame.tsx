@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colour, corner, gap, outline, size, typeSize } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 import { goBack } from '@/stores/navigation';
 
 import { AppText, textStyles } from './AppText';
@@ -49,7 +50,7 @@ export function Frame({
             <>
               <IconButton icon="chevron-back" label="Back" onPress={goBack} testID="back" />
               <View style={styles.titleBox}>
-                <View style={[styles.dot, { backgroundColor: accent }]} />
+                {textScale() < TITLE_GROWTH && <View style={[styles.dot, { backgroundColor: accent }]} />}
                 <AppText
                   variant="title"
                   role="heading"
@@ -98,7 +99,7 @@ const styles = StyleSheet.create({
   barRow: { ...centred, flexDirection: 'row', alignItems: 'center' },
   titleBox: { flex: 1, flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: gap.sm },
   dot: { width: 10, height: 10, borderRadius: corner.pill },
-  title: { flexShrink: 1, fontSize: titleSize, lineHeight: Math.round(titleSize * 1.35) },
+  title: { flexShrink: 1, minWidth: 0, fontSize: titleSize, lineHeight: Math.round(titleSize * 1.35) },
   action: { flexDirection: 'row', justifyContent: 'flex-end', gap: gap.sm, minWidth: size.target },
   content: { flex: 1 },
   footer: { backgroundColor: colour.bar, borderTopWidth: 1, borderTopColor: colour.edge },

@@ -11,13 +11,18 @@ import { Button, IconButton } from './Button';
 import { useAnnouncement } from './Callout';
 import { Icon } from './Icon';
 
+// Counted from its first showing, or it would follow a quick user from screen to screen.
+const shownUntil = new WeakMap<Notice, number>();
+
 function Bar({ notice }: { notice: Notice }) {
   const { message, tone, action, testID = 'notice' } = notice;
   const problem = tone === 'problem';
   useAnnouncement(message);
   useEffect(() => {
     if (notice.tone === 'problem') return;
-    const timer = setTimeout(dismissNotice, notice.action ? 10_000 : 4000);
+    const until = shownUntil.get(notice) ?? Date.now() + (notice.action ? 10_000 : 4000);
+    shownUntil.set(notice, until);
+    const timer = setTimeout(dismissNotice, until - Date.now());
     return () => clearTimeout(timer);
   }, [notice]);
 
@@ -30,7 +35,7 @@ function Bar({ notice }: { notice: Notice }) {
       <AppText
         variant="strong"
         numberOfLines={problem ? undefined : 3}
-        style={[styles.message, { flexBasis: 100 * textScale() }]}
+        style={[styles.message, { flexBasis: action ? 100 * textScale() : 0 }]}
       >
         {message}
       </AppText>

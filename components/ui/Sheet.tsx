@@ -1,7 +1,12 @@
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector, GestureHandlerRootView, usePanGesture } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -43,8 +48,7 @@ export function Sheet({
   children,
 }: Props) {
   const insets = useSafeAreaInsets();
-  const drop = useSharedValue(32);
-  // Reanimated skips the movement when the system asks for reduced motion.
+  const drop = useSharedValue(useReducedMotion() ? 0 : 32);
   useEffect(() => drop.set(withTiming(0, { duration: 120 })), [drop]);
   const drag = usePanGesture({
     activeOffsetY: 8,
@@ -86,7 +90,7 @@ export function Sheet({
                     role="heading"
                     aria-level={1}
                     numberOfLines={2}
-                    style={styles.fill}
+                    style={styles.title}
                   >
                     {title}
                   </AppText>
@@ -140,6 +144,7 @@ const styles = StyleSheet.create({
     backgroundColor: colour.inputEdge,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  title: { flex: 1, minWidth: 0 },
   scroll: { flexGrow: 0 },
   tight: { paddingHorizontal: gap.sm },
   roomy: { paddingHorizontal: gap.lg },
