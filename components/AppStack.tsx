@@ -13,7 +13,7 @@ import { Platform } from 'react-native';
 import { colour } from '@/constants/tokens';
 import { loadEssentials, startBackgroundWork } from '@/stores/start';
 
-import { CrashView } from './ui/CrashView';
+import { CrashView } from './CrashView';
 
 void preventAutoHideAsync();
 

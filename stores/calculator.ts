@@ -10,7 +10,6 @@ import type { CalculationSettings } from '@/lib/settings';
 import { freeUsesLeft, requirePro, spendCredit } from './billing';
 import { feel } from './feel';
 import { goTo } from './navigation';
-import { notify } from './notice';
 import { persisted } from './persisted';
 import { addRecent } from './records';
 import { useSettings } from './settings';
@@ -112,12 +111,7 @@ function createWorksheet({ type, title, load }: CatalogueEntry) {
       lastPress = { at: Date.now(), form: pressed };
       void useDraft.update({ form: pressed, shown: outcome, refused: false });
       if (!calculator.free) spendCredit();
-      addRecent(outcome).catch(() =>
-        notify({
-          tone: 'problem',
-          message: "This result could not be added to Recent. The device's storage may be full.",
-        }),
-      );
+      void addRecent(outcome);
       return 'shown';
     },
 
@@ -144,6 +138,11 @@ export function worksheetFor(entry: CatalogueEntry): Worksheet {
   const worksheet = worksheets.get(entry.type) ?? createWorksheet(entry);
   worksheets.set(entry.type, worksheet);
   return worksheet;
+}
+
+/** A stored result that breaks its screen would break it at every visit. The inputs stay, and Recent has the result. */
+export function putAwayResult(type: string): void {
+  void worksheets.get(type)?.useDraft.update({ shown: null });
 }
 
 /** Opens a saved calculation in its calculator. False when it needs a newer version of the app. */

@@ -1,14 +1,24 @@
-const PAUSE_MS = 50;
+const LONGEST_WAIT_MS = 250;
 
-/** Runs the steps one by one, with room for a tap and a frame before each. Returns how to stop. */
+/** Resolves once taps and drawing have had their turn. Safari has no idle callback. */
+export const quietMoment = (): Promise<void> =>
+  new Promise((resolve) => {
+    if (typeof requestIdleCallback === 'undefined') setTimeout(resolve);
+    else requestIdleCallback(() => resolve(), { timeout: LONGEST_WAIT_MS });
+  });
+
+/** Runs the steps one by one, starting after the next frame. Returns how to stop. */
 export function inQuietMoments(steps: (() => unknown)[]): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  function runFrom(at: number) {
-    timer = setTimeout(() => {
-      steps[at]?.();
-      if (at + 1 < steps.length) runFrom(at + 1);
-    }, PAUSE_MS);
-  }
-  runFrom(0);
-  return () => clearTimeout(timer);
+  let stopped = false;
+  const frame = requestAnimationFrame(async () => {
+    for (const step of steps) {
+      await quietMoment();
+      if (stopped) return;
+      step();
+    }
+  });
+  return () => {
+    stopped = true;
+    cancelAnimationFrame(frame);
+  };
 }

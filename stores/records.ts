@@ -8,6 +8,7 @@ import { formatCount } from '@/lib/measure/format';
 import { createRecentLists, type Recent } from '@/lib/records/recent';
 import { createRecordStore } from '@/lib/records/store';
 
+import { quietMoment } from './idle';
 import { notify } from './notice';
 
 export const stamper = { now: () => Date.now(), newId: () => randomUUID() };
@@ -15,7 +16,7 @@ export const stamper = { now: () => Date.now(), newId: () => randomUUID() };
 export const records = createRecordStore({
   ...stamper,
   storage: deviceStorage,
-  breathe: () => new Promise((resolve) => setTimeout(resolve)),
+  breathe: quietMoment,
 });
 
 /** `revision` rises with every change, so that a selector that reads `records` runs again. */

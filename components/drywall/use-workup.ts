@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { startTransition, useEffect, useState } from 'react';
 
 import type { Calculation } from '@/lib/calculators/calculation';
 import { drywall } from '@/lib/calculators/drywall';
@@ -6,6 +6,7 @@ import type { Job } from '@/lib/calculators/drywall/fields';
 import { fingerprint, planJob, type Plan } from '@/lib/calculators/drywall/plan';
 import { coverPlan, type Cover } from '@/lib/calculators/drywall/plan/cover';
 import { compareSizes, type SizeOption } from '@/lib/calculators/drywall/sizes';
+import { inQuietMoments } from '@/stores/idle';
 
 export type Hanging = { plan: Plan; planId: string; cover: Cover };
 
@@ -32,17 +33,11 @@ function workUp(calculation: Calculation): Workup | null {
 export function useWorkup(calculation: Calculation): Workup | null | undefined {
   const [workup, setWorkup] = useState<Workup | null>();
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => {
-        if (!workups.has(calculation)) workups.set(calculation, workUp(calculation));
-        setWorkup(workups.get(calculation));
-      });
-    });
-    return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
-    };
+    function work() {
+      if (!workups.has(calculation)) workups.set(calculation, workUp(calculation));
+      startTransition(() => setWorkup(workups.get(calculation)));
+    }
+    return inQuietMoments([work]);
   }, [calculation]);
   return workup;
 }

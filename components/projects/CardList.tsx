@@ -2,12 +2,14 @@ import { FlatList, type FlatListProps } from 'react-native';
 
 import { columnStyle } from '@/components/ui/Scroller';
 
+export const FIRST_CARDS = 6;
+
 /** A virtualised column of cards. It draws one screenful first, so that a long list opens as fast as a short one. */
 export function CardList<Item>(props: FlatListProps<Item>) {
   return (
     <FlatList
-      initialNumToRender={8}
-      windowSize={7}
+      initialNumToRender={FIRST_CARDS}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={columnStyle}
       {...props}

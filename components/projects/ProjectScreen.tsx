@@ -20,7 +20,7 @@ import { addCalculation, editDetails, showProjectMenu } from '@/stores/projects-
 import { endVisit } from '@/stores/projects-saving';
 
 import { CalculationRow } from './CalculationRow';
-import { CardList } from './CardList';
+import { CardList, FIRST_CARDS } from './CardList';
 import { OrderCard } from './OrderCard';
 import { projectSummary } from './ProjectRow';
 import { RecordsGate } from './RecordsGate';
@@ -70,6 +70,8 @@ function Contents({ project }: { project: Project }) {
       keyExtractor={({ id }) => id}
       renderItem={renderRow}
       style={styles.half}
+      // On a phone the order list takes most of the first screenful.
+      initialNumToRender={sideBySide ? FIRST_CARDS : 2}
       ListHeaderComponent={
         <View style={styles.header}>
           {!sideBySide && overview}

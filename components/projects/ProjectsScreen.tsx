@@ -16,7 +16,7 @@ import { useProjectList, useProjects } from '@/stores/projects';
 import { createProject } from '@/stores/projects-menus';
 import { pick } from '@/stores/prompts';
 
-import { CardList } from './CardList';
+import { CardList, FIRST_CARDS } from './CardList';
 import { ProjectRow } from './ProjectRow';
 import { RecordsGate } from './RecordsGate';
 
@@ -98,7 +98,8 @@ export function ProjectsScreen() {
   useEffect(() => void useProjectList.load(), []);
   const [typed, setTyped] = useState('');
   const [chosenShelf, setShelf] = useState<'active' | 'archived'>('active');
-  const query = useDeferredValue(typed).trim();
+  const query = typed.trim();
+  const caughtUp = useDeferredValue(query) === query;
   const archived = projects.filter((project) => project.archived).length;
   const shelf = archived ? chosenShelf : 'active';
 
@@ -166,7 +167,8 @@ export function ProjectsScreen() {
     >
       <RecordsGate>
         <CardList
-          data={found}
+          // A keystroke redraws only the rows in sight.
+          data={caughtUp ? found : found.slice(0, FIRST_CARDS)}
           keyExtractor={({ project }) => project.id}
           renderItem={renderRow}
           ListHeaderComponent={header}

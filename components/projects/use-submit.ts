@@ -1,5 +1,5 @@
 import { useNavigation } from 'expo-router';
-import { useRef, useState } from 'react';
+import { startTransition, useRef, useState } from 'react';
 
 import { causeOf } from '@/lib/failure';
 import { feel } from '@/stores/feel';
@@ -16,7 +16,8 @@ export function useSubmit() {
   async function submit(write: () => unknown): Promise<void> {
     if (running.current) return;
     running.current = true;
-    setBusy(true);
+    // Most writes are done before a spinner could be drawn, and must not wait for it.
+    startTransition(() => setBusy(true));
     setFailure(undefined);
     try {
       await write();

@@ -4,7 +4,7 @@ import { parseJson, readEntry, type Entry } from './entry';
 import { cursorKey, readCursor, recordPrefix, setAsideKey, type Profile } from './profiles';
 
 /** Few enough to check within a frame or two on a slow phone. */
-const BATCH = 50;
+const BATCH = 25;
 
 export const asPending = (entry: Entry): Entry => ({
   ...entry,

@@ -1,18 +1,21 @@
-import { router, type ErrorBoundaryProps } from 'expo-router';
+import { router, useLocalSearchParams, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour } from '@/constants/tokens';
+import { putAwayResult } from '@/stores/calculator';
 import { reportError } from '@/stores/diagnostics';
 
-import { Button } from './Button';
-import { EmptyView } from './EmptyView';
+import { Button } from './ui/Button';
+import { EmptyView } from './ui/EmptyView';
 
 /** In place of a screen that threw. Inputs live in stores and on the device, so none go with it. */
 export function CrashView({ error, retry }: ErrorBoundaryProps) {
+  const { type } = useLocalSearchParams<{ type?: string }>();
   useEffect(() => void reportError(error), [error]);
 
   function goHome() {
+    if (type) putAwayResult(type);
     router.dismissTo('/');
     void retry();
   }
