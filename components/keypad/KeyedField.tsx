@@ -98,7 +98,7 @@ export function KeyedField({
           style={[
             wellStyles.well,
             styles.well,
-            { flexBasis: 104 * textScale() },
+            { flexBasis: 88 * textScale() },
             Boolean(error) && wellStyles.wrong,
             keypadHeight !== false && { borderColor: accent, backgroundColor: wash(accent) },
           ]}

@@ -36,7 +36,8 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 const PNG = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
 let link;
 
-const previewHtml = async () => (await screen.findByTestId('pdf-preview')).props.source.html;
+const shownHtml = () => screen.getByTestId('pdf-preview').props.source.html;
+const previewHtml = () => waitFor(shownHtml);
 
 beforeAll(async () => {
   const wall = calculate('studs', { length: 20, corners: 2, openings: 1 });
@@ -58,8 +59,8 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
   await openApp('/settings');
   await fireEvent.changeText(await screen.findByTestId('setting-companyName'), 'Ridgeline Builders');
   await act(async () => router.push(link));
-  await waitFor(async () =>
-    expect(await previewHtml()).toMatch(/Ridgeline Builders[^]*North wall[^]*27 studs/),
+  await waitFor(() =>
+    expect(shownHtml()).toMatch(/Ridgeline Builders[^]*North wall[^]*27 studs/),
   );
   await tap('pdf-share');
 
