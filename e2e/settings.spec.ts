@@ -27,11 +27,11 @@ test('each setting survives a restart and takes effect in the next calculation',
   await keyIn(page, 'paintCoverage', '400');
   await keyIn(page, 'blocksPerMortarBag', '35');
   await keyIn(page, 'bricksPerMortarBag', '125');
-  for (const id of ['fractionDenom-8', 'bagLb-60', 'haptics', 'diagnostics'])
+  for (const id of ['fractionDenom-8', 'bagLb-60', 'vibration', 'diagnostics'])
     await page.getByTestId(`setting-${id}`).click();
 
   await page.reload();
-  await expect(page.getByTestId('setting-haptics')).not.toBeChecked();
+  await expect(page.getByTestId('setting-vibration')).not.toBeChecked();
   await expect(page.getByTestId('setting-diagnostics')).not.toBeChecked();
 
   for (const [type, fields, shown] of [

@@ -25,7 +25,7 @@ export type CalculationSettings = v.InferOutput<typeof CalculationSettings>;
 export const Settings = v.looseObject({
   ...CalculationSettings.entries,
   diagnostics: v.optional(v.boolean(), true),
-  haptics: v.optional(v.boolean(), true),
+  vibration: v.optional(v.boolean(), true),
 });
 export type Settings = v.InferOutput<typeof Settings>;
 

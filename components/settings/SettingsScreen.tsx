@@ -15,7 +15,7 @@ import { SettingsGroup } from './SettingsGroup';
 
 type Row = { icon: IconName; title: string; detail: string };
 
-function SwitchRow({ name, ...row }: Row & { name: 'haptics' | 'diagnostics' }) {
+function SwitchRow({ name, ...row }: Row & { name: 'vibration' | 'diagnostics' }) {
   const value = useSettings((settings) => settings[name]);
   const toggle = (
     <Toggle
@@ -79,7 +79,7 @@ export function SettingsScreen() {
 
       <SettingsGroup title="This device">
         <SwitchRow
-          name="haptics"
+          name="vibration"
           icon="pulse-outline"
           title="Haptics"
           detail="Feel each key through a glove"
