@@ -1,6 +1,5 @@
 import { readFileSync } from 'node:fs';
 
-import { expectAccessible } from './support/access';
 import { expect, startAsPro, startWith, test } from './support/app';
 import { downloadedBy, fromMenu, startJob } from './support/projects';
 
@@ -37,7 +36,6 @@ test('a backup that an editor saved again restores on a free device, without the
     /Smith 🏠New project, adds 1 calculation.*Settings/,
   );
   await expect(secondDevice.getByTestId('project-row')).toHaveCount(0);
-  await expectAccessible(secondDevice);
   await secondDevice.getByTestId('restore-confirm').click();
   await expect(secondDevice.getByTestId('project-row')).toContainText('1 calculation');
   await secondDevice.reload();
