@@ -1,4 +1,4 @@
-const LONGEST_WAIT_MS = 250;
+const LONGEST_WAIT_MS = 1000;
 
 /** Resolves once taps and drawing have had their turn. Safari has no idle callback. */
 export const quietMoment = (): Promise<void> =>

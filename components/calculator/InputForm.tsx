@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AfterPaint } from '@/components/ui/AfterPaint';
@@ -17,6 +17,8 @@ import { useSettings } from '@/stores/settings';
 import { FieldGrid } from './FieldGrid';
 import { FieldInput } from './FieldInput';
 import { useFormActions, useFormState } from './form-context';
+
+const FIRST_FIELDS = 6;
 
 type Named = [name: string, field: Field];
 
@@ -81,6 +83,8 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
   const inFold = (fold: string | undefined) => shown.filter(([, field]) => field.fold === fold);
   const folds = [...new Set(shown.flatMap(([, field]) => field.fold ?? []))];
   const fieldOf = (path: string) => fields[path.split('.')[0] ?? ''];
+  // The first screenful is drawn first.
+  const drawn = useDeferredValue(Infinity, FIRST_FIELDS);
   const offered = presets.filter((preset) => preset.when?.(form) ?? true);
 
   return (
@@ -89,7 +93,7 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
       {offered.length > 0 && <Presets presets={offered} />}
       <Card>
         {views.AboveInputs && <views.AboveInputs />}
-        <Fields fields={inFold(undefined)} />
+        <Fields fields={inFold(undefined).slice(0, drawn)} />
         {/* A link can give a bad value to a field that has no control here. */}
         {errors
           .filter(({ path }) => fieldOf(path)?.hidden)
