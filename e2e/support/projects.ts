@@ -20,6 +20,7 @@ export async function startJob(page, project, rooms) {
   }
   await page.goto('/projects');
   await page.getByTestId('project-row').filter({ hasText: project }).click();
+  await expect(page.getByTestId('order-list')).toBeVisible();
 }
 
 /** Picks from the menu of the row that has this text. */
