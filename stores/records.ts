@@ -13,10 +13,13 @@ import { notify } from './notice';
 
 export const stamper = { now: () => Date.now(), newId: () => randomUUID() };
 
+/** Whether a screen is waiting for the records. Until one is, they load only in quiet moments. */
+let awaited = false;
+
 export const records = createRecordStore({
   ...stamper,
   storage: deviceStorage,
-  breathe: quietMoment,
+  breathe: () => (awaited ? new Promise((resolve) => setTimeout(resolve)) : quietMoment()),
 });
 
 /** `revision` rises with every change, so that a selector that reads `records` runs again. */
@@ -36,8 +39,13 @@ records.subscribe(() => {
 });
 
 /** Never rejects: a failure shows as the status, and calling again retries. */
-export const loadRecords = (): Promise<void> =>
+export const preloadRecords = (): Promise<void> =>
   records.load().catch(() => useRecords.setState({ status: 'failed' }));
+
+export function loadRecords(): Promise<void> {
+  awaited = true;
+  return preloadRecords();
+}
 
 const recentLists = createRecentLists({ ...stamper, storage: deviceStorage });
 const useRecentLists = create<Partial<Record<string, Recent[]>>>(() => ({}));

@@ -3,7 +3,7 @@ import { onWake } from '@/lib/device/network';
 import { checkEntitlement, useBilling } from './billing';
 import { useFavourites } from './favourites';
 import { inQuietMoments } from './idle';
-import { loadRecords } from './records';
+import { preloadRecords } from './records';
 import { useSettings } from './settings';
 import { startSync } from './sync';
 
@@ -17,7 +17,7 @@ export function startBackgroundWork(): () => void {
     inQuietMoments([
       checkEntitlement,
       () => stops.push(onWake(() => void checkEntitlement())),
-      loadRecords,
+      preloadRecords,
       () => stops.push(startSync()),
     ]),
   ];
