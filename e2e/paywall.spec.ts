@@ -23,6 +23,8 @@ test('acceptance check 6: at the free limit Calculate opens the Paywall, and fra
   await expect(page.getByTestId('paywall')).toContainText('sandbox and charge nothing');
   await expectAccessible(page);
   await page.getByTestId('paywall-close').click();
+  // The browser's own step back would cancel a navigation begun before it.
+  await expect(page).toHaveURL(/calc\/drywall/);
   await calculate(page, 'fraction', { mode: 'toFraction', decimal: '35.99' });
   await expect(page.getByTestId('result-primary')).toHaveText("3'");
 });
