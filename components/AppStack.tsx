@@ -11,7 +11,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { colour } from '@/constants/tokens';
-import { loadEssentials, startBackgroundWork } from '@/stores/start';
+import { loadEssentials, startBackgroundWork } from '@/stores/app/start';
 
 import { CrashView } from './CrashView';
 

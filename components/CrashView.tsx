@@ -3,8 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour } from '@/constants/tokens';
-import { putAwayResult } from '@/stores/calculator';
-import { reportError } from '@/stores/diagnostics';
+import { putAwayResult } from '@/stores/calculator/worksheet';
+import { reportError } from '@/stores/app/diagnostics';
 
 import { Button } from './ui/Button';
 import { EmptyView } from './ui/EmptyView';

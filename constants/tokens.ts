@@ -30,9 +30,9 @@ export const categoryColour: Record<Category, string> = {
 };
 
 /** An accent at about 10%, for fills. */
-export const wash = (accent: string): string => `${accent}1A`;
+export const tintedFill = (accent: string): string => `${accent}1A`;
 /** An accent at about 25%, for borders. */
-export const outline = (accent: string): string => `${accent}40`;
+export const tintedEdge = (accent: string): string => `${accent}40`;
 
 export const gap = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32, page: 48 } as const;
 export const corner = { small: 8, button: 12, tile: 16, panel: 24, pill: 999 } as const;

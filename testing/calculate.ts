@@ -1,5 +1,5 @@
 import { findCalculator } from '@/lib/calculators/catalogue';
-import { formFromLink } from '@/lib/calculators/link';
+import { formFromLink } from '@/lib/forms/link';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 /** Runs a calculator on link fields, such as `{ length: "12'", 'walls.0.height': 8 }`. */

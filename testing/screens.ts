@@ -1,7 +1,7 @@
 import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { checked } from '@/lib/billing/entitlement';
-import { useBilling, useSandbox } from '@/stores/billing';
+import { useBilling, useSandbox } from '@/stores/account/billing';
 
 /** Renders the whole app at a link. Stores and storage last for the whole test file. */
 export async function openApp(link = '/') {

@@ -4,9 +4,9 @@ import { getItemAsync } from 'expo-secure-store';
 import { Platform } from 'react-native';
 
 import { backend } from '@/lib/device/backend';
-import { isPro } from '@/stores/billing';
-import { reportError } from '@/stores/diagnostics';
-import { useSettings } from '@/stores/settings';
+import { isPro } from '@/stores/account/billing';
+import { reportError } from '@/stores/app/diagnostics';
+import { useSettings } from '@/stores/app/settings';
 import { openApp, tap } from '@/testing/screens';
 
 // axios gets no replies under these presets; lib/sync/engine.test.ts runs it against the server.

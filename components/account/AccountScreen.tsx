@@ -6,11 +6,11 @@ import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
 import { colour } from '@/constants/tokens';
 import { explainFailure } from '@/lib/account/server-error';
-import { formatWhen } from '@/lib/when';
-import { account, loadAccount, useAccount } from '@/stores/account';
-import { entitlement, isPro, useBilling } from '@/stores/billing';
-import { goTo } from '@/stores/navigation';
-import { notify } from '@/stores/notice';
+import { formatDateOrTime } from '@/lib/dates';
+import { account, loadAccount, useAccount } from '@/stores/account/account';
+import { entitlement, isPro, useBilling } from '@/stores/account/billing';
+import { goTo } from '@/stores/app/navigation';
+import { notify } from '@/stores/app/notice';
 
 import { CredentialsForm } from './CredentialsForm';
 
@@ -29,7 +29,9 @@ function SignedIn({ email }: { email: string }) {
           icon="ribbon-outline"
           title={pro ? `Pro, ${plan}` : 'Free plan'}
           detail={
-            expiresAt === null ? undefined : `${pro ? 'Paid until' : 'Pro ended'}: ${formatWhen(expiresAt)}`
+            expiresAt === null
+              ? undefined
+              : `${pro ? 'Paid until' : 'Pro ended'}: ${formatDateOrTime(expiresAt)}`
           }
           testID="account-plan"
         />

@@ -2,7 +2,7 @@ import { LoginRequest, RegisterRequest } from '@calc/contract';
 import { type ComponentProps, useRef } from 'react';
 
 import type { TextInputHandle } from '@/components/ui/TextField';
-import { account } from '@/stores/account';
+import { account } from '@/stores/account/account';
 
 import { EmailField, forgetTypedEmail, knownEmail, PasswordField } from './fields';
 import { FormCard } from './FormCard';

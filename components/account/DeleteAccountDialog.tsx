@@ -7,9 +7,9 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Dialog } from '@/components/ui/Dialog';
 import type { Session } from '@/lib/account/account';
-import { account, useAccount } from '@/stores/account';
-import { goBack } from '@/stores/navigation';
-import { notify } from '@/stores/notice';
+import { account, useAccount } from '@/stores/account/account';
+import { goBack } from '@/stores/app/navigation';
+import { notify } from '@/stores/app/notice';
 
 import { PasswordField } from './fields';
 import { useForm } from './use-form';

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Frame } from '@/components/ui/Frame';
 import { TextField } from '@/components/ui/TextField';
-import { askForResetCode, resetPassword } from '@/stores/account';
-import { notify } from '@/stores/notice';
+import { askForResetCode, resetPassword } from '@/stores/account/account';
+import { notify } from '@/stores/app/notice';
 
 import { EmailField, forgetTypedEmail, knownEmail, PasswordField } from './fields';
 import { FormCard } from './FormCard';

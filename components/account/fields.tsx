@@ -3,7 +3,7 @@ import { type ComponentProps, useState } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
 import { TextField } from '@/components/ui/TextField';
-import { useAccount } from '@/stores/account';
+import { useAccount } from '@/stores/account/account';
 
 type Props = Omit<ComponentProps<typeof TextField>, 'label'>;
 

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { act, screen, waitFor } from 'expo-router/testing-library';
 import { BackHandler, Platform } from 'react-native';
 
-import { useBilling } from '@/stores/billing';
+import { useBilling } from '@/stores/account/billing';
 import { openApp, tap, tapKeys } from '@/testing/screens';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

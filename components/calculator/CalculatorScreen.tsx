@@ -2,15 +2,15 @@ import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
 
 import { NotFoundView } from '@/components/ui/NotFoundView';
-import { findCalculator, type CatalogueEntry } from '@/lib/calculators/catalogue';
-import { formFromLink, type LinkParams } from '@/lib/calculators/link';
-import { worksheetFor } from '@/stores/calculator';
+import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
+import { formFromLink, type LinkParams } from '@/lib/forms/link';
+import { worksheetFor } from '@/stores/calculator/worksheet';
 
 import { WorksheetView } from './WorksheetView';
 
 /** Shows the calculator once its draft has been read and any link has taken the draft's place. */
-function OpenCalculator({ entry, params }: { entry: CatalogueEntry; params: LinkParams }) {
-  const worksheet = worksheetFor(entry);
+function OpenCalculator({ item, params }: { item: CatalogueItem; params: LinkParams }) {
+  const worksheet = worksheetFor(item);
   const navigation = useNavigation<{ setParams: (params: LinkParams) => void }>();
   const linked = useMemo(() => formFromLink(worksheet.calculator.fields, params), [params, worksheet]);
   const [ready, setReady] = useState(worksheet.useDraft.isLoaded() && !linked);
@@ -27,13 +27,13 @@ function OpenCalculator({ entry, params }: { entry: CatalogueEntry; params: Link
     });
   }, [linked, navigation, params, worksheet]);
 
-  return ready ? <WorksheetView entry={entry} worksheet={worksheet} /> : null;
+  return ready ? <WorksheetView item={item} worksheet={worksheet} /> : null;
 }
 
 export function CalculatorScreen() {
   const given = JSON.stringify(useLocalSearchParams());
   // The router hands out a new object on every render.
   const params = useMemo((): LinkParams => JSON.parse(given), [given]);
-  const entry = findCalculator(String(params.type));
-  return entry ? <OpenCalculator key={entry.type} entry={entry} params={params} /> : <NotFoundView />;
+  const item = findCalculator(String(params.type));
+  return item ? <OpenCalculator key={item.type} item={item} params={params} /> : <NotFoundView />;
 }

@@ -7,16 +7,16 @@ import { Chip } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
 import { Labelled } from '@/components/ui/Labelled';
 import { gap } from '@/constants/tokens';
-import type { Preset } from '@/lib/calculators/definition';
+import type { Preset } from '@/lib/calculation/definition';
 import { describeField } from '@/lib/calculators/describe';
-import type { Field, Form } from '@/lib/calculators/fields';
-import { activeFields, itemsAt, textAt } from '@/lib/calculators/form';
+import type { Field, Form } from '@/lib/forms/fields';
+import { activeFields, itemsAt, textAt } from '@/lib/forms/form';
 import type { CalculationSettings } from '@/lib/settings';
-import { useSettings } from '@/stores/settings';
+import { useSettings } from '@/stores/app/settings';
 
-import { FieldGrid } from './FieldGrid';
-import { FieldInput } from './FieldInput';
-import { useFormActions, useFormState } from './form-context';
+import { FieldGrid } from '@/components/form/FieldGrid';
+import { FieldInput } from '@/components/form/FieldInput';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 
 const FIRST_FIELDS = 6;
 

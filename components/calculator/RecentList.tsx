@@ -6,11 +6,11 @@ import { Heading } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { colour, gap } from '@/constants/tokens';
-import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
+import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { briefInputs } from '@/lib/calculators/describe';
 import type { Recent } from '@/lib/records/recent';
-import { formatWhen } from '@/lib/when';
-import { useRecent } from '@/stores/records';
+import { formatDateOrTime } from '@/lib/dates';
+import { useRecent } from '@/stores/projects/records';
 
 const FIRST_FEW = 3;
 const NONE: Recent[] = [];
@@ -18,7 +18,7 @@ const NONE: Recent[] = [];
 type Props = { type: string; onRestore: (calculation: Calculation) => void };
 
 export function RecentList({ type, onRestore }: Props) {
-  // Never ahead of the form or a new result.
+  // Drawn last, so that it never delays the form or a result.
   return <Rows recent={useDeferredValue(useRecent(type), NONE)} onRestore={onRestore} />;
 }
 
@@ -34,7 +34,7 @@ const Rows = memo(function Rows({ recent, onRestore }: { recent: Recent[] } & Pi
           testID="recent-row"
           title={briefInputs(calculation)}
           quantity={goldQuantity(calculation)}
-          detail={formatWhen(createdAt)}
+          detail={formatDateOrTime(createdAt)}
           mark={<Icon name="refresh-outline" tint={colour.muted} />}
           onPress={() => onRestore(calculation)}
         />

@@ -2,7 +2,7 @@ import { setStringAsync } from 'expo-clipboard';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SaveToProjectButton } from '@/components/projects/SaveToProjectButton';
+import { SaveToProjectButton } from '@/components/saving/SaveToProjectButton';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -10,14 +10,14 @@ import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { Card, Heading, ValueRow } from '@/components/ui/Card';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
-import { colour, gap, outline, size, typeSize } from '@/constants/tokens';
-import { goldQuantity, type Calculation } from '@/lib/calculators/calculation';
+import { colour, gap, tintedEdge, size, typeSize } from '@/constants/tokens';
+import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { copyText } from '@/lib/calculators/describe';
 import { speak } from '@/lib/measure/speak';
-import { notify } from '@/stores/notice';
+import { notify } from '@/stores/app/notice';
 
 import type { ResultViewProps } from './deep-views';
-import { useFormActions } from './form-context';
+import { useFormActions } from '@/components/form/form-context';
 import { Summary } from './Summary';
 
 async function copy(calculation: Calculation): Promise<void> {
@@ -107,7 +107,7 @@ export const ResultPanel = memo(function ResultPanel({
 
   return (
     <View ref={panel} collapsable={false} testID="result-panel" style={styles.panel}>
-      <Card style={!stale && { borderColor: outline(accent) }}>
+      <Card style={!stale && { borderColor: tintedEdge(accent) }}>
         {stale && (
           <Callout
             testID="result-stale"

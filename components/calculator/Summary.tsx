@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colour, corner, gap } from '@/constants/tokens';
-import type { Calculation, Row } from '@/lib/calculators/calculation';
+import type { Calculation, Row } from '@/lib/calculation/calculation';
 import { textScale } from '@/lib/device/text-scale';
 
 export function Figures({ figures }: { figures: Row[] }) {

@@ -8,20 +8,20 @@ import { Frame } from '@/components/ui/Frame';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
 import { categoryColour, gap, size } from '@/constants/tokens';
-import type { Calculation } from '@/lib/calculators/calculation';
-import type { CatalogueEntry } from '@/lib/calculators/catalogue';
-import { isKeyed } from '@/lib/calculators/fields';
-import { fieldAt, fillForm, keypadRun, labelAt, textAt } from '@/lib/calculators/form';
+import type { Calculation } from '@/lib/calculation/calculation';
+import type { CatalogueItem } from '@/lib/calculators/catalogue';
+import { isKeyed } from '@/lib/forms/fields';
+import { fieldAt, fillForm, nextKeyFields, labelAt, textAt } from '@/lib/forms/form';
 import { textScale } from '@/lib/device/text-scale';
-import { freeUsesLeft, isPro, useBilling } from '@/stores/billing';
-import type { Worksheet } from '@/stores/calculator';
-import { inQuietMoments } from '@/stores/idle';
-import { openKeypad } from '@/stores/keypad';
-import { notify } from '@/stores/notice';
-import { useSettings } from '@/stores/settings';
+import { freeUsesLeft, isPro, useBilling } from '@/stores/account/billing';
+import type { Worksheet } from '@/stores/calculator/worksheet';
+import { runWhenIdle } from '@/stores/app/idle';
+import { openKeypad } from '@/stores/app/keypad';
+import { notify } from '@/stores/app/notice';
+import { useSettings } from '@/stores/app/settings';
 
 import { viewsFor } from './deep-views';
-import { FormActionsContext, FormStateContext, type FormActions } from './form-context';
+import { FormActionsContext, FormStateContext, type FormActions } from '@/components/form/form-context';
 import { InputForm } from './InputForm';
 import { RecentList } from './RecentList';
 import { ResultPanel } from './ResultPanel';
@@ -47,12 +47,12 @@ function InputColumn({ fresh, ...rest }: ViewProps & { fresh: boolean }) {
   return <View {...rest} ref={column} collapsable={false} />;
 }
 
-type Props = { entry: CatalogueEntry; worksheet: Worksheet };
+type Props = { item: CatalogueItem; worksheet: Worksheet };
 
-export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: Props) {
+export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Props) {
   const { calculator, useDraft } = worksheet;
   const { fields } = calculator;
-  const accent = categoryColour[entry.category];
+  const accent = categoryColour[item.category];
   const { form, shown, refused, savedId } = useDraft();
   const settings = useSettings();
   const sideBySide = useWindowDimensions().width >= size.tablet * textScale();
@@ -73,7 +73,7 @@ export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: P
     [worksheet],
   );
 
-  useEffect(() => inQuietMoments(warmUpKeypad()), []);
+  useEffect(() => runWhenIdle(warmUpKeypad()), []);
 
   function clear() {
     const before = useDraft.getState();
@@ -84,10 +84,10 @@ export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: P
   const actions = useMemo<FormActions>(
     () => ({
       fields,
-      views: viewsFor(entry.type),
+      views: viewsFor(item.type),
       edit: worksheet.edit,
-      adopt: worksheet.adopt,
-      openField(path, run = keypadRun(fields, worksheet.filled(), path)) {
+      applyResultChoice: worksheet.applyResultChoice,
+      openField(path, run = nextKeyFields(fields, worksheet.filled(), path)) {
         const filled = worksheet.filled();
         const stops = run.flatMap((id) => {
           const field = fieldAt(fields, id);
@@ -103,7 +103,7 @@ export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: P
         openKeypad({ accent, stops, finish: { label: 'Calculate', run: calculate } }, run.indexOf(path));
       },
     }),
-    [accent, calculate, entry.type, fields, worksheet],
+    [accent, calculate, item.type, fields, worksheet],
   );
   const state = useMemo(
     () => ({
@@ -123,7 +123,7 @@ export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: P
 
   return (
     <Frame
-      title={entry.title}
+      title={item.title}
       accent={accent}
       action={<IconButton testID="clear" icon="trash-outline" label="Clear the inputs" onPress={clear} />}
       footer={<CalculateButton free={calculator.free} onPress={calculate} />}
@@ -140,14 +140,14 @@ export const WorksheetView = memo(function WorksheetView({ entry, worksheet }: P
               ) : (
                 sideBySide && (
                   <EmptyView
-                    icon={entry.icon}
+                    icon={item.icon}
                     headline="The answer shows here"
                     hint="Enter the measurements and press Calculate."
                   />
                 )
               )}
               {!sideBySide && wide}
-              <RecentList type={entry.type} onRestore={restore} />
+              <RecentList type={item.type} onRestore={restore} />
             </View>
           </View>
           {sideBySide && wide}

@@ -2,12 +2,12 @@ import type { ComponentType } from 'react';
 
 import { drywallViews } from '@/components/drywall/views';
 import { rightAngleViews } from '@/components/right-angle/views';
-import type { Calculation } from '@/lib/calculators/calculation';
+import type { Calculation } from '@/lib/calculation/calculation';
 import type { CalculatorType } from '@/lib/calculators/catalogue';
 
 export type ResultViewProps = {
   calculation: Calculation;
-  /** The inputs have changed since, so `adopt` does nothing and its controls should be disabled. */
+  /** The inputs have changed since, so `applyResultChoice` does nothing and its controls should be disabled. */
   stale: boolean;
 };
 

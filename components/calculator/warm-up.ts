@@ -1,17 +1,17 @@
 import { CATALOGUE } from '@/lib/calculators/catalogue';
-import { worksheetFor } from '@/stores/calculator';
-import { useSettings } from '@/stores/settings';
+import { worksheetFor } from '@/stores/calculator/worksheet';
+import { useSettings } from '@/stores/app/settings';
 
 import { CalculatorScreen } from './CalculatorScreen';
 import { viewsFor } from './deep-views';
 
-/** Steps for Home's quiet moments, which leave a tap on a tile nothing to do but draw. */
+/** Loads the calculators while Home is idle, so that a tap on a tile only has to draw. */
 export const warmUpCalculators = (): (() => unknown)[] => [
-  // A module runs when it is first named.
+  // With inline requires, naming an import loads it.
   () => CalculatorScreen,
-  ...CATALOGUE.map((entry) => async () => {
-    const { useDraft, errorsIn } = worksheetFor(entry);
-    viewsFor(entry.type);
+  ...CATALOGUE.map((item) => async () => {
+    const { useDraft, errorsIn } = worksheetFor(item);
+    viewsFor(item.type);
     await useDraft.load();
     errorsIn(useDraft.getState().form, false, useSettings.getState());
   }),

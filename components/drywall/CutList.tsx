@@ -5,7 +5,7 @@ import Svg, { G, Rect } from 'react-native-svg';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { DrawingLabel } from '@/components/ui/DrawingLabel';
+import { DrawingLabel } from '@/components/drawing/DrawingLabel';
 import { Fold } from '@/components/ui/Fold';
 import { colour, gap } from '@/constants/tokens';
 import { boardName, SHEETS } from '@/lib/calculators/drywall/boards';
@@ -13,12 +13,12 @@ import type { Plan, Sheet } from '@/lib/calculators/drywall/plan';
 import { fitLabel } from '@/lib/calculators/drywall/plan/labels';
 import { INCH } from '@/lib/calculators/drywall/plan/surfaces';
 import { formatAmount, formatCount } from '@/lib/measure/format';
-import { changeTicks } from '@/stores/cut-ticks';
-import { notify } from '@/stores/notice';
+import { changeTicks } from '@/stores/calculator/cut-ticks';
+import { notify } from '@/stores/app/notice';
 
 import { PieceRow, useTicked } from './PieceRow';
 import { projection } from './shapes';
-import { ShowMore } from './ShowMore';
+import { ShowMore } from '@/components/ui/ShowMore';
 
 const SCALE = 1.2 / INCH;
 

@@ -1,8 +1,8 @@
-import { FieldGrid } from '@/components/calculator/FieldGrid';
+import { FieldGrid } from '@/components/form/FieldGrid';
 import { Button } from '@/components/ui/Button';
 import { describeExtra } from '@/lib/calculators/drywall/item-text';
 
-import { ItemFields, ItemList, useItemList } from './ItemList';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 
 export function ExtraList() {
   const list = useItemList('extras');

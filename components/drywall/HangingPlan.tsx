@@ -1,7 +1,7 @@
 import { memo, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormActions, useFormState } from '@/components/calculator/form-context';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
@@ -10,14 +10,14 @@ import type { ViewHandle } from '@/components/ui/Touch';
 import { gap } from '@/constants/tokens';
 import { measureCounted } from '@/lib/calculators/drywall/edits';
 import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
-import { itemsAt } from '@/lib/calculators/form';
+import { itemsAt } from '@/lib/forms/form';
 import { formatCount } from '@/lib/measure/format';
-import { useCutTicks } from '@/stores/cut-ticks';
+import { useCutTicks } from '@/stores/calculator/cut-ticks';
 
 import { CutList } from './CutList';
 import { toOpening, toPlan } from './jumps';
 import { SurfacePlans } from './SurfacePlans';
-import type { Hanging } from './use-workup';
+import type { Hanging } from './use-room-plan';
 
 function Unplaced({ count, stale }: { count: number; stale: boolean }) {
   const { edit } = useFormActions();

@@ -1,14 +1,14 @@
-import { FieldGrid } from '@/components/calculator/FieldGrid';
-import { useFormActions, useFormState } from '@/components/calculator/form-context';
+import { FieldGrid } from '@/components/form/FieldGrid';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
 import { centredPosition, OPENING_PRESETS, wallForms, wallOf } from '@/lib/calculators/drywall/edits';
 import { describeOpening, wallLabel } from '@/lib/calculators/drywall/item-text';
-import type { Form } from '@/lib/calculators/fields';
-import { pick } from '@/stores/prompts';
+import type { Form } from '@/lib/forms/fields';
+import { pick } from '@/stores/app/prompts';
 
-import { ItemFields, ItemList, useItemList } from './ItemList';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { toOpening } from './jumps';
 import { WallSketch } from './WallSketch';
 

@@ -5,11 +5,11 @@ import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
-import { colour, corner, gap, outline } from '@/constants/tokens';
+import { colour, corner, gap, tintedEdge } from '@/constants/tokens';
 import type { Piece } from '@/lib/calculators/drywall/plan';
 import { cutNotes, sizeOf } from '@/lib/calculators/drywall/plan/wording';
-import { changeTicks, ticksOn, useCutTicks } from '@/stores/cut-ticks';
-import { feel } from '@/stores/feel';
+import { changeTicks, ticksOn, useCutTicks } from '@/stores/calculator/cut-ticks';
+import { vibrate } from '@/stores/app/vibrate';
 
 export function useTicked(planId: string): ReadonlySet<string> {
   const letters = useCutTicks((ticks) => ticksOn(ticks, planId));
@@ -27,7 +27,7 @@ export const PieceRow = memo(function PieceRow({ piece, planId, ticked, by }: Pr
   const notes = [...(piece.narrow ? ['Narrow rip'] : []), ...cutNotes(piece)];
 
   function flip() {
-    feel('choice');
+    vibrate('choice');
     void changeTicks(planId, (letters) =>
       letters.includes(letter) ? letters.filter((other) => other !== letter) : [...letters, letter],
     );
@@ -41,7 +41,7 @@ export const PieceRow = memo(function PieceRow({ piece, planId, ticked, by }: Pr
       onPress={flip}
       style={styles.row}
     >
-      <View style={[styles.badge, { borderColor: outline(accent) }]}>
+      <View style={[styles.badge, { borderColor: tintedEdge(accent) }]}>
         <AppText variant="strong">{letter}</AppText>
       </View>
       <View style={styles.words}>

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import type { ResultViewProps } from '@/components/calculator/deep-views';
-import { useFormActions } from '@/components/calculator/form-context';
+import { useFormActions } from '@/components/form/form-context';
 import { Summary } from '@/components/calculator/Summary';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
@@ -16,10 +16,10 @@ import { totalSheets } from '@/lib/calculators/drywall/takeoff';
 import { formatCount } from '@/lib/measure/format';
 
 import { toPlan } from './jumps';
-import { hasPlan, useWorkup } from './use-workup';
+import { hasPlan, useRoomPlan } from './use-room-plan';
 
 function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
-  const { adopt } = useFormActions();
+  const { applyResultChoice } = useFormActions();
   const { shortages, topUp, waste } = cover;
   const message = shortageText(cover);
   useAnnouncement(message);
@@ -31,7 +31,7 @@ function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
           label={`Add ${formatCount(totalSheets(shortages), 'sheet')}`}
           grow
           disabled={stale}
-          onPress={() => adopt(topUp)}
+          onPress={() => applyResultChoice(topUp)}
         />
         {waste !== null && (
           <Button
@@ -39,7 +39,7 @@ function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
             label={`Use ${waste}% waste`}
             grow
             disabled={stale}
-            onPress={() => adopt({ waste: String(waste) })}
+            onPress={() => applyResultChoice({ waste: String(waste) })}
           />
         )}
       </ButtonRow>
@@ -50,7 +50,7 @@ function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
 /** Under the gold number: what the hanging plan takes, and how to cover it when the order falls short. */
 export function PlanCount({ calculation, stale }: ResultViewProps) {
   const accent = useAccent();
-  const workup = useWorkup(calculation);
+  const workup = useRoomPlan(calculation);
   const cover = workup?.calculation === calculation ? workup.hanging?.cover : undefined;
   const text = cover ? countText(cover) : 'Laying out the sheets…';
   return (

@@ -1,25 +1,25 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormActions } from '@/components/calculator/form-context';
+import { useFormActions } from '@/components/form/form-context';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touch } from '@/components/ui/Touch';
-import { colour, corner, gap, wash } from '@/constants/tokens';
+import { colour, corner, gap, tintedFill } from '@/constants/tokens';
 import { SHEETS } from '@/lib/calculators/drywall/boards';
-import type { Job } from '@/lib/calculators/drywall/fields';
+import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { SizeOption } from '@/lib/calculators/drywall/sizes';
 import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-type Props = { job: Job; sizes: SizeOption[]; disabled: boolean };
+type Props = { job: RoomInput; sizes: SizeOption[]; disabled: boolean };
 
 const HEADINGS = ['Size', 'Sheets', 'Left over\nsq ft', 'Joints\nft'];
 
 export const SizeTable = memo(function SizeTable({ job, sizes, disabled }: Props) {
-  const { adopt } = useFormActions();
+  const { applyResultChoice } = useFormActions();
   const accent = useAccent();
   const savesSeam = wideBoardSavesSeam(job);
   // Large text folds the four columns into two.
@@ -53,11 +53,11 @@ export const SizeTable = memo(function SizeTable({ job, sizes, disabled }: Props
               aria-checked={chosen}
               label={`${label} ${formatAmount(sheets)} ${over} ${joints} ${tip}: ${formatCount(sheets, 'sheet')}, ${over} sq ft left over, ${joints} feet of joint`}
               disabled={disabled}
-              onPress={() => adopt({ sheet: size })}
+              onPress={() => applyResultChoice({ sheet: size })}
               style={[
                 styles.row,
                 styles.option,
-                chosen && { borderColor: accent, backgroundColor: wash(accent) },
+                chosen && { borderColor: accent, backgroundColor: tintedFill(accent) },
               ]}
             >
               <AppText variant="strong" style={cell(0)}>

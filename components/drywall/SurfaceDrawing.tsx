@@ -4,7 +4,7 @@ import Svg, { ClipPath, Defs, G, Line, Path, Polygon, Rect } from 'react-native-
 
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
-import { DrawingLabel } from '@/components/ui/DrawingLabel';
+import { DrawingLabel } from '@/components/drawing/DrawingLabel';
 import { colour, gap } from '@/constants/tokens';
 import { OPENING_KINDS } from '@/lib/calculators/drywall/fields';
 import type { MarkedJoint, Piece } from '@/lib/calculators/drywall/plan';
@@ -13,7 +13,7 @@ import {
   framingBetween,
   heightOf,
   INCH,
-  type Box,
+  type Rectangle,
   type Surface,
 } from '@/lib/calculators/drywall/plan/surfaces';
 import { onTape, sizeOf } from '@/lib/calculators/drywall/plan/wording';
@@ -26,13 +26,13 @@ const MARGIN = { x: 8, y: 20 };
 const SCALE = { least: 1.15, scrolled: 1.5, most: 3 };
 const COMFORTABLE_HEIGHT = 460;
 
-function scaleFor({ x0, x1, y0, y1 }: Box, width: number): number {
+function scaleFor({ x0, x1, y0, y1 }: Rectangle, width: number): number {
   const across = ((width - 2 * MARGIN.x) * INCH) / (x1 - x0);
   const upright = Math.max(SCALE.scrolled, (COMFORTABLE_HEIGHT * INCH) / (y1 - y0));
   return (across < SCALE.least ? SCALE.scrolled : Math.min(across, upright, SCALE.most)) / INCH;
 }
 
-const around = (boxes: readonly Box[]): Box => ({
+const around = (boxes: readonly Rectangle[]): Rectangle => ({
   x0: Math.min(...boxes.map(({ x0 }) => x0)),
   x1: Math.max(...boxes.map(({ x1 }) => x1)),
   y0: Math.min(...boxes.map(({ y0 }) => y0)),
@@ -79,7 +79,7 @@ function Picture({
   view,
   scale,
   zoom,
-}: Props & { view: Box; scale: number; zoom: number }) {
+}: Props & { view: Rectangle; scale: number; zoom: number }) {
   const accent = useAccent();
   const clip = `outline${useId().replace(/\W/g, '')}`;
   const to = projection(view, scale, MARGIN);

@@ -7,12 +7,12 @@ import { Callout } from '@/components/ui/Callout';
 import { Chip, ChipChoice } from '@/components/ui/Chip';
 import { gap, size } from '@/constants/tokens';
 import { boardName } from '@/lib/calculators/drywall/boards';
-import type { Drawing, Plan } from '@/lib/calculators/drywall/plan';
+import type { SurfacePlan, Plan } from '@/lib/calculators/drywall/plan';
 import { partsOf } from '@/lib/calculators/drywall/plan/labels';
 import { markText, surfaceText } from '@/lib/calculators/drywall/plan/wording';
 
 import { PieceRow, useTicked } from './PieceRow';
-import { ShowMore } from './ShowMore';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { SurfaceDrawing } from './SurfaceDrawing';
 
 const LAYERS = [
@@ -40,7 +40,7 @@ function PartPager({ at, count, onChange }: { at: number; count: number; onChang
   );
 }
 
-function SurfacePlan({ drawing, planId }: { drawing: Drawing; planId: string }) {
+function SurfacePlan({ drawing, planId }: { drawing: SurfacePlan; planId: string }) {
   const { surface } = drawing;
   const [layer, setLayer] = useState(0);
   const [part, setPart] = useState(0);
@@ -111,7 +111,7 @@ function SurfacePlan({ drawing, planId }: { drawing: Drawing; planId: string }) 
 
 /** One surface at a time, in hanging order: its drawing, and then its pieces. */
 export const SurfacePlans = memo(function SurfacePlans({
-  plan: { drawings },
+  plan: { surfacePlans },
   planId,
 }: {
   plan: Plan;
@@ -119,13 +119,13 @@ export const SurfacePlans = memo(function SurfacePlans({
 }) {
   const [chosen, setChosen] = useState(0);
   const ticked = useTicked(planId);
-  const shown = chosen < drawings.length ? chosen : 0;
-  const drawing = drawings[shown];
+  const shown = chosen < surfacePlans.length ? chosen : 0;
+  const drawing = surfacePlans[shown];
   // Wrapped, a house's worth of walls would push the drawing off the screen.
-  const many = drawings.length > 8;
+  const many = surfacePlans.length > 8;
   // On a phone, five or more go in two even rows, so that the last doesn't get a row to itself.
-  const twoRows = useWindowDimensions().width < size.tablet && drawings.length > 4;
-  const evenWidth = twoRows ? (`${100 / (Math.ceil(drawings.length / 2) + 1)}%` as const) : undefined;
+  const twoRows = useWindowDimensions().width < size.tablet && surfacePlans.length > 4;
+  const evenWidth = twoRows ? (`${100 / (Math.ceil(surfacePlans.length / 2) + 1)}%` as const) : undefined;
   return (
     <>
       <ScrollView
@@ -137,7 +137,7 @@ export const SurfacePlans = memo(function SurfacePlans({
         style={styles.strip}
         contentContainerStyle={[styles.chips, !many && styles.wrapped]}
       >
-        {drawings.map(({ surface, pieces }, at) => {
+        {surfacePlans.map(({ surface, pieces }, at) => {
           const done = pieces.every(({ letter }) => ticked.has(letter));
           return (
             <View key={at} style={!many && [styles.cell, { minWidth: evenWidth }]}>

@@ -1,6 +1,6 @@
-import { FieldGrid } from '@/components/calculator/FieldGrid';
-import { FieldInput } from '@/components/calculator/FieldInput';
-import { useFormActions, useFormState } from '@/components/calculator/form-context';
+import { FieldGrid } from '@/components/form/FieldGrid';
+import { FieldInput } from '@/components/form/FieldInput';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import {
   addWall,
@@ -10,10 +10,10 @@ import {
   wallFormName,
 } from '@/lib/calculators/drywall/edits';
 import { describeWall } from '@/lib/calculators/drywall/item-text';
-import { itemsAt } from '@/lib/calculators/form';
-import { notify } from '@/stores/notice';
+import { itemsAt } from '@/lib/forms/form';
+import { notify } from '@/stores/app/notice';
 
-import { ItemFields, ItemList, useItemList } from './ItemList';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { WallSketch } from './WallSketch';
 
 function RoomToWalls({ label }: { label: string }) {

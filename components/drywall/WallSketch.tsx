@@ -2,10 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon, Rect } from 'react-native-svg';
 
 import { useAccent } from '@/components/ui/accent';
-import { colour, outline } from '@/constants/tokens';
+import { colour, tintedEdge } from '@/constants/tokens';
 import { heightOf } from '@/lib/calculators/drywall/plan/surfaces';
 import { sketchWall } from '@/lib/calculators/drywall/sketch';
-import type { Form } from '@/lib/calculators/fields';
+import type { Form } from '@/lib/forms/fields';
 
 import { projection } from './shapes';
 
@@ -30,7 +30,7 @@ export function WallSketch({ form, wall, editing }: { form: Form; wall: number; 
         {surface.openings.map((opening, at) => (
           <Rect key={at} {...to.rect(opening)} fill={colour.page} stroke={colour.inputEdge} />
         ))}
-        {edited && <Rect {...to.rect(edited)} fill={outline(accent)} stroke={accent} strokeWidth={2} />}
+        {edited && <Rect {...to.rect(edited)} fill={tintedEdge(accent)} stroke={accent} strokeWidth={2} />}
       </Svg>
     </View>
   );

@@ -1,13 +1,13 @@
-import type { Box, Surface } from '@/lib/calculators/drywall/plan/surfaces';
+import type { Rectangle, Surface } from '@/lib/calculators/drywall/plan/surfaces';
 
 /** From a surface's sixteenths, which count upward, to a drawing's points, which count downward. */
-export function projection({ x0, y1 }: Box, scale: number, margin: { x: number; y: number }) {
+export function projection({ x0, y1 }: Rectangle, scale: number, margin: { x: number; y: number }) {
   const x = (along: number) => margin.x + (along - x0) * scale;
   const y = (up: number) => margin.y + (y1 - up) * scale;
   return {
     x,
     y,
-    rect: (box: Box) => ({
+    rect: (box: Rectangle) => ({
       x: x(box.x0),
       y: y(box.y1),
       width: (box.x1 - box.x0) * scale,

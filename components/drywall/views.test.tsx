@@ -1,7 +1,7 @@
 import { screen, waitFor, within } from 'expo-router/testing-library';
 
-import { useBilling } from '@/stores/billing';
-import { useCutTicks } from '@/stores/cut-ticks';
+import { useBilling } from '@/stores/account/billing';
+import { useCutTicks } from '@/stores/calculator/cut-ticks';
 import { openApp, tap, tapKeys } from '@/testing/screens';
 
 it('measures a wall and its door, draws the plan, and keeps a tick', async () => {

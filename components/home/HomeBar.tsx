@@ -5,7 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { colour, corner, gap } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
-import { goTo } from '@/stores/navigation';
+import { goTo } from '@/stores/app/navigation';
 
 export function HomeBar() {
   const roomForLogo = useWindowDimensions().width >= 360 * textScale();

@@ -12,9 +12,9 @@ import { categoryColour, colour, gap, size } from '@/constants/tokens';
 import { FREE_USES } from '@/lib/billing/entitlement';
 import { CATEGORIES, searchCalculators } from '@/lib/calculators/catalogue';
 import { textScale } from '@/lib/device/text-scale';
-import { freeUsesLeft, isPro, openPaywall, useBilling } from '@/stores/billing';
-import { useFavourites } from '@/stores/favourites';
-import { inQuietMoments } from '@/stores/idle';
+import { freeUsesLeft, isPro, openPaywall, useBilling } from '@/stores/account/billing';
+import { useFavourites } from '@/stores/app/favourites';
+import { runWhenIdle } from '@/stores/app/idle';
 
 import { HomeBar } from './HomeBar';
 import { Tile, TILE_MARGIN } from './Tile';
@@ -58,18 +58,18 @@ export function HomeScreen() {
     <View key={title} style={[styles.group, abreast && styles.half]}>
       <Heading tint={tint}>{title}</Heading>
       <View style={styles.grid}>
-        {entries.map((entry) => (
+        {entries.map((item) => (
           <Tile
-            key={entry.type}
-            entry={entry}
-            favourite={favourites.includes(entry.type)}
+            key={item.type}
+            item={item}
+            favourite={favourites.includes(item.type)}
             columns={abreast ? 2 : columns}
           />
         ))}
       </View>
     </View>
   ));
-  useEffect(() => inQuietMoments(warmUpCalculators()), []);
+  useEffect(() => runWhenIdle(warmUpCalculators()), []);
 
   return (
     <Frame title="Home" bar={<HomeBar />}>

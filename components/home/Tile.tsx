@@ -5,21 +5,21 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { categoryColour, colour, corner, gap } from '@/constants/tokens';
-import type { CatalogueEntry } from '@/lib/calculators/catalogue';
-import { toggleFavourite } from '@/stores/favourites';
-import { feel } from '@/stores/feel';
-import { goTo } from '@/stores/navigation';
+import type { CatalogueItem } from '@/lib/calculators/catalogue';
+import { toggleFavourite } from '@/stores/app/favourites';
+import { vibrate } from '@/stores/app/vibrate';
+import { goTo } from '@/stores/app/navigation';
 
-type Props = { entry: CatalogueEntry; favourite: boolean; columns: number };
+type Props = { item: CatalogueItem; favourite: boolean; columns: number };
 
 export const Tile = memo(function Tile({
-  entry: { type, title, blurb, icon, category },
+  item: { type, title, blurb, icon, category },
   favourite,
   columns,
 }: Props) {
   const tint = categoryColour[category];
   function star() {
-    feel('choice');
+    vibrate('choice');
     toggleFavourite(type);
   }
   return (

@@ -6,12 +6,12 @@ import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Labelled, wellStyles, type LabelledProps } from '@/components/ui/Labelled';
 import { Touch } from '@/components/ui/Touch';
-import { colour, gap, size, wash } from '@/constants/tokens';
-import type { CountField, KeyedField as Rules } from '@/lib/calculators/fields';
-import { countRange, readKeyed, showField } from '@/lib/calculators/read-field';
+import { colour, gap, size, tintedFill } from '@/constants/tokens';
+import type { CountField, KeyedField as Rules } from '@/lib/forms/fields';
+import { countRange, readKeyed, showField } from '@/lib/forms/read-field';
 import { textScale } from '@/lib/device/text-scale';
-import { feel } from '@/stores/feel';
-import { activeStop, openKeypad, useKeypad } from '@/stores/keypad';
+import { vibrate } from '@/stores/app/vibrate';
+import { activeStop, openKeypad, useKeypad } from '@/stores/app/keypad';
 
 type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   /** Unique on the screen. The test id is `field-` and this. */
@@ -43,7 +43,7 @@ function Step({
       label={`${by > 0 ? 'More' : 'Less'}: ${label}`}
       disabled={disabled}
       onPress={() => {
-        feel('choice');
+        vibrate('choice');
         onChange(String(next));
       }}
       style={styles.step}
@@ -100,7 +100,7 @@ export function KeyedField({
             styles.well,
             { flexBasis: 88 * textScale() },
             Boolean(error) && wellStyles.wrong,
-            keypadHeight !== false && { borderColor: accent, backgroundColor: wash(accent) },
+            keypadHeight !== false && { borderColor: accent, backgroundColor: tintedFill(accent) },
           ]}
         >
           {step(-1)}

@@ -1,8 +1,8 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
-import { leaveKeypad, useKeypad } from '@/stores/keypad';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { leaveKeypad, useKeypad } from '@/stores/app/keypad';
 
 import { Keys } from './Keys';
 import { Readout } from './Readout';
@@ -19,7 +19,7 @@ export function KeypadSheet() {
   // A reload in a browser lands here with no field to edit.
   if (!run || !stop) return <Redirect href="/" />;
   return (
-    <Sheet
+    <BottomSheet
       tight
       testID="keypad"
       title={`Keypad for ${stop.label}`}
@@ -31,6 +31,6 @@ export function KeypadSheet() {
         pad={stop.field.kind}
         nextLabel={at === run.stops.length - 1 && run.finish ? run.finish.label : 'Next'}
       />
-    </Sheet>
+    </BottomSheet>
   );
 }

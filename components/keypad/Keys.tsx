@@ -5,15 +5,15 @@ import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
-import { colour, corner, outline, size, wash } from '@/constants/tokens';
-import type { KeyedField } from '@/lib/calculators/fields';
-import { backspace, CLEARED, pressKey } from '@/lib/calculators/keypad-entry';
+import { colour, corner, tintedEdge, size, tintedFill } from '@/constants/tokens';
+import type { KeyedField } from '@/lib/forms/fields';
+import { backspace, CLEARED, pressKey } from '@/lib/forms/keyed-text';
 import type { Key } from '@/lib/measure/keyed-length';
-import { changeEntry, confirmEntry } from '@/stores/keypad';
+import { changeKeyed, confirmKeyed } from '@/stores/app/keypad';
 
 type Cap = Key | 'back' | 'clear' | 'next' | 'done';
 
-// Digits, Next and Done keep their places on every pad, so the thumb needs no second look.
+// Digits, Next and Done keep their places on every pad, so that they can be hit without looking.
 // A key written twice is two columns wide.
 const PADS: Record<KeyedField['kind'], Cap[][]> = {
   length: [
@@ -52,10 +52,10 @@ const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
 };
 
 function press(cap: Cap): void {
-  if (cap === 'next' || cap === 'done') confirmEntry(cap);
+  if (cap === 'next' || cap === 'done') confirmKeyed(cap);
   else
-    changeEntry((entry) =>
-      cap === 'back' ? backspace(entry) : cap === 'clear' ? CLEARED : pressKey(entry, cap),
+    changeKeyed((keyed) =>
+      cap === 'back' ? backspace(keyed) : cap === 'clear' ? CLEARED : pressKey(keyed, cap),
     );
 }
 
@@ -77,7 +77,7 @@ const KeyCap = memo(function KeyCap({
       ? { backgroundColor: accent, borderColor: accent }
       : digit || cap === 'back'
         ? styles.digit
-        : { backgroundColor: wash(tint), borderColor: cap === 'next' ? accent : outline(tint) };
+        : { backgroundColor: tintedFill(tint), borderColor: cap === 'next' ? accent : tintedEdge(tint) };
   return (
     <View style={[styles.cell, { width: `${columns * 20}%` }]}>
       <Touch testID={`key-${cap}`} label={spoken} onPress={() => press(cap)} style={[styles.key, fill]}>

@@ -5,13 +5,13 @@ import { AppText, textStyles } from '@/components/ui/AppText';
 import { FieldError, useAnnouncement } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { colour, gap, size } from '@/constants/tokens';
-import type { KeyedField } from '@/lib/calculators/fields';
-import { readEntry, typedText, typeText, type EntryReading } from '@/lib/calculators/keypad-entry';
-import { readKeyed, withUnit } from '@/lib/calculators/read-field';
+import type { KeyedField } from '@/lib/forms/fields';
+import { readKeyedText, typedText, typeText, type KeyedValue } from '@/lib/forms/keyed-text';
+import { readKeyed, withUnit } from '@/lib/forms/read-field';
 import { formatExactLength, formatExactNumber } from '@/lib/measure/format';
-import { changeEntry, confirmEntry, useKeypad, type KeypadStop } from '@/stores/keypad';
+import { changeKeyed, confirmKeyed, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
-function previewOf({ field, text }: KeypadStop, reading: EntryReading): string {
+function previewOf({ field, text }: KeypadStop, reading: KeyedValue): string {
   const value =
     reading.kind === 'value' ? reading.value : reading.kind === 'untouched' && readKeyed(field, text).value;
   if (!value) return '';
@@ -24,8 +24,8 @@ const promptFor = (field: KeyedField) =>
 /** The field's name, what was typed, and what it was read as. */
 export function Readout({ stop }: { stop: KeypadStop }) {
   const accent = useAccent();
-  const entry = useKeypad((keypad) => keypad.entry);
-  const reading = readEntry(stop.field, entry);
+  const keyed = useKeypad((keypad) => keypad.keyed);
+  const reading = readKeyedText(stop.field, keyed);
   const preview = previewOf(stop, reading);
   const offers = 'offers' in reading ? reading.offers : [];
   useAnnouncement(reading.kind === 'ask' ? 'Choose which length you mean' : preview);
@@ -40,12 +40,12 @@ export function Readout({ stop }: { stop: KeypadStop }) {
           <TextInput
             testID="keypad-input"
             aria-label={stop.label}
-            value={typedText(entry)}
+            value={typedText(keyed)}
             placeholder={promptFor(stop.field)}
             placeholderTextColor={colour.muted}
             selectionColor={accent}
-            onChangeText={(text) => changeEntry((before) => typeText(before, text))}
-            onSubmitEditing={() => confirmEntry('next')}
+            onChangeText={(text) => changeKeyed((before) => typeText(before, text))}
+            onSubmitEditing={() => confirmKeyed('next')}
             submitBehavior="submit"
             blurOnSubmit={false}
             autoFocus
@@ -61,7 +61,7 @@ export function Readout({ stop }: { stop: KeypadStop }) {
           testID="keypad-preview"
           role="status"
           variant="figure"
-          tint={entry.touched ? colour.text : colour.muted}
+          tint={keyed.touched ? colour.text : colour.muted}
           style={styles.preview}
         >
           {preview}
@@ -81,7 +81,7 @@ export function Readout({ stop }: { stop: KeypadStop }) {
               testID="keypad-reading"
               label={formatExactLength(length)}
               grow={reading.kind === 'ask'}
-              onPress={() => changeEntry((before) => ({ ...before, chosen: index }))}
+              onPress={() => changeKeyed((before) => ({ ...before, chosen: index }))}
             />
           ))}
         </View>

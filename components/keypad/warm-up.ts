@@ -1,15 +1,15 @@
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { Sheet } from '@/components/ui/Sheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 
 import { Keys } from './Keys';
 import { Readout } from './Readout';
 
-/** A module runs when it is first named, and a sheet's libraries are too large to leave to the first tap. */
+/** Loads the sheet's large libraries before the first tap. With inline requires, naming an import loads it. */
 export const warmUpKeypad = (): (() => unknown)[] => [
   () => useSharedValue,
   () => [Animated.View, useAnimatedStyle, withTiming],
   () => [GestureDetector, usePanGesture],
-  () => [Sheet, Readout, Keys],
+  () => [BottomSheet, Readout, Keys],
 ];

@@ -10,7 +10,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { gap } from '@/constants/tokens';
 import { FREE_USES, type PlanId } from '@/lib/billing/entitlement';
 import type { Plan } from '@/lib/billing/service';
-import { formatWhen } from '@/lib/when';
+import { formatDateOrTime } from '@/lib/dates';
 import {
   billingService,
   buy,
@@ -19,10 +19,10 @@ import {
   isPro,
   restorePurchase,
   useBilling,
-} from '@/stores/billing';
-import { feel } from '@/stores/feel';
-import { goBack, goTo } from '@/stores/navigation';
-import { notify } from '@/stores/notice';
+} from '@/stores/account/billing';
+import { vibrate } from '@/stores/app/vibrate';
+import { goBack, goTo } from '@/stores/app/navigation';
+import { notify } from '@/stores/app/notice';
 
 import { PlanCard } from './PlanCard';
 
@@ -39,7 +39,7 @@ function Standing() {
   const standing = useBilling((billing) => {
     const { plan, expiresAt } = entitlement(billing);
     if (isPro(billing) && expiresAt)
-      return `You have Pro on the ${plan} plan. Paid until: ${formatWhen(expiresAt)}.`;
+      return `You have Pro on the ${plan} plan. Paid until: ${formatDateOrTime(expiresAt)}.`;
     const left = freeUsesLeft(billing);
     const uses = left
       ? `You have ${left} of ${FREE_USES} free calculations left.`
@@ -82,7 +82,7 @@ export function PaywallScreen() {
     setBusy(true);
     setProblem(null);
     const refusal = await action().catch(() => NO_STORE);
-    feel(refusal ? 'refused' : 'done');
+    vibrate(refusal ? 'error' : 'success');
     if (refusal) {
       setProblem(refusal);
       setBusy(false);

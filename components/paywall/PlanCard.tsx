@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
-import { colour, corner, gap, wash } from '@/constants/tokens';
+import { colour, corner, gap, tintedFill } from '@/constants/tokens';
 import type { Plan } from '@/lib/billing/service';
 
 export function PlanCard({
@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     borderColor: colour.edge,
     backgroundColor: colour.card,
   },
-  selected: { borderColor: colour.accent, backgroundColor: wash(colour.accent) },
+  selected: { borderColor: colour.accent, backgroundColor: tintedFill(colour.accent) },
   words: {
     flex: 1,
     flexDirection: 'row',

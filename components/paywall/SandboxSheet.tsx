@@ -4,8 +4,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
-import { Sheet } from '@/components/ui/Sheet';
-import { expireNow, isPro, useBilling, useSandbox } from '@/stores/billing';
+import { BottomSheet } from '@/components/ui/BottomSheet';
+import { expireNow, isPro, useBilling, useSandbox } from '@/stores/account/billing';
 
 const OUTCOMES = [
   { value: 'succeed', label: 'Succeed' },
@@ -20,7 +20,7 @@ export function SandboxSheet() {
   useEffect(() => void useSandbox.load(), []);
 
   return (
-    <Sheet title="Billing sandbox" testID="sandbox">
+    <BottomSheet title="Billing sandbox" testID="sandbox">
       <AppText>
         This version talks to no store and charges nothing. Use these controls to try each case.
       </AppText>
@@ -46,6 +46,6 @@ export function SandboxSheet() {
           onPress={expireNow}
         />
       </Labelled>
-    </Sheet>
+    </BottomSheet>
   );
 }

@@ -4,7 +4,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { categoryColour, colour } from '@/constants/tokens';
-import { goldQuantity } from '@/lib/calculators/calculation';
+import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { briefInputs } from '@/lib/calculators/describe';
 import { storedVerdict } from '@/lib/calculators/right-angle/answer';
@@ -12,8 +12,8 @@ import { formatCount } from '@/lib/measure/format';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { showCalculationMenu } from '@/stores/projects-menus';
-import { reopenSaved } from '@/stores/projects-saving';
+import { showCalculationMenu } from '@/stores/projects/project-menu';
+import { reopenSaved } from '@/stores/calculator/saving';
 
 const NOTE_SHOWN = 120;
 
@@ -24,7 +24,7 @@ function noteLine(note: string): string {
 
 export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
   const { calculation, excluded, note } = saved;
-  const entry = findCalculator(calculation?.type ?? '');
+  const item = findCalculator(calculation?.type ?? '');
   const warnings = calculation?.warnings.length ?? 0;
   const lines = [
     [
@@ -42,8 +42,8 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
   return (
     <ListRow
       testID="calculation-row"
-      icon={excluded ? 'remove-circle-outline' : (entry?.icon ?? 'help-outline')}
-      tint={entry && !excluded ? categoryColour[entry.category] : colour.muted}
+      icon={excluded ? 'remove-circle-outline' : (item?.icon ?? 'help-outline')}
+      tint={item && !excluded ? categoryColour[item.category] : colour.muted}
       title={titleOf(saved)}
       quantity={calculation ? goldQuantity(calculation) : undefined}
       detail={lines.filter(Boolean).join('\n')}

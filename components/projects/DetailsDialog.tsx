@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 
 import { TEXT_RULES } from '@/lib/projects/text';
-import { library, operations } from '@/stores/projects';
+import { library, operations } from '@/stores/projects/library';
 
 import { FormDialog, textField } from './FormDialog';
 

@@ -6,12 +6,12 @@ import { Callout } from '@/components/ui/Callout';
 import { plainDollars, readPrice, readQuantity } from '@/lib/projects/money';
 import { TEXT_RULES } from '@/lib/projects/text';
 import type { Extra } from '@/lib/records/bodies';
-import { library, operations } from '@/stores/projects';
-import { offerUndo } from '@/stores/projects-feedback';
-import { stamper } from '@/stores/records';
+import { library, operations } from '@/stores/projects/library';
+import { offerUndo } from '@/stores/app/failures';
+import { stamper } from '@/stores/projects/records';
 
 import { FormDialog, textField } from './FormDialog';
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/ui/use-submit';
 
 function DeleteLine({ projectId, extra }: { projectId: string; extra: Extra }) {
   const { submit, busy, failure } = useSubmit();

@@ -4,19 +4,19 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
-import type { Reading } from '@/lib/measure/reading';
+import type { Parsed } from '@/lib/measure/parsed';
 import { readText, type TextRule } from '@/lib/projects/text';
-import { requirePro } from '@/stores/billing';
-import { goBack } from '@/stores/navigation';
+import { requirePro } from '@/stores/account/billing';
+import { goBack } from '@/stores/app/navigation';
 
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/ui/use-submit';
 
 export type FormField<Value> = Pick<
   ComponentProps<typeof TextField>,
   'label' | 'inputMode' | 'multiline' | 'placeholder' | 'autoCapitalize' | 'autoFocus'
 > & {
   initial: string;
-  read: (typed: string) => Reading<Value> & { hint?: string };
+  read: (typed: string) => Parsed<Value> & { hint?: string };
 };
 
 type Props<Values> = {

@@ -14,7 +14,7 @@ import { formatMoney, formatTaxRate } from '@/lib/projects/money';
 import { orderFor, type Order } from '@/lib/projects/order';
 import { missingFromOrder } from '@/lib/projects/order-export';
 import type { Project } from '@/lib/projects/project';
-import { editExtraLine, editPrices, shareOrder, TAX_STOP } from '@/stores/projects-order';
+import { editExtraLine, editPrices, shareOrder, TAX_STOP } from '@/stores/projects/order';
 
 import { OrderLineRow } from './OrderLineRow';
 

@@ -10,7 +10,7 @@ import { colour, corner, gap } from '@/constants/tokens';
 import { exact } from '@/lib/measure/exact';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, shareText, type OrderLine } from '@/lib/projects/order';
-import { reopenSaved } from '@/stores/projects-saving';
+import { reopenSaved } from '@/stores/calculator/saving';
 
 const SOURCES_AT_ONCE = 40;
 

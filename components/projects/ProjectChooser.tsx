@@ -8,13 +8,13 @@ import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/TextField';
 import { openProjects, searchProjects } from '@/lib/projects/search';
-import { useProjects } from '@/stores/projects';
-import { askForNewProject } from '@/stores/projects-menus';
-import { useProjectChoice } from '@/stores/projects-saving';
+import { useProjects } from '@/stores/projects/library';
+import { askForNewProject } from '@/stores/projects/project-menu';
+import { useProjectChoice } from '@/stores/calculator/saving';
 
 import { CardList } from './CardList';
 import { projectSummary } from './ProjectRow';
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/ui/use-submit';
 
 export function ProjectChooser() {
   const choice = useProjectChoice((state) => state.choice);

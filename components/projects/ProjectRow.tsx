@@ -8,9 +8,9 @@ import { colour } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import type { Project } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { formatWhen } from '@/lib/when';
-import { showProjectMenu } from '@/stores/projects-menus';
-import { openProject } from '@/stores/projects-saving';
+import { formatDateOrTime } from '@/lib/dates';
+import { showProjectMenu } from '@/stores/projects/project-menu';
+import { openProject } from '@/stores/calculator/saving';
 
 const SYNC = {
   synced: { icon: 'cloud-done-outline', tint: colour.good, label: 'Synced' },
@@ -19,7 +19,7 @@ const SYNC = {
 } as const;
 
 export const projectSummary = ({ calculations, editedAt }: Project): string =>
-  `${formatCount(calculations.length, 'calculation')} · ${formatWhen(editedAt)}`;
+  `${formatCount(calculations.length, 'calculation')} · ${formatDateOrTime(editedAt)}`;
 
 /** `matched` names the calculations that a search found in it. */
 export const ProjectRow = memo(function ProjectRow({

@@ -13,11 +13,11 @@ import { gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { goTo } from '@/stores/navigation';
-import { useProject } from '@/stores/projects';
-import { attempt } from '@/stores/projects-feedback';
-import { addCalculation, editDetails, showProjectMenu } from '@/stores/projects-menus';
-import { endVisit } from '@/stores/projects-saving';
+import { goTo } from '@/stores/app/navigation';
+import { useProject } from '@/stores/projects/library';
+import { attempt } from '@/stores/app/failures';
+import { addCalculation, editDetails, showProjectMenu } from '@/stores/projects/project-menu';
+import { endVisit } from '@/stores/calculator/saving';
 
 import { CalculationRow } from './CalculationRow';
 import { CardList, FIRST_CARDS } from './CardList';

@@ -11,10 +11,10 @@ import { SearchField } from '@/components/ui/TextField';
 import { gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { searchProjects, SORT_NAMES, SORTS, sortProjects, type Found } from '@/lib/projects/search';
-import { backUpEverything, restoreFromFile } from '@/stores/backup';
-import { useProjectList, useProjects } from '@/stores/projects';
-import { createProject } from '@/stores/projects-menus';
-import { pick } from '@/stores/prompts';
+import { backUpEverything, restoreFromFile } from '@/stores/projects/backup';
+import { useProjectList, useProjects } from '@/stores/projects/library';
+import { createProject } from '@/stores/projects/project-menu';
+import { pick } from '@/stores/app/prompts';
 
 import { CardList, FIRST_CARDS } from './CardList';
 import { ProjectRow } from './ProjectRow';

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyView } from '@/components/ui/EmptyView';
 import { colour, gap } from '@/constants/tokens';
-import { loadRecords, useRecords } from '@/stores/records';
+import { loadRecords, useRecords } from '@/stores/projects/records';
 
 /** Holds its children back until the records are read, so that a failed read never looks like "No projects yet". */
 export function RecordsGate({ children }: { children: ReactNode }) {

@@ -5,17 +5,17 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
-import { Sheet } from '@/components/ui/Sheet';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { formatCount } from '@/lib/measure/format';
 import type { Backup } from '@/lib/projects/backup-file';
 import { planRestore, planSettings, type RestorePlan } from '@/lib/projects/restore';
-import { formatWhen } from '@/lib/when';
-import { restore, useRestoring } from '@/stores/backup';
-import { goBack } from '@/stores/navigation';
-import { records } from '@/stores/records';
-import { useSettings } from '@/stores/settings';
+import { formatDateOrTime } from '@/lib/dates';
+import { restore, useRestoring } from '@/stores/projects/backup';
+import { goBack } from '@/stores/app/navigation';
+import { records } from '@/stores/projects/records';
+import { useSettings } from '@/stores/app/settings';
 
-import { useSubmit } from './use-submit';
+import { useSubmit } from '@/components/ui/use-submit';
 
 const PROJECTS_LISTED = 20;
 
@@ -62,9 +62,9 @@ function Preview({ backup }: { backup: Backup }) {
     </>
   );
   return (
-    <Sheet title="Restore a backup" footer={footer} testID="restore-preview">
+    <BottomSheet title="Restore a backup" footer={footer} testID="restore-preview">
       <AppText>
-        {`Made: ${formatWhen(backup.exportedAt)}. ${changes ? 'Nothing on this device will be overwritten.' : 'It has nothing to add to this device.'}`}
+        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? 'Nothing on this device will be overwritten.' : 'It has nothing to add to this device.'}`}
       </AppText>
       {backup.damaged > 0 && (
         <Callout
@@ -100,7 +100,7 @@ function Preview({ backup }: { backup: Backup }) {
           {note}
         </AppText>
       ))}
-    </Sheet>
+    </BottomSheet>
   );
 }
 

@@ -10,8 +10,8 @@ import { sharePdf } from '@/lib/device/print';
 import { orderFor } from '@/lib/projects/order';
 import type { Project } from '@/lib/projects/project';
 import { reportHtml, reportName } from '@/lib/report/template';
-import { useBranding, useLogo } from '@/stores/branding';
-import { goTo } from '@/stores/navigation';
+import { useBranding, useLogo } from '@/stores/projects/branding';
+import { goTo } from '@/stores/app/navigation';
 
 import { DocumentView } from './DocumentView';
 

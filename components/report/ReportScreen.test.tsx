@@ -9,7 +9,7 @@ import { createHash } from 'node:crypto';
 import { Linking } from 'react-native';
 
 import { readLogo, writeLogo } from '@/lib/device/logo';
-import { operations } from '@/stores/projects';
+import { operations } from '@/stores/projects/library';
 import { calculate } from '@/testing/calculate';
 import { openApp, tap } from '@/testing/screens';
 
@@ -59,9 +59,7 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
   await openApp('/settings');
   await fireEvent.changeText(await screen.findByTestId('setting-companyName'), 'Ridgeline Builders');
   await act(async () => router.push(link));
-  await waitFor(() =>
-    expect(shownHtml()).toMatch(/Ridgeline Builders[^]*North wall[^]*27 studs/),
-  );
+  await waitFor(() => expect(shownHtml()).toMatch(/Ridgeline Builders[^]*North wall[^]*27 studs/));
   await tap('pdf-share');
 
   await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalledTimes(1));

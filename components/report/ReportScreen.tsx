@@ -3,8 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { RecordsGate } from '@/components/projects/RecordsGate';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
-import { goBack } from '@/stores/navigation';
-import { useProject } from '@/stores/projects';
+import { goBack } from '@/stores/app/navigation';
+import { useProject } from '@/stores/projects/library';
 
 import { ReportPreview, TITLE } from './ReportPreview';
 

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polygon, Rect, type LineProps } from 'react-native-svg';
 
-import { DrawingLabel } from '@/components/ui/DrawingLabel';
+import { DrawingLabel } from '@/components/drawing/DrawingLabel';
 import { categoryColour, colour } from '@/constants/tokens';
 import { STAKE_RADIUS, type Figure, type Segment, type Stroke } from '@/lib/calculators/right-angle/figure';
-import { LABEL_SIZE, type Tone } from '@/lib/calculators/right-angle/labels';
+import { LABEL_SIZE, type Tone } from '@/lib/drawing/labels';
 import { speak } from '@/lib/measure/speak';
 
 const ACCENT = categoryColour['Layout and Math'];

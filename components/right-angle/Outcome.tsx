@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { ResultViewProps } from '@/components/calculator/deep-views';
-import { useFormActions, useFormState } from '@/components/calculator/form-context';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Figures, Summary } from '@/components/calculator/Summary';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -13,10 +13,10 @@ import { nextReading } from '@/lib/calculators/right-angle/run';
 
 import { LayoutDrawing } from './LayoutDrawing';
 import { StayAwake } from './StayAwake';
-import { VerdictBox } from './Verdict';
+import { VerdictPanel } from './Verdict';
 
 function NextSteps({ layout, stale }: { layout: Layout; stale: boolean }) {
-  const { edit, adopt, openField } = useFormActions();
+  const { edit, applyResultChoice, openField } = useFormActions();
   const modeChanged = useFormState().form.mode !== layout.mode;
   const { mode, held, check, run } = layout;
 
@@ -44,14 +44,14 @@ function NextSteps({ layout, stale }: { layout: Layout; stale: boolean }) {
           label={`Hold ${LETTERING[held].side}`}
           grow
           disabled={stale}
-          onPress={() => adopt({ held: held === 'a' ? 'b' : 'a' })}
+          onPress={() => applyResultChoice({ held: held === 'a' ? 'b' : 'a' })}
         />
       )}
     </ButtonRow>
   );
 }
 
-/** All that is needed on one knee: the verdict, the move, the drawing, and the way to the next reading. */
+/** What the user needs at the stake: the verdict, the move, the drawing, and the way to the next reading. */
 export function Outcome({ calculation, stale }: ResultViewProps) {
   const layout = useMemo(() => layoutOf(calculation), [calculation]);
   const { sentence, figures } = calculation.results;
@@ -61,7 +61,7 @@ export function Outcome({ calculation, stale }: ResultViewProps) {
     <>
       <StayAwake />
       {layout.check ? (
-        <VerdictBox layout={layout} check={layout.check} stale={stale} />
+        <VerdictPanel layout={layout} check={layout.check} stale={stale} />
       ) : (
         <AppText>{sentence}</AppText>
       )}

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useFormActions } from '@/components/calculator/form-context';
+import { useFormActions } from '@/components/form/form-context';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -14,7 +14,7 @@ import { VerdictIcon } from './Verdict';
 
 /** The run of readings, and the tolerance that they are judged by. */
 export function ReadingsCard({ layout, stale }: { layout: Layout; stale: boolean }) {
-  const { adopt } = useFormActions();
+  const { applyResultChoice } = useFormActions();
   const { mode, run, tolerance, choices } = layout;
   const judged =
     mode === 'rectangle' ? 'on each diagonal and side, and between the diagonals' : 'on the diagonal';
@@ -42,7 +42,7 @@ export function ReadingsCard({ layout, stale }: { layout: Layout; stale: boolean
           options={FIELDS.tolerance.options}
           value={choices.tolerance}
           disabled={stale}
-          onChange={(value) => adopt({ tolerance: value })}
+          onChange={(value) => applyResultChoice({ tolerance: value })}
         />
       </Labelled>
     </Card>

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { useFormState } from '@/components/calculator/form-context';
+import { useFormState } from '@/components/form/form-context';
 import { colour } from '@/constants/tokens';
 import type { Line } from '@/lib/calculators/right-angle/check';
 import { sketch } from '@/lib/calculators/right-angle/figure';
 import { sketchWords } from '@/lib/calculators/right-angle/wording';
-import { activeStop, useKeypad } from '@/stores/keypad';
+import { activeStop, useKeypad } from '@/stores/app/keypad';
 
 import { FigureView } from './FigureView';
 

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { useFormActions } from '@/components/calculator/form-context';
+import { useFormActions } from '@/components/form/form-context';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Card, ValueRow } from '@/components/ui/Card';
@@ -42,7 +42,7 @@ function SmallerTable({ smaller, fourOn }: Triples) {
 
 /** How to pull the largest 3-4-5 that the sides and the user's tape allow. */
 export function TripleCard({ layout, stale }: { layout: Layout; stale: boolean }) {
-  const { adopt } = useFormActions();
+  const { applyResultChoice } = useFormActions();
   const accent = useAccent();
   const { triples, choices } = layout;
   return (
@@ -66,7 +66,7 @@ export function TripleCard({ layout, stale }: { layout: Layout; stale: boolean }
           options={FIELDS.tape.options}
           value={choices.tape}
           disabled={stale}
-          onChange={(value) => adopt({ tape: value })}
+          onChange={(value) => applyResultChoice({ tape: value })}
         />
       </Labelled>
       {triples.smaller.length > 0 && (

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
-import { colour, corner, gap, outline, wash } from '@/constants/tokens';
+import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
 import type { Check, Verdict } from '@/lib/calculators/right-angle/check';
 import type { Layout } from '@/lib/calculators/right-angle/layout';
 import { finding, instructions, VERDICT_WORDS } from '@/lib/calculators/right-angle/wording';
@@ -19,10 +19,13 @@ export const VerdictIcon = ({ verdict }: { verdict: Verdict }) => (
 );
 
 /** The verdict, what the tape showed, and what to do about it in the largest words. */
-export function VerdictBox({ layout, check, stale }: { layout: Layout; check: Check; stale: boolean }) {
+export function VerdictPanel({ layout, check, stale }: { layout: Layout; check: Check; stale: boolean }) {
   const tint = stale ? colour.muted : LOOKS[check.verdict].tint;
   return (
-    <View role="status" style={[styles.box, { backgroundColor: wash(tint), borderColor: outline(tint) }]}>
+    <View
+      role="status"
+      style={[styles.box, { backgroundColor: tintedFill(tint), borderColor: tintedEdge(tint) }]}
+    >
       <View style={styles.head}>
         <VerdictIcon verdict={check.verdict} />
         <AppText testID="verdict" variant="title" style={styles.words}>

@@ -3,7 +3,7 @@ import { useKeepAwake } from 'expo-keep-awake';
 import { screen } from 'expo-router/testing-library';
 import { AccessibilityInfo } from 'react-native';
 
-import { useBilling } from '@/stores/billing';
+import { useBilling } from '@/stores/account/billing';
 import { openApp, tap, tapKeys } from '@/testing/screens';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { FieldGrid } from '@/components/calculator/FieldGrid';
+import { FieldGrid } from '@/components/form/FieldGrid';
 import { KeyedField } from '@/components/keypad/KeyedField';
 import { ChipChoice } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { categoryColour } from '@/constants/tokens';
-import { WASTE, type CountField } from '@/lib/calculators/fields';
-import { readKeyed } from '@/lib/calculators/read-field';
+import { WASTE, type CountField } from '@/lib/forms/fields';
+import { readKeyed } from '@/lib/forms/read-field';
 import { textScale } from '@/lib/device/text-scale';
 import { RATE_RANGE } from '@/lib/settings';
-import { changeDefaults } from '@/stores/defaults';
-import { useSettings } from '@/stores/settings';
+import { changeDefaults } from '@/stores/calculator/defaults';
+import { useSettings } from '@/stores/app/settings';
 
 import { SettingsGroup } from './SettingsGroup';
 

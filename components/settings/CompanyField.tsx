@@ -1,12 +1,12 @@
 import { useState, type ComponentProps } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
-import type { Reading } from '@/lib/measure/reading';
-import { saveBranding, useBranding } from '@/stores/branding';
+import type { Parsed } from '@/lib/measure/parsed';
+import { saveBranding, useBranding } from '@/stores/projects/branding';
 
 type Props = ComponentProps<typeof TextField> & {
   name: 'companyName' | 'companyPhone';
-  read: (typed: string) => Reading<string>;
+  read: (typed: string) => Parsed<string>;
 };
 
 /** Saves as it is typed, so that leaving the screen loses nothing. */

@@ -6,7 +6,7 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
 import { colour, corner, gap } from '@/constants/tokens';
-import { chooseLogo, saveBranding, useBranding, useLogo } from '@/stores/branding';
+import { chooseLogo, saveBranding, useBranding, useLogo } from '@/stores/projects/branding';
 
 export function LogoSetting() {
   const { logoHash } = useBranding();

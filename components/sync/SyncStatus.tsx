@@ -9,11 +9,11 @@ import { Icon } from '@/components/ui/Icon';
 import { colour, corner, gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import { summariseSync } from '@/lib/sync/summary';
-import { useAccount } from '@/stores/account';
-import { openPaywall } from '@/stores/billing';
-import { goTo } from '@/stores/navigation';
-import { records, useRecords } from '@/stores/records';
-import { retrySync, syncNow, useSync } from '@/stores/sync';
+import { useAccount } from '@/stores/account/account';
+import { openPaywall } from '@/stores/account/billing';
+import { goTo } from '@/stores/app/navigation';
+import { records, useRecords } from '@/stores/projects/records';
+import { retrySync, syncNow, useSync } from '@/stores/account/sync';
 
 const MARKS = {
   local: { name: 'phone-portrait-outline', tint: colour.muted },

@@ -7,7 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { colour, corner, gap, outline, size, wash } from '@/constants/tokens';
+import { colour, corner, gap, tintedEdge, size, tintedFill } from '@/constants/tokens';
 
 import { useAccent } from './accent';
 import { AppText } from './AppText';
@@ -33,7 +33,11 @@ function useLook(look: Look, disabled: boolean | undefined) {
   if (look === 'filled')
     return { box: { backgroundColor: tint, borderColor: tint }, text: colour.ink, icon: colour.ink };
   if (look === 'plain') return { box: styles.plain, text: colour.text, icon: colour.second };
-  return { box: { backgroundColor: wash(tint), borderColor: outline(tint) }, text: colour.text, icon: tint };
+  return {
+    box: { backgroundColor: tintedFill(tint), borderColor: tintedEdge(tint) },
+    text: colour.text,
+    icon: tint,
+  };
 }
 
 type Props = Shared & {

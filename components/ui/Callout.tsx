@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 
-import { colour, corner, gap, outline, wash } from '@/constants/tokens';
+import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
 import { speak } from '@/lib/measure/speak';
 
 import { AppText } from './AppText';
@@ -31,7 +31,7 @@ export function Callout({ tone, message, children, testID }: Props) {
     <View
       testID={testID}
       role={tone === 'error' ? 'alert' : undefined}
-      style={[styles.box, { backgroundColor: wash(tint), borderColor: outline(tint) }]}
+      style={[styles.box, { backgroundColor: tintedFill(tint), borderColor: tintedEdge(tint) }]}
     >
       <View style={styles.line}>
         <Icon name={icon} size={20} tint={tint} />

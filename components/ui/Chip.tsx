@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { colour, corner, gap } from '@/constants/tokens';
-import { feel } from '@/stores/feel';
+import { vibrate } from '@/stores/app/vibrate';
 
 import { useAccent } from './accent';
 import { AppText } from './AppText';
@@ -42,7 +42,7 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={() => {
-        feel('choice');
+        vibrate('choice');
         onPress();
       }}
       style={[styles.chip, grow && styles.grow, selected && { backgroundColor: accent, borderColor: accent }]}

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colour, corner, gap } from '@/constants/tokens';
-import { goBack } from '@/stores/navigation';
+import { goBack } from '@/stores/app/navigation';
 
 import { AppText } from './AppText';
 import { ButtonRow } from './Button';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, outline, wash } from '@/constants/tokens';
+import { corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
 
 import { useAccent } from './accent';
 import { AppText } from './AppText';
@@ -21,7 +21,11 @@ export function EmptyView({ icon, headline, hint, action }: Props) {
       <View
         style={[
           styles.ring,
-          { backgroundColor: wash(accent), borderColor: outline(accent), outlineColor: wash(accent) },
+          {
+            backgroundColor: tintedFill(accent),
+            borderColor: tintedEdge(accent),
+            outlineColor: tintedFill(accent),
+          },
         ]}
       >
         <Icon name={icon} size={32} tint={accent} />

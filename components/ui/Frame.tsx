@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colour, corner, gap, outline, size, typeSize } from '@/constants/tokens';
+import { colour, corner, gap, tintedEdge, size, typeSize } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
-import { goBack } from '@/stores/navigation';
+import { goBack } from '@/stores/app/navigation';
 
 import { AppText, textStyles } from './AppText';
 import { IconButton } from './Button';
@@ -44,7 +44,7 @@ export function Frame({
     <Layer accent={accent} role="main" aria-label={title} testID={testID} style={styles.page}>
       <View style={[styles.disc, styles.highDisc, disc]} />
       <View style={[styles.disc, styles.lowDisc, disc]} />
-      <View style={[styles.bar, sides, { paddingTop: insets.top, borderBottomColor: outline(accent) }]}>
+      <View style={[styles.bar, sides, { paddingTop: insets.top, borderBottomColor: tintedEdge(accent) }]}>
         <View style={styles.barRow}>
           {bar ?? (
             <>

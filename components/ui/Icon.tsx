@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { colour, corner, outline, wash } from '@/constants/tokens';
+import { colour, corner, tintedEdge, tintedFill } from '@/constants/tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap;
 
@@ -29,7 +29,7 @@ export function IconSquare({ name, tint, size = 44 }: Props & { tint: string }) 
     <View
       style={[
         styles.square,
-        { width: size, height: size, backgroundColor: wash(tint), borderColor: outline(tint) },
+        { width: size, height: size, backgroundColor: tintedFill(tint), borderColor: tintedEdge(tint) },
       ]}
     >
       <Icon name={name} tint={tint} size={Math.round(size * 0.55)} />

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { colour, corner, gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
-import { dismissNotice, useNotice, type Notice } from '@/stores/notice';
+import { dismissNotice, useNotice, type Notice } from '@/stores/app/notice';
 
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
 import { useAnnouncement } from './Callout';
 import { Icon } from './Icon';
 
-// Counted from its first showing, or it would follow a quick user from screen to screen.
+// A notice's time runs from its first showing, so that changing screens does not restart it.
 const shownUntil = new WeakMap<Notice, number>();
 
 function Bar({ notice }: { notice: Notice }) {

@@ -2,15 +2,21 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { colour } from '@/constants/tokens';
-import { goBack } from '@/stores/navigation';
-import { answerPrompt, promptFor, type Confirmation, type Picker, type TextQuestion } from '@/stores/prompts';
+import { goBack } from '@/stores/app/navigation';
+import {
+  answerPrompt,
+  promptFor,
+  type Confirmation,
+  type Picker,
+  type TextQuestion,
+} from '@/stores/app/prompts';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Icon, isIconName } from './Icon';
 import { ListRow } from './ListRow';
-import { Sheet } from './Sheet';
+import { BottomSheet } from './BottomSheet';
 import { TextField } from './TextField';
 
 type Answering = { answer: (answer: string | null) => void };
@@ -101,7 +107,7 @@ function TextDialog({
 
 function PickerSheet({ title, options, selected, answer }: Picker & Answering) {
   return (
-    <Sheet title={title} onClose={() => answer(null)} testID="prompt">
+    <BottomSheet title={title} onClose={() => answer(null)} testID="prompt">
       {options.map(({ value, label, detail, icon = '', destructive }) => (
         <ListRow
           key={value}
@@ -116,7 +122,7 @@ function PickerSheet({ title, options, selected, answer }: Picker & Answering) {
           testID={`pick-${value}`}
         />
       ))}
-    </Sheet>
+    </BottomSheet>
   );
 }
 

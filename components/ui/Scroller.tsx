@@ -2,7 +2,7 @@ import { useCallback, useRef, type ReactNode } from 'react';
 import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 
 import { gap, size } from '@/constants/tokens';
-import { useKeypad } from '@/stores/keypad';
+import { useKeypad } from '@/stores/app/keypad';
 
 import { RevealContext, type Reveal } from './reveal';
 import type { ViewHandle } from './Touch';

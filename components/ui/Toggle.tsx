@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colour, corner, gap } from '@/constants/tokens';
-import { feel } from '@/stores/feel';
+import { vibrate } from '@/stores/app/vibrate';
 
 import { useAccent } from './accent';
 import { AppText } from './AppText';
@@ -20,7 +20,7 @@ type Props = {
 export function Toggle({ label, value, onChange, bare, testID }: Props) {
   const accent = useAccent();
   const flip = () => {
-    feel('choice');
+    vibrate('choice');
     onChange(!value);
   };
   return (

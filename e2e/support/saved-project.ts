@@ -5,11 +5,11 @@ import { calculate } from '@/testing/calculate';
 export async function startWithProject(page, name, entries, details = {}) {
   const { records, storage, newId, now } = await startDevice();
   const id = newId();
-  await records.edit((draft) => {
-    draft.put('project', id, { name, createdAt: now(), ...details });
+  await records.edit((batch) => {
+    batch.put('project', id, { name, createdAt: now(), ...details });
     entries.forEach(([label, type, fields], at) => {
       const calculation = calculate(type, fields);
-      draft.put('calculation', newId(), { projectId: id, label, createdAt: now() + at, calculation });
+      batch.put('calculation', newId(), { projectId: id, label, createdAt: now() + at, calculation });
     });
   });
   await page.addInitScript(

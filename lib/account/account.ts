@@ -1,9 +1,9 @@
 import type { AccountEntitlement, Credentials, SignedIn } from '@calc/contract';
 import * as v from 'valibot';
 
-import type { KeyValue } from '@/lib/key-value';
-import { parseJson } from '@/lib/records/entry';
-import { createQueue } from '@/lib/queue';
+import type { KeyValue } from '@/lib/storage/key-value';
+import { parseJson } from '@/lib/records/record';
+import { createQueue } from '@/lib/storage/queue';
 import type { RecordStore } from '@/lib/records/store';
 
 import type { Backend } from './backend';

@@ -1,8 +1,8 @@
 import { squareFeet, withWaste } from '@/lib/measure/exact';
 import { formatDecimal, formatExactLength } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
-import { WASTE } from './fields';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { WASTE } from '@/lib/forms/fields';
 import {
   BY_THE_YARD,
   cubicYards,
@@ -11,8 +11,8 @@ import {
   PRODUCT,
   wasteWords,
   yardsToOrder,
-} from './order';
-import { formatArea } from './wall-area';
+} from '@/lib/calculation/materials';
+import { formatArea } from '@/lib/calculation/wall-area';
 
 const SIDE = { kind: 'length', bare: 'ft', usual: [6, 1000 * 12] } as const;
 

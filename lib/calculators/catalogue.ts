@@ -1,6 +1,6 @@
 import { areaVolume } from './area-volume';
 import { concrete } from './concrete';
-import type { Calculator } from './definition';
+import type { Calculator } from '@/lib/calculation/definition';
 import { drywall } from './drywall';
 import { flooring } from './flooring';
 import { fraction } from './fraction';
@@ -14,7 +14,7 @@ import { studs } from './studs';
 export const CATEGORIES = ['Finishes', 'Layout and Math', 'Framing', 'Concrete and Masonry'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-type Entry = {
+type Listing = {
   type: string;
   title: string;
   blurb: string;
@@ -40,15 +40,15 @@ export const CATALOGUE = [
   { type: 'studs', title: 'Studs', blurb: 'Studs and plates for a wall', category: 'Framing', icon: 'barcode-outline', keywords: 'lumber 2x4 2x6 king jack corner', load: () => studs },
   { type: 'concrete', title: 'Concrete', blurb: 'Yards and bags for a pour', category: 'Concrete and Masonry', icon: 'layers-outline', keywords: 'slab column footing pier post cement ready-mix pre-mix', load: () => concrete },
   { type: 'masonry', title: 'Block and Brick', blurb: 'Units and mortar for a wall', category: 'Concrete and Masonry', icon: 'apps-outline', keywords: 'cmu cinder blocks bricks cement', load: () => masonry },
-] as const satisfies readonly Entry[];
+] as const satisfies readonly Listing[];
 
 export type CalculatorType = (typeof CATALOGUE)[number]['type'];
-export type CatalogueEntry = Entry & { type: CalculatorType; icon: (typeof CATALOGUE)[number]['icon'] };
+export type CatalogueItem = Listing & { type: CalculatorType; icon: (typeof CATALOGUE)[number]['icon'] };
 
-export const findCalculator = (type: string): CatalogueEntry | undefined =>
-  CATALOGUE.find((entry) => entry.type === type);
+export const findCalculator = (type: string): CatalogueItem | undefined =>
+  CATALOGUE.find((item) => item.type === type);
 
-export function searchCalculators(query: string): CatalogueEntry[] {
+export function searchCalculators(query: string): CatalogueItem[] {
   const words = query.toLowerCase().split(/\s+/);
   return CATALOGUE.filter(({ title, blurb, category, keywords }) => {
     const text = `${title} ${blurb} ${category} ${keywords}`.toLowerCase();

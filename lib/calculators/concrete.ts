@@ -3,8 +3,8 @@ import type Fraction from 'fraction.js';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
-import { inMode, type Values } from './fields';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { inMode, type Values } from '@/lib/forms/fields';
 import {
   BAGS,
   BY_THE_YARD,
@@ -15,8 +15,8 @@ import {
   ORDER_FOLD,
   wasteWords,
   yardsToOrder,
-} from './order';
-import { unitSlip } from './read-field';
+} from '@/lib/calculation/materials';
+import { unitSlip } from '@/lib/forms/read-field';
 
 const PI = '3.14159265358979323846';
 

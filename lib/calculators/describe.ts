@@ -1,12 +1,12 @@
 import { formatCount } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import { goldQuantity, type Calculation, type Row } from './calculation';
+import { goldQuantity, type Calculation, type Row } from '@/lib/calculation/calculation';
 import { findCalculator } from './catalogue';
-import type { Field, Fields, Form, SingleField } from './fields';
-import { activeFields, fillForm, initialText, itemsAt, textAt } from './form';
-import { showField } from './read-field';
-import { restoreForm } from './read-form';
+import type { Field, Fields, Form, SingleField } from '@/lib/forms/fields';
+import { activeFields, fillForm, initialText, itemsAt, textAt } from '@/lib/forms/form';
+import { showField } from '@/lib/forms/read-field';
+import { restoreForm } from '@/lib/forms/read-form';
 
 /** A field's value in words, or nothing for a quiet one that still holds its initial text. */
 export function describeField(field: SingleField, text: string, settings: CalculationSettings): string {

@@ -3,11 +3,17 @@ import type Fraction from 'fraction.js';
 import { exact, roundUp, squareFeet, toRatio, withWaste } from '@/lib/measure/exact';
 import { formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
 
-import { defineCalculator, type Answer, type Refusal } from './definition';
-import { AREA, inMode, WASTE, type Form, type Values } from './fields';
-import { textAt } from './form';
-import { materialLine, piecesToOrder, PRODUCT, refuseSpeck, wasteWords } from './order';
-import { formatArea } from './wall-area';
+import { defineCalculator, type Answer, type Refusal } from '@/lib/calculation/definition';
+import { AREA, inMode, WASTE, type Form, type Values } from '@/lib/forms/fields';
+import { textAt } from '@/lib/forms/form';
+import {
+  materialLine,
+  piecesToOrder,
+  PRODUCT,
+  refuseTinySize,
+  wasteWords,
+} from '@/lib/calculation/materials';
+import { formatArea } from '@/lib/calculation/wall-area';
 
 const BOXES = { one: 'box', many: 'boxes' };
 const TILES = { one: 'tile', many: 'tiles' };
@@ -63,7 +69,7 @@ function byBox({ boxArea, product }: Floor, needed: Fraction): Answer | Refusal 
   const size = `${formatExactNumber(boxArea)} sq ft`;
   const goods = { id: `flooring:${toRatio(boxArea)}`, name: `Flooring, ${size} a box`, unit: BOXES };
   return (
-    refuseSpeck(boxes, 'boxArea', 'Area per box') ?? {
+    refuseTinySize(boxes, 'boxArea', 'Area per box') ?? {
       gold: piecesToOrder(boxes, BOXES),
       sentence: `Boxes of ${size}`,
       figures: [{ label: 'Boxes cover', value: formatArea(boxes.ceil().mul(boxArea)) }],
@@ -74,7 +80,7 @@ function byBox({ boxArea, product }: Floor, needed: Fraction): Answer | Refusal 
 
 function byTile({ tileLength, tileWidth, perBox, product }: Floor, needed: Fraction): Answer | Refusal {
   const tiles = needed.div(squareFeet(tileLength, tileWidth));
-  const refusal = refuseSpeck(tiles, 'tileLength', 'The tile');
+  const refusal = refuseTinySize(tiles, 'tileLength', 'The tile');
   if (refusal) return refusal;
 
   // 12 × 24 and 24 × 12 are the same tile.

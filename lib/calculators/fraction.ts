@@ -9,9 +9,9 @@ import {
   roundLength,
 } from '@/lib/measure/format';
 
-import { defineCalculator, refuse, type Answer } from './definition';
-import { inMode } from './fields';
-import { rangeError } from './read-field';
+import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
+import { inMode } from '@/lib/forms/fields';
+import { rangeError } from '@/lib/forms/read-field';
 
 // Six places write every 64th in full.
 const PLACES = 6;

@@ -1,9 +1,9 @@
 import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
 
-import { defineCalculator } from './definition';
-import { AREA, WASTE } from './fields';
-import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords } from './order';
-import { formatArea, refuseOpenings } from './wall-area';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { AREA, WASTE } from '@/lib/forms/fields';
+import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords } from '@/lib/calculation/materials';
+import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 
 const UNITS = {
   block: {

@@ -1,8 +1,8 @@
 import { roundUp, withWaste } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
-import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from './order';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import {
   countedOpenings,
   formatArea,
@@ -11,7 +11,7 @@ import {
   refuseOpenings,
   ROOM_FIELDS,
   ROOM_MODES,
-} from './wall-area';
+} from '@/lib/calculation/wall-area';
 
 const PAINT = {
   id: 'paint',
@@ -39,15 +39,15 @@ export const paint = defineCalculator({
     waste: OPTIONAL_WASTE,
     product: { ...PRODUCT, label: 'Color and finish', hint: 'Each name gets its own order line.' },
   },
-  compute(job, { paintCoverage }) {
-    const { walls, ceiling } = grossArea(job.mode, job);
-    const openings = countedOpenings(job);
-    const refusal = refuseOpenings(walls, openings, job.doors ? 'doors' : 'windows');
+  compute(room, { paintCoverage }) {
+    const { walls, ceiling } = grossArea(room.mode, room);
+    const openings = countedOpenings(room);
+    const refusal = refuseOpenings(walls, openings, room.doors ? 'doors' : 'windows');
     if (refusal) return refusal;
 
     const gross = walls.add(ceiling);
     const net = gross.sub(openings);
-    const amount = withWaste(net.mul(job.coats), job.waste).div(paintCoverage);
+    const amount = withWaste(net.mul(room.coats), room.waste).div(paintCoverage);
     const quarts = roundUp(amount.mul(4));
     const gallons = quarts / 4;
 
@@ -58,13 +58,13 @@ export const paint = defineCalculator({
         quantity: gallons,
         unit: gallons === 1 ? PAINT.unit.one : PAINT.unit.many,
       },
-      sentence: `${inCans(quarts)} for ${formatCount(job.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(job.waste)}.`,
+      sentence: `${inCans(quarts)} for ${formatCount(room.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(room.waste)}.`,
       figures: [
         { label: 'Gross', value: formatArea(gross) },
         { label: 'Openings', value: formatArea(openings) },
         { label: 'Net', value: formatArea(net) },
       ],
-      materials: [materialLine(PAINT, amount, job.product)],
+      materials: [materialLine(PAINT, amount, room.product)],
     };
   },
 });

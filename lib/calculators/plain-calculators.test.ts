@@ -3,10 +3,10 @@ import * as v from 'valibot';
 
 import { calculate, shownText } from '@/testing/calculate';
 
-import { Calculation, goldQuantity } from './calculation';
+import { Calculation, goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from './catalogue';
 import { copyText } from './describe';
-import { restoreForm } from './read-form';
+import { restoreForm } from '@/lib/forms/read-form';
 
 const gold = (...job) => goldQuantity(calculate(...job));
 const figure = (calculation, label) => calculation.results.figures.find((row) => row.label === label)?.value;

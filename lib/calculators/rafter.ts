@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { squareRoot, ZERO } from '@/lib/measure/exact';
 import { formatExactLength, formatExactNumber, formatLength, roundLength } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
+import { defineCalculator } from '@/lib/calculation/definition';
 
 const NAMES = { common: 'Common', hip: 'Hip', valley: 'Valley' } as const;
 

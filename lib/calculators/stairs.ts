@@ -1,8 +1,8 @@
 import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
 import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
-import { piecesToOrder } from './order';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { piecesToOrder } from '@/lib/calculation/materials';
 
 // The 2021 International Residential Code's limits, in inches.
 const MAX_RISER = '7.75';

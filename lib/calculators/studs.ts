@@ -1,8 +1,14 @@
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
 import { formatExactInches, formatExactLength, formatLength } from '@/lib/measure/format';
 
-import { defineCalculator } from './definition';
-import { materialLine, piecesToOrder, PRODUCT, refuseSpeck, wasteWords } from './order';
+import { defineCalculator } from '@/lib/calculation/definition';
+import {
+  materialLine,
+  piecesToOrder,
+  PRODUCT,
+  refuseTinySize,
+  wasteWords,
+} from '@/lib/calculation/materials';
 
 const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
 
@@ -57,7 +63,7 @@ export const studs = defineCalculator({
   },
   compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }) {
     const bays = length.div(spacing);
-    const refusal = refuseSpeck(bays, 'spacing', 'Spacing');
+    const refusal = refuseTinySize(bays, 'spacing', 'Spacing');
     if (refusal) return refusal;
 
     const field = roundUp(bays) + 1;

@@ -10,6 +10,6 @@ export const VIBRATIONS = {
   // Medium, because a light tap is lost in a glove.
   key: () => impactAsync(ImpactFeedbackStyle.Medium),
   choice: () => selectionAsync(),
-  done: () => notificationAsync(NotificationFeedbackType.Success),
-  refused: () => notificationAsync(NotificationFeedbackType.Error),
+  success: () => notificationAsync(NotificationFeedbackType.Success),
+  error: () => notificationAsync(NotificationFeedbackType.Error),
 };

@@ -1,6 +1,6 @@
 import Fraction from 'fraction.js';
 
-import type { Reading } from './reading';
+import type { Parsed } from './parsed';
 
 export const MAX_DENOMINATOR = 64;
 export const DECIMAL_WITH_FRACTION = "A decimal and a fraction don't mix: use one or the other";
@@ -25,7 +25,7 @@ export const tidy = (text: string): string =>
     .replace(/\s+/g, ' ')
     .trim();
 
-export function readFraction(numerator: string, denominator: string): Reading<Fraction> {
+export function readFraction(numerator: string, denominator: string): Parsed<Fraction> {
   const [top, bottom] = [BigInt(numerator), BigInt(denominator)];
   if (bottom < 2 || bottom > MAX_DENOMINATOR) return { error: BAD_DENOMINATOR };
   if (top >= bottom) return { error: BAD_NUMERATOR };
@@ -42,7 +42,7 @@ const THOUSANDS = /^[1-9]\d{0,2}(?:,\d{3})+(?![\d,])/;
 const MIXED = /^(?:([\d.]+)(?: ?[-+&] ?| and | ))?([\d.]+)\/([\d.]+)(?:ths?|nds?|rds?)?$/;
 
 /** Reads tidied text that holds one amount with no unit: 12, 1,200.5, 3 5/8, 3-5/8. Null when it is none. */
-export function readAmount(tidied: string): Reading<Fraction> | null {
+export function readAmount(tidied: string): Parsed<Fraction> | null {
   const text = tidied.replace(THOUSANDS, (grouped) => grouped.replace(/,/g, ''));
   if (/\d,\d|^,\d/.test(text)) return { error: 'Use a point for a decimal, as in 12.5' };
   if (DECIMAL.test(text)) return { value: readDecimal(text) };

@@ -10,7 +10,7 @@ import {
 } from './amount';
 import { exact, sum, ZERO } from './exact';
 import { INCHES_AFTER_PART_FEET, type BareUnit } from './parse';
-import type { Reading } from './reading';
+import type { Parsed } from './parsed';
 
 export const FRACTION_KEYS = ['1/2', '1/4', '1/8', '1/16'] as const;
 export const DIGIT_KEYS = ['0', '1', '2', '3', '4', '5', '6', '7', '8', '9'] as const;
@@ -22,9 +22,9 @@ export const isFractionKey = (key: Key | undefined): boolean => key?.includes('/
 /** Every length that the keys can mean. With `ask`, none is the obvious one and the user must choose. */
 export type Meanings = { lengths: Fraction[]; ask: boolean };
 
-const only = (length: Fraction): Reading<Meanings> => ({ value: { lengths: [length], ask: false } });
+const only = (length: Fraction): Parsed<Meanings> => ({ value: { lengths: [length], ask: false } });
 
-const adjust = (reading: Reading<Meanings>, change: (length: Fraction) => Fraction): Reading<Meanings> =>
+const adjust = (reading: Parsed<Meanings>, change: (length: Fraction) => Fraction): Parsed<Meanings> =>
   reading.value ? { value: { ...reading.value, lengths: reading.value.lengths.map(change) } } : reading;
 
 function narrow<T>(items: T[], keep: (item: T) => boolean): T[] {
@@ -33,7 +33,7 @@ function narrow<T>(items: T[], keep: (item: T) => boolean): T[] {
 }
 
 /** The keypad has no space, so the digits before a slash hold both the inches and the numerator. */
-function splitDigits(digits: string, denominator: number, afterFeet: boolean): Reading<Meanings> {
+function splitDigits(digits: string, denominator: number, afterFeet: boolean): Parsed<Meanings> {
   if (denominator < 2 || denominator > MAX_DENOMINATOR) return { error: BAD_DENOMINATOR };
   const possible = [...digits]
     .map((_, at) => ({ whole: digits.slice(0, at), numerator: digits.slice(at) }))
@@ -54,7 +54,7 @@ function splitDigits(digits: string, denominator: number, afterFeet: boolean): R
 
 type Place = 'first' | 'after feet' | 'after inches';
 
-function readDigits(digits: string, place: Place): Reading<Meanings> {
+function readDigits(digits: string, place: Place): Parsed<Meanings> {
   if (digits.includes('.') && digits.includes('/')) return { error: DECIMAL_WITH_FRACTION };
   if (/\..*\./.test(digits)) return { error: 'A number takes one decimal point' };
   const [top = '', bottom, ...more] = digits.split('/');
@@ -72,7 +72,7 @@ function readDigits(digits: string, place: Place): Reading<Meanings> {
 }
 
 /** One amount between unit keys: digits, then any fraction keys, which add. */
-function readAmountKeys(keys: readonly Key[], place: Place): Reading<Meanings> {
+function readAmountKeys(keys: readonly Key[], place: Place): Parsed<Meanings> {
   const added = keys.filter(isFractionKey);
   const typed = keys.slice(0, keys.length - added.length);
   if (typed.some(isFractionKey)) return { error: 'Type the digits before the fraction keys' };
@@ -84,7 +84,7 @@ function readAmountKeys(keys: readonly Key[], place: Place): Reading<Meanings> {
 
 const hasFraction = (keys: readonly Key[]) => keys.some((key) => key === 'slash' || isFractionKey(key));
 
-function readInchKeys(keys: readonly Key[], place: Place): Reading<Meanings> {
+function readInchKeys(keys: readonly Key[], place: Place): Parsed<Meanings> {
   const mark = keys.indexOf('in');
   if (mark < 0) return readAmountKeys(keys, place);
   if (mark === 0) return { error: 'Type the inches before the inch key' };
@@ -102,7 +102,7 @@ function readInchKeys(keys: readonly Key[], place: Place): Reading<Meanings> {
     : fraction;
 }
 
-function readKeys(keys: readonly Key[], bare: BareUnit): Reading<Meanings> {
+function readKeys(keys: readonly Key[], bare: BareUnit): Parsed<Meanings> {
   const mark = keys.indexOf('ft');
   if (mark < 0) {
     const inches = bare === 'in' || keys.includes('in') || hasFraction(keys);
@@ -121,7 +121,7 @@ function readKeys(keys: readonly Key[], bare: BareUnit): Reading<Meanings> {
 }
 
 /** What a run of keypad keys means, in inches. */
-export function readKeyedLength(keys: readonly Key[], bare: BareUnit): Reading<Meanings> {
+export function readKeyedLength(keys: readonly Key[], bare: BareUnit): Parsed<Meanings> {
   const reading = readKeys(keys, bare);
   // 1/63 plus the 1/16 key makes a fraction that no field may hold.
   const tooFine =

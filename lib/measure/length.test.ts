@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import Fraction from 'fraction.js';
 
 import lengths from '@/fixtures/lengths.json';
-import { readKeyed } from '@/lib/calculators/read-field';
+import { readKeyed } from '@/lib/forms/read-field';
 
 import { exact, hypotenuse, roundUp, withWaste } from './exact';
 import { formatAmount, formatExactLength, formatFixed, formatLength } from './format';

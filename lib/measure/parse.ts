@@ -2,31 +2,31 @@ import type Fraction from 'fraction.js';
 
 import { DECIMAL_WITH_FRACTION, readAmount, tidy } from './amount';
 import { ZERO } from './exact';
-import { MAX_ENTRY_LENGTH, TOO_LONG, type Reading } from './reading';
+import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from './parsed';
 
 /** The unit that a number with no mark takes. */
 export type BareUnit = 'ft' | 'in';
 
 export const INCHES_AFTER_PART_FEET = 'Inches can only follow whole feet';
 
-const NOT_A_LENGTH: Reading<Fraction> = { error: `Not a length: write feet and inches, as in 10' 3 5/8"` };
+const NOT_A_LENGTH: Parsed<Fraction> = { error: `Not a length: write feet and inches, as in 10' 3 5/8"` };
 const OTHER_UNIT = /\d ?(?:[mck]?m|(?:milli|centi)?met(?:er|re)s?|yds?|yards?)\b/;
 
 /** Checks the size, tidies and takes off a sign, so that the caller's range check can name a negative. */
-function readSigned(text: string, read: (tidied: string) => Reading<Fraction>): Reading<Fraction> {
-  if (text.length > MAX_ENTRY_LENGTH) return { error: TOO_LONG };
+function readSigned(text: string, read: (tidied: string) => Parsed<Fraction>): Parsed<Fraction> {
+  if (text.length > MAX_TEXT_LENGTH) return { error: TOO_LONG };
   const tidied = tidy(text);
   const reading = read(tidied.replace(/^[-+] ?/, ''));
   return reading.value && tidied.startsWith('-') ? { value: reading.value.neg() } : reading;
 }
 
-function readInches(text: string): Reading<Fraction> {
+function readInches(text: string): Parsed<Fraction> {
   // 5" 11/16 closes the whole inches before the fraction.
   const joined = text.replace(/^([\d.,]+) ?" ?-? ?(?=\d+\/)/, '$1 ').replace(/ ?"$/, '');
   return readAmount(joined) ?? NOT_A_LENGTH;
 }
 
-function readLength(tidied: string, bare: BareUnit): Reading<Fraction> {
+function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
   if (OTHER_UNIT.test(tidied)) return { error: 'Only feet and inches are understood here' };
   const text = tidied
     .replace(/ ?(?:feet|foot|ft)(?![a-z])\.?/, "'")
@@ -39,7 +39,7 @@ function readLength(tidied: string, bare: BareUnit): Reading<Fraction> {
 
   const feet = readAmount(before) ?? NOT_A_LENGTH;
   if (!feet.value) return feet;
-  const inches: Reading<Fraction> = after
+  const inches: Parsed<Fraction> = after
     ? readInches(after.replace(/^(?:[-+&]|,? ?and|, ) ?/, ''))
     : { value: ZERO };
   if (!inches.value) return inches;
@@ -52,11 +52,11 @@ function readLength(tidied: string, bare: BareUnit): Reading<Fraction> {
 }
 
 /** A length in inches, from pasted, linked or stored text. Its separators are real, so digits are never split. */
-export const parseLength = (text: string, bare: BareUnit): Reading<Fraction> =>
+export const parseLength = (text: string, bare: BareUnit): Parsed<Fraction> =>
   readSigned(text, (tidied) => readLength(tidied, bare));
 
 /** A plain number. `unit` matches the words that people add to it, such as "sq ft" or "%". */
-export const parseNumber = (text: string, unit?: RegExp): Reading<Fraction> =>
+export const parseNumber = (text: string, unit?: RegExp): Parsed<Fraction> =>
   readSigned(
     text,
     (tidied) =>

@@ -1,7 +1,14 @@
 import * as v from 'valibot';
 
-import type { Reading } from '@/lib/measure/reading';
-import { fitsRecord, parseJson, portable, Portable, readEntry, type Entry } from '@/lib/records/entry';
+import type { Parsed } from '@/lib/measure/parsed';
+import {
+  fitsRecord,
+  parseJson,
+  portable,
+  Portable,
+  readRecord,
+  type StoredRecord,
+} from '@/lib/records/record';
 import { INSTALLED_SETTINGS, Settings } from '@/lib/settings';
 
 const APP = 'construction-calculator-suite';
@@ -24,7 +31,7 @@ export type BackupContents = {
 
 export type Backup = Omit<BackupContents, 'records'> & {
   exportedAt: number;
-  records: Entry[];
+  records: StoredRecord[];
   /** Parts of the file that failed their checks. The rest can still be restored. */
   damaged: number;
 };
@@ -33,7 +40,7 @@ export type Backup = Omit<BackupContents, 'records'> & {
 const travelling = (settings: Partial<Settings>): Partial<Settings> =>
   Object.fromEntries(Object.entries(settings).filter(([name]) => Object.hasOwn(INSTALLED_SETTINGS, name)));
 
-export function backupText({ records, settings, logo }: BackupContents, now: number): Reading<string> {
+export function backupText({ records, settings, logo }: BackupContents, now: number): Parsed<string> {
   const value = JSON.stringify({
     app: APP,
     version: VERSION,
@@ -59,14 +66,14 @@ const File = v.object({
   logo: v.optional(v.string()),
 });
 
-function readRecord(value: unknown): Entry | null {
+function readBackupRecord(value: unknown): StoredRecord | null {
   const record = v.safeParse(Portable, value);
   return record.success && record.output.body !== undefined && fitsRecord(record.output.body)
-    ? readEntry({ ...record.output, syncState: 'pending' })
+    ? readRecord({ ...record.output, syncState: 'pending' })
     : null;
 }
 
-export function readBackup(text: string): Reading<Backup> {
+export function readBackup(text: string): Parsed<Backup> {
   // trim() also takes off a byte-order mark.
   const trimmed = text.trim();
   if (!trimmed) return { error: 'This file is empty.' };
@@ -78,9 +85,9 @@ export function readBackup(text: string): Reading<Backup> {
   if (!file.success) return { error: CUT_OFF };
 
   const { exportedAt, logo } = file.output;
-  const read = file.output.records.map(readRecord);
+  const read = file.output.records.map(readBackupRecord);
   const live = new Map(
-    read.flatMap((entry) => (entry && !entry.deleted ? [[entry.id, entry] as const] : [])),
+    read.flatMap((stored) => (stored && !stored.deleted ? [[stored.id, stored] as const] : [])),
   );
   const settings = v.safeParse(v.optional(Settings), file.output.settings);
   return {
@@ -89,7 +96,7 @@ export function readBackup(text: string): Reading<Backup> {
       logo,
       records: [...live.values()],
       settings: settings.success && settings.output ? travelling(settings.output) : undefined,
-      damaged: read.filter((entry) => !entry).length + Number(!settings.success),
+      damaged: read.filter((stored) => !stored).length + Number(!settings.success),
     },
   };
 }

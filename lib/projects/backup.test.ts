@@ -94,7 +94,7 @@ test('a damaged record is counted, and the rest are read', async () => {
 test('settings and branding fill in only what this device has not set', async () => {
   const { app } = await smith();
   const brand = (device, companyName) =>
-    device.records.edit((draft) => draft.put('branding', 'branding', { companyName }));
+    device.records.edit((batch) => batch.put('branding', 'branding', { companyName }));
   await brand(app, 'Old Co');
   const settings = { ...INSTALLED_SETTINGS, bagLb: 60, paintCoverage: 400, token: 'secret' };
   expect(fileOf(app, { settings })).not.toMatch('secret');

@@ -1,22 +1,22 @@
 import * as v from 'valibot';
 
 import { BODIES } from '@/lib/records/bodies';
-import { dataOf, type Entry } from '@/lib/records/entry';
+import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
 import { RECOVERED_ID, type Project, type SavedCalculation } from './project';
 
 /** A field of a body that this release can't otherwise read. */
-function peek({ body }: Entry, field: string): string {
+function peek({ body }: StoredRecord, field: string): string {
   const read = v.safeParse(v.object({ [field]: v.string() }), body);
   return (read.success && read.output[field]) || '';
 }
 
-function savedFrom(entry: Entry): SavedCalculation {
-  const { id, updatedAt, syncState } = entry;
-  const data = dataOf('calculation', entry) ?? {
-    projectId: peek(entry, 'projectId'),
-    label: peek(entry, 'label'),
+function savedFrom(stored: StoredRecord): SavedCalculation {
+  const { id, updatedAt, syncState } = stored;
+  const data = dataOf('calculation', stored) ?? {
+    projectId: peek(stored, 'projectId'),
+    label: peek(stored, 'label'),
     note: '',
     excluded: false,
     createdAt: updatedAt,
@@ -25,16 +25,16 @@ function savedFrom(entry: Entry): SavedCalculation {
   return { ...data, id, updatedAt, syncState };
 }
 
-function projectFrom(entry: Entry | null, members: Iterable<SavedCalculation>): Project {
+function projectFrom(stored: StoredRecord | null, members: Iterable<SavedCalculation>): Project {
   const calculations = [...members].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
-  const parts = entry ? [entry, ...calculations] : calculations;
+  const parts = stored ? [stored, ...calculations] : calculations;
   const states = new Set(parts.map((part) => part.syncState));
-  const data = entry && dataOf('project', entry);
-  const name = entry ? peek(entry, 'name') || 'Project' : 'Recovered';
+  const data = stored && dataOf('project', stored);
+  const name = stored ? peek(stored, 'name') || 'Project' : 'Recovered';
   return {
-    ...(data ?? v.parse(BODIES.project, { name, createdAt: entry?.updatedAt ?? 0 })),
-    id: entry?.id ?? RECOVERED_ID,
-    standing: data ? 'ordinary' : entry ? 'newer' : 'recovered',
+    ...(data ?? v.parse(BODIES.project, { name, createdAt: stored?.updatedAt ?? 0 })),
+    id: stored?.id ?? RECOVERED_ID,
+    standing: data ? 'ordinary' : stored ? 'newer' : 'recovered',
     calculations,
     editedAt: parts.reduce((latest, part) => Math.max(latest, part.updatedAt), 0),
     syncState: states.has('error') ? 'error' : states.has('pending') ? 'pending' : 'synced',
@@ -46,7 +46,7 @@ function projectFrom(entry: Entry | null, members: Iterable<SavedCalculation>): 
  * asked for; everything else keeps its identity, so screens can compare by reference.
  */
 export function createLibrary(records: RecordStore) {
-  const heads = new Map<string, Entry>();
+  const heads = new Map<string, StoredRecord>();
   const saved = new Map<string, SavedCalculation>();
   const members = new Map<string, Map<string, SavedCalculation>>();
   const built = new Map<string, Project | null>();
@@ -54,7 +54,7 @@ export function createLibrary(records: RecordStore) {
   let indexed = false;
 
   function index(id: string) {
-    const entry = records.get(id);
+    const stored = records.get(id);
     const before = saved.get(id);
     if (before) {
       saved.delete(id);
@@ -63,10 +63,10 @@ export function createLibrary(records: RecordStore) {
     }
     heads.delete(id);
     built.delete(id);
-    if (!entry || entry.deleted) return;
-    if (entry.kind === 'project') heads.set(id, entry);
-    if (entry.kind !== 'calculation') return;
-    const now = savedFrom(entry);
+    if (!stored || stored.deleted) return;
+    if (stored.kind === 'project') heads.set(id, stored);
+    if (stored.kind !== 'calculation') return;
+    const now = savedFrom(stored);
     saved.set(id, now);
     members.set(now.projectId, (members.get(now.projectId) ?? new Map()).set(id, now));
     built.delete(now.projectId);

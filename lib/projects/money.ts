@@ -1,8 +1,8 @@
-import type { DecimalField } from '@/lib/calculators/fields';
-import { readKeyed } from '@/lib/calculators/read-field';
+import type { DecimalField } from '@/lib/forms/fields';
+import { readKeyed } from '@/lib/forms/read-field';
 import { exact } from '@/lib/measure/exact';
 import { formatDecimal, formatFixed } from '@/lib/measure/format';
-import type { Reading } from '@/lib/measure/reading';
+import type { Parsed } from '@/lib/measure/parsed';
 
 const OPTIONAL = { kind: 'decimal', optional: true, allowZero: true } as const;
 
@@ -28,7 +28,7 @@ function readScaled<Empty>(
   typed: string,
   scale: number,
   empty: Empty,
-): Reading<number | Empty> {
+): Parsed<number | Empty> {
   if (!typed.trim()) return { value: empty };
   const read = readKeyed(field, typed);
   return read.value ? { value: read.value.mul(scale).valueOf() } : read;
@@ -40,7 +40,7 @@ export const readPrice = (typed: string) => readScaled(PRICE_FIELD, typed, 100, 
 /** In thousandths of a percent. */
 export const readTaxRate = (typed: string) => readScaled(TAX_FIELD, typed, 1000, 0);
 
-export function readQuantity(typed: string): Reading<string> {
+export function readQuantity(typed: string): Parsed<string> {
   if (!typed.trim()) return { error: 'Enter a quantity' };
   const read = readKeyed(QUANTITY_FIELD, typed);
   return read.value ? { value: formatDecimal(read.value, 3) } : read;

@@ -69,7 +69,7 @@ test('a calculation whose project is gone shows under Recovered until it is move
   const app = await startApp();
   const id = await addJob(app, 'Smith', { Den: room() });
   const [den] = app.library.project(id).calculations;
-  await app.records.edit((draft) => draft.remove(id));
+  await app.records.edit((batch) => batch.remove(id));
   expect(contents(app)).toEqual({ Recovered: ['Den'] });
   await app.moveCalculation(den.id, { newName: 'Found' });
   expect(contents(app)).toEqual({ Found: ['Den'] });
@@ -112,7 +112,7 @@ test("a later release's calculations stay listed in their project, but don't reo
     deleted: false,
     body,
   };
-  await app.records.edit((draft) => draft.restore(record));
+  await app.records.edit((batch) => batch.restore(record));
   expect(contents(app)).toEqual({ Smith: ['Den', 'Fence', 'Loft', 'Attic'] });
   expect(app.library.project(projectId).calculations.map(canReopen)).toEqual([true, false, false, false]);
   await expect(app.editCalculation('attic', { label: 'x' })).rejects.toThrow('Update the app');

@@ -1,7 +1,7 @@
-import type { Calculation } from '@/lib/calculators/calculation';
-import type { Reading } from '@/lib/measure/reading';
+import type { Calculation } from '@/lib/calculation/calculation';
+import type { Parsed } from '@/lib/measure/parsed';
 import type { Body, Extra, Price } from '@/lib/records/bodies';
-import type { Draft, Removed, Stamper } from '@/lib/records/draft';
+import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
 
@@ -17,7 +17,7 @@ export type Destination = { projectId: string } | { newName: string };
 /** Enough for any trade's list, and well inside a record's size. */
 const PRICES_CARRIED = 200;
 
-function valid<T>({ value, error }: Reading<T>): T {
+function valid<T>({ value, error }: Parsed<T>): T {
   if (error !== undefined) throw new RecordError(error);
   return value;
 }
@@ -59,60 +59,61 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     return saved;
   }
 
-  function create(draft: Draft, details: Details): string {
+  function create(batch: WriteBatch, details: Details): string {
     const id = newId();
-    draft.put('project', id, { ...cleaned(details), createdAt: now(), ...lastPrices(library.projects()) });
+    batch.put('project', id, { ...cleaned(details), createdAt: now(), ...lastPrices(library.projects()) });
     return id;
   }
 
   /** Where a calculation goes: last in its project, whatever the clock says. */
-  function place(draft: Draft, to: Destination) {
-    if ('newName' in to) return { projectId: create(draft, { name: to.newName }), createdAt: now() };
+  function place(batch: WriteBatch, to: Destination) {
+    if ('newName' in to) return { projectId: create(batch, { name: to.newName }), createdAt: now() };
     const last = projectAt(to.projectId).calculations.at(-1);
     return { projectId: to.projectId, createdAt: Math.max(now(), (last?.createdAt ?? 0) + 1) };
   }
 
   const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
-    records.edit((draft) => draft.put('project', id, changes(projectAt(id))));
+    records.edit((batch) => batch.put('project', id, changes(projectAt(id))));
 
-  const removeAll = (draft: Draft, ids: readonly string[]) => ids.flatMap((id) => draft.remove(id) ?? []);
+  const removeAll = (batch: WriteBatch, ids: readonly string[]) =>
+    ids.flatMap((id) => batch.remove(id) ?? []);
 
   return {
-    createProject: (details: Details & { name: string }) => records.edit((draft) => create(draft, details)),
+    createProject: (details: Details & { name: string }) => records.edit((batch) => create(batch, details)),
 
     editProject: (id: string, details: Details) => changeProject(id, () => cleaned(details)),
 
     setArchived: (id: string, archived: boolean) => changeProject(id, () => ({ archived })),
 
     duplicateProject: (id: string) =>
-      records.edit((draft) => {
+      records.edit((batch) => {
         const { name, calculations } = projectAt(id);
         const projectId = newId();
-        draft.copy('project', id, projectId, {
+        batch.copy('project', id, projectId, {
           name: withSuffix(name, 'copy'),
           createdAt: now(),
           archived: false,
         });
-        for (const saved of calculations) draft.copy('calculation', saved.id, newId(), { projectId });
+        for (const saved of calculations) batch.copy('calculation', saved.id, newId(), { projectId });
         return projectId;
       }),
 
     /** The project goes last, so that a delete cut short leaves a project that can be deleted again. */
     deleteProject: (id: string) =>
-      records.edit((draft) =>
-        removeAll(draft, [...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id]),
+      records.edit((batch) =>
+        removeAll(batch, [...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id]),
       ),
 
-    deleteCalculation: (id: string) => records.edit((draft) => removeAll(draft, [id])),
+    deleteCalculation: (id: string) => records.edit((batch) => removeAll(batch, [id])),
 
     undo: (removed: readonly Removed[]) =>
-      records.edit((draft) => [...removed].reverse().forEach((each) => draft.undo(each))),
+      records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
 
     save: (to: Destination, label: string, calculation: Calculation) =>
-      records.edit((draft) => {
+      records.edit((batch) => {
         const id = newId();
-        const placed = place(draft, to);
-        draft.put('calculation', id, { ...placed, ...cleaned({ label }), calculation });
+        const placed = place(batch, to);
+        batch.put('calculation', id, { ...placed, ...cleaned({ label }), calculation });
         return { id, projectId: placed.projectId };
       }),
 
@@ -124,24 +125,24 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         ...rest
       }: Partial<Pick<Body<'calculation'>, 'label' | 'note' | 'excluded' | 'calculation'>>,
     ) =>
-      records.edit((draft) =>
-        draft.put('calculation', savedAt(id).id, { ...cleaned({ label, note }), ...rest }),
+      records.edit((batch) =>
+        batch.put('calculation', savedAt(id).id, { ...cleaned({ label, note }), ...rest }),
       ),
 
     /** Resolves to the project that it went to, as does a copy. */
     moveCalculation: (id: string, to: Destination) =>
-      records.edit((draft) => {
-        const placed = place(draft, to);
-        draft.put('calculation', savedAt(id).id, placed);
+      records.edit((batch) => {
+        const placed = place(batch, to);
+        batch.put('calculation', savedAt(id).id, placed);
         return placed.projectId;
       }),
 
     copyCalculation: (id: string, to: Destination) =>
-      records.edit((draft) => {
+      records.edit((batch) => {
         const { label, projectId } = savedAt(id);
-        const placed = place(draft, to);
+        const placed = place(batch, to);
         const renamed = placed.projectId === projectId && label ? { label: withSuffix(label, 'copy') } : {};
-        draft.copy('calculation', id, newId(), { ...placed, ...renamed });
+        batch.copy('calculation', id, newId(), { ...placed, ...renamed });
         return placed.projectId;
       }),
 

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import type { MaterialLine } from '@/lib/calculators/calculation';
+import type { MaterialLine } from '@/lib/calculation/calculation';
 import { exact, ONE, sum } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
 

@@ -1,7 +1,7 @@
-import type { Calculation } from '@/lib/calculators/calculation';
+import type { Calculation } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import type { Body } from '@/lib/records/bodies';
-import type { SyncState } from '@/lib/records/entry';
+import type { SyncState } from '@/lib/records/record';
 
 export type SavedCalculation = Omit<Body<'calculation'>, 'calculation'> & {
   id: string;
@@ -33,6 +33,6 @@ export const titleOf = (saved: SavedCalculation): string => saved.label || typeT
 
 /** Whether this release has the calculator that made it, at that version. */
 export function canReopen({ calculation }: SavedCalculation): boolean {
-  const entry = calculation && findCalculator(calculation.type);
-  return !!entry && calculation.inputVersion <= entry.load().version;
+  const item = calculation && findCalculator(calculation.type);
+  return !!item && calculation.inputVersion <= item.load().version;
 }

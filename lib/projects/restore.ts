@@ -1,4 +1,4 @@
-import { dataOf, portable, type Entry, type Portable } from '@/lib/records/entry';
+import { dataOf, portable, type StoredRecord, type Portable } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import { INSTALLED_SETTINGS, type Settings } from '@/lib/settings';
 
@@ -25,16 +25,16 @@ const canonical = (value: unknown): string =>
       : part,
   );
 
-const sameContent = (a: Entry, b: Entry) =>
+const sameContent = (a: StoredRecord, b: StoredRecord) =>
   JSON.stringify(a.body) === JSON.stringify(b.body) || canonical(a.body) === canonical(b.body);
 
 /** The copy's id is the edit that it copies, so restoring the same file again finds it and adds no other. */
-function copyOf(entry: Entry, own: Entry): Portable {
-  const project = dataOf('project', entry);
-  const saved = dataOf('calculation', entry);
+function copyOf(stored: StoredRecord, own: StoredRecord): Portable {
+  const project = dataOf('project', stored);
+  const saved = dataOf('calculation', stored);
   const body = Object.assign(
     {},
-    entry.body,
+    stored.body,
     project && { name: withSuffix(project.name, '(restored)') },
     saved && {
       label: withSuffix(saved.label, '(restored)'),
@@ -42,11 +42,11 @@ function copyOf(entry: Entry, own: Entry): Portable {
       excluded: saved.excluded || saved.projectId === dataOf('calculation', own)?.projectId,
     },
   );
-  return { ...portable(entry), id: entry.editId, editId: `${entry.editId.slice(0, 90)}.copy`, body };
+  return { ...portable(stored), id: stored.editId, editId: `${stored.editId.slice(0, 90)}.copy`, body };
 }
 
-export function planRestore(backup: Backup, stored: (id: string) => Entry | undefined): RestorePlan {
-  const live = (id: string) => (stored(id)?.deleted ? undefined : stored(id));
+export function planRestore(backup: Backup, find: (id: string) => StoredRecord | undefined): RestorePlan {
+  const live = (id: string) => (find(id)?.deleted ? undefined : find(id));
   const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none' };
   const gains = new Map<string, RestorePlan['projects'][number]>();
 
@@ -57,21 +57,21 @@ export function planRestore(backup: Backup, stored: (id: string) => Entry | unde
     return gain;
   }
 
-  const isProject = (entry: Entry) => Number(entry.kind === 'project');
-  for (const entry of [...backup.records].sort((a, b) => isProject(b) - isProject(a))) {
-    const own = live(entry.id);
-    if (entry.kind === 'branding') {
-      if (!own) plan.records.push(portable(entry));
-      if (!own || !sameContent(own, entry)) plan.branding = own ? 'kept' : 'restored';
-    } else if (own && (live(entry.editId) || sameContent(own, entry))) {
+  const isProject = (stored: StoredRecord) => Number(stored.kind === 'project');
+  for (const stored of [...backup.records].sort((a, b) => isProject(b) - isProject(a))) {
+    const own = live(stored.id);
+    if (stored.kind === 'branding') {
+      if (!own) plan.records.push(portable(stored));
+      if (!own || !sameContent(own, stored)) plan.branding = own ? 'kept' : 'restored';
+    } else if (own && (live(stored.editId) || sameContent(own, stored))) {
       plan.identical++;
     } else {
-      const record = own ? copyOf(entry, own) : portable(entry);
+      const record = own ? copyOf(stored, own) : portable(stored);
       plan.records.push(record);
-      const name = dataOf('project', entry)?.name ?? 'Project';
-      if (entry.kind === 'project') gainOf(record.id, own ? withSuffix(name, '(restored)') : name);
-      if (entry.kind === 'calculation') {
-        gainOf(dataOf('calculation', entry)?.projectId ?? '')[own ? 'copies' : 'added']++;
+      const name = dataOf('project', stored)?.name ?? 'Project';
+      if (stored.kind === 'project') gainOf(record.id, own ? withSuffix(name, '(restored)') : name);
+      if (stored.kind === 'calculation') {
+        gainOf(dataOf('calculation', stored)?.projectId ?? '')[own ? 'copies' : 'added']++;
       }
     }
   }
@@ -80,9 +80,9 @@ export function planRestore(backup: Backup, stored: (id: string) => Entry | unde
 
 /** Plans again as it writes, since a sync may have run while the preview was open. */
 export const restoreRecords = (records: RecordStore, backup: Backup): Promise<RestorePlan> =>
-  records.edit((draft) => {
-    const plan = planRestore(backup, draft.get);
-    plan.records.forEach(draft.restore);
+  records.edit((batch) => {
+    const plan = planRestore(backup, batch.get);
+    plan.records.forEach(batch.restore);
     return plan;
   });
 

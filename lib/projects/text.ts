@@ -1,4 +1,4 @@
-import type { Reading } from '@/lib/measure/reading';
+import type { Parsed } from '@/lib/measure/parsed';
 
 const MAX_NAME = 60;
 
@@ -40,7 +40,7 @@ export const TEXT_RULES = {
   unit: { label: 'Unit', max: 20 },
 } satisfies Record<string, TextRule>;
 
-export function readText({ label, max, required, multiline }: TextRule, typed: string): Reading<string> {
+export function readText({ label, max, required, multiline }: TextRule, typed: string): Parsed<string> {
   const whole = typed.replace(HALF_AN_EMOJI, '').normalize('NFC');
   const spaced = multiline ? whole.replace(/\r\n?/g, '\n') : whole.replace(/[\s\u0000-\u001F\u007F]+/g, ' ');
   const value = INVISIBLE.test(spaced) ? '' : spaced.trim();

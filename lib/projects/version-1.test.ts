@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { goldQuantity } from '@/lib/calculators/calculation';
+import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { createRecentLists } from '@/lib/records/recent';
 import { memoryStorage } from '@/lib/records/testing/device';

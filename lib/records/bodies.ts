@@ -1,7 +1,7 @@
 import { WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
-import { Calculation } from '@/lib/calculators/calculation';
+import { Calculation } from '@/lib/calculation/calculation';
 
 /** Raise it only for a change that older releases would misread; a new optional field needs none. */
 export const RECORD_VERSION = 1;

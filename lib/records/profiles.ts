@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 
-import type { KeyValue } from '@/lib/key-value';
+import type { KeyValue } from '@/lib/storage/key-value';
 
-import { parseJson } from './entry';
+import { parseJson } from './record';
 
 const PROFILES_KEY = 'profiles';
 export const recordPrefix = (profile: string): string => `record/${profile}/`;

@@ -1,12 +1,12 @@
 import * as v from 'valibot';
 
-import { Calculation } from '@/lib/calculators/calculation';
-import type { KeyValue } from '@/lib/key-value';
+import { Calculation } from '@/lib/calculation/calculation';
+import type { KeyValue } from '@/lib/storage/key-value';
 
 import { Time } from './bodies';
-import type { Stamper } from './draft';
-import { parseJson } from './entry';
-import { createQueue } from '../queue';
+import type { Stamper } from './write-batch';
+import { parseJson } from './record';
+import { createQueue } from '@/lib/storage/queue';
 
 const MAX_RECENT = 10;
 

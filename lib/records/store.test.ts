@@ -2,7 +2,7 @@ import { createRecordStore } from './store';
 import { memoryStorage, newId, startDevice } from './testing/device';
 
 const NOW = 1_800_000_000_000;
-const put = (records, id, name) => records.edit((draft) => draft.put('project', id, { name, createdAt: 1 }));
+const put = (records, id, name) => records.edit((batch) => batch.put('project', id, { name, createdAt: 1 }));
 const wire = (id, name, updatedAt, more = {}) => ({
   id,
   kind: 'project',
@@ -37,7 +37,7 @@ describe('edits', () => {
     const { records } = await signedIn();
     const body = JSON.stringify({ name: 'Old', createdAt: 1, colour: 'red' });
     await records.takePulled('ann', [wire('p', 'Old', 5, { body })], 'c1');
-    await records.edit((draft) => draft.put('project', 'p', { name: 'New' }));
+    await records.edit((batch) => batch.put('project', 'p', { name: 'New' }));
     expect(JSON.parse(records.pending('ann')[0].body)).toEqual({ name: 'New', createdAt: 1, colour: 'red' });
   });
 
@@ -113,11 +113,11 @@ describe('sync', () => {
   test('an acked tombstone is purged, and undo still stamps above it', async () => {
     const { records, storage, clock } = await signedIn();
     await put(records, 'p', 'One');
-    const removed = await records.edit((draft) => draft.remove('p'));
+    const removed = await records.edit((batch) => batch.remove('p'));
     await ackAll(records, 'ann');
     expect(storage.data.has('record/first/p')).toBe(false);
     clock.time -= 1000;
-    await records.edit((draft) => draft.undo(removed));
+    await records.edit((batch) => batch.undo(removed));
     expect(records.pending('ann')).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 2 }]);
   });
 
@@ -143,7 +143,7 @@ describe('sync', () => {
   test('a restored record outlives a tombstone from the server, until it is acked', async () => {
     const { records } = await signedIn();
     const record = { ...wire('p', 'Back', 5), body: { name: 'Back', createdAt: 1 } };
-    await records.edit((draft) => draft.restore(record));
+    await records.edit((batch) => batch.restore(record));
     await records.settle('ann', { acked: [record.editId], newer: [wire('p', null, NOW + 500)] });
     expect(records.pending('ann')).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 501 }]);
     await ackAll(records, 'ann');

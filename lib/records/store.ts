@@ -1,19 +1,19 @@
 import { isNewer, type WireRecord } from '@calc/contract';
 
-import type { KeyValue } from '@/lib/key-value';
+import type { KeyValue } from '@/lib/storage/key-value';
 
 import type { Body, Kind } from './bodies';
-import { createDraft, stampAbove, type Draft, type Stamper } from './draft';
-import { dataOf, parseJson, readEntry, toWire, writeEntry, type Entry } from './entry';
+import { createWriteBatch, stampAbove, type WriteBatch, type Stamper } from './write-batch';
+import { dataOf, parseJson, readRecord, toWire, recordText, type StoredRecord } from './record';
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import { cursorKey, readProfiles, recordPrefix, writeCursor, writeProfiles, type Profiles } from './profiles';
-import { createQueue } from '../queue';
+import { createQueue } from '@/lib/storage/queue';
 import { asPending, readProfile } from './read-profile';
 
 export type RecordStoreOptions = Stamper & {
   storage: KeyValue;
   /** Awaited between batches of a load, to let taps through. */
-  breathe?: () => Promise<void>;
+  yieldToUi?: () => Promise<void>;
 };
 
 /** `load` means that any record may have changed. An `edit` is the user's own, and is a reason to sync. */
@@ -26,10 +26,12 @@ export type PushOutcome = {
 };
 
 /** Null removes the record's key. */
-type Writes = Map<string, Entry | null>;
+type Writes = Map<string, StoredRecord | null>;
 
-const asAcked = (entry: Entry, round: string): Entry | null =>
-  entry.deleted ? null : { ...entry, syncState: 'synced', syncError: undefined, round, restored: undefined };
+const asAcked = (stored: StoredRecord, round: string): StoredRecord | null =>
+  stored.deleted
+    ? null
+    : { ...stored, syncState: 'synced', syncError: undefined, round, restored: undefined };
 
 /**
  * Every record of the profile in use, in memory and under one key each. Reads are synchronous, and empty
@@ -40,27 +42,27 @@ export function createRecordStore(options: RecordStoreOptions) {
   const inTurn = createQueue();
   const listeners = new Set<(change: Change) => void>();
   let profiles: Profiles | null = null;
-  let entries = new Map<string, Entry>();
+  let byId = new Map<string, StoredRecord>();
   let cursor = '';
   let setAside = 0;
-  const unsynced = { pending: new Map<string, Entry>(), error: new Map<string, Entry>() };
+  const unsynced = { pending: new Map<string, StoredRecord>(), error: new Map<string, StoredRecord>() };
 
   const announce = (change: Change) => listeners.forEach((listener) => listener(change));
 
-  function remember(id: string, entry: Entry | null) {
+  function remember(id: string, stored: StoredRecord | null) {
     unsynced.pending.delete(id);
     unsynced.error.delete(id);
-    if (entry) entries.set(id, entry);
-    else entries.delete(id);
-    if (entry && entry.syncState !== 'synced') unsynced[entry.syncState].set(id, entry);
+    if (stored) byId.set(id, stored);
+    else byId.delete(id);
+    if (stored && stored.syncState !== 'synced') unsynced[stored.syncState].set(id, stored);
   }
 
   function show(next: Profiles, read: Awaited<ReturnType<typeof readProfile>>) {
     profiles = next;
-    entries = new Map();
+    byId = new Map();
     unsynced.pending.clear();
     unsynced.error.clear();
-    read.entries.forEach((entry, id) => remember(id, entry));
+    read.byId.forEach((stored, id) => remember(id, stored));
     cursor = read.cursor;
     setAside = read.damaged;
     announce({ cause: 'load', ids: [] });
@@ -83,29 +85,29 @@ export function createRecordStore(options: RecordStoreOptions) {
     }
   }
 
-  const store = (profile: string, id: string, entry: Entry | null | undefined) =>
-    entry
-      ? storage.setItem(recordPrefix(profile) + id, writeEntry(entry))
+  const store = (profile: string, id: string, stored: StoredRecord | null | undefined) =>
+    stored
+      ? storage.setItem(recordPrefix(profile) + id, recordText(stored))
       : storage.removeItem(recordPrefix(profile) + id);
 
   async function commit([{ id: profile }]: Profiles, writes: Writes, cause: Change['cause']) {
-    const written: [string, Entry | null][] = [];
+    const written: [string, StoredRecord | null][] = [];
     try {
-      for (const [id, entry] of writes) {
-        await store(profile, id, entry);
-        written.push([id, entry]);
+      for (const [id, stored] of writes) {
+        await store(profile, id, stored);
+        written.push([id, stored]);
       }
     } catch (failure) {
       // Half a copied job would give a wrong order, so an edit is taken back as far as storage allows.
       try {
         for (const [id] of cause === 'edit' ? [...written].reverse() : []) {
-          await store(profile, id, entries.get(id));
+          await store(profile, id, byId.get(id));
           written.pop();
         }
       } catch {}
       throw new RecordError(NOT_WRITTEN, { cause: failure });
     } finally {
-      written.forEach(([id, entry]) => remember(id, entry));
+      written.forEach(([id, stored]) => remember(id, stored));
       if (written.length) announce({ cause, ids: written.map(([id]) => id) });
     }
   }
@@ -117,15 +119,15 @@ export function createRecordStore(options: RecordStoreOptions) {
   function merge(records: readonly WireRecord[], round: string): Writes {
     const writes: Writes = new Map();
     for (const record of records) {
-      const own = writes.get(record.id) ?? entries.get(record.id);
+      const own = writes.get(record.id) ?? byId.get(record.id);
       if (own && !isNewer(record, own)) {
         if (own.editId === record.editId && own.syncState !== 'synced')
           writes.set(own.id, asAcked(own, round));
       } else if (!record.deleted) {
         const body = parseJson(record.body ?? '');
         // A damaged record stays on the server, and never replaces a sound one here.
-        const entry = body !== undefined && readEntry({ ...record, body, syncState: 'synced', round });
-        if (entry) writes.set(record.id, entry);
+        const stored = body !== undefined && readRecord({ ...record, body, syncState: 'synced', round });
+        if (stored) writes.set(record.id, stored);
       } else if (own) {
         const survivor = own.restored && asPending({ ...own, ...stampAbove(options, record.updatedAt) });
         writes.set(record.id, survivor || null);
@@ -137,20 +139,20 @@ export function createRecordStore(options: RecordStoreOptions) {
   async function startRound([active, ...others]: Profiles, uid: string | null) {
     const next: Profiles = [{ ...active, uid, round: newId() }, ...others];
     await writeProfiles(storage, next);
-    const pending = new Map([...entries].map(([id, entry]) => [id, asPending(entry)]));
-    show(next, { entries: pending, cursor: '', damaged: setAside });
+    const pending = new Map([...byId].map(([id, stored]) => [id, asPending(stored)]));
+    show(next, { byId: pending, cursor: '', damaged: setAside });
   }
 
   async function switchTo(uid: string, [active, ...others]: Profiles) {
     const target = others.find((profile) => profile.uid === uid) ?? { id: newId(), uid, round: newId() };
     const read = await readProfile(options, target);
     // The account has a profile here already, so work that belongs to no account moves into it.
-    const moving = active.uid === null ? [...entries.values()] : [];
-    for (const entry of moving) {
-      const own = read.entries.get(entry.id);
-      if (own && !isNewer(entry, own)) continue;
-      await store(target.id, entry.id, asPending(entry));
-      read.entries.set(entry.id, asPending(entry));
+    const moving = active.uid === null ? [...byId.values()] : [];
+    for (const stored of moving) {
+      const own = read.byId.get(stored.id);
+      if (own && !isNewer(stored, own)) continue;
+      await store(target.id, stored.id, asPending(stored));
+      read.byId.set(stored.id, asPending(stored));
     }
     const kept = [...(active.uid === null ? [] : [active]), ...others.filter((other) => other !== target)];
     await writeProfiles(storage, [target, ...kept]);
@@ -162,7 +164,7 @@ export function createRecordStore(options: RecordStoreOptions) {
     /** Safe to call again: it reads only until it has once succeeded. */
     load: (): Promise<void> => loaded(async () => undefined),
     isLoaded: (): boolean => profiles !== null,
-    /** How many damaged entries the load found. */
+    /** How many damaged records the load found. */
     setAside: (): number => setAside,
     subscribe(listener: (change: Change) => void): () => void {
       listeners.add(listener);
@@ -170,16 +172,16 @@ export function createRecordStore(options: RecordStoreOptions) {
     },
 
     /** Tombstones included. */
-    get: (id: string): Entry | undefined => entries.get(id),
-    all: (): Entry[] => [...entries.values()],
-    read: <K extends Kind>(kind: K, id: string): Body<K> | null => dataOf(kind, entries.get(id)),
+    get: (id: string): StoredRecord | undefined => byId.get(id),
+    all: (): StoredRecord[] => [...byId.values()],
+    read: <K extends Kind>(kind: K, id: string): Body<K> | null => dataOf(kind, byId.get(id)),
 
     /** Resolves once all that `plan` drafted is stored. If it rejects, with a RecordError, none of it is. */
-    edit: <T>(plan: (draft: Draft) => T): Promise<T> =>
+    edit: <T>(plan: (batch: WriteBatch) => T): Promise<T> =>
       loaded(async (current) => {
-        const draft = createDraft(options, (id) => entries.get(id));
-        const result = plan(draft);
-        await commit(current, draft.edits, 'edit');
+        const batch = createWriteBatch(options, (id) => byId.get(id));
+        const result = plan(batch);
+        await commit(current, batch.edits, 'edit');
         return result;
       }),
 
@@ -203,16 +205,16 @@ export function createRecordStore(options: RecordStoreOptions) {
       }),
 
     counts: () => ({ pending: unsynced.pending.size, error: unsynced.error.size }),
-    refused: (): Entry[] => [...unsynced.error.values()],
+    refused: (): StoredRecord[] => [...unsynced.error.values()],
     cursor: (): string => cursor,
 
     /** The oldest edits first. */
     pending(uid: string, limit = Infinity): WireRecord[] {
       const batch: WireRecord[] = [];
       if (profiles?.[0].uid !== uid) return batch;
-      for (const entry of unsynced.pending.values()) {
+      for (const stored of unsynced.pending.values()) {
         if (batch.length >= limit) break;
-        batch.push(toWire(entry));
+        batch.push(toWire(stored));
       }
       return batch;
     },
@@ -224,11 +226,11 @@ export function createRecordStore(options: RecordStoreOptions) {
         const writes = merge(newer, round);
         const acks = new Set(acked);
         const reasons = new Map(refused.map(({ editId, reason }) => [editId, reason]));
-        for (const [id, entry] of unsynced.pending) {
+        for (const [id, stored] of unsynced.pending) {
           if (writes.has(id)) continue;
-          const syncError = reasons.get(entry.editId);
-          if (syncError !== undefined) writes.set(id, { ...entry, syncState: 'error', syncError, round });
-          else if (acks.has(entry.editId)) writes.set(id, asAcked(entry, round));
+          const syncError = reasons.get(stored.editId);
+          if (syncError !== undefined) writes.set(id, { ...stored, syncState: 'error', syncError, round });
+          else if (acks.has(stored.editId)) writes.set(id, asAcked(stored, round));
         }
         await commit(current, writes, 'sync');
       }),
@@ -247,7 +249,7 @@ export function createRecordStore(options: RecordStoreOptions) {
     /** Makes every refused record pending again. */
     retryRefused: (): Promise<void> =>
       loaded((current) =>
-        commit(current, new Map([...unsynced.error].map(([id, entry]) => [id, asPending(entry)])), 'sync'),
+        commit(current, new Map([...unsynced.error].map(([id, stored]) => [id, asPending(stored)])), 'sync'),
       ),
   };
 }

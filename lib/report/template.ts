@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 
-import { goldQuantity, type Row, type Section } from '@/lib/calculators/calculation';
+import { goldQuantity, type Row, type Section } from '@/lib/calculation/calculation';
 import { describeInputs } from '@/lib/calculators/describe';
 import { formatCount } from '@/lib/measure/format';
 import { formatMoney, formatTaxRate } from '@/lib/projects/money';
@@ -8,7 +8,7 @@ import { orderFor, quantityText, type Order, type OrderLine } from '@/lib/projec
 import { missingFromOrder } from '@/lib/projects/order-export';
 import { titleOf, typeTitle, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { withSuffix } from '@/lib/projects/text';
-import { formatFileDate } from '@/lib/when';
+import { formatFileDate } from '@/lib/dates';
 
 import { html, type Markup } from './markup';
 import { PAPER_STYLE } from './paper';

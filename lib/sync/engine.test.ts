@@ -29,7 +29,7 @@ async function signedInPhone(who = user, changes = {}) {
 
 async function setLogo(on, text) {
   const logoHash = text && (await on.logos.write(pngOf(text)));
-  await on.records.edit((draft) => draft.put('branding', BRANDING_ID, { logoHash }));
+  await on.records.edit((batch) => batch.put('branding', BRANDING_ID, { logoHash }));
   return logoHash;
 }
 

@@ -6,7 +6,7 @@ import { explainFailure, hasStatus, ServerError } from '@/lib/account/server-err
 import type { RecordStore } from '@/lib/records/store';
 
 import { createLogoSync, type LogoFiles } from './logo';
-import { runRound } from './round';
+import { syncOnce } from './pass';
 
 const FIRST_WAIT_MS = 2000;
 const LONGEST_WAIT_MS = 5 * 60_000;
@@ -37,7 +37,7 @@ export type EngineOptions = {
   onPaywall: () => void;
 };
 
-/** Decides when to sync: one round at a time, again if asked meanwhile, and with backoff after a failure. */
+/** Decides when to sync: one pass at a time, again if asked meanwhile, and with backoff after a failure. */
 export function createSyncEngine(options: EngineOptions) {
   const { account, backend, records, now, onProgress } = options;
   const logo = createLogoSync(options.logos);
@@ -55,7 +55,7 @@ export function createSyncEngine(options: EngineOptions) {
     // A problem stays on show through the automatic tries, so that it doesn't blink.
     if (failures === 0) onProgress({ phase: 'syncing', problem: null });
     try {
-      const { barred, logoRefusal, receiptRefusal } = await runRound({
+      const { barred, logoRefusal, receiptRefusal } = await syncOnce({
         link: { backend, records, uid: session.uid, caller: { token: session.token, signal } },
         session,
         account,

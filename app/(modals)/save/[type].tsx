@@ -1,1 +1,1 @@
-export { SaveSheet as default } from '@/components/projects/SaveSheet';
+export { SaveSheet as default } from '@/components/saving/SaveSheet';

@@ -1,19 +1,19 @@
-import type { Job } from './fields';
+import type { RoomInput } from './fields';
 import { coveringsOf, type Areas } from './takeoff';
 
 /** From the International Residential Code. A warning means that the board as ordered would not pass. */
-export function codeNotes(job: Job, areas: Areas): { notes: string[]; warnings: string[] } {
+export function codeNotes(room: RoomInput, areas: Areas): { notes: string[]; warnings: string[] } {
   const notes: string[] = [];
   const warnings: string[] = [];
-  const { ceiling } = coveringsOf(job);
+  const { ceiling } = coveringsOf(room);
   const hasCeiling = areas.ceiling.gt(0);
   const halfInchCeiling = hasCeiling && ceiling.board.type !== 'typeX';
 
-  if (job.use !== 'living' || job.openings.some(({ kind }) => kind === 'garage')) {
+  if (room.use !== 'living' || room.openings.some(({ kind }) => kind === 'garage')) {
     notes.push(
       'Garage: the wall shared with the house takes 1/2" board or thicker on the garage side (IRC R302.6).',
     );
-    if (job.use !== 'garageUnder') {
+    if (room.use !== 'garageUnder') {
       notes.push('If there are rooms above this garage, its ceiling takes 5/8" Type X (IRC R302.6).');
     } else if (halfInchCeiling) {
       warnings.push(

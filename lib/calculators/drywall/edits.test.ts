@@ -1,7 +1,7 @@
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
-import { fillForm, withChanges } from '../form';
+import { fillForm, withChanges } from '@/lib/forms/form';
 import {
   centredPosition,
   duplicateWall,

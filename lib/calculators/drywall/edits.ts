@@ -3,9 +3,9 @@ import type Fraction from 'fraction.js';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 import { withSuffix } from '@/lib/projects/text';
 
-import type { Form, KeyedField } from '../fields';
-import { itemsAt, textAt, type Changes } from '../form';
-import { readKeyed } from '../read-field';
+import type { Form, KeyedField } from '@/lib/forms/fields';
+import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
+import { readKeyed } from '@/lib/forms/read-field';
 import { DRYWALL_FIELDS, MAX_OPENINGS } from './fields';
 import { wallName } from './room';
 

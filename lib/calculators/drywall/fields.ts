@@ -1,6 +1,6 @@
-import { AREA, inMode, WASTE, type Form, type Option, type Values } from '../fields';
-import { itemsAt, textAt } from '../form';
-import { OPENING_FIELDS, ROOM_FIELDS, ROOM_MODES } from '../wall-area';
+import { AREA, inMode, WASTE, type Form, type Option, type Values } from '@/lib/forms/fields';
+import { itemsAt, textAt } from '@/lib/forms/form';
+import { OPENING_FIELDS, ROOM_FIELDS, ROOM_MODES } from '@/lib/calculation/wall-area';
 import { BOARD_TYPES, SHEETS, type BoardType } from './boards';
 
 const MAX_WALLS = 40;
@@ -353,5 +353,5 @@ export const DRYWALL_FIELDS = {
   typeXWeight: weight('typeX', '2.2'),
 } as const;
 
-export type Job = Values<typeof DRYWALL_FIELDS>;
-export type MeasuredOpening = Job['openings'][number];
+export type RoomInput = Values<typeof DRYWALL_FIELDS>;
+export type MeasuredOpening = RoomInput['openings'][number];

@@ -1,17 +1,17 @@
 import { roundUp, sum, toRatio } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import type { MaterialLine, Row } from '../calculation';
-import { defineCalculator, type Preset } from '../definition';
-import { itemsAt, textAt, type Changes } from '../form';
-import { formatArea, refuseOpenings } from '../wall-area';
+import type { MaterialLine, Row } from '@/lib/calculation/calculation';
+import { defineCalculator, type Preset } from '@/lib/calculation/definition';
+import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
+import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { boardId, boardName, sheetArea } from './boards';
-import { checkJob } from './check-job';
+import { checkRoom } from './check-room';
 import { codeNotes } from './code-notes';
-import { DRYWALL_FIELDS, type Job } from './fields';
+import { DRYWALL_FIELDS, type RoomInput } from './fields';
 import { wideBoardSavesSeam } from './wide-board';
 import { boardWeight, suppliesFor } from './supplies';
-import { measureJob, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
+import { measureRoom, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
 
 const SHEET = { one: 'sheet', many: 'sheets' };
 
@@ -21,22 +21,22 @@ const DEDUCTED = {
   none: 'Openings, not deducted',
 };
 
-const room = (label: string, length: string, width: string, changes: Preset['changes']): Preset => ({
+const preset = (label: string, length: string, width: string, changes: Preset['changes']): Preset => ({
   label,
   when: ({ mode }) => mode === 'room',
   changes: { length, width, ceiling: 'yes', use: 'living', ...changes },
 });
 
 const PRESETS = [
-  room('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
-  room('Bath', "8'", "5'", { doors: '1', windows: '0' }),
-  room('Closet', "6'", "2'", { doors: '1', windows: '0' }),
-  room('Garage', "22'", "22'", { doors: '1', windows: '0', use: 'garage' }),
+  preset('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
+  preset('Bath', "8'", "5'", { doors: '1', windows: '0' }),
+  preset('Closet', "6'", "2'", { doors: '1', windows: '0' }),
+  preset('Garage', "22'", "22'", { doors: '1', windows: '0', use: 'garage' }),
 ];
 
-function sentenceFor(job: Job, areas: Areas, lines: BoardLine[]): string {
-  const extra = job.extraSheets + job.extraCeilingSheets;
-  const allowance = `${job.waste}% waste${extra ? ` and ${formatCount(extra, 'extra sheet')}` : ''}`;
+function sentenceFor(room: RoomInput, areas: Areas, lines: BoardLine[]): string {
+  const extra = room.extraSheets + room.extraCeilingSheets;
+  const allowance = `${room.waste}% waste${extra ? ` and ${formatCount(extra, 'extra sheet')}` : ''}`;
   const [first] = lines;
   if (!first) return 'There is nothing left to cover.';
   if (!first.place) {
@@ -49,14 +49,14 @@ function sentenceFor(job: Job, areas: Areas, lines: BoardLine[]): string {
   return `${boards.join(' and ')}, with ${allowance}.`;
 }
 
-function working(job: Job, areas: Areas, lines: BoardLine[]): Row[] {
+function working(room: RoomInput, areas: Areas, lines: BoardLine[]): Row[] {
   const hung = sum(lines.map(({ area }) => area));
   const rows = [
     { label: 'Walls', area: areas.walls },
     { label: 'Ceiling', area: areas.ceiling },
-    { label: DEDUCTED[job.deduct], area: job.deduct === 'none' ? areas.openings : areas.deducted },
+    { label: DEDUCTED[room.deduct], area: room.deduct === 'none' ? areas.openings : areas.deducted },
     { label: 'Second layer', area: hung.sub(areas.net) },
-    { label: `Waste, ${job.waste}%`, area: hung.mul(job.waste).div(100) },
+    { label: `Waste, ${room.waste}%`, area: hung.mul(room.waste).div(100) },
   ];
   return [
     ...rows.filter(({ area }) => area.gt(0)).map(({ label, area }) => ({ label, value: formatArea(area) })),
@@ -88,23 +88,23 @@ export const drywall = defineCalculator({
   // Walls are cleared for the next room, and its first wall starts at the room's height.
   onCalculate: (form): Changes =>
     form.mode === 'walls' && itemsAt(form, 'walls').length ? { height: textAt(form, 'walls.0.height') } : {},
-  compute(job) {
-    const errors = checkJob(job);
+  compute(room) {
+    const errors = checkRoom(room);
     if (errors.length) return { errors };
-    const areas = measureJob(job);
-    const culprit = job.doors ? 'doors' : job.windows ? 'windows' : 'openings';
+    const areas = measureRoom(room);
+    const culprit = room.doors ? 'doors' : room.windows ? 'windows' : 'openings';
     const refusal = refuseOpenings(areas.walls, areas.openings, culprit);
     if (refusal) return refusal;
 
-    const lines = orderBoard(job, areas).filter(({ sheets }) => sheets > 0);
+    const lines = orderBoard(room, areas).filter(({ sheets }) => sheets > 0);
     const sheets = totalSheets(lines);
-    const supplies = suppliesFor(job, areas);
-    const { notes, warnings } = codeNotes(job, areas);
-    if (wideBoardSavesSeam(job)) notes.push('54" board would save a seam along these walls.');
+    const supplies = suppliesFor(room, areas);
+    const { notes, warnings } = codeNotes(room, areas);
+    if (wideBoardSavesSeam(room)) notes.push('54" board would save a seam along these walls.');
     const truck = [
       ...lines.map((line) => ({ label: boardName(line.board), value: formatCount(line.sheets, 'sheet') })),
       ...supplies.map(({ row }) => row),
-      { label: 'Weight of the board', value: `${formatAmount(roundUp(boardWeight(job, lines)))} lb` },
+      { label: 'Weight of the board', value: `${formatAmount(roundUp(boardWeight(room, lines)))} lb` },
     ];
     return {
       gold: {
@@ -113,7 +113,7 @@ export const drywall = defineCalculator({
         quantity: sheets,
         unit: sheets === 1 ? SHEET.one : SHEET.many,
       },
-      sentence: sentenceFor(job, areas, lines),
+      sentence: sentenceFor(room, areas, lines),
       figures: [
         { label: 'Gross sq ft', value: formatAmount(areas.walls.add(areas.ceiling), 1) },
         { label: 'Openings', value: formatAmount(areas.deducted, 1) },
@@ -121,7 +121,7 @@ export const drywall = defineCalculator({
       ],
       sections: [
         { title: 'On the truck', rows: truck },
-        { title: 'The working', rows: working(job, areas, lines) },
+        { title: 'The working', rows: working(room, areas, lines) },
       ],
       notes,
       warnings,

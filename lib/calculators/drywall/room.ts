@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { hypotenuse, squareFeet, ZERO } from '@/lib/measure/exact';
 
-import type { Job } from './fields';
+import type { RoomInput } from './fields';
 
 /** Inches. The top runs straight from `left` to `middle` to `right`. */
 export type Wall = {
@@ -20,9 +20,9 @@ export type Ceiling = { length: Fraction; width: Fraction; rise: Fraction | null
 export const wallName = (name: string, at: number): string => name.trim() || `Wall ${at + 1}`;
 
 /** The walls that have a shape: a room's four, or those measured one by one. */
-export function wallsOf(job: Job): Wall[] {
-  if (job.mode === 'room') {
-    const { length, width, height, rise } = job;
+export function wallsOf(room: RoomInput): Wall[] {
+  if (room.mode === 'room') {
+    const { length, width, height, rise } = room;
     return [length, width, length, width].map((side, at) => ({
       name: wallName('', at),
       length: side,
@@ -32,7 +32,7 @@ export function wallsOf(job: Job): Wall[] {
       faces: 1,
     }));
   }
-  return job.walls.map(({ name, length, height, shape, peak, rightHeight, bothFaces }, at) => {
+  return room.walls.map(({ name, length, height, shape, peak, rightHeight, bothFaces }, at) => {
     const right = shape === 'raked' ? rightHeight : height;
     const middle = shape === 'gable' ? peak : height.add(right).div(2);
     return { name: wallName(name, at), length, left: height, middle, right, faces: bothFaces ? 2 : 1 };
@@ -40,12 +40,12 @@ export function wallsOf(job: Job): Wall[] {
 }
 
 /** Null when there is no ceiling, or only its area is known. */
-export function ceilingOf(job: Job): Ceiling | null {
-  if (job.mode === 'room')
-    return job.ceiling ? { length: job.length, width: job.width, rise: job.rise } : null;
-  if (job.ceilingShape !== 'flat' && job.ceilingShape !== 'vaulted') return null;
-  const rise = job.ceilingShape === 'vaulted' ? job.ceilingRise : null;
-  return { length: job.ceilingLength, width: job.ceilingWidth, rise };
+export function ceilingOf(room: RoomInput): Ceiling | null {
+  if (room.mode === 'room')
+    return room.ceiling ? { length: room.length, width: room.width, rise: room.rise } : null;
+  if (room.ceilingShape !== 'flat' && room.ceilingShape !== 'vaulted') return null;
+  const rise = room.ceilingShape === 'vaulted' ? room.ceilingRise : null;
+  return { length: room.ceilingLength, width: room.ceilingWidth, rise };
 }
 
 export function heightAt({ length, left, middle, right }: Wall, fromLeft: Fraction): Fraction {

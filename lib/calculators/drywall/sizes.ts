@@ -3,10 +3,10 @@ import type Fraction from 'fraction.js';
 import { sum } from '@/lib/measure/exact';
 
 import { FLOOR_GAP, sheetArea, SHEETS, wallCourses, type SheetSize } from './boards';
-import type { Job } from './fields';
+import type { RoomInput } from './fields';
 import { faceStretches, sheetLength } from './plan/runs';
 import { INCH, surfacesOf, type Surface } from './plan/surfaces';
-import { coveringsOf, measureJob, orderBoard, shapelessAreas, totalSheets } from './takeoff';
+import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from './takeoff';
 
 export type SizeOption = {
   size: SheetSize;
@@ -37,26 +37,28 @@ function areaJointFeet(area: Fraction, size: SheetSize): number {
   return ((area.valueOf() / sheetArea(size)) * (length + width)) / 12;
 }
 
-function perimeterJointFeet({ perimeter, height, sheet }: Job): number {
-  const [round, high] = [perimeter.valueOf(), height.valueOf()];
-  return ((wallCourses(high, sheet) - 1) * round + (Math.ceil(round / SHEETS[sheet].length) - 1) * high) / 12;
-}
-
-function jointFeet(job: Job): number {
-  const shapeless = shapelessAreas(job);
+function perimeterJointFeet({ perimeter, height, sheet }: RoomInput): number {
+  const [around, high] = [perimeter.valueOf(), height.valueOf()];
   return (
-    surfacesOf(job).reduce((feet, surface) => feet + surfaceJointFeet(surface), 0) +
-    (job.mode === 'perimeter' ? perimeterJointFeet(job) : 0) +
-    areaJointFeet(shapeless.walls, job.sheet) +
-    areaJointFeet(shapeless.ceiling, coveringsOf(job).ceiling.board.size)
+    ((wallCourses(high, sheet) - 1) * around + (Math.ceil(around / SHEETS[sheet].length) - 1) * high) / 12
   );
 }
 
-/** The same job in every sheet size. A ceiling that has its own size keeps it. */
-export function compareSizes(job: Job): SizeOption[] {
-  const areas = measureJob(job);
+function jointFeet(room: RoomInput): number {
+  const shapeless = shapelessAreas(room);
+  return (
+    surfacesOf(room).reduce((feet, surface) => feet + surfaceJointFeet(surface), 0) +
+    (room.mode === 'perimeter' ? perimeterJointFeet(room) : 0) +
+    areaJointFeet(shapeless.walls, room.sheet) +
+    areaJointFeet(shapeless.ceiling, coveringsOf(room).ceiling.board.size)
+  );
+}
+
+/** The same room in every sheet size. A ceiling that has its own size keeps it. */
+export function compareSizes(room: RoomInput): SizeOption[] {
+  const areas = measureRoom(room);
   return (Object.keys(SHEETS) as SheetSize[]).map((size) => {
-    const resized = { ...job, sheet: size };
+    const resized = { ...room, sheet: size };
     const lines = orderBoard(resized, areas);
     return {
       size,

@@ -1,8 +1,8 @@
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
-import type { Form } from '../fields';
-import { itemsAt } from '../form';
-import { readForm } from '../read-form';
+import type { Form } from '@/lib/forms/fields';
+import { itemsAt } from '@/lib/forms/form';
+import { readForm } from '@/lib/forms/read-form';
 import { wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 import { surfacesOf, type Opening, type Surface } from './plan/surfaces';

@@ -3,9 +3,9 @@ import type Fraction from 'fraction.js';
 import { exact, roundUp, sum, toRatio, ZERO } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import type { MaterialLine, Row } from '../calculation';
+import type { MaterialLine, Row } from '@/lib/calculation/calculation';
 import { FLOOR_GAP, sheetArea } from './boards';
-import type { Job } from './fields';
+import type { RoomInput } from './fields';
 import { wallsOf } from './room';
 import { coveringsOf, type Areas, type BoardLine } from './takeoff';
 
@@ -22,12 +22,12 @@ const COMPOUND_GALLONS = { pail: '4.5', carton: '3.5' } as const;
 
 const unitOf = (one: string) => ({ one, many: `${one}s` });
 
-function screws(job: Job, areas: Areas): Supply[] {
-  const { walls, ceiling } = coveringsOf(job);
-  const overhead = job.use === 'garageUnder' ? 'garage' : 'ceiling';
+function screws(room: RoomInput, areas: Areas): Supply[] {
+  const { walls, ceiling } = coveringsOf(room);
+  const overhead = room.use === 'garageUnder' ? 'garage' : 'ceiling';
   const fastened = [
-    { ...walls, area: areas.walls.sub(areas.deducted), rate: job[`wallScrews${walls.spacing}`] },
-    { ...ceiling, area: areas.ceiling, rate: job[`${overhead}Screws${ceiling.spacing}`] },
+    { ...walls, area: areas.walls.sub(areas.deducted), rate: room[`wallScrews${walls.spacing}`] },
+    { ...ceiling, area: areas.ceiling, rate: room[`${overhead}Screws${ceiling.spacing}`] },
   ];
   return SCREWS.map(({ id, length, perPound }, size) => {
     const count = sum(
@@ -37,7 +37,7 @@ function screws(job: Job, areas: Areas): Supply[] {
         return layer >= 0 && layer < layers ? area.mul(rate).div(sheetArea('4x8')) : ZERO;
       }),
     );
-    const pounds = count.div(job[perPound]);
+    const pounds = count.div(room[perPound]);
     return {
       row: {
         label: `Screws, ${length}`,
@@ -81,11 +81,11 @@ function packed(
   };
 }
 
-function cornerBead(job: Job): Supply {
-  const ends = wallsOf(job).flatMap(({ left, right }) => [left.valueOf(), right.valueOf()]);
-  const height = (ends.length ? Math.max(...ends) : job.height.valueOf()) - FLOOR_GAP;
+function cornerBead(room: RoomInput): Supply {
+  const ends = wallsOf(room).flatMap(({ left, right }) => [left.valueOf(), right.valueOf()]);
+  const height = (ends.length ? Math.max(...ends) : room.height.valueOf()) - FLOOR_GAP;
   const feet = height <= 96 ? 8 : 10;
-  const sticks = job.corners * Math.max(1, Math.ceil(height / (feet * 12)));
+  const sticks = room.corners * Math.max(1, Math.ceil(height / (feet * 12)));
   const name = `Corner bead, ${feet}'`;
   return {
     row: { label: name, value: formatCount(sticks, 'stick') },
@@ -100,18 +100,18 @@ function cornerBead(job: Job): Supply {
 }
 
 /** What else goes on the truck. Only the face layer is taped, and offcuts take nothing. */
-export function suppliesFor(job: Job, areas: Areas): Supply[] {
+export function suppliesFor(room: RoomInput, areas: Areas): Supply[] {
   const thousands = areas.net.div(1000);
-  const { tapeRate, tapeRoll, compoundRate, compoundPack } = job;
+  const { tapeRate, tapeRoll, compoundRate, compoundPack } = room;
   const gallons = COMPOUND_GALLONS[compoundPack];
   return [
-    ...screws(job, areas),
+    ...screws(room, areas),
     packed('joint-tape', 'Joint tape', thousands.mul(tapeRate), tapeRoll, 'ft', 'roll'),
     packed('joint-compound', 'Joint compound', thousands.mul(compoundRate), gallons, 'gal', compoundPack),
-    cornerBead(job),
+    cornerBead(room),
   ].filter(({ material }) => material.amount !== '0');
 }
 
 /** In pounds. */
-export const boardWeight = (job: Job, lines: readonly BoardLine[]): Fraction =>
-  sum(lines.map(({ board, sheets }) => job[`${board.type}Weight`].mul(sheets * sheetArea(board.size))));
+export const boardWeight = (room: RoomInput, lines: readonly BoardLine[]): Fraction =>
+  sum(lines.map(({ board, sheets }) => room[`${board.type}Weight`].mul(sheets * sheetArea(board.size))));

@@ -2,9 +2,9 @@ import type Fraction from 'fraction.js';
 
 import { roundUp, squareFeet, sum, withWaste, ZERO } from '@/lib/measure/exact';
 
-import { grossArea, type GrossArea } from '../wall-area';
+import { grossArea, type GrossArea } from '@/lib/calculation/wall-area';
 import { boardId, sheetArea, type Board } from './boards';
-import type { Job } from './fields';
+import type { RoomInput } from './fields';
 import { ceilingArea, ceilingOf, faceArea, wallsOf } from './room';
 
 /** In square feet: a 4×8 sheet. */
@@ -19,57 +19,64 @@ export type Areas = {
   net: Fraction;
 };
 
-const extraArea = ({ by, area, length, width }: Job['extras'][number]): Fraction =>
+const extraArea = ({ by, area, length, width }: RoomInput['extras'][number]): Fraction =>
   by === 'size' ? squareFeet(length, width) : area;
 
-const extrasOf = (job: Job, overhead: boolean): Fraction =>
-  sum(job.extras.filter((extra) => extra.overhead === overhead).map(extraArea));
+const extrasOf = (room: RoomInput, overhead: boolean): Fraction =>
+  sum(room.extras.filter((extra) => extra.overhead === overhead).map(extraArea));
 
 /** What is known only by its area, so that no drawing shows it. */
-export const shapelessAreas = (job: Job): GrossArea => ({
-  walls: extrasOf(job, false).add(job.mode === 'area' ? job.wallArea : ZERO),
-  ceiling: extrasOf(job, true).add(job.ceilingArea ?? ZERO),
+export const shapelessAreas = (room: RoomInput): GrossArea => ({
+  walls: extrasOf(room, false).add(room.mode === 'area' ? room.wallArea : ZERO),
+  ceiling: extrasOf(room, true).add(room.ceilingArea ?? ZERO),
 });
 
-export function measureJob(job: Job): Areas {
-  const shaped = wallsOf(job);
-  const overhead = ceilingOf(job);
-  const shapeless = shapelessAreas(job);
+export function measureRoom(room: RoomInput): Areas {
+  const shaped = wallsOf(room);
+  const overhead = ceilingOf(room);
+  const shapeless = shapelessAreas(room);
   const measured =
-    job.mode === 'perimeter'
-      ? grossArea(job.mode, job).walls
+    room.mode === 'perimeter'
+      ? grossArea(room.mode, room).walls
       : sum(shaped.map((wall) => faceArea(wall).mul(wall.faces)));
   const walls = shapeless.walls.add(measured);
   const ceiling = shapeless.ceiling.add(overhead ? ceilingArea(overhead) : ZERO);
 
   const holes = [
-    { area: job.doorArea, count: job.doors },
-    { area: job.windowArea, count: job.windows },
-    ...job.openings.map(({ width, height, wall }) => ({
+    { area: room.doorArea, count: room.doors },
+    { area: room.windowArea, count: room.windows },
+    ...room.openings.map(({ width, height, wall }) => ({
       area: squareFeet(width, height),
       count: shaped[wall - 1]?.faces ?? 1,
     })),
   ];
   const total = (some: typeof holes) => sum(some.map(({ area, count }) => area.mul(count)));
   const deducted = total(
-    holes.filter(({ area }) => job.deduct === 'all' || (job.deduct === 'large' && area.gt(LARGE_OPENING))),
+    holes.filter(({ area }) => room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING))),
   );
   return { walls, ceiling, openings: total(holes), deducted, net: walls.add(ceiling).sub(deducted) };
 }
 
 /** What goes on the walls, or on the ceiling. */
-export type Covering = { board: Board; layers: number; spacing: Job['framing'] };
+export type Covering = { board: Board; layers: number; spacing: RoomInput['framing'] };
 
 const orAsWalls = <Value>(choice: Value | 'same', walls: Value): Value =>
   choice === 'same' ? walls : choice;
 
-export function coveringsOf(job: Job): { walls: Covering; ceiling: Covering } {
+export function coveringsOf(room: RoomInput): { walls: Covering; ceiling: Covering } {
   return {
-    walls: { board: { size: job.sheet, type: job.board }, layers: Number(job.layers), spacing: job.framing },
+    walls: {
+      board: { size: room.sheet, type: room.board },
+      layers: Number(room.layers),
+      spacing: room.framing,
+    },
     ceiling: {
-      board: { size: orAsWalls(job.ceilingSheet, job.sheet), type: orAsWalls(job.ceilingBoard, job.board) },
-      layers: Number(orAsWalls(job.ceilingLayers, job.layers)),
-      spacing: orAsWalls(job.ceilingFraming, job.framing),
+      board: {
+        size: orAsWalls(room.ceilingSheet, room.sheet),
+        type: orAsWalls(room.ceilingBoard, room.board),
+      },
+      layers: Number(orAsWalls(room.ceilingLayers, room.layers)),
+      spacing: orAsWalls(room.ceilingFraming, room.framing),
     },
   };
 }
@@ -87,19 +94,19 @@ export type BoardLine = {
 };
 
 /** One line for each different board, rounded up on its own. */
-export function orderBoard(job: Job, areas: Areas): BoardLine[] {
-  const { walls, ceiling } = coveringsOf(job);
+export function orderBoard(room: RoomInput, areas: Areas): BoardLine[] {
+  const { walls, ceiling } = coveringsOf(room);
   const onWalls = areas.walls.sub(areas.deducted).mul(walls.layers);
   const onCeiling = areas.ceiling.mul(ceiling.layers);
   const line = (board: Board, place: BoardLine['place'], area: Fraction, extra: number): BoardLine => {
-    const amount = withWaste(area, job.waste).div(sheetArea(board.size)).add(extra);
+    const amount = withWaste(area, room.waste).div(sheetArea(board.size)).add(extra);
     return { board, place, area, extra, amount, sheets: roundUp(amount) };
   };
   return boardId(walls.board) === boardId(ceiling.board)
-    ? [line(walls.board, null, onWalls.add(onCeiling), job.extraSheets + job.extraCeilingSheets)]
+    ? [line(walls.board, null, onWalls.add(onCeiling), room.extraSheets + room.extraCeilingSheets)]
     : [
-        line(walls.board, 'walls', onWalls, job.extraSheets),
-        line(ceiling.board, 'ceiling', onCeiling, job.extraCeilingSheets),
+        line(walls.board, 'walls', onWalls, room.extraSheets),
+        line(ceiling.board, 'ceiling', onCeiling, room.extraCeilingSheets),
       ];
 }
 

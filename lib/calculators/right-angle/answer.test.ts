@@ -3,8 +3,8 @@ import { calculate, shownText } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '.';
 import { copyText } from '../describe';
-import { fillForm, withChanges } from '../form';
-import { restoreForm } from '../read-form';
+import { fillForm, withChanges } from '@/lib/forms/form';
+import { restoreForm } from '@/lib/forms/read-form';
 import { nextReading } from './run';
 
 const solve = (fields, settings) => calculate('right-angle', fields, settings);

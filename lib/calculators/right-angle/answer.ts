@@ -1,7 +1,7 @@
 import { formatCount, formatLength } from '@/lib/measure/format';
 
-import type { Calculation, Row, Section } from '../calculation';
-import type { Answer } from '../definition';
+import type { Calculation, Row, Section } from '@/lib/calculation/calculation';
+import type { Answer } from '@/lib/calculation/definition';
 import { notesOn, warningsOn } from './advice';
 import { LETTERING, type Check } from './check';
 import type { Layout } from './layout';

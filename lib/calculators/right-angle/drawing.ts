@@ -7,7 +7,7 @@ import {
   awayFromA,
   between,
   finishFigure,
-  outline,
+  sidesAndStakes,
   rightAngleMark,
   shifted,
   squareCorners,
@@ -16,7 +16,7 @@ import {
   type Figure,
 } from './figure';
 import type { Point } from './geometry';
-import type { WantedLabel } from './labels';
+import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Layout } from './layout';
 import { marksOf } from './triples';
 import { amount, anglesOf, formatAngle } from './wording';
@@ -220,10 +220,10 @@ export function drawLayout(layout: Layout): Drawing {
     batterBoard(layout, square, now),
     tripleMarks(layout, now),
   ];
-  const squareSides = outline(mode, held, square).lines.filter(({ stroke }) => stroke === 'side');
+  const squareSides = sidesAndStakes(mode, held, square).lines.filter(({ stroke }) => stroke === 'side');
   const guides = moves.length ? squareSides.map((line) => ({ ...line, stroke: 'square' as const })) : [];
   const isSquare = !check || check.verdict === 'square';
-  const { lines, stakes } = outline(
+  const { lines, stakes } = sidesAndStakes(
     mode,
     held,
     now,

@@ -1,4 +1,4 @@
-import { inMode, type Values } from '../fields';
+import { inMode, type Values } from '@/lib/forms/fields';
 
 export const MAX_READINGS = 30;
 
@@ -13,7 +13,7 @@ const OPPOSITE_SIDE = {
 const ON_THE_RESULT = { kind: 'choice', hidden: true, quiet: true } as const;
 const checking = inMode('corner', 'rectangle');
 
-/** What the tape read at one go. The sides `a` and `b` are the layout, not readings. */
+/** The fields of one set of tape readings. The sides `a` and `b` are the layout, not readings. */
 export const READING_FIELDS = {
   measured: {
     ...LENGTH,

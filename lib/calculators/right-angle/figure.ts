@@ -1,7 +1,7 @@
 import { LETTERING, type Line, type Stake } from './check';
 import type { Held, Mode } from './fields';
 import type { Point } from './geometry';
-import { boundsOf, placeLabels, type Box, type Label, type WantedLabel } from './labels';
+import { boundsOf, placeLabels, type Bounds, type Label, type WantedLabel } from '@/lib/drawing/labels';
 
 export const STAKE_RADIUS = 12;
 // Any wider, and text would shrink below 12 px on a 320 px phone.
@@ -14,7 +14,7 @@ export type Segment = { from: Point; to: Point };
 
 /** A drawing as plain shapes, in units of about a pixel on a phone, with y running down. */
 export type Figure = {
-  view: Box;
+  view: Bounds;
   lines: (Segment & { stroke: Stroke })[];
   stakes: { letter: Stake; at: Point; moves: boolean }[];
   /** Where the stakes that move should end up. */
@@ -43,7 +43,12 @@ export function squareCorners(held: Held, width: number, height: number): Corner
 }
 
 /** The lines and stakes of a corner or a rectangle. */
-export function outline(mode: Mode, held: Held, { A, end, overA, overEnd }: Corners, moving: Stake[] = []) {
+export function sidesAndStakes(
+  mode: Mode,
+  held: Held,
+  { A, end, overA, overEnd }: Corners,
+  moving: Stake[] = [],
+) {
   const letters = LETTERING[held];
   const lines: Figure['lines'] = [
     { from: end, to: overA, stroke: 'diagonal' },
@@ -71,7 +76,7 @@ export function rightAngleMark(held: Held): Figure['lines'] {
   return [end, overA].map((from) => ({ from, to: overEnd, stroke: 'string' }));
 }
 
-const around = (at: Point, radius: number): Box => ({ ...at, width: 2 * radius, height: 2 * radius });
+const around = (at: Point, radius: number): Bounds => ({ ...at, width: 2 * radius, height: 2 * radius });
 
 /** Places the labels clear of each other and of every stake, mark and arrow, then frames the whole. */
 export function finishFigure(
@@ -95,7 +100,7 @@ export function finishFigure(
 export function sketch(mode: Mode, held: Held, asked?: Line): Figure {
   const corners = squareCorners(held, 190, 64);
   const { A, end, overA, overEnd } = corners;
-  const { lines, stakes } = outline(mode, held, corners);
+  const { lines, stakes } = sidesAndStakes(mode, held, corners);
   const named = (text: string, at: Point): WantedLabel => ({ text, tone: 'reading', spot: at });
   const names =
     mode === 'rectangle'

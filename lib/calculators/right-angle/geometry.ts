@@ -44,7 +44,7 @@ export function surveyParallelogram(base: number, { side, fromA, fromEnd }: Tape
 }
 
 const LINES = ['side', 'endSide', 'farSide', 'fromA', 'fromEnd'] as const;
-const FIT_ROUNDS = 8;
+const FIT_PASSES = 8;
 const NUDGE = 1e-4;
 
 const eachLine = (length: (line: keyof Taped) => number): Taped => ({
@@ -59,7 +59,7 @@ const dot = (one: Taped, other: Taped) => LINES.reduce((total, line) => total + 
 
 /**
  * Least squares. Five readings place two stakes with one to spare, so they must meet one condition: the
- * triangulated stakes are the far side apart. Each round finds the smallest corrections that meet it.
+ * triangulated stakes are the far side apart. Each pass finds the smallest corrections that meet it.
  */
 export function surveyQuadrilateral(base: number, taped: Taped): Survey {
   const place = (lines: Taped): FreeStakes => ({
@@ -74,7 +74,7 @@ export function surveyQuadrilateral(base: number, taped: Taped): Survey {
 
   let fitted = taped;
   let misfit = 0;
-  for (let round = 0; round < FIT_ROUNDS; round++) {
+  for (let pass = 0; pass < FIT_PASSES; pass++) {
     const last = fitted;
     const nudged = (line: keyof Taped, by: number) => gap({ ...last, [line]: last[line] + by });
     const slope = eachLine((line) => (nudged(line, NUDGE) - nudged(line, -NUDGE)) / (2 * NUDGE));

@@ -1,5 +1,5 @@
-import type { Calculation } from '../calculation';
-import { defineCalculator } from '../definition';
+import type { Calculation } from '@/lib/calculation/calculation';
+import { defineCalculator } from '@/lib/calculation/definition';
 import { answerFor } from './answer';
 import { FIELDS } from './fields';
 import { solveLayout, type Layout } from './layout';

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { exact, hypotenuse, squareRoot } from '@/lib/measure/exact';
 import { formatExactLength, type Precision } from '@/lib/measure/format';
 
-import type { FieldError } from '../read-form';
+import type { FieldError } from '@/lib/forms/read-form';
 import { checkReading, sidesOf, toleranceFor, type Check, type Target } from './check';
 import type { RightAngleInput } from './fields';
 import { findTriples, type Triples } from './triples';

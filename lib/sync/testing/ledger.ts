@@ -28,7 +28,7 @@ export function createLedger() {
     },
 
     /** Work done before any sign-in belongs to the first account. */
-    adopt(device) {
+    applyResultChoice(device) {
       for (const edit of edits) if (edit.device === device) edit.uid ??= device.owner;
     },
 

@@ -55,8 +55,8 @@ export function startPhone({
   return Object.assign(phone, {
     account,
     engine,
-    save: (id, name = id) => records.edit((draft) => draft.put('project', id, { name, createdAt: 1 })),
-    remove: (id) => records.edit((draft) => draft.remove(id)),
+    save: (id, name = id) => records.edit((batch) => batch.put('project', id, { name, createdAt: 1 })),
+    remove: (id) => records.edit((batch) => batch.remove(id)),
     /** Each project's name and sync state, such as "Oak Street: synced". */
     projects: () =>
       records

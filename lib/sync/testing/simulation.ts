@@ -5,7 +5,7 @@ import { setImmediate as settle } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { BRANDING_ID } from '@/lib/records/bodies';
-import { portable, toWire } from '@/lib/records/entry';
+import { portable, toWire } from '@/lib/records/record';
 import { memoryStorage } from '@/lib/records/testing/device';
 import { insertUser } from '@/server/src/accounts';
 import { keepReceipt } from '@/server/src/entitlements';
@@ -80,7 +80,7 @@ export async function simulate(db, seed, tamper?) {
     await device.phone.account.logIn({ email });
     device.owner = uids[email];
     device.removed = null;
-    ledger.adopt(device);
+    ledger.applyResultChoice(device);
     void device.phone.engine.restart();
   }
 

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
-import { withChanges } from '@/lib/calculators/form';
+import { withChanges } from '@/lib/forms/form';
 
-import { planJob } from '.';
+import { planRoom } from '.';
 import { coverPlan } from './cover';
 import { anyRoom, formOf, jobFrom } from './testing/rooms';
 
-const coverOf = (form) => coverPlan(jobFrom(form), planJob(jobFrom(form)));
+const coverOf = (form) => coverPlan(jobFrom(form), planRoom(jobFrom(form)));
 
 it('offers the waste or the sheets that cover a wall hung solid', () => {
   // Four whole sheets, where 128 less 42 sq ft orders three until the waste passes 11.6%.
@@ -29,7 +29,7 @@ it('ends every shortage with either offer, and with no less waste', () => {
   fc.assert(
     fc.property(anyRoom, (room) => {
       const form = { ...formOf(room), waste: '0' };
-      const plan = planJob(jobFrom(form));
+      const plan = planRoom(jobFrom(form));
       const after = (changes) => coverPlan(jobFrom(withChanges(form, changes)), plan).shortages;
       const { topUp, waste } = coverPlan(jobFrom(form), plan);
       expect(after(topUp)).toEqual([]);

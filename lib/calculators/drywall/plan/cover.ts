@@ -2,10 +2,10 @@ import { roundUp, sum } from '@/lib/measure/exact';
 import { MAX_WASTE } from '@/lib/settings';
 
 import type { Plan } from '.';
-import type { Changes } from '../../form';
+import type { Changes } from '@/lib/forms/form';
 import { boardId, sheetArea, type Board } from '../boards';
-import type { Job } from '../fields';
-import { coveringsOf, measureJob, orderBoard, shapelessAreas, totalSheets } from '../takeoff';
+import type { RoomInput } from '../fields';
+import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from '../takeoff';
 
 export type Shortage = { board: Board; place: 'walls' | 'ceiling' | null; sheets: number };
 
@@ -25,17 +25,17 @@ export type Cover = {
   unplaced: number;
 };
 
-export function coverPlan(job: Job, plan: Plan): Cover {
-  const areas = measureJob(job);
-  const { walls, ceiling } = coveringsOf(job);
-  const shapeless = shapelessAreas(job);
+export function coverPlan(room: RoomInput, plan: Plan): Cover {
+  const areas = measureRoom(room);
+  const { walls, ceiling } = coveringsOf(room);
+  const shapeless = shapelessAreas(room);
   const notDrawn = [
     { ...walls, area: shapeless.walls },
     { ...ceiling, area: shapeless.ceiling },
     ...plan.tooLarge.map(({ surface }) => surface),
   ];
 
-  const lines = orderBoard(job, areas).map((line) => {
+  const lines = orderBoard(room, areas).map((line) => {
     const isSame = ({ board }: { board: Board }) => boardId(board) === boardId(line.board);
     const area = sum(notDrawn.filter(isSame).map((part) => part.area.mul(part.layers)));
     const needed = plan.sheets.filter(isSame).length + roundUp(area.div(sheetArea(line.board.size)));
@@ -47,14 +47,14 @@ export function coverPlan(job: Job, plan: Plan): Cover {
     .map(({ board, place, sheets, needed: own }) => ({ board, place, sheets: own - sheets }));
 
   const covers = (waste: number) =>
-    orderBoard({ ...job, waste }, areas).every(({ sheets }, at) => sheets >= (lines[at]?.needed ?? 0));
-  let waste = job.waste;
+    orderBoard({ ...room, waste }, areas).every(({ sheets }, at) => sheets >= (lines[at]?.needed ?? 0));
+  let waste = room.waste;
   while (waste <= MAX_WASTE && !covers(waste)) waste++;
 
   const topUp: Changes = {};
   for (const { place, sheets } of shortages) {
     const field = place === 'ceiling' ? 'extraCeilingSheets' : 'extraSheets';
-    topUp[field] = String(job[field] + sheets);
+    topUp[field] = String(room[field] + sheets);
   }
   return {
     planned: plan.sheets.length,
@@ -63,6 +63,6 @@ export function coverPlan(job: Job, plan: Plan): Cover {
     shortages,
     waste: waste <= MAX_WASTE ? waste : null,
     topUp,
-    unplaced: job.doors + job.windows + job.openings.filter(({ position }) => !position).length,
+    unplaced: room.doors + room.windows + room.openings.filter(({ position }) => !position).length,
   };
 }

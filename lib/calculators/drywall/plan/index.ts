@@ -1,14 +1,14 @@
 import { boardId, type Board } from '../boards';
-import type { Job } from '../fields';
+import type { RoomInput } from '../fields';
 import { NARROW_RIP, sheetLength, sheetWidth } from './runs';
-import { layOut, type Layout, type Placed } from './search';
-import { heightOf, sheetsByArea, surfacesOf, type Box, type Surface } from './surfaces';
+import { arrange, type Arrangement, type Placed } from './search';
+import { heightOf, sheetsByArea, surfacesOf, type Rectangle, type Surface } from './surfaces';
 
 export const MAX_SURFACE_SHEETS = 400;
 export const MAX_PLAN_SHEETS = 2000;
 
 /** The rectangle to cut; rakes and openings are then cut out of it. */
-export type Piece = Box & {
+export type Piece = Rectangle & {
   letter: string;
   surface: Surface;
   layer: number;
@@ -18,15 +18,15 @@ export type Piece = Box & {
   cutAt: { x: number; y: number };
 };
 
-/** An end joint that breaks a rule, because no layout of its surface was found that keeps them all. */
+/** An end joint that breaks a rule, because no arrangement of its surface was found that keeps them all. */
 export type MarkedJoint = { layer: number; x: number; y0: number; y1: number; fault: 'stagger' | 'corner' };
 
-export type Drawing = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[] };
+export type SurfacePlan = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[] };
 export type Sheet = { number: number; board: Board; pieces: Piece[] };
 
 export type Plan = {
   /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
-  drawings: Drawing[];
+  surfacePlans: SurfacePlan[];
   sheets: Sheet[];
   tooLarge: { surface: Surface; limit: 'surface' | 'plan' }[];
 };
@@ -50,7 +50,7 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
-function markedJoints({ joints }: Layout) {
+function markedJoints({ joints }: Arrangement) {
   return [...joints].flatMap(([run, own]) =>
     own.flatMap((x) => {
       const { surface, layer, y0, y1 } = run;
@@ -70,7 +70,7 @@ function markedJoints({ joints }: Layout) {
 const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
   a.run.layer - b.run.layer || b.run.y0 - a.run.y0 || a.x0 - b.x0;
 
-export function planJob(job: Job): Plan {
+export function planRoom(job: RoomInput): Plan {
   const tooLarge: Plan['tooLarge'] = [];
   let room = MAX_PLAN_SHEETS;
   const surfaces = surfacesOf(job).filter((surface) => {
@@ -84,16 +84,16 @@ export function planJob(job: Job): Plan {
     return !limit;
   });
 
-  const layouts = [...groupBy(surfaces, ({ board }) => boardId(board)).values()].map(layOut);
+  const arrangements = [...groupBy(surfaces, ({ board }) => boardId(board)).values()].map(arrange);
   const placed = groupBy(
-    layouts.flatMap((layout) => layout.placed),
+    arrangements.flatMap((arrangement) => arrangement.placed),
     ({ blank }) => blank.run.surface,
   );
-  const marked = groupBy(layouts.flatMap(markedJoints), ({ surface }) => surface);
+  const marked = groupBy(arrangements.flatMap(markedJoints), ({ surface }) => surface);
 
   const sheets = new Map<string, Sheet>();
   let lettered = 0;
-  const drawings = surfaces.map((surface) => ({
+  const surfacePlans = surfaces.map((surface) => ({
     surface,
     marked: marked.get(surface)?.map(({ joint }) => joint) ?? [],
     pieces: (placed.get(surface)?.sort(hangingOrder) ?? []).map(
@@ -115,13 +115,13 @@ export function planJob(job: Job): Plan {
       },
     ),
   }));
-  return { drawings, sheets: [...sheets.values()], tooLarge };
+  return { surfacePlans, sheets: [...sheets.values()], tooLarge };
 }
 
 /** The same for any two plans with the same pieces, so that ticks outlast a change of waste or of rates. */
-export function fingerprint({ drawings }: Plan): string {
+export function fingerprint({ surfacePlans }: Plan): string {
   let hash = 0;
-  for (const { surface, pieces } of drawings) {
+  for (const { surface, pieces } of surfacePlans) {
     const text = [
       surface.name,
       boardId(surface.board),

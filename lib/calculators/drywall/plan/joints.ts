@@ -5,7 +5,7 @@ import { INCH } from './surfaces';
 /** The end joints of each run, left to right. */
 export type Joints = Map<Run, readonly number[]>;
 
-// In sheets. Any fault outweighs any board, and stagger is given up before corner clearance.
+// Penalties in sheets. Breaking a rule costs more than any board, and a joint at a corner more than one unstaggered.
 export const LINED_UP = 1e3;
 export const AT_CORNER = 1e7;
 

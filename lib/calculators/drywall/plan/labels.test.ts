@@ -1,14 +1,14 @@
 import fc from 'fast-check';
 
-import { planJob } from '.';
+import { planRoom } from '.';
 import { labelPiece, partsOf } from './labels';
 import { anyRoom, formOf, jobFrom } from './testing/rooms';
 
 it('letters every piece, on the piece and clear of its openings where there is room', () => {
   fc.assert(
     fc.property(anyRoom, fc.constantFrom(1.15, 2, 3), (room, pointsPerInch) => {
-      const misplaced = planJob(jobFrom(formOf(room)))
-        .drawings.flatMap(({ pieces }) => pieces)
+      const misplaced = planRoom(jobFrom(formOf(room)))
+        .surfacePlans.flatMap(({ pieces }) => pieces)
         .filter((piece) => {
           const { x, y, lines, outside } = labelPiece(piece, pointsPerInch / 16);
           const on = (box) => x > box.x0 && x < box.x1 && y > box.y0 && y < box.y1;
@@ -22,7 +22,7 @@ it('letters every piece, on the piece and clear of its openings where there is r
 });
 
 it("draws a 40' ceiling whole, and a 190' wall in parts that hold each piece once", () => {
-  const piecesOf = (form) => planJob(jobFrom(form)).drawings[0].pieces;
+  const piecesOf = (form) => planRoom(jobFrom(form)).surfacePlans[0].pieces;
   expect(partsOf(piecesOf({ length: '40', width: '40', ceiling: 'yes' }))).toHaveLength(1);
   const pieces = piecesOf({ mode: 'walls', walls: [{ length: '190' }] });
   expect(partsOf(pieces)).toHaveLength(4);

@@ -1,6 +1,6 @@
 import { groupBy, type Piece } from '.';
 import { reach } from './runs';
-import { INCH, type Box } from './surfaces';
+import { INCH, type Rectangle } from './surfaces';
 import { onTape, rakeCuts, sizeOf } from './wording';
 
 /** In points: the labels' type size, their line height, and a character's width at its widest. */
@@ -16,10 +16,10 @@ export const labelWidth = (lines: readonly string[]): number =>
     ),
   );
 
-const areaOf = ({ x0, x1, y0, y1 }: Box) => (x1 - x0) * (y1 - y0);
+const areaOf = ({ x0, x1, y0, y1 }: Rectangle) => (x1 - x0) * (y1 - y0);
 
 /** The first wording that fits some box, level if it can be and else turned. `scale` is points to a sixteenth. */
-export function fitLabel(boxes: readonly Box[], wordings: string[][], scale: number): Label | null {
+export function fitLabel(boxes: readonly Rectangle[], wordings: string[][], scale: number): Label | null {
   for (const turned of [false, true]) {
     for (const lines of wordings) {
       const [wide, high] = [labelWidth(lines) + 4, lines.length * LABEL.line];
@@ -34,14 +34,14 @@ export function fitLabel(boxes: readonly Box[], wordings: string[][], scale: num
 }
 
 /** Rectangles of a piece that are left after its rakes and openings are cut, largest first. */
-function clearBoxes(piece: Piece): Box[] {
+function clearBoxes(piece: Piece): Rectangle[] {
   const { surface, x0, x1, y0, y1 } = piece;
   const underRake = (share: number) => {
     const top = y0 + (y1 - y0) * share;
     const [from, to] = reach(surface, top);
     return { x0: Math.max(x0, from), x1: Math.min(x1, to), y0, y1: top };
   };
-  const largest = (boxes: Box[]) =>
+  const largest = (boxes: Rectangle[]) =>
     boxes
       .filter((box) => box.x1 > box.x0 && box.y1 > box.y0)
       .sort((a, b) => areaOf(b) - areaOf(a))

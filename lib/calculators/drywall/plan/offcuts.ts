@@ -2,7 +2,7 @@
 export type Offcut = { sheet: number; x: number; y: number; length: number; height: number; worth: number };
 
 /** One way to value offcuts. No one way suits every room, so the planner tries several. */
-export type Thrift = {
+export type OffcutValuation = {
   /** The share of its area that the best offcut is worth. */
   keep: number;
   /** How much of that a short offcut loses, and how much a narrow one. */
@@ -11,7 +11,12 @@ export type Thrift = {
 };
 
 /** What one kind of board comes in, and the least that any piece of it needs. */
-export type Stock = Thrift & { length: number; height: number; leastLength: number; leastHeight: number };
+export type Stock = OffcutValuation & {
+  length: number;
+  height: number;
+  leastLength: number;
+  leastHeight: number;
+};
 
 /** The offcuts at hand, and how many sheets have been opened. */
 export type Pile = { offcuts: readonly Offcut[]; sheets: number };

@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { planJob } from '.';
+import { planRoom } from '.';
 import { leastFaults, planFaults } from './testing/check-plan';
 import { anyRoom, crowdedWall, formOf, jobFrom } from './testing/rooms';
 
 const RUNS = { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 150) };
 const BOARD = { size: '4x8', type: 'regular', layers: 1, bay: 16 };
 
-const planOf = (room) => planJob(jobFrom(formOf(room)));
+const planOf = (room) => planRoom(jobFrom(formOf(room)));
 const oneWall = (wall, covering = {}) => ({
   walls: [{ holes: [], ...wall }],
   covering: { ...BOARD, ...covering },
@@ -33,7 +33,7 @@ describe('any plan', () => {
       fc.property(crowdedWall, (wall) => {
         const room = oneWall(wall, { bay: 24 });
         const plan = planOf(room);
-        const count = (fault) => plan.drawings[0].marked.filter((joint) => joint.fault === fault).length;
+        const count = (fault) => plan.surfacePlans[0].marked.filter((joint) => joint.fault === fault).length;
         const marks = { corner: count('corner'), stagger: count('stagger') };
         expect(planFaults(room, plan)).toEqual([]);
         expect(marks).toEqual(leastFaults(wall, room.covering));
@@ -49,14 +49,14 @@ describe('any plan', () => {
 
 describe('the checker', () => {
   const room = oneWall({ length: 144, height: 96, holes: [{ left: 62, right: 78, bottom: 60, top: 80 }] });
-  const moveJoint = ({ drawings: [{ pieces }] }, inches) => (pieces[0].x1 = pieces[1].x0 = inches * 16);
+  const moveJoint = ({ surfacePlans: [{ pieces }] }, inches) => (pieces[0].x1 = pieces[1].x0 = inches * 16);
 
   it.each([
-    ['bare', (plan) => plan.drawings[0].pieces.pop()],
-    ['overlap', (plan) => (plan.drawings[0].pieces[0].x1 += 1)],
+    ['bare', (plan) => plan.surfacePlans[0].pieces.pop()],
+    ['overlap', (plan) => (plan.surfacePlans[0].pieces[0].x1 += 1)],
     ['misses the framing', (plan) => moveJoint(plan, 90)],
     ['corner', (plan) => moveJoint(plan, 64)],
-    ['line up', (plan) => moveJoint(plan, plan.drawings[0].pieces[2].x1 / 16)],
+    ['line up', (plan) => moveJoint(plan, plan.surfacePlans[0].pieces[2].x1 / 16)],
     ['runs off', (plan) => (plan.sheets[0].pieces[0].cutAt.y += 1)],
     [
       "can't be cut",
@@ -72,7 +72,7 @@ describe('the checker', () => {
 
 describe('courses', () => {
   it('leave up to 1 1/2" bare at the floor, and flag a strip under 6"', () => {
-    const drawn = (height) => planOf(oneWall({ length: 96, height })).drawings[0];
+    const drawn = (height) => planOf(oneWall({ length: 96, height })).surfacePlans[0];
     expect(seams(drawn(97.125))).toEqual([49.125, 1.125]);
     expect(seams(drawn(97.5))).toEqual([49.5, 1.5]);
     expect(drawn(97.5625).pieces.map(({ narrow }) => narrow)).toEqual([false, false, true]);
@@ -81,7 +81,7 @@ describe('courses', () => {
 
   it('stop at a door below its head, and hang over it above', () => {
     const door = { left: 30, right: 62, bottom: 0, top: 82 };
-    expect(sizes(planOf(oneWall({ length: 96, height: 96, holes: [door] })).drawings[0])).toEqual([
+    expect(sizes(planOf(oneWall({ length: 96, height: 96, holes: [door] })).surfacePlans[0])).toEqual([
       '96×48',
       '30×48',
       '34×48',
@@ -89,13 +89,13 @@ describe('courses', () => {
   });
 
   it("keep a seam at a gable's plate", () => {
-    expect(seams(planOf(oneWall({ length: 192, height: 96, peak: 160 })).drawings[0])).toEqual([
+    expect(seams(planOf(oneWall({ length: 192, height: 96, peak: 160 })).surfacePlans[0])).toEqual([
       144, 96, 48, 0,
     ]);
   });
 
   it("put the base layer's long seams under the middle of the face layer's sheets", () => {
-    const [drawing] = planOf(oneWall({ length: 96, height: 96 }, { layers: 2 })).drawings;
+    const [drawing] = planOf(oneWall({ length: 96, height: 96 }, { layers: 2 })).surfacePlans;
     expect([seams(drawing, 0), seams(drawing, 1)]).toEqual([
       [72, 24, 0],
       [48, 0],
@@ -107,8 +107,8 @@ describe('sheets', () => {
   it("hang a 12' wall from three 4×8s with two end joints, or two whole 4×12s", () => {
     const eights = planOf(oneWall({ length: 144, height: 96 }));
     expect(eights.sheets).toHaveLength(3);
-    expect(sizes(eights.drawings[0])).toEqual(['96×48', '48×48', '48×48', '96×48']);
-    expect(sizes(planOf(oneWall({ length: 144, height: 96 }, { size: '4x12' })).drawings[0])).toEqual([
+    expect(sizes(eights.surfacePlans[0])).toEqual(['96×48', '48×48', '48×48', '96×48']);
+    expect(sizes(planOf(oneWall({ length: 144, height: 96 }, { size: '4x12' })).surfacePlans[0])).toEqual([
       '144×48',
       '144×48',
     ]);
@@ -124,14 +124,14 @@ describe('sheets', () => {
 
 describe('limits', () => {
   it('leave out a surface of over 400 sheets, and draw the rest', () => {
-    const { drawings, tooLarge } = planJob(jobFrom({ length: "120'", width: "110'", ceiling: 'yes' }));
+    const { surfacePlans, tooLarge } = planRoom(jobFrom({ length: "120'", width: "110'", ceiling: 'yes' }));
     expect(tooLarge.map(({ surface, limit }) => [surface.name, limit])).toEqual([['Ceiling', 'surface']]);
-    expect(drawings).toHaveLength(4);
+    expect(surfacePlans).toHaveLength(4);
   });
 
   it('stop drawing at 2,000 sheets in all', () => {
     const walls = Array.from({ length: 10 }, () => ({ length: "1000'", height: "8'" }));
-    const { drawings, tooLarge } = planJob(jobFrom({ mode: 'walls', walls }));
-    expect([drawings.length, tooLarge.map(({ limit }) => limit)]).toEqual([8, ['plan', 'plan']]);
+    const { surfacePlans, tooLarge } = planRoom(jobFrom({ mode: 'walls', walls }));
+    expect([surfacePlans.length, tooLarge.map(({ limit }) => limit)]).toEqual([8, ['plan', 'plan']]);
   });
 });

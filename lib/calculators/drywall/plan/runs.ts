@@ -1,11 +1,11 @@
 import { FLOOR_GAP, SHEETS } from '../boards';
-import { framingBetween, heightOf, INCH, topAt, type Box, type Surface } from './surfaces';
+import { framingBetween, heightOf, INCH, topAt, type Rectangle, type Surface } from './surfaces';
 
 export const NARROW_RIP = 6 * INCH;
 const CORNER_CLEARANCE = 4 * INCH;
 
 /** A stretch of one course that is hung end to end: it stops at a corner, a rake or a full-height opening. */
-export type Run = Box & {
+export type Run = Rectangle & {
   surface: Surface;
   /** 0 is against the framing. */
   layer: number;
@@ -77,7 +77,7 @@ export function reach({ length, left, right, peak }: Surface, y0: number): [numb
 }
 
 /** What is left of the heights `y0` to `y1` once openings that span `x0` to `x1` are cut off its top and bottom. */
-function trimmed({ openings }: Surface, { x0, x1, y0, y1 }: Box): Box {
+function trimmed({ openings }: Surface, { x0, x1, y0, y1 }: Rectangle): Rectangle {
   for (let at = 0; at < openings.length && y0 < y1; at++) {
     const hole = openings[at];
     if (!hole || hole.x0 > x0 || hole.x1 < x1) continue;
@@ -91,16 +91,16 @@ function trimmed({ openings }: Surface, { x0, x1, y0, y1 }: Box): Box {
 }
 
 /** The smallest rectangle of board that hangs the part of a run between two joints. */
-export function blankFor({ surface, y0, y1 }: Run, x0: number, x1: number): Box {
+export function blankFor({ surface, y0, y1 }: Run, x0: number, x1: number): Rectangle {
   const middle = Math.min(Math.max(surface.length / 2, x0), x1);
   const top = Math.max(topAt(surface, x0), topAt(surface, middle), topAt(surface, x1));
   return trimmed(surface, { x0, x1, y0, y1: Math.min(y1, Math.ceil(top)) });
 }
 
-function stretches(surface: Surface, [y0, y1]: Course): Box[] {
+function stretches(surface: Surface, [y0, y1]: Course): Rectangle[] {
   const [from, to] = reach(surface, y0);
   const jambs = surface.openings.flatMap(({ x0, x1 }) => [x0, x1]).filter((x) => x > from && x < to);
-  const found: Box[] = [];
+  const found: Rectangle[] = [];
   let x0 = from;
   for (const x1 of [...new Set(jambs)].sort((a, b) => a - b).concat(to)) {
     const rest = trimmed(surface, { x0, x1, y0, y1 });
@@ -115,7 +115,7 @@ function stretches(surface: Surface, [y0, y1]: Course): Box[] {
 }
 
 /** The runs of the layer that gets taped, as bare rectangles. */
-export const faceStretches = (surface: Surface): Box[] =>
+export const faceStretches = (surface: Surface): Rectangle[] =>
   faceCourses(surface).flatMap((course) => stretches(surface, course));
 
 function mustStagger(a: Run, b: Run): boolean {

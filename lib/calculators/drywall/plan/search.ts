@@ -1,16 +1,16 @@
 import { faultsIn, jointRun, type Joints } from './joints';
-import { cheapestCut, EMPTY_PILE, takeCut, type Pile, type Stock, type Thrift } from './offcuts';
+import { cheapestCut, EMPTY_PILE, takeCut, type Pile, type Stock, type OffcutValuation } from './offcuts';
 import { blankFor, runsOf, sheetLength, sheetWidth, type Run } from './runs';
 import { safestJoints } from './safest-joints';
-import type { Box, Surface } from './surfaces';
+import type { Rectangle, Surface } from './surfaces';
 
-export type Blank = Box & { run: Run };
+export type Blank = Rectangle & { run: Run };
 /** `sheet` counts from 0 for each board; `x` and `y` are the blank's place in that sheet. */
 export type Placed = { blank: Blank; sheet: number; x: number; y: number };
-export type Layout = { joints: Joints; placed: Placed[]; sheets: number };
+export type Arrangement = { joints: Joints; placed: Placed[]; sheets: number };
 
 /** `jointCost` is in sheets. `backwards` joints the last surface first. */
-type Tactic = Thrift & { jointCost: number; backwards: boolean };
+type Tactic = OffcutValuation & { jointCost: number; backwards: boolean };
 
 const FEWEST_JOINTS: Tactic = { jointCost: 2, keep: 0.9, shortLoss: 0.3, narrowLoss: 0.2, backwards: false };
 
@@ -26,7 +26,7 @@ const TACTICS: Tactic[] = [
   { jointCost: 0.005, keep: 0.9, shortLoss: 0.3, narrowLoss: 0.4, backwards: false },
 ];
 
-const BEST_FIT: Thrift = { keep: 0.5, shortLoss: 0.5, narrowLoss: 0.3 };
+const BEST_FIT: OffcutValuation = { keep: 0.5, shortLoss: 0.5, narrowLoss: 0.3 };
 
 // Work is bounded by count, never by the clock, so that a room always gets the same plan.
 const STUD_BUDGET = 3000;
@@ -51,7 +51,7 @@ function blanksOf(runs: readonly Run[], joints: Joints): Blank[] {
   return blanks;
 }
 
-function cutInOrder(blanks: readonly Blank[], joints: Joints, stock: Stock): Layout {
+function cutInOrder(blanks: readonly Blank[], joints: Joints, stock: Stock): Arrangement {
   let pile = EMPTY_PILE;
   const placed = blanks.map((blank) => {
     const [length, height] = [blank.x1 - blank.x0, blank.y1 - blank.y0];
@@ -64,7 +64,7 @@ function cutInOrder(blanks: readonly Blank[], joints: Joints, stock: Stock): Lay
 }
 
 /** Once every piece is known, cutting the largest first often beats cutting them as they come. */
-function cutLargestFirst(blanks: readonly Blank[], joints: Joints, stock: Stock): Layout {
+function cutLargestFirst(blanks: readonly Blank[], joints: Joints, stock: Stock): Arrangement {
   const sorted = [...blanks].sort((a, b) => b.y1 - b.y0 - (a.y1 - a.y0) || b.x1 - b.x0 - (a.x1 - a.x0));
   const leastLength = sorted.reduce((least, { x0, x1 }) => Math.min(least, x1 - x0), Infinity);
   return cutInOrder(sorted, joints, { ...stock, ...BEST_FIT, leastLength });
@@ -80,18 +80,19 @@ function jointSurface(runs: Run[], start: Joints, stock: Stock, pile: Pile, join
   return { joints, pile, faults: faultsIn(runs, joints) };
 }
 
-const byThrift = (a: Layout, b: Layout) => a.sheets - b.sheets || a.placed.length - b.placed.length;
+const byFewestSheets = (a: Arrangement, b: Arrangement) =>
+  a.sheets - b.sheets || a.placed.length - b.placed.length;
 
 /** The better of cutting the pieces in the order of `runs` and largest first. */
-function cutUp(runs: readonly Run[], joints: Joints, stock: Stock): Layout {
+function cutUp(runs: readonly Run[], joints: Joints, stock: Stock): Arrangement {
   const blanks = blanksOf(runs, joints);
   const [sorted, inOrder] = [cutLargestFirst(blanks, joints, stock), cutInOrder(blanks, joints, stock)];
   return sorted.sheets <= inOrder.sheets ? sorted : inOrder;
 }
 
 /** Hangs each run in as few pieces as it can take, wherever that costs no sheet. */
-function withFewerJoints(runs: readonly Run[], layout: Layout, stock: Stock): Layout {
-  let best = layout;
+function withFewerJoints(runs: readonly Run[], arrangement: Arrangement, stock: Stock): Arrangement {
+  let best = arrangement;
   let budget = RECUT_BUDGET;
   const spare = (run: Run) =>
     (best.joints.get(run)?.length ?? 0) + 1 - Math.ceil((run.x1 - run.x0) / stock.length);
@@ -101,19 +102,19 @@ function withFewerJoints(runs: readonly Run[], layout: Layout, stock: Stock): La
     if (chosen.length >= (best.joints.get(run)?.length ?? 0)) continue;
     budget -= best.placed.length;
     const recut = cutUp(runs, new Map(best.joints).set(run, chosen), stock);
-    if (byThrift(recut, best) < 0) best = recut;
+    if (byFewestSheets(recut, best) < 0) best = recut;
   }
   return best;
 }
 
 /** Joints and cuts for surfaces that share one board: the fewest sheets found, and then the fewest end joints. */
-export function layOut(surfaces: readonly [Surface, ...Surface[]]): Layout {
+export function arrange(surfaces: readonly [Surface, ...Surface[]]): Arrangement {
   const groups = surfaces.map(runsOf);
   const runs = groups.flat();
   const [length, height] = [sheetLength(surfaces[0]), sheetWidth(surfaces[0])];
   const leastLength = runs.reduce((least, run) => Math.min(least, run.x1 - run.x0, run.surface.bay), length);
   const leastHeight = runs.reduce((least, run) => Math.min(least, run.y1 - run.y0), height / 4);
-  const stockFor = ({ keep, shortLoss, narrowLoss }: Thrift): Stock => ({
+  const stockFor = ({ keep, shortLoss, narrowLoss }: OffcutValuation): Stock => ({
     keep,
     shortLoss,
     narrowLoss,
@@ -147,13 +148,13 @@ export function layOut(surfaces: readonly [Surface, ...Surface[]]): Layout {
       faults += jointed.faults;
     }
     const ordered = order.flat();
-    return { faults, ordered, stock, layout: cutUp(ordered, joints, stock) };
+    return { faults, ordered, stock, arrangement: cutUp(ordered, joints, stock) };
   }
 
   const best = TACTICS.slice(0, Math.max(1, STUD_BUDGET / stopsIn(runs)))
     .map(attempt)
     .reduce((kept, next) =>
-      (next.faults - kept.faults || byThrift(next.layout, kept.layout)) < 0 ? next : kept,
+      (next.faults - kept.faults || byFewestSheets(next.arrangement, kept.arrangement)) < 0 ? next : kept,
     );
-  return withFewerJoints(best.ordered, best.layout, best.stock);
+  return withFewerJoints(best.ordered, best.arrangement, best.stock);
 }

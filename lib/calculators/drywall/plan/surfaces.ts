@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { exact } from '@/lib/measure/exact';
 
 import { sheetArea } from '../boards';
-import type { Job, MeasuredOpening } from '../fields';
+import type { RoomInput, MeasuredOpening } from '../fields';
 import { ceilingArea, ceilingOf, faceArea, slopeLength, wallsOf } from '../room';
 import { coveringsOf, type Covering } from '../takeoff';
 
@@ -14,8 +14,8 @@ const toSixteenths = (inches: Fraction): number => inches.mul(INCH).round().valu
 export const toInches = (sixteenths: number): Fraction => exact(Math.round(sixteenths), INCH);
 
 /** `x` runs from a surface's left end, and `y` up from its floor or its lower edge. */
-export type Box = { x0: number; x1: number; y0: number; y1: number };
-export type Opening = Box & { kind: MeasuredOpening['kind'] };
+export type Rectangle = { x0: number; x1: number; y0: number; y1: number };
+export type Opening = Rectangle & { kind: MeasuredOpening['kind'] };
 
 /** One flat face, as the hanger looks at it. Framing always runs up it, and sheets along it. */
 export type Surface = Pick<Covering, 'board' | 'layers'> & {
@@ -67,12 +67,12 @@ const turnedRound = (surface: Surface, name: string): Surface => ({
   })),
 });
 
-function ceilingSurfaces(job: Job): Surface[] {
-  const ceiling = ceilingOf(job);
+function ceilingSurfaces(room: RoomInput): Surface[] {
+  const ceiling = ceilingOf(room);
   if (!ceiling) return [];
   const { length, width, rise } = ceiling;
   const plane = (name: string, kind: Surface['kind'], along: Fraction, across: Fraction, area: Fraction) => ({
-    ...framed(coveringsOf(job).ceiling),
+    ...framed(coveringsOf(room).ceiling),
     name,
     kind,
     length: toSixteenths(along),
@@ -87,7 +87,7 @@ function ceilingSurfaces(job: Job): Surface[] {
     const slope = plane('Slope 1', 'slope', length, slopeLength(width, rise), ceilingArea(ceiling).div(2));
     return [slope, turnedRound(slope, 'Slope 2')];
   }
-  const spansWidth = width.lte(length) === (job.joists === 'short');
+  const spansWidth = width.lte(length) === (room.joists === 'short');
   const [along, across] = spansWidth ? [length, width] : [width, length];
   return [plane('Ceiling', 'ceiling', along, across, ceilingArea(ceiling))];
 }
@@ -100,15 +100,15 @@ function placed({ kind, position, width, sill, height }: MeasuredOpening): Openi
 }
 
 /** In hanging order: the ceiling first. */
-export function surfacesOf(job: Job): Surface[] {
-  const walls = wallsOf(job).flatMap((wall, at) => {
+export function surfacesOf(room: RoomInput): Surface[] {
+  const walls = wallsOf(room).flatMap((wall, at) => {
     const [left, middle, right] = [
       toSixteenths(wall.left),
       toSixteenths(wall.middle),
       toSixteenths(wall.right),
     ];
     const front: Surface = {
-      ...framed(coveringsOf(job).walls),
+      ...framed(coveringsOf(room).walls),
       name: wall.name,
       kind: 'wall',
       length: toSixteenths(wall.length),
@@ -116,10 +116,12 @@ export function surfacesOf(job: Job): Surface[] {
       right,
       peak: middle > Math.max(left, right) ? middle : null,
       reversed: false,
-      openings: job.openings.filter((opening) => opening.wall === at + 1).flatMap(placed),
+      openings: room.openings.filter((opening) => opening.wall === at + 1).flatMap(placed),
       area: faceArea(wall),
     };
     return wall.faces === 2 ? [front, turnedRound(front, `${wall.name}, back`)] : [front];
   });
-  return [...ceilingSurfaces(job), ...walls].filter((surface) => surface.length > 0 && heightOf(surface) > 0);
+  return [...ceilingSurfaces(room), ...walls].filter(
+    (surface) => surface.length > 0 && heightOf(surface) > 0,
+  );
 }

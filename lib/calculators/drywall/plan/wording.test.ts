@@ -1,9 +1,9 @@
-import { planJob } from '.';
+import { planRoom } from '.';
 import { jobFrom } from './testing/rooms';
 import { cutNotes, sizeOf } from './wording';
 
 const cuts = (wall, openings = []) =>
-  planJob(jobFrom({ mode: 'walls', sheet: '4x16', walls: [wall], openings })).drawings[0].pieces.map(
+  planRoom(jobFrom({ mode: 'walls', sheet: '4x16', walls: [wall], openings })).surfacePlans[0].pieces.map(
     (piece) => [sizeOf(piece), ...cutNotes(piece)],
   );
 

@@ -3,12 +3,12 @@ import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/mea
 import { MAX_PLAN_SHEETS, MAX_SURFACE_SHEETS, type MarkedJoint, type Piece, type Plan } from '.';
 import { OPENING_KINDS } from '../fields';
 import type { Cover } from './cover';
-import { toInches, topAt, type Box, type Surface } from './surfaces';
+import { toInches, topAt, type Rectangle, type Surface } from './surfaces';
 
 /** Always to the sixteenth: rounding each piece to an eighth would walk its joints off the framing. */
 export const onTape = (sixteenths: number): string => formatInches(toInches(sixteenths), 16);
 
-export const sizeOf = ({ x0, x1, y0, y1 }: Box): string => `${onTape(x1 - x0)} × ${onTape(y1 - y0)}`;
+export const sizeOf = ({ x0, x1, y0, y1 }: Rectangle): string => `${onTape(x1 - x0)} × ${onTape(y1 - y0)}`;
 
 /** Where the top of the wall leaves a piece's end, and where it crosses the piece's top edge. */
 export type RakeCut = { end: 'left' | 'right'; up: number; along: number };

@@ -163,12 +163,12 @@ function* sheetFaults({ number, board, pieces }, faceOf) {
 }
 
 /** Everything that is wrong with a plan for this room. */
-export function planFaults(room, { drawings, sheets }) {
+export function planFaults(room, { surfacePlans, sheets }) {
   const faces = facesOf(room);
-  if (faces.length !== drawings.length) return [`${drawings.length} drawings for ${faces.length} surfaces`];
+  if (faces.length !== surfacePlans.length) return [`${surfacePlans.length} plans for ${faces.length} surfaces`];
   const faceOf = new Map();
   const faults = faces.flatMap((face, at) => {
-    const { pieces, marked } = drawings[at];
+    const { pieces, marked } = surfacePlans[at];
     pieces.forEach((piece) => faceOf.set(piece, face));
     const boards = pieces.map((piece) => ({ ...piece, ...inInches(piece) }));
     const layers = Array.from({ length: face.layers }, (_, layer) =>

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
-import { readForm } from '@/lib/calculators/read-form';
+import { readForm } from '@/lib/forms/read-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { ceilingLine } from './check-plan';

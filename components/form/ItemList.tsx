@@ -1,0 +1,174 @@
+import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FieldInput } from './FieldInput';
+import { useFormActions, useFormState } from './form-context';
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { FieldError } from '@/components/ui/Callout';
+import { Icon } from '@/components/ui/Icon';
+import { Labelled } from '@/components/ui/Labelled';
+import { useReveal } from '@/components/ui/reveal';
+import { Touch, type ViewHandle } from '@/components/ui/Touch';
+import { colour, corner, gap, tintedEdge } from '@/constants/tokens';
+import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import type { Fields, Form } from '@/lib/forms/fields';
+import { itemsAt, type Changes, type Path } from '@/lib/forms/form';
+import { activeStop, useKeypad } from '@/stores/app/keypad';
+import { notify } from '@/stores/app/notice';
+
+const FIRST_SCREENFUL = 8;
+
+type ListName = 'walls' | 'openings' | 'extras';
+
+function itemIn(name: ListName, path: Path | undefined): number | null {
+  const [list, at] = path?.split('.') ?? [];
+  return list === name && at ? Number(at) : null;
+}
+
+/** A list field's items, of which one at a time is open for editing. */
+export function useItemList(name: ListName) {
+  const { edit } = useFormActions();
+  const { form, errors, refusals } = useFormState();
+  const [open, setOpen] = useState<number | null>(null);
+  const items = itemsAt(form, name);
+
+  // A refused Calculate opens the item with the first error.
+  const [answered, setAnswered] = useState(refusals);
+  if (answered !== refusals) {
+    setAnswered(refusals);
+    setOpen(itemIn(name, errors[0]?.path) ?? open);
+  }
+
+  // The keypad's Next runs on into the next item, which opens to show the field.
+  const keyed = useKeypad((keypad) => itemIn(name, activeStop(keypad)?.id));
+  if (keyed !== null && keyed !== open) setOpen(keyed);
+
+  return {
+    name,
+    form,
+    items,
+    open,
+    setOpen,
+    full: items.length >= DRYWALL_FIELDS[name].max,
+    /** For changes that put one more item at the end. */
+    append(changes: Changes) {
+      edit(changes);
+      setOpen(items.length);
+    },
+    remove(
+      at: number,
+      message: string,
+      changes: Changes = { [name]: items.filter((_, other) => other !== at) },
+    ) {
+      const before = Object.fromEntries(Object.keys(changes).map((list) => [list, itemsAt(form, list)]));
+      edit(changes);
+      setOpen(null);
+      notify({ message, action: { label: 'Undo', run: () => edit(before) } });
+    },
+  };
+}
+
+/** Those of the named fields that apply to one item. */
+export function ItemFields({ list, at, names }: { list: ListName; at: number; names: string[] }) {
+  const { form } = useFormState();
+  const item = itemsAt(form, list)[at] ?? {};
+  const fields: Fields = DRYWALL_FIELDS[list].fields;
+  return names
+    .filter((name) => fields[name]?.when?.(item, form) ?? true)
+    .map((name) => <FieldInput key={name} path={`${list}.${at}.${name}`} />);
+}
+
+type ItemProps = {
+  id: string;
+  at: number;
+  title: string;
+  detail: string;
+  error?: string;
+  onOpen: (at: number | null) => void;
+  /** The editor, while it is open. */
+  children?: ReactNode;
+};
+
+const Item = memo(function Item({ id, at, title, detail, error, onOpen, children }: ItemProps) {
+  const open = Boolean(children);
+  const accent = useAccent();
+  const reveal = useReveal();
+  const box = useRef<ViewHandle>(null);
+  useEffect(() => {
+    // A field in error brings itself into view.
+    if (open && !error) reveal(box.current);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only on opening
+  }, [open, reveal]);
+  return (
+    <View ref={box} collapsable={false} style={[styles.item, open && { borderColor: tintedEdge(accent) }]}>
+      <Touch
+        testID={id}
+        label={`${title}, ${detail}`}
+        aria-expanded={open}
+        onPress={() => onOpen(open ? null : at)}
+        style={styles.head}
+      >
+        <View style={styles.words}>
+          <AppText variant="strong">{title}</AppText>
+          <AppText variant="small">{detail}</AppText>
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} tint={colour.muted} />
+      </Touch>
+      {(open || error !== undefined) && (
+        <View style={styles.body}>{open ? children : <FieldError message={error ?? ''} />}</View>
+      )}
+    </View>
+  );
+});
+
+type Props = {
+  list: ReturnType<typeof useItemList>;
+  describe: (item: Form, at: number) => { title: string; detail: string };
+  editor: (item: Form, at: number) => ReactNode;
+  /** The buttons that add to the list. */
+  children: ReactNode;
+};
+
+export function ItemList({ list: { name, items, open, setOpen, full }, describe, editor, children }: Props) {
+  const { errors, refusals } = useFormState();
+  const { label, max } = DRYWALL_FIELDS[name];
+  // The first screenful is drawn first. A link can hold far more than the limit; one more shows what to remove.
+  const shown = useDeferredValue(max + 1, FIRST_SCREENFUL);
+  const ownError = errors.find(({ path }) => path === name);
+  return (
+    <Labelled
+      label={items.length ? label : undefined}
+      hint={full ? `${max} is the most that one calculation takes.` : undefined}
+      error={ownError?.message}
+      attention={ownError !== undefined && ownError === errors[0] && refusals}
+    >
+      {items.slice(0, shown).map((item, at) => (
+        <Item
+          key={at}
+          id={`item-${name}.${at}`}
+          at={at}
+          {...describe(item, at)}
+          error={errors.find(({ path }) => path.startsWith(`${name}.${at}.`))?.message}
+          onOpen={setOpen}
+        >
+          {at === open ? editor(item, at) : undefined}
+        </Item>
+      ))}
+      {children}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { borderRadius: corner.tile, borderWidth: 1, borderColor: colour.edge, backgroundColor: colour.bar },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.sm,
+  },
+  words: { flex: 1 },
+  body: { gap: gap.md, paddingHorizontal: gap.md, paddingBottom: gap.md },
+});

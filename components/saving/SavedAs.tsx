@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { colour, gap } from '@/constants/tokens';
+import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
+import { titleOf } from '@/lib/projects/project';
+import { useProject, useSavedCalculation } from '@/stores/projects/library';
+
+const gist = (calculation: Calculation) => JSON.stringify([calculation.inputs, goldQuantity(calculation)]);
+
+type Props = { savedId: string; shown: Calculation; stale: boolean };
+
+/** Which saved calculation a result belongs to, and whether the project has it as it now stands. */
+export function SavedAs({ savedId, shown, stale }: Props) {
+  const saved = useSavedCalculation(savedId);
+  const project = useProject(saved?.projectId);
+  if (!saved?.calculation || !project) return null;
+  const current = !stale && gist(saved.calculation) === gist(shown);
+  return (
+    <View style={styles.row}>
+      <Icon
+        name={current ? 'checkmark-circle-outline' : 'create-outline'}
+        size={18}
+        tint={current ? colour.good : colour.warning}
+      />
+      <AppText testID="saved-as" variant="small" tint={colour.second} style={styles.words}>
+        {`${current ? 'Saved' : 'Changed since it was saved'} as ${titleOf(saved)} in ${project.name}`}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { width: '100%', flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  words: { flex: 1, minWidth: 0 },
+});

@@ -1,0 +1,66 @@
+import * as v from 'valibot';
+
+import { CalculationSettings } from '@/lib/settings';
+
+/** An exact amount as text: "55", "1181/8". */
+const Ratio = v.pipe(v.string(), v.regex(/^\d{1,1000}(?:\/[1-9]\d{0,999})?$/));
+
+const StoredLength = v.object({ totalInches: v.number(), ratio: Ratio });
+
+export type StoredInputs = { [name: string]: string | v.InferOutput<typeof StoredLength> | StoredInputs[] };
+const StoredInputs: v.GenericSchema<StoredInputs> = v.record(
+  v.string(),
+  v.union([v.string(), v.array(v.lazy(() => StoredInputs)), StoredLength]),
+);
+
+const Row = v.object({ label: v.string(), value: v.string() });
+export type Row = v.InferOutput<typeof Row>;
+
+const Section = v.object({ title: v.string(), rows: v.array(Row) });
+export type Section = v.InferOutput<typeof Section>;
+
+/** One thing to buy. Lines with the same id merge in a project's order list, so the id names the exact product. */
+const MaterialLine = v.object({
+  id: v.string(),
+  name: v.string(),
+  /** The buying unit. */
+  unit: v.object({ one: v.string(), many: v.string() }),
+  /** In buying units, with waste, not rounded. */
+  amount: Ratio,
+  /** Counted pieces are rounded up in each calculation; bulk goods are pooled, then rounded up once. */
+  pooling: v.picklist(['counted', 'bulk']),
+  /** The smallest part of a unit that is sold, when that is not 1. */
+  step: v.optional(Ratio),
+  /** What one buying unit holds: 4.5 gal in a pail. */
+  holds: v.optional(v.object({ amount: Ratio, unit: v.string() })),
+});
+export type MaterialLine = v.InferOutput<typeof MaterialLine>;
+
+const Results = v.object({
+  goldLabel: v.string(),
+  /** The gold quantity as shown, without its unit. */
+  goldText: v.string(),
+  sentence: v.string(),
+  /** Up to three small figures under the gold quantity. */
+  figures: v.array(Row),
+  sections: v.array(Section),
+  notes: v.array(v.string()),
+  materials: v.array(MaterialLine),
+});
+
+/** The outcome of one press of Calculate: enough to show, print and order from without calculating again. */
+export const Calculation = v.object({
+  type: v.string(),
+  inputVersion: v.number(),
+  inputs: StoredInputs,
+  settings: CalculationSettings,
+  results: Results,
+  primaryQty: v.number(),
+  /** Empty for a length, whose text carries its own marks and whose quantity is in inches. */
+  primaryUnit: v.string(),
+  warnings: v.array(v.string()),
+});
+export type Calculation = v.InferOutput<typeof Calculation>;
+
+export const goldQuantity = ({ results, primaryUnit }: Calculation): string =>
+  primaryUnit ? `${results.goldText} ${primaryUnit}` : results.goldText;

@@ -1,0 +1,72 @@
+import { LIMITS, WireRecord } from '@calc/contract';
+import * as v from 'valibot';
+
+import { BODIES, isKind, RECORD_VERSION, type Body, type Kind } from './bodies';
+
+/** A record as it is on every device and in a backup. */
+export const Portable = v.object({
+  ...WireRecord.entries,
+  /** Exactly as it was written, fields that this release doesn't know included. Null once deleted. */
+  body: v.unknown(),
+});
+export type Portable = v.InferOutput<typeof Portable>;
+
+/** A record as this device stores it. */
+export const DeviceRecord = v.object({
+  ...Portable.entries,
+  syncState: v.picklist(['pending', 'synced', 'error']),
+  syncError: v.optional(v.string()),
+  /** The profile's round when the server answered. An answer from an earlier round no longer counts. */
+  round: v.optional(v.string()),
+  /** From a backup and not yet acked, so it outlives any tombstone that it meets. */
+  restored: v.optional(v.boolean()),
+});
+export type DeviceRecord = v.InferOutput<typeof DeviceRecord>;
+export type SyncState = DeviceRecord['syncState'];
+
+/** A record in memory. `data` is its checked body: null for a tombstone, or when a newer release wrote it. */
+export type StoredRecord = DeviceRecord & { data: Body<Kind> | null };
+
+export const portable = ({ id, kind, v, updatedAt, editId, deleted, body }: Portable): Portable => ({
+  id,
+  kind,
+  v,
+  updatedAt,
+  editId,
+  deleted,
+  body,
+});
+
+export const toWire = (record: Portable): WireRecord => ({
+  ...portable(record),
+  body: record.deleted ? null : JSON.stringify(record.body),
+});
+
+/** Undefined when the text is not JSON. */
+export function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+export const fitsRecord = (body: unknown): boolean =>
+  new TextEncoder().encode(JSON.stringify(body)).length <= LIMITS.recordBytes;
+
+/** Null when the record is damaged. */
+export function readRecord(value: unknown): StoredRecord | null {
+  const parsed = v.safeParse(DeviceRecord, value);
+  if (!parsed.success) return null;
+  const { kind, deleted, body } = parsed.output;
+  if (deleted || !isKind(kind) || parsed.output.v > RECORD_VERSION) return { ...parsed.output, data: null };
+  const data = v.safeParse(BODIES[kind], body, { abortEarly: true });
+  return data.success ? { ...parsed.output, data: data.output } : null;
+}
+
+export const recordText = ({ data: _data, ...record }: StoredRecord): string => JSON.stringify(record);
+
+export function dataOf<K extends Kind>(kind: K, stored: StoredRecord | undefined): Body<K> | null {
+  // readRecord checked the data against the schema of the record's own kind.
+  return stored?.kind === kind ? (stored.data as Body<K> | null) : null;
+}

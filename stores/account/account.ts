@@ -1,0 +1,50 @@
+import type { ResetConfirmRequest } from '@calc/contract';
+import { create } from 'zustand';
+
+import { type AccountState, createAccount } from '@/lib/account/account';
+import { backend } from '@/lib/device/backend';
+import { deviceStorage } from '@/lib/device/storage';
+import { tokenVault } from '@/lib/device/token';
+
+import { setAccountTerm } from './billing';
+import { notify } from '@/stores/app/notice';
+import { records } from '@/stores/projects/records';
+
+export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
+  status: 'loading',
+  session: null,
+  last: null,
+  expired: false,
+}));
+
+export const account = createAccount({
+  backend,
+  records,
+  storage: deviceStorage,
+  vault: tokenVault,
+  onChange(state) {
+    const before = useAccount.getState().last;
+    useAccount.setState({ ...state, status: 'ready' });
+    if (before && state.last && before.email !== state.last.email) {
+      notify({ message: `The projects of ${before.email} are put away until that account signs in again.` });
+    }
+  },
+  onEntitlement: (entitlement) => void setAccountTerm(entitlement),
+});
+
+/** Never rejects: a failure shows as the status, and calling again retries. */
+export async function loadAccount(): Promise<void> {
+  await account.load().catch(() => useAccount.setState({ status: 'failed' }));
+}
+
+export const askForResetCode = (email: string): Promise<unknown> => backend.askForResetCode(email);
+
+/** Sets the new password and signs in with it. Resolves to whether the sign-in worked too. */
+export async function resetPassword(request: ResetConfirmRequest): Promise<boolean> {
+  await backend.resetPassword(request);
+  // The code is spent by now, so a failed sign-in must not send the user back to it.
+  return account.logIn({ email: request.email, password: request.password }).then(
+    () => true,
+    () => false,
+  );
+}

@@ -1,0 +1,107 @@
+import { Receipt } from '@calc/contract';
+import { randomUUID } from 'expo-crypto';
+import * as v from 'valibot';
+
+import {
+  checked,
+  Entitlement,
+  FREE_USES,
+  holdsPro,
+  laterOf,
+  NO_ENTITLEMENT,
+  type PlanId,
+  type Term,
+} from '@/lib/billing/entitlement';
+import { localBilling, Sandbox } from '@/lib/billing/local-billing';
+import type { BillingService, Purchase } from '@/lib/billing/service';
+import { isOnline } from '@/lib/device/network';
+
+import { goTo } from '@/stores/app/navigation';
+import { persisted } from '@/stores/app/persisted';
+
+const Billing = v.object({
+  freeUsed: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
+  receipt: v.optional(v.nullable(Receipt), null),
+  fromStore: v.optional(Entitlement, NO_ENTITLEMENT),
+  fromAccount: v.optional(Entitlement, NO_ENTITLEMENT),
+});
+type Billing = v.InferOutput<typeof Billing>;
+
+export const useBilling = persisted('billing', 'subscription details', Billing);
+export const useSandbox = persisted('sandbox', 'sandbox purchases', Sandbox);
+
+export const billingService = (): BillingService =>
+  localBilling({
+    async read() {
+      if (!(await useSandbox.load())) throw new Error('The store could not be reached.');
+      return useSandbox.getState();
+    },
+    keep: (receipt) => useSandbox.update({ receipt }),
+    now: Date.now,
+    newId: randomUUID,
+  });
+
+// Selectors for useBilling, which read the present state when called bare.
+export const entitlement = ({ fromStore, fromAccount }: Billing = useBilling.getState()) =>
+  laterOf(fromStore, fromAccount);
+export const isPro = (billing: Billing = useBilling.getState()): boolean =>
+  holdsPro(entitlement(billing), Date.now());
+export const freeUsesLeft = ({ freeUsed }: Billing = useBilling.getState()): number =>
+  Math.max(0, FREE_USES - freeUsed);
+
+export const openPaywall = (): void => goTo('/paywall');
+
+/** Opens the Paywall over the present screen unless the user is Pro. */
+export function requirePro(): boolean {
+  if (!isPro()) openPaywall();
+  return isPro();
+}
+
+export function spendCredit(): void {
+  if (!isPro()) void useBilling.update({ freeUsed: useBilling.getState().freeUsed + 1 });
+}
+
+const keepReceipt = (receipt: Receipt | null) =>
+  useBilling.update({ receipt, fromStore: checked(receipt, Date.now()) });
+
+/** What the server has just said of the signed-in account; null when it has none, or on signing out. */
+export const setAccountTerm = (term: Term | null) =>
+  useBilling.update({ fromAccount: checked(term, Date.now()) });
+
+export async function checkEntitlement(): Promise<void> {
+  try {
+    if (await isOnline()) await keepReceipt(await billingService().getEntitlement());
+  } catch {
+    // A failed check leaves the cached entitlement, and its 7 days, standing.
+  }
+}
+
+export async function buy(plan: PlanId): Promise<Purchase> {
+  const purchase = await billingService().purchase(plan);
+  if (purchase.status === 'success') await keepReceipt(purchase.receipt);
+  return purchase;
+}
+
+/** Resolves to what the store knew of. */
+export async function restorePurchase(): Promise<'active' | 'ended' | 'none'> {
+  const receipt = await billingService().restore();
+  if (!receipt) return 'none';
+  await keepReceipt(receipt);
+  return useBilling.getState().fromStore.isPro ? 'active' : 'ended';
+}
+
+/** The sandbox's "expire now". Offline, the 7 days of trust then begin, as they would at a real expiry. */
+export async function expireNow(): Promise<void> {
+  const { receipt, fromStore, fromAccount } = useBilling.getState();
+  if (!receipt) return;
+  const expiresAt = Math.min(receipt.expiresAt, Date.now());
+  const ended = { ...receipt, expiresAt };
+  const sameSubscription = fromAccount.expiresAt === receipt.expiresAt;
+  await useSandbox.update({ receipt: ended });
+  await useBilling.update({
+    receipt: ended,
+    fromStore: { ...fromStore, expiresAt },
+    fromAccount: sameSubscription ? { ...fromAccount, expiresAt } : fromAccount,
+  });
+  await checkEntitlement();
+}

@@ -1,0 +1,49 @@
+import { create } from 'zustand';
+
+import { backend } from '@/lib/device/backend';
+import { readLogo, writeLogo } from '@/lib/device/logo';
+import { isOnline, onWake } from '@/lib/device/network';
+import { createSyncEngine, type SyncProgress } from '@/lib/sync/engine';
+
+import { account, loadAccount, useAccount } from './account';
+import { openPaywall, useBilling } from './billing';
+import { records } from '@/stores/projects/records';
+
+export const useSync = create<SyncProgress>(() => ({ phase: 'syncing', problem: null }));
+
+const engine = createSyncEngine({
+  account,
+  backend,
+  records,
+  logos: { read: (hash) => readLogo(hash), write: (image) => writeLogo(image) },
+  receipt: async () => useBilling.getState().receipt,
+  isOnline,
+  now: () => Date.now(),
+  random: Math.random,
+  schedule(job, afterMs) {
+    const timer = setTimeout(job, afterMs);
+    return () => clearTimeout(timer);
+  },
+  onProgress: (progress) => useSync.setState(progress, true),
+  onPaywall: openPaywall,
+});
+
+export const syncNow = (): void => void engine.sync();
+
+export const retrySync = (): void => void engine.retry();
+
+/** Syncs now, and on every save, sign-in, purchase, reconnection and return to the app. Returns how to stop. */
+export function startSync(): () => void {
+  const restart = () => void engine.restart();
+  const stops = [
+    records.subscribe(({ cause }) => cause === 'edit' && syncNow()),
+    useAccount.subscribe((now, before) => now.session !== before.session && restart()),
+    useBilling.subscribe(({ receipt }, before) => {
+      if (receipt?.id !== before.receipt?.id || receipt?.expiresAt !== before.receipt?.expiresAt) syncNow();
+    }),
+    onWake(restart),
+  ];
+  // Finding a stored session is a change of session, which starts the first sync.
+  void loadAccount();
+  return () => stops.forEach((stop) => stop());
+}

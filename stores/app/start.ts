@@ -1,0 +1,25 @@
+import { onWake } from '@/lib/device/network';
+
+import { checkEntitlement, useBilling } from '@/stores/account/billing';
+import { useFavourites } from './favourites';
+import { runWhenIdle } from './idle';
+import { preloadRecords } from '@/stores/projects/records';
+import { useSettings } from './settings';
+import { startSync } from '@/stores/account/sync';
+
+/** The few small values that the first screen needs. */
+export const loadEssentials = () =>
+  Promise.all([useSettings.load(), useBilling.load(), useFavourites.load()]);
+
+/** Everything that can wait until the first screen has painted. Returns how to stop it. */
+export function startBackgroundWork(): () => void {
+  const stops: (() => void)[] = [
+    runWhenIdle([
+      checkEntitlement,
+      () => stops.push(onWake(() => void checkEntitlement())),
+      preloadRecords,
+      () => stops.push(startSync()),
+    ]),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,86 @@
+import { create } from 'zustand';
+
+import { pickFile, shareAsFile } from '@/lib/device/files';
+import { readLogo, writeLogo } from '@/lib/device/logo';
+import {
+  backupText,
+  MAX_BACKUP_BYTES,
+  readBackup,
+  TOO_LARGE,
+  type Backup,
+  type BackupContents,
+} from '@/lib/projects/backup-file';
+import type { Project } from '@/lib/projects/project';
+import { planSettings, restoreRecords } from '@/lib/projects/restore';
+import { BRANDING_ID } from '@/lib/records/bodies';
+import { fromBase64, toBase64 } from '@/lib/report/logo-image';
+import { formatFileDate } from '@/lib/dates';
+
+import { changeDefaults } from '@/stores/calculator/defaults';
+import { goTo } from '@/stores/app/navigation';
+import { dismissNotice, notify } from '@/stores/app/notice';
+import { attempt, showError } from '@/stores/app/failures';
+import { records } from './records';
+import { useSettings } from '@/stores/app/settings';
+
+function backUp(name: string, gather: () => BackupContents | Promise<BackupContents>): Promise<void> {
+  return attempt(async () => {
+    await records.load();
+    const { value, error } = backupText(await gather(), Date.now());
+    if (error !== undefined) return showError(error);
+    await shareAsFile(`${formatFileDate(Date.now())} backup ${name}`, 'json', value);
+  }, "The backup couldn't be written. This device's storage may be full.");
+}
+
+export const backUpEverything = (): Promise<void> =>
+  backUp('Construction Calculator', async () => {
+    const logo = await readLogo(records.read('branding', BRANDING_ID)?.logoHash ?? '');
+    return {
+      records: records.all(),
+      settings: useSettings.getState(),
+      logo: logo ? toBase64(logo) : undefined,
+    };
+  });
+
+export const backUpProject = ({ id, name, calculations }: Project): Promise<void> =>
+  backUp(name, () => ({
+    records: [id, ...calculations.map((saved) => saved.id)].flatMap((each) => records.get(each) ?? []),
+  }));
+
+/** The file whose preview is open. */
+export const useRestoring = create<{ backup: Backup | null }>(() => ({ backup: null }));
+
+/** Picks a file and opens its preview. Nothing changes until that is confirmed. */
+export const restoreFromFile = (): Promise<void> =>
+  attempt(async () => {
+    const file = await pickFile();
+    if (!file) return;
+    const { value, error } =
+      file.size > MAX_BACKUP_BYTES ? { error: TOO_LARGE } : readBackup(await file.text());
+    if (!value) return showError(`${error} Nothing was changed.`);
+    await records.load();
+    dismissNotice();
+    useRestoring.setState({ backup: value });
+    goTo('/restore');
+  }, "That file couldn't be read. Nothing was changed.");
+
+async function restoreLogo(logo: string): Promise<boolean> {
+  try {
+    await writeLogo(fromBase64(logo));
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** Rejects, having changed nothing, when the records can't be stored. */
+export async function restore(backup: Backup): Promise<void> {
+  await restoreRecords(records, backup);
+  const { changes, outcome } = planSettings(backup, useSettings.getState());
+  const missed = [
+    outcome === 'restored' && !(await changeDefaults(changes)) && 'settings',
+    backup.logo !== undefined && !(await restoreLogo(backup.logo)) && 'logo',
+  ].filter(Boolean);
+  if (missed.length) showError(`The backup is restored, except for its ${missed.join(' and ')}.`);
+  else notify({ message: 'The backup is restored', testID: 'restore-done' });
+}

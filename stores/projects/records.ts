@@ -1,0 +1,67 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect } from 'react';
+import { create } from 'zustand';
+
+import type { Calculation } from '@/lib/calculation/calculation';
+import { deviceStorage } from '@/lib/device/storage';
+import { formatCount } from '@/lib/measure/format';
+import { createRecentLists, type Recent } from '@/lib/records/recent';
+import { createRecordStore } from '@/lib/records/store';
+
+import { untilIdle } from '@/stores/app/idle';
+import { notify } from '@/stores/app/notice';
+
+export const stamper = { now: () => Date.now(), newId: () => randomUUID() };
+
+/** Whether a screen is waiting for the records. Until one is, they load only while the app is idle. */
+let awaited = false;
+
+export const records = createRecordStore({
+  ...stamper,
+  storage: deviceStorage,
+  yieldToUi: () => (awaited ? new Promise((resolve) => setTimeout(resolve)) : untilIdle()),
+});
+
+/** `revision` rises with every change, so that a selector that reads `records` runs again. */
+export const useRecords = create<{ status: 'loading' | 'ready' | 'failed'; revision: number }>(() => ({
+  status: 'loading',
+  revision: 0,
+}));
+
+records.subscribe(() => {
+  const { status, revision } = useRecords.getState();
+  useRecords.setState({ status: 'ready', revision: revision + 1 });
+  if (status === 'ready' || !records.setAside()) return;
+  notify({
+    tone: 'problem',
+    message: `${formatCount(records.setAside(), 'saved item')} couldn't be read and had to be set aside. The rest are safe. Sync or a backup can bring back what is missing.`,
+  });
+});
+
+/** Never rejects: a failure shows as the status, and calling again retries. */
+export const preloadRecords = (): Promise<void> =>
+  records.load().catch(() => useRecords.setState({ status: 'failed' }));
+
+export function loadRecords(): Promise<void> {
+  awaited = true;
+  return preloadRecords();
+}
+
+const recentLists = createRecentLists({ ...stamper, storage: deviceStorage });
+const useRecentLists = create<Partial<Record<string, Recent[]>>>(() => ({}));
+const NONE: Recent[] = [];
+
+// Recent is a convenience: when storage fails, the result on screen matters more than a complaint.
+const showRecent = (type: string, list: Promise<Recent[]>) =>
+  list.then((items) => useRecentLists.setState({ [type]: items })).catch(() => undefined);
+
+export const addRecent = (calculation: Calculation): Promise<void> =>
+  showRecent(calculation.type, recentLists.add(calculation));
+
+/** Newest first. */
+export function useRecent(type: string): Recent[] {
+  useEffect(() => {
+    if (!useRecentLists.getState()[type]) void showRecent(type, recentLists.read(type));
+  }, [type]);
+  return useRecentLists((lists) => lists[type] ?? NONE);
+}
