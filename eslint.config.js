@@ -35,6 +35,16 @@ module.exports = defineConfig([
       '@typescript-eslint/no-explicit-any': 'error',
       // A schema and the type that it yields share a name; tsc catches real clashes.
       '@typescript-eslint/no-redeclare': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external'], 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          'newlines-between': 'always',
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
+      'import/no-cycle': ['error', { ignoreExternal: true }],
       // tsc checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',

@@ -3,19 +3,21 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour } from '@/constants/tokens';
-import { putAwayResult } from '@/stores/calculator/worksheet';
+import { findCalculator } from '@/lib/calculators/catalogue';
 import { reportError } from '@/stores/app/diagnostics';
+import { newWorkFor } from '@/stores/calculator/new-work';
 
 import { Button } from './ui/Button';
 import { EmptyView } from './ui/EmptyView';
 
 /** In place of a screen that threw. Inputs live in stores and on the device, so none go with it. */
 export function CrashView({ error, retry }: ErrorBoundaryProps) {
-  const { type } = useLocalSearchParams<{ type?: string }>();
+  const { type = '', saved } = useLocalSearchParams<{ type?: string; saved?: string }>();
   useEffect(() => void reportError(error), [error]);
 
   function goHome() {
-    if (type) putAwayResult(type);
+    const item = findCalculator(type);
+    if (item && !saved) newWorkFor(item).putAwayResult();
     router.dismissTo('/');
     void retry();
   }

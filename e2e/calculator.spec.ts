@@ -79,11 +79,11 @@ test('the field being edited stays above the keypad on a small phone', async ({ 
   await page.goto('/calc/drywall');
   await page.getByTestId('field-length').click();
   for (const name of ['length', 'width', 'height']) {
-    await expect(async () => {
+    const isClear = async () => {
       const field = await page.getByTestId(`field-${name}`).boundingBox();
-      expect(field.y).toBeGreaterThan(64);
-      expect(field.y + field.height).toBeLessThanOrEqual((await page.getByTestId('keypad').boundingBox()).y);
-    }).toPass({ timeout: 5000 });
+      return field.y > 64 && field.y + field.height <= (await page.getByTestId('keypad').boundingBox()).y;
+    };
+    await expect.poll(isClear).toBe(true);
     await tapKeys(page, ['9', 'next']);
   }
 });

@@ -71,12 +71,10 @@ async function tour(page, check) {
   for (const [label, type] of JOB) {
     const row = page.getByTestId('calculation-row').filter({ hasText: label });
     // The list draws its later rows only once it is scrolled towards them.
-    await expect(async () => {
-      await page.mouse.move(160, 250);
-      if (!(await row.count())) for (const by of [-40, 600]) await page.mouse.wheel(0, by);
-      await row.click({ timeout: 1000 });
-    }).toPass({ intervals: [0], timeout: 30_000 });
-    await expect(page).toHaveURL(`/calc/${type}`);
+    await page.mouse.move(160, 250);
+    while (!(await row.count())) await page.mouse.wheel(0, 200);
+    await row.click();
+    await expect(page).toHaveURL(new RegExp(`/calc/${type}\\?saved=`));
     if (type === 'drywall') {
       await visit('add-opening', 'prompt');
       await visit('sheet-close', 'save-to-project', 'save-as-new', 'new-project-name');

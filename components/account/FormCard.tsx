@@ -8,13 +8,13 @@ import { Card } from '@/components/ui/Card';
 import { type IconName, IconSquare } from '@/components/ui/Icon';
 import { colour, gap } from '@/constants/tokens';
 
-import type { Form } from './use-form';
+import type { AccountForm } from './use-form';
 
 type Props = {
   icon: IconName;
   headline: string;
   hint: string;
-  form: Form;
+  form: AccountForm;
   action: string;
   /** Other ways forward, under the card. */
   alternatives?: ReactNode;

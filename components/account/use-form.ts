@@ -1,6 +1,7 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import * as v from 'valibot';
 
+import { useSubmit } from '@/components/ui/use-submit';
 import { explainFailure } from '@/lib/account/server-error';
 
 /** A form of text fields, checked by the schema that the server will check it with. */
@@ -11,23 +12,14 @@ export function useForm<Name extends string, Output>(
 ) {
   const [typed, setTyped] = useState(initial);
   const [errors, setErrors] = useState<Partial<Record<string, string[]>>>({});
-  const [failure, setFailure] = useState<string | null>(null);
-  const [busy, setBusy] = useState(false);
-  // State lags a render behind a double tap.
-  const sending = useRef(false);
+  const { submit: sendOnce, busy, failure } = useSubmit({ explain: explainFailure });
 
-  async function submit(): Promise<void> {
-    if (sending.current) return;
-    const checked = v.safeParse(schema, typed);
-    setErrors(checked.success ? {} : (v.flatten(checked.issues).nested ?? {}));
-    setFailure(null);
-    if (!checked.success) return;
-    sending.current = true;
-    setBusy(true);
-    await send(checked.output).catch((error: unknown) => setFailure(explainFailure(error)));
-    sending.current = false;
-    setBusy(false);
-  }
+  const submit = () =>
+    sendOnce(() => {
+      const checked = v.safeParse(schema, typed);
+      setErrors(checked.success ? {} : (v.flatten(checked.issues).nested ?? {}));
+      return checked.success && send(checked.output);
+    });
 
   const field = (name: Name) => ({
     testID: `account-${name}`,
@@ -43,4 +35,4 @@ export function useForm<Name extends string, Output>(
   return { field, submit, failure, busy };
 }
 
-export type Form = Omit<ReturnType<typeof useForm>, 'field'>;
+export type AccountForm = Omit<ReturnType<typeof useForm>, 'field'>;

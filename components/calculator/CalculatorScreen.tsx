@@ -1,39 +1,23 @@
-import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 
 import { NotFoundView } from '@/components/ui/NotFoundView';
-import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
-import { formFromLink, type LinkParams } from '@/lib/forms/link';
-import { worksheetFor } from '@/stores/calculator/worksheet';
+import { findCalculator } from '@/lib/calculators/catalogue';
+import type { LinkParams } from '@/lib/forms/link';
 
-import { WorksheetView } from './WorksheetView';
+import { NewWorkView } from './NewWorkView';
+import { SavedEditView } from './SavedEditView';
 
-/** Shows the calculator once its draft has been read and any link has taken the draft's place. */
-function OpenCalculator({ item, params }: { item: CatalogueItem; params: LinkParams }) {
-  const worksheet = worksheetFor(item);
-  const navigation = useNavigation<{ setParams: (params: LinkParams) => void }>();
-  const linked = useMemo(() => formFromLink(worksheet.calculator.fields, params), [params, worksheet]);
-  const [ready, setReady] = useState(worksheet.useDraft.isLoaded() && !linked);
-
-  useEffect(() => {
-    void worksheet.useDraft.load().then(() => {
-      if (linked) {
-        void worksheet.start(linked);
-        // Left in the address, the link would overwrite later edits on a reload.
-        const used = Object.keys(params).filter((name) => name !== 'type');
-        navigation.setParams(Object.fromEntries(used.map((name) => [name, undefined])));
-      }
-      setReady(true);
-    });
-  }, [linked, navigation, params, worksheet]);
-
-  return ready ? <WorksheetView item={item} worksheet={worksheet} /> : null;
-}
-
+/** `/calc/<type>` is the calculator's new work, and `?saved=<id>` an edit of a saved calculation. */
 export function CalculatorScreen() {
   const given = JSON.stringify(useLocalSearchParams());
   // The router hands out a new object on every render.
   const params = useMemo((): LinkParams => JSON.parse(given), [given]);
   const item = findCalculator(String(params.type));
-  return item ? <OpenCalculator key={item.type} item={item} params={params} /> : <NotFoundView />;
+  if (!item) return <NotFoundView />;
+  return typeof params.saved === 'string' ? (
+    <SavedEditView key={params.saved} item={item} savedId={params.saved} />
+  ) : (
+    <NewWorkView key={item.type} item={item} params={params} />
+  );
 }

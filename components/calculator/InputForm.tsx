@@ -1,6 +1,9 @@
 import { memo, useDeferredValue } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { FieldGrid } from '@/components/form/FieldGrid';
+import { FieldInput } from '@/components/form/FieldInput';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
@@ -8,22 +11,19 @@ import { Fold } from '@/components/ui/Fold';
 import { Labelled } from '@/components/ui/Labelled';
 import { gap } from '@/constants/tokens';
 import type { Preset } from '@/lib/calculation/definition';
-import { describeField } from '@/lib/calculators/describe';
+import { describeField } from '@/lib/forms/describe';
 import type { Field, Form } from '@/lib/forms/fields';
 import { activeFields, itemsAt, textAt } from '@/lib/forms/form';
 import type { CalculationSettings } from '@/lib/settings';
 import { useSettings } from '@/stores/app/settings';
 
-import { FieldGrid } from '@/components/form/FieldGrid';
-import { FieldInput } from '@/components/form/FieldInput';
-import { useFormActions, useFormState } from '@/components/form/form-context';
+import type { DeepViews } from './views';
 
 const FIRST_FIELDS = 6;
 
 type Named = [name: string, field: Field];
 
-function Fields({ fields }: { fields: Named[] }) {
-  const { editors } = useFormActions().views;
+function Fields({ fields, editors }: { fields: Named[]; editors: DeepViews['editors'] }) {
   return (
     <FieldGrid>
       {fields.map(([name]) => {
@@ -53,8 +53,9 @@ function summarise(fields: Named[], form: Form, settings: CalculationSettings): 
     .join(' · ');
 }
 
-function Presets({ presets }: { presets: readonly Preset[] }) {
-  const { edit } = useFormActions();
+type PresetProps = { presets: readonly Preset[]; onPreset: (preset: Preset) => void };
+
+function Presets({ presets, onPreset }: PresetProps) {
   return (
     <ScrollView
       horizontal
@@ -62,22 +63,26 @@ function Presets({ presets }: { presets: readonly Preset[] }) {
       style={styles.presets}
       contentContainerStyle={styles.presetRow}
     >
-      {presets.map(({ label, changes }) => (
+      {presets.map((preset) => (
         <Chip
-          key={label}
-          label={label}
-          spokenLabel={`Preset: ${label}`}
+          key={preset.label}
+          label={preset.label}
+          spokenLabel={`Preset: ${preset.label}`}
           icon="flash-outline"
           grow
-          onPress={() => edit(changes)}
+          onPress={() => onPreset(preset)}
         />
       ))}
     </ScrollView>
   );
 }
 
-export const InputForm = memo(function InputForm({ presets = [] }: { presets?: readonly Preset[] }) {
-  const { fields, views } = useFormActions();
+export const InputForm = memo(function InputForm({
+  presets = [],
+  onPreset,
+  views,
+}: Partial<PresetProps> & { views: DeepViews }) {
+  const { fields } = useFormActions();
   const { form, errors, refusals } = useFormState();
   const shown = activeFields(fields, form).filter(([name, field]) => !field.hidden && name !== 'mode');
   const inFold = (fold: string | undefined) => shown.filter(([, field]) => field.fold === fold);
@@ -90,10 +95,10 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
   return (
     <>
       <FieldInput path="mode" />
-      {offered.length > 0 && <Presets presets={offered} />}
+      {onPreset && offered.length > 0 && <Presets presets={offered} onPreset={onPreset} />}
       <Card>
         {views.AboveInputs && <views.AboveInputs />}
-        <Fields fields={inFold(undefined).slice(0, drawn)} />
+        <Fields fields={inFold(undefined).slice(0, drawn)} editors={views.editors} />
         {/* A link can give a bad value to a field that has no control here. */}
         {errors
           .filter(({ path }) => fieldOf(path)?.hidden)
@@ -109,7 +114,7 @@ export const InputForm = memo(function InputForm({ presets = [] }: { presets?: r
             summary={summarise(inFold(fold), form, useSettings.getState())}
             demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
           >
-            <Fields fields={inFold(fold)} />
+            <Fields fields={inFold(fold)} editors={views.editors} />
           </Fold>
         ))}
       </AfterPaint>

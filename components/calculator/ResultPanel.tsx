@@ -15,10 +15,10 @@ import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { copyText } from '@/lib/calculators/describe';
 import { speak } from '@/lib/measure/speak';
 import { notify } from '@/stores/app/notice';
+import type { Editing } from '@/stores/calculator/editing';
 
-import type { ResultViewProps } from './deep-views';
-import { useFormActions } from '@/components/form/form-context';
 import { Summary } from './Summary';
+import type { DeepViews, ResultViewProps } from './views';
 
 async function copy(calculation: Calculation): Promise<void> {
   const copied = await setStringAsync(copyText(calculation)).catch(() => false);
@@ -62,13 +62,14 @@ function GoldQuantity({ calculation, stale }: ResultViewProps) {
   );
 }
 
-const Breakdown = memo(function Breakdown({ results }: Pick<Calculation, 'results'>) {
-  const { listsSection } = useFormActions().views;
+const Breakdown = memo(function Breakdown({
+  results,
+  drawnAbove,
+}: Pick<Calculation, 'results'> & { drawnAbove?: boolean }) {
   return (
     <>
-      {results.sections
-        .filter(({ title }) => listsSection?.(title) ?? true)
-        .map(({ title, rows }) => (
+      {!drawnAbove &&
+        results.sections.map(({ title, rows }) => (
           <View key={title} style={styles.section}>
             <Heading>{title}</Heading>
             {rows.map((row, at) => (
@@ -88,8 +89,10 @@ export const ResultPanel = memo(function ResultPanel({
   calculation,
   stale,
   arrivals,
-}: ResultViewProps & { arrivals: number }) {
-  const { UnderGold = Summary, Details } = useFormActions().views;
+  editing,
+  views,
+}: ResultViewProps & { arrivals: number; editing: Editing; views: DeepViews }) {
+  const { UnderGold = Summary, Details, drawsSections } = views;
   const accent = useAccent();
   const reveal = useReveal();
   const panel = useRef<ViewHandle>(null);
@@ -103,7 +106,7 @@ export const ResultPanel = memo(function ResultPanel({
     () => settled && Details && <Details calculation={settled} stale={stale} />,
     [Details, settled, stale],
   );
-  const { type, warnings } = calculation;
+  const { warnings } = calculation;
 
   return (
     <View ref={panel} collapsable={false} testID="result-panel" style={styles.panel}>
@@ -121,7 +124,7 @@ export const ResultPanel = memo(function ResultPanel({
           <Callout key={warning} testID="result-warning" tone="warning" message={warning} />
         ))}
         <ButtonRow>
-          <SaveToProjectButton type={type} disabled={stale} />
+          <SaveToProjectButton editing={editing} disabled={stale} />
           <Button
             testID="copy"
             icon="copy-outline"
@@ -131,7 +134,7 @@ export const ResultPanel = memo(function ResultPanel({
             onPress={() => copy(calculation)}
           />
         </ButtonRow>
-        {settled && <Breakdown results={settled.results} />}
+        {settled && <Breakdown results={settled.results} drawnAbove={drawsSections} />}
       </Card>
       {details}
     </View>

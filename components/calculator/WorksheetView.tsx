@@ -1,29 +1,27 @@
-import { memo, useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
+import { FormActionsContext, FormStateContext, type FormActions } from '@/components/form/form-context';
 import { warmUpKeypad } from '@/components/keypad/warm-up';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
 import { categoryColour, gap, size } from '@/constants/tokens';
-import type { Calculation } from '@/lib/calculation/calculation';
+import type { Preset } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
+import { textScale } from '@/lib/device/text-scale';
 import { isKeyed } from '@/lib/forms/fields';
 import { fieldAt, fillForm, nextKeyFields, labelAt, textAt } from '@/lib/forms/form';
-import { textScale } from '@/lib/device/text-scale';
 import { freeUsesLeft, isPro, useBilling } from '@/stores/account/billing';
-import type { Worksheet } from '@/stores/calculator/worksheet';
 import { runWhenIdle } from '@/stores/app/idle';
 import { openKeypad } from '@/stores/app/keypad';
-import { notify } from '@/stores/app/notice';
 import { useSettings } from '@/stores/app/settings';
+import { worksheetFor, type Editing } from '@/stores/calculator/editing';
 
 import { viewsFor } from './deep-views';
-import { FormActionsContext, FormStateContext, type FormActions } from '@/components/form/form-context';
 import { InputForm } from './InputForm';
-import { RecentList } from './RecentList';
 import { ResultPanel } from './ResultPanel';
 
 function CalculateButton({ free, onPress }: { free?: boolean; onPress: () => void }) {
@@ -47,44 +45,44 @@ function InputColumn({ fresh, ...rest }: ViewProps & { fresh: boolean }) {
   return <View {...rest} ref={column} collapsable={false} />;
 }
 
-type Props = { item: CatalogueItem; worksheet: Worksheet };
+type Props = {
+  editing: Editing;
+  title: string;
+  action: ReactNode;
+  above?: ReactNode;
+  /** Without it, no presets are offered. */
+  onPreset?: (preset: Preset) => void;
+  /** Under the result. It calls `showResult` to have the result scrolled to. */
+  Below?: ComponentType<{ item: CatalogueItem; showResult: () => void }>;
+};
 
-export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Props) {
-  const { calculator, useDraft } = worksheet;
+export function WorksheetView({ editing, title, action, above, onPreset, Below }: Props) {
+  const { item } = editing;
+  const worksheet = worksheetFor(editing);
+  const { calculator } = worksheet;
   const { fields } = calculator;
   const accent = categoryColour[item.category];
-  const { form, shown, refused, savedId } = useDraft();
+  const views = viewsFor(item.type);
+  const { form, shown, refused } = worksheet.useDraft();
   const settings = useSettings();
   const sideBySide = useWindowDimensions().width >= size.tablet * textScale();
   const [refusals, setRefusals] = useState(0);
   // A saved calculation opens on its result.
-  const [arrivals, setArrivals] = useState(shown && savedId ? 1 : 0);
+  const [arrivals, setArrivals] = useState(editing.savedId ? 1 : 0);
 
   const calculate = useCallback(() => {
     const outcome = worksheet.calculate();
     if (outcome !== 'paywall') (outcome === 'shown' ? setArrivals : setRefusals)((count) => count + 1);
   }, [worksheet]);
 
-  const restore = useCallback(
-    (calculation: Calculation) => {
-      void worksheet.restore(calculation);
-      setArrivals((count) => count + 1);
-    },
-    [worksheet],
-  );
+  const showResult = useCallback(() => setArrivals((count) => count + 1), []);
 
   useEffect(() => runWhenIdle(warmUpKeypad()), []);
-
-  function clear() {
-    const before = useDraft.getState();
-    void worksheet.start({});
-    notify({ message: 'Cleared', action: { label: 'Undo', run: () => void useDraft.update(before) } });
-  }
 
   const actions = useMemo<FormActions>(
     () => ({
       fields,
-      views: viewsFor(item.type),
+      currentForm: worksheet.filled,
       edit: worksheet.edit,
       applyResultChoice: worksheet.applyResultChoice,
       openField(path, run = nextKeyFields(fields, worksheet.filled(), path)) {
@@ -103,7 +101,7 @@ export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Pr
         openKeypad({ accent, stops, finish: { label: 'Calculate', run: calculate } }, run.indexOf(path));
       },
     }),
-    [accent, calculate, item.type, fields, worksheet],
+    [accent, calculate, fields, worksheet],
   );
   const state = useMemo(
     () => ({
@@ -118,25 +116,32 @@ export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Pr
     [form, settings, shown, worksheet],
   );
 
-  const { Wide } = actions.views;
+  const { Wide } = views;
   const wide = shown && Wide && <Wide calculation={shown} stale={stale} />;
 
   return (
     <Frame
-      title={item.title}
+      title={title}
       accent={accent}
-      action={<IconButton testID="clear" icon="trash-outline" label="Clear the inputs" onPress={clear} />}
+      action={action}
       footer={<CalculateButton free={calculator.free} onPress={calculate} />}
     >
+      {above}
       <FormActionsContext value={actions}>
         <FormStateContext value={state}>
           <View style={[styles.stack, sideBySide && styles.columns]}>
             <InputColumn fresh={!shown} style={[styles.stack, sideBySide && styles.column]}>
-              <InputForm presets={calculator.presets} />
+              <InputForm views={views} presets={calculator.presets} onPreset={onPreset} />
             </InputColumn>
             <View style={[styles.stack, sideBySide && styles.column]}>
               {shown ? (
-                <ResultPanel calculation={shown} stale={stale} arrivals={arrivals} />
+                <ResultPanel
+                  calculation={shown}
+                  stale={stale}
+                  arrivals={arrivals}
+                  editing={editing}
+                  views={views}
+                />
               ) : (
                 sideBySide && (
                   <EmptyView
@@ -147,7 +152,7 @@ export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Pr
                 )
               )}
               {!sideBySide && wide}
-              <RecentList type={item.type} onRestore={restore} />
+              {Below && <Below item={item} showResult={showResult} />}
             </View>
           </View>
           {sideBySide && wide}
@@ -155,7 +160,7 @@ export const WorksheetView = memo(function WorksheetView({ item, worksheet }: Pr
       </FormActionsContext>
     </Frame>
   );
-});
+}
 
 const styles = StyleSheet.create({
   stack: { gap: gap.md },

@@ -1,6 +1,6 @@
 import { CATALOGUE } from '@/lib/calculators/catalogue';
-import { worksheetFor } from '@/stores/calculator/worksheet';
 import { useSettings } from '@/stores/app/settings';
+import { newWorkFor } from '@/stores/calculator/new-work';
 
 import { CalculatorScreen } from './CalculatorScreen';
 import { viewsFor } from './deep-views';
@@ -10,7 +10,7 @@ export const warmUpCalculators = (): (() => unknown)[] => [
   // With inline requires, naming an import loads it.
   () => CalculatorScreen,
   ...CATALOGUE.map((item) => async () => {
-    const { useDraft, errorsIn } = worksheetFor(item);
+    const { useDraft, errorsIn } = newWorkFor(item);
     viewsFor(item.type);
     await useDraft.load();
     errorsIn(useDraft.getState().form, false, useSettings.getState());

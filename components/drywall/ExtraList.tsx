@@ -1,8 +1,7 @@
 import { FieldGrid } from '@/components/form/FieldGrid';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button } from '@/components/ui/Button';
 import { describeExtra } from '@/lib/calculators/drywall/item-text';
-
-import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 
 export function ExtraList() {
   const list = useItemList('extras');

@@ -10,6 +10,7 @@ import type { ViewHandle } from '@/components/ui/Touch';
 import { gap } from '@/constants/tokens';
 import { measureCounted } from '@/lib/calculators/drywall/edits';
 import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
+import type { Hanging } from '@/lib/calculators/drywall/room-plan';
 import { itemsAt } from '@/lib/forms/form';
 import { formatCount } from '@/lib/measure/format';
 import { useCutTicks } from '@/stores/calculator/cut-ticks';
@@ -17,7 +18,6 @@ import { useCutTicks } from '@/stores/calculator/cut-ticks';
 import { CutList } from './CutList';
 import { toOpening, toPlan } from './jumps';
 import { SurfacePlans } from './SurfacePlans';
-import type { Hanging } from './use-room-plan';
 
 function Unplaced({ count, stale }: { count: number; stale: boolean }) {
   const { edit } = useFormActions();

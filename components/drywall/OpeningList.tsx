@@ -1,5 +1,6 @@
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFormActions, useFormState } from '@/components/form/form-context';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
@@ -8,7 +9,6 @@ import { describeOpening, wallLabel } from '@/lib/calculators/drywall/item-text'
 import type { Form } from '@/lib/forms/fields';
 import { pick } from '@/stores/app/prompts';
 
-import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { toOpening } from './jumps';
 import { WallSketch } from './WallSketch';
 

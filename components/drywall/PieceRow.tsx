@@ -8,8 +8,8 @@ import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedEdge } from '@/constants/tokens';
 import type { Piece } from '@/lib/calculators/drywall/plan';
 import { cutNotes, sizeOf } from '@/lib/calculators/drywall/plan/wording';
-import { changeTicks, ticksOn, useCutTicks } from '@/stores/calculator/cut-ticks';
 import { vibrate } from '@/stores/app/vibrate';
+import { changeTicks, ticksOn, useCutTicks } from '@/stores/calculator/cut-ticks';
 
 export function useTicked(planId: string): ReadonlySet<string> {
   const letters = useCutTicks((ticks) => ticksOn(ticks, planId));

@@ -1,48 +1,37 @@
 import { StyleSheet } from 'react-native';
 
-import type { ResultViewProps } from '@/components/calculator/deep-views';
-import { useFormActions } from '@/components/form/form-context';
 import { Summary } from '@/components/calculator/Summary';
+import type { ResultViewProps } from '@/components/calculator/views';
+import { useFormActions } from '@/components/form/form-context';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { Button } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
 import type { Cover } from '@/lib/calculators/drywall/plan/cover';
 import { countText, shortageText } from '@/lib/calculators/drywall/plan/wording';
+import { hasPlan } from '@/lib/calculators/drywall/room-plan';
 import { totalSheets } from '@/lib/calculators/drywall/takeoff';
 import { formatCount } from '@/lib/measure/format';
 
 import { toPlan } from './jumps';
-import { hasPlan, useRoomPlan } from './use-room-plan';
+import { useRoomPlan } from './use-room-plan';
 
 function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
   const { applyResultChoice } = useFormActions();
-  const { shortages, topUp, waste } = cover;
+  const { shortages, topUp } = cover;
   const message = shortageText(cover);
   useAnnouncement(message);
   return (
     <Callout testID="plan-shortage" tone="warning" message={message}>
-      <ButtonRow>
-        <Button
-          testID="add-sheets"
-          label={`Add ${formatCount(totalSheets(shortages), 'sheet')}`}
-          grow
-          disabled={stale}
-          onPress={() => applyResultChoice(topUp)}
-        />
-        {waste !== null && (
-          <Button
-            testID="raise-waste"
-            label={`Use ${waste}% waste`}
-            grow
-            disabled={stale}
-            onPress={() => applyResultChoice({ waste: String(waste) })}
-          />
-        )}
-      </ButtonRow>
+      <Button
+        testID="add-sheets"
+        label={`Add ${formatCount(totalSheets(shortages), 'sheet')}`}
+        disabled={stale}
+        onPress={() => applyResultChoice(topUp)}
+      />
     </Callout>
   );
 }
@@ -50,12 +39,12 @@ function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
 /** Under the gold number: what the hanging plan takes, and how to cover it when the order falls short. */
 export function PlanCount({ calculation, stale }: ResultViewProps) {
   const accent = useAccent();
-  const workup = useRoomPlan(calculation);
-  const cover = workup?.calculation === calculation ? workup.hanging?.cover : undefined;
+  const roomPlan = useRoomPlan(calculation);
+  const cover = roomPlan?.calculation === calculation ? roomPlan.hanging?.cover : undefined;
   const text = cover ? countText(cover) : 'Laying out the sheets…';
   return (
     <>
-      {hasPlan(calculation) && workup !== null && (
+      {hasPlan(calculation) && roomPlan !== null && (
         <Touch
           testID="plan-count"
           label={`${text}. Show the plan`}

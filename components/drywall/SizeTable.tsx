@@ -14,14 +14,14 @@ import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-type Props = { job: RoomInput; sizes: SizeOption[]; disabled: boolean };
+type Props = { room: RoomInput; sizes: SizeOption[]; disabled: boolean };
 
 const HEADINGS = ['Size', 'Sheets', 'Left over\nsq ft', 'Joints\nft'];
 
-export const SizeTable = memo(function SizeTable({ job, sizes, disabled }: Props) {
+export const SizeTable = memo(function SizeTable({ room, sizes, disabled }: Props) {
   const { applyResultChoice } = useFormActions();
   const accent = useAccent();
-  const savesSeam = wideBoardSavesSeam(job);
+  const savesSeam = wideBoardSavesSeam(room);
   // Large text folds the four columns into two.
   const folded = textScale() > 1.3;
   const cell = (column: number) => [
@@ -41,7 +41,7 @@ export const SizeTable = memo(function SizeTable({ job, sizes, disabled }: Props
           ))}
         </View>
         {sizes.map(({ size, sheets, leftOver, jointFeet }) => {
-          const chosen = size === job.sheet;
+          const chosen = size === room.sheet;
           const { label } = SHEETS[size];
           const [over, joints] = [formatAmount(leftOver, 0), formatAmount(jointFeet)];
           const tip = savesSeam && size === '54x12' ? 'Saves a seam on these walls' : '';

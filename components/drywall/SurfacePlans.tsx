@@ -5,20 +5,16 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Chip, ChipChoice } from '@/components/ui/Chip';
+import { ShowMore } from '@/components/ui/ShowMore';
 import { gap, size } from '@/constants/tokens';
-import { boardName } from '@/lib/calculators/drywall/boards';
 import type { SurfacePlan, Plan } from '@/lib/calculators/drywall/plan';
-import { partsOf } from '@/lib/calculators/drywall/plan/labels';
-import { markText, surfaceText } from '@/lib/calculators/drywall/plan/wording';
+import { layerName, surfaceCaption, surfaceParts } from '@/lib/calculators/drywall/plan/scenes';
+import { markText } from '@/lib/calculators/drywall/plan/wording';
 
 import { PieceRow, useTicked } from './PieceRow';
-import { ShowMore } from '@/components/ui/ShowMore';
 import { SurfaceDrawing } from './SurfaceDrawing';
 
-const LAYERS = [
-  { value: 0, label: 'Base layer' },
-  { value: 1, label: 'Face layer' },
-];
+const LAYERS = [0, 1].map((value) => ({ value, label: layerName(value) }));
 
 function PartPager({ at, count, onChange }: { at: number; count: number; onChange: (at: number) => void }) {
   return (
@@ -40,18 +36,15 @@ function PartPager({ at, count, onChange }: { at: number; count: number; onChang
   );
 }
 
-function SurfacePlan({ drawing, planId }: { drawing: SurfacePlan; planId: string }) {
-  const { surface } = drawing;
+function OneSurface({ surfacePlan, planId }: { surfacePlan: SurfacePlan; planId: string }) {
+  const { surface } = surfacePlan;
   const [layer, setLayer] = useState(0);
   const [part, setPart] = useState(0);
   const ticked = useTicked(planId);
-  const inLayer = useMemo(() => drawing.pieces.filter((piece) => piece.layer === layer), [drawing, layer]);
-  const parts = useMemo(() => partsOf(inLayer), [inLayer]);
-  const pieces = parts[part] ?? [];
-  const marked = drawing.marked.filter(
-    (mark) =>
-      mark.layer === layer && pieces.some(({ x0, y0, y1 }) => x0 === mark.x && y0 < mark.y1 && y1 > mark.y0),
-  );
+  const parts = useMemo(() => surfaceParts(surfacePlan, layer), [surfacePlan, layer]);
+  const shown = parts[part];
+  if (!shown) return null;
+  const { pieces, marked } = shown;
   const narrow = pieces.filter((piece) => piece.narrow).map(({ letter }) => letter);
 
   return (
@@ -69,14 +62,8 @@ function SurfacePlan({ drawing, planId }: { drawing: SurfacePlan; planId: string
         />
       )}
       {parts.length > 1 && <PartPager at={part} count={parts.length} onChange={setPart} />}
-      <SurfaceDrawing
-        surface={surface}
-        pieces={pieces}
-        marked={marked}
-        ticked={ticked}
-        whole={parts.length < 2}
-      />
-      <AppText variant="small">{`${surfaceText(surface)} Board: ${boardName(surface.board)}.`}</AppText>
+      <SurfaceDrawing part={shown} ticked={ticked} />
+      <AppText variant="small">{surfaceCaption(surface)}</AppText>
       {narrow.length > 0 && (
         <Callout
           testID="plan-narrow"
@@ -89,7 +76,7 @@ function SurfacePlan({ drawing, planId }: { drawing: SurfacePlan; planId: string
           key={`${mark.x} ${mark.y0} ${mark.fault}`}
           testID="plan-mark"
           tone="warning"
-          message={markText(mark, inLayer)}
+          message={markText(mark, surfacePlan.pieces)}
         />
       ))}
       <View>
@@ -120,7 +107,7 @@ export const SurfacePlans = memo(function SurfacePlans({
   const [chosen, setChosen] = useState(0);
   const ticked = useTicked(planId);
   const shown = chosen < surfacePlans.length ? chosen : 0;
-  const drawing = surfacePlans[shown];
+  const surfacePlan = surfacePlans[shown];
   // Wrapped, a house's worth of walls would push the drawing off the screen.
   const many = surfacePlans.length > 8;
   // On a phone, five or more go in two even rows, so that the last doesn't get a row to itself.
@@ -154,7 +141,7 @@ export const SurfacePlans = memo(function SurfacePlans({
           );
         })}
       </ScrollView>
-      {drawing && <SurfacePlan key={`${planId} ${shown}`} drawing={drawing} planId={planId} />}
+      {surfacePlan && <OneSurface key={`${planId} ${shown}`} surfacePlan={surfacePlan} planId={planId} />}
     </>
   );
 });

@@ -1,19 +1,13 @@
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { FieldInput } from '@/components/form/FieldInput';
 import { useFormActions, useFormState } from '@/components/form/form-context';
+import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import {
-  addWall,
-  duplicateWall,
-  removeWall,
-  roomToWalls,
-  wallFormName,
-} from '@/lib/calculators/drywall/edits';
+import { addWall, duplicateWall, roomToWalls, wallFormName } from '@/lib/calculators/drywall/edits';
 import { describeWall } from '@/lib/calculators/drywall/item-text';
 import { itemsAt } from '@/lib/forms/form';
 import { notify } from '@/stores/app/notice';
 
-import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { WallSketch } from './WallSketch';
 
 function RoomToWalls({ label }: { label: string }) {
@@ -80,7 +74,7 @@ export function WallList() {
               look="danger"
               label="Remove"
               grow
-              onPress={() => list.remove(at, `Removed ${wallFormName(wall, at)}`, removeWall(form, at))}
+              onPress={() => list.remove(at, `Removed ${wallFormName(wall, at)}`)}
             />
           </ButtonRow>
         </>

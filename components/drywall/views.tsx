@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import type { DeepViews, ResultViewProps } from '@/components/calculator/deep-views';
+import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 
 import { ExtraList } from './ExtraList';
 import { HangingPlan } from './HangingPlan';
@@ -10,11 +10,11 @@ import { SizeTable } from './SizeTable';
 import { useRoomPlan } from './use-room-plan';
 import { RoomCeiling, WallList } from './WallList';
 
-// Both keep the last workup on screen until the next is ready, so that the page does not jump.
+// Both keep the last roomPlan on screen until the next is ready, so that the page does not jump.
 
 function Details({ calculation, stale }: ResultViewProps) {
-  const workup = useRoomPlan(calculation);
-  return workup && <SizeTable job={workup.job} sizes={workup.sizes} disabled={stale} />;
+  const roomPlan = useRoomPlan(calculation);
+  return roomPlan && <SizeTable room={roomPlan.room} sizes={roomPlan.sizes} disabled={stale} />;
 }
 
 const Wide = memo(function Wide({ calculation, stale }: ResultViewProps) {

@@ -6,9 +6,9 @@ import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
+import { textScale } from '@/lib/device/text-scale';
 import { isKeyed, type SingleField } from '@/lib/forms/fields';
 import { fieldAt, labelAt, textAt, type Path } from '@/lib/forms/form';
-import { textScale } from '@/lib/device/text-scale';
 
 import { useFormActions, useFormState } from './form-context';
 

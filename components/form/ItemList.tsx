@@ -1,8 +1,6 @@
 import { memo, useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FieldInput } from './FieldInput';
-import { useFormActions, useFormState } from './form-context';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { FieldError } from '@/components/ui/Callout';
@@ -11,24 +9,32 @@ import { Labelled } from '@/components/ui/Labelled';
 import { useReveal } from '@/components/ui/reveal';
 import { Touch, type ViewHandle } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedEdge } from '@/constants/tokens';
-import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
-import type { Fields, Form } from '@/lib/forms/fields';
+import type { Fields, Form, ListField } from '@/lib/forms/fields';
 import { itemsAt, type Changes, type Path } from '@/lib/forms/form';
+import { removeItem } from '@/lib/forms/list-edits';
 import { activeStop, useKeypad } from '@/stores/app/keypad';
-import { notify } from '@/stores/app/notice';
+import { offerUndo } from '@/stores/projects/undo';
+
+import { FieldInput } from './FieldInput';
+import { useFormActions, useFormState } from './form-context';
 
 const FIRST_SCREENFUL = 8;
 
-type ListName = 'walls' | 'openings' | 'extras';
+function listIn(fields: Fields, name: string): ListField {
+  const field = fields[name];
+  if (field?.kind !== 'list') throw new Error(`${name} is not a list field`);
+  return field;
+}
 
-function itemIn(name: ListName, path: Path | undefined): number | null {
+function itemIn(name: string, path: Path | undefined): number | null {
   const [list, at] = path?.split('.') ?? [];
   return list === name && at ? Number(at) : null;
 }
 
 /** A list field's items, of which one at a time is open for editing. */
-export function useItemList(name: ListName) {
-  const { edit } = useFormActions();
+export function useItemList(name: string) {
+  const { fields, edit, currentForm } = useFormActions();
+  const field = listIn(fields, name);
   const { form, errors, refusals } = useFormState();
   const [open, setOpen] = useState<number | null>(null);
   const items = itemsAt(form, name);
@@ -46,34 +52,31 @@ export function useItemList(name: ListName) {
 
   return {
     name,
+    field,
     form,
     items,
     open,
     setOpen,
-    full: items.length >= DRYWALL_FIELDS[name].max,
+    full: items.length >= field.max,
     /** For changes that put one more item at the end. */
     append(changes: Changes) {
       edit(changes);
       setOpen(items.length);
     },
-    remove(
-      at: number,
-      message: string,
-      changes: Changes = { [name]: items.filter((_, other) => other !== at) },
-    ) {
-      const before = Object.fromEntries(Object.keys(changes).map((list) => [list, itemsAt(form, list)]));
+    remove(at: number, message: string) {
+      const { changes, putBack } = removeItem(fields, form, name, at);
       edit(changes);
       setOpen(null);
-      notify({ message, action: { label: 'Undo', run: () => edit(before) } });
+      offerUndo(message, () => edit(putBack(currentForm())));
     },
   };
 }
 
 /** Those of the named fields that apply to one item. */
-export function ItemFields({ list, at, names }: { list: ListName; at: number; names: string[] }) {
+export function ItemFields({ list, at, names }: { list: string; at: number; names: string[] }) {
   const { form } = useFormState();
   const item = itemsAt(form, list)[at] ?? {};
-  const fields: Fields = DRYWALL_FIELDS[list].fields;
+  const { fields } = listIn(useFormActions().fields, list);
   return names
     .filter((name) => fields[name]?.when?.(item, form) ?? true)
     .map((name) => <FieldInput key={name} path={`${list}.${at}.${name}`} />);
@@ -130,9 +133,14 @@ type Props = {
   children: ReactNode;
 };
 
-export function ItemList({ list: { name, items, open, setOpen, full }, describe, editor, children }: Props) {
+export function ItemList({
+  list: { name, field, items, open, setOpen, full },
+  describe,
+  editor,
+  children,
+}: Props) {
   const { errors, refusals } = useFormState();
-  const { label, max } = DRYWALL_FIELDS[name];
+  const { label, max } = field;
   // The first screenful is drawn first. A link can hold far more than the limit; one more shows what to remove.
   const shown = useDeferredValue(max + 1, FIRST_SCREENFUL);
   const ownError = errors.find(({ path }) => path === name);

@@ -4,12 +4,11 @@ import type { Fields, Form } from '@/lib/forms/fields';
 import type { Changes, Path } from '@/lib/forms/form';
 import type { FieldError } from '@/lib/forms/read-form';
 
-import type { DeepViews } from '@/components/calculator/deep-views';
-
 /** These never change while the screen is open, so using them causes no render. */
 export type FormActions = {
   fields: Fields;
-  views: DeepViews;
+  /** The filled form as it is now, for a handler that may run long after it was made, such as an Undo. */
+  currentForm: () => Form;
   /** Changes inputs, which puts the result out of date. */
   edit: (changes: Changes) => void;
   /** Changes a choice that is no measurement and works the result again, at no cost. */
@@ -31,7 +30,7 @@ export const FormStateContext = createContext<FormState>({ form: {}, errors: [],
 
 export function useFormActions(): FormActions {
   const actions = use(FormActionsContext);
-  if (!actions) throw new Error('This component belongs on the calculator screen');
+  if (!actions) throw new Error('This component belongs inside a form');
   return actions;
 }
 

@@ -7,8 +7,8 @@ import { Touch } from '@/components/ui/Touch';
 import { categoryColour, colour, corner, gap } from '@/constants/tokens';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import { toggleFavourite } from '@/stores/app/favourites';
+import { goToCalculator } from '@/stores/app/navigation';
 import { vibrate } from '@/stores/app/vibrate';
-import { goTo } from '@/stores/app/navigation';
 
 type Props = { item: CatalogueItem; favourite: boolean; columns: number };
 
@@ -27,7 +27,7 @@ export const Tile = memo(function Tile({
       <Touch
         testID={`tile-${type}`}
         label={`${title}: ${blurb}`}
-        onPress={() => goTo(`/calc/${type}`)}
+        onPress={() => goToCalculator(type)}
         style={styles.tile}
       >
         <IconSquare name={icon} tint={tint} />

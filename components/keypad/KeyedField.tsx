@@ -7,11 +7,11 @@ import { Icon } from '@/components/ui/Icon';
 import { Labelled, wellStyles, type LabelledProps } from '@/components/ui/Labelled';
 import { Touch } from '@/components/ui/Touch';
 import { colour, gap, size, tintedFill } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 import type { CountField, KeyedField as Rules } from '@/lib/forms/fields';
 import { countRange, readKeyed, showField } from '@/lib/forms/read-field';
-import { textScale } from '@/lib/device/text-scale';
-import { vibrate } from '@/stores/app/vibrate';
 import { activeStop, openKeypad, useKeypad } from '@/stores/app/keypad';
+import { vibrate } from '@/stores/app/vibrate';
 
 type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   /** Unique on the screen. The test id is `field-` and this. */
@@ -42,6 +42,7 @@ function Step({
     <Touch
       label={`${by > 0 ? 'More' : 'Less'}: ${label}`}
       disabled={disabled}
+      cover="nothing"
       onPress={() => {
         vibrate('choice');
         onChange(String(next));

@@ -18,6 +18,7 @@ export function KeypadSheet() {
   const stop = run?.stops[at];
   // A reload in a browser lands here with no field to edit.
   if (!run || !stop) return <Redirect href="/" />;
+  const last = at === run.stops.length - 1;
   return (
     <BottomSheet
       tight
@@ -27,10 +28,7 @@ export function KeypadSheet() {
       header={<Readout stop={stop} />}
       onLayout={({ nativeEvent }) => live && useKeypad.setState({ height: nativeEvent.layout.height })}
     >
-      <Keys
-        pad={stop.field.kind}
-        nextLabel={at === run.stops.length - 1 && run.finish ? run.finish.label : 'Next'}
-      />
+      <Keys pad={stop.field.kind} last={last} nextLabel={last && run.finish ? run.finish.label : 'Next'} />
     </BottomSheet>
   );
 }

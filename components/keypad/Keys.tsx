@@ -1,15 +1,17 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
+import { keepFocus } from '@/components/ui/TapShield';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, tintedEdge, size, tintedFill } from '@/constants/tokens';
 import type { KeyedField } from '@/lib/forms/fields';
 import { backspace, CLEARED, pressKey } from '@/lib/forms/keyed-text';
 import type { Key } from '@/lib/measure/keyed-length';
 import { changeKeyed, confirmKeyed } from '@/stores/app/keypad';
+import { useTapShield } from '@/stores/app/tap-shield';
 
 type Cap = Key | 'back' | 'clear' | 'next' | 'done';
 
@@ -63,13 +65,18 @@ const KeyCap = memo(function KeyCap({
   cap,
   columns,
   label = cap,
+  closes,
 }: {
   cap: Cap;
   columns: number;
   label?: string;
+  /** Pressing it closes the sheet. */
+  closes: boolean;
 }) {
   const accent = useAccent();
   const [face, spoken] = FACES[cap] ?? [label, label];
+  const shielded = useTapShield(({ key }) => key === cap);
+  const cover = closes ? 'spot' : cap === 'next' ? { key: cap } : 'nothing';
   const digit = /^\d$|dot/.test(cap);
   const tint = cap === 'clear' ? colour.error : accent;
   const fill =
@@ -80,7 +87,13 @@ const KeyCap = memo(function KeyCap({
         : { backgroundColor: tintedFill(tint), borderColor: cap === 'next' ? accent : tintedEdge(tint) };
   return (
     <View style={[styles.cell, { width: `${columns * 20}%` }]}>
-      <Touch testID={`key-${cap}`} label={spoken} onPress={() => press(cap)} style={[styles.key, fill]}>
+      <Touch
+        testID={`key-${cap}`}
+        label={spoken}
+        cover={cover}
+        onPress={() => press(cap)}
+        style={[styles.key, fill, shielded && styles.shielded]}
+      >
         {cap === 'back' ? (
           <Icon name="backspace-outline" size={26} />
         ) : (
@@ -100,10 +113,15 @@ const KeyCap = memo(function KeyCap({
   );
 });
 
-// In a browser, a click on a key would take the hardware keyboard away from the input.
-const keepFocus = Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
-
-export const Keys = memo(function Keys({ pad, nextLabel }: { pad: KeyedField['kind']; nextLabel: string }) {
+export const Keys = memo(function Keys({
+  pad,
+  nextLabel,
+  last,
+}: {
+  pad: KeyedField['kind'];
+  nextLabel: string;
+  last: boolean;
+}) {
   const caps = PADS[pad].flat();
   return (
     <View style={styles.pad} {...keepFocus}>
@@ -112,6 +130,7 @@ export const Keys = memo(function Keys({ pad, nextLabel }: { pad: KeyedField['ki
           key={cap}
           cap={cap}
           columns={caps.filter((other) => other === cap).length}
+          closes={cap === 'done' || (cap === 'next' && last)}
           label={cap === 'next' ? nextLabel : undefined}
         />
       ))}
@@ -131,6 +150,7 @@ const styles = StyleSheet.create({
     borderRadius: corner.tile,
     borderWidth: 1,
   },
+  shielded: { pointerEvents: 'none' },
   digit: { backgroundColor: colour.card, borderColor: colour.chipEdge },
   // Key faces are already large, and five must fit across, so they don't follow the text size.
   digitFace: { fontSize: 28, lineHeight: 34 },

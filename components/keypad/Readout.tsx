@@ -9,6 +9,7 @@ import type { KeyedField } from '@/lib/forms/fields';
 import { readKeyedText, typedText, typeText, type KeyedValue } from '@/lib/forms/keyed-text';
 import { readKeyed, withUnit } from '@/lib/forms/read-field';
 import { formatExactLength, formatExactNumber } from '@/lib/measure/format';
+import { attempt } from '@/stores/app/failures';
 import { changeKeyed, confirmKeyed, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
 function previewOf({ field, text }: KeypadStop, reading: KeyedValue): string {
@@ -45,7 +46,7 @@ export function Readout({ stop }: { stop: KeypadStop }) {
             placeholderTextColor={colour.muted}
             selectionColor={accent}
             onChangeText={(text) => changeKeyed((before) => typeText(before, text))}
-            onSubmitEditing={() => confirmKeyed('next')}
+            onSubmitEditing={() => attempt(() => confirmKeyed('next'))}
             submitBehavior="submit"
             blurOnSubmit={false}
             autoFocus

@@ -7,10 +7,12 @@ import { Callout } from '@/components/ui/Callout';
 import { Card } from '@/components/ui/Card';
 import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
+import { useSubmit } from '@/components/ui/use-submit';
 import { gap } from '@/constants/tokens';
 import { FREE_USES, type PlanId } from '@/lib/billing/entitlement';
 import type { Plan } from '@/lib/billing/service';
 import { formatDateOrTime } from '@/lib/dates';
+import { causeOf, ExplainedError } from '@/lib/failure';
 import {
   billingService,
   buy,
@@ -20,7 +22,6 @@ import {
   restorePurchase,
   useBilling,
 } from '@/stores/account/billing';
-import { vibrate } from '@/stores/app/vibrate';
 import { goBack, goTo } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
 
@@ -34,6 +35,7 @@ const BENEFITS = [
 ] as const;
 
 const NO_STORE = 'The store could not be reached. Try again.';
+const THANKS = 'Pro is on. Thank you.';
 
 function Standing() {
   const standing = useBilling((billing) => {
@@ -49,50 +51,36 @@ function Standing() {
   return <AppText>{standing}</AppText>;
 }
 
-/** Each resolves to why the user is still not Pro, or null. */
-async function purchase(plan: PlanId): Promise<string | null> {
+async function purchase(plan: PlanId): Promise<void> {
   const outcome = await buy(plan);
-  if (outcome.status === 'success') return null;
-  return outcome.status === 'cancelled'
-    ? 'The purchase was cancelled. Nothing was charged.'
-    : `The purchase failed. ${outcome.reason} Nothing was charged.`;
+  if (outcome.status === 'cancelled')
+    throw new ExplainedError('The purchase was cancelled. Nothing was charged.');
+  if (outcome.status === 'failed')
+    throw new ExplainedError(`The purchase failed. ${outcome.reason} Nothing was charged.`);
+  notify({ message: THANKS });
 }
 
-async function restore(): Promise<string | null> {
+async function restore(): Promise<void> {
   const found = await restorePurchase();
-  return found === 'active'
-    ? null
-    : found === 'ended'
-      ? 'Your last subscription has ended, so there is nothing to restore.'
-      : 'No purchase was found to restore.';
+  if (found === 'ended')
+    throw new ExplainedError('Your last subscription has ended, so there is nothing to restore.');
+  if (found === 'none') throw new ExplainedError('No purchase was found to restore.');
+  notify({ message: THANKS });
 }
 
 export function PaywallScreen() {
-  const [plans, setPlans] = useState<Plan[]>([]);
+  // Null when the store could not be asked for them.
+  const [plans, setPlans] = useState<Plan[] | null>([]);
   const [chosen, setChosen] = useState<PlanId>('monthly');
-  const [busy, setBusy] = useState(false);
-  const [problem, setProblem] = useState<string | null>(null);
+  const { submit, busy, failure } = useSubmit({ closes: true, explain: (cause) => causeOf(cause, NO_STORE) });
   useEffect(() => {
     billingService()
       .getPlans()
-      .then(setPlans, () => setProblem(NO_STORE));
+      .then(setPlans, () => setPlans(null));
   }, []);
 
-  async function attempt(action: () => Promise<string | null>) {
-    setBusy(true);
-    setProblem(null);
-    const refusal = await action().catch(() => NO_STORE);
-    vibrate(refusal ? 'error' : 'success');
-    if (refusal) {
-      setProblem(refusal);
-      setBusy(false);
-    } else {
-      goBack();
-      notify({ message: 'Pro is on. Thank you.' });
-    }
-  }
-
-  const plan = plans.find(({ id }) => id === chosen);
+  const problem = plans ? failure : NO_STORE;
+  const plan = plans?.find(({ id }) => id === chosen);
   return (
     <Frame
       title="Go Pro"
@@ -116,14 +104,14 @@ export function PaywallScreen() {
             caption={plan && `${plan.price} ${plan.period}`}
             disabled={!plan}
             busy={busy}
-            onPress={() => attempt(() => purchase(chosen))}
+            onPress={() => submit(() => purchase(chosen))}
           />
         </>
       }
     >
       <Standing />
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
-        {plans.map((offer) => (
+        {plans?.map((offer) => (
           <PlanCard
             key={offer.id}
             plan={offer}
@@ -145,7 +133,7 @@ export function PaywallScreen() {
           label="Restore"
           grow
           disabled={busy}
-          onPress={() => attempt(restore)}
+          onPress={() => submit(restore)}
         />
         <Button
           testID="open-sandbox"

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { expireNow, isPro, useBilling, useSandbox } from '@/stores/account/billing';
 
 const OUTCOMES = [

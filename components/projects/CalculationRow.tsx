@@ -6,14 +6,14 @@ import { ListRow } from '@/components/ui/ListRow';
 import { categoryColour, colour } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
-import { briefInputs } from '@/lib/calculators/describe';
-import { storedVerdict } from '@/lib/calculators/right-angle/answer';
+import { summaryOf, verdictOf } from '@/lib/calculators/describe';
 import { formatCount } from '@/lib/measure/format';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { showCalculationMenu } from '@/stores/projects/project-menu';
-import { reopenSaved } from '@/stores/calculator/saving';
+import { openSaved } from '@/stores/calculator/editing';
+import { useHasUnsavedChanges } from '@/stores/calculator/saved-edits';
+import { showCalculationMenu } from '@/stores/projects/calculation-menu';
 
 const NOTE_SHOWN = 120;
 
@@ -25,16 +25,18 @@ function noteLine(note: string): string {
 export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
   const { calculation, excluded, note } = saved;
   const item = findCalculator(calculation?.type ?? '');
+  const unsaved = useHasUnsavedChanges(item, saved.id);
   const warnings = calculation?.warnings.length ?? 0;
   const lines = [
     [
       typeTitle(saved),
-      calculation && canReopen(saved) && briefInputs(calculation),
+      calculation && canReopen(saved) && summaryOf(calculation),
       warnings && formatCount(warnings, 'warning'),
     ]
       .filter(Boolean)
       .join(' · '),
-    calculation?.type === 'right-angle' && storedVerdict(calculation),
+    calculation && verdictOf(calculation),
+    unsaved && 'Has unsaved changes',
     excluded && 'Left out of the order',
     !canReopen(saved) && NEEDS_UPDATE,
     noteLine(note),
@@ -48,14 +50,14 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
       quantity={calculation ? goldQuantity(calculation) : undefined}
       detail={lines.filter(Boolean).join('\n')}
       mark={warnings > 0 && <Icon name="warning-outline" size={20} tint={colour.warning} />}
-      onPress={() => reopenSaved(saved)}
+      onPress={() => openSaved(saved)}
       trailing={
         <IconButton
           testID="calculation-menu"
           look="plain"
           icon="ellipsis-vertical"
           label={`Actions for ${titleOf(saved)}`}
-          onPress={() => void showCalculationMenu(saved)}
+          onPress={() => showCalculationMenu(saved)}
         />
       }
     />

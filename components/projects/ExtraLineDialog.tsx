@@ -3,18 +3,18 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { useSubmit } from '@/components/ui/use-submit';
 import { plainDollars, readPrice, readQuantity } from '@/lib/projects/money';
 import { TEXT_RULES } from '@/lib/projects/text';
 import type { Extra } from '@/lib/records/bodies';
 import { library, operations } from '@/stores/projects/library';
-import { offerUndo } from '@/stores/app/failures';
 import { stamper } from '@/stores/projects/records';
+import { offerUndo } from '@/stores/projects/undo';
 
 import { FormDialog, textField } from './FormDialog';
-import { useSubmit } from '@/components/ui/use-submit';
 
 function DeleteLine({ projectId, extra }: { projectId: string; extra: Extra }) {
-  const { submit, busy, failure } = useSubmit();
+  const { submit, busy, failure } = useSubmit({ closes: true });
   async function remove() {
     await operations.removeExtra(projectId, extra.id);
     offerUndo(`Deleted ${extra.name}`, () => operations.putExtra(projectId, extra));

@@ -4,12 +4,11 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/use-submit';
 import type { Parsed } from '@/lib/measure/parsed';
 import { readText, type TextRule } from '@/lib/projects/text';
 import { requirePro } from '@/stores/account/billing';
 import { goBack } from '@/stores/app/navigation';
-
-import { useSubmit } from '@/components/ui/use-submit';
 
 export type FormField<Value> = Pick<
   ComponentProps<typeof TextField>,
@@ -30,7 +29,7 @@ type Props<Values> = {
 export function FormDialog<Values>({ title, fields, save, children }: Props<Values>) {
   const [typed, setTyped] = useState<Partial<Record<string, string>>>({});
   const [tried, setTried] = useState(false);
-  const { submit, busy, failure } = useSubmit();
+  const { submit, busy, failure } = useSubmit({ closes: true });
   const rows = Object.entries<FormField<unknown>>(fields).map(([name, { initial, read, ...input }]) => {
     const text = typed[name] ?? initial;
     return { name, text, input, ...read(text) };

@@ -10,7 +10,7 @@ import { colour, corner, gap } from '@/constants/tokens';
 import { exact } from '@/lib/measure/exact';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, shareText, type OrderLine } from '@/lib/projects/order';
-import { reopenSaved } from '@/stores/calculator/saving';
+import { openSaved } from '@/stores/calculator/editing';
 
 const SOURCES_AT_ONCE = 40;
 
@@ -30,7 +30,7 @@ function Sources({ line, onPrice }: { line: OrderLine; onPrice?: () => void }) {
           key={at}
           testID="order-source"
           label={`Open ${title}, ${shareText(line, amount)}`}
-          onPress={() => reopenSaved(saved)}
+          onPress={() => openSaved(saved)}
           style={styles.source}
         >
           <ValueRow label={title} value={shareText(line, amount)} />

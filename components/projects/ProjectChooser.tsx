@@ -7,20 +7,20 @@ import { Callout } from '@/components/ui/Callout';
 import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
 import { SearchField } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/use-submit';
 import { openProjects, searchProjects } from '@/lib/projects/search';
+import { useProjectChoice } from '@/stores/projects/destination';
 import { useProjects } from '@/stores/projects/library';
 import { askForNewProject } from '@/stores/projects/project-menu';
-import { useProjectChoice } from '@/stores/calculator/saving';
 
 import { CardList } from './CardList';
 import { projectSummary } from './ProjectRow';
-import { useSubmit } from '@/components/ui/use-submit';
 
 export function ProjectChooser() {
   const choice = useProjectChoice((state) => state.choice);
   const projects = useProjects();
   const [query, setQuery] = useState('');
-  const { submit, failure } = useSubmit();
+  const { submit, failure } = useSubmit({ closes: true });
   const found = useMemo(
     () =>
       searchProjects(
@@ -43,7 +43,7 @@ export function ProjectChooser() {
             testID="choose-new-project"
             icon="add"
             label="New project"
-            onPress={() => void askForNewProject().then(choose)}
+            onPress={() => askForNewProject().then(choose)}
           />
         </>
       }

@@ -5,12 +5,12 @@ import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { colour } from '@/constants/tokens';
+import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import type { Project } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { formatDateOrTime } from '@/lib/dates';
+import { openProject } from '@/stores/projects/destination';
 import { showProjectMenu } from '@/stores/projects/project-menu';
-import { openProject } from '@/stores/calculator/saving';
 
 const SYNC = {
   synced: { icon: 'cloud-done-outline', tint: colour.good, label: 'Synced' },
@@ -56,7 +56,7 @@ export const ProjectRow = memo(function ProjectRow({
           look="plain"
           icon="ellipsis-vertical"
           label={`Actions for ${name}`}
-          onPress={() => void showProjectMenu(project)}
+          onPress={() => showProjectMenu(project)}
         />
       }
     />

@@ -13,11 +13,11 @@ import { gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
-import { goTo } from '@/stores/app/navigation';
-import { useProject } from '@/stores/projects/library';
 import { attempt } from '@/stores/app/failures';
+import { goTo } from '@/stores/app/navigation';
+import { endVisit } from '@/stores/projects/destination';
+import { useProject } from '@/stores/projects/library';
 import { addCalculation, editDetails, showProjectMenu } from '@/stores/projects/project-menu';
-import { endVisit } from '@/stores/calculator/saving';
 
 import { CalculationRow } from './CalculationRow';
 import { CardList, FIRST_CARDS } from './CardList';
@@ -130,7 +130,7 @@ export function ProjectScreen() {
           testID="project-actions"
           icon="ellipsis-vertical"
           label="Actions for this project"
-          onPress={() => void showProjectMenu(project, toList)}
+          onPress={() => showProjectMenu(project, toList)}
         />
       }
       footer={
@@ -150,7 +150,7 @@ export function ProjectScreen() {
               icon="add"
               label="Add"
               grow
-              onPress={() => void addCalculation(id)}
+              onPress={() => addCalculation(id)}
             />
           )}
         </ButtonRow>

@@ -11,10 +11,10 @@ import { SearchField } from '@/components/ui/TextField';
 import { gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { searchProjects, SORT_NAMES, SORTS, sortProjects, type Found } from '@/lib/projects/search';
+import { pick } from '@/stores/app/prompts';
 import { backUpEverything, restoreFromFile } from '@/stores/projects/backup';
 import { useProjectList, useProjects } from '@/stores/projects/library';
 import { createProject } from '@/stores/projects/project-menu';
-import { pick } from '@/stores/app/prompts';
 
 import { CardList, FIRST_CARDS } from './CardList';
 import { ProjectRow } from './ProjectRow';
@@ -62,7 +62,7 @@ const renderRow = ({ item: { project, labels } }: { item: Found }) => (
 const CREATE = {
   label: 'Create a project',
   icon: 'add',
-  onPress: () => void createProject(),
+  onPress: () => createProject(),
   testID: 'create-first-project',
 } as const;
 
@@ -123,7 +123,7 @@ export function ProjectsScreen() {
             testID="project-sort"
             icon="swap-vertical-outline"
             label={`Sort by: ${SORTS[sort]}`}
-            onPress={() => void chooseSort()}
+            onPress={() => chooseSort()}
           />
         </View>
       )}
@@ -153,14 +153,14 @@ export function ProjectsScreen() {
             testID="backup-menu"
             icon="save-outline"
             label="Back up or restore"
-            onPress={() => void showBackupMenu()}
+            onPress={() => showBackupMenu()}
           />
           <IconButton
             testID="create-project"
             look="filled"
             icon="add"
             label="Create a project"
-            onPress={() => void createProject()}
+            onPress={() => createProject()}
           />
         </>
       }

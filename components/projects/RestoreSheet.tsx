@@ -2,20 +2,19 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
-import { BottomSheet } from '@/components/ui/BottomSheet';
+import { useSubmit } from '@/components/ui/use-submit';
+import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import type { Backup } from '@/lib/projects/backup-file';
 import { planRestore, planSettings, type RestorePlan } from '@/lib/projects/restore';
-import { formatDateOrTime } from '@/lib/dates';
-import { restore, useRestoring } from '@/stores/projects/backup';
 import { goBack } from '@/stores/app/navigation';
-import { records } from '@/stores/projects/records';
 import { useSettings } from '@/stores/app/settings';
-
-import { useSubmit } from '@/components/ui/use-submit';
+import { restore, useRestoring } from '@/stores/projects/backup';
+import { records } from '@/stores/projects/records';
 
 const PROJECTS_LISTED = 20;
 
@@ -30,7 +29,7 @@ const gainText = ({ isNew, added, copies }: RestorePlan['projects'][number]): st
     .replace(/^adds/, 'Adds');
 
 function Preview({ backup }: { backup: Backup }) {
-  const { submit, busy, failure } = useSubmit();
+  const { submit, busy, failure } = useSubmit({ closes: true });
   const [{ projects, identical, branding, records: added }] = useState(() =>
     planRestore(backup, records.get),
   );

@@ -5,17 +5,21 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Frame } from '@/components/ui/Frame';
 import { Toggle } from '@/components/ui/Toggle';
+import { useSubmit } from '@/components/ui/use-submit';
 import { corner, gap, size } from '@/constants/tokens';
 import { sharePdf } from '@/lib/device/print';
 import { orderFor } from '@/lib/projects/order';
 import type { Project } from '@/lib/projects/project';
 import { reportHtml, reportName } from '@/lib/report/template';
-import { useBranding, useLogo } from '@/stores/projects/branding';
 import { goTo } from '@/stores/app/navigation';
+import { useBranding, useLogo } from '@/stores/projects/branding';
 
 import { DocumentView } from './DocumentView';
 
 export const TITLE = 'PDF preview';
+
+const explain = (failure: unknown) =>
+  `The PDF couldn't be shared: ${failure instanceof Error ? failure.message : 'try again.'}`;
 
 const openSettings = () => goTo('/settings');
 
@@ -25,8 +29,7 @@ export function ReportPreview({ project }: { project: Project }) {
   const [date] = useState(() => new Date());
   // Off at every opening, so that prices never reach a supplier by oversight.
   const [withPrices, setWithPrices] = useState(false);
-  const [sharing, setSharing] = useState(false);
-  const [failure, setFailure] = useState<string>();
+  const { submit, busy, failure } = useSubmit({ explain });
 
   const priced = useMemo(() => orderFor(project).cost !== null, [project]);
   const html = useMemo(
@@ -34,15 +37,7 @@ export function ReportPreview({ project }: { project: Project }) {
     [project, name, phone, logo, date, withPrices],
   );
 
-  async function share() {
-    if (!html) return;
-    setSharing(true);
-    setFailure(undefined);
-    await sharePdf(reportName({ project, date }), html).catch((cause: Error) =>
-      setFailure(`The PDF couldn't be shared: ${cause.message}`),
-    );
-    setSharing(false);
-  }
+  const share = () => html && submit(() => sharePdf(reportName({ project, date }), html));
 
   const footer = (
     <>
@@ -56,7 +51,7 @@ export function ReportPreview({ project }: { project: Project }) {
         icon="share-outline"
         label="Share"
         caption={Platform.OS === 'web' ? 'print or save' : undefined}
-        busy={sharing || !html}
+        busy={busy || !html}
         onPress={share}
         testID="pdf-share"
       />

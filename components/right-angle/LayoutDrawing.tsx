@@ -1,22 +1,31 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
 
+import { SceneView } from '@/components/drawing/SceneView';
 import { AppText } from '@/components/ui/AppText';
 import { colour, gap } from '@/constants/tokens';
 import { drawLayout } from '@/lib/calculators/right-angle/drawing';
 import type { Stroke } from '@/lib/calculators/right-angle/figure';
 import type { Layout } from '@/lib/calculators/right-angle/layout';
+import { figureScene, STROKES } from '@/lib/calculators/right-angle/scene';
 import { drawingWords, marksWords } from '@/lib/calculators/right-angle/wording';
+import { viewOfSize } from '@/lib/drawing/scene';
 
-import { FigureView, STROKES } from './FigureView';
+const SAMPLE = [
+  { x: 1.5, y: 4 },
+  { x: 20, y: 4 },
+];
 
 function Key({ stroke, text }: { stroke: Stroke; text: string }) {
   return (
     <View style={styles.key}>
-      <Svg width={20} height={8}>
-        <Line x1={1.5} x2={20} y1={4} y2={4} {...STROKES[stroke]} />
-      </Svg>
+      <SceneView
+        scene={{
+          view: viewOfSize(20, 8),
+          shapes: [{ kind: 'line', points: SAMPLE, ...STROKES[stroke] }],
+          words: '',
+        }}
+      />
       <AppText variant="small" style={styles.keyWords}>
         {text}
       </AppText>
@@ -29,11 +38,11 @@ export const LayoutDrawing = memo(function LayoutDrawing({ layout }: { layout: L
   const marks = marksWords(layout);
   return (
     <View style={styles.well}>
-      <FigureView
-        figure={drawing}
-        words={drawingWords(layout)}
+      <SceneView
+        scene={figureScene(drawing, drawingWords(layout))}
         ground={colour.well}
-        maxScale={1.25}
+        scale={1.25}
+        fit
         testID="layout-diagram"
       />
       <View style={styles.legend}>

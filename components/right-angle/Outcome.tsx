@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import type { ResultViewProps } from '@/components/calculator/deep-views';
-import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Figures, Summary } from '@/components/calculator/Summary';
+import type { ResultViewProps } from '@/components/calculator/views';
+import { useFormActions, useFormState } from '@/components/form/form-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { useAnnouncement } from '@/components/ui/Callout';

@@ -1,13 +1,12 @@
 import { useMemo } from 'react';
 
+import { SceneView } from '@/components/drawing/SceneView';
 import { useFormState } from '@/components/form/form-context';
-import { colour } from '@/constants/tokens';
 import type { Line } from '@/lib/calculators/right-angle/check';
 import { sketch } from '@/lib/calculators/right-angle/figure';
+import { figureScene } from '@/lib/calculators/right-angle/scene';
 import { sketchWords } from '@/lib/calculators/right-angle/wording';
 import { activeStop, useKeypad } from '@/stores/app/keypad';
-
-import { FigureView } from './FigureView';
 
 const LINE_OF_FIELD: Partial<Record<string, Line>> = {
   a: 'AB',
@@ -26,14 +25,9 @@ export function Sketch() {
   const mode = form.mode === 'rectangle' || form.mode === 'side' ? form.mode : 'corner';
   const held = form.held === 'b' && mode !== 'side' ? 'b' : 'a';
   const asked = useKeypad((keypad) => LINE_OF_FIELD[activeStop(keypad)?.id ?? '']);
-  const figure = useMemo(() => sketch(mode, held, asked), [mode, held, asked]);
-  return (
-    <FigureView
-      figure={figure}
-      words={sketchWords(mode, held)}
-      ground={colour.card}
-      maxScale={1}
-      testID="layout-sketch"
-    />
+  const scene = useMemo(
+    () => figureScene(sketch(mode, held, asked), sketchWords(mode, held)),
+    [mode, held, asked],
   );
+  return <SceneView scene={scene} fit testID="layout-sketch" />;
 }

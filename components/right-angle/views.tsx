@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { DeepViews, ResultViewProps } from '@/components/calculator/deep-views';
+import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 import { layoutOf } from '@/lib/calculators/right-angle';
 
 import { Outcome } from './Outcome';
@@ -23,5 +23,5 @@ export const rightAngleViews: DeepViews = {
   AboveInputs: Sketch,
   UnderGold: Outcome,
   Details,
-  listsSection: () => false,
+  drawsSections: true,
 };

@@ -1,34 +1,32 @@
+import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
-import { BottomSheet } from '@/components/ui/BottomSheet';
 import { TextField } from '@/components/ui/TextField';
+import { useSubmit } from '@/components/ui/use-submit';
 import { categoryColour, corner, gap } from '@/constants/tokens';
-import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
-import type { CatalogueItem } from '@/lib/calculators/catalogue';
-import { freeLabel, labelInUse, measuresRooms, quickLabels, suggestLabel } from '@/lib/projects/labels';
+import { goldQuantity } from '@/lib/calculation/calculation';
+import { freeLabel, labelInUse, quickLabels } from '@/lib/projects/labels';
 import { titleOf, type Project } from '@/lib/projects/project';
-import { openProjects } from '@/lib/projects/search';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { requirePro } from '@/stores/account/billing';
-import { worksheetFor } from '@/stores/calculator/worksheet';
+import {
+  save,
+  saveChoice,
+  typeLabel,
+  useTypedLabels,
+  type SaveMode,
+  type Saving,
+} from '@/stores/calculator/editing';
+import { askForProject, chooseForSaving, useDestination } from '@/stores/projects/destination';
 import { library } from '@/stores/projects/library';
 import { checkProjectName } from '@/stores/projects/project-menu';
-import {
-  askForProject,
-  chooseForSaving,
-  saveAsNew,
-  saveOver,
-  typeLabel,
-  useSaving,
-} from '@/stores/calculator/saving';
-
-import { useSubmit } from '@/components/ui/use-submit';
 
 const PROJECTS_OFFERED = 3;
 
@@ -47,11 +45,11 @@ function ProjectChips({ projects, chosen }: { projects: Project[]; chosen: Proje
   return (
     <Labelled label="Project">
       <ButtonRow role="radiogroup" aria-label="Project">
-        {offered.map(({ id, name }) => (
+        {offered.map(({ id, name, archived }) => (
           <Option
             key={id}
             testID="save-project"
-            label={name}
+            label={archived ? `${name} (archived)` : name}
             selected={id === chosen?.id}
             onPress={() => chooseForSaving(id)}
           />
@@ -70,43 +68,35 @@ function ProjectChips({ projects, chosen }: { projects: Project[]; chosen: Proje
   );
 }
 
-type Props = { item: CatalogueItem; calculation: Calculation; savedId: string | null };
-
-export function SaveForm({ item, calculation, savedId }: Props) {
+export function SaveForm({ saving }: { saving: Saving }) {
+  const { editing, calculation, original, alreadySaved, projects } = saving;
+  const { item } = editing;
   const { type } = item;
-  const { projectId, newName, labels, visit } = useSaving();
-  const { submit, busy, failure } = useSubmit();
-  // Read once, so that nothing shifts under a thumb when a sync arrives or the save lands.
-  const [projects] = useState(() => openProjects(library.projects()));
-  const [original] = useState(() => (savedId ? library.calculation(savedId) : null));
-  // Only a deliberate reopening starts on Update. After a plain save, new numbers are most often the next room.
-  const [updating, setUpdating] = useState(original !== null && visit?.reopenedId === original.id);
+  const { submit, busy, failure } = useSubmit({ closes: true });
+  const [picked, setPicked] = useState<SaveMode>();
   const [tried, setTried] = useState(false);
+  const choice = saveChoice(saving, picked, useTypedLabels(), useDestination());
+  const { label, replaces, project: chosen, newName } = choice;
 
-  const last = library.project(projectId ?? original?.projectId ?? '');
-  const chosen = newName.trim() ? null : last?.standing === 'ordinary' ? last : (projects[0] ?? null);
-  const replaced = updating ? original : null;
-  const label = labels[type] ?? replaced?.label ?? suggestLabel(chosen, type);
-  const name = chosen || replaced ? {} : checkProjectName(newName);
+  const name = chosen || replaces ? {} : checkProjectName(newName);
   const labelError = readText(TEXT_RULES.label, label).error;
   const repeated =
-    label !== replaced?.label &&
-    labelInUse(replaced ? library.project(replaced.projectId) : chosen, type, label);
+    label !== replaces?.label &&
+    labelInUse(replaces ? library.project(replaces.projectId) : chosen, type, label);
+  const home = library.project(original?.projectId ?? '')?.name ?? 'Recovered';
 
-  function save(then: 'stay' | 'next') {
+  function confirm(then?: 'next') {
     setTried(true);
     if (name.error || labelError || !requirePro()) return;
     void submit(async () => {
-      const to = chosen ? { projectId: chosen.id } : { newName };
-      const id = await (replaced
-        ? saveOver(replaced, label, calculation)
-        : saveAsNew(to, label, calculation));
-      const { nextRoom, useDraft } = worksheetFor(item);
-      void (then === 'next' ? nextRoom() : useDraft.update({ savedId: id }));
+      const id = await save(saving, choice, then);
+      // The changes now belong to the new calculation, so that is the one to go on editing.
+      if (editing.savedId && id !== editing.savedId)
+        router.dismissTo({ pathname: '/calc/[type]', params: { type, saved: id } });
     });
   }
 
-  const offersNext = !replaced && calculation.results.materials.length > 0;
+  const offersNext = !editing.savedId && calculation.results.materials.length > 0;
   const footer = (
     <>
       {failure && <Callout testID="save-failed" tone="error" message={failure} />}
@@ -114,11 +104,11 @@ export function SaveForm({ item, calculation, savedId }: Props) {
         {offersNext && (
           <Button
             testID="save-next"
-            label={measuresRooms(type) ? 'Save and next room' : 'Save and next'}
+            label={item.load().labels?.saveAndNext ?? 'Save and next'}
             grow
             disabled={busy}
             style={styles.tall}
-            onPress={() => save('next')}
+            onPress={() => confirm('next')}
           />
         )}
         <Button
@@ -126,9 +116,9 @@ export function SaveForm({ item, calculation, savedId }: Props) {
           look="filled"
           large
           grow
-          label={replaced ? 'Update' : 'Save'}
+          label={!replaces ? 'Save' : alreadySaved && label === replaces.label ? 'Done' : 'Update'}
           busy={busy}
-          onPress={() => save('stay')}
+          onPress={() => confirm()}
         />
       </ButtonRow>
     </>
@@ -145,21 +135,23 @@ export function SaveForm({ item, calculation, savedId }: Props) {
         <ButtonRow role="radiogroup" aria-label="Update, or save as new">
           <Option
             testID="save-as-update"
-            label={`Update ${titleOf(original)}`}
-            selected={updating}
-            onPress={() => setUpdating(true)}
+            label={`${alreadySaved ? 'Keep as' : 'Update'} ${titleOf(original)}`}
+            selected={replaces !== null}
+            onPress={() => setPicked('update')}
           />
           <Option
             testID="save-as-new"
             label="Save as new"
-            selected={!updating}
-            onPress={() => setUpdating(false)}
+            selected={!replaces}
+            onPress={() => setPicked('new')}
           />
         </ButtonRow>
       )}
-      {replaced ? (
-        <AppText>
-          {`Replaces ${replaced.calculation ? goldQuantity(replaced.calculation) : 'the saved result'} in ${library.project(replaced.projectId)?.name ?? 'Recovered'}.`}
+      {replaces ? (
+        <AppText testID="save-replaces">
+          {alreadySaved
+            ? `Already saved as ${titleOf(replaces)} in ${home}.`
+            : `Replaces ${replaces.calculation ? goldQuantity(replaces.calculation) : 'the saved result'} in ${home}.`}
         </AppText>
       ) : (
         <>
@@ -170,7 +162,7 @@ export function SaveForm({ item, calculation, savedId }: Props) {
             placeholder="Project name"
             autoCapitalize="words"
             value={newName}
-            onChangeText={(typed) => useSaving.setState({ newName: typed })}
+            onChangeText={(typed) => useDestination.setState({ newName: typed })}
             error={tried || newName.trim() ? name.error : undefined}
             hint={busy ? undefined : name.hint}
           />
@@ -180,12 +172,12 @@ export function SaveForm({ item, calculation, savedId }: Props) {
         testID="save-label"
         label="Label"
         value={label}
-        onChangeText={(typed) => typeLabel(type, typed)}
+        onChangeText={(typed) => typeLabel(editing, typed)}
         selectTextOnFocus
         error={labelError}
         hint={repeated && !busy ? 'This project already has one with this label.' : undefined}
       />
-      {!replaced && quickLabels(type).length > 0 && (
+      {quickLabels(type).length > 0 && (
         <ScrollView
           horizontal
           keyboardShouldPersistTaps="always"
@@ -197,7 +189,7 @@ export function SaveForm({ item, calculation, savedId }: Props) {
               key={stem}
               label={stem}
               spokenLabel={`Label it ${stem}`}
-              onPress={() => typeLabel(type, freeLabel(chosen, type, stem))}
+              onPress={() => typeLabel(editing, freeLabel(chosen, type, stem))}
             />
           ))}
         </ScrollView>

@@ -3,20 +3,19 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colour, gap } from '@/constants/tokens';
-import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { titleOf } from '@/lib/projects/project';
+import { isSavedAs } from '@/stores/calculator/editing';
+import type { Worksheet } from '@/stores/calculator/worksheet';
 import { useProject, useSavedCalculation } from '@/stores/projects/library';
 
-const gist = (calculation: Calculation) => JSON.stringify([calculation.inputs, goldQuantity(calculation)]);
-
-type Props = { savedId: string; shown: Calculation; stale: boolean };
+type Props = { savedId: string; worksheet: Worksheet };
 
 /** Which saved calculation a result belongs to, and whether the project has it as it now stands. */
-export function SavedAs({ savedId, shown, stale }: Props) {
+export function SavedAs({ savedId, worksheet }: Props) {
   const saved = useSavedCalculation(savedId);
   const project = useProject(saved?.projectId);
   if (!saved?.calculation || !project) return null;
-  const current = !stale && gist(saved.calculation) === gist(shown);
+  const current = isSavedAs(worksheet, saved);
   return (
     <View style={styles.row}>
       <Icon

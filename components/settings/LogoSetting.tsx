@@ -5,28 +5,18 @@ import { Linking, StyleSheet, View } from 'react-native';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ListRow } from '@/components/ui/ListRow';
+import { useSubmit } from '@/components/ui/use-submit';
 import { colour, corner, gap } from '@/constants/tokens';
 import { chooseLogo, saveBranding, useBranding, useLogo } from '@/stores/projects/branding';
 
 export function LogoSetting() {
   const { logoHash } = useBranding();
   const logo = useLogo(logoHash);
-  const [busy, setBusy] = useState(false);
   const [denied, setDenied] = useState(false);
-  const [failure, setFailure] = useState<string>();
-  const fail = (cause: Error) => setFailure(cause.message);
+  const { submit, busy, failure } = useSubmit();
 
-  async function choose() {
-    setBusy(true);
-    setFailure(undefined);
-    setDenied((await chooseLogo().catch(fail)) === 'denied');
-    setBusy(false);
-  }
-
-  function remove() {
-    setFailure(undefined);
-    saveBranding({ logoHash: null }).catch(fail);
-  }
+  const choose = () => submit(async () => setDenied((await chooseLogo()) === 'denied'));
+  const remove = () => submit(() => saveBranding({ logoHash: null }));
 
   const missing = logoHash && logo === null;
   return (
@@ -69,7 +59,7 @@ export function LogoSetting() {
             logoHash ? 'keep the present one' : 'have no logo'
           }.`}
         >
-          <Button label="Open system settings" onPress={() => void Linking.openSettings()} />
+          <Button label="Open system settings" onPress={() => Linking.openSettings()} />
         </Callout>
       )}
       {failure ? <Callout tone="error" message={failure} testID="logo-error" /> : null}

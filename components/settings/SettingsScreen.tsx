@@ -4,9 +4,9 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { colour } from '@/constants/tokens';
 import { readCompanyName, readCompanyPhone } from '@/lib/report/branding';
-import { backUpEverything, restoreFromFile } from '@/stores/projects/backup';
 import { goTo } from '@/stores/app/navigation';
 import { useSettings } from '@/stores/app/settings';
+import { backUpEverything, restoreFromFile } from '@/stores/projects/backup';
 
 import { CalculatorSettings } from './CalculatorSettings';
 import { CompanyField } from './CompanyField';

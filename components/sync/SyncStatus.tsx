@@ -11,9 +11,9 @@ import { textScale } from '@/lib/device/text-scale';
 import { summariseSync } from '@/lib/sync/summary';
 import { useAccount } from '@/stores/account/account';
 import { openPaywall } from '@/stores/account/billing';
+import { retrySync, syncNow, useSync } from '@/stores/account/sync';
 import { goTo } from '@/stores/app/navigation';
 import { records, useRecords } from '@/stores/projects/records';
-import { retrySync, syncNow, useSync } from '@/stores/account/sync';
 
 const MARKS = {
   local: { name: 'phone-portrait-outline', tint: colour.muted },

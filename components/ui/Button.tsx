@@ -18,7 +18,7 @@ type Look = 'filled' | 'tinted' | 'plain' | 'danger';
 
 type Shared = {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   look?: Look;
   disabled?: boolean;
   testID?: string;

@@ -11,7 +11,7 @@ import { Touch } from './Touch';
 
 type Props = {
   label: string;
-  onPress: () => void;
+  onPress: () => unknown;
   /** Leave it out for a chip that acts, such as a preset. */
   selected?: boolean;
   role?: 'button' | 'radio' | 'checkbox';
@@ -43,7 +43,7 @@ export function Chip({
       aria-checked={role === 'button' ? undefined : Boolean(selected)}
       onPress={() => {
         vibrate('choice');
-        onPress();
+        return onPress();
       }}
       style={[styles.chip, grow && styles.grow, selected && { backgroundColor: accent, borderColor: accent }]}
     >

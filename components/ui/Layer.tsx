@@ -4,20 +4,22 @@ import { KeyboardAvoidingView, StyleSheet, View, type ViewProps } from 'react-na
 import { colour } from '@/constants/tokens';
 
 import { Accent } from './accent';
+import { TapShield } from './TapShield';
 
 type Props = ViewProps & { accent?: string; children: ReactNode };
 
-/** The root of every screen, sheet and dialog: it sets the accent and makes way for the system keyboard. */
+/** The root of every screen, sheet and dialog: it sets the accent, makes way for the system keyboard and stops double taps. */
 export function Layer({ accent = colour.accent, style, children, ...rest }: Props) {
   return (
     <Accent value={accent}>
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView behavior="padding" style={styles.root}>
         <View {...rest} style={[styles.fill, style]}>
           {children}
         </View>
+        <TapShield />
       </KeyboardAvoidingView>
     </Accent>
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });

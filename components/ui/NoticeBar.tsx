@@ -45,7 +45,7 @@ function Bar({ notice }: { notice: Notice }) {
           testID="notice-action"
           onPress={() => {
             dismissNotice();
-            action.run();
+            return action.run();
           }}
         />
       )}

@@ -1,10 +1,11 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useIsFocused } from 'expo-router';
 
 import { colour } from '@/constants/tokens';
 
 import { Layer } from './Layer';
+import { handleTap } from './TapShield';
 
 type Props = {
   title: string;
@@ -43,7 +44,7 @@ export function Overlay({ title, accent, clear, tapOutsideCloses = true, onClose
         accessible={false}
         tabIndex={-1}
         testID="scrim"
-        onPress={tapOutsideCloses ? onClose : undefined}
+        onPress={tapOutsideCloses ? (event) => handleTap(event, 'spot', onClose) : undefined}
         style={[StyleSheet.absoluteFill, !clear && styles.scrim]}
       />
       {children}

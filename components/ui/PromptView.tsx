@@ -12,12 +12,13 @@ import {
 } from '@/stores/app/prompts';
 
 import { AppText } from './AppText';
+import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Icon, isIconName } from './Icon';
 import { ListRow } from './ListRow';
-import { BottomSheet } from './BottomSheet';
 import { TextField } from './TextField';
+import { useSubmit } from './use-submit';
 
 type Answering = { answer: (answer: string | null) => void };
 
@@ -58,27 +59,22 @@ function TextDialog({
 }: TextQuestion & Answering) {
   const [text, setText] = useState(initial);
   const [tried, setTried] = useState(false);
-  const [saving, setSaving] = useState(false);
-  const [failure, setFailure] = useState<string>();
+  const { submit, busy, failure } = useSubmit();
   const { error, hint } = check?.(text) ?? {};
 
-  async function submit() {
+  function confirm() {
     setTried(true);
-    if (error || saving) return;
-    setSaving(true);
-    try {
+    if (error) return;
+    void submit(async () => {
       await save?.(text);
       answer(text);
-    } catch (cause) {
-      setFailure(cause instanceof Error ? cause.message : 'That could not be saved.');
-      setSaving(false);
-    }
+    });
   }
 
   const buttons = (
     <>
       <Cancel answer={answer} />
-      <Button label={action} look="filled" grow busy={saving} onPress={submit} testID="prompt-confirm" />
+      <Button label={action} look="filled" grow busy={busy} onPress={confirm} testID="prompt-confirm" />
     </>
   );
   return (
@@ -93,7 +89,7 @@ function TextDialog({
         label={label}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={multiline ? undefined : submit}
+        onSubmitEditing={multiline ? undefined : confirm}
         multiline={multiline}
         autoFocus
         selectTextOnFocus={!multiline}

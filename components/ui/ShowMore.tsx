@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 
-import { Button } from './Button';
 import { formatAmount } from '@/lib/measure/format';
+
+import { Button } from './Button';
 
 type Props<Item> = {
   items: readonly Item[];

@@ -11,11 +11,17 @@ import {
 
 import { size } from '@/constants/tokens';
 import { speak } from '@/lib/measure/speak';
+import type { Cover } from '@/stores/app/tap-shield';
+
+import { handleTap } from './TapShield';
 
 export type ViewHandle = React.ComponentRef<typeof View>;
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
+type Props = Omit<PressableProps, 'style' | 'children' | 'onPress'> & {
   label: string;
+  onPress?: () => unknown;
+  /** What a tap shields from a second one. */
+  cover?: Cover;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
   ref?: Ref<ViewHandle>;
@@ -28,12 +34,13 @@ function nameFor(label: string): string {
 }
 
 /** The base of every control: a role, a spoken label, room for a glove, and a visible press. */
-export function Touch({ label, style, ...rest }: Props) {
+export function Touch({ label, style, onPress, cover = 'spot', ...rest }: Props) {
   return (
     <Pressable
       role="button"
       aria-label={nameFor(label)}
       {...rest}
+      onPress={onPress && ((event) => handleTap(event, cover, onPress))}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

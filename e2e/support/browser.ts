@@ -1,7 +1,6 @@
+import type { BrowserContext } from '@playwright/test';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
-
-import type { BrowserContext } from '@playwright/test';
 
 const onPath = (names: string[]) =>
   (process.env.PATH ?? '')

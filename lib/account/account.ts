@@ -1,10 +1,10 @@
 import type { AccountEntitlement, Credentials, SignedIn } from '@calc/contract';
 import * as v from 'valibot';
 
-import type { KeyValue } from '@/lib/storage/key-value';
 import { parseJson } from '@/lib/records/record';
-import { createQueue } from '@/lib/storage/queue';
 import type { RecordStore } from '@/lib/records/store';
+import type { KeyValue } from '@/lib/storage/key-value';
+import { createQueue } from '@/lib/storage/queue';
 
 import type { Backend } from './backend';
 import { hasStatus } from './server-error';

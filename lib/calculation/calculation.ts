@@ -1,17 +1,7 @@
 import * as v from 'valibot';
 
+import { Ratio, StoredInputs } from '@/lib/forms/stored';
 import { CalculationSettings } from '@/lib/settings';
-
-/** An exact amount as text: "55", "1181/8". */
-const Ratio = v.pipe(v.string(), v.regex(/^\d{1,1000}(?:\/[1-9]\d{0,999})?$/));
-
-const StoredLength = v.object({ totalInches: v.number(), ratio: Ratio });
-
-export type StoredInputs = { [name: string]: string | v.InferOutput<typeof StoredLength> | StoredInputs[] };
-const StoredInputs: v.GenericSchema<StoredInputs> = v.record(
-  v.string(),
-  v.union([v.string(), v.array(v.lazy(() => StoredInputs)), StoredLength]),
-);
 
 const Row = v.object({ label: v.string(), value: v.string() });
 export type Row = v.InferOutput<typeof Row>;
@@ -41,12 +31,15 @@ const Results = v.object({
   /** The gold quantity as shown, without its unit. */
   goldText: v.string(),
   sentence: v.string(),
+  /** For a result that judges something, how it came out: "Square after 3 readings". */
+  verdict: v.optional(v.string()),
   /** Up to three small figures under the gold quantity. */
   figures: v.array(Row),
   sections: v.array(Section),
   notes: v.array(v.string()),
   materials: v.array(MaterialLine),
 });
+export type Results = v.InferOutput<typeof Results>;
 
 /** The outcome of one press of Calculate: enough to show, print and order from without calculating again. */
 export const Calculation = v.object({

@@ -1,16 +1,20 @@
 import * as v from 'valibot';
 
-import { CalculationSettings } from '@/lib/settings';
-
-import type { Calculation, MaterialLine, Row, Section } from './calculation';
+import type { Drawing } from '@/lib/drawing/scene';
+import { summariseForm } from '@/lib/forms/describe';
 import type { Fields, Form, Values } from '@/lib/forms/fields';
 import type { Changes, Path } from '@/lib/forms/form';
-import { readForm, restoreForm, type FieldError } from '@/lib/forms/read-form';
+import { readForm, type FieldError } from '@/lib/forms/read-form';
+import { restoreForm } from '@/lib/forms/stored';
+import { CalculationSettings } from '@/lib/settings';
+
+import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
 
 export type Answer = {
   /** `text` is the number alone. A length has no `unit`, and its `quantity` is in inches. */
   gold: { label: string; text: string; quantity: number; unit?: string };
   sentence: string;
+  verdict?: string;
   figures?: Row[];
   sections?: Section[];
   /** Something may be wrong or unsafe. */
@@ -25,72 +29,123 @@ export type Refusal = { errors: FieldError[] };
 /** For inputs that are each valid but can't be true together. The message stands beside the field at `path`. */
 export const refuse = (path: Path, message: string): Refusal => ({ errors: [{ path, message }] });
 
-export type Preset = { label: string; changes: Changes; when?: (form: Form) => boolean };
+export type Preset = {
+  label: string;
+  when?: (form: Form) => boolean;
+  /** The whole new form, given the one that it replaces. */
+  form: (before: Form) => Form;
+};
+
+/** A `sketch` shows what was measured. A `plan` is what the crew works from, and can run to many pages. */
+export type DrawingKind = 'sketch' | 'plan';
+
+/** What a calculator measures. The first name numbers saved results ("Room 3"), and the rest are one-tap labels. */
+export type Labels = { names: readonly [string, ...string[]]; saveAndNext?: string };
 
 type Definition<F extends Fields> = {
-  /** Raise it when stored inputs change their meaning. */
+  /** Raise it when stored inputs change their meaning, and add the step to `migrate.form`. */
   version: number;
   /** In screen order. A choice named `mode` becomes the mode pills. */
   fields: F;
   presets?: readonly Preset[];
+  labels?: Labels;
   /** Uses no credit. */
   free?: boolean;
+  /** The inputs on one line, where the measurements alone would not tell two results apart. */
+  summary?: (form: Form, measurements: string) => string;
   /** Changes that a press of Calculate makes to the filled form first, given the form behind the result on show. */
   onCalculate?: (form: Form, previous: Form | null) => Changes;
+  /** What "Save and next" takes from the filled form, besides the fields marked `carry`. */
+  carryOver?: (form: Form) => Form;
+  migrate?: {
+    /** Brings a form from an earlier version up to this one. A draft holds only the fields that were touched. */
+    form?: (form: Form, fromVersion: number) => Form;
+    /** Fills in what an earlier release did not store. It must leave every figure as it was. */
+    results?: (results: Results) => Results;
+  };
+  drawings?: Partial<Record<DrawingKind, (input: Values<F>, settings: CalculationSettings) => Drawing[]>>;
   compute: (input: Values<F>, settings: CalculationSettings) => Answer | Refusal;
 };
 
-export type Calculator<Input = unknown> = Omit<Definition<Fields>, 'compute'> & {
+export type Calculator<Input = unknown> = Omit<
+  Definition<Fields>,
+  'compute' | 'drawings' | 'migrate' | 'summary'
+> & {
   run: (type: string, form: Form, settings: CalculationSettings) => Calculation | Refusal;
-  /** The typed input behind a stored calculation, for drawings. Null if this version can't read it. */
+  summarise: (form: Form) => string;
+  migrateForm: (form: Form, fromVersion: number) => Form;
+  /** The form behind a stored calculation, in this version's fields. */
+  formOf: (calculation: Calculation) => Form;
+  /** The typed input behind a stored calculation. Null if this version can't read it. */
   inputOf: (calculation: Calculation) => Input | null;
+  resultsOf: (calculation: Calculation) => Results;
+  drawingsOf: (calculation: Calculation, kind: DrawingKind) => Drawing[];
 };
 
 export function defineCalculator<const F extends Fields>({
   compute,
+  drawings,
+  migrate,
+  summary,
   ...definition
 }: Definition<F>): Calculator<Values<F>> {
   const { fields, version } = definition;
+
+  const migrateForm = (form: Form, fromVersion: number) =>
+    fromVersion < version && migrate?.form ? migrate.form(form, fromVersion) : form;
+
+  const formOf = ({ inputs, inputVersion }: Calculation) =>
+    migrateForm(restoreForm(fields, inputs), inputVersion);
+
+  function inputOf(calculation: Calculation) {
+    if (calculation.inputVersion > version) return null;
+    const { input, errors } = readForm(fields, formOf(calculation), calculation.settings);
+    return errors.length ? null : input;
+  }
+
+  function run(type: string, form: Form, allSettings: CalculationSettings): Calculation | Refusal {
+    // Parsing drops the settings that can't change a result, such as vibration.
+    const settings = v.parse(CalculationSettings, allSettings);
+    const { input, stored, errors, slips } = readForm(fields, form, settings);
+    if (errors.length) return { errors };
+    const answer = compute(input, settings);
+    if ('errors' in answer) return answer;
+    const { gold, warnings = [], ...results } = answer;
+    return {
+      type,
+      inputVersion: version,
+      inputs: stored,
+      settings,
+      results: {
+        goldLabel: gold.label,
+        goldText: gold.text,
+        ...results,
+        figures: results.figures ?? [],
+        sections: results.sections ?? [],
+        notes: results.notes ?? [],
+        materials: results.materials ?? [],
+      },
+      primaryQty: gold.quantity,
+      primaryUnit: gold.unit ?? '',
+      warnings: [...slips, ...warnings],
+    };
+  }
+
   return {
     ...definition,
-    run(type, form, allSettings) {
-      // Drops branding and the like, which a record has no business holding.
-      const settings = v.parse(CalculationSettings, allSettings);
-      const { input, stored, errors, slips } = readForm(fields, form, settings);
-      if (errors.length) return { errors };
-      const answer = compute(input, settings);
-      if ('errors' in answer) return answer;
-      const {
-        gold,
-        sentence,
-        figures = [],
-        sections = [],
-        notes = [],
-        materials = [],
-        warnings = [],
-      } = answer;
-      return {
-        type,
-        inputVersion: version,
-        inputs: stored,
-        settings,
-        results: {
-          goldLabel: gold.label,
-          goldText: gold.text,
-          sentence,
-          figures,
-          sections,
-          notes,
-          materials,
-        },
-        primaryQty: gold.quantity,
-        primaryUnit: gold.unit ?? '',
-        warnings: [...slips, ...warnings],
-      };
+    run,
+    migrateForm,
+    formOf,
+    inputOf,
+    resultsOf: ({ results }) => migrate?.results?.(results) ?? results,
+    summarise(form) {
+      const measurements = summariseForm(fields, form);
+      return summary?.(form, measurements) ?? measurements;
     },
-    inputOf({ inputs, settings }) {
-      const { input, errors } = readForm(fields, restoreForm(fields, inputs), settings);
-      return errors.length ? null : input;
+    drawingsOf(calculation, kind) {
+      const draw = drawings?.[kind];
+      const input = draw && inputOf(calculation);
+      return draw && input ? draw(input, calculation.settings) : [];
     },
   };
 }

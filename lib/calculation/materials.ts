@@ -3,11 +3,10 @@ import type Fraction from 'fraction.js';
 import { tidy } from '@/lib/measure/amount';
 import { roundUp, toRatio } from '@/lib/measure/exact';
 import { formatFixed } from '@/lib/measure/format';
-import type { CalculationSettings } from '@/lib/settings';
+import { MAX_WASTE, type CalculationSettings } from '@/lib/settings';
 
 import type { MaterialLine } from './calculation';
 import { refuse, type Answer, type Refusal } from './definition';
-import { WASTE } from '@/lib/forms/fields';
 
 // What the plain calculators share in turning an amount into an order.
 
@@ -23,6 +22,16 @@ export const ORDER_FOLD = 'For the order list';
 
 /** Tells apart goods that measure alike, such as two colours of paint. Spread into a field, with its label. */
 export const PRODUCT = { kind: 'text', maxLength: 40, fold: ORDER_FOLD, carry: true } as const;
+
+export const WASTE = {
+  kind: 'count',
+  label: 'Waste',
+  max: MAX_WASTE,
+  unit: '%',
+  stepper: true,
+  carry: true,
+  initial: (settings: CalculationSettings) => String(settings.wastePct),
+} as const;
 
 /** For formulas that have no waste in them: none goes on until the user has set a default. */
 export const OPTIONAL_WASTE = {

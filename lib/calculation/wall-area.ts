@@ -1,10 +1,10 @@
 import type Fraction from 'fraction.js';
 
+import { AREA, inMode, type Values } from '@/lib/forms/fields';
 import { squareFeet, ZERO } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
 
-import { refuse, type Refusal } from './definition';
-import { AREA, inMode, type Values } from '@/lib/forms/fields';
+import { refuse, type Labels, type Refusal } from './definition';
 
 // Drywall and paint measure a room the same way.
 
@@ -13,6 +13,11 @@ export const ROOM_MODES = [
   { value: 'perimeter', label: 'Perimeter' },
   { value: 'area', label: 'Area' },
 ] as const;
+
+export const ROOM_LABELS: Labels = {
+  names: ['Room', 'Bedroom', 'Bath', 'Closet', 'Kitchen', 'Living', 'Hall', 'Garage'],
+  saveAndNext: 'Save and next room',
+};
 
 const ROOM_SIDE = { kind: 'length', bare: 'ft', usual: [18, 100 * 12], when: inMode('room') } as const;
 

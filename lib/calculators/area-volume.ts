@@ -1,8 +1,4 @@
-import { squareFeet, withWaste } from '@/lib/measure/exact';
-import { formatDecimal, formatExactLength } from '@/lib/measure/format';
-
 import { defineCalculator } from '@/lib/calculation/definition';
-import { WASTE } from '@/lib/forms/fields';
 import {
   BY_THE_YARD,
   cubicYards,
@@ -11,8 +7,11 @@ import {
   PRODUCT,
   wasteWords,
   yardsToOrder,
+  WASTE,
 } from '@/lib/calculation/materials';
 import { formatArea } from '@/lib/calculation/wall-area';
+import { squareFeet, withWaste } from '@/lib/measure/exact';
+import { formatDecimal, formatExactLength } from '@/lib/measure/format';
 
 const SIDE = { kind: 'length', bare: 'ft', usual: [6, 1000 * 12] } as const;
 

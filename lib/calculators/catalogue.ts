@@ -1,6 +1,7 @@
+import type { Calculator } from '@/lib/calculation/definition';
+
 import { areaVolume } from './area-volume';
 import { concrete } from './concrete';
-import type { Calculator } from '@/lib/calculation/definition';
 import { drywall } from './drywall';
 import { flooring } from './flooring';
 import { fraction } from './fraction';

@@ -1,10 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatCount } from '@/lib/measure/format';
-
 import { defineCalculator } from '@/lib/calculation/definition';
-import { inMode, type Values } from '@/lib/forms/fields';
 import {
   BAGS,
   BY_THE_YARD,
@@ -16,7 +12,10 @@ import {
   wasteWords,
   yardsToOrder,
 } from '@/lib/calculation/materials';
+import { inMode, type Values } from '@/lib/forms/fields';
 import { unitSlip } from '@/lib/forms/read-field';
+import { exact, roundUp, withWaste } from '@/lib/measure/exact';
+import { formatCount } from '@/lib/measure/format';
 
 const PI = '3.14159265358979323846';
 
@@ -104,6 +103,7 @@ function widthSlips({ mode, width }: Pour): string[] {
 
 export const concrete = defineCalculator({
   version: 1,
+  labels: { names: ['Pour', 'Slab', 'Footing', 'Piers'] },
   fields: FIELDS,
   compute(pour) {
     const { bag, waste } = pour;

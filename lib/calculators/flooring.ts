@@ -1,19 +1,19 @@
 import type Fraction from 'fraction.js';
 
-import { exact, roundUp, squareFeet, toRatio, withWaste } from '@/lib/measure/exact';
-import { formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
-
 import { defineCalculator, type Answer, type Refusal } from '@/lib/calculation/definition';
-import { AREA, inMode, WASTE, type Form, type Values } from '@/lib/forms/fields';
-import { textAt } from '@/lib/forms/form';
 import {
   materialLine,
   piecesToOrder,
   PRODUCT,
   refuseTinySize,
   wasteWords,
+  WASTE,
 } from '@/lib/calculation/materials';
-import { formatArea } from '@/lib/calculation/wall-area';
+import { formatArea, ROOM_LABELS } from '@/lib/calculation/wall-area';
+import { AREA, inMode, type Form, type Values } from '@/lib/forms/fields';
+import { textAt } from '@/lib/forms/form';
+import { exact, roundUp, squareFeet, toRatio, withWaste } from '@/lib/measure/exact';
+import { formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
 
 const BOXES = { one: 'box', many: 'boxes' };
 const TILES = { one: 'tile', many: 'tiles' };
@@ -103,6 +103,7 @@ function byTile({ tileLength, tileWidth, perBox, product }: Floor, needed: Fract
 
 export const flooring = defineCalculator({
   version: 1,
+  labels: ROOM_LABELS,
   fields: FIELDS,
   compute(floor) {
     const area = floor.area ?? squareFeet(floor.length, floor.width);

@@ -1,5 +1,8 @@
 import type Fraction from 'fraction.js';
 
+import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
+import { inMode } from '@/lib/forms/fields';
+import { rangeError } from '@/lib/forms/read-field';
 import {
   formatDecimal,
   formatExactLength,
@@ -8,10 +11,6 @@ import {
   formatLength,
   roundLength,
 } from '@/lib/measure/format';
-
-import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
-import { inMode } from '@/lib/forms/fields';
-import { rangeError } from '@/lib/forms/read-field';
 
 // Six places write every 64th in full.
 const PLACES = 6;

@@ -1,9 +1,8 @@
-import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
-
 import { defineCalculator } from '@/lib/calculation/definition';
-import { AREA, WASTE } from '@/lib/forms/fields';
-import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords } from '@/lib/calculation/materials';
+import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords, WASTE } from '@/lib/calculation/materials';
 import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
+import { AREA } from '@/lib/forms/fields';
+import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
 
 const UNITS = {
   block: {
@@ -31,6 +30,7 @@ const CEMENT = {
 
 export const masonry = defineCalculator({
   version: 1,
+  labels: { names: ['Wall'] },
   fields: {
     mode: {
       kind: 'choice',

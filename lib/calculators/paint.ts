@@ -1,6 +1,3 @@
-import { roundUp, withWaste } from '@/lib/measure/exact';
-import { formatCount } from '@/lib/measure/format';
-
 import { defineCalculator } from '@/lib/calculation/definition';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import {
@@ -11,7 +8,10 @@ import {
   refuseOpenings,
   ROOM_FIELDS,
   ROOM_MODES,
+  ROOM_LABELS,
 } from '@/lib/calculation/wall-area';
+import { roundUp, withWaste } from '@/lib/measure/exact';
+import { formatCount } from '@/lib/measure/format';
 
 const PAINT = {
   id: 'paint',
@@ -31,6 +31,7 @@ function inCans(quarts: number): string {
 
 export const paint = defineCalculator({
   version: 1,
+  labels: ROOM_LABELS,
   fields: {
     mode: { kind: 'choice', label: 'Measured by', carry: true, options: ROOM_MODES },
     ...ROOM_FIELDS,

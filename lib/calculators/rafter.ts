@@ -1,14 +1,15 @@
 import type Fraction from 'fraction.js';
 
+import { defineCalculator } from '@/lib/calculation/definition';
+import { textAt } from '@/lib/forms/form';
 import { squareRoot, ZERO } from '@/lib/measure/exact';
 import { formatExactLength, formatExactNumber, formatLength, roundLength } from '@/lib/measure/format';
-
-import { defineCalculator } from '@/lib/calculation/definition';
 
 const NAMES = { common: 'Common', hip: 'Hip', valley: 'Valley' } as const;
 
 export const rafter = defineCalculator({
   version: 1,
+  summary: (form, measurements) => `${textAt(form, 'mode') || 'common'}, ${measurements}`,
   fields: {
     mode: {
       kind: 'choice',

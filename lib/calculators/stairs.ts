@@ -1,8 +1,7 @@
-import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
-import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
-
 import { defineCalculator } from '@/lib/calculation/definition';
 import { piecesToOrder } from '@/lib/calculation/materials';
+import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
+import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
 
 // The 2021 International Residential Code's limits, in inches.
 const MAX_RISER = '7.75';

@@ -1,6 +1,3 @@
-import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatExactInches, formatExactLength, formatLength } from '@/lib/measure/format';
-
 import { defineCalculator } from '@/lib/calculation/definition';
 import {
   materialLine,
@@ -9,6 +6,8 @@ import {
   refuseTinySize,
   wasteWords,
 } from '@/lib/calculation/materials';
+import { exact, roundUp, withWaste } from '@/lib/measure/exact';
+import { formatExactInches, formatExactLength, formatLength } from '@/lib/measure/format';
 
 const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
 
@@ -27,6 +26,7 @@ const PLATES = {
 
 export const studs = defineCalculator({
   version: 1,
+  labels: { names: ['Wall'] },
   fields: {
     length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [18, 1000 * 12] },
     spacing: {

@@ -3,8 +3,9 @@ import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { FILE_TYPES, type FileKind, type PickedFile, type TextShared } from './files-types';
 import { safeFileName } from '@/lib/projects/text';
+
+import { FILE_TYPES, type FileKind, type PickedFile, type TextShared } from './files-types';
 
 let sharing = false;
 

@@ -1,6 +1,7 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'expo-image-picker';
 
+import { ExplainedError } from '@/lib/failure';
 import { fromBase64, logoSize } from '@/lib/report/logo-image';
 
 /** A PNG, whatever was picked, so that a clear background stays clear. */
@@ -20,6 +21,8 @@ export async function pickLogo(): Promise<Uint8Array | 'cancelled' | 'denied'> {
     const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
     return assets?.[0] ? await shrink(assets[0].uri) : 'cancelled';
   } catch (cause) {
-    throw new Error("That file couldn't be read as a picture. Choose a PNG, a JPEG or a photo.", { cause });
+    throw new ExplainedError("That file couldn't be read as a picture. Choose a PNG, a JPEG or a photo.", {
+      cause,
+    });
   }
 }

@@ -1,6 +1,7 @@
 import { LIMITS } from '@calc/contract';
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 
+import { ExplainedError } from '@/lib/failure';
 import { logoType } from '@/lib/report/logo-image';
 
 import { readLogoFile, writeLogoFile } from './logo-files';
@@ -22,12 +23,14 @@ export async function readLogo(hash: string): Promise<Uint8Array<ArrayBuffer> | 
 
 /** Resolves to the logo's hash. */
 export async function writeLogo(image: Uint8Array): Promise<string> {
-  if (!logoType(image)) throw new Error('The logo is not a PNG or JPEG picture.');
-  if (image.length > LIMITS.logoBytes) throw new Error('The logo is larger than 1 MB.');
+  if (!logoType(image)) throw new ExplainedError('The logo is not a PNG or JPEG picture.');
+  if (image.length > LIMITS.logoBytes) throw new ExplainedError('The logo is larger than 1 MB.');
   const bytes = new Uint8Array(image);
   const hash = await hashOf(bytes);
   await writeLogoFile(hash, bytes).catch((cause: unknown) => {
-    throw new Error("The logo wasn't saved: this device's storage is full or can't be written.", { cause });
+    throw new ExplainedError("The logo wasn't saved: this device's storage is full or can't be written.", {
+      cause,
+    });
   });
   listeners.forEach((listener) => listener(hash));
   return hash;

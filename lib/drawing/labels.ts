@@ -1,9 +1,4 @@
-import type { Point } from '@/lib/calculators/right-angle/geometry';
-
-/** By its centre. */
-export type Bounds = Point & { width: number; height: number };
-
-export type Tone = 'plain' | 'quiet' | 'reading' | 'move' | 'marks';
+import type { Bounds, Point, Tone } from './scene';
 
 /** `turned` text reads upward, and its box is turned with it. */
 export type Label = Bounds & { text: string; size: number; tone: Tone; turned: boolean };

@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import type { BareUnit } from '@/lib/measure/parse';
-import { MAX_WASTE, type CalculationSettings } from '@/lib/settings';
+import type { CalculationSettings } from '@/lib/settings';
 
 /** What the user has entered, as text. A list field holds one form for each of its items. */
 export type Form = { [name: string]: string | Form[] };
@@ -20,6 +20,8 @@ type Common = {
   carry?: boolean;
   /** Survives Clear and links too: a rate or a habit, not a measurement. */
   remember?: boolean;
+  /** A choice that suits one result only, so any other change to the form removes it. */
+  oneResult?: boolean;
   /** Kept and stored, but not laid out with the other fields. */
   hidden?: boolean;
   /** Left out of Copy and the PDF while it holds its initial text. */
@@ -64,6 +66,8 @@ export type CountField = Keyed & {
   unit?: string;
   /** Adds minus and plus buttons, and takes the field out of the keypad's Next run. */
   stepper?: boolean;
+  /** In a list's item: the number of an item in the list of this name, such as the wall that a door is in. */
+  itemOf?: string;
 };
 
 export type Option<Value extends string = string> = { value: Value; label: string };
@@ -120,14 +124,4 @@ export const AREA = {
   max: 1_000_000,
   unit: 'sq ft',
   written: /(?:sq(?:uare)?\.? ?(?:feet|foot|ft)\.?|s\.?f\.?|ft\^?2)$/,
-} as const;
-
-export const WASTE = {
-  kind: 'count',
-  label: 'Waste',
-  max: MAX_WASTE,
-  unit: '%',
-  stepper: true,
-  carry: true,
-  initial: (settings: CalculationSettings) => String(settings.wastePct),
 } as const;

@@ -1,11 +1,13 @@
+import { summaryOf, copyText } from '@/lib/calculators/describe';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
+import { WASTE } from '@/lib/calculation/materials';
 
-import { briefInputs, copyText } from '@/lib/calculators/describe';
-import { AREA, inMode, WASTE } from './fields';
+import { AREA, inMode } from './fields';
 import { fillForm, nextKeyFields } from './form';
 import { formFromLink } from './link';
-import { readForm, restoreForm } from './read-form';
+import { readForm } from './read-form';
+import { restoreForm } from './stored';
 
 const FIELDS = {
   mode: {
@@ -83,14 +85,14 @@ it('runs Next through neighbours, past folds and steppers', () => {
 
 it('names each length that would pass for one more side', () => {
   const floor = calculate('flooring', { length: 12, width: 10, tileLength: 24, tileWidth: 12 });
-  expect(briefInputs(floor)).toBe(`12' × 10', tile 24" × 12"`);
+  expect(summaryOf(floor)).toBe(`12' × 10', tile 24" × 12"`);
   const room = calculate('drywall', { length: 12, width: 10, 'openings.0.width': 3, 'openings.0.height': 7 });
-  expect(briefInputs(room)).toBe("12' × 10' × 8', 1 opening");
+  expect(summaryOf(room)).toBe("12' × 10' × 8', 1 opening");
 });
 
 it('describes a calculation for Recent and Copy', () => {
   const room = calculate('drywall', { length: 12, width: 10, height: 96 });
-  expect(briefInputs(room)).toBe("12' × 10' × 96'");
+  expect(summaryOf(room)).toBe("12' × 10' × 96'");
   // 44' × 96' is 4,224 sq ft; with 10% that is 145.2 sheets.
   expect(copyText(room)).toMatch(/^Drywall: 146 sheets\n[^]*Warning: Height is 96'[^]*Width: 10'/);
 });

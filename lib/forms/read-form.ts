@@ -1,13 +1,13 @@
 import Fraction from 'fraction.js';
 
-import { exact, toRatio } from '@/lib/measure/exact';
+import { toRatio } from '@/lib/measure/exact';
 import { formatExactNumber } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import type { StoredInputs } from '@/lib/calculation/calculation';
 import type { Fields, Form, Values } from './fields';
 import { fillForm, initialText, itemsAt, labelAt, textAt, type Path } from './form';
-import { textForValue, readField, unitSlip } from './read-field';
+import { readField, unitSlip } from './read-field';
+import type { StoredInputs } from './stored';
 
 export type FieldError = { path: Path; message: string };
 
@@ -65,17 +65,4 @@ export function readForm<F extends Fields>(
   const { input, stored } = readGroup(fields, whole, '');
   // Each value was read by its own field's kind, which is all that Values<F> says.
   return { input: input as Values<F>, stored, errors, slips };
-}
-
-/** The form that a record's inputs came from. */
-export function restoreForm(fields: Fields, stored: StoredInputs): Form {
-  const form: Form = {};
-  for (const [name, field] of Object.entries(fields)) {
-    const content = stored[name];
-    if (typeof content === 'string') form[name] = content;
-    else if (Array.isArray(content))
-      form[name] = field.kind === 'list' ? content.map((item) => restoreForm(field.fields, item)) : [];
-    else if (content && field.kind === 'length') form[name] = textForValue(field, exact(content.ratio));
-  }
-  return form;
 }

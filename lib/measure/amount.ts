@@ -32,9 +32,15 @@ export function readFraction(numerator: string, denominator: string): Parsed<Fra
   return { value: new Fraction(top, bottom) };
 }
 
-export function readDecimal(digits: string): Fraction {
-  const [whole = '', decimals = ''] = digits.split('.');
-  return new Fraction(BigInt(`0${whole}${decimals}`), 10n ** BigInt(decimals.length));
+/** Enough for what a spreadsheet or a pocket calculator copies. Many more would overflow a root or a stored number. */
+export const MAX_DECIMAL_PLACES = 18;
+
+export function readDecimal(digits: string): Parsed<Fraction> {
+  const [whole = '', written = ''] = digits.split('.');
+  const decimals = written.replace(/0+$/, '');
+  if (decimals.length > MAX_DECIMAL_PLACES)
+    return { error: `A number takes at most ${MAX_DECIMAL_PLACES} decimal places` };
+  return { value: new Fraction(BigInt(`0${whole}${decimals}`), 10n ** BigInt(decimals.length)) };
 }
 
 const DECIMAL = /^(?:\d+\.?\d*|\.\d+)$/;
@@ -45,7 +51,7 @@ const MIXED = /^(?:([\d.]+)(?: ?[-+&] ?| and | ))?([\d.]+)\/([\d.]+)(?:ths?|nds?
 export function readAmount(tidied: string): Parsed<Fraction> | null {
   const text = tidied.replace(THOUSANDS, (grouped) => grouped.replace(/,/g, ''));
   if (/\d,\d|^,\d/.test(text)) return { error: 'Use a point for a decimal, as in 12.5' };
-  if (DECIMAL.test(text)) return { value: readDecimal(text) };
+  if (DECIMAL.test(text)) return readDecimal(text);
 
   const [, whole = '0', numerator, denominator] = MIXED.exec(text) ?? [];
   if (!numerator || !denominator) return null;

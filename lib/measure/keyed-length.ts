@@ -62,7 +62,9 @@ function readDigits(digits: string, place: Place): Parsed<Meanings> {
   if (bottom === undefined) {
     if (digits && place === 'after inches')
       return { error: 'After the inches comes a fraction, as in 11/16' };
-    return digits === '.' ? { error: 'Add the digits after the point' } : only(readDecimal(digits));
+    if (digits === '.') return { error: 'Add the digits after the point' };
+    const decimal = readDecimal(digits);
+    return decimal.value ? only(decimal.value) : decimal;
   }
   if (!top) return { error: 'Type the numerator before the slash' };
   if (!bottom) return { error: 'Now type the denominator' };

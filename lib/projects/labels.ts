@@ -3,23 +3,11 @@ import { findCalculator } from '@/lib/calculators/catalogue';
 import type { Project } from './project';
 import { folded, withSuffix } from './text';
 
-const ROOMS = ['Room', 'Bedroom', 'Bath', 'Closet', 'Kitchen', 'Living', 'Hall', 'Garage'];
-
-/** What each calculator usually measures. The first is the plain one. */
-const PLACES: Partial<Record<string, readonly string[]>> = {
-  drywall: ROOMS,
-  paint: ROOMS,
-  flooring: ROOMS,
-  'right-angle': ['Layout', 'Foundation', 'Slab', 'Deck', 'Addition'],
-  studs: ['Wall'],
-  masonry: ['Wall'],
-  concrete: ['Pour', 'Slab', 'Footing', 'Piers'],
-};
-
-export const measuresRooms = (type: string): boolean => PLACES[type] === ROOMS;
+/** The calculator's own names for what it measures. */
+const namesFor = (type: string): readonly string[] => findCalculator(type)?.load().labels?.names ?? [];
 
 /** Labels to offer as one tap. */
-export const quickLabels = (type: string): readonly string[] => PLACES[type]?.slice(1) ?? [];
+export const quickLabels = (type: string): readonly string[] => namesFor(type).slice(1);
 
 const labelsOf = (project: Project | null, type: string): string[] =>
   (project?.calculations ?? [])
@@ -47,5 +35,5 @@ export function suggestLabel(project: Project | null, type: string): string {
   const taken = labelsOf(project, type);
   const [, stem, number] = /^(.+) ([1-9]\d{0,5})$/.exec(taken.at(-1) ?? '') ?? [];
   if (stem && number) return numbered(taken, stem, Number(number) + 1);
-  return numbered(taken, PLACES[type]?.[0] ?? findCalculator(type)?.title ?? 'Item', taken.length + 1);
+  return numbered(taken, namesFor(type)[0] ?? findCalculator(type)?.title ?? 'Item', taken.length + 1);
 }

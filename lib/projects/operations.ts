@@ -1,9 +1,9 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Parsed } from '@/lib/measure/parsed';
 import type { Body, Extra, Price } from '@/lib/records/bodies';
-import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
+import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 
 import type { Library } from './library';
 import type { Project, SavedCalculation } from './project';

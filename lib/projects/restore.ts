@@ -1,5 +1,6 @@
 import { dataOf, portable, type StoredRecord, type Portable } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
+import { sameData } from '@/lib/same-data';
 import { INSTALLED_SETTINGS, type Settings } from '@/lib/settings';
 
 import type { Backup } from './backup-file';
@@ -16,17 +17,6 @@ export type RestorePlan = {
   identical: number;
   branding: Single;
 };
-
-/** The same text for the same content, in whatever order an editor left its keys. */
-const canonical = (value: unknown): string =>
-  JSON.stringify(value, (_key, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part)
-      ? Object.fromEntries(Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)))
-      : part,
-  );
-
-const sameContent = (a: StoredRecord, b: StoredRecord) =>
-  JSON.stringify(a.body) === JSON.stringify(b.body) || canonical(a.body) === canonical(b.body);
 
 /** The copy's id is the edit that it copies, so restoring the same file again finds it and adds no other. */
 function copyOf(stored: StoredRecord, own: StoredRecord): Portable {
@@ -62,8 +52,8 @@ export function planRestore(backup: Backup, find: (id: string) => StoredRecord |
     const own = live(stored.id);
     if (stored.kind === 'branding') {
       if (!own) plan.records.push(portable(stored));
-      if (!own || !sameContent(own, stored)) plan.branding = own ? 'kept' : 'restored';
-    } else if (own && (live(stored.editId) || sameContent(own, stored))) {
+      if (!own || !sameData(own.body, stored.body)) plan.branding = own ? 'kept' : 'restored';
+    } else if (own && (live(stored.editId) || sameData(own.body, stored.body))) {
       plan.identical++;
     } else {
       const record = own ? copyOf(stored, own) : portable(stored);

@@ -1,7 +1,7 @@
 import type { KeyValue } from '@/lib/storage/key-value';
 
-import { parseJson, readRecord, type StoredRecord } from './record';
 import { cursorKey, readCursor, recordPrefix, setAsideKey, type Profile } from './profiles';
+import { parseJson, readRecord, type StoredRecord } from './record';
 
 /** Few enough to check within a frame or two on a slow phone. */
 const BATCH = 25;

@@ -2,11 +2,11 @@ import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
 import type { KeyValue } from '@/lib/storage/key-value';
+import { createQueue } from '@/lib/storage/queue';
 
 import { Time } from './bodies';
-import type { Stamper } from './write-batch';
 import { parseJson } from './record';
-import { createQueue } from '@/lib/storage/queue';
+import type { Stamper } from './write-batch';
 
 const MAX_RECENT = 10;
 
@@ -31,11 +31,12 @@ export function createRecentLists({ storage, now, newId }: Stamper & { storage: 
   return {
     read: (type: string): Promise<Recent[]> => inTurn(() => read(type)),
 
-    add: (calculation: Calculation): Promise<Recent[]> =>
+    /** `replaces` is the result that this one was made from by a choice, such as another sheet size. */
+    add: (calculation: Calculation, replaces?: Calculation): Promise<Recent[]> =>
       inTurn(async () => {
-        const inputs = JSON.stringify(calculation.inputs);
+        const outdated = [calculation, replaces].map((one) => JSON.stringify(one?.inputs));
         const others = (await read(calculation.type)).filter(
-          (recent) => JSON.stringify(recent.calculation.inputs) !== inputs,
+          (recent) => !outdated.includes(JSON.stringify(recent.calculation.inputs)),
         );
         const items = [{ id: newId(), createdAt: now(), calculation }, ...others].slice(0, MAX_RECENT);
         await storage.setItem(keyOf(calculation.type), JSON.stringify({ v: 1, items }));

@@ -1,14 +1,14 @@
 import { isNewer, type WireRecord } from '@calc/contract';
 
 import type { KeyValue } from '@/lib/storage/key-value';
+import { createQueue } from '@/lib/storage/queue';
 
 import type { Body, Kind } from './bodies';
-import { createWriteBatch, stampAbove, type WriteBatch, type Stamper } from './write-batch';
-import { dataOf, parseJson, readRecord, toWire, recordText, type StoredRecord } from './record';
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import { cursorKey, readProfiles, recordPrefix, writeCursor, writeProfiles, type Profiles } from './profiles';
-import { createQueue } from '@/lib/storage/queue';
 import { asPending, readProfile } from './read-profile';
+import { dataOf, parseJson, readRecord, toWire, recordText, type StoredRecord } from './record';
+import { createWriteBatch, stampAbove, type WriteBatch, type Stamper } from './write-batch';
 
 export type RecordStoreOptions = Stamper & {
   storage: KeyValue;

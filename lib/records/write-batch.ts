@@ -1,8 +1,8 @@
 import { LIMITS } from '@calc/contract';
 
 import { RECORD_VERSION, type Body, type Kind } from './bodies';
-import { fitsRecord, portable, readRecord, type StoredRecord, type Portable } from './record';
 import { NEEDS_UPDATE, RecordError } from './errors';
+import { fitsRecord, portable, readRecord, type StoredRecord, type Portable } from './record';
 
 export type Stamper = { now: () => number; newId: () => string };
 

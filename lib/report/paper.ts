@@ -43,6 +43,8 @@ dt { flex: none; max-width: 55%; color: ${GREY}; }
 dd { text-align: right; }
 .warning { padding: 4pt 8pt; border-left: 3pt solid ${WARNING.text}; background: ${WARNING.fill}; color: ${WARNING.text}; }
 .note { font-size: 0.9em; color: ${GREY}; }
+figure { text-align: center; break-inside: avoid; page-break-inside: avoid; }
+svg { max-width: 100%; height: auto; font-weight: bold; }
 .long .sides { display: block; }
 .long dl { margin-bottom: 6pt; font-size: 0.8em; line-height: 1.25; }
 .long dl > div, .long dt, .long dd { display: inline; border: 0; }

@@ -1,15 +1,17 @@
 import { format } from 'date-fns/format';
 
 import { goldQuantity, type Row, type Section } from '@/lib/calculation/calculation';
+import { findCalculator } from '@/lib/calculators/catalogue';
 import { describeInputs } from '@/lib/calculators/describe';
+import { formatFileDate } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import { formatMoney, formatTaxRate } from '@/lib/projects/money';
 import { orderFor, quantityText, type Order, type OrderLine } from '@/lib/projects/order';
 import { missingFromOrder } from '@/lib/projects/order-export';
 import { titleOf, typeTitle, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { withSuffix } from '@/lib/projects/text';
-import { formatFileDate } from '@/lib/dates';
 
+import { drawingFigure } from './drawing';
 import { html, type Markup } from './markup';
 import { PAPER_STYLE } from './paper';
 
@@ -62,7 +64,7 @@ function letterhead({ name, phone, logo }: Report['company']): Markup | null {
   </header>`;
 }
 
-function calculationCard(saved: SavedCalculation): Markup {
+function calculationCard(saved: SavedCalculation, at: number): Markup {
   const { label, excluded, calculation } = saved;
   if (!calculation) {
     return html`<article class="calculation">
@@ -75,6 +77,7 @@ function calculationCard(saved: SavedCalculation): Markup {
     [{ title: 'Inputs', rows: describeInputs(calculation) }],
     [{ title: 'Results', rows: results.figures }, ...results.sections],
   ];
+  const sketches = findCalculator(calculation.type)?.load().drawingsOf(calculation, 'sketch') ?? [];
   const lines = Math.max(...sides.map(linesOf));
   const caption = [
     label && typeTitle(saved),
@@ -92,6 +95,7 @@ function calculationCard(saved: SavedCalculation): Markup {
     </div>
     <p>${results.sentence}</p>
     ${warningList(warnings)}
+    ${sketches.map((sketch, index) => drawingFigure(sketch, `sketch-${at}-${index}`))}
     <div class="sides">${sides.map(column)}</div>
     ${noteList(results.notes)}
   </article>`;

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { memoryStorage } from '@/lib/records/testing/device';
+
 import { savedValue } from './saved-value';
 
 const schema = v.object({ waste: v.optional(v.number(), 10), bag: v.optional(v.number(), 80) });

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { createServer } from 'node:http';
 import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';

@@ -1,7 +1,6 @@
-import { randomBytes, randomUUID } from 'node:crypto';
-
 import type { Credentials, SignedIn } from '@calc/contract';
 import { hash, verify } from '@node-rs/argon2';
+import { randomBytes, randomUUID } from 'node:crypto';
 
 import { scrubDeletedRows } from './database/open';
 import type { Database, UserRow } from './database/schema';

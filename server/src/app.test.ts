@@ -1,11 +1,10 @@
+import fc from 'fast-check';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
-
-import fc from 'fast-check';
 
 import { readConfig } from './config';
 import { DATABASES, PASSWORD, pngOf, startStandIn, wireRecord } from './testing/stand-in';

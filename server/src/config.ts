@@ -1,5 +1,4 @@
 import { resolve } from 'node:path';
-
 import * as v from 'valibot';
 
 const numberFrom = (least: number, most: number) =>

@@ -1,6 +1,5 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-
 import { createTransport } from 'nodemailer';
 
 import type { Config } from './config';

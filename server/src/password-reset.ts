@@ -1,7 +1,6 @@
-import { randomInt } from 'node:crypto';
-
 import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, type ResetConfirmRequest } from '@calc/contract';
 import { hash, verify } from '@node-rs/argon2';
+import { randomInt } from 'node:crypto';
 
 import { findUser } from './accounts';
 import type { Database } from './database/schema';

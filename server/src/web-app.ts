@@ -1,7 +1,6 @@
-import { sep } from 'node:path';
-
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
+import { sep } from 'node:path';
 
 // Expo names everything under these folders by its content.
 const HASHED_FOLDERS = ['_expo', 'assets'];

@@ -5,10 +5,10 @@ import { type AccountState, createAccount } from '@/lib/account/account';
 import { backend } from '@/lib/device/backend';
 import { deviceStorage } from '@/lib/device/storage';
 import { tokenVault } from '@/lib/device/token';
-
-import { setAccountTerm } from './billing';
 import { notify } from '@/stores/app/notice';
 import { records } from '@/stores/projects/records';
+
+import { setAccountTerm } from './billing';
 
 export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
   status: 'loading',

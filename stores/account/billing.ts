@@ -15,7 +15,6 @@ import {
 import { localBilling, Sandbox } from '@/lib/billing/local-billing';
 import type { BillingService, Purchase } from '@/lib/billing/service';
 import { isOnline } from '@/lib/device/network';
-
 import { goTo } from '@/stores/app/navigation';
 import { persisted } from '@/stores/app/persisted';
 

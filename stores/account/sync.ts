@@ -4,10 +4,10 @@ import { backend } from '@/lib/device/backend';
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import { isOnline, onWake } from '@/lib/device/network';
 import { createSyncEngine, type SyncProgress } from '@/lib/sync/engine';
+import { records } from '@/stores/projects/records';
 
 import { account, loadAccount, useAccount } from './account';
 import { openPaywall, useBilling } from './billing';
-import { records } from '@/stores/projects/records';
 
 export const useSync = create<SyncProgress>(() => ({ phase: 'syncing', problem: null }));
 

@@ -1,26 +1,25 @@
-import { causeOf } from '@/lib/failure';
+import { causeOf, ExplainedError } from '@/lib/failure';
 
-import { vibrate } from './vibrate';
+import { reportError } from './diagnostics';
 import { notify } from './notice';
-import { records } from '@/stores/projects/records';
+import { vibrate } from './vibrate';
 
 export function showError(message: string): void {
   vibrate('error');
   notify({ tone: 'problem', message });
 }
 
-/** Runs an action from a menu or a button, where a failure has no field to stand beside. */
+/** A failure with no words for the user is a fault in the app, so it goes to diagnostics. */
+export function reportUnexplained(failure: unknown): void {
+  if (!(failure instanceof ExplainedError)) void reportError(failure);
+}
+
+/** Runs a handler or a background step at once. Whatever it throws is shown and reported, so this never rejects. */
 export async function attempt(action: () => unknown, otherwise?: string): Promise<void> {
   try {
     await action();
   } catch (failure) {
     showError(causeOf(failure, otherwise));
+    reportUnexplained(failure);
   }
-}
-
-export function offerUndo(message: string, undo: () => Promise<unknown>, testID?: string): void {
-  const profile = records.profileId();
-  // After a switch of accounts, undoing would put one user's work among another's.
-  const run = () => void (records.profileId() === profile && attempt(undo));
-  notify({ message, testID, action: { label: 'Undo', run } });
 }

@@ -1,3 +1,5 @@
+import { attempt } from './failures';
+
 const LONGEST_WAIT_MS = 1000;
 
 /** Resolves once taps and drawing have had their turn. Safari has no idle callback. */
@@ -7,14 +9,14 @@ export const untilIdle = (): Promise<void> =>
     else requestIdleCallback(() => resolve(), { timeout: LONGEST_WAIT_MS });
   });
 
-/** Runs the steps one by one, starting after the next frame. Returns how to stop. */
+/** Runs the steps one by one, starting after the next frame. One that throws stops no other. Returns how to stop. */
 export function runWhenIdle(steps: (() => unknown)[]): () => void {
   let stopped = false;
   const frame = requestAnimationFrame(async () => {
     for (const step of steps) {
       await untilIdle();
       if (stopped) return;
-      step();
+      void attempt(step, 'A background task failed. Your measurements and projects are safe.');
     }
   });
   return () => {

@@ -4,8 +4,9 @@ import type { KeyedField } from '@/lib/forms/fields';
 import { readKeyedText, UNTOUCHED, type KeyedText } from '@/lib/forms/keyed-text';
 import { textForValue } from '@/lib/forms/read-field';
 
-import { vibrate } from './vibrate';
+import { attempt } from './failures';
 import { goBack, goTo } from './navigation';
+import { vibrate } from './vibrate';
 
 /** One of the fields that Next goes through. `commit` gets text that the field's own rules accept, or '' when it was cleared. */
 export type KeypadStop = {
@@ -53,7 +54,7 @@ function commitKeyed(): boolean {
 /** However the sheet goes away, a valid value is kept, and an invalid one leaves the field as it was. */
 export function leaveKeypad(run: KeypadSequence): void {
   if (useKeypad.getState().run !== run) return;
-  commitKeyed();
+  void attempt(commitKeyed);
   useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
 }
 

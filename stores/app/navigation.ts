@@ -1,11 +1,16 @@
-import { router } from 'expo-router';
+import { router, type Href } from 'expo-router';
 
-/**
- * Going to the screen that is already on top does nothing, so a double tap opens it once.
- * A calculator has one draft, so a copy of it further down the stack is dropped.
- */
-export const goTo = (href: string): void =>
-  router.navigate(href, href.startsWith('/calc/') ? { dangerouslySingular: true } : undefined);
+import type { CalculatorType } from '@/lib/calculators/catalogue';
+
+/** Going to the screen that is already on top does nothing. */
+export const goTo = (href: Href): void => router.navigate(href);
+
+/** Opens a calculator on its new work, or on a saved calculation. A copy of it further down the stack is dropped. */
+export const goToCalculator = (type: CalculatorType, saved?: string): void =>
+  router.navigate(
+    { pathname: '/calc/[type]', params: saved ? { type, saved } : { type } },
+    { dangerouslySingular: true },
+  );
 
 /** A screen opened by a link has nothing behind it, so back falls to Home. */
 export function goBack(): void {

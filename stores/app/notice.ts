@@ -4,7 +4,7 @@ export type Notice = {
   message: string;
   /** A problem stays until it is dismissed; the rest fade. */
   tone?: 'done' | 'problem';
-  action?: { label: string; run: () => void };
+  action?: { label: string; run: () => unknown };
   testID?: string;
 };
 

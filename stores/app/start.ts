@@ -1,11 +1,11 @@
 import { onWake } from '@/lib/device/network';
-
 import { checkEntitlement, useBilling } from '@/stores/account/billing';
+import { startSync } from '@/stores/account/sync';
+import { preloadRecords } from '@/stores/projects/records';
+
 import { useFavourites } from './favourites';
 import { runWhenIdle } from './idle';
-import { preloadRecords } from '@/stores/projects/records';
 import { useSettings } from './settings';
-import { startSync } from '@/stores/account/sync';
 
 /** The few small values that the first screen needs. */
 export const loadEssentials = () =>

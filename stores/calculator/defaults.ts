@@ -1,10 +1,10 @@
 import { CATALOGUE } from '@/lib/calculators/catalogue';
-import { keepFields } from '@/lib/forms/form';
 import type { Field } from '@/lib/forms/fields';
 import type { Settings } from '@/lib/settings';
-
-import { worksheetFor } from './worksheet';
 import { useSettings } from '@/stores/app/settings';
+import { offerUndo } from '@/stores/projects/undo';
+
+import { newWorkFor } from './new-work';
 
 /**
  * Changes settings that fields start from, such as the waste. An older choice left on a calculator gives way,
@@ -16,13 +16,19 @@ export async function changeDefaults(changes: Partial<Settings>): Promise<boolea
   const written = useSettings.update(changes);
   const moved = ({ initial }: Field) => typeof initial === 'function' && initial(before) !== initial(after);
 
-  await Promise.all(
-    CATALOGUE.map(worksheetFor).map(async ({ calculator: { fields }, useDraft }) => {
-      if (!Object.values(fields).some(moved) || !(await useDraft.load())) return;
-      await useDraft.update({
-        form: keepFields(fields, useDraft.getState().form, (field) => !moved(field)),
-      });
-    }),
+  const affected = CATALOGUE.map(newWorkFor).filter(({ calculator }) =>
+    Object.values(calculator.fields).some(moved),
   );
+  await Promise.all(affected.map(({ useDraft }) => useDraft.load()));
+  const unsaved = affected.flatMap(({ item, followSettings }) => {
+    const undo = followSettings(moved);
+    return undo ? { title: item.title, undo } : [];
+  });
+  if (unsaved.length) {
+    const titles = unsaved.map(({ title }) => title).join(', ');
+    offerUndo(`The new default replaced your choice in ${titles}`, () =>
+      unsaved.forEach(({ undo }) => undo()),
+    );
+  }
   return written;
 }

@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import { formatFileDate } from '@/lib/dates';
 import { pickFile, shareAsFile } from '@/lib/device/files';
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import {
@@ -14,14 +15,13 @@ import type { Project } from '@/lib/projects/project';
 import { planSettings, restoreRecords } from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
-import { formatFileDate } from '@/lib/dates';
-
-import { changeDefaults } from '@/stores/calculator/defaults';
+import { attempt, showError } from '@/stores/app/failures';
 import { goTo } from '@/stores/app/navigation';
 import { dismissNotice, notify } from '@/stores/app/notice';
-import { attempt, showError } from '@/stores/app/failures';
-import { records } from './records';
 import { useSettings } from '@/stores/app/settings';
+import { changeDefaults } from '@/stores/calculator/defaults';
+
+import { records } from './records';
 
 function backUp(name: string, gather: () => BackupContents | Promise<BackupContents>): Promise<void> {
   return attempt(async () => {

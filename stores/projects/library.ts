@@ -6,8 +6,8 @@ import { createLibrary } from '@/lib/projects/library';
 import { createOperations } from '@/lib/projects/operations';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { SORT_NAMES } from '@/lib/projects/search';
-
 import { persisted } from '@/stores/app/persisted';
+
 import { loadRecords, records, stamper } from './records';
 
 export const library = createLibrary(records);

@@ -13,13 +13,13 @@ import type { Order } from '@/lib/projects/order';
 import { orderCsv, supplierText } from '@/lib/projects/order-export';
 import type { Project } from '@/lib/projects/project';
 import { BRANDING_ID } from '@/lib/records/bodies';
-
 import { requirePro } from '@/stores/account/billing';
+import { attempt, showError } from '@/stores/app/failures';
 import { openKeypad, type KeypadStop } from '@/stores/app/keypad';
 import { goTo } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
+
 import { operations } from './library';
-import { attempt, showError } from '@/stores/app/failures';
 import { records } from './records';
 
 export const TAX_STOP = 'tax';
@@ -58,7 +58,7 @@ export function editPrices({ id, taxRate }: Project, { lines }: Order, startAt?:
 /** Without `lineId`, adds one. */
 export function editExtraLine(projectId: string, lineId?: string): void {
   if (requirePro())
-    goTo(`/order-line?project=${projectId}${lineId ? `&line=${encodeURIComponent(lineId)}` : ''}`);
+    goTo({ pathname: '/order-line', params: { project: projectId, ...(lineId && { line: lineId }) } });
 }
 
 export function shareOrder(project: Project, order: Order, as: 'text' | 'csv'): Promise<void> {

@@ -1,13 +1,9 @@
 import { randomUUID } from 'expo-crypto';
-import { useEffect } from 'react';
 import { create } from 'zustand';
 
-import type { Calculation } from '@/lib/calculation/calculation';
 import { deviceStorage } from '@/lib/device/storage';
 import { formatCount } from '@/lib/measure/format';
-import { createRecentLists, type Recent } from '@/lib/records/recent';
 import { createRecordStore } from '@/lib/records/store';
-
 import { untilIdle } from '@/stores/app/idle';
 import { notify } from '@/stores/app/notice';
 
@@ -45,23 +41,4 @@ export const preloadRecords = (): Promise<void> =>
 export function loadRecords(): Promise<void> {
   awaited = true;
   return preloadRecords();
-}
-
-const recentLists = createRecentLists({ ...stamper, storage: deviceStorage });
-const useRecentLists = create<Partial<Record<string, Recent[]>>>(() => ({}));
-const NONE: Recent[] = [];
-
-// Recent is a convenience: when storage fails, the result on screen matters more than a complaint.
-const showRecent = (type: string, list: Promise<Recent[]>) =>
-  list.then((items) => useRecentLists.setState({ [type]: items })).catch(() => undefined);
-
-export const addRecent = (calculation: Calculation): Promise<void> =>
-  showRecent(calculation.type, recentLists.add(calculation));
-
-/** Newest first. */
-export function useRecent(type: string): Recent[] {
-  useEffect(() => {
-    if (!useRecentLists.getState()[type]) void showRecent(type, recentLists.read(type));
-  }, [type]);
-  return useRecentLists((lists) => lists[type] ?? NONE);
 }

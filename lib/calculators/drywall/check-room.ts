@@ -1,7 +1,7 @@
+import type { FieldError } from '@/lib/forms/read-form';
 import { ZERO } from '@/lib/measure/exact';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 
-import type { FieldError } from '@/lib/forms/read-form';
 import type { RoomInput, MeasuredOpening } from './fields';
 import { heightAt, wallsOf, type Wall } from './room';
 

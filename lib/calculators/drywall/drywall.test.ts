@@ -1,8 +1,8 @@
+import { restoreForm } from '@/lib/forms/stored';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { drywall } from '.';
-import { restoreForm } from '@/lib/forms/read-form';
 
 const ROOM = { length: 12, width: 10, height: 8 };
 const take = (fields) => calculate('drywall', fields);

@@ -1,15 +1,9 @@
+import { fillForm, withChanges } from '@/lib/forms/form';
+import { removeItem } from '@/lib/forms/list-edits';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
-import { fillForm, withChanges } from '@/lib/forms/form';
-import {
-  centredPosition,
-  duplicateWall,
-  measureCounted,
-  OPENING_PRESETS,
-  removeWall,
-  roomToWalls,
-} from './edits';
+import { centredPosition, duplicateWall, measureCounted, OPENING_PRESETS, roomToWalls } from './edits';
 
 const filled = (form) => fillForm(drywall.fields, form, INSTALLED_SETTINGS);
 const edited = (form, edit, ...rest) => withChanges(form, edit(filled(form), ...rest));
@@ -33,7 +27,10 @@ it.each([{}, { ceiling: 'yes' }, { ceiling: 'yes', rise: `3' 7"` }, { rise: "4'"
 );
 
 it('removing a wall takes its openings, and keeps the others on their walls', () => {
-  expect(places(edited(WALLS, removeWall, 1))).toEqual(['1 on 1', '3 on 2']);
+  expect(places(edited(WALLS, (form) => removeItem(drywall.fields, form, 'walls', 1).changes))).toEqual([
+    '1 on 1',
+    '3 on 2',
+  ]);
 });
 
 it('duplicating a wall copies its openings', () => {

@@ -1,11 +1,12 @@
 import type Fraction from 'fraction.js';
 
+import type { Form, KeyedField } from '@/lib/forms/fields';
+import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
+import { duplicateItem } from '@/lib/forms/list-edits';
+import { readKeyed } from '@/lib/forms/read-field';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 import { withSuffix } from '@/lib/projects/text';
 
-import type { Form, KeyedField } from '@/lib/forms/fields';
-import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
-import { readKeyed } from '@/lib/forms/read-field';
 import { DRYWALL_FIELDS, MAX_OPENINGS } from './fields';
 import { wallName } from './room';
 
@@ -46,31 +47,25 @@ export function roomToWalls(form: Form): Changes {
 /** Counted from 0. */
 export const wallOf = (opening: Form): number => (valueAt(opening, 'wall', OPENING.wall)?.valueOf() ?? 0) - 1;
 
-const onWall = (opening: Form, at: number): Form => ({ ...opening, wall: String(at + 1) });
+/** The height of the most walls, and the greatest of those that tie, so that a knee wall is not taken for the room's. */
+export function usualHeight(form: Form): string {
+  const heights = itemsAt(form, 'walls').flatMap((wall) => valueAt(wall, 'height', WALL.height) ?? []);
+  const wallsAt = (height: Fraction) => heights.filter((other) => other.equals(height)).length;
+  const [usual] = [...heights].sort((a, b) => wallsAt(b) - wallsAt(a) || b.compare(a));
+  return usual ? formatExactLength(usual) : textAt(form, 'height');
+}
 
 export function addWall(form: Form): Changes {
   const walls = itemsAt(form, 'walls');
   return { walls: [...walls, { height: textAt(walls.at(-1) ?? form, 'height') }] };
 }
 
-/** The copy goes last, with the same openings, so that no wall changes its number. */
 export function duplicateWall(form: Form, at: number): Changes {
-  const [walls, openings] = [itemsAt(form, 'walls'), itemsAt(form, 'openings')];
   const name = textAt(form, `walls.${at}.name`).trim();
-  const copy = { ...walls[at], name: name && withSuffix(name, 'copy', WALL.name.maxLength) };
-  const copied = openings
-    .filter((opening) => wallOf(opening) === at)
-    .map((opening) => onWall(opening, walls.length));
-  return { walls: [...walls, copy], openings: [...openings, ...copied] };
+  return duplicateItem(DRYWALL_FIELDS, form, 'walls', at, {
+    name: name && withSuffix(name, 'copy', WALL.name.maxLength),
+  });
 }
-
-/** Its openings go with it, and the others stay on their own walls. */
-export const removeWall = (form: Form, at: number): Changes => ({
-  walls: itemsAt(form, 'walls').filter((_, other) => other !== at),
-  openings: itemsAt(form, 'openings')
-    .filter((opening) => wallOf(opening) !== at)
-    .map((opening) => (wallOf(opening) > at ? onWall(opening, wallOf(opening) - 1) : opening)),
-});
 
 const preset = (label: string, kind: string, width: string, height: string, sill = '0"') => ({
   label,

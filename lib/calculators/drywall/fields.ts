@@ -1,6 +1,8 @@
-import { AREA, inMode, WASTE, type Form, type Option, type Values } from '@/lib/forms/fields';
-import { itemsAt, textAt } from '@/lib/forms/form';
+import { WASTE } from '@/lib/calculation/materials';
 import { OPENING_FIELDS, ROOM_FIELDS, ROOM_MODES } from '@/lib/calculation/wall-area';
+import { AREA, inMode, type Form, type Option, type Values } from '@/lib/forms/fields';
+import { itemsAt, textAt } from '@/lib/forms/form';
+
 import { BOARD_TYPES, SHEETS, type BoardType } from './boards';
 
 const MAX_WALLS = 40;
@@ -100,7 +102,16 @@ const MEASURED_OPENING_FIELDS = {
   kind: { kind: 'choice', label: 'Kind', options: optionsOf(OPENING_KINDS) },
   width: { kind: 'length', label: 'Width', bare: 'ft', usual: [8, 20 * 12] },
   height: { kind: 'length', label: 'Height', bare: 'ft', usual: [8, 20 * 12] },
-  wall: { kind: 'count', label: 'Wall', min: 1, max: MAX_WALLS, initial: '1', stepper: true, when: isDrawn },
+  wall: {
+    kind: 'count',
+    label: 'Wall',
+    min: 1,
+    max: MAX_WALLS,
+    initial: '1',
+    stepper: true,
+    itemOf: 'walls',
+    when: isDrawn,
+  },
   position: { kind: 'length', label: 'From left', bare: 'ft', offset: true, optional: true, when: isDrawn },
   sill: { kind: 'length', label: 'Sill height', bare: 'ft', offset: true, initial: '0"', when: isDrawn },
 } as const;
@@ -126,6 +137,7 @@ const EXTRA_FIELDS = {
 
 const BOARD = { kind: 'choice', fold: FOLD.board, carry: true } as const;
 const SPARE = { kind: 'count', initial: '0', stepper: true, fold: FOLD.board, quiet: true } as const;
+const FOR_THE_PLAN = { kind: 'count', initial: '0', hidden: true, quiet: true, oneResult: true } as const;
 const RATE = { fold: FOLD.rates, remember: true, quiet: true } as const;
 
 const screwsPerSheet = (label: string, initial: string, when: When) =>
@@ -259,6 +271,8 @@ export const DRYWALL_FIELDS = {
   },
   extraSheets: { ...SPARE, label: 'Extra sheets' },
   extraCeilingSheets: { ...SPARE, label: 'Extra ceiling sheets', when: hasCeilingBoard },
+  planSheets: { ...FOR_THE_PLAN, label: 'Sheets added for the plan' },
+  planCeilingSheets: { ...FOR_THE_PLAN, label: 'Ceiling sheets added for the plan', when: hasCeilingBoard },
 
   rise: {
     ...HEIGHT,

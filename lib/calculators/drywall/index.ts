@@ -1,17 +1,21 @@
+import type { MaterialLine, Row } from '@/lib/calculation/calculation';
+import { defineCalculator } from '@/lib/calculation/definition';
+import { formatArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
+import type { Form } from '@/lib/forms/fields';
 import { roundUp, sum, toRatio } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import type { MaterialLine, Row } from '@/lib/calculation/calculation';
-import { defineCalculator, type Preset } from '@/lib/calculation/definition';
-import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
-import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { boardId, boardName, sheetArea } from './boards';
 import { checkRoom } from './check-room';
 import { codeNotes } from './code-notes';
+import { usualHeight } from './edits';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
-import { wideBoardSavesSeam } from './wide-board';
+import { planRoom } from './plan';
+import { planDrawings } from './plan/scenes';
+import { PRESETS } from './presets';
 import { boardWeight, suppliesFor } from './supplies';
 import { measureRoom, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
+import { wideBoardSavesSeam } from './wide-board';
 
 const SHEET = { one: 'sheet', many: 'sheets' };
 
@@ -21,21 +25,8 @@ const DEDUCTED = {
   none: 'Openings, not deducted',
 };
 
-const preset = (label: string, length: string, width: string, changes: Preset['changes']): Preset => ({
-  label,
-  when: ({ mode }) => mode === 'room',
-  changes: { length, width, ceiling: 'yes', use: 'living', ...changes },
-});
-
-const PRESETS = [
-  preset('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
-  preset('Bath', "8'", "5'", { doors: '1', windows: '0' }),
-  preset('Closet', "6'", "2'", { doors: '1', windows: '0' }),
-  preset('Garage', "22'", "22'", { doors: '1', windows: '0', use: 'garage' }),
-];
-
 function sentenceFor(room: RoomInput, areas: Areas, lines: BoardLine[]): string {
-  const extra = room.extraSheets + room.extraCeilingSheets;
+  const extra = lines.reduce((total, line) => total + line.extra, 0);
   const allowance = `${room.waste}% waste${extra ? ` and ${formatCount(extra, 'extra sheet')}` : ''}`;
   const [first] = lines;
   if (!first) return 'There is nothing left to cover.';
@@ -83,11 +74,11 @@ const boardMaterial = ({ board, amount }: BoardLine): MaterialLine => ({
 
 export const drywall = defineCalculator({
   version: 1,
+  labels: ROOM_LABELS,
   fields: DRYWALL_FIELDS,
   presets: PRESETS,
-  // Walls are cleared for the next room, and its first wall starts at the room's height.
-  onCalculate: (form): Changes =>
-    form.mode === 'walls' && itemsAt(form, 'walls').length ? { height: textAt(form, 'walls.0.height') } : {},
+  carryOver: (form): Form => (form.mode === 'walls' ? { height: usualHeight(form) } : {}),
+  drawings: { plan: (room) => planDrawings(planRoom(room)) },
   compute(room) {
     const errors = checkRoom(room);
     if (errors.length) return { errors };

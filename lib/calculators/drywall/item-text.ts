@@ -1,8 +1,8 @@
-import { formatCount } from '@/lib/measure/format';
-
 import type { Fields, Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
+import { formatCount } from '@/lib/measure/format';
+
 import { wallFormName, wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 

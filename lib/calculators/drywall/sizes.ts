@@ -58,7 +58,8 @@ function jointFeet(room: RoomInput): number {
 export function compareSizes(room: RoomInput): SizeOption[] {
   const areas = measureRoom(room);
   return (Object.keys(SHEETS) as SheetSize[]).map((size) => {
-    const resized = { ...room, sheet: size };
+    const resized =
+      size === room.sheet ? room : { ...room, sheet: size, planSheets: 0, planCeilingSheets: 0 };
     const lines = orderBoard(resized, areas);
     return {
       size,

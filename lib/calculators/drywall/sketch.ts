@@ -1,11 +1,13 @@
-import { INSTALLED_SETTINGS } from '@/lib/settings';
-
+import { viewOfSize, type Scene, type Shape } from '@/lib/drawing/scene';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt } from '@/lib/forms/form';
 import { readForm } from '@/lib/forms/read-form';
+import { INSTALLED_SETTINGS } from '@/lib/settings';
+
 import { wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
-import { surfacesOf, type Opening, type Surface } from './plan/surfaces';
+import { projection, wholeOf } from './plan/projection';
+import { surfacesOf, type Surface } from './plan/surfaces';
 
 function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {
   const form = {
@@ -21,14 +23,37 @@ function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {
   return surfacesOf({ ...input, openings: readable })[0];
 }
 
-/** One wall as far as it has been entered, with the opening being edited set apart. Null until it has a size. */
-export function sketchWall(
-  form: Form,
-  at: number,
-  editing?: Form,
-): { surface: Surface; edited?: Opening } | null {
+const [WIDTH, HEIGHT, MARGIN] = [280, 96, 2];
+
+/** One wall as far as it has been entered, with the opening being edited picked out. Null until it has a size. */
+export function sketchWall(form: Form, at: number, editing?: Form): Scene | null {
   const wall = wallForms(form)[at];
   const others = itemsAt(form, 'openings').filter((opening) => opening !== editing && wallOf(opening) === at);
   const surface = wall && surfaceOf(wall, others);
-  return surface ? { surface, edited: editing && surfaceOf(wall, [editing])?.openings[0] } : null;
+  if (!surface) return null;
+  const edited = (editing && surfaceOf(wall, [editing])?.openings) ?? [];
+
+  const whole = wholeOf(surface);
+  const scale = Math.min((WIDTH - 2 * MARGIN) / whole.x1, (HEIGHT - 2 * MARGIN) / whole.y1);
+  const to = projection(whole, scale, {
+    x: (WIDTH - whole.x1 * scale) / 2,
+    y: (HEIGHT - whole.y1 * scale) / 2,
+  });
+  const shapes: Shape[] = [
+    { kind: 'polygon', points: to.outline(surface), fill: 'ground', stroke: 'soft', weight: 1.5 },
+    ...surface.openings.map((opening): Shape => ({
+      kind: 'rect',
+      bounds: to.bounds(opening),
+      fill: 'hollow',
+      stroke: 'guide',
+    })),
+    ...edited.map((opening): Shape => ({
+      kind: 'rect',
+      bounds: to.bounds(opening),
+      fill: 'accentTint',
+      stroke: 'accent',
+      weight: 2,
+    })),
+  ];
+  return { view: viewOfSize(WIDTH, HEIGHT), shapes, words: '' };
 }

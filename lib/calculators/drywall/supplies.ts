@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import type { MaterialLine, Row } from '@/lib/calculation/calculation';
 import { exact, roundUp, sum, toRatio, ZERO } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import type { MaterialLine, Row } from '@/lib/calculation/calculation';
 import { FLOOR_GAP, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import { wallsOf } from './room';

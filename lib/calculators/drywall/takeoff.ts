@@ -1,8 +1,8 @@
 import type Fraction from 'fraction.js';
 
+import { grossArea, type GrossArea } from '@/lib/calculation/wall-area';
 import { roundUp, squareFeet, sum, withWaste, ZERO } from '@/lib/measure/exact';
 
-import { grossArea, type GrossArea } from '@/lib/calculation/wall-area';
 import { boardId, sheetArea, type Board } from './boards';
 import type { RoomInput } from './fields';
 import { ceilingArea, ceilingOf, faceArea, wallsOf } from './room';
@@ -102,11 +102,15 @@ export function orderBoard(room: RoomInput, areas: Areas): BoardLine[] {
     const amount = withWaste(area, room.waste).div(sheetArea(board.size)).add(extra);
     return { board, place, area, extra, amount, sheets: roundUp(amount) };
   };
+  const [wallExtra, ceilingExtra] = [
+    room.extraSheets + room.planSheets,
+    room.extraCeilingSheets + room.planCeilingSheets,
+  ];
   return boardId(walls.board) === boardId(ceiling.board)
-    ? [line(walls.board, null, onWalls.add(onCeiling), room.extraSheets + room.extraCeilingSheets)]
+    ? [line(walls.board, null, onWalls.add(onCeiling), wallExtra + ceilingExtra)]
     : [
-        line(walls.board, 'walls', onWalls, room.extraSheets),
-        line(ceiling.board, 'ceiling', onCeiling, room.extraCeilingSheets),
+        line(walls.board, 'walls', onWalls, wallExtra),
+        line(ceiling.board, 'ceiling', onCeiling, ceilingExtra),
       ];
 }
 

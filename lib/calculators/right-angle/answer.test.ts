@@ -1,10 +1,10 @@
+import { fillForm, withChanges } from '@/lib/forms/form';
+import { restoreForm } from '@/lib/forms/stored';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '.';
 import { copyText } from '../describe';
-import { fillForm, withChanges } from '@/lib/forms/form';
-import { restoreForm } from '@/lib/forms/read-form';
 import { nextReading } from './run';
 
 const solve = (fields, settings) => calculate('right-angle', fields, settings);

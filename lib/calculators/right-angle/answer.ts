@@ -1,7 +1,7 @@
-import { formatCount, formatLength } from '@/lib/measure/format';
-
-import type { Calculation, Row, Section } from '@/lib/calculation/calculation';
+import type { Row, Section } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
+import { formatLength } from '@/lib/measure/format';
+
 import { notesOn, warningsOn } from './advice';
 import { LETTERING, type Check } from './check';
 import type { Layout } from './layout';
@@ -17,10 +17,8 @@ import {
   pullingSteps,
   readingWords,
   VERDICT_WORDS,
+  verdictAfter,
 } from './wording';
-
-const CHECK = 'Check';
-const READINGS = 'Readings';
 
 export function tripleRows({ triples: { largest, nearest } }: Layout): Row[] {
   const rows = largest ? [{ label: 'Largest 3-4-5', value: tripleName(largest) }] : [];
@@ -58,8 +56,8 @@ function sectionsOf(layout: Layout): Section[] {
     ...(smaller ? [{ label: 'Smaller', value: smaller }] : []),
   ];
   return [
-    { title: CHECK, rows: verdictRows ?? [] },
-    { title: READINGS, rows: readings },
+    { title: 'Check', rows: verdictRows ?? [] },
+    { title: 'Readings', rows: readings },
     {
       title: '3-4-5',
       rows: [...(check || mode === 'side' ? tripleRows(layout) : []), ...(check ? [] : howTo)],
@@ -87,16 +85,10 @@ export function answerFor(layout: Layout): Answer {
   return {
     gold: { label, text, quantity: length.valueOf() },
     sentence: sentenceOf(layout, text),
+    verdict: layout.check ? verdictAfter(VERDICT_WORDS[layout.check.verdict], layout.run.length) : undefined,
     figures: figuresOf(layout),
     sections: sectionsOf(layout),
     warnings: warningsOn(layout),
     notes: notesOn(layout),
   };
-}
-
-/** "Square after 3 readings", from a stored result. Empty for one that checked no layout. */
-export function storedVerdict({ results }: Calculation): string {
-  const rowsOf = (title: string) => results.sections.find((section) => section.title === title)?.rows ?? [];
-  const [verdict] = rowsOf(CHECK);
-  return verdict ? `${verdict.value} after ${formatCount(rowsOf(READINGS).length || 1, 'reading')}` : '';
 }

@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
 
+import type { Point } from '@/lib/drawing/scene';
 import { exact, fromFloat, ZERO } from '@/lib/measure/exact';
 import { roundLength, type Precision } from '@/lib/measure/format';
 
 import type { Held, Mode, Reading } from './fields';
-import { degrees, surveyParallelogram, surveyQuadrilateral, triangulate, type Point } from './geometry';
+import { degrees, surveyParallelogram, surveyQuadrilateral, triangulate } from './geometry';
 
 export type Stake = 'A' | 'B' | 'C' | 'D';
 export type Line = 'AB' | 'AD' | 'DC' | 'BC' | 'AC' | 'BD';

@@ -1,5 +1,7 @@
 import type Fraction from 'fraction.js';
 
+import type { WantedLabel } from '@/lib/drawing/labels';
+import type { Point } from '@/lib/drawing/scene';
 import { formatExactLength, formatLength } from '@/lib/measure/format';
 
 import { LETTERING, type Line, type Move } from './check';
@@ -15,8 +17,6 @@ import {
   type Corners,
   type Figure,
 } from './figure';
-import type { Point } from './geometry';
-import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Layout } from './layout';
 import { marksOf } from './triples';
 import { amount, anglesOf, formatAngle } from './wording';
@@ -34,7 +34,7 @@ const MOVE_LINE = 26;
 const LONGEST_LENGTH = `999' 11 15/16"`.length;
 
 /** `enlarged`: the error is drawn larger than it is, as it is for all but a gross one. */
-export type Drawing = Figure & { enlarged: boolean };
+export type LayoutFigure = Figure & { enlarged: boolean };
 
 type Part = Partial<Pick<Figure, 'lines' | 'homes' | 'marks' | 'arrows'>> & { labels: WantedLabel[] };
 
@@ -61,17 +61,17 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
   const measured = (line: Line, spot: WantedLabel['spot'], turned = false): WantedLabel[] => {
     const length = reading(line);
     return length
-      ? [{ text: `${turned ? '' : `${line} `}${dimension(length)}`, tone: 'reading', turned, spot }]
+      ? [{ text: `${turned ? '' : `${line} `}${dimension(length)}`, tone: 'accent', turned, spot }]
       : [];
   };
 
   const labels: WantedLabel[] = [
     {
       text: `${sideText(letters.base)}${mode === 'side' ? '' : ' held'}`,
-      tone: 'plain',
+      tone: 'ink',
       spot: shifted(between(now.A, now.end), 0, 18),
     },
-    { text: sideText(letters.side), tone: 'plain', turned: true, spot: beside(-away, now.A, now.overA) },
+    { text: sideText(letters.side), tone: 'ink', turned: true, spot: beside(-away, now.A, now.overA) },
   ];
   if (mode === 'rectangle') {
     const top = Math.min(now.overA.y, now.overEnd.y, square.overA.y);
@@ -93,10 +93,10 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
   const length = reading('BD') ?? (mode === 'side' ? layout.diagonal : null);
   labels.push({
     text: `BD ${length ? dimension(length) : formatLength(layout.diagonal, precision)}`,
-    tone: 'reading',
+    tone: 'accent',
     spot: (width) => shifted(between(now.end, now.overA, 0.6), away * (width / 2 + 8), -12),
   });
-  const angle = (text: string, at: Point): WantedLabel => ({ text, tone: 'quiet', spot: at });
+  const angle = (text: string, at: Point): WantedLabel => ({ text, tone: 'soft', spot: at });
   if (mode === 'side') {
     const { B, D } = anglesOf(layout);
     labels.push(angle(B, shifted(now.end, 14, -27)), angle(D, shifted(now.overA, 44, -4)));
@@ -118,7 +118,7 @@ function tripleMarks(layout: Layout, now: Corners): Part {
   const onBase = mark(LETTERING[held].base, now.end);
   const onSide = mark(LETTERING[held].side, now.overA);
   const away = awayFromA(held);
-  const label = (text: string, spot: WantedLabel['spot']): WantedLabel => ({ text, tone: 'marks', spot });
+  const label = (text: string, spot: WantedLabel['spot']): WantedLabel => ({ text, tone: 'good', spot });
   return {
     lines: [{ from: onBase.at, to: onSide.at, stroke: 'marks' }],
     marks: [onBase, onSide],
@@ -135,7 +135,7 @@ function tripleMarks(layout: Layout, now: Corners): Part {
 
 const moveLabel = (text: string, at: Point): WantedLabel => ({
   text,
-  tone: 'move',
+  tone: 'warning',
   size: MOVE_SIZE,
   spot: at,
 });
@@ -186,14 +186,14 @@ function batterBoard({ batter, check, held }: Layout, square: Corners, now: Corn
       moveLabel(amount(check.batterMove), shifted(between(string, home), 0, -34)),
       {
         text: 'Batter board',
-        tone: 'quiet',
+        tone: 'soft',
         spot: (width) => shifted(inner, away * (width / 2 + 4), 0),
       },
     ],
   };
 }
 
-export function drawLayout(layout: Layout): Drawing {
+export function drawLayout(layout: Layout): LayoutFigure {
   const { mode, held, check } = layout;
   const letters = LETTERING[held];
   const away = awayFromA(held);

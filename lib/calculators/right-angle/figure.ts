@@ -1,7 +1,8 @@
+import { boundsOf, placeLabels, type Label, type WantedLabel } from '@/lib/drawing/labels';
+import type { Bounds, Point } from '@/lib/drawing/scene';
+
 import { LETTERING, type Line, type Stake } from './check';
 import type { Held, Mode } from './fields';
-import type { Point } from './geometry';
-import { boundsOf, placeLabels, type Bounds, type Label, type WantedLabel } from '@/lib/drawing/labels';
 
 export const STAKE_RADIUS = 12;
 // Any wider, and text would shrink below 12 px on a 320 px phone.
@@ -101,7 +102,7 @@ export function sketch(mode: Mode, held: Held, asked?: Line): Figure {
   const corners = squareCorners(held, 190, 64);
   const { A, end, overA, overEnd } = corners;
   const { lines, stakes } = sidesAndStakes(mode, held, corners);
-  const named = (text: string, at: Point): WantedLabel => ({ text, tone: 'reading', spot: at });
+  const named = (text: string, at: Point): WantedLabel => ({ text, tone: 'accent', spot: at });
   const names =
     mode === 'rectangle'
       ? [named('AC', between(A, overEnd, 0.72)), named('BD', between(end, overA, 0.72))]

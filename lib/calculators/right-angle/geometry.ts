@@ -1,8 +1,7 @@
-/**
- * Where the stakes stand, in inches. The held side runs from A at (0, 0) to (base, 0), and the
- * layout lies on the positive side of it. A square layout has its free stakes at (0, side) and (base, side).
- */
-export type Point = { x: number; y: number };
+import type { Point } from '@/lib/drawing/scene';
+
+// Points are in inches. The held side runs from A at (0, 0) to (base, 0), and the layout lies on the
+// positive side of it. A square layout has its free stakes at (0, side) and (base, side).
 
 /** `overA` is the free stake joined to A; `overEnd` is the one joined to the held side's other end. */
 export type FreeStakes = { overA: Point; overEnd: Point };

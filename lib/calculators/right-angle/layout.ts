@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import type { FieldError } from '@/lib/forms/read-form';
 import { exact, hypotenuse, squareRoot } from '@/lib/measure/exact';
 import { formatExactLength, type Precision } from '@/lib/measure/format';
 
-import type { FieldError } from '@/lib/forms/read-form';
 import { checkReading, sidesOf, toleranceFor, type Check, type Target } from './check';
 import type { RightAngleInput } from './fields';
 import { findTriples, type Triples } from './triples';

@@ -1,6 +1,7 @@
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
+
 import { FIELDS, MAX_READINGS, READING_FIELDS } from './fields';
 import type { Layout } from './layout';
 

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { formatExactLength, formatLength } from '@/lib/measure/format';
+import { formatCount, formatExactLength, formatLength } from '@/lib/measure/format';
 
 import { LETTERING, type Check, type Move, type TapedLine, type Verdict } from './check';
 import type { Held, Mode } from './fields';
@@ -14,6 +14,10 @@ export const VERDICT_WORDS: Record<Verdict, string> = {
   out: 'Out of square',
   conflict: "Readings don't agree",
 };
+
+/** "Square after 3 readings". */
+export const verdictAfter = (verdict: string, readings: number): string =>
+  `${verdict} after ${formatCount(readings, 'reading')}`;
 
 /** An error or a move without its sign, which the words or the arrow carry. */
 export const amount = (inches: Fraction): string => formatExactLength(inches.abs());

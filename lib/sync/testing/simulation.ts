@@ -1,8 +1,7 @@
+import fc from 'fast-check';
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
-
-import fc from 'fast-check';
 
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { portable, toWire } from '@/lib/records/record';

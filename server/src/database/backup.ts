@@ -1,7 +1,6 @@
+import Sqlite from 'better-sqlite3';
 import { randomUUID } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
-
-import Sqlite from 'better-sqlite3';
 
 import { openSqlite, sqliteFile } from './open';
 import type { Database } from './schema';

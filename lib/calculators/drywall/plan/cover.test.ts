@@ -8,16 +8,16 @@ import { anyRoom, formOf, jobFrom } from './testing/rooms';
 
 const coverOf = (form) => coverPlan(jobFrom(form), planRoom(jobFrom(form)));
 
-it('offers the waste or the sheets that cover a wall hung solid', () => {
-  // Four whole sheets, where 128 less 42 sq ft orders three until the waste passes 11.6%.
+it('offers the sheets that cover a wall hung solid', () => {
+  // Four whole sheets, where 128 less 42 sq ft orders three.
   const cover = coverOf({
     mode: 'walls',
     sheet: '4x8',
     walls: [{ length: '8' }, { length: '8' }],
     doors: '2',
   });
-  expect(cover).toMatchObject({ planned: 4, shortages: [{ sheets: 1 }], waste: 12, unplaced: 2 });
-  expect(cover.topUp).toEqual({ extraSheets: '1' });
+  expect(cover).toMatchObject({ planned: 4, shortages: [{ sheets: 1 }], unplaced: 2 });
+  expect(cover.topUp).toEqual({ planSheets: '1', planCeilingSheets: '0' });
 });
 
 it('allows for extra areas, which no drawing shows', () => {
@@ -25,16 +25,14 @@ it('allows for extra areas, which no drawing shows', () => {
   expect(cover).toMatchObject({ planned: 2, undrawn: 2, spare: 1, shortages: [] });
 });
 
-it('ends every shortage with either offer, and with no less waste', () => {
+it('ends every shortage with the sheets that it offers', () => {
   fc.assert(
     fc.property(anyRoom, (room) => {
       const form = { ...formOf(room), waste: '0' };
       const plan = planRoom(jobFrom(form));
       const after = (changes) => coverPlan(jobFrom(withChanges(form, changes)), plan).shortages;
-      const { topUp, waste } = coverPlan(jobFrom(form), plan);
+      const { topUp } = coverPlan(jobFrom(form), plan);
       expect(after(topUp)).toEqual([]);
-      if (waste !== null) expect(after({ waste: String(waste) })).toEqual([]);
-      if (waste !== 0) expect(after({ waste: String((waste ?? 31) - 1) })).not.toEqual([]);
     }),
     { seed: 5, numRuns: 40 },
   );

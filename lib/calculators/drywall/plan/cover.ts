@@ -1,8 +1,7 @@
+import type { Changes } from '@/lib/forms/form';
 import { roundUp, sum } from '@/lib/measure/exact';
-import { MAX_WASTE } from '@/lib/settings';
 
 import type { Plan } from '.';
-import type { Changes } from '@/lib/forms/form';
 import { boardId, sheetArea, type Board } from '../boards';
 import type { RoomInput } from '../fields';
 import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from '../takeoff';
@@ -17,8 +16,6 @@ export type Cover = {
   spare: number;
   /** One board's spare sheets don't make up for another's shortage. */
   shortages: Shortage[];
-  /** The least waste that ends every shortage, or null when the most allowed does not. */
-  waste: number | null;
   /** Adds just the missing sheets. */
   topUp: Changes;
   /** Openings with no position, whose walls are hung solid. */
@@ -46,14 +43,12 @@ export function coverPlan(room: RoomInput, plan: Plan): Cover {
     .filter((line) => line.needed > line.sheets)
     .map(({ board, place, sheets, needed: own }) => ({ board, place, sheets: own - sheets }));
 
-  const covers = (waste: number) =>
-    orderBoard({ ...room, waste }, areas).every(({ sheets }, at) => sheets >= (lines[at]?.needed ?? 0));
-  let waste = room.waste;
-  while (waste <= MAX_WASTE && !covers(waste)) waste++;
-
-  const topUp: Changes = {};
+  const topUp: Changes = {
+    planSheets: String(room.planSheets),
+    planCeilingSheets: String(room.planCeilingSheets),
+  };
   for (const { place, sheets } of shortages) {
-    const field = place === 'ceiling' ? 'extraCeilingSheets' : 'extraSheets';
+    const field = place === 'ceiling' ? 'planCeilingSheets' : 'planSheets';
     topUp[field] = String(room[field] + sheets);
   }
   return {
@@ -61,7 +56,6 @@ export function coverPlan(room: RoomInput, plan: Plan): Cover {
     undrawn: needed - plan.sheets.length,
     spare: Math.max(0, totalSheets(lines) - needed),
     shortages,
-    waste: waste <= MAX_WASTE ? waste : null,
     topUp,
     unplaced: room.doors + room.windows + room.openings.filter(({ position }) => !position).length,
   };

@@ -70,17 +70,20 @@ function markedJoints({ joints }: Arrangement) {
 const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
   a.run.layer - b.run.layer || b.run.y0 - a.run.y0 || a.x0 - b.x0;
 
-export function planRoom(job: RoomInput): Plan {
+export const planRoom = (room: RoomInput): Plan => planSurfaces(surfacesOf(room));
+
+/** Plans the surfaces in the order given. Offcuts pass between all that take the same board, whatever their room. */
+export function planSurfaces(all: readonly Surface[]): Plan {
   const tooLarge: Plan['tooLarge'] = [];
-  let room = MAX_PLAN_SHEETS;
-  const surfaces = surfacesOf(job).filter((surface) => {
+  let sheetsLeft = MAX_PLAN_SHEETS;
+  const surfaces = all.filter((surface) => {
     const sheets = sheetsByArea(surface);
     // A long sliver takes few sheets but many pieces.
     const spans = Math.max(surface.length / sheetLength(surface), heightOf(surface) / sheetWidth(surface));
     const size = Math.max(sheets, spans * surface.layers);
-    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : size > room ? 'plan' : null;
+    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : size > sheetsLeft ? 'plan' : null;
     if (limit) tooLarge.push({ surface, limit });
-    else room -= size;
+    else sheetsLeft -= size;
     return !limit;
   });
 

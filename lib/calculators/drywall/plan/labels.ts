@@ -7,7 +7,7 @@ import { onTape, rakeCuts, sizeOf } from './wording';
 export const LABEL = { size: 12, line: 14, character: 7.2 } as const;
 
 /** Centred on a point of the surface. A turned label reads upward. */
-export type Label = { x: number; y: number; lines: string[]; turned: boolean };
+export type PieceLabel = { x: number; y: number; lines: string[]; turned: boolean };
 
 export const labelWidth = (lines: readonly string[]): number =>
   Math.max(
@@ -19,7 +19,11 @@ export const labelWidth = (lines: readonly string[]): number =>
 const areaOf = ({ x0, x1, y0, y1 }: Rectangle) => (x1 - x0) * (y1 - y0);
 
 /** The first wording that fits some box, level if it can be and else turned. `scale` is points to a sixteenth. */
-export function fitLabel(boxes: readonly Rectangle[], wordings: string[][], scale: number): Label | null {
+export function fitLabel(
+  boxes: readonly Rectangle[],
+  wordings: string[][],
+  scale: number,
+): PieceLabel | null {
   for (const turned of [false, true]) {
     for (const lines of wordings) {
       const [wide, high] = [labelWidth(lines) + 4, lines.length * LABEL.line];
@@ -66,7 +70,7 @@ function clearBoxes(piece: Piece): Rectangle[] {
 }
 
 /** As much of a piece's letter and size as fits on it. A strip too thin for that is labelled just outside. */
-export function labelPiece(piece: Piece, scale: number): Label & { outside: boolean } {
+export function labelPiece(piece: Piece, scale: number): PieceLabel & { outside: boolean } {
   const { letter, x0, x1, y0, y1 } = piece;
   const [length, height] = [onTape(x1 - x0), onTape(y1 - y0)];
   const [inFull, inShort] = [`${letter} ${sizeOf(piece)}`, `${letter} ${length}`];

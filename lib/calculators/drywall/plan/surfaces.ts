@@ -19,6 +19,8 @@ export type Opening = Rectangle & { kind: MeasuredOpening['kind'] };
 
 /** One flat face, as the hanger looks at it. Framing always runs up it, and sheets along it. */
 export type Surface = Pick<Covering, 'board' | 'layers'> & {
+  /** The id of the room that it is in, so that one plan can cover several rooms. */
+  roomId: string;
   name: string;
   kind: 'wall' | 'ceiling' | 'slope';
   length: number;
@@ -67,12 +69,13 @@ const turnedRound = (surface: Surface, name: string): Surface => ({
   })),
 });
 
-function ceilingSurfaces(room: RoomInput): Surface[] {
+function ceilingSurfaces(room: RoomInput, roomId: string): Surface[] {
   const ceiling = ceilingOf(room);
   if (!ceiling) return [];
   const { length, width, rise } = ceiling;
   const plane = (name: string, kind: Surface['kind'], along: Fraction, across: Fraction, area: Fraction) => ({
     ...framed(coveringsOf(room).ceiling),
+    roomId,
     name,
     kind,
     length: toSixteenths(along),
@@ -100,7 +103,7 @@ function placed({ kind, position, width, sill, height }: MeasuredOpening): Openi
 }
 
 /** In hanging order: the ceiling first. */
-export function surfacesOf(room: RoomInput): Surface[] {
+export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
   const walls = wallsOf(room).flatMap((wall, at) => {
     const [left, middle, right] = [
       toSixteenths(wall.left),
@@ -109,6 +112,7 @@ export function surfacesOf(room: RoomInput): Surface[] {
     ];
     const front: Surface = {
       ...framed(coveringsOf(room).walls),
+      roomId,
       name: wall.name,
       kind: 'wall',
       length: toSixteenths(wall.length),
@@ -121,7 +125,7 @@ export function surfacesOf(room: RoomInput): Surface[] {
     };
     return wall.faces === 2 ? [front, turnedRound(front, `${wall.name}, back`)] : [front];
   });
-  return [...ceilingSurfaces(room), ...walls].filter(
+  return [...ceilingSurfaces(room, roomId), ...walls].filter(
     (surface) => surface.length > 0 && heightOf(surface) > 0,
   );
 }

@@ -84,9 +84,9 @@ export function surfaceText({ kind, length, left, right, peak, bay, reversed }: 
   return `${inFeet(length)} × ${inFeet(left)}${top}, seen ${view}. ${framing} (dashed) are ${onTape(bay)} on center from the ${reversed ? 'right' : 'left'} end.`;
 }
 
-export function markText({ x, y0, y1, fault }: MarkedJoint, pieces: readonly Piece[]): string {
+export function markText({ layer, x, y0, y1, fault }: MarkedJoint, pieces: readonly Piece[]): string {
   const sides = pieces.filter(
-    (piece) => (piece.x1 === x || piece.x0 === x) && piece.y0 < y1 && piece.y1 > y0,
+    (piece) => piece.layer === layer && (piece.x1 === x || piece.x0 === x) && piece.y0 < y1 && piece.y1 > y0,
   );
   const joint = `The joint between ${sides.map(({ letter }) => letter).join(' and ')}`;
   return fault === 'corner'

@@ -165,7 +165,8 @@ function* sheetFaults({ number, board, pieces }, faceOf) {
 /** Everything that is wrong with a plan for this room. */
 export function planFaults(room, { surfacePlans, sheets }) {
   const faces = facesOf(room);
-  if (faces.length !== surfacePlans.length) return [`${surfacePlans.length} plans for ${faces.length} surfaces`];
+  if (faces.length !== surfacePlans.length)
+    return [`${surfacePlans.length} plans for ${faces.length} surfaces`];
   const faceOf = new Map();
   const faults = faces.flatMap((face, at) => {
     const { pieces, marked } = surfacePlans[at];

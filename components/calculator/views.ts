@@ -1,0 +1,25 @@
+import type { ComponentType } from 'react';
+
+import type { Calculation } from '@/lib/calculation/calculation';
+
+export type ResultViewProps = {
+  calculation: Calculation;
+  /** The inputs have changed since, so `applyResultChoice` does nothing and its controls should be disabled. */
+  stale: boolean;
+};
+
+/** What a calculator adds to the shared screen. Each part reaches the form through form-context. */
+export type DeepViews = {
+  /** At the head of the input card. */
+  AboveInputs?: ComponentType;
+  /** In place of a top-level field's own control, by the field's name. */
+  editors?: Record<string, ComponentType>;
+  /** Under the gold quantity, in place of the sentence and the three figures. `Summary` draws those. */
+  UnderGold?: ComponentType<ResultViewProps>;
+  /** After the result card. */
+  Details?: ComponentType<ResultViewProps>;
+  /** After the details, and across both columns on a tablet. */
+  Wide?: ComponentType<ResultViewProps>;
+  /** The views above show what the result's sections hold, so the result card does not list them. */
+  drawsSections?: boolean;
+};

@@ -1,0 +1,41 @@
+import { useEffect } from 'react';
+import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+
+import { attempt } from '@/stores/app/failures';
+import { acceptTap, holdShield, SHIELD_REACH, useTapShield, type Cover } from '@/stores/app/tap-shield';
+
+/** Every press goes through here: a double tap counts once, and a handler that throws is shown and reported. */
+export function handleTap(
+  event: GestureResponderEvent | undefined,
+  cover: Cover,
+  onTap: () => unknown,
+): void {
+  const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
+  if (acceptTap(x || y ? { x, y } : null, cover)) void attempt(onTap);
+}
+
+/** Spread into a view whose clicks, in a browser, must not take the focus from a text input. */
+export const keepFocus =
+  Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
+
+/** Absorbs the second of a double tap. Every screen, sheet and dialog has one on top. */
+export function TapShield() {
+  const spot = useTapShield((shield) => shield.spot);
+  useEffect(() => {
+    if (spot) holdShield();
+  }, [spot]);
+  if (!spot) return null;
+  return (
+    <View
+      aria-hidden
+      collapsable={false}
+      testID="tap-shield"
+      {...keepFocus}
+      style={[styles.shield, { left: spot.x - SHIELD_REACH, top: spot.y - SHIELD_REACH }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  shield: { position: 'absolute', width: 2 * SHIELD_REACH, height: 2 * SHIELD_REACH, userSelect: 'none' },
+});

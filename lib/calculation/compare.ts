@@ -1,0 +1,29 @@
+import type { Form } from '@/lib/forms/fields';
+import { readForm } from '@/lib/forms/read-form';
+import { sameData } from '@/lib/same-data';
+import type { CalculationSettings } from '@/lib/settings';
+
+import type { Calculation } from './calculation';
+import type { Calculator } from './definition';
+
+/** Whether a form, read under these settings, holds the inputs that the calculation was made from. */
+export function hasInputsOf(
+  calculator: Calculator,
+  calculation: Calculation,
+  form: Form,
+  settings: CalculationSettings,
+): boolean {
+  const inputs = JSON.stringify(readForm(calculator.fields, form, settings).stored);
+  if (inputs === JSON.stringify(calculation.inputs)) return true;
+  // A record from another version may hold other fields, so it is read again through today's.
+  const again = readForm(calculator.fields, calculator.formOf(calculation), calculation.settings);
+  return inputs === JSON.stringify(again.stored);
+}
+
+/** Whether two calculations have the same inputs, and show and order the same. */
+export const sameCalculation = (calculator: Calculator, one: Calculation, other: Calculation): boolean =>
+  one === other ||
+  (one.type === other.type &&
+    one.primaryQty === other.primaryQty &&
+    sameData(calculator.resultsOf(one), calculator.resultsOf(other)) &&
+    hasInputsOf(calculator, one, calculator.formOf(other), other.settings));

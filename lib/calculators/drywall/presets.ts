@@ -1,0 +1,35 @@
+import type { Preset } from '@/lib/calculation/definition';
+import type { Form } from '@/lib/forms/fields';
+
+/** What holds for a whole house. All else belongs to one room, and a preset starts it afresh. */
+const HOUSE_FIELDS = [
+  'height',
+  'sheet',
+  'waste',
+  'framing',
+  'ceilingFraming',
+  'deduct',
+  'doorArea',
+  'windowArea',
+];
+
+/** Lightweight board is a hanger's habit. Type X and moisture-resistant board are for particular rooms. */
+const houseChoices = (form: Form): Form =>
+  Object.fromEntries(
+    Object.entries(form).filter(
+      ([name, text]) => HOUSE_FIELDS.includes(name) || (name === 'board' && text === 'lightweight'),
+    ),
+  );
+
+const preset = (label: string, length: string, width: string, rest: Form): Preset => ({
+  label,
+  when: ({ mode }) => mode === 'room',
+  form: (before) => ({ ...houseChoices(before), length, width, ceiling: 'yes', ...rest }),
+});
+
+export const PRESETS = [
+  preset('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
+  preset('Bath', "8'", "5'", { doors: '1' }),
+  preset('Closet', "6'", "2'", { doors: '1' }),
+  preset('Garage', "22'", "22'", { doors: '1', use: 'garage' }),
+];

@@ -1,0 +1,58 @@
+import { formatCount } from '@/lib/measure/format';
+import type { CalculationSettings } from '@/lib/settings';
+
+import type { Field, Fields, Form, SingleField } from './fields';
+import { activeFields, initialText, itemsAt, textAt } from './form';
+import { showField } from './read-field';
+
+/** A field's value in words, or nothing for a quiet one that still holds its initial text. */
+export function describeField(field: SingleField, text: string, settings: CalculationSettings): string {
+  const value = showField(field, text);
+  return field.quiet && value === showField(field, initialText(field, settings)) ? '' : value;
+}
+
+/** A filled form, or one of its list items, in words. */
+export function describeForm(
+  fields: Fields,
+  own: Form,
+  settings: CalculationSettings,
+  whole = own,
+): { label: string; value: string }[] {
+  return activeFields(fields, own, whole).flatMap(([name, field]) => {
+    if (field.hidden && field.quiet) return [];
+    if (field.kind === 'list') {
+      return itemsAt(own, name).map((item, at) => ({
+        label: `${field.itemLabel} ${at + 1}`,
+        value: describeForm(field.fields, item, settings, whole)
+          .map(({ label, value }) => `${label} ${value}`)
+          .join(', '),
+      }));
+    }
+    const value = describeField(field, textAt(own, name), settings);
+    return value ? [{ label: field.label, value }] : [];
+  });
+}
+
+function briefField(field: Field, form: Form, name: string): string {
+  if (field.kind === 'list') {
+    const { length } = itemsAt(form, name);
+    return length ? formatCount(length, field.itemLabel.toLowerCase()) : '';
+  }
+  if (field.kind !== 'length' && field.kind !== 'decimal') return '';
+  const value = showField(field, textAt(form, name));
+  return value && field.kind === 'length' && field.brief ? `${field.brief} ${value}` : value;
+}
+
+/** Enough of a form to tell it from the next: 12' × 10' × 8'. */
+export function summariseForm(fields: Fields, form: Form): string {
+  const parts: string[] = [];
+  let afterLength = false;
+  for (const [name, field] of Object.entries(fields)) {
+    const text = field.fold || field.hidden ? '' : briefField(field, form, name);
+    if (!text) continue;
+    const isNextSide = afterLength && field.kind === 'length' && !field.brief;
+    parts.push(isNextSide ? `${parts.pop()} × ${text}` : text);
+    afterLength = field.kind === 'length';
+  }
+  return parts.join(', ');
+}

@@ -1,0 +1,164 @@
+import { create } from 'zustand';
+
+import { sameCalculation } from '@/lib/calculation/compare';
+import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
+import { ExplainedError } from '@/lib/failure';
+import { suggestLabel } from '@/lib/projects/labels';
+import { canReopen, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
+import { openProjects } from '@/lib/projects/search';
+import { NEEDS_UPDATE } from '@/lib/records/errors';
+import { goToCalculator } from '@/stores/app/navigation';
+import { notify } from '@/stores/app/notice';
+import { chooseForSaving, openProject, startVisit, useDestination } from '@/stores/projects/destination';
+import { library, operations } from '@/stores/projects/library';
+import { offerUndo } from '@/stores/projects/undo';
+
+import { newWorkFor } from './new-work';
+import { savedEditsFor } from './saved-edits';
+import type { Worksheet } from './worksheet';
+
+// What is being edited, and how it is saved.
+
+/** A calculator's new work, or with `savedId` an edit of that saved calculation. */
+export type Editing = { item: CatalogueItem; savedId?: string };
+
+export const worksheetFor = ({ item, savedId }: Editing): Worksheet =>
+  savedId ? savedEditsFor(item).worksheetFor(savedId) : newWorkFor(item);
+
+/** Labels typed in the save sheet, kept until they are saved in case it is closed by accident. */
+export const useTypedLabels = create<Partial<Record<string, string>>>(() => ({}));
+
+const labelKey = ({ item, savedId }: Editing) => savedId ?? item.type;
+
+export const typeLabel = (editing: Editing, label: string | undefined): void =>
+  useTypedLabels.setState({ [labelKey(editing)]: label });
+
+export async function openSaved(saved: SavedCalculation): Promise<void> {
+  const item = findCalculator(saved.calculation?.type ?? '');
+  if (!item || !canReopen(saved)) throw new ExplainedError(`${NEEDS_UPDATE} this calculation.`);
+  const edits = savedEditsFor(item);
+  await edits.useEdits.load();
+  edits.worksheetFor(saved.id).dropIfUnchanged();
+  typeLabel({ item, savedId: saved.id }, undefined);
+  startVisit(saved.projectId);
+  goToCalculator(item.type, saved.id);
+}
+
+/** Opens a calculator whose result will be saved to this project. */
+export async function addCalculationTo(projectId: string, item: CatalogueItem): Promise<void> {
+  const work = newWorkFor(item);
+  await work.useDraft.load();
+  work.startFor(projectId);
+  startVisit(projectId);
+  goToCalculator(item.type);
+}
+
+/** Whether the saved calculation holds exactly the result on show. */
+export function isSavedAs(worksheet: Worksheet, saved: SavedCalculation | null): boolean {
+  const { shown } = worksheet.draft();
+  return (
+    !!shown &&
+    !!saved?.calculation &&
+    !worksheet.isOutOfDate() &&
+    sameCalculation(worksheet.calculator, shown, saved.calculation)
+  );
+}
+
+/** What the save sheet opens on. It is read once, so that nothing shifts under a thumb when a sync arrives. */
+export function startSaving(editing: Editing) {
+  const worksheet = worksheetFor(editing);
+  const { shown, savedId } = worksheet.draft();
+  if (!shown || worksheet.isOutOfDate()) return null;
+  const original = savedId ? library.calculation(savedId) : null;
+  return {
+    editing,
+    calculation: shown,
+    original,
+    alreadySaved: isSavedAs(worksheet, original),
+    projects: openProjects(library.projects()),
+  };
+}
+export type Saving = NonNullable<ReturnType<typeof startSaving>>;
+
+export type SaveMode = 'update' | 'new';
+
+/** What the sheet's main button will do. A null `project` is a new one. */
+export type SaveChoice = {
+  label: string;
+  replaces: SavedCalculation | null;
+  project: Project | null;
+  newName: string;
+};
+
+/** `picked` is the user's own choice between Update and Save as new, if they made one. */
+export function saveChoice(
+  { editing, original, alreadySaved, projects }: Saving,
+  picked?: SaveMode,
+  typed = useTypedLabels.getState(),
+  { projectId, newName, cameFrom } = useDestination.getState(),
+): SaveChoice {
+  const typedLabel = typed[labelKey(editing)];
+  // Another label means another room. So do new numbers in new work, which are most often the next room's.
+  const relabelled = typedLabel !== undefined && typedLabel.trim() !== original?.label;
+  const mode = picked ?? ((editing.savedId || alreadySaved) && !relabelled ? 'update' : 'new');
+  const replaces = mode === 'update' ? original : null;
+
+  const last = library.project(projectId ?? original?.projectId ?? '');
+  // An archived project is offered only to someone who came from its own screen.
+  const offered =
+    last?.standing === 'ordinary' && (!last.archived || cameFrom === last.id) ? last : projects[0];
+  const project = newName.trim() ? null : (offered ?? null);
+  return {
+    replaces,
+    project,
+    newName,
+    label: typedLabel ?? replaces?.label ?? suggestLabel(project, editing.item.type),
+  };
+}
+
+const describe = (id: string) => {
+  const saved = library.calculation(id);
+  return {
+    title: saved ? titleOf(saved) : '',
+    projectName: library.project(saved?.projectId ?? '')?.name ?? 'Recovered',
+  };
+};
+
+/** Resolves, once it is stored, to the saved calculation's id. */
+export async function save(
+  { editing, calculation, alreadySaved }: Saving,
+  { replaces, project, newName, label }: SaveChoice,
+  then?: 'next',
+): Promise<string> {
+  const worksheet = worksheetFor(editing);
+  const { form } = worksheet.draft();
+  const to = project ? { projectId: project.id } : { newName };
+  const changesNothing = replaces !== null && alreadySaved && label.trim() === replaces.label;
+
+  if (replaces && !changesNothing) await operations.editCalculation(replaces.id, { label, calculation });
+  const { id, projectId } = replaces ?? (await operations.save(to, label, calculation));
+  typeLabel(editing, undefined);
+  // The sheet can be closed during the write, and what was keyed since is not saved.
+  const untouched = worksheet.draft().form === form;
+  const markUnsaved = untouched ? worksheet.markSaved(id, projectId) : undefined;
+  if (untouched && then === 'next') newWorkFor(editing.item).startNext();
+
+  const { title, projectName } = describe(id);
+  if (replaces && !changesNothing) {
+    const undo = async () => {
+      await operations.editCalculation(id, {
+        label: replaces.label,
+        calculation: replaces.calculation ?? calculation,
+      });
+      markUnsaved?.();
+    };
+    offerUndo(`Updated ${title}`, undo, 'save-done');
+  } else {
+    chooseForSaving(projectId);
+    const message = replaces
+      ? `Already saved as ${title} in ${projectName}`
+      : `Saved ${title} to ${projectName}`;
+    notify({ testID: 'save-done', message, action: { label: 'Open', run: () => openProject(projectId) } });
+  }
+  return id;
+}

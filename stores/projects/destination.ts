@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+import { create } from 'zustand';
+
+import { goTo } from '@/stores/app/navigation';
+
+type Destination = {
+  /** The project last saved to, created or added to, which the save sheet offers first. */
+  projectId: string | null;
+  /** A new project's name as typed in the save sheet, kept in case the sheet is closed by accident. */
+  newName: string;
+  /** The project whose screen is under the open calculator. */
+  cameFrom: string | null;
+};
+
+export const useDestination = create<Destination>(() => ({ projectId: null, newName: '', cameFrom: null }));
+
+export const chooseForSaving = (projectId: string): void =>
+  useDestination.setState({ projectId, newName: '' });
+
+export const startVisit = (projectId: string): void =>
+  useDestination.setState({ projectId, newName: '', cameFrom: projectId });
+
+export const endVisit = (): void => useDestination.setState({ cameFrom: null });
+
+/** Goes back to the project's screen when that is still open underneath. */
+export function openProject(id: string): void {
+  if (useDestination.getState().cameFrom === id) router.dismissTo(`/projects/${id}`);
+  else goTo(`/projects/${id}`);
+}
+
+/** What the project chooser is open for. It closes once `choose` has resolved. */
+export type ProjectChoice = { title: string; exceptId?: string; choose: (projectId: string) => unknown };
+
+export const useProjectChoice = create<{ choice: ProjectChoice | null }>(() => ({ choice: null }));
+
+export function askForProject(choice: ProjectChoice): void {
+  useProjectChoice.setState({ choice });
+  goTo('/choose-project');
+}
