@@ -1,5 +1,5 @@
 import released from '../fixtures/drafts-v1.json';
-
+import { inFront } from './support/account';
 import { calculate, expect, keyIn, linkTo, startAsPro, tapKeys, test } from './support/app';
 import { fromMenu, saveResult, startJob } from './support/projects';
 
@@ -12,7 +12,7 @@ const walls = (count) =>
   ]);
 
 async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
+  for (const id of ids) await inFront(page, id).click();
 }
 
 async function openSmith(page) {

@@ -72,7 +72,10 @@ async function tour(page, check) {
     const row = page.getByTestId('calculation-row').filter({ hasText: label });
     // The list draws its later rows only once it is scrolled towards them.
     await page.mouse.move(160, 250);
-    while (!(await row.count())) await page.mouse.wheel(0, 200);
+    while (!(await row.count())) {
+      await page.mouse.wheel(0, 200);
+      await page.waitForTimeout(100);
+    }
     await row.click();
     await expect(page).toHaveURL(new RegExp(`/calc/${type}\\?saved=`));
     if (type === 'drywall') {

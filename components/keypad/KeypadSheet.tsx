@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { leaveKeypad, useKeypad } from '@/stores/app/keypad';
 
+import { ActionKeys } from './ActionKeys';
 import { Keys } from './Keys';
 import { Readout } from './Readout';
 
@@ -18,7 +19,7 @@ export function KeypadSheet() {
   const stop = run?.stops[at];
   // A reload in a browser lands here with no field to edit.
   if (!run || !stop) return <Redirect href="/" />;
-  const last = at === run.stops.length - 1;
+  const last = at === run.stops.length - 1 && !stop.next;
   return (
     <BottomSheet
       tight
@@ -28,7 +29,12 @@ export function KeypadSheet() {
       header={<Readout stop={stop} />}
       onLayout={({ nativeEvent }) => live && useKeypad.setState({ height: nativeEvent.layout.height })}
     >
-      <Keys pad={stop.field.kind} last={last} nextLabel={last && run.finish ? run.finish.label : 'Next'} />
+      {stop.actions && <ActionKeys actions={stop.actions} />}
+      <Keys
+        pad={stop.field.kind}
+        last={last}
+        nextLabel={last && run.finish ? run.finish.label : (stop.next?.label ?? 'Next')}
+      />
     </BottomSheet>
   );
 }

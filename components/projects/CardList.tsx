@@ -1,4 +1,4 @@
-import { FlatList, type FlatListProps } from 'react-native';
+import { FlatList, Platform, type FlatListProps } from 'react-native';
 
 import { columnStyle } from '@/components/ui/Scroller';
 
@@ -10,6 +10,8 @@ export function CardList<Item>(props: FlatListProps<Item>) {
     <FlatList
       initialNumToRender={FIRST_CARDS}
       windowSize={5}
+      // A browser measures a screen behind another as empty, and the list would then drop the rows in sight.
+      disableVirtualization={Platform.OS === 'web'}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={columnStyle}
       {...props}

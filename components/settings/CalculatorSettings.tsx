@@ -6,13 +6,13 @@ import { ChipChoice } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { Toggle } from '@/components/ui/Toggle';
 import { categoryColour } from '@/constants/tokens';
+import { WASTE } from '@/lib/calculation/materials';
 import { textScale } from '@/lib/device/text-scale';
 import { type CountField } from '@/lib/forms/fields';
 import { readKeyed } from '@/lib/forms/read-field';
 import { RATE_RANGE } from '@/lib/settings';
 import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
-import { WASTE } from '@/lib/calculation/materials';
 
 import { SettingsGroup } from './SettingsGroup';
 

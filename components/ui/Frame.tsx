@@ -8,6 +8,7 @@ import { goBack } from '@/stores/app/navigation';
 
 import { AppText, textStyles } from './AppText';
 import { IconButton } from './Button';
+import { clippedCover } from './clipped-cover';
 import { Layer } from './Layer';
 import { NoticeBar } from './NoticeBar';
 import { Scroller } from './Scroller';
@@ -42,8 +43,10 @@ export function Frame({
   const disc = { backgroundColor: `${accent}0D` };
   return (
     <Layer accent={accent} role="main" aria-label={title} testID={testID} style={styles.page}>
-      <View style={[styles.disc, styles.highDisc, disc]} />
-      <View style={[styles.disc, styles.lowDisc, disc]} />
+      <View style={clippedCover}>
+        <View style={[styles.disc, styles.highDisc, disc]} />
+        <View style={[styles.disc, styles.lowDisc, disc]} />
+      </View>
       <View style={[styles.bar, sides, { paddingTop: insets.top, borderBottomColor: tintedEdge(accent) }]}>
         <View style={styles.barRow}>
           {bar ?? (
@@ -91,7 +94,7 @@ const centred = {
 } as const;
 
 const styles = StyleSheet.create({
-  page: { backgroundColor: colour.page, overflow: 'hidden' },
+  page: { backgroundColor: colour.page },
   disc: { position: 'absolute', borderRadius: corner.pill, pointerEvents: 'none' },
   highDisc: { width: 260, height: 260, top: -70, right: -80 },
   lowDisc: { width: 200, height: 200, top: 170, left: -90 },

@@ -12,7 +12,7 @@ type Props = ViewProps & { accent?: string; children: ReactNode };
 export function Layer({ accent = colour.accent, style, children, ...rest }: Props) {
   return (
     <Accent value={accent}>
-      <KeyboardAvoidingView behavior="padding" style={styles.root}>
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View {...rest} style={[styles.fill, style]}>
           {children}
         </View>
@@ -22,4 +22,4 @@ export function Layer({ accent = colour.accent, style, children, ...rest }: Prop
   );
 }
 
-const styles = StyleSheet.create({ root: { flex: 1, overflow: 'hidden' }, fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1 } });

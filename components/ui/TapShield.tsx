@@ -4,6 +4,8 @@ import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-na
 import { attempt } from '@/stores/app/failures';
 import { acceptTap, holdShield, SHIELD_REACH, useTapShield, type Cover } from '@/stores/app/tap-shield';
 
+import { clippedCover } from './clipped-cover';
+
 /** Every press goes through here: a double tap counts once, and a handler that throws is shown and reported. */
 export function handleTap(
   event: GestureResponderEvent | undefined,
@@ -26,13 +28,15 @@ export function TapShield() {
   }, [spot]);
   if (!spot) return null;
   return (
-    <View
-      aria-hidden
-      collapsable={false}
-      testID="tap-shield"
-      {...keepFocus}
-      style={[styles.shield, { left: spot.x - SHIELD_REACH, top: spot.y - SHIELD_REACH }]}
-    />
+    <View style={clippedCover}>
+      <View
+        aria-hidden
+        collapsable={false}
+        testID="tap-shield"
+        {...keepFocus}
+        style={[styles.shield, { left: spot.x - SHIELD_REACH, top: spot.y - SHIELD_REACH }]}
+      />
+    </View>
   );
 }
 

@@ -8,6 +8,15 @@ import { attempt } from './failures';
 import { goBack, goTo } from './navigation';
 import { vibrate } from './vibrate';
 
+/** Something to do once the keyed value is in its field, with the sheet still open. `icon` is an Ionicons name. */
+export type KeypadAction = {
+  label: string;
+  spokenLabel?: string;
+  icon?: string;
+  testID?: string;
+  run: () => void;
+};
+
 /** One of the fields that Next goes through. `commit` gets text that the field's own rules accept, or '' when it was cleared. */
 export type KeypadStop = {
   id: string;
@@ -15,6 +24,10 @@ export type KeypadStop = {
   field: KeyedField;
   text: string;
   commit: (text: string) => void;
+  /** A row of buttons above the keys, such as the turns of an outline. */
+  actions?: readonly KeypadAction[];
+  /** In place of going on to the following field. */
+  next?: KeypadAction;
 };
 
 export type KeypadSequence = {
@@ -58,15 +71,28 @@ export function leaveKeypad(run: KeypadSequence): void {
   useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
 }
 
-/** Done or Next. The sheet stays open on an invalid value, so that a user who is not looking can't carry on with the old one. */
+export function closeKeypad(): void {
+  useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
+  goBack();
+}
+
+/** The sheet stays as it is on an invalid value, so that a user who is not looking can't carry on with the old one. */
+export function commitThen(action: () => void): void {
+  if (!commitKeyed()) return vibrate('error');
+  vibrate('key');
+  useKeypad.setState({ keyed: UNTOUCHED });
+  action();
+}
+
 export function confirmKeyed(key: 'done' | 'next'): void {
   const { run, at } = useKeypad.getState();
   if (!run) return;
-  if (!commitKeyed()) return vibrate('error');
-  vibrate('key');
-  if (key === 'next' && at + 1 < run.stops.length)
-    return useKeypad.setState({ at: at + 1, keyed: UNTOUCHED });
-  useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
-  goBack();
-  if (key === 'next') run.finish?.run();
+  commitThen(() => {
+    const own = run.stops[at]?.next;
+    if (key === 'done') return closeKeypad();
+    if (own) return own.run();
+    if (at + 1 < run.stops.length) return useKeypad.setState({ at: at + 1 });
+    closeKeypad();
+    run.finish?.run();
+  });
 }

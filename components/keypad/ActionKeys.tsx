@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Icon, isIconName } from '@/components/ui/Icon';
+import { keepFocus } from '@/components/ui/TapShield';
+import { Touch } from '@/components/ui/Touch';
+import { corner, gap, tintedFill } from '@/constants/tokens';
+import { commitThen, type KeypadAction } from '@/stores/app/keypad';
+import { useTapShield } from '@/stores/app/tap-shield';
+
+const ROW = 'actions';
+
+/** A field's own buttons, above the keys. Each puts the keyed value in its field first. */
+export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
+  const accent = useAccent();
+  // The whole row is shielded, since a tap can change which button is where.
+  const shielded = useTapShield(({ key }) => key === ROW);
+  return (
+    <View {...keepFocus} style={[styles.row, shielded && styles.shielded]}>
+      {actions.map(({ label, spokenLabel = label, icon = '', testID, run }) => (
+        <Touch
+          key={spokenLabel}
+          testID={testID}
+          label={spokenLabel}
+          cover={{ key: ROW }}
+          onPress={() => commitThen(run)}
+          style={[styles.action, { borderColor: accent, backgroundColor: tintedFill(accent) }]}
+        >
+          {isIconName(icon) && <Icon name={icon} size={18} tint={accent} />}
+          <AppText variant="strong" numberOfLines={1} allowFontScaling={false} style={styles.face}>
+            {label}
+          </AppText>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: gap.xs + 1, marginBottom: gap.xs },
+  shielded: { pointerEvents: 'none' },
+  action: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.tile,
+    borderWidth: 1,
+  },
+  // Like the keys, these keep their size at large text, so that five fit across.
+  face: { fontSize: 14, lineHeight: 18 },
+});
