@@ -1,22 +1,20 @@
 import { setStringAsync } from 'expo-clipboard';
-import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { memo, useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SaveToProjectButton } from '@/components/saving/SaveToProjectButton';
 import { useAccent } from '@/components/ui/accent';
-import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { Callout, useAnnouncement } from '@/components/ui/Callout';
+import { Callout } from '@/components/ui/Callout';
 import { Card, Heading, ValueRow } from '@/components/ui/Card';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
-import { colour, gap, tintedEdge, size, typeSize } from '@/constants/tokens';
-import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
+import { colour, gap, tintedEdge } from '@/constants/tokens';
+import { type Calculation } from '@/lib/calculation/calculation';
 import { copyText } from '@/lib/calculators/describe';
-import { speak } from '@/lib/measure/speak';
 import { notify } from '@/stores/app/notice';
-import type { Editing } from '@/stores/calculator/editing';
 
+import { GoldQuantity } from './GoldQuantity';
 import { Summary } from './Summary';
 import type { DeepViews, ResultViewProps } from './views';
 
@@ -24,41 +22,6 @@ async function copy(calculation: Calculation): Promise<void> {
   const copied = await setStringAsync(copyText(calculation)).catch(() => false);
   notify(
     copied ? { message: 'Copied' } : { tone: 'problem', message: 'The clipboard could not be written to.' },
-  );
-}
-
-/** In ems: no mix of digits, marks and spaces averages more. */
-const GOLD_GLYPH_WIDTH = 0.54;
-
-function GoldQuantity({ calculation, stale }: ResultViewProps) {
-  const { results, primaryUnit } = calculation;
-  const tint = stale ? colour.muted : colour.gold;
-  const [across, setAcross] = useState(Math.min(useWindowDimensions().width, size.content / 2) - 4 * gap.lg);
-  // As large as fits on one line, whatever the text size: a length that wraps can be misread.
-  const points = Math.min(typeSize.gold, Math.floor(across / (results.goldText.length * GOLD_GLYPH_WIDTH)));
-  useAnnouncement(stale ? null : `${results.goldLabel}: ${goldQuantity(calculation)}`);
-  return (
-    <View
-      role="status"
-      onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setAcross(nativeEvent.layout.width)}
-    >
-      <Heading>{results.goldLabel}</Heading>
-      <AppText
-        testID="result-primary"
-        variant="gold"
-        aria-label={speak(goldQuantity(calculation))}
-        tint={tint}
-        maxFontSizeMultiplier={1}
-        style={{ fontSize: points, lineHeight: Math.round(points * 1.15) }}
-      >
-        {results.goldText}
-        {primaryUnit ? (
-          <AppText variant="figure" tint={tint} style={styles.unit}>
-            {` ${primaryUnit}`}
-          </AppText>
-        ) : null}
-      </AppText>
-    </View>
   );
 }
 
@@ -91,7 +54,7 @@ export const ResultPanel = memo(function ResultPanel({
   arrivals,
   editing,
   views,
-}: ResultViewProps & { arrivals: number; editing: Editing; views: DeepViews }) {
+}: ResultViewProps & { arrivals: number; views: DeepViews }) {
   const { UnderGold = Summary, Details, drawsSections } = views;
   const accent = useAccent();
   const reveal = useReveal();
@@ -103,8 +66,8 @@ export const ResultPanel = memo(function ResultPanel({
     if (arrivals) reveal(panel.current, 'top');
   }, [arrivals, settledArrivals, reveal]);
   const details = useMemo(
-    () => settled && Details && <Details calculation={settled} stale={stale} />,
-    [Details, settled, stale],
+    () => settled && Details && <Details calculation={settled} stale={stale} editing={editing} />,
+    [Details, editing, settled, stale],
   );
   const { warnings } = calculation;
 
@@ -119,7 +82,7 @@ export const ResultPanel = memo(function ResultPanel({
           />
         )}
         <GoldQuantity calculation={calculation} stale={stale} />
-        <UnderGold calculation={calculation} stale={stale} />
+        <UnderGold calculation={calculation} stale={stale} editing={editing} />
         {warnings.map((warning) => (
           <Callout key={warning} testID="result-warning" tone="warning" message={warning} />
         ))}
@@ -143,9 +106,5 @@ export const ResultPanel = memo(function ResultPanel({
 
 const styles = StyleSheet.create({
   panel: { gap: gap.md },
-  unit: {
-    letterSpacing: 0,
-    lineHeight: undefined,
-  },
   section: { gap: gap.sm, paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colour.edge },
 });

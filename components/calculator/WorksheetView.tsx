@@ -82,6 +82,7 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
   const actions = useMemo<FormActions>(
     () => ({
       fields,
+      calculate,
       currentForm: worksheet.filled,
       edit: worksheet.edit,
       applyResultChoice: worksheet.applyResultChoice,
@@ -117,7 +118,7 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
   );
 
   const { Wide } = views;
-  const wide = shown && Wide && <Wide calculation={shown} stale={stale} />;
+  const wide = shown && Wide && <Wide calculation={shown} stale={stale} editing={editing} />;
 
   return (
     <Frame

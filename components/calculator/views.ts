@@ -1,11 +1,13 @@
 import type { ComponentType } from 'react';
 
 import type { Calculation } from '@/lib/calculation/calculation';
+import type { Editing } from '@/stores/calculator/editing';
 
 export type ResultViewProps = {
   calculation: Calculation;
   /** The inputs have changed since, so `applyResultChoice` does nothing and its controls should be disabled. */
   stale: boolean;
+  editing: Editing;
 };
 
 /** What a calculator adds to the shared screen. Each part reaches the form through form-context. */

@@ -13,6 +13,8 @@ export type FormActions = {
   edit: (changes: Changes) => void;
   /** Changes a choice that is no measurement and works the result again, at no cost. */
   applyResultChoice: (changes: Changes) => void;
+  /** As a press of Calculate. */
+  calculate: () => void;
   /** Opens the keypad on a field. Next then goes through `run`, or else the field's neighbours. */
   openField: (path: Path, run?: Path[]) => void;
 };

@@ -1,7 +1,7 @@
+import { WASTE } from '@/lib/calculation/materials';
 import { summaryOf, copyText } from '@/lib/calculators/describe';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
-import { WASTE } from '@/lib/calculation/materials';
 
 import { AREA, inMode } from './fields';
 import { fillForm, nextKeyFields } from './form';
