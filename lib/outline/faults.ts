@@ -1,0 +1,93 @@
+import type { Point } from '@/lib/drawing/scene';
+import { fromFloat } from '@/lib/measure/exact';
+import { formatLength } from '@/lib/measure/format';
+
+import { directionOf, headingsOf, segmentsOf, type Segment, type Side } from './outline';
+
+/** In inches. Anything smaller is rounding in the arithmetic. */
+const NOTHING = 1e-6;
+
+/** How one calculator speaks of its outline, and how well it must close. */
+export type OutlineRules = {
+  /** In inches. */
+  closesWithin: number;
+  /** "Wall 3", or "CD". */
+  sideName: (at: number, count: number) => string;
+  /** A gap's length in words. The default is feet and inches. */
+  formatGap?: (inches: number) => string;
+};
+
+/** `at` is the side that the message should stand beside. */
+export type OutlineFault = { at: number; message: string };
+
+const endOf = (sides: readonly Side[]): Point => segmentsOf(sides).at(-1)?.to ?? { x: 0, y: 0 };
+
+export function isClosed(sides: readonly Side[], within: number): boolean {
+  const { x, y } = endOf(sides);
+  return sides.length >= 3 && Math.hypot(x, y) <= within + NOTHING;
+}
+
+const turnOf = (a: Point, b: Point, c: Point) => {
+  const offLine = ((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x)) / Math.hypot(b.x - a.x, b.y - a.y);
+  return Math.abs(offLine) < NOTHING ? 0 : Math.sign(offLine);
+};
+
+/** Touching counts, since it pinches the outline in two. */
+function meet(one: Segment, other: Segment): boolean {
+  const apart = (axis: 'x' | 'y', a: Segment, b: Segment) =>
+    Math.max(a.from[axis], a.to[axis]) + NOTHING < Math.min(b.from[axis], b.to[axis]);
+  const straddles = (a: Segment, b: Segment) =>
+    turnOf(a.from, a.to, b.from) * turnOf(a.from, a.to, b.to) <= 0;
+  const separate = (['x', 'y'] as const).some((axis) => apart(axis, one, other) || apart(axis, other, one));
+  return !separate && straddles(one, other) && straddles(other, one);
+}
+
+/** The first side that runs into an earlier one, and that one. The last side may meet the first, as it does at A. */
+export function firstCrossing(sides: readonly Side[]): [later: number, earlier: number] | null {
+  const segments = segmentsOf(sides);
+  for (const [later, segment] of segments.entries()) {
+    const earlier = segments.findIndex(
+      (other, at) => at < later - 1 && (at > 0 || later < segments.length - 1) && meet(segment, other),
+    );
+    if (earlier >= 0) return [later, earlier];
+  }
+  return null;
+}
+
+export function crossingFault(sides: readonly Side[], { sideName }: OutlineRules): OutlineFault | null {
+  const [later, earlier] = firstCrossing(sides) ?? [];
+  if (later === undefined || earlier === undefined) return null;
+  const [one, other] = [later, earlier].map((at) => sideName(at, sides.length));
+  return { at: later, message: `${one} crosses ${other}. Check the turns and lengths up to ${one}.` };
+}
+
+const MOST_NAMED = 4;
+
+function listed(names: string[]): string {
+  if (names.length > MOST_NAMED) return `${names[0]} and the sides parallel to it`;
+  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
+}
+
+/** By how much the walk misses A, and which sides run that way, since one of those holds the mistake. */
+export function closureFault(sides: readonly Side[], rules: OutlineRules): OutlineFault | null {
+  const { closesWithin, sideName, formatGap = (inches) => formatLength(fromFloat(inches), 16) } = rules;
+  if (isClosed(sides, closesWithin)) return null;
+  const at = Math.max(0, sides.length - 1);
+  if (sides.length < 3) return { at, message: "The outline doesn't close: it takes at least 3 sides." };
+
+  const end = endOf(sides);
+  const headings = headingsOf(sides);
+  const ways = [0, 1, 2, 3].map((heading) => {
+    const { x, y } = directionOf(heading);
+    const names = headings.flatMap((own, index) =>
+      own % 4 === heading ? sideName(index, sides.length) : [],
+    );
+    return { off: Math.abs(end.x * x + end.y * y), aside: Math.abs(end.x * y - end.y * x), names };
+  });
+  // A single wrong length leaves a gap parallel to its own side.
+  const single = ways.find(({ aside, names }) => names.length && aside < 1 / 32);
+  const gaps = (
+    single ? [single] : ways.filter(({ off }, heading) => heading % 2 === 0 && off >= 1 / 32)
+  ).map(({ off, names }) => `${formatGap(off)} ${names.length ? `along ${listed(names)}` : 'crosswise'}`);
+  return { at, message: `The outline doesn't close: it is off by ${gaps.join(', and by ')}.` };
+}

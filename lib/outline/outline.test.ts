@@ -1,0 +1,118 @@
+import fc from 'fast-check';
+
+import { exact } from '@/lib/measure/exact';
+
+import { closingLength, withClosingSides } from './closing';
+import { closureFault, crossingFault, isClosed } from './faults';
+import { areaOf, cornerName, cornersOf, outsideCorners } from './outline';
+import { sketchOutline } from './sketch';
+
+const TURN = { L: 'left', R: 'right', l: 'left45', r: 'right45' };
+/** Feet and a turn for each side: "24R 18R", with small letters for 45°. */
+const walk = (text) =>
+  text.split(' ').map((side) => ({ length: exact(side.slice(0, -1)).mul(12), turn: TURN[side.at(-1)] }));
+const feet = (sides) => sides.map(({ length }) => length.valueOf() / 12);
+
+const RULES = {
+  closesWithin: 1 / 16,
+  sideName: (at, count) => cornerName(at) + cornerName((at + 1) % count),
+};
+const L_SHAPE = '24R 18R 12R 6L 12R 12R';
+
+it('puts four left turns at A, B, C and D', () => {
+  expect(cornersOf(walk('4L 2L 4L 2L'))).toEqual([
+    { x: 0, y: 0 },
+    { x: 48, y: 0 },
+    { x: 48, y: 24 },
+    { x: 0, y: 24 },
+  ]);
+});
+
+it('measures an L either way round, and finds its one outside corner', () => {
+  for (const sides of [walk(L_SHAPE), walk(L_SHAPE.replace(/[LR]/g, (turn) => (turn === 'L' ? 'R' : 'L')))]) {
+    expect(areaOf(sides).div(144).toString()).toBe(String(24 * 12 + 12 * 6));
+    expect(outsideCorners(sides, true)).toEqual([3]);
+    expect([crossingFault(sides, RULES), closureFault(sides, RULES)]).toEqual([null, null]);
+  }
+});
+
+it('counts an outside corner at A, whatever the last side says', () => {
+  expect(outsideCorners(walk('12R 12R 24R 18R 12R 6R'), true)).toEqual([5]);
+});
+
+it('offers the two sides that close an L, and the 45° side that closes a clipped corner', () => {
+  expect(withClosingSides(walk('24R 18R 12R 6R'))).toEqual(walk(L_SHAPE));
+  // 3' × √2 is 50.912".
+  const clipped = withClosingSides(walk('9L 10L 12L 7l'));
+  expect(clipped.slice(3).map(({ length, turn }) => [length.toFraction(true), turn])).toEqual([
+    ['84', 'left45'],
+    ['50 15/16', 'left45'],
+  ]);
+  expect(areaOf(clipped).valueOf() / 144).toBeCloseTo(12 * 10 - 4.5, 6);
+  expect(withClosingSides(walk('24R 18R 12R'))).toBeNull();
+});
+
+it('gives a 45° side in the middle the length that closes the outline', () => {
+  expect(closingLength(walk('12L 7l 1l 9L 10L'), 2).toFraction(true)).toBe('50 15/16');
+  expect(closingLength(walk('12L 7l 1l 8L 10L'), 2)).toBeNull();
+});
+
+it('says by how much an outline fails to close, and along which sides', () => {
+  expect(closureFault(walk('40L 24L 39L 24L'), RULES).message).toBe(
+    "The outline doesn't close: it is off by 1' along AB and CD.",
+  );
+  expect(closureFault(walk('40L 24L 39L 23.5L'), RULES).message).toMatch(
+    /1' along AB and CD, and by 6" along BC and DA/,
+  );
+  expect(closureFault(walk('12L 7l 4l 9L 10L'), RULES).message).toMatch(/off by 2 15\/16" along CD\./);
+  expect(closureFault(walk('40L 24L 39.9L 24L'), { ...RULES, closesWithin: 2 })).toBeNull();
+});
+
+it('names a side that crosses or touches another', () => {
+  expect(crossingFault(walk('10L 5L 5L 10R 5R 5R'), RULES)).toMatchObject({
+    at: 3,
+    message: expect.stringMatching(/^DE crosses AB/),
+  });
+  expect(crossingFault(walk('10L 5L 5L 5R 2R'), RULES).at).toBe(3);
+});
+
+// A staircase of columns on one base, whose area is the sum of the columns.
+const anySkyline = fc
+  .uniqueArray(fc.integer({ min: 2, max: 60 }), { minLength: 2, maxLength: 19 })
+  .chain((heights) =>
+    fc
+      .array(fc.integer({ min: 1, max: 9 }), { minLength: heights.length, maxLength: heights.length })
+      .map((widths) => {
+        const steps = heights.map((height, at) => {
+          const drop = height - (heights[at + 1] ?? 0);
+          return drop > 0 ? `${widths[at]}L ${drop}R` : `${widths[at]}R ${-drop}L`;
+        });
+        const base = widths.reduce((a, b) => a + b);
+        return {
+          sides: walk(`${base}L ${heights[0]}L ${steps.join(' ')}`),
+          area: heights.reduce((total, height, at) => total + height * widths[at], 0),
+        };
+      }),
+  );
+
+it('closes, measures and draws seeded outlines of up to 40 sides', () => {
+  fc.assert(
+    fc.property(anySkyline, ({ sides, area }) => {
+      expect(isClosed(sides, 0) && !crossingFault(sides, RULES)).toBe(true);
+      expect(areaOf(sides).valueOf()).toBe(area * 144);
+      expect(outsideCorners(sides, true)).toHaveLength((sides.length - 4) / 2);
+      expect(feet(withClosingSides(sides.slice(0, -2)))).toEqual(feet(sides));
+
+      const { scene, sideNear } = sketchOutline(sides, {
+        width: 256,
+        height: 230,
+        closed: true,
+        sideLabel: () => "10'",
+      });
+      const [from, to] = scene.shapes.find(({ kind }) => kind === 'line').points;
+      const tapped = sideNear({ x: (from.x + to.x) / 2, y: from.y + 3 });
+      expect(tapped).toEqual({ side: 0, along: expect.closeTo(sides[0].length.valueOf() / 2) });
+    }),
+    { seed: 16, numRuns: 60 },
+  );
+});
