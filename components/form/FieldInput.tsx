@@ -7,7 +7,7 @@ import { Labelled } from '@/components/ui/Labelled';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { textScale } from '@/lib/device/text-scale';
-import { isKeyed, type SingleField } from '@/lib/forms/fields';
+import { isKeyed, showsDecimalFeet, type SingleField } from '@/lib/forms/fields';
 import { fieldAt, labelAt, textAt, type Path } from '@/lib/forms/form';
 
 import { useFormActions, useFormState } from './form-context';
@@ -16,11 +16,12 @@ type ControlProps = {
   path: Path;
   field: SingleField;
   text: string;
+  decimalFeet: boolean;
   error?: string;
   attention: number | false;
 };
 
-const Control = memo(function Control({ path, field, text, ...marks }: ControlProps) {
+const Control = memo(function Control({ path, field, text, decimalFeet, ...marks }: ControlProps) {
   const { fields, edit, openField } = useFormActions();
   const change = (next: string) => edit({ [path]: next });
   const testID = `field-${path}`;
@@ -35,6 +36,7 @@ const Control = memo(function Control({ path, field, text, ...marks }: ControlPr
         field={field}
         fullLabel={labelAt(fields, path)}
         text={text}
+        decimalFeet={decimalFeet}
         onChange={change}
         onOpen={() => openField(path)}
         style={width}
@@ -92,6 +94,7 @@ export function FieldInput({ path }: { path: Path }) {
       path={path}
       field={field}
       text={textAt(form, path)}
+      decimalFeet={showsDecimalFeet(field, form)}
       error={error?.message}
       attention={error !== undefined && error === errors[0] && refusals}
     />

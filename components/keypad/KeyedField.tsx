@@ -1,3 +1,4 @@
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -21,6 +22,7 @@ type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   fullLabel?: string;
   hideLabel?: boolean;
   text: string;
+  decimalFeet?: boolean;
   onChange: (text: string) => void;
   /** In place of opening the keypad on this field alone. */
   onOpen?: () => void;
@@ -61,6 +63,7 @@ export function KeyedField({
   fullLabel = field.label,
   hideLabel,
   text,
+  decimalFeet = false,
   error,
   attention,
   style,
@@ -70,10 +73,14 @@ export function KeyedField({
   const accent = useAccent();
   // The sheet's height while it is on this field, so that the field is revealed again as the sheet grows.
   const keypadHeight = useKeypad((keypad) => activeStop(keypad)?.id === id && keypad.height);
+  const active = keypadHeight !== false;
+  useLayoutEffect(() => {
+    if (active) useKeypad.setState({ decimalFeet });
+  }, [active, decimalFeet]);
   const open =
     onOpen ??
     (() => openKeypad({ accent, stops: [{ id, label: fullLabel, field, text, commit: onChange }] }));
-  const shown = showField(field, text);
+  const shown = showField(field, text, { decimalFeet });
   const placeholder = field.optional
     ? 'Optional'
     : field.kind === 'length'
@@ -126,7 +133,7 @@ export function KeyedField({
             key={quick}
             label={quick}
             spokenLabel={`${fullLabel} ${quick}`}
-            selected={showField(field, quick) === shown}
+            selected={showField(field, quick, { decimalFeet }) === shown}
             onPress={() => onChange(quick)}
           />
         ))}

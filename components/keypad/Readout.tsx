@@ -8,14 +8,15 @@ import { colour, gap, size } from '@/constants/tokens';
 import type { KeyedField } from '@/lib/forms/fields';
 import { readKeyedText, typedText, typeText, type KeyedValue } from '@/lib/forms/keyed-text';
 import { readKeyed, withUnit } from '@/lib/forms/read-field';
-import { formatExactLength, formatExactNumber } from '@/lib/measure/format';
+import { formatDecimalFeet, formatExactLength, formatExactNumber } from '@/lib/measure/format';
 import { attempt } from '@/stores/app/failures';
 import { changeKeyed, confirmKeyed, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
-function previewOf({ field, text }: KeypadStop, reading: KeyedValue): string {
+function previewOf({ field, text }: KeypadStop, reading: KeyedValue, decimalFeet: boolean): string {
   const value =
     reading.kind === 'value' ? reading.value : reading.kind === 'untouched' && readKeyed(field, text).value;
   if (!value) return '';
+  if (decimalFeet && field.kind === 'length') return formatDecimalFeet(value);
   return field.kind === 'length' ? formatExactLength(value) : withUnit(field, formatExactNumber(value));
 }
 
@@ -27,7 +28,8 @@ export function Readout({ stop }: { stop: KeypadStop }) {
   const accent = useAccent();
   const keyed = useKeypad((keypad) => keypad.keyed);
   const reading = readKeyedText(stop.field, keyed);
-  const preview = previewOf(stop, reading);
+  const decimalFeet = useKeypad((keypad) => stop.decimalFeet ?? keypad.decimalFeet);
+  const preview = previewOf(stop, reading, decimalFeet);
   const offers = 'offers' in reading ? reading.offers : [];
   useAnnouncement(reading.kind === 'ask' ? 'Choose which length you mean' : preview);
 

@@ -1,14 +1,20 @@
 import { formatCount } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import type { Field, Fields, Form, SingleField } from './fields';
+import { showsDecimalFeet, type Field, type Fields, type Form, type SingleField } from './fields';
 import { activeFields, initialText, itemsAt, textAt } from './form';
 import { showField } from './read-field';
 
 /** A field's value in words, or nothing for a quiet one that still holds its initial text. */
-export function describeField(field: SingleField, text: string, settings: CalculationSettings): string {
-  const value = showField(field, text);
-  return field.quiet && value === showField(field, initialText(field, settings)) ? '' : value;
+export function describeField(
+  field: SingleField,
+  text: string,
+  settings: CalculationSettings,
+  whole: Form = {},
+): string {
+  const display = { decimalFeet: showsDecimalFeet(field, whole) };
+  const value = showField(field, text, display);
+  return field.quiet && value === showField(field, initialText(field, settings), display) ? '' : value;
 }
 
 /** A filled form, or one of its list items, in words. */
@@ -28,7 +34,7 @@ export function describeForm(
           .join(', '),
       }));
     }
-    const value = describeField(field, textAt(own, name), settings);
+    const value = describeField(field, textAt(own, name), settings, whole);
     return value ? [{ label: field.label, value }] : [];
   });
 }
@@ -39,7 +45,7 @@ function briefField(field: Field, form: Form, name: string): string {
     return length ? formatCount(length, field.itemLabel.toLowerCase()) : '';
   }
   if (field.kind !== 'length' && field.kind !== 'decimal') return '';
-  const value = showField(field, textAt(form, name));
+  const value = showField(field, textAt(form, name), { decimalFeet: showsDecimalFeet(field, form) });
   return value && field.kind === 'length' && field.brief ? `${field.brief} ${value}` : value;
 }
 

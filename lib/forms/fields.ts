@@ -42,6 +42,8 @@ export type LengthField = Keyed & {
   offset?: boolean;
   /** Shown as 16", never 1' 4". */
   inchesOnly?: boolean;
+  /** While true of the whole form, it is shown as 46.65'. The value stays exact. */
+  decimalFeet?: (whole: Form) => boolean;
   /** Names it in a one-line summary, where it would otherwise pass for one more side: BD 20'. */
   brief?: string;
   /** The range in inches outside which feet and inches were probably mixed up. */
@@ -112,6 +114,9 @@ export type Values<F> = { -readonly [Name in keyof F]: ValueOf<F[Name]> };
 
 export const isKeyed = (field: Field): field is KeyedField =>
   field.kind === 'length' || field.kind === 'decimal' || field.kind === 'count';
+
+export const showsDecimalFeet = (field: Field, whole: Form): boolean =>
+  field.kind === 'length' && (field.decimalFeet?.(whole) ?? false);
 
 export const inMode =
   (...modes: string[]) =>

@@ -3,6 +3,7 @@ import type Fraction from 'fraction.js';
 import { tidy } from '@/lib/measure/amount';
 import {
   formatAmount,
+  formatDecimalFeet,
   formatExactInches,
   formatExactLength,
   formatExactNumber,
@@ -118,10 +119,14 @@ export function readField(field: SingleField, text: string): Parsed<FieldValue> 
     : { value: trimmed };
 }
 
+/** How lengths are shown. */
+export type Display = { decimalFeet?: boolean };
+
 /** A field's text as the user should see it. Text that can't be read is shown as it came. */
-export function showField(field: SingleField, text: string): string {
+export function showField(field: SingleField, text: string, display: Display = {}): string {
   if (isKeyed(field)) {
     const { value } = readKeyed(field, text);
+    if (value && display.decimalFeet) return formatDecimalFeet(value);
     return value ? withUnit(field, textForValue(field, value)) : text;
   }
   if (field.kind === 'toggle') return readToggle(field.label, text).value ? 'Yes' : 'No';

@@ -71,3 +71,6 @@ export const formatLength = (inches: Fraction, precision: number): string =>
 /** A worked-out length as it is read off a tape when cutting: 92 5/8". */
 export const formatInches = (inches: Fraction, precision: number): string =>
   formatExactInches(roundLength(inches, precision));
+
+/** As on an engineer's tape: 46.65', 24.00'. */
+export const formatDecimalFeet = (inches: Fraction): string => `${formatFixed(inches.div(12), 2)}'`;

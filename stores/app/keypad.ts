@@ -24,6 +24,8 @@ export type KeypadStop = {
   field: KeyedField;
   text: string;
   commit: (text: string) => void;
+  /** Previews lengths as 46.65'. Left out, the preview follows the field on the screen behind. */
+  decimalFeet?: boolean;
   /** A row of buttons above the keys, such as the turns of an outline. */
   actions?: readonly KeypadAction[];
   /** In place of going on to the following field. */
@@ -37,9 +39,21 @@ export type KeypadSequence = {
   finish?: { label: string; run: () => void };
 };
 
-type Keypad = { run: KeypadSequence | null; at: number; keyed: KeyedText; height: number };
+type Keypad = {
+  run: KeypadSequence | null;
+  at: number;
+  keyed: KeyedText;
+  height: number;
+  decimalFeet: boolean;
+};
 
-export const useKeypad = create<Keypad>(() => ({ run: null, at: 0, keyed: UNTOUCHED, height: 0 }));
+export const useKeypad = create<Keypad>(() => ({
+  run: null,
+  at: 0,
+  keyed: UNTOUCHED,
+  height: 0,
+  decimalFeet: false,
+}));
 
 export const activeStop = ({ run, at }: Keypad): KeypadStop | undefined => run?.stops[at];
 
