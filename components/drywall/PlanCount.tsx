@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Summary } from '@/components/calculator/Summary';
 import type { ResultViewProps } from '@/components/calculator/views';
 import { useFormActions } from '@/components/form/form-context';
+import { openPlan } from '@/components/plan/PlanButton';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -10,13 +11,11 @@ import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
-import type { Cover } from '@/lib/calculators/drywall/plan/cover';
-import { countText, shortageText } from '@/lib/calculators/drywall/plan/wording';
+import { countText, shortageText, type Cover } from '@/lib/calculators/drywall/cover';
 import { hasPlan } from '@/lib/calculators/drywall/room-plan';
 import { totalSheets } from '@/lib/calculators/drywall/takeoff';
 import { formatCount } from '@/lib/measure/format';
 
-import { toPlan } from './jumps';
 import { useRoomPlan } from './use-room-plan';
 
 function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
@@ -37,7 +36,7 @@ function Shortage({ cover, stale }: { cover: Cover; stale: boolean }) {
 }
 
 /** Under the gold number: what the hanging plan takes, and how to cover it when the order falls short. */
-export function PlanCount({ calculation, stale }: ResultViewProps) {
+export function PlanCount({ calculation, stale, editing }: ResultViewProps) {
   const accent = useAccent();
   const roomPlan = useRoomPlan(calculation);
   const cover = roomPlan?.calculation === calculation ? roomPlan.hanging?.cover : undefined;
@@ -48,14 +47,14 @@ export function PlanCount({ calculation, stale }: ResultViewProps) {
         <Touch
           testID="plan-count"
           label={`${text}. Show the plan`}
-          onPress={() => toPlan.go()}
+          onPress={() => openPlan(editing)}
           style={styles.line}
         >
           <Icon name="grid-outline" size={20} tint={accent} />
           <AppText variant="strong" style={styles.words}>
             {text}
           </AppText>
-          <Icon name="arrow-down" size={20} tint={colour.muted} />
+          <Icon name="chevron-forward" size={20} tint={colour.muted} />
         </Touch>
       )}
       {cover && cover.shortages.length > 0 && <Shortage cover={cover} stale={stale} />}

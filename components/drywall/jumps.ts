@@ -16,5 +16,4 @@ function jump<Args extends unknown[]>() {
   };
 }
 
-export const toPlan = jump<[]>();
 export const toOpening = jump<[at: number]>();

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 
 import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
+import { PlanButton } from '@/components/plan/PlanButton';
 
 import { ExtraList } from './ExtraList';
-import { HangingPlan } from './HangingPlan';
 import { OpeningList } from './OpeningList';
 import { PlanCount } from './PlanCount';
 import { SizeTable } from './SizeTable';
+import { Unplaced } from './Unplaced';
 import { useRoomPlan } from './use-room-plan';
 import { RoomCeiling, WallList } from './WallList';
 
@@ -17,9 +18,16 @@ function Details({ calculation, stale }: ResultViewProps) {
   return roomPlan && <SizeTable room={roomPlan.room} sizes={roomPlan.sizes} disabled={stale} />;
 }
 
-const Wide = memo(function Wide({ calculation, stale }: ResultViewProps) {
+const Wide = memo(function Wide({ calculation, stale, editing }: ResultViewProps) {
   const hanging = useRoomPlan(calculation)?.hanging;
-  return hanging && <HangingPlan {...hanging} stale={stale} />;
+  return (
+    hanging && (
+      <>
+        {hanging.cover.unplaced > 0 && <Unplaced count={hanging.cover.unplaced} stale={stale} />}
+        <PlanButton editing={editing} />
+      </>
+    )
+  );
 });
 
 export const drywallViews: DeepViews = {

@@ -6,7 +6,12 @@ export const SHEETS = {
   '4x12': { label: '4×12', width: 48, length: 144 },
   '4x14': { label: '4×14', width: 48, length: 168 },
   '4x16': { label: '4×16', width: 48, length: 192 },
+  '54x8': { label: `54"×8'`, width: 54, length: 96 },
+  '54x10': { label: `54"×10'`, width: 54, length: 120 },
   '54x12': { label: `54"×12'`, width: 54, length: 144 },
+  '54x14': { label: `54"×14'`, width: 54, length: 168 },
+  '54x16': { label: `54"×16'`, width: 54, length: 192 },
+  '3x5': { label: '3×5', width: 36, length: 60 },
 } as const;
 export type SheetSize = keyof typeof SHEETS;
 
@@ -15,8 +20,14 @@ export const BOARD_TYPES = {
   lightweight: { label: '1/2" lightweight' },
   moisture: { label: '1/2" moisture-resistant' },
   typeX: { label: '5/8" Type X' },
+  ceiling: { label: '1/2" ceiling board' },
+  backer: { label: '1/2" cement backer' },
 } as const;
 export type BoardType = keyof typeof BOARD_TYPES;
+
+/** The sizes that a type of board is made in. */
+export const sizesOf = (type: BoardType): SheetSize[] =>
+  type === 'backer' ? ['3x5', '4x8'] : (Object.keys(SHEETS) as SheetSize[]).filter((size) => size !== '3x5');
 
 export type Board = { size: SheetSize; type: BoardType };
 

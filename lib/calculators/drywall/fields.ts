@@ -365,6 +365,8 @@ export const DRYWALL_FIELDS = {
   lightweightWeight: weight('lightweight', '1.25'),
   moistureWeight: weight('moisture', '1.6'),
   typeXWeight: weight('typeX', '2.2'),
+  ceilingWeight: weight('ceiling', '1.6'),
+  backerWeight: weight('backer', '2.4'),
 } as const;
 
 export type RoomInput = Values<typeof DRYWALL_FIELDS>;

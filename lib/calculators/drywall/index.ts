@@ -10,10 +10,10 @@ import { checkRoom } from './check-room';
 import { codeNotes } from './code-notes';
 import { usualHeight } from './edits';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
-import { planRoom } from './plan';
 import { planDrawings } from './plan/scenes';
 import { PRESETS } from './presets';
 import { boardWeight, suppliesFor } from './supplies';
+import { planRoom } from './surfaces';
 import { measureRoom, orderBoard, totalSheets, type Areas, type BoardLine } from './takeoff';
 import { wideBoardSavesSeam } from './wide-board';
 

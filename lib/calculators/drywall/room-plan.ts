@@ -1,10 +1,11 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 
 import { drywall } from '.';
+import { coverPlan, type Cover } from './cover';
 import type { RoomInput } from './fields';
-import { fingerprint, planRoom, type Plan } from './plan';
-import { coverPlan, type Cover } from './plan/cover';
+import { fingerprint, type Plan } from './plan';
 import { compareSizes, type SizeOption } from './sizes';
+import { planRoom } from './surfaces';
 
 export type Hanging = { plan: Plan; planId: string; cover: Cover };
 

@@ -1,5 +1,5 @@
-import { jobFrom } from './plan/testing/rooms';
 import { compareSizes } from './sizes';
+import { jobFrom } from './testing/forms';
 
 const option = (form, wanted) => {
   const { sheets, leftOver, jointFeet } = compareSizes(jobFrom(form)).find(({ size }) => size === wanted);

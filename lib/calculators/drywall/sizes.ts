@@ -2,10 +2,10 @@ import type Fraction from 'fraction.js';
 
 import { sum } from '@/lib/measure/exact';
 
-import { FLOOR_GAP, sheetArea, SHEETS, wallCourses, type SheetSize } from './boards';
+import { sheetArea, SHEETS, sizesOf, wallCourses, type SheetSize } from './boards';
 import type { RoomInput } from './fields';
-import { faceStretches, sheetLength } from './plan/runs';
-import { INCH, surfacesOf, type Surface } from './plan/surfaces';
+import { surfaceJointFeet } from './plan/joint-feet';
+import { surfacesOf } from './surfaces';
 import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from './takeoff';
 
 export type SizeOption = {
@@ -15,21 +15,6 @@ export type SizeOption = {
   leftOver: Fraction;
   jointFeet: number;
 };
-
-/** Long seams, and the fewest end joints that the sheet's length allows. Corners are the same in every size. */
-function surfaceJointFeet(surface: Surface): number {
-  let length = 0;
-  for (const { x0, x1, y0, y1 } of faceStretches(surface)) {
-    length += (Math.ceil((x1 - x0) / sheetLength(surface)) - 1) * (y1 - y0);
-    if (y0 <= (surface.kind === 'wall' ? FLOOR_GAP * INCH : 0)) continue;
-    length += x1 - x0;
-    for (const hole of surface.openings) {
-      if (hole.y0 <= y0 && hole.y1 >= y0)
-        length -= Math.max(0, Math.min(hole.x1, x1) - Math.max(hole.x0, x0));
-    }
-  }
-  return length / INCH / 12;
-}
 
 /** With no shape to go by, each sheet is taken to add one long edge and one end. */
 function areaJointFeet(area: Fraction, size: SheetSize): number {
@@ -57,7 +42,7 @@ function jointFeet(room: RoomInput): number {
 /** The same room in every sheet size. A ceiling that has its own size keeps it. */
 export function compareSizes(room: RoomInput): SizeOption[] {
   const areas = measureRoom(room);
-  return (Object.keys(SHEETS) as SheetSize[]).map((size) => {
+  return sizesOf(room.board).map((size) => {
     const resized =
       size === room.sheet ? room : { ...room, sheet: size, planSheets: 0, planCeilingSheets: 0 };
     const lines = orderBoard(resized, areas);

@@ -7,7 +7,8 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 import { projection, wholeOf } from './plan/projection';
-import { surfacesOf, type Surface } from './plan/surfaces';
+import type { Surface } from './plan/surfaces';
+import { surfacesOf } from './surfaces';
 
 function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {
   const form = {

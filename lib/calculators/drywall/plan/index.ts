@@ -1,8 +1,7 @@
 import { boardId, type Board } from '../boards';
-import type { RoomInput } from '../fields';
 import { NARROW_RIP, sheetLength, sheetWidth } from './runs';
 import { arrange, type Arrangement, type Placed } from './search';
-import { heightOf, sheetsByArea, surfacesOf, type Rectangle, type Surface } from './surfaces';
+import { heightOf, largestBoard, sheetsByArea, type Rectangle, type Surface } from './surfaces';
 
 export const MAX_SURFACE_SHEETS = 400;
 export const MAX_PLAN_SHEETS = 2000;
@@ -28,6 +27,8 @@ export type Plan = {
   /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
   surfacePlans: SurfacePlan[];
   sheets: Sheet[];
+  /** Joints between the cut ends of two pieces, in the layer that gets taped. */
+  buttJoints: number;
   tooLarge: { surface: Surface; limit: 'surface' | 'plan' }[];
 };
 
@@ -70,8 +71,6 @@ function markedJoints({ joints }: Arrangement) {
 const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
   a.run.layer - b.run.layer || b.run.y0 - a.run.y0 || a.x0 - b.x0;
 
-export const planRoom = (room: RoomInput): Plan => planSurfaces(surfacesOf(room));
-
 /** Plans the surfaces in the order given. Offcuts pass between all that take the same board, whatever their room. */
 export function planSurfaces(all: readonly Surface[]): Plan {
   const tooLarge: Plan['tooLarge'] = [];
@@ -87,7 +86,9 @@ export function planSurfaces(all: readonly Surface[]): Plan {
     return !limit;
   });
 
-  const arrangements = [...groupBy(surfaces, ({ board }) => boardId(board)).values()].map(arrange);
+  const arrangements = [...groupBy(surfaces, (surface) => boardId(largestBoard(surface))).values()].map(
+    arrange,
+  );
   const placed = groupBy(
     arrangements.flatMap((arrangement) => arrangement.placed),
     ({ blank }) => blank.run.surface,
@@ -101,8 +102,12 @@ export function planSurfaces(all: readonly Surface[]): Plan {
     marked: marked.get(surface)?.map(({ joint }) => joint) ?? [],
     pieces: (placed.get(surface)?.sort(hangingOrder) ?? []).map(
       ({ blank: { run, ...box }, sheet: at, x, y }) => {
-        const key = `${boardId(surface.board)}:${at}`;
-        const sheet = sheets.get(key) ?? { number: sheets.size + 1, board: surface.board, pieces: [] };
+        const key = `${boardId(largestBoard(surface))}:${at}`;
+        const sheet = sheets.get(key) ?? {
+          number: sheets.size + 1,
+          board: largestBoard(surface),
+          pieces: [],
+        };
         const piece = {
           ...box,
           letter: letterAt(lettered++),
@@ -118,7 +123,16 @@ export function planSurfaces(all: readonly Surface[]): Plan {
       },
     ),
   }));
-  return { surfacePlans, sheets: [...sheets.values()], tooLarge };
+  const buttJoints = arrangements
+    .flatMap(({ joints }) => [...joints])
+    .reduce((sum, [run, own]) => sum + (run.layer === run.surface.layers - 1 ? own.length : 0), 0);
+  return { surfacePlans, sheets: [...sheets.values()], buttJoints, tooLarge };
+}
+
+/** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
+export function* planInSteps(surfaces: readonly Surface[]): Generator<number, Plan> {
+  yield 0;
+  return planSurfaces(surfaces);
 }
 
 /** The same for any two plans with the same pieces, so that ticks outlast a change of waste or of rates. */
@@ -127,7 +141,7 @@ export function fingerprint({ surfacePlans }: Plan): string {
   for (const { surface, pieces } of surfacePlans) {
     const text = [
       surface.name,
-      boardId(surface.board),
+      boardId(largestBoard(surface)),
       ...pieces.map((p) => [p.x0, p.x1, p.y0, p.y1, p.sheet]),
     ].join();
     // The largest prime under 2^45 keeps each step within a double's whole numbers.

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { planRoom } from '.';
+import { planRoom } from '../surfaces';
+import { formOf, jobFrom } from '../testing/forms';
 import { labelPiece, partsOf } from './labels';
-import { anyRoom, formOf, jobFrom } from './testing/rooms';
+import { anyRoom } from './testing/rooms';
 
 it('letters every piece, on the piece and clear of its openings where there is room', () => {
   fc.assert(

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 
-import { planRoom } from '.';
+import { planRoom } from '../surfaces';
+import { formOf, jobFrom } from '../testing/forms';
 import { leastFaults, planFaults } from './testing/check-plan';
-import { anyRoom, crowdedWall, formOf, jobFrom } from './testing/rooms';
+import { anyRoom, crowdedWall } from './testing/rooms';
 
 const RUNS = { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 150) };
 const BOARD = { size: '4x8', type: 'regular', layers: 1, bay: 16 };

@@ -1,5 +1,13 @@
 import { FLOOR_GAP, SHEETS } from '../boards';
-import { framingBetween, heightOf, INCH, topAt, type Rectangle, type Surface } from './surfaces';
+import {
+  framingBetween,
+  heightOf,
+  INCH,
+  largestBoard,
+  topAt,
+  type Rectangle,
+  type Surface,
+} from './surfaces';
 
 export const NARROW_RIP = 6 * INCH;
 const CORNER_CLEARANCE = 4 * INCH;
@@ -19,8 +27,8 @@ export type Run = Rectangle & {
 
 type Course = [y0: number, y1: number];
 
-export const sheetLength = ({ board }: Surface): number => SHEETS[board.size].length * INCH;
-export const sheetWidth = ({ board }: Surface): number => SHEETS[board.size].width * INCH;
+export const sheetLength = (surface: Surface): number => SHEETS[largestBoard(surface).size].length * INCH;
+export const sheetWidth = (surface: Surface): number => SHEETS[largestBoard(surface).size].width * INCH;
 
 const isNarrow = (y0: number, y1: number) => y1 - y0 < NARROW_RIP;
 

@@ -2,10 +2,9 @@ import { viewOfSize, type Drawing, type Scene, type Shape, type Tone } from '@/l
 
 import type { MarkedJoint, Piece, Plan, Sheet } from '.';
 import { boardName, SHEETS } from '../boards';
-import { OPENING_KINDS } from '../fields';
 import { fitLabel, LABEL, labelPiece, labelWidth, partsOf, type PieceLabel } from './labels';
 import { projection, wholeOf, type Projection } from './projection';
-import { framingBetween, INCH, type Opening, type Rectangle, type Surface } from './surfaces';
+import { framingBetween, INCH, largestBoard, type Opening, type Rectangle, type Surface } from './surfaces';
 import { markText, onTape, sizeOf, surfaceText } from './wording';
 
 const MARGIN = { x: 8, y: 20 };
@@ -47,7 +46,7 @@ function labelShapes(
 }
 
 function openingShapes(opening: Opening, to: Projection, scale: number): Shape[] {
-  const { label: kind } = OPENING_KINDS[opening.kind];
+  const { label: kind } = opening;
   const [wide, high] = [onTape(opening.x1 - opening.x0), onTape(opening.y1 - opening.y0)];
   const label = fitLabel([opening], [[kind, sizeOf(opening)], [kind, wide, `× ${high}`], [kind]], scale);
   return [
@@ -168,7 +167,7 @@ export function sheetScene({ board, pieces }: Sheet, ticked: ReadonlySet<string>
 export const layerName = (layer: number): string => (layer ? 'Face layer' : 'Base layer');
 
 export const surfaceCaption = (surface: Surface): string =>
-  `${surfaceText(surface)} Board: ${boardName(surface.board)}.`;
+  `${surfaceText(surface)} Board: ${boardName(largestBoard(surface))}.`;
 
 /** Every surface of a plan, in hanging order, at the width of a page. */
 export const planDrawings = ({ surfacePlans }: Plan): Drawing[] =>

@@ -2,32 +2,51 @@ import type Fraction from 'fraction.js';
 
 import { exact } from '@/lib/measure/exact';
 
-import { sheetArea } from '../boards';
-import type { RoomInput, MeasuredOpening } from '../fields';
-import { ceilingArea, ceilingOf, faceArea, slopeLength, wallsOf } from '../room';
-import { coveringsOf, type Covering } from '../takeoff';
+import { sheetArea, SHEETS, type Board, type BoardType, type SheetSize } from '../boards';
 
 /** The plan works in whole sixteenths of an inch, the finest mark on a tape. */
 export const INCH = 16;
 
-const toSixteenths = (inches: Fraction): number => inches.mul(INCH).round().valueOf();
+export const toSixteenths = (inches: Fraction): number => inches.mul(INCH).round().valueOf();
 export const toInches = (sixteenths: number): Fraction => exact(Math.round(sixteenths), INCH);
 
 /** `x` runs from a surface's left end, and `y` up from its floor or its lower edge. */
 export type Rectangle = { x0: number; x1: number; y0: number; y1: number };
-export type Opening = Rectangle & { kind: MeasuredOpening['kind'] };
+export type Corner = { x: number; y: number };
 
-/** One flat face, as the hanger looks at it. Framing always runs up it, and sheets along it. */
-export type Surface = Pick<Covering, 'board' | 'layers'> & {
+/** Where no board of this surface goes. `label` names it on the drawing: "Door", "Tub surround". */
+export type Opening = Rectangle & { label: string };
+
+/** One flat face, as the hanger looks at it, in sixteenths. Its studs or joists always run up it. */
+export type Surface = {
+  /** Unique in its room, and the same after a rename or a new measurement: ticks and stored plans go by it. */
+  id: string;
   /** The id of the room that it is in, so that one plan can cover several rooms. */
   roomId: string;
   name: string;
   kind: 'wall' | 'ceiling' | 'slope';
+  /**
+   * `sizes` is the one size chosen, or all that the yard carries; it is never empty. Given more than one width,
+   * the plan takes one width for the whole surface.
+   */
+  board: { type: BoardType; sizes: readonly SheetSize[] };
+  layers: number;
+  /** The sheets go up with their length along the studs. Only a wall can be stood up. */
+  standUp: boolean;
+  /** It is hung last, from the offcuts of the other surfaces. */
+  closet: boolean;
   length: number;
+  /** The heights of its ends. On a ceiling, both are its size along the joists. */
   left: number;
   right: number;
   /** A gable's height at its middle. */
   peak: number | null;
+  /**
+   * A ceiling that is not a rectangle: its corners in order, either way round, with sides that are square or at 45°.
+   * They just fill the box from 0, 0 to `length`, `left`, turned so that the joists run along `y`.
+   */
+  outline?: readonly Corner[];
+  /** The spacing of its framing, on center. */
   bay: number;
   /** The back of a partition, or a vault's second slope: the same framing, so it is laid out from the right. */
   reversed: boolean;
@@ -51,81 +70,11 @@ export function framingBetween({ length, bay, reversed }: Surface, from: number,
   return centres;
 }
 
-export const sheetsByArea = ({ area, layers, board }: Surface): number =>
-  (area.valueOf() * layers) / sheetArea(board.size);
-
-const framed = ({ board, layers, spacing }: Covering) => ({ board, layers, bay: Number(spacing) * INCH });
-
-const turnedRound = (surface: Surface, name: string): Surface => ({
-  ...surface,
-  name,
-  left: surface.right,
-  right: surface.left,
-  reversed: true,
-  openings: surface.openings.map((hole) => ({
-    ...hole,
-    x0: surface.length - hole.x1,
-    x1: surface.length - hole.x0,
-  })),
+/** The largest sheet that a surface may take, by which it is counted when it is too large to plan. */
+export const largestBoard = ({ board: { type, sizes } }: Surface): Board => ({
+  type,
+  size: sizes.reduce((best, size) => (SHEETS[size].length > SHEETS[best].length ? size : best)),
 });
 
-function ceilingSurfaces(room: RoomInput, roomId: string): Surface[] {
-  const ceiling = ceilingOf(room);
-  if (!ceiling) return [];
-  const { length, width, rise } = ceiling;
-  const plane = (name: string, kind: Surface['kind'], along: Fraction, across: Fraction, area: Fraction) => ({
-    ...framed(coveringsOf(room).ceiling),
-    roomId,
-    name,
-    kind,
-    length: toSixteenths(along),
-    left: toSixteenths(across),
-    right: toSixteenths(across),
-    peak: null,
-    reversed: false,
-    openings: [],
-    area,
-  });
-  if (rise) {
-    const slope = plane('Slope 1', 'slope', length, slopeLength(width, rise), ceilingArea(ceiling).div(2));
-    return [slope, turnedRound(slope, 'Slope 2')];
-  }
-  const spansWidth = width.lte(length) === (room.joists === 'short');
-  const [along, across] = spansWidth ? [length, width] : [width, length];
-  return [plane('Ceiling', 'ceiling', along, across, ceilingArea(ceiling))];
-}
-
-function placed({ kind, position, width, sill, height }: MeasuredOpening): Opening[] {
-  if (!position) return [];
-  const [x0, x1] = [toSixteenths(position), toSixteenths(position.add(width))];
-  const [y0, y1] = [toSixteenths(sill), toSixteenths(sill.add(height))];
-  return x1 > x0 && y1 > y0 ? [{ kind, x0, x1, y0, y1 }] : [];
-}
-
-/** In hanging order: the ceiling first. */
-export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
-  const walls = wallsOf(room).flatMap((wall, at) => {
-    const [left, middle, right] = [
-      toSixteenths(wall.left),
-      toSixteenths(wall.middle),
-      toSixteenths(wall.right),
-    ];
-    const front: Surface = {
-      ...framed(coveringsOf(room).walls),
-      roomId,
-      name: wall.name,
-      kind: 'wall',
-      length: toSixteenths(wall.length),
-      left,
-      right,
-      peak: middle > Math.max(left, right) ? middle : null,
-      reversed: false,
-      openings: room.openings.filter((opening) => opening.wall === at + 1).flatMap(placed),
-      area: faceArea(wall),
-    };
-    return wall.faces === 2 ? [front, turnedRound(front, `${wall.name}, back`)] : [front];
-  });
-  return [...ceilingSurfaces(room, roomId), ...walls].filter(
-    (surface) => surface.length > 0 && heightOf(surface) > 0,
-  );
-}
+export const sheetsByArea = (surface: Surface): number =>
+  (surface.area.valueOf() * surface.layers) / sheetArea(largestBoard(surface).size);

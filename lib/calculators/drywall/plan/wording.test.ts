@@ -1,5 +1,5 @@
-import { planRoom } from '.';
-import { jobFrom } from './testing/rooms';
+import { planRoom } from '../surfaces';
+import { jobFrom } from '../testing/forms';
 import { cutNotes, sizeOf } from './wording';
 
 const cuts = (wall, openings = []) =>

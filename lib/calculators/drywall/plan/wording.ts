@@ -1,8 +1,6 @@
-import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
+import { formatAmount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { MAX_PLAN_SHEETS, MAX_SURFACE_SHEETS, type MarkedJoint, type Piece, type Plan } from '.';
-import { OPENING_KINDS } from '../fields';
-import type { Cover } from './cover';
 import { toInches, topAt, type Rectangle, type Surface } from './surfaces';
 
 /** Always to the sixteenth: rounding each piece to an eighth would walk its joints off the framing. */
@@ -51,24 +49,9 @@ export function cutNotes(piece: Piece): string[] {
       const upright = rakes.length
         ? `${onTape(low - y0)} to ${onTape(high - y0)} from the bottom`
         : `${onTape(y1 - high)} to ${onTape(y1 - low)} from the top`;
-      return `${OPENING_KINDS[hole.kind].label}: ${across},\n${upright}`;
+      return `${hole.label}: ${across},\n${upright}`;
     });
   return [...rakeNotes, ...openingNotes];
-}
-
-export function countText({ planned, undrawn, spare, shortages }: Cover): string {
-  if (!planned) return 'No hanging plan';
-  const rest = undrawn ? `, plus ${formatAmount(undrawn)} for areas not drawn` : '';
-  const over = spare && !shortages.length ? `, ${formatAmount(spare)} spare` : '';
-  return `Hanging plan: ${formatCount(planned, 'sheet')}${rest}${over}`;
-}
-
-export function shortageText({ shortages, unplaced }: Cover): string {
-  const missing = shortages.map(
-    ({ place, sheets }) => `${formatCount(sheets, 'more sheet')}${place ? ` for the ${place}` : ''}`,
-  );
-  const why = unplaced ? ' It hangs over the openings that have no position.' : '';
-  return `The plan needs ${missing.join(' and ')} than this order has.${why}`;
 }
 
 const inFeet = (sixteenths: number) => formatLength(toInches(sixteenths), 16);

@@ -2,9 +2,10 @@ import fc from 'fast-check';
 
 import { withChanges } from '@/lib/forms/form';
 
-import { planRoom } from '.';
 import { coverPlan } from './cover';
-import { anyRoom, formOf, jobFrom } from './testing/rooms';
+import { anyRoom } from './plan/testing/rooms';
+import { planRoom } from './surfaces';
+import { formOf, jobFrom } from './testing/forms';
 
 const coverOf = (form) => coverPlan(jobFrom(form), planRoom(jobFrom(form)));
 

@@ -1,10 +1,12 @@
 import type { Changes } from '@/lib/forms/form';
 import { roundUp, sum } from '@/lib/measure/exact';
+import { formatAmount, formatCount } from '@/lib/measure/format';
 
-import type { Plan } from '.';
-import { boardId, sheetArea, type Board } from '../boards';
-import type { RoomInput } from '../fields';
-import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from '../takeoff';
+import { boardId, sheetArea, type Board } from './boards';
+import type { RoomInput } from './fields';
+import type { Plan } from './plan';
+import { largestBoard } from './plan/surfaces';
+import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from './takeoff';
 
 export type Shortage = { board: Board; place: 'walls' | 'ceiling' | null; sheets: number };
 
@@ -29,7 +31,7 @@ export function coverPlan(room: RoomInput, plan: Plan): Cover {
   const notDrawn = [
     { ...walls, area: shapeless.walls },
     { ...ceiling, area: shapeless.ceiling },
-    ...plan.tooLarge.map(({ surface }) => surface),
+    ...plan.tooLarge.map(({ surface }) => ({ ...surface, board: largestBoard(surface) })),
   ];
 
   const lines = orderBoard(room, areas).map((line) => {
@@ -59,4 +61,19 @@ export function coverPlan(room: RoomInput, plan: Plan): Cover {
     topUp,
     unplaced: room.doors + room.windows + room.openings.filter(({ position }) => !position).length,
   };
+}
+
+export function countText({ planned, undrawn, spare, shortages }: Cover): string {
+  if (!planned) return 'No hanging plan';
+  const rest = undrawn ? `, plus ${formatAmount(undrawn)} for areas not drawn` : '';
+  const over = spare && !shortages.length ? `, ${formatAmount(spare)} spare` : '';
+  return `Hanging plan: ${formatCount(planned, 'sheet')}${rest}${over}`;
+}
+
+export function shortageText({ shortages, unplaced }: Cover): string {
+  const missing = shortages.map(
+    ({ place, sheets }) => `${formatCount(sheets, 'more sheet')}${place ? ` for the ${place}` : ''}`,
+  );
+  const why = unplaced ? ' It hangs over the openings that have no position.' : '';
+  return `The plan needs ${missing.join(' and ')} than this order has.${why}`;
 }

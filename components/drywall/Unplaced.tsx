@@ -1,0 +1,32 @@
+import { useFormActions, useFormState } from '@/components/form/form-context';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { measureCounted } from '@/lib/calculators/drywall/edits';
+import { itemsAt } from '@/lib/forms/form';
+import { formatCount } from '@/lib/measure/format';
+
+import { toOpening } from './jumps';
+
+export function Unplaced({ count, stale }: { count: number; stale: boolean }) {
+  const { edit } = useFormActions();
+  const { form } = useFormState();
+  function place() {
+    const changes = measureCounted(form);
+    edit(changes);
+    toOpening.go(itemsAt(changes, 'openings').findIndex(({ position }) => !position));
+  }
+  return (
+    <Callout
+      testID="plan-unplaced"
+      tone="note"
+      message={`${formatCount(count, 'opening has', 'openings have')} no position, so the plan hangs the walls solid there.`}
+    >
+      <Button
+        testID="place-openings"
+        label={count === 1 ? 'Place it' : 'Place them'}
+        disabled={stale}
+        onPress={place}
+      />
+    </Callout>
+  );
+}
