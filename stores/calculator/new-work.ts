@@ -1,3 +1,4 @@
+import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
 import type { Calculation } from '@/lib/calculation/calculation';
@@ -12,6 +13,7 @@ import { persisted } from '@/stores/app/persisted';
 import { library } from '@/stores/projects/library';
 import { offerUndo } from '@/stores/projects/undo';
 
+import { moveTicks } from './stored-ticks';
 import { createWorksheet, FormDraft } from './worksheet';
 
 const MOST_PUT_ASIDE = 5;
@@ -25,6 +27,8 @@ const Work = v.object({
   source: v.optional(v.picklist(['typed', 'filled', 'saved', 'fresh']), 'typed'),
   /** The project that a `saved` or `fresh` form's choices were made for. */
   projectId: v.optional(v.nullable(v.string()), null),
+  /** Whose ticks it shows: its own id, or once saved, that calculation's. A calculator's first work goes by its type. */
+  tickOwner: v.optional(v.nullable(v.string()), null),
 });
 type Work = v.InferOutput<typeof Work>;
 
@@ -49,13 +53,17 @@ function createNewWork(item: CatalogueItem) {
   }));
   const useDraft = persisted(`draft:${item.type}`, `${item.title} inputs`, v.pipe(StoredWork, migrated));
   const draft = useDraft.getState;
+  const showsSavedTicks = () => draft().savedId !== null && draft().tickOwner === draft().savedId;
 
   const worksheet = createWorksheet(item, {
     draft,
     update(changes, typed) {
       const habits = typed && keepFields(fields, typed, (field) => field.remember);
+      // What is keyed over a saved result is taken for the next room, as the save sheet takes it.
+      const startsNext = typed && !changes.shown && showsSavedTicks();
       void useDraft.update({
         ...changes,
+        ...(startsNext && { tickOwner: randomUUID() }),
         ...(typed && { source: 'typed', remembered: { ...draft().remembered, ...habits } }),
       });
     },
@@ -71,6 +79,7 @@ function createNewWork(item: CatalogueItem) {
     savedId: null,
     refused: false,
     projectId: null,
+    tickOwner: rest?.savedId ?? randomUUID(),
     source,
     ...rest,
   });
@@ -147,7 +156,8 @@ function createNewWork(item: CatalogueItem) {
     },
 
     markSaved(savedId: string, projectId: string) {
-      void useDraft.update({ savedId, projectId, source: 'saved' });
+      if (!showsSavedTicks()) void moveTicks(draft().tickOwner ?? item.type, savedId);
+      void useDraft.update({ savedId, projectId, source: 'saved', tickOwner: savedId });
       return () => void (draft().savedId === savedId && useDraft.update({ source: 'typed' }));
     },
 
