@@ -6,17 +6,33 @@ import { useAnnouncement } from '@/components/ui/Callout';
 import { Heading } from '@/components/ui/Card';
 import { colour, gap, size, typeSize } from '@/constants/tokens';
 import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
+import { textScale } from '@/lib/device/text-scale';
+import { markThousands } from '@/lib/measure/format';
 import { speak } from '@/lib/measure/speak';
 
-/** In ems: no mix of digits, marks and spaces averages more. */
-const GOLD_GLYPH_WIDTH = 0.54;
+/** In ems, of the typeface's widest digit and its widest mark. */
+const DIGIT_WIDTH = 0.66;
+const MARK_WIDTH = 0.42;
+/** The unit moves to a line of its own before it would make the number smaller than this. */
+const LEAST_BESIDE_UNIT = 36;
+
+/** As large as fits on one line, whatever the text size: a figure that wraps can be misread. */
+function pointsToFit(text: string, unit: string, across: number): number {
+  const marks = text.match(/[ .,'"/]/g)?.length ?? 0;
+  const ems = (text.length - marks) * DIGIT_WIDTH + marks * MARK_WIDTH;
+  // Each glyph also takes a pixel of letter spacing.
+  const fitting = (room: number) => Math.min(typeSize.gold, Math.floor((room - text.length) / ems));
+  const besideUnit = fitting(across - unit.length * DIGIT_WIDTH * typeSize.figure * textScale());
+  return besideUnit >= LEAST_BESIDE_UNIT ? besideUnit : fitting(across);
+}
 
 export function GoldQuantity({ calculation, stale }: { calculation: Calculation; stale: boolean }) {
   const { results, primaryUnit } = calculation;
   const tint = stale ? colour.muted : colour.gold;
   const [across, setAcross] = useState(Math.min(useWindowDimensions().width, size.content / 2) - 4 * gap.lg);
-  // As large as fits on one line, whatever the text size: a length that wraps can be misread.
-  const points = Math.min(typeSize.gold, Math.floor(across / (results.goldText.length * GOLD_GLYPH_WIDTH)));
+  const text = markThousands(results.goldText);
+  const points = pointsToFit(text, primaryUnit, across);
+  const fitted = { fontSize: points, lineHeight: Math.round(points * 1.15) };
   useAnnouncement(stale ? null : `${results.goldLabel}: ${goldQuantity(calculation)}`);
   return (
     <View
@@ -30,14 +46,18 @@ export function GoldQuantity({ calculation, stale }: { calculation: Calculation;
         aria-label={speak(goldQuantity(calculation))}
         tint={tint}
         maxFontSizeMultiplier={1}
-        style={{ fontSize: points, lineHeight: Math.round(points * 1.15) }}
+        style={fitted}
       >
-        {results.goldText}
         {primaryUnit ? (
-          <AppText variant="figure" tint={tint} style={styles.unit}>
-            {` ${primaryUnit}`}
-          </AppText>
-        ) : null}
+          <>
+            {text}
+            <AppText variant="figure" tint={tint} style={styles.unit}>
+              {` ${primaryUnit}`}
+            </AppText>
+          </>
+        ) : (
+          text
+        )}
       </AppText>
     </View>
   );

@@ -11,6 +11,7 @@ import { goldQuantity } from '@/lib/calculation/calculation';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import { summaryOf } from '@/lib/calculators/describe';
 import { formatDateOrTime } from '@/lib/dates';
+import { markThousands } from '@/lib/measure/format';
 import type { Recent } from '@/lib/records/recent';
 import { goToCalculator } from '@/stores/app/navigation';
 import { newWorkFor } from '@/stores/calculator/new-work';
@@ -70,7 +71,7 @@ const Results = memo(function Results({ recent, item, showResult }: Props & { re
           key={id}
           testID="recent-row"
           title={summaryOf(calculation)}
-          quantity={goldQuantity(calculation)}
+          quantity={markThousands(goldQuantity(calculation))}
           detail={formatDateOrTime(createdAt)}
           mark={RESTORES}
           onPress={() => {

@@ -5,9 +5,11 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, isIconName } from '@/components/ui/Icon';
 import { keepFocus } from '@/components/ui/TapShield';
 import { Touch } from '@/components/ui/Touch';
-import { corner, gap, tintedFill } from '@/constants/tokens';
+import { corner, tintedFill } from '@/constants/tokens';
 import { commitThen, type KeypadAction } from '@/stores/app/keypad';
 import { useTapShield } from '@/stores/app/tap-shield';
+
+import { KEY_GAP, PAD_MARGIN } from './pads';
 
 const ROW = 'actions';
 
@@ -38,7 +40,7 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: gap.xs + 1, marginBottom: gap.xs },
+  row: { flexDirection: 'row', gap: KEY_GAP, marginHorizontal: PAD_MARGIN, marginBottom: KEY_GAP },
   shielded: { pointerEvents: 'none' },
   action: {
     flex: 1,

@@ -1,4 +1,4 @@
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -6,12 +6,15 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Labelled, wellStyles, type LabelledProps } from '@/components/ui/Labelled';
-import { Touch } from '@/components/ui/Touch';
+import { useReveal } from '@/components/ui/reveal';
+import { Touch, type ViewHandle } from '@/components/ui/Touch';
 import { colour, gap, size, tintedFill } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
+import { showEntry, withUnit, type Display } from '@/lib/forms/entry';
 import type { CountField, KeyedField as Rules } from '@/lib/forms/fields';
 import { countRange, readKeyed, showField } from '@/lib/forms/read-field';
 import { activeStop, openKeypad, useKeypad } from '@/stores/app/keypad';
+import { useSettings } from '@/stores/app/settings';
 import { vibrate } from '@/stores/app/vibrate';
 
 type Props = Omit<LabelledProps, 'label' | 'hint'> & {
@@ -56,6 +59,25 @@ function Step({
   );
 }
 
+function Value({ shown, placeholder }: { shown: string; placeholder: string }) {
+  return (
+    <AppText variant={shown ? 'input' : 'body'} tint={shown ? undefined : colour.muted} numberOfLines={3}>
+      {shown || placeholder}
+    </AppText>
+  );
+}
+
+type LiveProps = { field: Rules; display: Display; shown: string; placeholder: string };
+
+/** What the field would hold if the keypad closed now. A key draws this again, and not the whole field. */
+function LiveValue({ field, display, shown, placeholder }: LiveProps) {
+  const live = useKeypad(({ reading }) => {
+    if (reading.kind === 'value') return withUnit(field, showEntry(field, reading, display));
+    return reading.kind === 'empty' ? '' : shown;
+  });
+  return <Value shown={live} placeholder={placeholder} />;
+}
+
 /** A length or a number. Tapping it opens the keypad, never the system keyboard. */
 export function KeyedField({
   id,
@@ -77,10 +99,17 @@ export function KeyedField({
   useLayoutEffect(() => {
     if (active) useKeypad.setState({ decimalFeet });
   }, [active, decimalFeet]);
+  // Only the well has to clear the sheet, which names the field itself. A small phone has room for no more.
+  const well = useRef<ViewHandle>(null);
+  const reveal = useReveal();
+  useEffect(() => {
+    if (keypadHeight) reveal(well.current);
+  }, [keypadHeight, reveal]);
   const open =
     onOpen ??
     (() => openKeypad({ accent, stops: [{ id, label: fullLabel, field, text, commit: onChange }] }));
-  const shown = showField(field, text, { decimalFeet });
+  const display = { precision: useSettings((settings) => settings.fractionDenom), decimalFeet };
+  const shown = showField(field, text, display);
   const placeholder = field.optional
     ? 'Optional'
     : field.kind === 'length'
@@ -98,17 +127,19 @@ export function KeyedField({
       label={hideLabel ? undefined : field.label}
       hint={field.hint}
       error={error}
-      attention={keypadHeight || attention}
+      attention={attention}
       style={style}
     >
       <View style={styles.row}>
         <View
+          ref={well}
+          collapsable={false}
           style={[
             wellStyles.well,
             styles.well,
             { flexBasis: 88 * textScale() },
             Boolean(error) && wellStyles.wrong,
-            keypadHeight !== false && { borderColor: accent, backgroundColor: tintedFill(accent) },
+            active && { borderColor: accent, backgroundColor: tintedFill(accent) },
           ]}
         >
           {step(-1)}
@@ -118,13 +149,11 @@ export function KeyedField({
             onPress={open}
             style={[styles.value, stepper && styles.stepped]}
           >
-            <AppText
-              variant={shown ? 'input' : 'body'}
-              tint={shown ? undefined : colour.muted}
-              numberOfLines={3}
-            >
-              {shown || placeholder}
-            </AppText>
+            {active ? (
+              <LiveValue {...{ field, display, shown, placeholder }} />
+            ) : (
+              <Value {...{ shown, placeholder }} />
+            )}
           </Touch>
           {step(1)}
         </View>
@@ -133,7 +162,7 @@ export function KeyedField({
             key={quick}
             label={quick}
             spokenLabel={`${fullLabel} ${quick}`}
-            selected={showField(field, quick, { decimalFeet }) === shown}
+            selected={showField(field, quick) === showField(field, text)}
             onPress={() => onChange(quick)}
           />
         ))}

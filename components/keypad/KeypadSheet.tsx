@@ -2,7 +2,8 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
-import { leaveKeypad, useKeypad } from '@/stores/app/keypad';
+import { measureOf } from '@/lib/forms/entry';
+import { isOnLastStop, leaveKeypad, useKeypad } from '@/stores/app/keypad';
 
 import { ActionKeys } from './ActionKeys';
 import { Keys } from './Keys';
@@ -19,7 +20,7 @@ export function KeypadSheet() {
   const stop = run?.stops[at];
   // A reload in a browser lands here with no field to edit.
   if (!run || !stop) return <Redirect href="/" />;
-  const last = at === run.stops.length - 1 && !stop.next;
+  const last = isOnLastStop({ run, at });
   return (
     <BottomSheet
       tight
@@ -31,8 +32,7 @@ export function KeypadSheet() {
     >
       {stop.actions && <ActionKeys actions={stop.actions} />}
       <Keys
-        pad={stop.field.kind}
-        last={last}
+        pad={measureOf(stop.field) === 'area' ? 'length' : stop.field.kind}
         nextLabel={last && run.finish ? run.finish.label : (stop.next?.label ?? 'Next')}
       />
     </BottomSheet>

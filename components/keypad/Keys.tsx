@@ -1,43 +1,16 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
-import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { keepFocus } from '@/components/ui/TapShield';
-import { Touch } from '@/components/ui/Touch';
-import { colour, corner, tintedEdge, size, tintedFill } from '@/constants/tokens';
-import type { KeyedField } from '@/lib/forms/fields';
-import { backspace, CLEARED, pressKey } from '@/lib/forms/keyed-text';
-import type { Key } from '@/lib/measure/keyed-length';
-import { changeKeyed, confirmKeyed } from '@/stores/app/keypad';
+import { colour, corner, size, tintedEdge, tintedFill, typeface } from '@/constants/tokens';
+import { OPERATORS } from '@/lib/measure/sums';
 import { useTapShield } from '@/stores/app/tap-shield';
 
-type Cap = Key | 'back' | 'clear' | 'next' | 'done';
-
-// Digits, Next and Done keep their places on every pad, so that they can be hit without looking.
-// A key written twice is two columns wide.
-const PADS: Record<KeyedField['kind'], Cap[][]> = {
-  length: [
-    ['1/2', '1/4', '1/8', '1/16', 'slash'],
-    ['7', '8', '9', 'ft', 'back'],
-    ['4', '5', '6', 'in', 'clear'],
-    ['1', '2', '3', 'next', 'next'],
-    ['0', '0', 'dot', 'done', 'done'],
-  ],
-  decimal: [
-    ['7', '8', '9', 'back', 'back'],
-    ['4', '5', '6', 'clear', 'clear'],
-    ['1', '2', '3', 'next', 'next'],
-    ['0', '0', 'dot', 'done', 'done'],
-  ],
-  count: [
-    ['7', '8', '9', 'back', 'back'],
-    ['4', '5', '6', 'clear', 'clear'],
-    ['1', '2', '3', 'next', 'next'],
-    ['0', '0', '0', 'done', 'done'],
-  ],
-};
+import { forgetFingers, isOperator, pressCap, useFingers } from './fingers';
+import { keyEvents, type FindKey } from './key-events';
+import { KEY_GAP, keyFrom, PAD_MARGIN, PADS, type Cap, type Pad } from './pads';
 
 const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
   ft: ["ft '", 'ft, feet'],
@@ -48,111 +21,122 @@ const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
   '1/4': ['1/4', 'Add 1/4'],
   '1/8': ['1/8', 'Add 1/8'],
   '1/16': ['1/16', 'Add 1/16'],
+  plus: [OPERATORS.plus, 'Plus'],
+  minus: [OPERATORS.minus, 'Minus'],
+  times: [OPERATORS.times, 'Times'],
+  divide: [OPERATORS.divide, 'Divided by'],
   back: ['', 'Backspace'],
   clear: ['C', 'C, clear'],
   done: ['Done', 'Done'],
 };
 
-function press(cap: Cap): void {
-  if (cap === 'next' || cap === 'done') confirmKeyed(cap);
-  else
-    changeKeyed((keyed) =>
-      cap === 'back' ? backspace(keyed) : cap === 'clear' ? CLEARED : pressKey(keyed, cap),
-    );
+const isDigit = (cap: Cap) => /^\d$|dot/.test(cap);
+
+function fillOf(cap: Cap, accent: string) {
+  if (cap === 'done') return { backgroundColor: accent, borderColor: accent };
+  if (isDigit(cap) || cap === 'back') return styles.digit;
+  if (isOperator(cap)) return { backgroundColor: colour.well, borderColor: tintedEdge(accent) };
+  const tint = cap === 'clear' ? colour.error : accent;
+  return { backgroundColor: tintedFill(tint), borderColor: cap === 'next' ? accent : tintedEdge(tint) };
 }
 
-const KeyCap = memo(function KeyCap({
+type KeyProps = { cap: Cap; columns: number; label?: string; findKey: FindKey };
+
+/** The part of a key that a press draws again. Its face comes in ready made. */
+function KeyBody({
   cap,
   columns,
-  label = cap,
-  closes,
-}: {
-  cap: Cap;
-  columns: number;
-  label?: string;
-  /** Pressing it closes the sheet. */
-  closes: boolean;
-}) {
+  label,
+  findKey,
+  onPress,
+  children,
+}: KeyProps & { onPress: () => void; children: ReactNode }) {
+  const accent = useAccent();
+  const pressed = useFingers(({ down }) => down.some((finger) => finger.cap === cap));
+  const shielded = useTapShield(({ key }) => key === cap);
+  const width = { flexGrow: columns, flexBasis: columns * (size.target + KEY_GAP) - KEY_GAP };
+  return (
+    <View
+      {...keyEvents(cap, findKey, onPress)}
+      testID={`key-${cap}`}
+      role="button"
+      aria-label={label}
+      style={[styles.key, width, fillOf(cap, accent), pressed && styles.pressed, shielded && styles.shielded]}
+    >
+      {children}
+    </View>
+  );
+}
+
+const KeyCap = memo(function KeyCap({ cap, label = cap, ...rest }: KeyProps) {
   const accent = useAccent();
   const [face, spoken] = FACES[cap] ?? [label, label];
-  const shielded = useTapShield(({ key }) => key === cap);
-  const cover = closes ? 'spot' : cap === 'next' ? { key: cap } : 'nothing';
-  const digit = /^\d$|dot/.test(cap);
-  const tint = cap === 'clear' ? colour.error : accent;
-  const fill =
-    cap === 'done'
-      ? { backgroundColor: accent, borderColor: accent }
-      : digit || cap === 'back'
-        ? styles.digit
-        : { backgroundColor: tintedFill(tint), borderColor: cap === 'next' ? accent : tintedEdge(tint) };
+  const color = cap === 'done' ? colour.ink : isOperator(cap) ? accent : colour.text;
   return (
-    <View style={[styles.cell, { width: `${columns * 20}%` }]}>
-      <Touch
-        testID={`key-${cap}`}
-        label={spoken}
-        cover={cover}
-        onPress={() => press(cap)}
-        style={[styles.key, fill, shielded && styles.shielded]}
-      >
-        {cap === 'back' ? (
-          <Icon name="backspace-outline" size={26} />
-        ) : (
-          <AppText
-            aria-hidden
-            variant={digit ? 'figure' : 'title'}
-            tint={cap === 'done' ? colour.ink : undefined}
-            numberOfLines={1}
-            style={digit ? styles.digitFace : styles.face}
-            allowFontScaling={false}
-          >
-            {face}
-          </AppText>
-        )}
-      </Touch>
-    </View>
+    <KeyBody {...rest} cap={cap} label={spoken} onPress={() => pressCap(cap, null)}>
+      {cap === 'back' ? (
+        <Icon name="backspace-outline" size={26} />
+      ) : (
+        <Text
+          aria-hidden
+          numberOfLines={1}
+          allowFontScaling={false}
+          style={[isDigit(cap) || isOperator(cap) ? styles.largeFace : styles.face, { color }]}
+        >
+          {face}
+        </Text>
+      )}
+    </KeyBody>
   );
 });
 
-export const Keys = memo(function Keys({
-  pad,
-  nextLabel,
-  last,
-}: {
-  pad: KeyedField['kind'];
-  nextLabel: string;
-  last: boolean;
-}) {
-  const caps = PADS[pad].flat();
+export const Keys = memo(function Keys({ pad, nextLabel }: { pad: Pad; nextLabel: string }) {
+  const width = useRef(0);
+  const findKey = useCallback<FindKey>((from, point) => keyFrom(pad, width.current, from, point), [pad]);
+  useEffect(() => forgetFingers, [pad]);
   return (
-    <View style={styles.pad} {...keepFocus}>
-      {[...new Set(caps)].map((cap) => (
-        <KeyCap
-          key={cap}
-          cap={cap}
-          columns={caps.filter((other) => other === cap).length}
-          closes={cap === 'done' || (cap === 'next' && last)}
-          label={cap === 'next' ? nextLabel : undefined}
-        />
+    <View
+      {...keepFocus}
+      testID="keypad-keys"
+      style={styles.pad}
+      onLayout={({ nativeEvent }) => {
+        width.current = nativeEvent.layout.width;
+      }}
+    >
+      {PADS[pad].map((caps) => (
+        <View key={caps[0]} style={styles.row}>
+          {[...new Set(caps)].map((cap) => (
+            <KeyCap
+              key={cap}
+              cap={cap}
+              columns={caps.filter((other) => other === cap).length}
+              label={cap === 'next' ? nextLabel : undefined}
+              findKey={findKey}
+            />
+          ))}
+        </View>
       ))}
     </View>
   );
 });
 
-const MARGIN = 2.5;
-
 const styles = StyleSheet.create({
-  pad: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -MARGIN },
-  cell: { padding: MARGIN },
+  pad: { gap: KEY_GAP, marginHorizontal: PAD_MARGIN },
+  row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
     height: size.key,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: corner.tile,
     borderWidth: 1,
+    userSelect: 'none',
+    cursor: 'pointer',
   },
+  pressed: { opacity: 0.6 },
   shielded: { pointerEvents: 'none' },
   digit: { backgroundColor: colour.card, borderColor: colour.chipEdge },
-  // Key faces are already large, and five must fit across, so they don't follow the text size.
-  digitFace: { fontSize: 28, lineHeight: 34 },
-  face: { fontSize: 20, lineHeight: 26 },
+  // Key faces are already large, and six must fit across, so they don't follow the text size.
+  largeFace: { fontFamily: typeface.bold, fontSize: 28, lineHeight: 34 },
+  face: { fontFamily: typeface.bold, fontSize: 18, lineHeight: 24 },
 });

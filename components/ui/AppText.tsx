@@ -1,4 +1,4 @@
-import { Platform, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { Platform, StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
 import { colour, typeface, typeSize } from '@/constants/tokens';
 import { fontSize } from '@/lib/device/text-scale';
@@ -8,26 +8,30 @@ export type TextVariant = keyof typeof textStyles;
 
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
 
-const MIXED_INCHES = /(\d+ \d+\/\d+")/;
-const NO_WRAP = { whiteSpace: 'nowrap', wordSpacing: '0.15em' } as TextStyle;
+const MIXED_INCHES = /(\d+) (\d+\/\d+)"/;
+const NO_WRAP = { whiteSpace: 'nowrap' } as TextStyle;
+const FRACTION_SCALE = 0.72;
 
 /**
- * Broken across two lines, 1 1/16" reads as 1/16", and on this typeface's narrow space as 11/16".
- * A browser has styles for both; a phone takes two hard spaces.
+ * Broken across two lines, 1 1/16" reads as 1/16", and in one size on this typeface's narrow space as 11/16".
+ * So it is kept whole, by a style in a browser and a hard space on a phone, and its fraction is set smaller.
  */
-function keepInchesWhole(text: string) {
+function setInches(text: string, style: StyleProp<TextStyle>) {
   const parts = text.split(MIXED_INCHES);
   if (parts.length === 1) return text;
-  if (Platform.OS !== 'web')
-    return parts.map((part, at) => (at % 2 ? part.replace(' ', '\u00A0\u00A0') : part)).join('');
+  const points = StyleSheet.flatten(style)?.fontSize ?? 0;
+  const smaller = { fontSize: Math.max(fontSize(typeSize.label), Math.round(points * FRACTION_SCALE)) };
+  const web = Platform.OS === 'web';
   return parts.map((part, at) =>
-    at % 2 ? (
-      <Text key={at} style={NO_WRAP}>
-        {part}
-      </Text>
-    ) : (
+    at % 3 === 0 ? (
       part
-    ),
+    ) : at % 3 === 1 ? (
+      <Text key={at} style={web && NO_WRAP}>
+        {part + (web ? ' ' : '\u00A0')}
+        <Text style={smaller}>{parts[at + 1]}</Text>
+        {'"'}
+      </Text>
+    ) : null,
   );
 }
 
@@ -40,7 +44,7 @@ export function AppText({ variant = 'body', tint, centred, style, children, ...r
       {...rest}
       style={[textStyles[variant], tint !== undefined && { color: tint }, centred && styles.centred, style]}
     >
-      {spoken && typeof children === 'string' ? keepInchesWhole(children) : children}
+      {spoken && typeof children === 'string' ? setInches(children, [textStyles[variant], style]) : children}
     </Text>
   );
 }

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { tidy } from '@/lib/measure/amount';
 import { roundUp, toRatio } from '@/lib/measure/exact';
-import { formatFixed } from '@/lib/measure/format';
+import { formatFixed, markThousands } from '@/lib/measure/format';
 import { MAX_WASTE, type CalculationSettings } from '@/lib/settings';
 
 import type { MaterialLine } from './calculation';
@@ -57,7 +57,8 @@ export function piecesToOrder(amount: Fraction, unit: Unit): Answer['gold'] {
 
 export const cubicYards = (cubicFeet: Fraction): Fraction => cubicFeet.div(27);
 
-export const formatCubicFeet = (cubicFeet: Fraction): string => `${formatFixed(cubicFeet, 2)} ft³`;
+export const formatCubicFeet = (cubicFeet: Fraction): string =>
+  `${markThousands(formatFixed(cubicFeet, 2))} ft³`;
 
 export function yardsToOrder(cubicFeet: Fraction): Answer['gold'] {
   const text = formatFixed(cubicYards(cubicFeet), 2);

@@ -30,17 +30,17 @@ type Listing = {
 
 // prettier-ignore
 export const CATALOGUE = [
-  { type: 'drywall', title: 'Drywall', blurb: 'Sheets, supplies and a hanging plan', category: 'Finishes', icon: 'browsers-outline', keywords: 'sheetrock gypsum plasterboard board mud tape screws wall ceiling', load: () => drywall },
-  { type: 'paint', title: 'Paint', blurb: 'Gallons and quarts by coat', category: 'Finishes', icon: 'color-fill-outline', keywords: 'primer painting wall ceiling coverage', load: () => paint },
-  { type: 'flooring', title: 'Flooring and Tile', blurb: 'Tiles and boxes for a floor', category: 'Finishes', icon: 'grid-outline', keywords: 'laminate vinyl plank lvp hardwood ceramic', load: () => flooring },
-  { type: 'right-angle', title: 'Right Angle', blurb: '3-4-5 and diagonals, to square a layout', category: 'Layout and Math', icon: 'crop-outline', keywords: 'diagonal squaring 345 pythagoras hypotenuse forms stakes corner deck', load: () => rightAngle },
-  { type: 'area-volume', title: 'Area and Volume', blurb: 'Square feet and cubic yards', category: 'Layout and Math', icon: 'cube-outline', keywords: 'gravel mulch soil sand fill footage', load: () => areaVolume },
-  { type: 'fraction', title: 'Fractions', blurb: 'To decimals and back, always free', category: 'Layout and Math', icon: 'swap-horizontal-outline', keywords: 'converter conversion inches feet', load: () => fraction },
-  { type: 'stairs', title: 'Stairs', blurb: 'Risers, treads and total run', category: 'Framing', icon: 'trending-up-outline', keywords: 'steps stringer staircase rise irc code', load: () => stairs },
-  { type: 'rafter', title: 'Rafters', blurb: 'Common, hip and valley lengths', category: 'Framing', icon: 'home-outline', keywords: 'roof pitch slope overhang ridge', load: () => rafter },
-  { type: 'studs', title: 'Studs', blurb: 'Studs and plates for a wall', category: 'Framing', icon: 'barcode-outline', keywords: 'lumber 2x4 2x6 king jack corner', load: () => studs },
-  { type: 'concrete', title: 'Concrete', blurb: 'Yards and bags for a pour', category: 'Concrete and Masonry', icon: 'layers-outline', keywords: 'slab column footing pier post cement ready-mix pre-mix', load: () => concrete },
-  { type: 'masonry', title: 'Block and Brick', blurb: 'Units and mortar for a wall', category: 'Concrete and Masonry', icon: 'apps-outline', keywords: 'cmu cinder blocks bricks cement', load: () => masonry },
+  { type: 'drywall', title: 'Drywall', blurb: 'Sheets, supplies and a hanging plan', category: 'Finishes', icon: 'browsers-outline', keywords: 'sheetrock gypsum plasterboard board wallboard gyp mud compound tape screws wall ceiling room hang takeoff', load: () => drywall },
+  { type: 'paint', title: 'Paint', blurb: 'Gallons and quarts by coat', category: 'Finishes', icon: 'color-fill-outline', keywords: 'primer painter stain wall ceiling room coverage', load: () => paint },
+  { type: 'flooring', title: 'Flooring and Tile', blurb: 'Tiles and boxes for a floor', category: 'Finishes', icon: 'grid-outline', keywords: 'laminate vinyl plank lvp hardwood ceramic porcelain carpet backsplash', load: () => flooring },
+  { type: 'right-angle', title: 'Right Angle', blurb: '3-4-5 and diagonals, to square a layout', category: 'Layout and Math', icon: 'crop-outline', keywords: 'diagonal squaring 345 pythagoras hypotenuse pythagorean triangle 90 degree foundation slab batter board string line forms stakes corner deck outline', load: () => rightAngle },
+  { type: 'area-volume', title: 'Area and Volume', blurb: 'Square feet and cubic yards', category: 'Layout and Math', icon: 'cube-outline', keywords: 'gravel mulch soil sand fill footage dirt topsoil stone yardage sqft sq ft', load: () => areaVolume },
+  { type: 'fraction', title: 'Fractions', blurb: 'Add lengths and convert, always free', category: 'Layout and Math', icon: 'swap-horizontal-outline', keywords: 'converter conversion inches feet foot tape measure length addition subtraction multiply divide division sum total plus minus arithmetic scratch pad', load: () => fraction },
+  { type: 'stairs', title: 'Stairs', blurb: 'Risers, treads and total run', category: 'Framing', icon: 'trending-up-outline', keywords: 'steps stringer staircase rise irc code stairway deck', load: () => stairs },
+  { type: 'rafter', title: 'Rafters', blurb: 'Common, hip and valley lengths', category: 'Framing', icon: 'home-outline', keywords: 'roof pitch slope overhang ridge gable truss', load: () => rafter },
+  { type: 'studs', title: 'Studs', blurb: 'Studs and plates for a wall', category: 'Framing', icon: 'barcode-outline', keywords: 'lumber 2x4 2x6 king jack corner framer 16 oc on center', load: () => studs },
+  { type: 'concrete', title: 'Concrete', blurb: 'Yards and bags for a pour', category: 'Concrete and Masonry', icon: 'layers-outline', keywords: 'slab column footing footer foundation pier post cement ready-mix pre-mix pad patio driveway sidewalk sonotube yardage', load: () => concrete },
+  { type: 'masonry', title: 'Block and Brick', blurb: 'Units and mortar for a wall', category: 'Concrete and Masonry', icon: 'apps-outline', keywords: 'cmu cinderblock cement mason foundation', load: () => masonry },
 ] as const satisfies readonly Listing[];
 
 export type CalculatorType = (typeof CATALOGUE)[number]['type'];
@@ -49,10 +49,21 @@ export type CatalogueItem = Listing & { type: CalculatorType; icon: (typeof CATA
 export const findCalculator = (type: string): CatalogueItem | undefined =>
   CATALOGUE.find((item) => item.type === type);
 
+/** Words that fit every calculator, and "calculator" as far as it has been typed. */
+const FILLER = /^(?:a|an|the|for|of|to|and|my|how|many|much|estimat\w*|cal|calc\w*)$/;
+
+/** "Slabs" finds slab, and "roofing" roof. */
+const stem = (word: string) => word.replace(/^(.{3,}?)(?:ing|es|s)$/, '$1');
+
 export function searchCalculators(query: string): CatalogueItem[] {
-  const words = query.toLowerCase().split(/\s+/);
+  const stems = query
+    .toLowerCase()
+    .replace(/×/g, 'x')
+    .split(/[\s,.?&/\-‐-―]+/)
+    .filter((word) => !FILLER.test(word))
+    .map(stem);
   return CATALOGUE.filter(({ title, blurb, category, keywords }) => {
     const text = `${title} ${blurb} ${category} ${keywords}`.toLowerCase();
-    return words.every((word) => text.includes(word));
+    return stems.every((word) => text.includes(word));
   });
 }

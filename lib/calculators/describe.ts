@@ -1,6 +1,7 @@
 import { goldQuantity, type Calculation, type Row } from '@/lib/calculation/calculation';
 import { describeForm } from '@/lib/forms/describe';
 import { fillForm } from '@/lib/forms/form';
+import { markThousands } from '@/lib/measure/format';
 
 import { findCalculator } from './catalogue';
 
@@ -34,7 +35,7 @@ export function copyText(calculation: Calculation): string {
   const { type, results, warnings } = calculation;
   return [
     [
-      `${findCalculator(type)?.title ?? type}: ${goldQuantity(calculation)}`,
+      `${findCalculator(type)?.title ?? type}: ${markThousands(goldQuantity(calculation))}`,
       results.sentence,
       ...results.figures.map(line),
     ],

@@ -1,30 +1,61 @@
 import type Fraction from 'fraction.js';
 
+import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
+import { textForEntry, workedEntry } from '@/lib/forms/entry';
 import { inMode } from '@/lib/forms/fields';
-import { rangeError } from '@/lib/forms/read-field';
-import {
-  formatDecimal,
-  formatExactLength,
-  formatExactNumber,
-  formatInches,
-  formatLength,
-  roundLength,
-} from '@/lib/measure/format';
+import { textAt, type Changes } from '@/lib/forms/form';
+import { rangeError, showField } from '@/lib/forms/read-field';
+import { formatAmount, formatInches, formatLength, isOnATape, roundLength } from '@/lib/measure/format';
 
 // Six places write every 64th in full.
 const PLACES = 6;
+const FEET_PLACES = 4;
 
-const LENGTH = { kind: 'length', label: 'Length', bare: 'in', when: inMode('toDecimal') } as const;
+const LENGTH = {
+  kind: 'length',
+  label: 'Length',
+  hint: `Or a sum, such as 12' 6" + 3' 4"`,
+  bare: 'in',
+  when: inMode('toDecimal'),
+} as const;
 
-function toDecimal(inches: Fraction): Answer {
-  const text = formatDecimal(inches, PLACES);
+const DECIMAL = { kind: 'decimal', label: 'Decimal', max: 12_000, when: inMode('toFraction') } as const;
+
+const endsWithin = (value: Fraction, places: number) => value.mul(10 ** places).d === 1n;
+
+/** "1 inch", "about 0.333333 feet". */
+const inWords = (value: Fraction, unit: 'in' | 'ft') =>
+  `${endsWithin(value, PLACES) ? '' : 'about '}${formatAmount(value, PLACES)} ${
+    (unit === 'in' ? ['inches', 'inch'] : ['feet', 'foot'])[Number(value.equals(1))]
+  }`;
+
+const sentence = (words: string) => `${words.charAt(0).toUpperCase()}${words.slice(1)}.`;
+
+const decimalFeet = (inches: Fraction) => ({
+  label: endsWithin(inches.div(12), FEET_PLACES) ? 'Decimal feet' : 'Decimal feet, rounded',
+  value: `${formatAmount(inches.div(12), FEET_PLACES)} ft`,
+});
+
+function toDecimal(inches: Fraction, chosen: number): Answer {
+  const precision = isOnATape(inches) ? 64 : chosen;
+  const onTape = formatLength(inches, precision);
   return {
-    gold: { label: 'Decimal inches', text, quantity: inches.valueOf(), unit: 'in' },
-    sentence: `${formatExactLength(inches)} is ${text} inches.`,
+    gold: {
+      label: endsWithin(inches, PLACES) ? 'Decimal inches' : 'Decimal inches, rounded',
+      text: formatAmount(inches, PLACES),
+      quantity: inches.valueOf(),
+      unit: 'in',
+    },
+    sentence: sentence(
+      isOnATape(inches)
+        ? `${onTape} is ${inWords(inches, 'in')}`
+        : `${inWords(inches, 'in')} is ${onTape}, to the nearest 1/${precision}"`,
+    ),
     figures: [
-      { label: 'Decimal feet', value: `${formatDecimal(inches.div(12), 4)} ft` },
-      { label: 'Inches', value: formatInches(inches, 64) },
+      { label: 'Feet and inches', value: onTape },
+      { label: 'Inches', value: formatInches(inches, precision) },
+      decimalFeet(inches),
     ],
   };
 }
@@ -35,16 +66,28 @@ function toFraction(inches: Fraction, entered: string, precision: number): Answe
   const off = rounded.sub(inches);
   return {
     gold: { label: 'On the tape', text, quantity: rounded.valueOf() },
-    sentence: `${entered} is ${text}${off.equals(0) ? ' exactly' : `, to the nearest 1/${precision}"`}.`,
+    sentence: sentence(
+      `${entered} is ${text}${off.equals(0) ? ' exactly' : `, to the nearest 1/${precision}"`}`,
+    ),
     figures: [
       { label: 'Inches', value: formatInches(inches, precision) },
-      {
-        label: off.equals(0) ? 'Rounding' : off.lt(0) ? 'Rounded down' : 'Rounded up',
-        value: `${formatDecimal(off.abs(), 4)}"`,
-      },
+      decimalFeet(inches),
+      ...(off.equals(0)
+        ? []
+        : [
+            {
+              label: off.lt(0) ? 'Rounded down' : 'Rounded up',
+              value: `${formatAmount(off.abs(), PLACES)}"`,
+            },
+          ]),
     ],
   };
 }
+
+/** Direction and unit outlast Clear, since they are how the user is working and not what was measured. */
+const KEPT = { carry: true, remember: true, linkResets: true } as const;
+
+const inchesOf = (decimal: Fraction, unit: 'in' | 'ft') => (unit === 'ft' ? decimal.mul(12) : decimal);
 
 export const fraction = defineCalculator({
   version: 1,
@@ -53,31 +96,58 @@ export const fraction = defineCalculator({
     mode: {
       kind: 'choice',
       label: 'Convert',
-      carry: true,
+      ...KEPT,
       options: [
         { value: 'toDecimal', label: 'To decimal' },
         { value: 'toFraction', label: 'To fraction' },
       ],
     },
     value: LENGTH,
-    decimal: { kind: 'decimal', label: 'Decimal', max: 12_000, when: inMode('toFraction') },
+    decimal: DECIMAL,
     unit: {
       kind: 'choice',
       label: 'Unit',
-      carry: true,
+      ...KEPT,
       when: inMode('toFraction'),
       options: [
         { value: 'in', label: 'Inches' },
         { value: 'ft', label: 'Feet' },
       ],
     },
+    precision: {
+      kind: 'choice',
+      label: 'Round to',
+      carry: true,
+      quiet: true,
+      initial: ({ fractionDenom }) => String(fractionDenom),
+      options: [
+        { value: '8', label: '1/8"' },
+        { value: '16', label: '1/16"' },
+        { value: '32', label: '1/32"' },
+        { value: '64', label: '1/64"' },
+      ],
+    },
   },
-  compute({ mode, value, decimal, unit }, { fractionDenom }) {
-    if (mode === 'toDecimal') return toDecimal(value);
-    const inches = unit === 'ft' ? decimal.mul(12) : decimal;
-    const error = rangeError(LENGTH, inches);
-    return error
-      ? refuse('decimal', error)
-      : toFraction(inches, `${formatExactNumber(decimal)} ${unit}`, fractionDenom);
+  // A draft keeps the number of the other direction too, which is no part of this result.
+  summary(form) {
+    if (form.mode !== 'toFraction') return showField(LENGTH, textAt(form, 'value'));
+    const decimal = showField(DECIMAL, textAt(form, 'decimal'));
+    return decimal && `${decimal} ${form.unit === 'ft' ? 'ft' : 'in'}`;
+  },
+  compute({ mode, value, decimal, unit, precision }) {
+    if (mode === 'toDecimal') return toDecimal(value, Number(precision));
+    const inches = inchesOf(decimal, unit);
+    const error = rangeError({ ...LENGTH, label: DECIMAL.label }, inches);
+    return error ? refuse('decimal', error) : toFraction(inches, inWords(decimal, unit), Number(precision));
   },
 });
+
+/** The changes that put a result in the Length field, for a sum to continue from. */
+export function continueFrom(calculation: Calculation): Changes {
+  const input = fraction.inputOf(calculation);
+  if (!input) return {};
+  const { mode, value, decimal, unit, precision } = input;
+  const inches = mode === 'toDecimal' ? value : roundLength(inchesOf(decimal, unit), Number(precision));
+  const entry = isOnATape(inches) ? { value: inches } : workedEntry(LENGTH, inches);
+  return { mode: 'toDecimal', value: textForEntry(LENGTH, entry) };
+}

@@ -295,7 +295,7 @@ it.each([
   ['flooring', TILED, 'Flooring and Tile: 55 tiles'],
   ['flooring', { mode: 'box', length: 12, width: 10, boxArea: 22 }, 'Flooring and Tile: 6 boxes'],
   ['concrete', { mode: 'column', diameter: 12, height: 4, count: 6 }, 'Concrete: 0.70 yd³'],
-  ['masonry', { length: 152, height: 8, waste: 0 }, 'Block and Brick: 1368 blocks'],
+  ['masonry', { length: 152, height: 8, waste: 0 }, 'Block and Brick: 1,368 blocks'],
   ['area-volume', { length: 20, width: `12' 6"` }, 'Area and Volume: 275 sq ft'],
 ])('%s copies, stores and reopens whole under other settings', (type, fields, firstLine) => {
   const made = calculate(type, fields);

@@ -12,7 +12,7 @@ export function describeField(
   settings: CalculationSettings,
   whole: Form = {},
 ): string {
-  const display = { decimalFeet: showsDecimalFeet(field, whole) };
+  const display = { precision: settings.fractionDenom, decimalFeet: showsDecimalFeet(field, whole) };
   const value = showField(field, text, display);
   return field.quiet && value === showField(field, initialText(field, settings), display) ? '' : value;
 }

@@ -20,6 +20,8 @@ type Common = {
   carry?: boolean;
   /** Survives Clear and links too: a rate or a habit, not a measurement. */
   remember?: boolean;
+  /** With `remember`, on a choice: a link that leaves it out still means the first option. */
+  linkResets?: boolean;
   /** A choice that suits one result only, so any other change to the form removes it. */
   oneResult?: boolean;
   /** Kept and stored, but not laid out with the other fields. */

@@ -1,24 +1,33 @@
 import type Fraction from 'fraction.js';
 
-import { DIGIT_KEYS, isFractionKey, readKeyedLength, type Key } from '@/lib/measure/keyed-length';
-import { MAX_TEXT_LENGTH, TOO_LONG } from '@/lib/measure/parsed';
+import { DIGIT_KEYS, isFractionKey, type Key } from '@/lib/measure/keyed-length';
+import { MAX_TEXT_LENGTH } from '@/lib/measure/parsed';
+import { OPERATORS, splitSum, type Measure, type Operator } from '@/lib/measure/sums';
 
-import type { KeyedField } from './fields';
-import { rangeError, readKeyed } from './read-field';
-
-/** What has been typed since the keypad came to a field. */
-export type KeyedText = {
+/** One number of what is being typed, with the operator before it. */
+export type KeyedTerm = {
+  operator: Operator;
   keys: Key[];
   /** Takes over from `keys` once there is a paste or a real separator. */
   text: string | null;
-  /** Until then the field keeps its old value. */
-  touched: boolean;
   /** Which reading of ambiguous digits the user chose. */
   chosen: number | null;
+  /** The text is the field's old value, so backspace takes it off part by part. */
+  old?: boolean;
+  /** The old value itself, which its text may round. It holds until the text is changed. */
+  exact?: Fraction;
 };
 
-export const UNTOUCHED: KeyedText = { keys: [], text: null, touched: false, chosen: null };
-export const CLEARED: KeyedText = { ...UNTOUCHED, touched: true };
+/** What has been typed since the keypad came to a field. With no terms, the field keeps its old value. */
+export type KeyedText = readonly KeyedTerm[];
+
+/** What the field held when the keypad came to it. */
+export type OldValue = Pick<KeyedTerm, 'exact'> & { text: string };
+
+const emptyTerm = (operator: Operator): KeyedTerm => ({ operator, keys: [], text: null, chosen: null });
+
+export const UNTOUCHED: KeyedText = [];
+export const CLEARED: KeyedText = [emptyTerm('plus')];
 
 const MARKS: Partial<Record<Key, string>> = { ft: "'", in: '"', slash: '/', dot: '.' };
 const KEY_FOR_CHARACTER = new Map<string, Key>([
@@ -32,56 +41,90 @@ function appendKey(text: string, key: Key): string {
   return text + (/['"]$/.test(text) ? ' ' : '') + (MARKS[key] ?? key);
 }
 
-export const typedText = (keyed: KeyedText): string => keyed.text ?? keyed.keys.reduce(appendKey, '');
+export const termText = ({ text, keys }: KeyedTerm): string => text ?? keys.reduce(appendKey, '');
+
+/** The whole expression. Fraction keys add up first, so among other terms they stand in brackets. */
+export const typedText = (keyed: KeyedText): string =>
+  keyed
+    .map((term, at) => {
+      const text = termText(term).trim();
+      const number = keyed.length > 1 && text.includes('+') ? `(${text})` : text;
+      return at ? `${OPERATORS[term.operator]} ${number}` : number;
+    })
+    .join(' ')
+    .trim();
+
+/** Counted as a paste would be, without the spaces that are shown around operators. */
+export const isTooLong = (keyed: KeyedText): boolean =>
+  keyed.reduce((length, term) => length + termText(term).length + 1, -1) > MAX_TEXT_LENGTH;
+
+const lastTerm = (keyed: KeyedText) => keyed.at(-1) ?? emptyTerm('plus');
+
+const withLast = (keyed: KeyedText, content: Partial<KeyedTerm>): KeyedText => [
+  ...keyed.slice(0, -1),
+  { ...emptyTerm(lastTerm(keyed).operator), ...content },
+];
+
+const startFrom = (keyed: KeyedText, old?: OldValue): KeyedText =>
+  keyed.length ? keyed : old?.text ? withLast(keyed, { ...old, old: true }) : CLEARED;
+
+/** What is left of an old value carries on as keys, so that `24'` `5` `3` `/` `8` splits as it always does. */
+function asKeys(term: KeyedTerm): KeyedTerm {
+  if (!term.old || !/^(?:[\d.]+' ?)?[\d.]*"?$/.test(termText(term))) return term;
+  const keys = [...termText(term)].flatMap((character) => KEY_FOR_CHARACTER.get(character) ?? []);
+  return { ...emptyTerm(term.operator), keys };
+}
 
 export function pressKey(keyed: KeyedText, key: Key): KeyedText {
-  if (typedText(keyed).length > MAX_TEXT_LENGTH) return keyed;
-  if (keyed.text !== null) return { ...CLEARED, text: appendKey(keyed.text, key) };
+  if (isTooLong(keyed)) return keyed;
+  const { keys, text, chosen } = asKeys(lastTerm(keyed));
+  if (text !== null) return withLast(keyed, { text: appendKey(text, key) });
   // A unit or a fraction key leaves the digits, and so the choice between their readings, as they were.
-  const chosen = key === 'ft' || key === 'in' || isFractionKey(key) ? keyed.chosen : null;
-  return { ...CLEARED, keys: [...keyed.keys, key], chosen };
+  const keepsDigits = key === 'ft' || key === 'in' || isFractionKey(key);
+  return withLast(keyed, { keys: [...keys, key], chosen: keepsDigits ? chosen : null });
 }
 
-export const backspace = ({ keys, text }: KeyedText): KeyedText =>
-  text === null ? { ...CLEARED, keys: keys.slice(0, -1) } : { ...CLEARED, text: text.slice(0, -1) || null };
-
-/** A hardware keyboard's single characters act as keys; anything else is read as written text. */
-export function typeText(keyed: KeyedText, text: string): KeyedText {
-  const before = typedText(keyed);
-  if (!text) return CLEARED;
-  if (text === before.slice(0, -1)) return backspace(keyed);
-  const key = text.startsWith(before) && KEY_FOR_CHARACTER.get(text.slice(before.length));
-  if (key && keyed.text === null) return pressKey(keyed, key);
-  return { ...CLEARED, text: text.slice(0, MAX_TEXT_LENGTH + 1) };
+/** Pressed first, an operator continues from the old value. Pressed after another, it replaces that one. */
+export function pressOperator(before: KeyedText, operator: Operator, old?: OldValue): KeyedText {
+  const keyed = startFrom(before, old);
+  if (isTooLong(keyed)) return keyed;
+  const replaces = keyed.length > 1 && !termText(lastTerm(keyed)).trim();
+  return [...(replaces ? keyed.slice(0, -1) : keyed), emptyTerm(operator)];
 }
 
-/** Another way to read the digits; `index` goes into `KeyedText.chosen`. */
-export type Offer = { index: number; length: Fraction };
+/** 24' 6 3/4" loses its fraction, then its inches, then its feet. A plain number loses a digit. */
+function withoutLastPart(text: string): string {
+  if (!/['"]$/.test(text)) return text.slice(0, -1).replace(/\.$/, '');
+  const shorter = text.replace(/(\d)(?: \d+\/\d+|\.\d+)(['"])$/, '$1$2');
+  return shorter === text ? text.replace(/ ?\S+$/, '') : shorter.replace(/ ?\b0['"]$/, '');
+}
 
-export type KeyedValue =
-  | { kind: 'untouched' | 'empty' }
-  | { kind: 'error'; error: string }
-  | { kind: 'ask'; offers: Offer[] }
-  | { kind: 'value'; value: Fraction; offers: Offer[] };
-
-export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
-  if (!keyed.touched) return { kind: 'untouched' };
-  const text = typedText(keyed);
-  if (text.length > MAX_TEXT_LENGTH) return { kind: 'error', error: TOO_LONG };
-  if (!text.trim()) return { kind: 'empty' };
-
-  if (field.kind !== 'length' || keyed.text !== null) {
-    const reading = readKeyed(field, text);
-    return reading.value
-      ? { kind: 'value', value: reading.value, offers: [] }
-      : { kind: 'error', error: reading.error };
+export function backspace(before: KeyedText, oldValue?: OldValue): KeyedText {
+  const keyed = startFrom(before, oldValue);
+  const { keys, text, old } = lastTerm(keyed);
+  if (text !== null) {
+    const rest = old ? withoutLastPart(text) : text.slice(0, -1);
+    return withLast(keyed, rest ? { text: rest, old } : {});
   }
-  const reading = readKeyedLength(keyed.keys, field.bare);
-  if (!reading.value) return { kind: 'error', error: reading.error };
-  const offers = reading.value.lengths.map((length, index) => ({ index, length }));
-  const taken = offers[keyed.chosen ?? (reading.value.ask ? -1 : 0)];
-  if (!taken) return { kind: 'ask', offers };
-  const error = rangeError(field, taken.length);
-  if (error) return { kind: 'error', error };
-  return { kind: 'value', value: taken.length, offers: offers.filter((offer) => offer !== taken) };
+  return keys.length || keyed.length === 1
+    ? withLast(keyed, { keys: keys.slice(0, -1) })
+    : keyed.slice(0, -1);
+}
+
+export const chooseReading = (keyed: KeyedText, term: number, chosen: number): KeyedText =>
+  keyed.map((each, at) => (at === term ? { ...each, chosen } : each));
+
+/** Adds a paste, or a character from a hardware keyboard, which acts as its key where it has one. */
+export function typeText(before: KeyedText, added: string, measure: Measure, old?: OldValue): KeyedText {
+  const key = KEY_FOR_CHARACTER.get(added);
+  if (key) return pressKey(before, key);
+  const sofar = termText(lastTerm(before));
+  if (isTooLong(before) || !(sofar + added).trim()) return before;
+
+  const [first, ...rest] = splitSum(sofar + added.slice(0, MAX_TEXT_LENGTH + 1), measure);
+  const start = !first || first.text === sofar ? before : withLast(before, { text: first.text });
+  return rest.reduce((keyed, { operator, text }) => {
+    const next = pressOperator(keyed, operator, old);
+    return text && next !== keyed ? withLast(next, { text }) : next;
+  }, start);
 }

@@ -22,5 +22,8 @@ export function formFromLink(fields: Fields, params: LinkParams): Form | null {
     // Enough is kept to be refused as too long, and no more.
     changes[bounded] = text.slice(0, MAX_TEXT_LENGTH + 1);
   }
-  return Object.keys(changes).length ? withChanges({}, changes) : null;
+  if (!Object.keys(changes).length) return null;
+  for (const [name, field] of Object.entries(fields))
+    if (field.kind === 'choice' && field.linkResets) changes[name] ??= field.options[0]?.value ?? '';
+  return withChanges({}, changes);
 }

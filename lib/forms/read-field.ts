@@ -1,18 +1,15 @@
 import type Fraction from 'fraction.js';
 
 import { tidy } from '@/lib/measure/amount';
-import {
-  formatAmount,
-  formatDecimalFeet,
-  formatExactInches,
-  formatExactLength,
-  formatExactNumber,
-  formatInches,
-} from '@/lib/measure/format';
-import { parseLength, parseNumber } from '@/lib/measure/parse';
+import { formatAmount, formatExactInches, formatExactLength, formatInches } from '@/lib/measure/format';
+import { decimalStyleOf, markOf, parseLength, parseNumber } from '@/lib/measure/parse';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from '@/lib/measure/parsed';
+import { missingNumber, splitSum, workSum, type Operand, type Term } from '@/lib/measure/sums';
 
+import { measureOf, showEntry, withUnit, workedEntry, type Display, type Entry } from './entry';
 import { isKeyed, type ChoiceField, type KeyedField, type LengthField, type SingleField } from './fields';
+
+export { textForValue } from './entry';
 
 const MAX_FEET = 1000;
 const MAX_COUNT = 999;
@@ -42,39 +39,66 @@ export function rangeError(field: KeyedField, value: Fraction): string | null {
     : null;
 }
 
-function parseKeyed(field: KeyedField, text: string): Parsed<Fraction> {
-  const reading =
-    field.kind === 'length'
-      ? parseLength(text, field.bare)
-      : parseNumber(
-          text,
-          field.kind === 'decimal' ? field.written : field.unit === '%' ? /%$|percent$/ : undefined,
-        );
-  const error = reading.value && rangeError(field, reading.value);
-  return error ? { error } : reading;
+/** One written number of a sum. */
+export function readOperand(field: KeyedField, text: string): Parsed<Operand> {
+  const unit =
+    field.kind === 'decimal'
+      ? field.written
+      : field.kind === 'count' && field.unit === '%'
+        ? /%$|percent$/
+        : undefined;
+  const measure = measureOf(field);
+  const mark = measure === 'number' ? 'none' : unit?.test(tidy(text)) ? 'area' : markOf(text);
+  // Read as inches, a number with no unit keeps the amount that was written.
+  const amount =
+    field.kind === 'length' || mark === 'length' ? parseLength(text, 'in') : parseNumber(text, unit);
+  return amount.value ? { value: { amount: amount.value, mark } } : amount;
+}
+
+/** Works a sum, of one term or many. Only its final value is held to the field's range. */
+export function readSum(field: KeyedField, terms: readonly Term[]): Parsed<Fraction> {
+  if (terms.length > 1 && terms.some(({ amount }) => amount.s < 0n))
+    return { error: "A dash doesn't subtract: use the keypad's − key" };
+  const total = workSum(terms, measureOf(field));
+  const error = total.value && rangeError(field, total.value);
+  return error ? { error } : total;
+}
+
+type Reading = Parsed<Fraction> & Pick<Entry, 'style'>;
+
+function parseKeyed(field: KeyedField, text: string): Reading {
+  if (text.length > MAX_TEXT_LENGTH) return { error: TOO_LONG };
+  const written = splitSum(text, measureOf(field));
+  const terms: Term[] = [];
+  for (const [at, { operator, text: number }] of written.entries()) {
+    if (written.length > 1 && !number.trim())
+      return { error: missingNumber((written[at || 1] ?? { operator }).operator) };
+    const operand = readOperand(field, number);
+    if (!operand.value) return operand;
+    terms.push({ ...operand.value, operator });
+  }
+  const total = readSum(field, terms);
+  if (!total.value) return total;
+  if (terms.length > 1) return workedEntry(field, total.value);
+  return field.kind === 'length' ? { ...total, style: decimalStyleOf(text, field.bare) } : total;
 }
 
 // A job of 40 walls has hundreds of entries, and every edit reads them all again.
 const KEPT_READINGS = 500;
-const readings = new WeakMap<KeyedField, Map<string, Parsed<Fraction>>>();
+const readings = new WeakMap<KeyedField, Map<string, Reading>>();
 
-export function readKeyed(field: KeyedField, text: string): Parsed<Fraction> {
-  const kept = readings.get(field) ?? new Map<string, Parsed<Fraction>>();
+export function readKeyed(field: KeyedField, text: string): Reading {
+  const kept = readings.get(field) ?? new Map<string, Reading>();
   if (kept.size > KEPT_READINGS) kept.clear();
   const reading = kept.get(text) ?? parseKeyed(field, text);
   readings.set(field, kept.set(text, reading));
   return reading;
 }
 
-/** The text that a field keeps for a value. It reads back as exactly that value. */
-export function textForValue(field: KeyedField, value: Fraction): string {
-  if (field.kind !== 'length') return formatExactNumber(value);
-  return field.inchesOnly ? formatExactInches(value) : formatExactLength(value);
-}
-
-export function withUnit(field: KeyedField, text: string): string {
-  if (field.kind === 'length' || !field.unit) return text;
-  return /^[%/]/.test(field.unit) ? text + field.unit : `${text} ${field.unit}`;
+/** The entry as a record keeps it: a sum is still marked as worked, but a typed decimal is only its value. */
+export function storedEntry(field: KeyedField, text: string): Entry | undefined {
+  const { value, style } = readKeyed(field, text);
+  return value && (style === 'worked' ? { value, style } : { value });
 }
 
 /** 4×8, "4 x 8", toDecimal and to-decimal are each one spelling. */
@@ -119,15 +143,15 @@ export function readField(field: SingleField, text: string): Parsed<FieldValue> 
     : { value: trimmed };
 }
 
-/** How lengths are shown. */
-export type Display = { decimalFeet?: boolean };
-
-/** A field's text as the user should see it. Text that can't be read is shown as it came. */
-export function showField(field: SingleField, text: string, display: Display = {}): string {
+/**
+ * A field's text as the user should see it. Text that can't be read is shown as it came.
+ * Without a `display`, it is the same before and after saving: 12.5' and 150" are both 12' 6".
+ */
+export function showField(field: SingleField, text: string, display?: Display): string {
   if (isKeyed(field)) {
-    const { value } = readKeyed(field, text);
-    if (value && display.decimalFeet) return formatDecimalFeet(value);
-    return value ? withUnit(field, textForValue(field, value)) : text;
+    const entry = display ? readKeyed(field, text) : storedEntry(field, text);
+    if (!entry?.value) return text;
+    return withUnit(field, showEntry(field, { value: entry.value, style: entry.style }, display ?? {}));
   }
   if (field.kind === 'toggle') return readToggle(field.label, text).value ? 'Yes' : 'No';
   if (field.kind === 'text') return text;

@@ -1,12 +1,12 @@
 import Fraction from 'fraction.js';
 
 import { toRatio } from '@/lib/measure/exact';
-import { formatExactNumber } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import type { Fields, Form, Values } from './fields';
+import { textForEntry } from './entry';
+import { isKeyed, type Fields, type Form, type Values } from './fields';
 import { fillForm, initialText, itemsAt, labelAt, textAt, type Path } from './form';
-import { readField, unitSlip } from './read-field';
+import { readField, storedEntry, unitSlip } from './read-field';
 import type { StoredInputs } from './stored';
 
 export type FieldError = { path: Path; message: string };
@@ -20,6 +20,13 @@ export type ReadForm<Input> = {
   slips: string[];
 };
 
+/**
+ * A job's totals have the common denominator of all its entries, which dozens of different divisions would grow
+ * past what a root or a stored number holds. Typed decimals and fractions stay far below this.
+ */
+const FINEST_TOGETHER = 10n ** 60n;
+const TOO_FINE_TOGETHER = 'Too many uneven divisions in one job: type this one as the tape reads';
+
 export function readForm<F extends Fields>(
   fields: F,
   form: Form,
@@ -28,6 +35,7 @@ export function readForm<F extends Fields>(
   const whole = fillForm(fields, form, settings);
   const errors: FieldError[] = [];
   const slips: string[] = [];
+  let denominator = 1n;
 
   function readGroup(group: Fields, own: Form, prefix: string) {
     const input: Record<string, unknown> = {};
@@ -48,14 +56,26 @@ export function readForm<F extends Fields>(
         const { value, error } = readField(field, text);
         if (error) errors.push({ path, message: error });
         input[name] = value;
-        if (!(value instanceof Fraction)) {
+        const entry = isKeyed(field) && value instanceof Fraction && storedEntry(field, text);
+        if (!entry) {
           stored[name] = field.kind === 'toggle' || error ? text : String(value ?? '');
-        } else if (field.kind === 'length') {
-          stored[name] = { totalInches: value.valueOf(), ratio: toRatio(value) };
+          continue;
+        }
+        if (denominator % value.d !== 0n) {
+          const common = denominator * value.mul(denominator).d;
+          if (common > FINEST_TOGETHER) errors.push({ path, message: TOO_FINE_TOGETHER });
+          else denominator = common;
+        }
+        if (field.kind === 'length') {
+          stored[name] = {
+            totalInches: value.valueOf(),
+            ratio: toRatio(value),
+            ...(entry.style && { worked: true }),
+          };
           const slip = unitSlip(field, labelAt(fields, path), value);
           if (slip) slips.push(slip);
         } else {
-          stored[name] = formatExactNumber(value);
+          stored[name] = textForEntry(field, entry);
         }
       }
     }

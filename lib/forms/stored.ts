@@ -3,13 +3,14 @@ import * as v from 'valibot';
 import { exact } from '@/lib/measure/exact';
 import { formatExactLength } from '@/lib/measure/format';
 
+import { textForEntry } from './entry';
 import type { Fields, Form } from './fields';
-import { textForValue } from './read-field';
 
 /** An exact amount as text: "55", "1181/8". */
 export const Ratio = v.pipe(v.string(), v.regex(/^\d{1,1000}(?:\/[1-9]\d{0,999})?$/));
 
-const StoredLength = v.object({ totalInches: v.number(), ratio: Ratio });
+/** `worked` marks what a sum left uneven, which is shown rounded where a typed 3 1/3" is not. */
+const StoredLength = v.object({ totalInches: v.number(), ratio: Ratio, worked: v.optional(v.boolean()) });
 
 /** A form that has been read, as a calculation keeps it. */
 export type StoredInputs = { [name: string]: string | v.InferOutput<typeof StoredLength> | StoredInputs[] };
@@ -32,7 +33,11 @@ export function restoreForm(fields: Fields, stored: StoredInputs): Form {
     if (typeof content === 'string') form[name] = content;
     else if (Array.isArray(content))
       form[name] = content.map((item) => restoreForm(field?.kind === 'list' ? field.fields : {}, item));
-    else if (field?.kind === 'length') form[name] = textForValue(field, exact(content.ratio));
+    else if (field?.kind === 'length')
+      form[name] = textForEntry(field, {
+        value: exact(content.ratio),
+        style: content.worked ? 'worked' : undefined,
+      });
     else form[name] = formatExactLength(exact(content.ratio));
   }
   return form;

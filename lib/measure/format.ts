@@ -1,5 +1,7 @@
 import Fraction from 'fraction.js';
 
+import { MAX_DECIMAL_PLACES, MAX_DENOMINATOR } from './amount';
+
 export type Precision = 8 | 16;
 
 /** The size of `value` in steps of 1/`per`, rounded half up. */
@@ -20,18 +22,21 @@ export function formatFixed(value: Fraction, places: number): string {
 export const formatDecimal = (value: Fraction, places: number): string =>
   formatFixed(value, places).replace(/\.0+$|(\.\d*[1-9])0+$/, '$1');
 
+/** Marks the thousands of the number that starts `text`, unless they are marked already. */
+export const markThousands = (text: string): string =>
+  text.replace(/^-?\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+
 /** For reading, with thousands marked: 1,368.5. */
 export const formatAmount = (value: Fraction | number, places = 2): string =>
-  (typeof value === 'number' ? String(Number(value.toFixed(places))) : formatDecimal(value, places)).replace(
-    /\d+/,
-    (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','),
+  markThousands(
+    typeof value === 'number' ? String(Number(value.toFixed(places))) : formatDecimal(value, places),
   );
 
 /** "1 sheet", "1,200 screws". */
 export const formatCount = (count: number, one: string, many = `${one}s`): string =>
   `${formatAmount(count)} ${count === 1 ? one : many}`;
 
-/** Decimals that write 1/denominator in full, or null when they never end. */
+/** Decimals that write 1/denominator in full, or null when they run past what can be typed. */
 function decimalPlaces(denominator: bigint): number | null {
   let rest = denominator;
   const counts = [2n, 5n].map((factor) => {
@@ -39,29 +44,58 @@ function decimalPlaces(denominator: bigint): number | null {
     for (; rest % factor === 0n; count++) rest /= factor;
     return count;
   });
-  return rest === 1n ? Math.max(...counts) : null;
+  const places = Math.max(...counts);
+  return rest === 1n && places <= MAX_DECIMAL_PLACES ? places : null;
 }
 
-/** A number with nothing rounded away: a decimal where one ends, else a mixed fraction. */
+export const isOnATape = (inches: Fraction): boolean => 64n % inches.d === 0n;
+
+/** A value as the division that gives it, 10' ÷ 97, where what is divided is a whole number of 1/`per`. */
+export function formatQuotient(value: Fraction, format: (even: Fraction) => string, per: bigint): string {
+  const divisor = value.mul(per).d;
+  return `${format(value.mul(divisor))} ÷ ${divisor}`;
+}
+
+/** Only a division can make such a value, and only a division can write it. */
+const needsQuotient = (value: Fraction) => value.d > MAX_DENOMINATOR && decimalPlaces(value.d) === null;
+
+/** A number with nothing rounded away: a decimal where one ends, else a mixed fraction or a division. */
 export function formatExactNumber(value: Fraction): string {
+  if (needsQuotient(value)) return formatQuotient(value, formatExactNumber, 1n);
   const places = decimalPlaces(value.d);
   return places === null ? value.toFraction(true) : formatFixed(value, places);
 }
 
 /** Inches alone and unrounded: 92 5/8", 3.6". */
 export function formatExactInches(inches: Fraction): string {
-  const onATape = 64n % inches.d === 0n;
-  return `${onATape ? inches.toFraction(true) : formatExactNumber(inches)}"`;
+  if (needsQuotient(inches)) return formatQuotient(inches, formatExactInches, 8n);
+  return `${isOnATape(inches) ? inches.toFraction(true) : formatExactNumber(inches)}"`;
+}
+
+function feetAndInches(inches: Fraction, format: (rest: Fraction) => string): string {
+  const feet = inches.n / (inches.d * 12n);
+  const rest = inches.sub(feet * 12n);
+  if (feet === 0n) return format(rest);
+  return rest.n === 0n ? `${feet}'` : `${feet}' ${format(rest).replace(/^(?=\d+\/)/, '0 ')}`;
+}
+
+/** Which number held the point: 57.23', 686.76" or 57' 2.76". */
+export type DecimalStyle = 'feet' | 'inches' | 'feet and inches';
+
+export function formatAsTyped(inches: Fraction, style: DecimalStyle): string {
+  if (style === 'feet') return `${formatExactNumber(inches.div(12))}'`;
+  const decimalInches = (amount: Fraction) => `${formatExactNumber(amount)}"`;
+  return style === 'inches' ? decimalInches(inches) : feetAndInches(inches, decimalInches);
 }
 
 /** An entered length, unrounded, so that parsing the text gives the same length back. */
 export function formatExactLength(inches: Fraction): string {
   if (inches.s < 0n) return `-${formatExactLength(inches.abs())}`;
-  const feet = inches.n / (inches.d * 12n);
-  const rest = inches.sub(feet * 12n);
-  if (feet === 0n) return formatExactInches(rest);
-  if (rest.n === 0n) return `${feet}'`;
-  return `${feet}' ${formatExactInches(rest).replace(/^(?=\d+\/)/, '0 ')}`;
+  if (isOnATape(inches)) return feetAndInches(inches, formatExactInches);
+  if (needsQuotient(inches)) return formatQuotient(inches, formatExactLength, 8n);
+  // 57' 2.76" is on no tape, and was almost surely entered as 57.23'.
+  const decimalFeet = inches.gt(12) && decimalPlaces(inches.div(12).d) !== null;
+  return decimalFeet ? formatAsTyped(inches, 'feet') : feetAndInches(inches, formatExactInches);
 }
 
 /** A worked-out length. Rounding comes before the split, so 35.99" is 3'. */

@@ -2,7 +2,9 @@ import type Fraction from 'fraction.js';
 
 import { DECIMAL_WITH_FRACTION, readAmount, tidy } from './amount';
 import { ZERO } from './exact';
+import type { DecimalStyle } from './format';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from './parsed';
+import type { Operand } from './sums';
 
 /** The unit that a number with no mark takes. */
 export type BareUnit = 'ft' | 'in';
@@ -26,12 +28,28 @@ function readInches(text: string): Parsed<Fraction> {
   return readAmount(joined) ?? NOT_A_LENGTH;
 }
 
-function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
-  if (OTHER_UNIT.test(tidied)) return { error: 'Only feet and inches are understood here' };
-  const text = tidied
+/** Turns unit words into marks. */
+const withMarks = (tidied: string) =>
+  tidied
     .replace(/ ?(?:feet|foot|ft)(?![a-z])\.?/, "'")
     .replace(/ ?(?:inches|inch|ins?)(?![a-z])\.?/, '"')
     .replace(/(['"])[.,;]$/, '$1');
+
+/** Feet and inches as on a cut list, whatever unit follows: 12-6, 12 6, 7-0-1/2. */
+const UNMARKED = /^(\d+)(?: ?- ?| )(\d+(?:\.\d+)?(?:(?: ?- ?| )\d+\/\d+)?) ?['"]?$/;
+
+function readUnmarked(feet: string, written: string): Parsed<Fraction> {
+  const inches = readInches(written);
+  if (!inches.value) return inches;
+  if (inches.value.gte(12)) return { error: 'Written as in 12-6, the inches must be under 12' };
+  return { value: inches.value.add(BigInt(feet) * 12n) };
+}
+
+function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
+  if (OTHER_UNIT.test(tidied)) return { error: 'Only feet and inches are understood here' };
+  const text = withMarks(tidied);
+  const [, unmarkedFeet, unmarkedInches] = UNMARKED.exec(text) ?? [];
+  if (unmarkedFeet && unmarkedInches) return readUnmarked(unmarkedFeet, unmarkedInches);
 
   const [before = '', after, ...more] = text.split("'").map((part) => part.trim());
   if (more.length) return NOT_A_LENGTH;
@@ -54,6 +72,21 @@ function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
 /** A length in inches, from pasted, linked or stored text. Its separators are real, so digits are never split. */
 export const parseLength = (text: string, bare: BareUnit): Parsed<Fraction> =>
   readSigned(text, (tidied) => readLength(tidied, bare));
+
+/** Whether one written number says that it is a length, by a unit or as 12-6, or only holds a fraction. */
+export function markOf(written: string): Operand['mark'] {
+  const text = withMarks(tidy(written));
+  return /['"]/.test(text) || UNMARKED.test(text) ? 'length' : text.includes('/') ? 'fraction' : 'none';
+}
+
+/** How one length that holds a decimal was written. */
+export function decimalStyleOf(written: string, bare: BareUnit): DecimalStyle | undefined {
+  if (!/[.．]/.test(written)) return undefined;
+  const text = withMarks(tidy(written));
+  if (!/\.\d/.test(text)) return undefined;
+  if (/'.*\d/.test(text) || UNMARKED.test(text)) return 'feet and inches';
+  return text.includes("'") || (bare === 'ft' && !text.includes('"')) ? 'feet' : 'inches';
+}
 
 /** A plain number. `unit` matches the words that people add to it, such as "sq ft" or "%". */
 export const parseNumber = (text: string, unit?: RegExp): Parsed<Fraction> =>

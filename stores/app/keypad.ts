@@ -1,11 +1,14 @@
 import { create } from 'zustand';
 
+import { showEntry, textForEntry, type Display } from '@/lib/forms/entry';
 import type { KeyedField } from '@/lib/forms/fields';
-import { readKeyedText, UNTOUCHED, type KeyedText } from '@/lib/forms/keyed-text';
-import { textForValue } from '@/lib/forms/read-field';
+import { UNTOUCHED, type KeyedText, type OldValue } from '@/lib/forms/keyed-text';
+import { readKeyed } from '@/lib/forms/read-field';
+import { readKeyedText, type KeyedValue } from '@/lib/forms/read-keyed-text';
 
 import { attempt } from './failures';
 import { goBack, goTo } from './navigation';
+import { useSettings } from './settings';
 import { vibrate } from './vibrate';
 
 /** Something to do once the keyed value is in its field, with the sheet still open. `icon` is an Ionicons name. */
@@ -42,51 +45,80 @@ export type KeypadSequence = {
 type Keypad = {
   run: KeypadSequence | null;
   at: number;
+  /** The text that the field holds now. */
+  held: string;
   keyed: KeyedText;
+  /** What `keyed` means, read once for the sheet and the field behind it. */
+  reading: KeyedValue;
   height: number;
+  /** Whether the field on the screen behind shows decimal feet. */
   decimalFeet: boolean;
 };
 
-export const useKeypad = create<Keypad>(() => ({
-  run: null,
-  at: 0,
-  keyed: UNTOUCHED,
-  height: 0,
-  decimalFeet: false,
-}));
+const NOTHING_KEYED = { keyed: UNTOUCHED, reading: { kind: 'untouched' } } as const;
+const CLOSED = { ...NOTHING_KEYED, run: null, height: 0, decimalFeet: false };
+
+export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, held: '' }));
 
 export const activeStop = ({ run, at }: Keypad): KeypadStop | undefined => run?.stops[at];
 
+/** Whether Next would close the sheet. */
+export const isOnLastStop = ({ run, at }: Pick<Keypad, 'run' | 'at'>): boolean =>
+  run !== null && at === run.stops.length - 1 && !run.stops[at]?.next;
+
+export const displayOf = (keypad: Keypad): Display => ({
+  precision: useSettings.getState().fractionDenom,
+  decimalFeet: activeStop(keypad)?.decimalFeet ?? keypad.decimalFeet,
+});
+
+const goToStop = (run: KeypadSequence, at: number) =>
+  useKeypad.setState({ ...NOTHING_KEYED, run, at, held: run.stops[at]?.text ?? '' });
+
 export function openKeypad(run: KeypadSequence, at = 0): void {
-  useKeypad.setState({ run, at, keyed: UNTOUCHED });
+  goToStop(run, at);
   goTo('/keypad');
 }
 
-export function changeKeyed(change: (keyed: KeyedText) => KeyedText): void {
+function oldValue(keypad: Keypad, field: KeyedField): OldValue {
+  const { value, style } = readKeyed(field, keypad.held);
+  return value
+    ? { text: showEntry(field, { value, style }, displayOf(keypad)), exact: value }
+    : { text: keypad.held };
+}
+
+/** `old` is given until something has been keyed, for the keys that mend a value or continue from it. */
+export function changeKeyed(change: (keyed: KeyedText, old?: OldValue) => KeyedText): void {
+  const keypad = useKeypad.getState();
+  const field = activeStop(keypad)?.field;
+  if (!field) return;
   vibrate('key');
-  useKeypad.setState(({ keyed }) => ({ keyed: change(keyed) }));
+  const keyed = change(keypad.keyed, keypad.keyed.length ? undefined : oldValue(keypad, field));
+  useKeypad.setState({ keyed, reading: readKeyedText(field, keyed) });
 }
 
 /** Gives the field what the preview shows. False when what was keyed is invalid or ambiguous. */
 function commitKeyed(): boolean {
   const keypad = useKeypad.getState();
+  const { reading } = keypad;
   const stop = activeStop(keypad);
-  if (!stop) return false;
-  const reading = readKeyedText(stop.field, keypad.keyed);
-  if (reading.kind === 'value') stop.commit(textForValue(stop.field, reading.value));
-  if (reading.kind === 'empty') stop.commit('');
-  return reading.kind !== 'error' && reading.kind !== 'ask';
+  if (!stop || reading.kind === 'error' || reading.kind === 'ask') return false;
+  if (reading.kind === 'untouched') return true;
+  const held = reading.kind === 'value' ? textForEntry(stop.field, reading) : '';
+  stop.commit(held);
+  useKeypad.setState({ ...NOTHING_KEYED, held });
+  return true;
 }
 
 /** However the sheet goes away, a valid value is kept, and an invalid one leaves the field as it was. */
 export function leaveKeypad(run: KeypadSequence): void {
   if (useKeypad.getState().run !== run) return;
   void attempt(commitKeyed);
-  useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
+  useKeypad.setState(CLOSED);
 }
 
+/** Drops whatever has been keyed and not yet given to its field. */
 export function closeKeypad(): void {
-  useKeypad.setState({ run: null, keyed: UNTOUCHED, height: 0 });
+  useKeypad.setState(CLOSED);
   goBack();
 }
 
@@ -94,7 +126,6 @@ export function closeKeypad(): void {
 export function commitThen(action: () => void): void {
   if (!commitKeyed()) return vibrate('error');
   vibrate('key');
-  useKeypad.setState({ keyed: UNTOUCHED });
   action();
 }
 
@@ -105,7 +136,7 @@ export function confirmKeyed(key: 'done' | 'next'): void {
     const own = run.stops[at]?.next;
     if (key === 'done') return closeKeypad();
     if (own) return own.run();
-    if (at + 1 < run.stops.length) return useKeypad.setState({ at: at + 1 });
+    if (at + 1 < run.stops.length) return goToStop(run, at + 1);
     closeKeypad();
     run.finish?.run();
   });

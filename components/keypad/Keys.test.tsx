@@ -1,0 +1,77 @@
+import { fireEvent, screen } from 'expo-router/testing-library';
+import { Platform } from 'react-native';
+
+import { openApp, tap } from '@/testing/screens';
+
+// On a pad 356 wide, keys are 60 apart each way. These are their columns and rows.
+const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3] };
+
+/** Sends touches as each platform's own dispatcher does: on Android, every finger goes to the first one's view. */
+function thumbs() {
+  let down = [];
+  let first;
+  const send = (name, touch) =>
+    fireEvent(screen.getByTestId(`key-${touch.target}`), name, {
+      nativeEvent: { ...touch, changedTouches: [touch], touches: down },
+    });
+  return {
+    async press(key) {
+      if (!down.length) first = key;
+      const target = Platform.OS === 'android' ? first : key;
+      const [x, y] = PLACES[key].map((place) => place * 60 + 20);
+      const [left, top] = PLACES[target].map((place) => place * 60);
+      const identifier = [0, 1].find((id) => !down.some((touch) => touch.identifier === id));
+      const touch = {
+        key,
+        identifier,
+        target,
+        pageX: x + 6,
+        pageY: y + 500,
+        locationX: x - left,
+        locationY: y - top,
+      };
+      down = [...down, touch];
+      await send('touchStart', touch);
+    },
+    async lift(key) {
+      const touch = down.find((each) => each.key === key);
+      down = down.filter((each) => each !== touch);
+      await send('touchEnd', touch);
+    },
+  };
+}
+
+async function openKeys() {
+  await openApp('/calc/concrete');
+  await tap('field-length');
+  await fireEvent(await screen.findByTestId('keypad-keys'), 'layout', {
+    nativeEvent: { layout: { width: 356 } },
+  });
+}
+
+it('takes overlapping thumbs in the order that they land, Next among them', async () => {
+  await openKeys();
+  const { press, lift } = thumbs();
+  await press('1');
+  expect(screen.getByTestId('keypad-preview')).toHaveTextContent("1'");
+  await press('2');
+  await lift('1');
+  await press('next');
+  await lift('2');
+  await press('8');
+  await lift('next');
+  await lift('8');
+
+  const field = (name) => screen.getByTestId(`field-${name}`, { includeHiddenElements: true });
+  expect(field('length')).toHaveTextContent("12'");
+  expect(field('width')).toHaveTextContent("8'");
+  expect(screen.getByTestId('keypad-input')).toHaveProp('value', '');
+});
+
+it("takes a screen reader's tap", async () => {
+  await openKeys();
+  await fireEvent(screen.getByTestId('key-7'), Platform.OS === 'ios' ? 'accessibilityTap' : 'click', {
+    nativeEvent: {},
+  });
+  expect(screen.getByTestId('keypad-preview')).toHaveTextContent("7'");
+});

@@ -1,0 +1,58 @@
+import { create } from 'zustand';
+
+import type { Point } from '@/lib/drawing/scene';
+import { backspace, CLEARED, pressKey, pressOperator } from '@/lib/forms/keyed-text';
+import { OPERATORS, type Operator } from '@/lib/measure/sums';
+import { attempt } from '@/stores/app/failures';
+import { changeKeyed, confirmKeyed, isOnLastStop, useKeypad } from '@/stores/app/keypad';
+import { acceptTap } from '@/stores/app/tap-shield';
+
+import type { Cap } from './pads';
+
+// Keys take raw touches. A Pressable holds React Native's one responder, and so loses a second thumb's tap.
+
+/** Each finger that is down, by its id. Next and Done are `waiting` until it lifts, so that it can slide off them. */
+export const useFingers = create<{ down: { id: number; cap: Cap; at: Point; waiting: boolean }[] }>(() => ({
+  down: [],
+}));
+
+const SLID_OFF = 48;
+
+export const isOperator = (cap: Cap): cap is Operator => cap in OPERATORS;
+
+/** `at` is null for a keyboard or a screen reader. */
+export function pressCap(cap: Cap, at: Point | null): void {
+  const closes = cap === 'done' || (cap === 'next' && isOnLastStop(useKeypad.getState()));
+  if (!acceptTap(at, closes ? 'spot' : cap === 'next' ? { key: cap } : 'nothing')) return;
+  void attempt(() => {
+    if (cap === 'next' || cap === 'done') confirmKeyed(cap);
+    else if (cap === 'back') changeKeyed(backspace);
+    else if (cap === 'clear') changeKeyed(() => CLEARED);
+    else if (isOperator(cap)) changeKeyed((keyed, old) => pressOperator(keyed, cap, old));
+    else changeKeyed((keyed) => pressKey(keyed, cap));
+  });
+}
+
+export function fingerDown(id: number, cap: Cap, at: Point): void {
+  const others = useFingers.getState().down.filter((finger) => finger.id !== id);
+  const waiting = cap === 'next' || cap === 'done';
+  useFingers.setState({
+    down: [...others.map((finger) => ({ ...finger, waiting: false })), { id, cap, at, waiting }],
+  });
+  // Keys act in the order that they went down, so a digit that overlaps Next goes to the next field.
+  for (const finger of others) if (finger.waiting) pressCap(finger.cap, finger.at);
+  if (!waiting) pressCap(cap, at);
+}
+
+/** `at` is null for a touch that was cancelled. */
+export function fingerUp(id: number, at: Point | null): void {
+  const { down } = useFingers.getState();
+  const lifted = down.find((finger) => finger.id === id);
+  if (!lifted) return;
+  useFingers.setState({ down: down.filter((finger) => finger !== lifted) });
+  if (lifted.waiting && at && Math.hypot(at.x - lifted.at.x, at.y - lifted.at.y) < SLID_OFF)
+    pressCap(lifted.cap, lifted.at);
+}
+
+/** A key that is taken away under a finger never hears it lift. */
+export const forgetFingers = (): void => useFingers.setState({ down: [] });

@@ -1,0 +1,30 @@
+import type { PointerEvent, ViewProps } from 'react-native';
+
+import { fingerDown, fingerUp } from './fingers';
+import type { Cap } from './pads';
+
+/** A click this soon after a pointer lifts is that pointer's, which has already acted. */
+const CLICK_LAG_MS = 350;
+let liftedAt = -Infinity;
+
+const placeOf = ({ nativeEvent }: PointerEvent) => ({ x: nativeEvent.pageX, y: nativeEvent.pageY });
+
+function lift(event: PointerEvent): void {
+  liftedAt = event.timeStamp;
+  fingerUp(event.nativeEvent.pointerId, placeOf(event));
+}
+
+const cancel = ({ nativeEvent }: PointerEvent) => fingerUp(nativeEvent.pointerId, null);
+
+/** What makes a view a key in a browser, which sends each finger to its own key. */
+export const keyEvents = (cap: Cap, _findKey: unknown, activate: () => void): ViewProps => ({
+  onPointerDown(event) {
+    if (event.nativeEvent.button === 0) fingerDown(event.nativeEvent.pointerId, cap, placeOf(event));
+  },
+  onPointerUp: lift,
+  onPointerCancel: cancel,
+  onPointerLeave: cancel,
+  onClick({ timeStamp }) {
+    if (timeStamp - liftedAt > CLICK_LAG_MS) activate();
+  },
+});

@@ -1,0 +1,125 @@
+import lengths from '../fixtures/lengths.json';
+import sums from '../fixtures/sums.json';
+import { expectAccessible } from './support/access';
+import { calculate, expect, keyIn, linkTo, tapKeys, test } from './support/app';
+
+const FIELD_FOR = { ft: 'length', in: 'thickness' };
+
+test('every sum gives its preview, or names its cause and leaves the field', async ({ page }) => {
+  await page.goto(linkTo('concrete', { length: 9, thickness: 4 }));
+  for (const { keys, bare, preview, error } of sums) {
+    const field = page.getByTestId(`field-${FIELD_FOR[bare]}`);
+    const before = await field.textContent();
+    await field.click();
+    await tapKeys(page, keys);
+    if (error) {
+      await expect(page.getByTestId('keypad-error')).toContainText(error);
+      await tapKeys(page, ['done']);
+      await expect(field).toHaveText(before);
+    } else {
+      await expect(page.getByTestId('keypad-preview')).toHaveText(preview);
+    }
+    await page.getByTestId('keypad-cancel').click();
+    await expect(page.getByTestId('keypad')).toHaveCount(0);
+    await expect(field).toHaveText(before);
+  }
+});
+
+test('every written length can be pasted', async ({ page }) => {
+  await page.goto('/calc/concrete');
+  await page.getByTestId('field-length').click();
+  const previews = {
+    123.625: `10' 3 5/8"`,
+    42: `3' 6"`,
+    6: '6"',
+    1200: "100'",
+    150: `12' 6"`,
+    84.5: `7' 0 1/2"`,
+    190: `15' 10"`,
+  };
+  for (const { text, inches, error } of lengths) {
+    await tapKeys(page, ['clear']);
+    await page.keyboard.insertText(text);
+    if (error) await expect(page.getByTestId('keypad-error'), text).toContainText(error);
+    else await expect(page.getByTestId('keypad-preview'), text).toHaveText(previews[inches]);
+  }
+});
+
+test('an area is keyed as lengths, and the field follows', async ({ page }) => {
+  await page.goto(linkTo('drywall', { mode: 'area' }));
+  await page.getByTestId('field-wallArea').click();
+  await tapKeys(page, [..."12'", 'times', ..."10'", 'plus', ..."4'", 'times', ..."6'"]);
+  await expect(page.getByTestId('keypad-expression')).toHaveText("12' × 10' + 4' × 6'");
+  await expect(page.getByTestId('field-wallArea')).toHaveText('144 sq ft');
+  await expectAccessible(page);
+});
+
+test('a value is mended, by keys or a keyboard, and a decimal stays as typed', async ({ page }) => {
+  await page.goto(linkTo('concrete', { length: `24' 6 3/4"` }));
+  await keyIn(page, 'length', ['back', '1/2']);
+  await expect(page.getByTestId('field-length')).toHaveText(`24' 6 1/2"`);
+  await page.getByTestId('field-length').click();
+  await expect(page.getByTestId('keypad-input')).toBeFocused();
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('+19');
+  await page.keyboard.press('Backspace');
+  await page.keyboard.type('\n57.23');
+  await page.getByTestId('key-done').press('Enter');
+  await expect(page.getByTestId(/^field-(length|width)$/)).toHaveText([`25' 6"`, "57.23'"]);
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+});
+
+test('the converter carries on exactly, after a restart too, and keeps its direction', async ({ page }) => {
+  await page.goto('/calc/fraction');
+  await keyIn(page, 'value', [..."10'", 'divide', '7']);
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('result-primary')).toHaveText('17.142857 in');
+  await page.reload();
+  await expect(page.getByTestId('field-value')).toHaveText(`1' 5 1/8"`);
+  await page.getByTestId('calculate').click();
+  await page.getByTestId('continue-from-result').click();
+  await tapKeys(page, ['times', '7', '0', 'next']);
+  await expect(page.getByTestId('result-primary')).toHaveText('1,200 in');
+
+  await page.getByTestId('field-mode-toFraction').click();
+  await keyIn(page, 'decimal', '.5');
+  await page.getByTestId('clear').click();
+  await expect(page.getByTestId('field-mode-toFraction')).toBeChecked();
+  await calculate(page, 'fraction', { value: 3 });
+  await expect(page.getByTestId('result-primary')).toHaveText('3 in');
+});
+
+test('the gold number stays on one line on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await calculate(page, 'fraction', { value: `20' 0 3/64"` });
+  const gold = page.getByTestId('result-primary');
+  await expect(gold).toHaveText('240.046875 in');
+  const lines = await gold.evaluate((element) => {
+    const range = new Range();
+    range.selectNode(element.firstChild);
+    return range.getClientRects().length;
+  });
+  expect(lines).toBe(1);
+});
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('two thumbs that overlap type both digits, and a tap types one', async ({ page, context }) => {
+    await page.goto('/calc/concrete');
+    await page.getByTestId('field-length').tap();
+    await page.getByTestId('key-3').tap();
+    const thumbOn = async (id) => {
+      const { x, y } = await page.getByTestId(`key-${id}`).boundingBox();
+      return { id, x: x + 20, y: y + 20 };
+    };
+    const [left, right] = [await thumbOn(1), await thumbOn(2)];
+    const session = await context.newCDPSession(page);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [left] });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [left, right] });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await page.getByTestId('key-done').tap();
+    await expect(page.getByTestId('keypad')).toHaveCount(0);
+    await expect(page.getByTestId('field-length')).toHaveText("312'");
+  });
+});

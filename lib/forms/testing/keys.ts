@@ -1,0 +1,14 @@
+import { OPERATORS } from '@/lib/measure/sums';
+
+import { backspace, CLEARED, pressKey, pressOperator, UNTOUCHED } from '../keyed-text';
+
+export const length = (bare = 'ft') => ({ kind: 'length', label: 'Length', bare });
+
+export function press(entry, key, old) {
+  if (key === 'back') return backspace(entry, old);
+  if (key === 'clear') return CLEARED;
+  return key in OPERATORS ? pressOperator(entry, key, old) : pressKey(entry, key);
+}
+
+/** What a run of key ids types, in a field that held `old`. */
+export const keyed = (keys, old) => keys.reduce((entry, key) => press(entry, key, old), UNTOUCHED);
