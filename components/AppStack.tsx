@@ -9,6 +9,7 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { colour } from '@/constants/tokens';
 import { loadEssentials, startBackgroundWork } from '@/stores/app/start';
@@ -53,11 +54,14 @@ export function AppStack() {
   }, [ready]);
 
   return (
-    ready && (
-      <ThemeProvider value={THEME}>
-        <StatusBar style="light" />
-        <Stack screenOptions={optionsFor} unstable_screenErrorBoundary={CrashView} />
-      </ThemeProvider>
-    )
+    // The router's own provider gives a browser no insets.
+    <SafeAreaProvider>
+      {ready && (
+        <ThemeProvider value={THEME}>
+          <StatusBar style="light" />
+          <Stack screenOptions={optionsFor} unstable_screenErrorBoundary={CrashView} />
+        </ThemeProvider>
+      )}
+    </SafeAreaProvider>
   );
 }

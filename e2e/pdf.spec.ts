@@ -1,6 +1,8 @@
 import { execFileSync } from 'node:child_process';
 
 import cases from '@/fixtures/calculators.json';
+import { numberPages } from '@/lib/report/page-numbers';
+import { withoutPageNumbers } from '@/lib/report/paper';
 
 import { calculate, expect, startAsPro, test } from './support/app';
 import { catchPrinting, printedByShare } from './support/printing';
@@ -150,4 +152,18 @@ test('an empty or missing project says so', async ({ page }) => {
   await expect(page.getByText('Nothing to export yet')).toBeVisible();
   await page.goto('/projects/gone/pdf');
   await expect(page.getByText("This project isn't here")).toBeVisible();
+});
+
+test("a phone's PDF gets each page's number once, after printing", async ({ page }) => {
+  await openPreview(page, await startWithProject(page, NAME, [...TWO, ...TWO, ...TWO, ...TWO]));
+  const paper = await page.context().newPage();
+  await paper.setContent(withoutPageNumbers(await page.getByTestId('pdf-preview').getAttribute('srcdoc')));
+  const input = await numberPages((await paper.pdf({ preferCSSPageSize: true })).toString('base64'));
+
+  const pages = execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).split('\f').slice(0, -1);
+  expect(pages.length).toBeGreaterThan(1);
+  expect(pages[0]).toContain('North wall');
+  expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
+    pages.map((_, at) => [`Page ${at + 1} of ${pages.length}`]),
+  );
 });

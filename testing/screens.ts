@@ -1,4 +1,4 @@
-import { fireEvent, renderRouter, screen } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { checked } from '@/lib/billing/entitlement';
 import { useBilling, useSandbox } from '@/stores/account/billing';
@@ -13,6 +13,9 @@ export const tap = async (testID) => fireEvent.press(await screen.findByTestId(t
 export async function tapKeys(keys) {
   for (const key of keys) await tap(`key-${key}`);
 }
+
+/** Lets time go by, on the router's fake clock. */
+export const pass = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 /** Call it before `openApp`. */
 export async function becomePro(expiresAt = Date.now() + 20 * 86_400_000) {

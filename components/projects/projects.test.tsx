@@ -1,13 +1,8 @@
-import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { system } from '@/testing/native/system-sheets';
 import { becomePro, openApp, tap } from '@/testing/screens';
-
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
 it('saves a room, shares its order, and restores it from a shared backup after a delete', async () => {
   const shareText = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -23,22 +18,23 @@ it('saves a room, shares its order, and restores it from a shared backup after a
 
   await tap('notice-action');
   await tap('share-order');
+  await waitFor(() => expect(shareText).toHaveBeenCalled());
   // 396 sq ft and 10% is 13.6 sheets.
   expect(shareText.mock.calls[0][0].message).toMatch(/^Order for Smith \/ 2 🏠\n\n14 sheets: /);
 
   await tap('project-actions');
   await tap('pick-backup');
-  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
-  const [uri, options] = shareAsync.mock.calls[0];
-  expect(decodeURIComponent(uri)).toMatch(/backup Smith 2 🏠\.json$/);
+  await waitFor(() => expect(system.shared).toHaveLength(1));
+  const [{ name, bytes, options }] = system.shared;
+  expect(name).toMatch(/backup Smith 2 🏠\.json$/);
   expect(options).toMatchObject({ mimeType: 'application/json', UTI: 'public.json' });
-  expect(JSON.parse(await new File(uri).text()).records).toHaveLength(2);
+  expect(JSON.parse(bytes.toString()).records).toHaveLength(2);
 
   await tap('project-actions');
   await tap('pick-delete');
   await tap('prompt-confirm');
   await screen.findByText('No projects yet');
-  getDocumentAsync.mockResolvedValue({ canceled: false, assets: [{ uri }] });
+  system.toPick = bytes;
   await tap('backup-menu');
   await tap('pick-restore');
   await tap('restore-confirm');

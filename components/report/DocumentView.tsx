@@ -7,7 +7,8 @@ export function DocumentView({ html }: { html: string }) {
       aria-label="PDF preview"
       source={{ html }}
       javaScriptEnabled={false}
-      dataDetectorTypes="none"
+      // An array, since only the iOS wrapper converts a string, and Android crashes on one.
+      dataDetectorTypes={['none']}
     />
   );
 }

@@ -4,17 +4,16 @@ import * as Picker from 'expo-image-picker';
 import * as Print from 'expo-print';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
-import * as Sharing from 'expo-sharing';
 import { createHash } from 'node:crypto';
+import { PDFDocument } from 'pdf-lib';
 import { Linking } from 'react-native';
 
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import { operations } from '@/stores/projects/library';
 import { calculate } from '@/testing/calculate';
+import { system } from '@/testing/native/system-sheets';
 import { openApp, tap } from '@/testing/screens';
 
-jest.mock('expo-print', () => ({ printToFileAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-image-picker', () => ({
   requestMediaLibraryPermissionsAsync: jest.fn(),
   launchImageLibraryAsync: jest.fn(),
@@ -31,7 +30,6 @@ jest.mock('expo-crypto', () => {
     randomUUID: () => crypto.randomUUID(),
   };
 });
-jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 
 const PNG = Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex');
 let link;
@@ -41,18 +39,8 @@ const previewHtml = () => waitFor(shownHtml);
 
 beforeAll(async () => {
   const wall = calculate('studs', { length: 20, corners: 2, openings: 1 });
-  const { projectId } = await operations.save({ newName: '../Smith & "Sons"' }, 'North wall', wall);
+  const { projectId } = await operations.save({ newName: '../Smith & "[Sons]"' }, 'North wall', wall);
   link = `/projects/${projectId}/pdf`;
-});
-
-beforeEach(() => {
-  Sharing.shareAsync.mockClear();
-  Print.printToFileAsync.mockImplementation(async () => {
-    const file = new File(Paths.cache, 'printed.pdf');
-    file.create({ overwrite: true });
-    await file.write('%PDF');
-    return { uri: file.uri };
-  });
 });
 
 it('acceptance check 9: prints the previewed document and shares it under the project and date', async () => {
@@ -62,15 +50,16 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
   await waitFor(() => expect(shownHtml()).toMatch(/Ridgeline Builders[^]*North wall[^]*27 studs/));
   await tap('pdf-share');
 
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(system.shared).toHaveLength(1));
   expect(Print.printToFileAsync).toHaveBeenLastCalledWith({
-    html: await previewHtml(),
+    html: shownHtml().replace(/@bottom-right {.*}/, ''),
+    base64: true,
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
     textZoom: 100,
   });
-  const [uri, options] = Sharing.shareAsync.mock.calls[0];
-  expect(decodeURIComponent(uri)).toMatch(/cache\/Smith & Sons \d{4}-\d\d-\d\d\.pdf$/);
-  expect(await new File(uri).text()).toBe('%PDF');
+  const [{ name, bytes, options }] = system.shared;
+  expect(name).toMatch(/^Smith & \[Sons\] \d{4}-\d\d-\d\d\.pdf$/);
+  expect((await PDFDocument.load(bytes.toString('base64'))).getPageCount()).toBe(2);
   expect(options).toMatchObject({ mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 });
 
@@ -80,10 +69,10 @@ it('says why an export failed, and works on the next try', async () => {
   await previewHtml();
   await tap('pdf-share');
   expect(await screen.findByTestId('pdf-error')).toHaveTextContent(/No space left on device/);
-  expect(Sharing.shareAsync).not.toHaveBeenCalled();
+  expect(system.shared).toEqual([]);
 
   await tap('pdf-share');
-  await waitFor(() => expect(Sharing.shareAsync).toHaveBeenCalledTimes(1));
+  await waitFor(() => expect(system.shared).toHaveLength(1));
   expect(screen.queryByTestId('pdf-error')).toBeNull();
 });
 

@@ -73,7 +73,10 @@ export function BottomSheet({
         accent={accent}
         clear={tight}
         onClose={onClose}
-        style={[styles.stage, { paddingTop: insets.top + gap.xl }]}
+        style={[
+          styles.stage,
+          { paddingTop: insets.top + gap.xl, paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
       >
         <Animated.View
           testID={testID}

@@ -20,9 +20,15 @@ type Props = {
 
 /** A centred card, for a route under app/(modals). */
 export function Dialog({ title, buttons, tapOutsideCloses, onClose = goBack, testID, children }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, right, bottom, left } = useSafeAreaInsets();
+  const sides = { paddingLeft: left + gap.lg, paddingRight: right + gap.lg };
   return (
-    <Overlay title={title} tapOutsideCloses={tapOutsideCloses} onClose={onClose} style={styles.stage}>
+    <Overlay
+      title={title}
+      tapOutsideCloses={tapOutsideCloses}
+      onClose={onClose}
+      style={[styles.stage, sides]}
+    >
       <View testID={testID} style={[styles.card, { marginTop: top, marginBottom: bottom }]}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
           <AppText variant="title" role="heading" aria-level={1}>
@@ -37,7 +43,7 @@ export function Dialog({ title, buttons, tapOutsideCloses, onClose = goBack, tes
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'center', justifyContent: 'center', padding: gap.lg },
+  stage: { alignItems: 'center', justifyContent: 'center', paddingVertical: gap.lg },
   card: {
     width: '100%',
     maxWidth: 440,

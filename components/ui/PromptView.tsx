@@ -2,6 +2,7 @@ import { Redirect } from 'expo-router';
 import { useEffect, useState } from 'react';
 
 import { colour } from '@/constants/tokens';
+import { noteDismissal } from '@/lib/device/system-sheet';
 import { goBack } from '@/stores/app/navigation';
 import {
   answerPrompt,
@@ -132,6 +133,8 @@ export function PromptView({ id }: { id: string }) {
   function answer(given: string | null) {
     if (!promptFor(id)) return;
     goBack();
+    // What was picked may open a share sheet before this one has unmounted.
+    noteDismissal();
     answerPrompt(id, given);
   }
   if (prompt.kind === 'confirm') return <ConfirmDialog {...prompt} answer={answer} />;

@@ -1,4 +1,4 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colour, gap, size } from '@/constants/tokens';
@@ -8,6 +8,7 @@ import { textStyles } from './AppText';
 import { IconButton } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Labelled, wellStyles, type LabelledProps } from './Labelled';
+import { KeepsKeyboard, noteTyping } from './system-keyboard';
 
 export type TextInputHandle = React.ComponentRef<typeof TextInput>;
 
@@ -32,10 +33,13 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  ref,
   ...input
 }: Props) {
   const accent = useAccent();
   const [focused, setFocused] = useState(false);
+  const field = useRef<TextInputHandle>(null);
+  useImperativeHandle(ref, () => field.current as TextInputHandle, []);
   return (
     <Labelled
       label={hideLabel ? undefined : label}
@@ -59,8 +63,10 @@ export function TextField({
           selectionColor={accent}
           keyboardAppearance="dark"
           {...input}
+          ref={field}
           onFocus={(event) => {
             setFocused(true);
+            noteTyping(field);
             onFocus?.(event);
           }}
           onBlur={(event) => {
@@ -69,7 +75,11 @@ export function TextField({
           }}
           style={[styles.input, input.multiline && styles.lines]}
         />
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
+        {trailing && (
+          <View style={styles.trailing}>
+            <KeepsKeyboard value>{trailing}</KeepsKeyboard>
+          </View>
+        )}
       </View>
     </Labelled>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { use, type ReactNode, type Ref } from 'react';
 import {
   Platform,
   Pressable,
@@ -13,6 +13,7 @@ import { size } from '@/constants/tokens';
 import { speak } from '@/lib/measure/speak';
 import type { Cover } from '@/stores/app/tap-shield';
 
+import { fieldTypedIn, KeepsKeyboard } from './system-keyboard';
 import { handleTap } from './TapShield';
 
 export type ViewHandle = React.ComponentRef<typeof View>;
@@ -35,12 +36,18 @@ function nameFor(label: string): string {
 
 /** The base of every control: a role, a spoken label, room for a glove, and a visible press. */
 export function Touch({ label, style, onPress, cover = 'spot', ...rest }: Props) {
+  const keepsKeyboard = use(KeepsKeyboard);
+  function press() {
+    // The system keyboard would cover whatever the press brings up.
+    if (!keepsKeyboard) fieldTypedIn()?.blur();
+    return onPress?.();
+  }
   return (
     <Pressable
       role="button"
       aria-label={nameFor(label)}
       {...rest}
-      onPress={onPress && ((event) => handleTap(event, cover, onPress))}
+      onPress={onPress && ((event) => handleTap(event, cover, press))}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />
   );

@@ -1,43 +1,49 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
+import { ExplainedError } from '@/lib/failure';
 import { safeFileName } from '@/lib/projects/text';
 
 import { FILE_TYPES, type FileKind, type PickedFile, type TextShared } from './files-types';
+import { fileIn } from './named-file';
+import { pause, presentSystemSheet } from './system-sheet';
 
-let sharing = false;
+/** By then a share sheet has been refused, or is up and covers the app. */
+const OPENING_MS = 800;
+
+let opening = false;
+
+/** Nothing waits for the sheet to close, since the system does not always say that it has. */
+const openShareSheet = (share: () => Promise<unknown>) =>
+  presentSystemSheet(() => Promise.race([share(), pause(OPENING_MS)]));
 
 /** Puts a file in the cache under the user's own name for it, since the share sheet takes no other. */
-async function share(name: string, kind: FileKind, fill: (file: File) => void | Promise<void>) {
-  // Android throws when a second share starts during the first.
-  if (sharing) return;
-  sharing = true;
+export async function shareAsFile(name: string, kind: FileKind, content: string | Uint8Array): Promise<void> {
+  if (opening) return;
+  opening = true;
   try {
-    const file = new File(Paths.cache, safeFileName(name, kind));
-    if (file.exists) file.delete();
-    await fill(file);
-    await shareAsync(file.uri, { ...FILE_TYPES[kind], dialogTitle: name });
+    const file = fileIn(Paths.cache, safeFileName(name, kind));
+    await file.write(content);
+    await openShareSheet(() => shareAsync(file.uri, { ...FILE_TYPES[kind], dialogTitle: name }));
+  } catch (cause) {
+    if ((cause as { code?: string }).code !== 'ERR_SHARING_IN_PROGRESS') throw cause;
+    throw new ExplainedError('Another share is still open. Close it, or restart the app.', { cause });
   } finally {
-    sharing = false;
+    opening = false;
   }
 }
 
-export const shareAsFile = (name: string, kind: FileKind, text: string): Promise<void> =>
-  share(name, kind, (file) => file.write(text));
-
-/** For a file that is on the device already, such as a printed PDF. The file is moved. */
-export const shareFileAt = (name: string, kind: FileKind, uri: string): Promise<void> =>
-  share(name, kind, (file) => new File(uri).move(file));
-
 export async function shareText(message: string): Promise<TextShared> {
-  await Share.share({ message });
+  await openShareSheet(() => Share.share({ message }));
   return 'shared';
 }
 
 /** Null when the user backs out. Any type is offered, since mail and chat apps relabel files. */
 export async function pickFile(): Promise<PickedFile | null> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+  // Android's copy lands where Expo Go may not read, and the original can be read in place. On iOS it can't.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+  const asset = (await presentSystemSheet(() => getDocumentAsync({ copyToCacheDirectory }))).assets?.[0];
   return asset ? new File(asset.uri) : null;
 }

@@ -5,13 +5,9 @@ import { safeFileName } from '@/lib/projects/text';
 
 import { FILE_TYPES, type FileKind, type PickedFile, type TextShared } from './files-types';
 
-export async function shareFileAt(name: string, kind: FileKind, uri: string): Promise<void> {
-  Object.assign(document.createElement('a'), { href: uri, download: safeFileName(name, kind) }).click();
-}
-
 export async function shareAsFile(name: string, kind: FileKind, text: string): Promise<void> {
   const uri = URL.createObjectURL(new Blob([text], { type: FILE_TYPES[kind].mimeType }));
-  await shareFileAt(name, kind, uri);
+  Object.assign(document.createElement('a'), { href: uri, download: safeFileName(name, kind) }).click();
   // The download reads the address after the click has returned.
   setTimeout(() => URL.revokeObjectURL(uri), 60_000);
 }

@@ -4,6 +4,8 @@ import { launchImageLibraryAsync, requestMediaLibraryPermissionsAsync } from 'ex
 import { ExplainedError } from '@/lib/failure';
 import { fromBase64, logoSize } from '@/lib/report/logo-image';
 
+import { presentSystemSheet } from './system-sheet';
+
 /** A PNG, whatever was picked, so that a clear background stays clear. */
 async function shrink(uri: string): Promise<Uint8Array> {
   const context = ImageManipulator.manipulate(uri);
@@ -18,7 +20,7 @@ async function shrink(uri: string): Promise<Uint8Array> {
 export async function pickLogo(): Promise<Uint8Array | 'cancelled' | 'denied'> {
   if (!(await requestMediaLibraryPermissionsAsync()).granted) return 'denied';
   try {
-    const { assets } = await launchImageLibraryAsync({ mediaTypes: ['images'] });
+    const { assets } = await presentSystemSheet(() => launchImageLibraryAsync({ mediaTypes: ['images'] }));
     return assets?.[0] ? await shrink(assets[0].uri) : 'cancelled';
   } catch (cause) {
     throw new ExplainedError("That file couldn't be read as a picture. Choose a PNG, a JPEG or a photo.", {

@@ -11,12 +11,17 @@ const GREY = '#3F4A5E';
 const RULE = '#C5CCD8';
 const WARNING = { text: '#6B2400', fill: '#FFF3E6' };
 
+const PAGE_NUMBERS = `@bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9pt Helvetica, Arial, sans-serif; color: ${GREY}; }`;
+
+/** For a phone, which numbers the pages after printing. */
+export const withoutPageNumbers = (html: string): string => html.replace(PAGE_NUMBERS, '');
+
 export const PAPER_STYLE: Markup = {
   markup: `
 @page {
   size: letter;
   margin: ${MARGIN_POINTS}pt;
-  @bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9pt Helvetica, Arial, sans-serif; color: ${GREY}; }
+  ${PAGE_NUMBERS}
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: white; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
