@@ -82,7 +82,7 @@ async function tour(page, check) {
       await visit('add-opening', 'prompt');
       await visit('sheet-close', 'save-to-project', 'save-as-new', 'new-project-name');
       await visit('sheet-close', 'field-length', 'keypad');
-      await tap(page, 'key-done', 'item-openings.0', 'cut-list');
+      await tap(page, 'key-done', 'item-openings.0');
     }
     const closed = page.getByRole('main').getByRole('button', { expanded: false });
     while (await closed.count()) await closed.first().dispatchEvent('click');

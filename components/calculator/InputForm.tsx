@@ -90,11 +90,12 @@ export const InputForm = memo(function InputForm({
   const fieldOf = (path: string) => fields[path.split('.')[0] ?? ''];
   // The first screenful is drawn first.
   const drawn = useDeferredValue(Infinity, FIRST_FIELDS);
+  const Mode = views.editors?.mode;
   const offered = presets.filter((preset) => preset.when?.(form) ?? true);
 
   return (
     <>
-      <FieldInput path="mode" />
+      {Mode ? <Mode /> : <FieldInput path="mode" />}
       {onPreset && offered.length > 0 && <Presets presets={offered} onPreset={onPreset} />}
       <Card>
         {views.AboveInputs && <views.AboveInputs />}

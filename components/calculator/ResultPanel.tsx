@@ -10,29 +10,45 @@ import { Card, Heading, ValueRow } from '@/components/ui/Card';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
 import { colour, gap, tintedEdge } from '@/constants/tokens';
-import { type Calculation } from '@/lib/calculation/calculation';
+import type { Calculation } from '@/lib/calculation/calculation';
+import type { Calculator } from '@/lib/calculation/definition';
 import { copyText } from '@/lib/calculators/describe';
 import { notify } from '@/stores/app/notice';
+import { runSteps } from '@/stores/calculator/run-steps';
 
 import { GoldQuantity } from './GoldQuantity';
 import { Summary } from './Summary';
 import type { DeepViews, ResultViewProps } from './views';
 
-async function copy(calculation: Calculation): Promise<void> {
-  const copied = await setStringAsync(copyText(calculation)).catch(() => false);
+async function copy(calculator: Calculator, shown: Calculation): Promise<void> {
+  const calculation = await runSteps(calculator.withPlan(shown));
+  const shortage = calculator.shortage?.(calculation.results.materials);
+  const text = copyText({
+    ...calculation,
+    results: calculator.resultsOf(calculation),
+    warnings: [...(shortage ? [shortage] : []), ...calculation.warnings],
+  });
+  const copied = await setStringAsync(text).catch(() => false);
   notify(
     copied ? { message: 'Copied' } : { tone: 'problem', message: 'The clipboard could not be written to.' },
   );
 }
 
 const Breakdown = memo(function Breakdown({
-  results,
-  drawnAbove,
-}: Pick<Calculation, 'results'> & { drawnAbove?: boolean }) {
+  calculation,
+  calculator,
+  views: { drawsSections, sectionUnderGold },
+}: {
+  calculation: Calculation;
+  calculator: Calculator;
+  views: DeepViews;
+}) {
+  const { sections, notes } = calculator.resultsOf(calculation);
   return (
     <>
-      {!drawnAbove &&
-        results.sections.map(({ title, rows }) => (
+      {sections
+        .filter(({ title }) => !drawsSections && title !== sectionUnderGold)
+        .map(({ title, rows }) => (
           <View key={title} style={styles.section}>
             <Heading>{title}</Heading>
             {rows.map((row, at) => (
@@ -40,7 +56,7 @@ const Breakdown = memo(function Breakdown({
             ))}
           </View>
         ))}
-      {results.notes.map((note) => (
+      {notes.map((note) => (
         <Callout key={note} tone="note" message={note} />
       ))}
     </>
@@ -55,7 +71,8 @@ export const ResultPanel = memo(function ResultPanel({
   editing,
   views,
 }: ResultViewProps & { arrivals: number; views: DeepViews }) {
-  const { UnderGold = Summary, Details, drawsSections } = views;
+  const { UnderGold = Summary, Details } = views;
+  const calculator = editing.item.load();
   const accent = useAccent();
   const reveal = useReveal();
   const panel = useRef<ViewHandle>(null);
@@ -94,10 +111,10 @@ export const ResultPanel = memo(function ResultPanel({
             label="Copy"
             grow
             disabled={stale}
-            onPress={() => copy(calculation)}
+            onPress={() => copy(calculator, calculation)}
           />
         </ButtonRow>
-        {settled && <Breakdown results={settled.results} drawnAbove={drawsSections} />}
+        {settled && <Breakdown calculation={settled} calculator={calculator} views={views} />}
       </Card>
       {details}
     </View>

@@ -15,21 +15,31 @@ import { textScale } from '@/lib/device/text-scale';
 import { isKeyed } from '@/lib/forms/fields';
 import { fieldAt, fillForm, nextKeyFields, labelAt, textAt } from '@/lib/forms/form';
 import { freeUsesLeft, isPro, useBilling } from '@/stores/account/billing';
+import { attempt } from '@/stores/app/failures';
 import { runWhenIdle } from '@/stores/app/idle';
 import { openKeypad } from '@/stores/app/keypad';
 import { useSettings } from '@/stores/app/settings';
 import { worksheetFor, type Editing } from '@/stores/calculator/editing';
+import type { Pressed } from '@/stores/calculator/worksheet';
 
 import { viewsFor } from './deep-views';
 import { InputForm } from './InputForm';
 import { ResultPanel } from './ResultPanel';
 
-function CalculateButton({ free, onPress }: { free?: boolean; onPress: () => void }) {
+function CalculateButton({ free, busy, onPress }: { free?: boolean; busy: boolean; onPress: () => void }) {
   const caption = useBilling((billing) =>
     free || isPro(billing) ? undefined : `${freeUsesLeft(billing)} free left`,
   );
   return (
-    <Button testID="calculate" look="filled" large label="Calculate" caption={caption} onPress={onPress} />
+    <Button
+      testID="calculate"
+      look="filled"
+      large
+      busy={busy}
+      label={busy ? 'Laying out the sheets' : 'Calculate'}
+      caption={busy ? undefined : caption}
+      onPress={onPress}
+    />
   );
 }
 
@@ -70,10 +80,22 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
   // A saved calculation opens on its result.
   const [arrivals, setArrivals] = useState(editing.savedId ? 1 : 0);
 
-  const calculate = useCallback(() => {
-    const outcome = worksheet.calculate();
-    if (outcome !== 'paywall') (outcome === 'shown' ? setArrivals : setRefusals)((count) => count + 1);
-  }, [worksheet]);
+  const [underWay, setUnderWay] = useState(0);
+
+  const follow = useCallback((pressed: Pressed | Promise<Pressed>, then?: (outcome: Pressed) => void) => {
+    if (typeof pressed === 'string') return then?.(pressed);
+    setUnderWay((count) => count + 1);
+    void attempt(() => pressed.then(then)).then(() => setUnderWay((count) => count - 1));
+  }, []);
+
+  const calculate = useCallback(
+    () =>
+      follow(worksheet.calculate(), (outcome) => {
+        if (outcome === 'shown') setArrivals((count) => count + 1);
+        if (outcome === 'refused') setRefusals((count) => count + 1);
+      }),
+    [follow, worksheet],
+  );
 
   const showResult = useCallback(() => setArrivals((count) => count + 1), []);
 
@@ -85,7 +107,7 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
       calculate,
       currentForm: worksheet.filled,
       edit: worksheet.edit,
-      applyResultChoice: worksheet.applyResultChoice,
+      applyResultChoice: (changes) => follow(worksheet.applyResultChoice(changes)),
       openField(path, run = nextKeyFields(fields, worksheet.filled(), path)) {
         const filled = worksheet.filled();
         const stops = run.flatMap((id) => {
@@ -102,7 +124,7 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
         openKeypad({ accent, stops, finish: { label: 'Calculate', run: calculate } }, run.indexOf(path));
       },
     }),
-    [accent, calculate, fields, worksheet],
+    [accent, calculate, fields, follow, worksheet],
   );
   const state = useMemo(
     () => ({
@@ -125,7 +147,7 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
       title={title}
       accent={accent}
       action={action}
-      footer={<CalculateButton free={calculator.free} onPress={calculate} />}
+      footer={<CalculateButton free={calculator.free} busy={underWay > 0} onPress={calculate} />}
     >
       {above}
       <FormActionsContext value={actions}>

@@ -18,6 +18,8 @@ export type DeepViews = {
   editors?: Record<string, ComponentType>;
   /** Under the gold quantity, in place of the sentence and the three figures. `Summary` draws those. */
   UnderGold?: ComponentType<ResultViewProps>;
+  /** The title of a section that `UnderGold` shows, which the result card then leaves out. */
+  sectionUnderGold?: string;
   /** After the result card. */
   Details?: ComponentType<ResultViewProps>;
   /** After the details, and across both columns on a tablet. */

@@ -1,36 +1,89 @@
+import { StyleSheet } from 'react-native';
+
 import { FieldGrid } from '@/components/form/FieldGrid';
+import { useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
-import { Button } from '@/components/ui/Button';
+import { Button, ButtonRow } from '@/components/ui/Button';
+import { newExtra } from '@/lib/calculators/drywall/edits';
+import type { Extra } from '@/lib/calculators/drywall/fields';
 import { describeExtra } from '@/lib/calculators/drywall/item-text';
+import { canPlan } from '@/lib/calculators/drywall/planning';
+import { textScale } from '@/lib/device/text-scale';
+
+import { OwnBoardFields } from './choices';
+import { InWall } from './InWall';
+import { RemoveButton } from './RemoveButton';
+
+const SIZES = [
+  'by',
+  'area',
+  'length',
+  'width',
+  'depth',
+  'drop',
+  'height',
+  'surround',
+  'rim',
+  'position',
+  'overhead',
+];
+
+const KINDS: { kind: Extra['kind']; label: string; testID: string }[] = [
+  { kind: 'closet', label: 'Closet', testID: 'add-closet' },
+  { kind: 'tub', label: 'Tub', testID: 'add-tub' },
+  { kind: 'soffit', label: 'Soffit', testID: 'add-soffit' },
+  { kind: 'area', label: 'Area', testID: 'add-extra' },
+];
 
 export function ExtraList() {
+  const { openField } = useFormActions();
   const list = useItemList('extras');
+  const { form, items } = list;
+
+  function add(kind: Extra['kind']) {
+    list.append({ extras: [...items, newExtra(form, kind)] });
+    const length = `extras.${items.length}.length`;
+    if (kind === 'soffit') openField(length, [length]);
+  }
   return (
     <ItemList
       list={list}
-      describe={describeExtra}
+      describe={(extra, at) => describeExtra(form, extra, at)}
       editor={(extra, at) => (
         <>
+          {extra.kind === 'tub' && canPlan(form) && (
+            <InWall path={`extras.${at}.wall`} label="Along which wall" />
+          )}
           <FieldGrid>
-            <ItemFields list="extras" at={at} names={['by', 'area', 'length', 'width', 'overhead', 'name']} />
+            <ItemFields list="extras" at={at} names={SIZES} />
           </FieldGrid>
-          <Button
+          <FieldGrid>
+            <OwnBoardFields item={`extras.${at}`} />
+            <ItemFields list="extras" at={at} names={['name']} />
+          </FieldGrid>
+          <RemoveButton
             testID="remove-extra"
-            icon="trash-outline"
-            look="danger"
-            label="Remove"
-            onPress={() => list.remove(at, `Removed ${describeExtra(extra, at).title}`)}
+            onPress={() => list.remove(at, `Removed ${describeExtra(form, extra, at).title}`)}
           />
         </>
       )}
     >
-      <Button
-        testID="add-extra"
-        icon="add"
-        label="Add a soffit or closet"
-        disabled={list.full}
-        onPress={() => list.append({ extras: [...list.items, { by: 'size' }] })}
-      />
+      {[KINDS.slice(0, 2), KINDS.slice(2)].map((row, at) => (
+        <ButtonRow key={at}>
+          {row.map(({ kind, ...button }) => (
+            <Button
+              key={kind}
+              {...button}
+              icon="add"
+              disabled={list.full}
+              onPress={() => add(kind)}
+              style={[styles.add, { flexBasis: 110 * textScale() }]}
+            />
+          ))}
+        </ButtonRow>
+      ))}
     </ItemList>
   );
 }
+
+const styles = StyleSheet.create({ add: { flexGrow: 1 } });

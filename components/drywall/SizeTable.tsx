@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormActions } from '@/components/form/form-context';
@@ -8,68 +8,90 @@ import { Card } from '@/components/ui/Card';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedFill } from '@/constants/tokens';
 import { SHEETS } from '@/lib/calculators/drywall/boards';
+import { withUnusedChoices } from '@/lib/calculators/drywall/edits';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import type { SizeOption } from '@/lib/calculators/drywall/sizes';
+import { canPlan } from '@/lib/calculators/drywall/planning';
+import { compareSizes, sheetsToCompare, type SizeOption } from '@/lib/calculators/drywall/sizes';
 import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
-import { formatAmount, formatCount } from '@/lib/measure/format';
+import { formatAmount } from '@/lib/measure/format';
 
-type Props = { room: RoomInput; sizes: SizeOption[]; disabled: boolean };
+import { useSteps } from './use-steps';
 
-const HEADINGS = ['Size', 'Sheets', 'Left over\nsq ft', 'Joints\nft'];
+type Column = { heading: string; spoken: string; of: (option: SizeOption) => number | undefined };
 
-export const SizeTable = memo(function SizeTable({ room, sizes, disabled }: Props) {
-  const { applyResultChoice } = useFormActions();
+const ORDER: Column = { heading: 'Order', spoken: 'to order', of: ({ sheets }) => sheets };
+const TO_HANG: Column = { heading: 'To\nhang', spoken: 'to hang', of: ({ hanging }) => hanging?.sheets };
+const JOINTS: Column = {
+  heading: 'Butt\njoints',
+  spoken: 'butt joints',
+  of: ({ hanging }) => hanging?.buttJoints,
+};
+const BOUGHT: Column = { heading: 'Sq ft', spoken: 'sq ft to buy', of: ({ bought }) => bought };
+
+export const SizeTable = memo(function SizeTable({ room, disabled }: { room: RoomInput; disabled: boolean }) {
+  const { applyResultChoice, currentForm } = useFormActions();
   const accent = useAccent();
+  const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
+  const options = useSteps(compareSizes, compared);
+  const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
   const savesSeam = wideBoardSavesSeam(room);
-  // Large text folds the four columns into two.
+  // Large text puts each size's name on a line above its figures, and those two to a line.
   const folded = textScale() > 1.3;
-  const cell = (column: number) => [
-    styles.cell,
-    folded && styles.half,
-    (folded ? column % 2 : column) > 0 && styles.number,
-  ];
+  const [name, cell] = folded ? [styles.whole, styles.half] : [styles.name, styles.cell];
 
   return (
     <Card title="In each sheet size" testID="sheet-sizes">
       <View role="radiogroup" aria-label="Sheet size" style={styles.rows}>
         <View aria-hidden style={[styles.row, styles.head]}>
-          {HEADINGS.map((heading, column) => (
-            <AppText key={heading} variant="small" style={cell(column)}>
+          <AppText variant="small" style={name}>
+            Size
+          </AppText>
+          {columns.map(({ heading }) => (
+            <AppText key={heading} variant="small" style={cell}>
               {heading}
             </AppText>
           ))}
         </View>
-        {sizes.map(({ size, sheets, leftOver, jointFeet }) => {
-          const chosen = size === room.sheet;
-          const { label } = SHEETS[size];
-          const [over, joints] = [formatAmount(leftOver, 0), formatAmount(jointFeet)];
-          const tip = savesSeam && size === '54x12' ? 'Saves a seam on these walls' : '';
+        {sheetsToCompare(compared).map((sheet) => {
+          const option = options?.find((one) => one.sheet === sheet);
+          const chosen = sheet === room.sheet;
+          const label = sheet === 'mixed' ? 'Mixed' : SHEETS[sheet].label;
+          const figures = columns
+            .map(({ of }) => option && of(option))
+            .map((value) => (value === undefined ? '…' : formatAmount(value)));
+          const tip = savesSeam && sheet === '54x12' ? 'Saves a seam on these walls' : '';
+          const spoken = columns.map((column, at) => `${figures[at]} ${column.spoken}`).join(', ');
           return (
             <Touch
-              key={size}
-              testID={`size-${size}`}
+              key={sheet}
+              testID={`size-${sheet}`}
               role="radio"
               aria-checked={chosen}
-              label={`${label} ${formatAmount(sheets)} ${over} ${joints} ${tip}: ${formatCount(sheets, 'sheet')}, ${over} sq ft left over, ${joints} feet of joint`}
+              label={`${label} ${figures.join(' ')} ${tip}: ${spoken}`}
               disabled={disabled}
-              onPress={() => applyResultChoice({ sheet: size })}
+              onPress={() => applyResultChoice({ sheet })}
               style={[
                 styles.row,
                 styles.option,
                 chosen && { borderColor: accent, backgroundColor: tintedFill(accent) },
               ]}
             >
-              <AppText variant="strong" style={cell(0)}>
+              <AppText variant="strong" style={name}>
                 {label}
               </AppText>
-              <AppText variant="title" tint={chosen && !disabled ? colour.gold : undefined} style={cell(1)}>
-                {formatAmount(sheets)}
-              </AppText>
-              <AppText style={cell(2)}>{over}</AppText>
-              <AppText style={cell(3)}>{joints}</AppText>
+              {figures.map((figure, at) => (
+                <AppText
+                  key={at}
+                  variant={at ? 'body' : 'title'}
+                  tint={!at && chosen && !disabled ? colour.gold : undefined}
+                  style={cell}
+                >
+                  {figure}
+                </AppText>
+              ))}
               {tip ? (
-                <AppText variant="small" tint={accent} style={styles.tip}>
+                <AppText variant="small" tint={accent} style={styles.whole}>
                   {tip}
                 </AppText>
               ) : null}
@@ -78,7 +100,9 @@ export const SizeTable = memo(function SizeTable({ room, sizes, disabled }: Prop
         })}
       </View>
       <AppText variant="small">
-        Tap a size to order it. Joints are the flat seams to tape, hung in the longest pieces.
+        {canPlan(room)
+          ? 'Tap a size to order it. Sq ft counts the order or the sheets to hang, whichever is more.'
+          : 'Tap a size to order it.'}
       </AppText>
     </Card>
   );
@@ -97,8 +121,8 @@ const styles = StyleSheet.create({
     borderColor: colour.edge,
     backgroundColor: colour.bar,
   },
-  cell: { width: '25%' },
-  half: { width: '50%' },
-  number: { textAlign: 'right' },
-  tip: { width: '100%' },
+  name: { width: '24%' },
+  cell: { width: '18.5%', flexGrow: 1, textAlign: 'right' },
+  half: { width: '50%', textAlign: 'right' },
+  whole: { width: '100%' },
 });

@@ -3,7 +3,6 @@ import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { measureCounted } from '@/lib/calculators/drywall/edits';
 import { itemsAt } from '@/lib/forms/form';
-import { formatCount } from '@/lib/measure/format';
 
 import { toOpening } from './jumps';
 
@@ -19,11 +18,11 @@ export function Unplaced({ count, stale }: { count: number; stale: boolean }) {
     <Callout
       testID="plan-unplaced"
       tone="note"
-      message={`${formatCount(count, 'opening has', 'openings have')} no position, so the plan hangs the walls solid there.`}
+      message={`Doors and windows not located yet: ${count}. The plan hangs solid board over ${count === 1 ? 'it' : 'them'}.`}
     >
       <Button
         testID="place-openings"
-        label={count === 1 ? 'Place it' : 'Place them'}
+        label={count === 1 ? 'Locate it' : 'Locate them'}
         disabled={stale}
         onPress={place}
       />

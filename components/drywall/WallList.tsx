@@ -1,14 +1,20 @@
+import { useState } from 'react';
+
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { FieldInput } from '@/components/form/FieldInput';
 import { useFormActions, useFormState } from '@/components/form/form-context';
-import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
-import { Button, ButtonRow } from '@/components/ui/Button';
-import { addWall, duplicateWall, roomToWalls, wallFormName } from '@/lib/calculators/drywall/edits';
+import { ItemList, useItemList } from '@/components/form/ItemList';
+import { OutlineEditor } from '@/components/outline/OutlineEditor';
+import { Button } from '@/components/ui/Button';
+import { openingMarks, roomToWalls, vaultRiseIn, vaultsIn, walkIn } from '@/lib/calculators/drywall/edits';
+import { sideLabel } from '@/lib/calculators/drywall/floor';
 import { describeWall } from '@/lib/calculators/drywall/item-text';
-import { itemsAt } from '@/lib/forms/form';
+import { wallRules } from '@/lib/calculators/drywall/walk';
+import type { Form } from '@/lib/forms/fields';
+import { itemsAt, textAt } from '@/lib/forms/form';
 import { notify } from '@/stores/app/notice';
 
-import { WallSketch } from './WallSketch';
+import { WallEditor } from './WallEditor';
 
 function RoomToWalls({ label }: { label: string }) {
   const { edit } = useFormActions();
@@ -38,52 +44,37 @@ export const RoomCeiling = () => (
 );
 
 export function WallList() {
-  const { openField } = useFormActions();
   const list = useItemList('walls');
-  const { form, items, full } = list;
+  const { form, items, open } = list;
+  const [tapped, setTapped] = useState<{ wall: number; along: number } | null>(null);
+  if (tapped && tapped.wall !== open) setTapped(null);
+  const { sides, closed } = walkIn(form);
+  const vaults = vaultsIn(form);
+  const around = closed ? items.slice(0, sides.length) : items;
 
-  function add() {
-    list.append(addWall(form));
-    openField(`walls.${items.length}.length`);
-  }
+  const rows = {
+    describe: (wall: Form, at: number) => describeWall(form, wall, at, vaultRiseIn(form, at, vaults)),
+    editor: (wall: Form, at: number) => <WallEditor list={list} wall={wall} at={at} along={tapped?.along} />,
+  };
   return (
-    <ItemList
-      list={list}
-      describe={(wall, at) => describeWall(form, wall, at)}
-      editor={(wall, at) => (
-        <>
-          <FieldGrid>
-            <ItemFields list="walls" at={at} names={['length', 'height', 'shape', 'peak', 'rightHeight']} />
-          </FieldGrid>
-          <WallSketch form={form} wall={at} />
-          <FieldGrid>
-            <ItemFields list="walls" at={at} names={['bothFaces', 'name']} />
-          </FieldGrid>
-          <ButtonRow>
-            <Button
-              testID="duplicate-wall"
-              icon="copy-outline"
-              label="Duplicate"
-              grow
-              disabled={full}
-              onPress={() => list.append(duplicateWall(form, at))}
-            />
-            <Button
-              testID="remove-wall"
-              icon="trash-outline"
-              look="danger"
-              label="Remove"
-              grow
-              onPress={() => list.remove(at, `Removed ${wallFormName(wall, at)}`)}
-            />
-          </ButtonRow>
-        </>
-      )}
-    >
-      <ButtonRow>
-        <Button testID="add-wall" icon="add" label="Add a wall" grow disabled={full} onPress={add} />
+    <>
+      <OutlineEditor
+        {...rows}
+        list={{ ...list, items: around }}
+        rules={wallRules(items.map((wall) => textAt(wall, 'name')))}
+        add={{ first: 'Walk the room', next: closed ? 'Add a partition' : 'Add a wall', testID: 'add-wall' }}
+        sideLabel={(_, at) => sideLabel(sides, at)}
+        marks={openingMarks(form, sides)}
+        onSidePress={(wall, along) => {
+          setTapped({ wall, along });
+          list.setOpen(wall);
+        }}
+      >
         {!items.length && <RoomToWalls label="Use the room's four walls" />}
-      </ButtonRow>
-    </ItemList>
+      </OutlineEditor>
+      {around.length < items.length && (
+        <ItemList {...rows} list={list} rest={{ label: 'Partitions', from: around.length }} />
+      )}
+    </>
   );
 }

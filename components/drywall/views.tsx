@@ -1,38 +1,59 @@
-import { memo } from 'react';
-
 import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
-import { PlanButton } from '@/components/plan/PlanButton';
+import { BOARD_SECTION } from '@/lib/calculators/drywall/answer';
 
+import {
+  BoardChoice,
+  CeilingBoardChoice,
+  CeilingShapeChoice,
+  CeilingSheetChoice,
+  FinishChoice,
+  ModeChoice,
+  SheetChoice,
+  StockChoice,
+  UseChoice,
+} from './choices';
 import { ExtraList } from './ExtraList';
 import { OpeningList } from './OpeningList';
-import { PlanCount } from './PlanCount';
+import { OrderStatement } from './OrderStatement';
 import { SizeTable } from './SizeTable';
+import { Tally } from './Tally';
 import { Unplaced } from './Unplaced';
 import { useRoomPlan } from './use-room-plan';
+import { VaultList } from './VaultList';
 import { RoomCeiling, WallList } from './WallList';
 
-// Both keep the last roomPlan on screen until the next is ready, so that the page does not jump.
-
+/** Keeps the last room's on screen until the next is planned, so that the page does not jump. */
 function Details({ calculation, stale }: ResultViewProps) {
   const roomPlan = useRoomPlan(calculation);
-  return roomPlan && <SizeTable room={roomPlan.room} sizes={roomPlan.sizes} disabled={stale} />;
+  if (!roomPlan || roomPlan.room.mode === 'tally') return null;
+  const unplaced = roomPlan.hanging?.cover.unplaced ?? 0;
+  return (
+    <>
+      {unplaced > 0 && <Unplaced count={unplaced} stale={stale} />}
+      <SizeTable room={roomPlan.room} disabled={stale} />
+    </>
+  );
 }
 
-const Wide = memo(function Wide({ calculation, stale, editing }: ResultViewProps) {
-  const hanging = useRoomPlan(calculation)?.hanging;
-  return (
-    hanging && (
-      <>
-        {hanging.cover.unplaced > 0 && <Unplaced count={hanging.cover.unplaced} stale={stale} />}
-        <PlanButton editing={editing} />
-      </>
-    )
-  );
-});
-
 export const drywallViews: DeepViews = {
-  editors: { walls: WallList, ceiling: RoomCeiling, openings: OpeningList, extras: ExtraList },
-  UnderGold: PlanCount,
+  editors: {
+    mode: ModeChoice,
+    tally: Tally,
+    walls: WallList,
+    ceiling: RoomCeiling,
+    ceilingShape: CeilingShapeChoice,
+    vaults: VaultList,
+    openings: OpeningList,
+    sheet: SheetChoice,
+    stock: StockChoice,
+    board: BoardChoice,
+    finish: FinishChoice,
+    ceilingBoard: CeilingBoardChoice,
+    ceilingSheet: CeilingSheetChoice,
+    use: UseChoice,
+    extras: ExtraList,
+  },
+  UnderGold: OrderStatement,
+  sectionUnderGold: BOARD_SECTION,
   Details,
-  Wide,
 };

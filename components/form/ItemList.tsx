@@ -129,29 +129,33 @@ type Props = {
   list: ReturnType<typeof useItemList>;
   describe: (item: Form, at: number) => { title: string; detail: string };
   editor: (item: Form, at: number) => ReactNode;
+  /** Shows only the items from this one on, when another ItemList has the ones before. */
+  rest?: { label: string; from: number };
   /** The buttons that add to the list. */
-  children: ReactNode;
+  children?: ReactNode;
 };
 
 export function ItemList({
   list: { name, field, items, open, setOpen, full },
   describe,
   editor,
+  rest,
   children,
 }: Props) {
   const { errors, refusals } = useFormState();
-  const { label, max } = field;
+  const { max } = field;
+  const { label, from } = rest ?? { label: field.label, from: 0 };
   // The first screenful is drawn first. A link can hold far more than the limit; one more shows what to remove.
   const shown = useDeferredValue(max + 1, FIRST_SCREENFUL);
-  const ownError = errors.find(({ path }) => path === name);
+  const ownError = errors.find(({ path }) => !rest && path === name);
   return (
     <Labelled
       label={items.length ? label : undefined}
-      hint={full ? `${max} is the most that one calculation takes.` : undefined}
+      hint={full && !rest ? `${max} is the most that one calculation takes.` : undefined}
       error={ownError?.message}
       attention={ownError !== undefined && ownError === errors[0] && refusals}
     >
-      {items.slice(0, shown).map((item, at) => (
+      {[...items.entries()].slice(from, shown).map(([at, item]) => (
         <Item
           key={at}
           id={`item-${name}.${at}`}

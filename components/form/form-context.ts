@@ -37,3 +37,10 @@ export function useFormActions(): FormActions {
 }
 
 export const useFormState = (): FormState => use(FormStateContext);
+
+/** A field's error, and whether to bring it into view, as `Labelled` takes them. */
+export function useFieldMarks(path: Path): { error?: string; attention: number | false } {
+  const { errors, refusals } = useFormState();
+  const error = errors.find((candidate) => candidate.path === path);
+  return { error: error?.message, attention: error !== undefined && error === errors[0] && refusals };
+}

@@ -17,6 +17,8 @@ const MaterialLine = v.object({
   unit: v.object({ one: v.string(), many: v.string() }),
   /** In buying units, with waste, not rounded. */
   amount: Ratio,
+  /** The whole pieces that the calculation's own plan takes, which can be more than `amount`. Set when it is saved. */
+  planned: v.optional(v.pipe(v.number(), v.safeInteger(), v.minValue(0))),
   /** Counted pieces are rounded up in each calculation; bulk goods are pooled, then rounded up once. */
   pooling: v.picklist(['counted', 'bulk']),
   /** The smallest part of a unit that is sold, when that is not 1. */

@@ -3,7 +3,7 @@ import { readForm } from '@/lib/forms/read-form';
 import { sameData } from '@/lib/same-data';
 import type { CalculationSettings } from '@/lib/settings';
 
-import type { Calculation } from './calculation';
+import type { Calculation, Results } from './calculation';
 import type { Calculator } from './definition';
 
 /** Whether a form, read under these settings, holds the inputs that the calculation was made from. */
@@ -20,10 +20,16 @@ export function hasInputsOf(
   return inputs === JSON.stringify(again.stored);
 }
 
+/** What a plan takes is added on saving, so it tells nothing about whether two results are the same. */
+const withoutPlan = (results: Results): Results => ({
+  ...results,
+  materials: results.materials.flatMap(({ planned: _planned, ...line }) => (line.amount === '0' ? [] : line)),
+});
+
 /** Whether two calculations have the same inputs, and show and order the same. */
 export const sameCalculation = (calculator: Calculator, one: Calculation, other: Calculation): boolean =>
   one === other ||
   (one.type === other.type &&
     one.primaryQty === other.primaryQty &&
-    sameData(calculator.resultsOf(one), calculator.resultsOf(other)) &&
+    sameData(withoutPlan(calculator.resultsOf(one)), withoutPlan(calculator.resultsOf(other))) &&
     hasInputsOf(calculator, one, calculator.formOf(other), other.settings));

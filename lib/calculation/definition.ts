@@ -7,6 +7,7 @@ import type { Changes, Path } from '@/lib/forms/form';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { restoreForm } from '@/lib/forms/stored';
 import { CalculationSettings } from '@/lib/settings';
+import { finish, isSteps, type Steps } from '@/lib/steps';
 
 import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
 
@@ -64,14 +65,27 @@ type Definition<F extends Fields> = {
     results?: (results: Results) => Results;
   };
   drawings?: Partial<Record<DrawingKind, (input: Values<F>, settings: CalculationSettings) => Drawing[]>>;
-  compute: (input: Values<F>, settings: CalculationSettings) => Answer | Refusal;
+  /** An answer that takes long to find comes as steps. Whatever refuses it must be found before those. */
+  compute: (input: Values<F>, settings: CalculationSettings) => Answer | Refusal | Steps<Answer>;
+  /** Adds to the material lines what their plan takes. Calculate does not wait for it, but Save and Copy do. */
+  planMaterials?: (input: Values<F>, materials: MaterialLine[]) => Steps<MaterialLine[]>;
+  /** How far those lines fall short of their plan, in words. Empty when they cover it. */
+  shortage?: (materials: MaterialLine[]) => string;
 };
 
 export type Calculator<Input = unknown> = Omit<
   Definition<Fields>,
-  'compute' | 'drawings' | 'migrate' | 'summary'
+  'compute' | 'planMaterials' | 'drawings' | 'migrate' | 'summary'
 > & {
   run: (type: string, form: Form, settings: CalculationSettings) => Calculation | Refusal;
+  /** As `run`, but leaves any long work to the caller. */
+  start: (
+    type: string,
+    form: Form,
+    settings: CalculationSettings,
+  ) => Calculation | Refusal | Steps<Calculation>;
+  /** The calculation with `planned` on its material lines. One that has it, or has no plan, comes back as it is. */
+  withPlan: (calculation: Calculation) => Steps<Calculation>;
   summarise: (form: Form) => string;
   migrateForm: (form: Form, fromVersion: number) => Form;
   /** The form behind a stored calculation, in this version's fields. */
@@ -84,6 +98,7 @@ export type Calculator<Input = unknown> = Omit<
 
 export function defineCalculator<const F extends Fields>({
   compute,
+  planMaterials,
   drawings,
   migrate,
   summary,
@@ -103,15 +118,12 @@ export function defineCalculator<const F extends Fields>({
     return errors.length ? null : input;
   }
 
-  function run(type: string, form: Form, allSettings: CalculationSettings): Calculation | Refusal {
+  function start(type: string, form: Form, allSettings: CalculationSettings) {
     // Parsing drops the settings that can't change a result, such as vibration.
     const settings = v.parse(CalculationSettings, allSettings);
     const { input, stored, errors, slips } = readForm(fields, form, settings);
     if (errors.length) return { errors };
-    const answer = compute(input, settings);
-    if ('errors' in answer) return answer;
-    const { gold, warnings = [], ...results } = answer;
-    return {
+    const answered = ({ gold, warnings = [], ...results }: Answer): Calculation => ({
       type,
       inputVersion: version,
       inputs: stored,
@@ -128,12 +140,33 @@ export function defineCalculator<const F extends Fields>({
       primaryQty: gold.quantity,
       primaryUnit: gold.unit ?? '',
       warnings: [...slips, ...warnings],
-    };
+    });
+    function* later(steps: Steps<Answer>) {
+      return answered(yield* steps);
+    }
+    const answer = compute(input, settings);
+    if ('errors' in answer) return answer;
+    return isSteps(answer) ? later(answer) : answered(answer);
+  }
+
+  function* withPlan(calculation: Calculation): Steps<Calculation> {
+    const { results } = calculation;
+    if (!planMaterials || results.materials.some(({ planned }) => planned !== undefined)) return calculation;
+    const input = inputOf(calculation);
+    const materials = input ? yield* planMaterials(input, results.materials) : results.materials;
+    return materials === results.materials
+      ? calculation
+      : { ...calculation, results: { ...results, materials } };
   }
 
   return {
     ...definition,
-    run,
+    start,
+    run(type, form, settings) {
+      const started = start(type, form, settings);
+      return isSteps(started) ? finish(started) : started;
+    },
+    withPlan,
     migrateForm,
     formOf,
     inputOf,

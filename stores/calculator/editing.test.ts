@@ -186,6 +186,29 @@ it("starts the next room at the room's height, not at a knee wall's", async () =
   expect(phone.form()).toMatchObject({ height: "9'", walls: [] });
 });
 
+it("keeps a bath's board out of the next room", async () => {
+  const phone = await startPhone();
+  await phone.openTile('drywall');
+  phone.preset('Bath');
+  expect(phone.form().board).toBe('moisture');
+  phone.calculate();
+  await phone.save({ then: 'next' });
+  expect(phone.form().board).toBe('regular');
+});
+
+it('saves what the plan takes beside the order, and still says that the result is saved', async () => {
+  const phone = await startPhone();
+  // Four whole sheets hung solid, where 128 less 42 sq ft orders three.
+  const id = await saveOne(phone, 'drywall', {
+    mode: 'walls',
+    walls: [{ length: '8' }, { length: '8' }],
+    doors: '2',
+  });
+  expect(phone.saved(id).calculation).toMatchObject({ primaryQty: 3 });
+  expect(phone.saved(id).calculation.results.materials[0].planned).toBe(4);
+  expect(phone.savedAs().id).toBe(id);
+});
+
 it('keeps the chosen sheet size in Recent', async () => {
   const phone = await startPhone();
   await phone.openLink('drywall', DEN);
@@ -233,7 +256,8 @@ it('opens the drafts, Recent and records that release 1 stored', async () => {
   expect(phone.form()).toMatchObject({
     mode: 'walls',
     tapeRate: '400',
-    walls: [{ length: "14'", height: "9'" }, { length: "11'" }],
+    height: "9'",
+    walls: [{ length: "14'", height: '' }, { length: "11'" }],
   });
   expect((await phone.recent()).map(({ primaryQty }) => primaryQty)).toEqual([8, 13]);
   await phone.openTile('right-angle');

@@ -14,6 +14,7 @@ import { library, operations } from '@/stores/projects/library';
 import { offerUndo } from '@/stores/projects/undo';
 
 import { newWorkFor } from './new-work';
+import { runSteps } from './run-steps';
 import { savedEditsFor } from './saved-edits';
 import type { Worksheet } from './worksheet';
 
@@ -126,7 +127,7 @@ const describe = (id: string) => {
 
 /** Resolves, once it is stored, to the saved calculation's id. */
 export async function save(
-  { editing, calculation, alreadySaved }: Saving,
+  { editing, calculation: shown, alreadySaved }: Saving,
   { replaces, project, newName, label }: SaveChoice,
   then?: 'next',
 ): Promise<string> {
@@ -134,6 +135,8 @@ export async function save(
   const { form } = worksheet.draft();
   const to = project ? { projectId: project.id } : { newName };
   const changesNothing = replaces !== null && alreadySaved && label.trim() === replaces.label;
+
+  const calculation = await runSteps(worksheet.calculator.withPlan(shown));
 
   if (replaces && !changesNothing) await operations.editCalculation(replaces.id, { label, calculation });
   const { id, projectId } = replaces ?? (await operations.save(to, label, calculation));

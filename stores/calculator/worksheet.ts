@@ -2,17 +2,20 @@ import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
 import { hasInputsOf } from '@/lib/calculation/compare';
+import type { Refusal } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
 import { fillForm, itemsAt, keepFields, textAt, withChanges, type Changes } from '@/lib/forms/form';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { StoredForm } from '@/lib/forms/stored';
 import type { CalculationSettings } from '@/lib/settings';
+import { isSteps } from '@/lib/steps';
 import { freeUsesLeft, requirePro, spendCredit } from '@/stores/account/billing';
 import { useSettings } from '@/stores/app/settings';
 import { vibrate } from '@/stores/app/vibrate';
 
 import { addRecent } from './recent';
+import { runSteps } from './run-steps';
 
 /** A form as the user left it, with the result on show. */
 export const FormDraft = v.object({
@@ -33,6 +36,8 @@ type Keeper = {
   update: (changes: Partial<FormDraft>, typed?: Changes) => void;
 };
 
+export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
+
 /** The tap shield does not cover a keyboard or a screen reader, and a repeated press here costs a credit. */
 const REPEATED_PRESS_MS = 600;
 
@@ -43,6 +48,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) 
   const { fields } = calculator;
   const filled = () => fillForm(fields, draft().form, useSettings.getState());
   let lastPress: { at: number; form: Form } | null = null;
+  let working: { form: Form; pressed: Promise<Pressed> } | null = null;
 
   const isOutOfDate = (
     { form, shown }: Pick<FormDraft, 'form' | 'shown'> = draft(),
@@ -54,6 +60,24 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) 
       keepFields(fields, form, (field) => !field.oneResult),
       changes,
     );
+
+  function workOut(
+    input: Form,
+    settings: CalculationSettings,
+    show: (outcome: Calculation | Refusal) => Pressed,
+  ): Pressed | Promise<Pressed> {
+    const { form } = draft();
+    const started = calculator.start(type, input, settings);
+    const outcome = isSteps(started) ? runSteps(started, () => draft().form === form) : started;
+    if (!(outcome instanceof Promise)) return show(outcome);
+    const pressed: Promise<Pressed> = outcome
+      .then((found) => (found ? show(found) : 'dropped'))
+      .finally(() => {
+        if (working?.pressed === pressed) working = null;
+      });
+    working = { form, pressed };
+    return pressed;
+  }
 
   return {
     item,
@@ -68,7 +92,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) 
         return readForm(fields, form, settings).errors.filter(
           ({ path }) => textAt(form, path) || itemsAt(form, path).length,
         );
-      const outcome = calculator.run(type, form, settings);
+      const outcome = calculator.start(type, form, settings);
       return 'errors' in outcome ? outcome.errors : [];
     },
 
@@ -79,36 +103,41 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) 
       if (Object.entries(changes).some(isNew)) update({ form: changed(form, changes) }, changes);
     },
 
-    calculate(): 'shown' | 'refused' | 'paywall' {
+    /** A promise only while a long plan is being found. Changing the form meanwhile drops it, at no cost. */
+    calculate(): Pressed | Promise<Pressed> {
       const { form, shown } = draft();
+      if (working?.form === form) return working.pressed;
       if (lastPress?.form === form && Date.now() - lastPress.at < REPEATED_PRESS_MS) return 'shown';
       if (!calculator.free && !freeUsesLeft() && !requirePro()) return 'paywall';
 
       const previous = () => shown && fillForm(fields, calculator.formOf(shown), shown.settings);
       const pressed = withChanges(form, calculator.onCalculate?.(filled(), previous()) ?? {});
-      const outcome = calculator.run(type, pressed, useSettings.getState());
-      if ('errors' in outcome) {
-        vibrate('error');
-        update({ refused: true });
-        return 'refused';
-      }
-      vibrate('success');
-      lastPress = { at: Date.now(), form: pressed };
-      update({ form: pressed, shown: outcome, refused: false });
-      if (!calculator.free) spendCredit();
-      void addRecent(outcome);
-      return 'shown';
+      return workOut(pressed, useSettings.getState(), (outcome) => {
+        if ('errors' in outcome) {
+          vibrate('error');
+          update({ refused: true });
+          return 'refused';
+        }
+        vibrate('success');
+        lastPress = { at: Date.now(), form: pressed };
+        update({ form: pressed, shown: outcome, refused: false });
+        if (!calculator.free) spendCredit();
+        void addRecent(outcome);
+        return 'shown';
+      });
     },
 
     /** A choice offered on a result that changes no measurement: free, and under the result's own settings. */
-    applyResultChoice(changes: Changes): void {
+    applyResultChoice(changes: Changes): Pressed | Promise<Pressed> {
       const { form, shown } = draft();
-      if (!shown || isOutOfDate()) return;
-      const outcome = calculator.run(type, changed(filled(), changes), shown.settings);
-      vibrate('choice');
-      const refused = 'errors' in outcome;
-      update({ form: changed(form, changes), ...(refused ? { refused } : { shown: outcome }) }, changes);
-      if (!refused) void addRecent(outcome, shown);
+      if (!shown || isOutOfDate()) return 'dropped';
+      return workOut(changed(filled(), changes), shown.settings, (outcome) => {
+        vibrate('choice');
+        const refused = 'errors' in outcome;
+        update({ form: changed(form, changes), ...(refused ? { refused } : { shown: outcome }) }, changes);
+        if (!refused) void addRecent(outcome, shown);
+        return refused ? 'refused' : 'shown';
+      });
     },
   };
 }

@@ -1,39 +1,44 @@
 import fc from 'fast-check';
 
 import { withChanges } from '@/lib/forms/form';
+import { INSTALLED_SETTINGS } from '@/lib/settings';
 
-import { coverPlan } from './cover';
+import { drywall } from '.';
 import { anyRoom } from './plan/testing/rooms';
-import { planRoom } from './surfaces';
-import { formOf, jobFrom } from './testing/forms';
+import { roomPlanOf } from './room-plan';
+import { formOf } from './testing/forms';
 
-const coverOf = (form) => coverPlan(jobFrom(form), planRoom(jobFrom(form)));
+const coverOf = (form) => roomPlanOf(drywall.run('drywall', form, INSTALLED_SETTINGS)).hanging.cover;
 
 it('offers the sheets that cover a wall hung solid', () => {
   // Four whole sheets, where 128 less 42 sq ft orders three.
-  const cover = coverOf({
-    mode: 'walls',
-    sheet: '4x8',
-    walls: [{ length: '8' }, { length: '8' }],
-    doors: '2',
-  });
-  expect(cover).toMatchObject({ planned: 4, shortages: [{ sheets: 1 }], unplaced: 2 });
-  expect(cover.topUp).toEqual({ planSheets: '1', planCeilingSheets: '0' });
+  const cover = coverOf({ mode: 'walls', walls: [{ length: '8' }, { length: '8' }], doors: '2' });
+  expect(cover).toMatchObject({ toHang: 4, shortages: [{ sheets: 1 }], unplaced: 2 });
+  expect(cover.shortage).toBe('The plan needs 1 more sheet than this order has.');
+  expect(cover.topUp).toMatchObject({ planSheets: '1', planCeilingSheets: '0' });
 });
 
 it('allows for extra areas, which no drawing shows', () => {
   const cover = coverOf({ mode: 'walls', walls: [{ length: '8' }], extras: [{ area: '64' }] });
-  expect(cover).toMatchObject({ planned: 2, undrawn: 2, spare: 1, shortages: [] });
+  expect(cover).toMatchObject({ toHang: 4, undrawn: 2, shortages: [] });
+});
+
+it("adds to a wall's own board", () => {
+  // 7' 8" by 4' 10" is 37 sq ft, under one 4×10, but its two courses take two.
+  const own = { length: `7' 8"`, height: `4' 10"`, board: 'typeX', sheet: '4x10' };
+  const form = { mode: 'walls', waste: '0', walls: [{ length: '8' }, own] };
+  const { shortage, topUp } = coverOf(form);
+  expect(shortage).toContain('1 more sheet of 5/8" Type X 4×10');
+  expect(coverOf(withChanges(form, topUp)).shortages).toEqual([]);
 });
 
 it('ends every shortage with the sheets that it offers', () => {
   fc.assert(
     fc.property(anyRoom, (room) => {
       const form = { ...formOf(room), waste: '0' };
-      const plan = planRoom(jobFrom(form));
-      const after = (changes) => coverPlan(jobFrom(withChanges(form, changes)), plan).shortages;
-      const { topUp } = coverPlan(jobFrom(form), plan);
-      expect(after(topUp)).toEqual([]);
+      const outcome = drywall.run('drywall', form, INSTALLED_SETTINGS);
+      fc.pre(!outcome.errors);
+      expect(coverOf(withChanges(form, coverOf(form).topUp)).shortages).toEqual([]);
     }),
     { seed: 5, numRuns: 40 },
   );

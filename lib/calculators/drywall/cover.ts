@@ -1,79 +1,82 @@
+import type { MaterialLine } from '@/lib/calculation/calculation';
 import type { Changes } from '@/lib/forms/form';
-import { roundUp, sum } from '@/lib/measure/exact';
-import { formatAmount, formatCount } from '@/lib/measure/format';
+import { exact, roundUp } from '@/lib/measure/exact';
+import { formatCount } from '@/lib/measure/format';
 
-import { boardId, sheetArea, type Board } from './boards';
+import { boardName } from './boards';
+import { boardOf, coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
+import {
+  boardFromId,
+  boardsOrdered,
+  boardsToHang,
+  isSameBoard,
+  sheetsOf,
+  totalSheets,
+  withPlanned,
+  type BoardCount,
+} from './order';
 import type { Plan } from './plan';
-import { largestBoard } from './plan/surfaces';
-import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from './takeoff';
-
-export type Shortage = { board: Board; place: 'walls' | 'ceiling' | null; sheets: number };
 
 /** How the order stands against the plan. */
 export type Cover = {
-  planned: number;
+  /** The plan's sheets, and `undrawn`. */
+  toHang: number;
   /** Sheets by area for what is not drawn. */
   undrawn: number;
-  spare: number;
   /** One board's spare sheets don't make up for another's shortage. */
-  shortages: Shortage[];
+  shortages: BoardCount[];
+  /** The shortages in words, or empty. */
+  shortage: string;
   /** Adds just the missing sheets. */
   topUp: Changes;
   /** Openings with no position, whose walls are hung solid. */
   unplaced: number;
 };
 
-export function coverPlan(room: RoomInput, plan: Plan): Cover {
-  const areas = measureRoom(room);
-  const { walls, ceiling } = coveringsOf(room);
-  const shapeless = shapelessAreas(room);
-  const notDrawn = [
-    { ...walls, area: shapeless.walls },
-    { ...ceiling, area: shapeless.ceiling },
-    ...plan.tooLarge.map(({ surface }) => ({ ...surface, board: largestBoard(surface) })),
-  ];
-
-  const lines = orderBoard(room, areas).map((line) => {
-    const isSame = ({ board }: { board: Board }) => boardId(board) === boardId(line.board);
-    const area = sum(notDrawn.filter(isSame).map((part) => part.area.mul(part.layers)));
-    const needed = plan.sheets.filter(isSame).length + roundUp(area.div(sheetArea(line.board.size)));
-    return { ...line, needed };
+const shortagesIn = (materials: readonly MaterialLine[]): BoardCount[] =>
+  materials.flatMap(({ id, amount, planned = 0 }) => {
+    const [board, sheets] = [boardFromId(id), planned - roundUp(exact(amount))];
+    return board && sheets > 0 ? { board, sheets } : [];
   });
-  const needed = lines.reduce((total, line) => total + line.needed, 0);
-  const shortages = lines
-    .filter((line) => line.needed > line.sheets)
-    .map(({ board, place, sheets, needed: own }) => ({ board, place, sheets: own - sheets }));
 
-  const topUp: Changes = {
-    planSheets: String(room.planSheets),
-    planCeilingSheets: String(room.planCeilingSheets),
-  };
-  for (const { place, sheets } of shortages) {
-    const field = place === 'ceiling' ? 'planCeilingSheets' : 'planSheets';
-    topUp[field] = String(room[field] + sheets);
-  }
+/** For lines that carry what their plan takes. */
+export function shortageText(materials: readonly MaterialLine[]): string {
+  const several = boardsOrdered(materials).length > 1;
+  const missing = shortagesIn(materials).map(
+    ({ board, sheets }) => formatCount(sheets, 'more sheet') + (several ? ` of ${boardName(board)}` : ''),
+  );
+  return missing.length ? `The plan needs ${missing.join(' and ')} than this order has.` : '';
+}
+
+function topUpFor(room: RoomInput, shortages: BoardCount[]): Changes {
+  // Mixed lengths are ordered by the plan, so working them again is enough.
+  if (room.sheet === 'mixed') return {};
+  const coverings = coveringsOf(room);
+  const [walls, ceiling] = [boardOf(coverings.walls), boardOf(coverings.ceiling)];
+  const others = shortages.filter(({ board }) => !isSameBoard(board, walls) && !isSameBoard(board, ceiling));
   return {
-    planned: plan.sheets.length,
-    undrawn: needed - plan.sheets.length,
-    spare: Math.max(0, totalSheets(lines) - needed),
+    planSheets: String(room.planSheets + sheetsOf(walls, shortages)),
+    planCeilingSheets: String(
+      room.planCeilingSheets + (isSameBoard(walls, ceiling) ? 0 : sheetsOf(ceiling, shortages)),
+    ),
+    planOthers: [
+      ...room.planOthers.map(({ board, sheet, count }) => ({ board, sheet, count: String(count) })),
+      ...others.map(({ board, sheets }) => ({ board: board.type, sheet: board.size, count: String(sheets) })),
+    ],
+  };
+}
+
+export function coverPlan(room: RoomInput, plan: Plan, materials: readonly MaterialLine[]): Cover {
+  const boards = boardsToHang(room, plan);
+  const lines = withPlanned(materials, boards);
+  const shortages = shortagesIn(lines);
+  return {
+    toHang: totalSheets(boards),
+    undrawn: totalSheets(boards) - plan.sheets.length,
     shortages,
-    topUp,
+    shortage: shortageText(lines),
+    topUp: topUpFor(room, shortages),
     unplaced: room.doors + room.windows + room.openings.filter(({ position }) => !position).length,
   };
-}
-
-export function countText({ planned, undrawn, spare, shortages }: Cover): string {
-  if (!planned) return 'No hanging plan';
-  const rest = undrawn ? `, plus ${formatAmount(undrawn)} for areas not drawn` : '';
-  const over = spare && !shortages.length ? `, ${formatAmount(spare)} spare` : '';
-  return `Hanging plan: ${formatCount(planned, 'sheet')}${rest}${over}`;
-}
-
-export function shortageText({ shortages, unplaced }: Cover): string {
-  const missing = shortages.map(
-    ({ place, sheets }) => `${formatCount(sheets, 'more sheet')}${place ? ` for the ${place}` : ''}`,
-  );
-  const why = unplaced ? ' It hangs over the openings that have no position.' : '';
-  return `The plan needs ${missing.join(' and ')} than this order has.${why}`;
 }

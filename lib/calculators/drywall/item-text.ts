@@ -1,10 +1,11 @@
 import type { Fields, Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
-import { formatCount } from '@/lib/measure/format';
+import { formatCount, formatExactLength } from '@/lib/measure/format';
 
-import { wallFormName, wallForms, wallOf } from './edits';
+import { valueAt, wallFormName, wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
+import { extraName } from './panels';
 
 /** A list item on two lines, however little of it has been entered. */
 type ItemText = { title: string; detail: string };
@@ -20,16 +21,31 @@ const listed = (...parts: (string | false)[]) => parts.filter(Boolean).join(' ·
 export const wallLabel = (wall: Form, at: number): string =>
   listed(wallFormName(wall, at), reader(DRYWALL_FIELDS.walls.fields, wall)('length'));
 
-export function describeWall(form: Form, wall: Form, at: number): ItemText {
-  const show = reader(DRYWALL_FIELDS.walls.fields, wall);
+const ownBoard = (item: Form, show: (name: string) => string) =>
+  [item.board !== 'same' && show('board'), item.sheet !== 'same' && item.board !== 'none' && show('sheet')]
+    .filter(Boolean)
+    .join(' ');
+
+/** `vaultRise` is that of the vault that the wall closes, if any. */
+export function describeWall(form: Form, wall: Form, at: number, vaultRise: string): ItemText {
+  const { fields } = DRYWALL_FIELDS.walls;
+  const [height, rise] = [
+    wall.height || textAt(form, 'height'),
+    (wall.shape === 'gable' && wall.rise) || vaultRise,
+  ];
+  const above = wall.shape === 'raked' ? undefined : valueAt({ rise }, 'rise', fields.rise);
+  const top = above && valueAt({ height }, 'height', fields.height)?.add(above);
+  const peak = (wall.shape === 'gable' && wall.peak) || (top ? formatExactLength(top) : '');
+  const show = reader(fields, { ...wall, height, peak });
   const openings = itemsAt(form, 'openings').filter((opening) => opening.wall === String(at + 1)).length;
   return {
     title: wallFormName(wall, at),
     detail: listed(
       `${show('length')} × ${show('height')}`,
-      wall.shape === 'gable' && `gable to ${show('peak')}`,
+      (wall.shape === 'gable' || !!peak) && `gable to ${show('peak')}`,
       wall.shape === 'raked' && `raked to ${show('rightHeight')}`,
       wall.bothFaces === 'yes' && 'both faces',
+      ownBoard(wall, show),
       openings > 0 && formatCount(openings, 'opening'),
     ),
   };
@@ -38,7 +54,7 @@ export function describeWall(form: Form, wall: Form, at: number): ItemText {
 export function describeOpening(form: Form, opening: Form, at: number): ItemText {
   const show = reader(DRYWALL_FIELDS.openings.fields, opening);
   const wall = wallForms(form)[wallOf(opening)];
-  const place = opening.position ? `${show('position')} from the left` : 'no position yet';
+  const place = opening.position ? `${show('position')} from the left` : 'not located yet';
   return {
     title: `${at + 1}. ${show('kind')}`,
     detail: listed(
@@ -48,13 +64,41 @@ export function describeOpening(form: Form, opening: Form, at: number): ItemText
   };
 }
 
-export function describeExtra(extra: Form, at: number): ItemText {
-  const show = reader(DRYWALL_FIELDS.extras.fields, extra);
+export function describeVault(form: Form, vault: Form, at: number): ItemText {
+  const show = reader(DRYWALL_FIELDS.vaults.fields, vault);
+  const from = wallFormName(wallForms(form)[wallOf(vault)] ?? {}, wallOf(vault));
   return {
-    title: textAt(extra, 'name').trim() || `Extra area ${at + 1}`,
+    title: itemsAt(form, 'vaults').length > 1 ? `Vault ${at + 1}` : 'Vault',
     detail: listed(
-      extra.by === 'size' ? `${show('length')} × ${show('width')}` : show('area'),
-      extra.overhead === 'yes' ? 'ceiling board' : 'wall board',
+      `From ${from}`,
+      `${show('rise')} rise`,
+      !!vault.length && `${show('length')} long`,
+      ownBoard(vault, show),
     ),
   };
+}
+
+const kindOf = (extra: Form) =>
+  DRYWALL_FIELDS.extras.fields.kind.options.find(({ value }) => value === extra.kind)?.value ?? 'area';
+
+export function describeExtra(form: Form, extra: Form, at: number): ItemText {
+  const show = reader(DRYWALL_FIELDS.extras.fields, extra);
+  const all = itemsAt(form, 'extras').map((item) => ({ name: textAt(item, 'name'), kind: kindOf(item) }));
+  const footprint = `${show('length')} × ${show('depth')}`;
+  const details = {
+    area: listed(
+      extra.by === 'size' ? `${show('length')} × ${show('width')}` : show('area'),
+      extra.overhead === 'yes' ? 'ceiling' : 'wall',
+    ),
+    closet: listed(footprint, 'four walls and a ceiling'),
+    soffit: listed(footprint, `${show('drop')} drop`),
+    tub: listed(footprint, `${show('surround')} high`),
+  };
+  return { title: extraName(all, at), detail: listed(details[kindOf(extra)], ownBoard(extra, show)) };
+}
+
+/** A stored room on one line. Its walls' height reads as a height only with the word. */
+export function summariseRoom(form: Form, measurements: string): string {
+  if (form.mode === 'tally') return `Tally of ${formatCount(itemsAt(form, 'tally').length, 'size')}`;
+  return form.mode === 'walls' ? measurements.replace(/^(\d+ walls?, [^,]+)/, '$1 high') : measurements;
 }

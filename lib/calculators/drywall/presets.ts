@@ -7,6 +7,8 @@ const HOUSE_FIELDS = [
   'sheet',
   'waste',
   'framing',
+  'hang',
+  'finish',
   'ceilingFraming',
   'deduct',
   'doorArea',
@@ -17,7 +19,8 @@ const HOUSE_FIELDS = [
 const houseChoices = (form: Form): Form =>
   Object.fromEntries(
     Object.entries(form).filter(
-      ([name, text]) => HOUSE_FIELDS.includes(name) || (name === 'board' && text === 'lightweight'),
+      ([name, text]) =>
+        (HOUSE_FIELDS.includes(name) && text !== '3x5') || (name === 'board' && text === 'lightweight'),
     ),
   );
 
@@ -29,7 +32,7 @@ const preset = (label: string, length: string, width: string, rest: Form): Prese
 
 export const PRESETS = [
   preset('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
-  preset('Bath', "8'", "5'", { doors: '1' }),
+  preset('Bath', "8'", "5'", { doors: '1', board: 'moisture', use: 'bath' }),
   preset('Closet', "6'", "2'", { doors: '1' }),
   preset('Garage', "22'", "22'", { doors: '1', use: 'garage' }),
 ];

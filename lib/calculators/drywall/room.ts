@@ -1,64 +1,66 @@
 import type Fraction from 'fraction.js';
 
-import { hypotenuse, squareFeet, ZERO } from '@/lib/measure/exact';
+import { squareFeet, ZERO } from '@/lib/measure/exact';
 
+import { ceilingsOf, type Ceilings } from './ceilings';
+import type { OwnBoard } from './coverings';
 import type { RoomInput } from './fields';
+import { wallName } from './walk';
 
 /** Inches. The top runs straight from `left` to `middle` to `right`. */
-export type Wall = {
-  name: string;
-  length: Fraction;
-  left: Fraction;
-  middle: Fraction;
-  right: Fraction;
-  faces: 1 | 2;
-};
+export type Face = { length: Fraction; left: Fraction; middle: Fraction; right: Fraction };
 
-/** A vault's ridge runs the length, `rise` above the walls. */
-export type Ceiling = { length: Fraction; width: Fraction; rise: Fraction | null };
+export type Wall = Face & { name: string; faces: 1 | 2; own?: OwnBoard };
 
-export const wallName = (name: string, at: number): string => name.trim() || `Wall ${at + 1}`;
+export const levelFace = (length: Fraction, height: Fraction): Face => ({
+  length,
+  left: height,
+  middle: height,
+  right: height,
+});
+
+/** The rise of the vault that a wall closes. A vault that is given by its size closes the walls marked as gables. */
+export function vaultRiseAt({ vaults }: Ceilings, at: number, isGable: boolean): Fraction | undefined {
+  return vaults.find(({ gables }) => gables.includes(at) || (isGable && !gables.length))?.rise;
+}
 
 /** The walls that have a shape: a room's four, or those measured one by one. */
-export function wallsOf(room: RoomInput): Wall[] {
+export function wallsOf(room: RoomInput, ceilings = ceilingsOf(room)): Wall[] {
   if (room.mode === 'room') {
-    const { length, width, height, rise } = room;
+    const { length, width, height } = room;
     return [length, width, length, width].map((side, at) => ({
+      ...levelFace(side, height),
       name: wallName('', at),
-      length: side,
-      left: height,
-      middle: at % 2 ? height.add(rise ?? ZERO) : height,
-      right: height,
+      middle: height.add(vaultRiseAt(ceilings, at, false) ?? ZERO),
       faces: 1,
     }));
   }
-  return room.walls.map(({ name, length, height, shape, peak, rightHeight, bothFaces }, at) => {
-    const right = shape === 'raked' ? rightHeight : height;
-    const middle = shape === 'gable' ? peak : height.add(right).div(2);
-    return { name: wallName(name, at), length, left: height, middle, right, faces: bothFaces ? 2 : 1 };
+  return room.walls.map((wall, at) => {
+    const { name, length, shape, peak, rise, rightHeight, bothFaces } = wall;
+    const left = wall.height ?? room.height;
+    const right = shape === 'raked' ? rightHeight : left;
+    const middle =
+      shape === 'raked'
+        ? left.add(right).div(2)
+        : (peak ?? left.add(rise ?? vaultRiseAt(ceilings, at, shape === 'gable') ?? ZERO));
+    return { name: wallName(name, at), length, left, middle, right, faces: bothFaces ? 2 : 1, own: wall };
   });
 }
 
-/** Null when there is no ceiling, or only its area is known. */
-export function ceilingOf(room: RoomInput): Ceiling | null {
-  if (room.mode === 'room')
-    return room.ceiling ? { length: room.length, width: room.width, rise: room.rise } : null;
-  if (room.ceilingShape !== 'flat' && room.ceilingShape !== 'vaulted') return null;
-  const rise = room.ceilingShape === 'vaulted' ? room.ceilingRise : null;
-  return { length: room.ceilingLength, width: room.ceilingWidth, rise };
-}
-
-export function heightAt({ length, left, middle, right }: Wall, fromLeft: Fraction): Fraction {
+export function heightAt({ length, left, middle, right }: Face, fromLeft: Fraction): Fraction {
   const fromMiddle = fromLeft.div(length).mul(2).sub(1);
   return middle.add((fromMiddle.lt(0) ? left : right).sub(middle).mul(fromMiddle.abs()));
 }
 
-/** One face, in square feet. */
-export const faceArea = ({ length, left, middle, right }: Wall): Fraction =>
+/** The height of a face's lowest point between two places. */
+export function headroom(face: Face, from: Fraction, to: Fraction): Fraction {
+  const [near, far] = [heightAt(face, from), heightAt(face, to)];
+  return near.lt(far) ? near : far;
+}
+
+/** In square feet. */
+export const faceArea = ({ length, left, middle, right }: Face): Fraction =>
   squareFeet(length, left.add(right).add(middle.mul(2)).div(4));
 
-/** From the top of the wall to the ridge, along the rafter. */
-export const slopeLength = (width: Fraction, rise: Fraction): Fraction => hypotenuse(width.div(2), rise);
-
-export const ceilingArea = ({ length, width, rise }: Ceiling): Fraction =>
-  squareFeet(length, rise ? slopeLength(width, rise).mul(2) : width);
+export const topOf = ({ left, middle, right }: Face): number =>
+  Math.max(left.valueOf(), middle.valueOf(), right.valueOf());

@@ -1,56 +1,58 @@
-import type Fraction from 'fraction.js';
+import type { Steps } from '@/lib/steps';
 
-import { sum } from '@/lib/measure/exact';
-
-import { sheetArea, SHEETS, sizesOf, wallCourses, type SheetSize } from './boards';
+import { sizesOf } from './boards';
 import type { RoomInput } from './fields';
-import { surfaceJointFeet } from './plan/joint-feet';
-import { surfacesOf } from './surfaces';
-import { coveringsOf, measureRoom, orderBoard, shapelessAreas, totalSheets } from './takeoff';
+import {
+  boardBought,
+  boardsToHang,
+  orderByArea,
+  orderByCount,
+  sheetsOf,
+  totalSheets,
+  type BoardCount,
+} from './order';
+import { canPlan, planOf } from './planning';
+import { isWide, readStock } from './stock';
+import { measureRoom } from './takeoff';
+import { wideBoardSavesSeam } from './wide-board';
 
 export type SizeOption = {
-  size: SheetSize;
+  sheet: RoomInput['sheet'];
+  /** What it would order. */
   sheets: number;
-  /** Board bought less board hung, in square feet. */
-  leftOver: Fraction;
-  jointFeet: number;
+  /** In square feet: the order, and whatever more its plan takes. */
+  bought: number;
+  /** Null for a room with no shape. */
+  hanging: { sheets: number; buttJoints: number } | null;
 };
 
-/** With no shape to go by, each sheet is taken to add one long edge and one end. */
-function areaJointFeet(area: Fraction, size: SheetSize): number {
-  const { length, width } = SHEETS[size];
-  return ((area.valueOf() / sheetArea(size)) * (length + width)) / 12;
+/** 54" board is listed in every length only where it is of use. */
+export function sheetsToCompare(room: RoomInput): RoomInput['sheet'][] {
+  const everyWide = wideBoardSavesSeam(room) || (room.sheet !== 'mixed' && isWide(room.sheet));
+  const sizes = sizesOf(room.board).filter((size) => everyWide || !isWide(size) || size === '54x12');
+  return canPlan(room) && readStock(room.stock).sizes.length ? ['mixed', ...sizes] : sizes;
 }
 
-function perimeterJointFeet({ perimeter, height, sheet }: RoomInput): number {
-  const [around, high] = [perimeter.valueOf(), height.valueOf()];
-  return (
-    ((wallCourses(high, sheet) - 1) * around + (Math.ceil(around / SHEETS[sheet].length) - 1) * high) / 12
-  );
-}
+const shortOf = (order: BoardCount[], toHang: BoardCount[]) =>
+  toHang.map(({ board, sheets }) => ({ board, sheets: Math.max(0, sheets - sheetsOf(board, order)) }));
 
-function jointFeet(room: RoomInput): number {
-  const shapeless = shapelessAreas(room);
-  return (
-    surfacesOf(room).reduce((feet, surface) => feet + surfaceJointFeet(surface), 0) +
-    (room.mode === 'perimeter' ? perimeterJointFeet(room) : 0) +
-    areaJointFeet(shapeless.walls, room.sheet) +
-    areaJointFeet(shapeless.ceiling, coveringsOf(room).ceiling.board.size)
-  );
-}
-
-/** The same room in every sheet size. A ceiling that has its own size keeps it. */
-export function compareSizes(room: RoomInput): SizeOption[] {
-  const areas = measureRoom(room);
-  return sizesOf(room.board).map((size) => {
+/** The same room in each sheet size. A surface that has its own size keeps it. */
+export function* compareSizes(room: RoomInput): Steps<SizeOption[]> {
+  const options: SizeOption[] = [];
+  for (const sheet of sheetsToCompare(room)) {
     const resized =
-      size === room.sheet ? room : { ...room, sheet: size, planSheets: 0, planCeilingSheets: 0 };
-    const lines = orderBoard(resized, areas);
-    return {
-      size,
-      sheets: totalSheets(lines),
-      leftOver: sum(lines.map(({ board, sheets, area }) => area.neg().add(sheets * sheetArea(board.size)))),
-      jointFeet: Math.round(jointFeet(resized)),
-    };
-  });
+      sheet === room.sheet ? room : { ...room, sheet, planSheets: 0, planCeilingSheets: 0, planOthers: [] };
+    const plan = canPlan(room) ? yield* planOf(resized) : null;
+    const toHang = plan ? boardsToHang(resized, plan) : [];
+    const order =
+      sheet === 'mixed' ? orderByCount(resized, toHang) : orderByArea(resized, measureRoom(resized));
+    options.push({
+      sheet,
+      sheets: totalSheets(order),
+      bought: boardBought([...order, ...shortOf(order, toHang)]),
+      hanging: plan && { sheets: totalSheets(toHang), buttJoints: plan.buttJoints },
+    });
+    yield;
+  }
+  return options;
 }

@@ -1,10 +1,10 @@
 import { viewOfSize, type Scene, type Shape } from '@/lib/drawing/scene';
 import type { Form } from '@/lib/forms/fields';
-import { itemsAt } from '@/lib/forms/form';
+import { itemsAt, textAt } from '@/lib/forms/form';
 import { readForm } from '@/lib/forms/read-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
-import { wallForms, wallOf } from './edits';
+import { vaultRiseIn, wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 import { projection, wholeOf } from './plan/projection';
 import type { Surface } from './plan/surfaces';
@@ -24,11 +24,24 @@ function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {
   return surfacesOf({ ...input, openings: readable })[0];
 }
 
+/** A wall with what it takes from the room written into it. */
+function standingAlone(form: Form, at: number): Form | undefined {
+  const wall = wallForms(form)[at];
+  if (!wall) return undefined;
+  const rise = (wall.shape === 'gable' && wall.rise) || vaultRiseIn(form, at);
+  return {
+    ...wall,
+    board: 'same',
+    height: wall.height || textAt(form, 'height'),
+    ...(rise && wall.shape !== 'raked' && { shape: 'gable', rise }),
+  };
+}
+
 const [WIDTH, HEIGHT, MARGIN] = [280, 96, 2];
 
 /** One wall as far as it has been entered, with the opening being edited picked out. Null until it has a size. */
 export function sketchWall(form: Form, at: number, editing?: Form): Scene | null {
-  const wall = wallForms(form)[at];
+  const wall = standingAlone(form, at);
   const others = itemsAt(form, 'openings').filter((opening) => opening !== editing && wallOf(opening) === at);
   const surface = wall && surfaceOf(wall, others);
   if (!surface) return null;

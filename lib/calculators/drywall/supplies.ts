@@ -6,8 +6,10 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 
 import { FLOOR_GAP, sheetArea } from './boards';
 import type { RoomInput } from './fields';
+import type { BoardCount } from './order';
 import { wallsOf } from './room';
-import { coveringsOf, type Areas, type BoardLine } from './takeoff';
+import type { Areas, Hung } from './takeoff';
+import { outsideCornersOf } from './walk';
 
 export type Supply = { row: Row; material: MaterialLine };
 
@@ -20,20 +22,26 @@ const SCREWS = [
 
 const COMPOUND_GALLONS = { pail: '4.5', carton: '3.5' } as const;
 
+/** The compound for each finish level, in percent of level 4's. All but that one are estimates. */
+const FINISH_COMPOUND = { 0: 0, 1: 30, 2: 50, 3: 75, 4: 100, 5: 150 } as const;
+
+/** Estimates for each 3×5 sheet: screws 8" apart on 16" framing, and tape for one edge and one end. */
+const PER_BACKER_SHEET = { screws: 30, tapeFeet: 8 };
+
 const unitOf = (one: string) => ({ one, many: `${one}s` });
 
-function screws(room: RoomInput, areas: Areas): Supply[] {
-  const { walls, ceiling } = coveringsOf(room);
-  const overhead = room.use === 'garageUnder' ? 'garage' : 'ceiling';
-  const fastened = [
-    { ...walls, area: areas.walls.sub(areas.deducted), rate: room[`wallScrews${walls.spacing}`] },
-    { ...ceiling, area: areas.ceiling, rate: room[`${overhead}Screws${ceiling.spacing}`] },
-  ];
+function screws(room: RoomInput, parts: Hung[]): Supply[] {
+  const above = room.use === 'garageUnder' ? 'garage' : 'ceiling';
+  const fastened = parts.map(({ covering, overhead, area }) => ({
+    ...covering,
+    area,
+    rate: room[`${overhead ? above : 'wall'}Screws${covering.spacing}`],
+  }));
   return SCREWS.map(({ id, length, perPound }, size) => {
     const count = sum(
-      fastened.map(({ board, layers, area, rate }) => {
+      fastened.map(({ type, layers, area, rate }) => {
         // Thicker board takes the next size up, and so does a second layer.
-        const layer = size - (board.type === 'typeX' ? 1 : 0);
+        const layer = size - (type === 'typeX' ? 1 : 0);
         return layer >= 0 && layer < layers ? area.mul(rate).div(sheetArea('4x8')) : ZERO;
       }),
     );
@@ -85,7 +93,12 @@ function cornerBead(room: RoomInput): Supply {
   const ends = wallsOf(room).flatMap(({ left, right }) => [left.valueOf(), right.valueOf()]);
   const height = (ends.length ? Math.max(...ends) : room.height.valueOf()) - FLOOR_GAP;
   const feet = height <= 96 ? 8 : 10;
-  const sticks = room.corners * Math.max(1, Math.ceil(height / (feet * 12)));
+  const sticksFor = (inches: number) => Math.max(1, Math.ceil(inches / (feet * 12)));
+  const soffits = room.extras.filter(({ kind, board }) => kind === 'soffit' && board !== 'none');
+  const sticks = soffits.reduce(
+    (total, { length }) => total + sticksFor(length.valueOf()),
+    outsideCornersOf(room) * sticksFor(height),
+  );
   const name = `Corner bead, ${feet}'`;
   return {
     row: { label: name, value: formatCount(sticks, 'stick') },
@@ -99,19 +112,46 @@ function cornerBead(room: RoomInput): Supply {
   };
 }
 
-/** What else goes on the truck. Only the face layer is taped, and offcuts take nothing. */
-export function suppliesFor(room: RoomInput, areas: Areas): Supply[] {
-  const thousands = areas.net.div(1000);
-  const { tapeRate, tapeRoll, compoundRate, compoundPack } = room;
-  const gallons = COMPOUND_GALLONS[compoundPack];
+const areaOf = (parts: Hung[]) => sum(parts.map(({ area }) => area));
+
+/** Backer takes its own screws and tape, and thinset in place of compound. */
+function backerSupplies(parts: Hung[]): Supply[] {
+  const sheets = areaOf(parts).div(sheetArea('3x5'));
+  const count = sheets.mul(PER_BACKER_SHEET.screws);
+  const name = 'Backer board screws';
   return [
-    ...screws(room, areas),
+    {
+      row: { label: name, value: formatCount(roundUp(count), 'screw') },
+      material: { id: 'backer-screws', name, unit: unitOf('screw'), amount: toRatio(count), pooling: 'bulk' },
+    },
+    packed('backer-tape', 'Backer mesh tape', sheets.mul(PER_BACKER_SHEET.tapeFeet), '50', 'ft', 'roll'),
+  ];
+}
+
+/** What else goes on the truck. Only the face layer is taped, and offcuts take nothing. */
+export function suppliesFor(room: RoomInput, { parts }: Areas): Supply[] {
+  const { tapeRate, tapeRoll, compoundRate, compoundPack, finish } = room;
+  const gypsum = parts.filter(({ covering }) => covering.type !== 'backer');
+  const thousands = finish === '0' ? ZERO : areaOf(gypsum).div(1000);
+  const compound = thousands.mul(compoundRate).mul(FINISH_COMPOUND[finish]).div(100);
+  return [
+    ...screws(room, gypsum),
     packed('joint-tape', 'Joint tape', thousands.mul(tapeRate), tapeRoll, 'ft', 'roll'),
-    packed('joint-compound', 'Joint compound', thousands.mul(compoundRate), gallons, 'gal', compoundPack),
+    packed('joint-compound', 'Joint compound', compound, COMPOUND_GALLONS[compoundPack], 'gal', compoundPack),
     cornerBead(room),
+    ...backerSupplies(parts.filter(({ covering }) => covering.type === 'backer')),
   ].filter(({ material }) => material.amount !== '0');
 }
 
+export function finishNote({ finish }: RoomInput): string[] {
+  if (finish === '4') return [];
+  return [
+    finish === '0'
+      ? 'Level 0 takes no tape or compound.'
+      : `Compound for level ${finish} is an estimate: ${FINISH_COMPOUND[finish]}% of level 4's.`,
+  ];
+}
+
 /** In pounds. */
-export const boardWeight = (room: RoomInput, lines: readonly BoardLine[]): Fraction =>
+export const boardWeight = (room: RoomInput, lines: readonly BoardCount[]): Fraction =>
   sum(lines.map(({ board, sheets }) => room[`${board.type}Weight`].mul(sheets * sheetArea(board.size))));

@@ -1,23 +1,41 @@
-import type Fraction from 'fraction.js';
-
-import { OPENING_KINDS, type MeasuredOpening, type RoomInput } from './fields';
+import { FLOOR_GAP, SHEETS } from './boards';
+import type { RoomInput } from './fields';
+import { panelsOf, type Hole, type Panel } from './panels';
 import { planSurfaces, type Plan } from './plan';
 import { heightOf, INCH, toSixteenths, type Opening, type Surface } from './plan/surfaces';
-import { ceilingArea, ceilingOf, faceArea, slopeLength, wallsOf } from './room';
-import { coveringsOf, type Covering } from './takeoff';
+import { topOf } from './room';
 
-const framed = ({ board, layers, spacing }: Covering) => ({
-  board: { type: board.type, sizes: [board.size] },
-  layers,
-  bay: Number(spacing) * INCH,
-  standUp: false,
-  closet: false,
-});
+/** 4×9 and 4×10 are made to reach from floor to ceiling on walls that two courses won't cover. */
+function standsUp({ hang }: RoomInput, { kind, face, covering: { type, sizes } }: Panel): boolean {
+  if (kind !== 'wall' || !face || type === 'backer' || hang === 'across') return false;
+  if (hang === 'upright')
+    return face.left.gt(SHEETS[sizes[0]].width) || face.right.gt(SHEETS[sizes[0]].width);
+  const toCover = topOf(face) - FLOOR_GAP;
+  return sizes.every(
+    (size) => (size === '4x9' || size === '4x10') && toCover > 96 && toCover <= SHEETS[size].length,
+  );
+}
 
-const turnedRound = (surface: Surface, name: string): Surface => ({
+function placed({ label, from, width, sill, height }: Hole): Opening[] {
+  if (!from) return [];
+  const [x0, x1] = [toSixteenths(from), toSixteenths(from.add(width))];
+  const [y0, y1] = [toSixteenths(sill), toSixteenths(sill.add(height))];
+  return x1 > x0 && y1 > y0 ? [{ label, x0, x1, y0, y1 }] : [];
+}
+
+/** The wall's board stops at a surround, and at the tub under it. What a window has outside of those is still cut out. */
+function openingsOf({ openings = [], surrounds = [] }: Panel): Opening[] {
+  const tubs = surrounds.flatMap(placed).map((tub) => ({ ...tub, y0: 0 }));
+  const others = openings.flatMap(placed).flatMap((hole) => {
+    const around = tubs.find(({ x0, x1 }) => x0 <= hole.x0 && hole.x1 <= x1);
+    const y0 = Math.max(hole.y0, around?.y1 ?? 0);
+    return y0 < hole.y1 ? { ...hole, y0 } : [];
+  });
+  return [...others, ...tubs];
+}
+
+const turnedRound = (surface: Surface): Surface => ({
   ...surface,
-  id: `${surface.id}:back`,
-  name,
   left: surface.right,
   right: surface.left,
   reversed: true,
@@ -28,67 +46,41 @@ const turnedRound = (surface: Surface, name: string): Surface => ({
   })),
 });
 
-function ceilingSurfaces(room: RoomInput, roomId: string): Surface[] {
-  const ceiling = ceilingOf(room);
-  if (!ceiling) return [];
-  const { length, width, rise } = ceiling;
-  const plane = (name: string, kind: Surface['kind'], along: Fraction, across: Fraction, area: Fraction) => ({
-    ...framed(coveringsOf(room).ceiling),
-    id: 'ceiling',
-    roomId,
-    name,
-    kind,
-    length: toSixteenths(along),
-    left: toSixteenths(across),
-    right: toSixteenths(across),
-    peak: null,
-    reversed: false,
-    openings: [],
-    area,
-  });
-  if (rise) {
-    const slope = plane('Slope 1', 'slope', length, slopeLength(width, rise), ceilingArea(ceiling).div(2));
-    return [slope, turnedRound(slope, 'Slope 2')];
-  }
-  const spansWidth = width.lte(length) === (room.joists === 'short');
-  const [along, across] = spansWidth ? [length, width] : [width, length];
-  return [plane('Ceiling', 'ceiling', along, across, ceilingArea(ceiling))];
-}
-
-function placed({ kind, position, width, sill, height }: MeasuredOpening): Opening[] {
-  if (!position) return [];
-  const [x0, x1] = [toSixteenths(position), toSixteenths(position.add(width))];
-  const [y0, y1] = [toSixteenths(sill), toSixteenths(sill.add(height))];
-  return x1 > x0 && y1 > y0 ? [{ label: OPENING_KINDS[kind].label, x0, x1, y0, y1 }] : [];
-}
-
-/** In hanging order: the ceiling first. */
+/** What has a shape, in hanging order: the ceiling first. */
 export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
-  const walls = wallsOf(room).flatMap((wall, at) => {
+  if (room.mode !== 'room' && room.mode !== 'walls') return [];
+  return panelsOf(room).flatMap((panel) => {
+    const { id, name, kind, area, face, corners, covering } = panel;
+    if (!face) return [];
     const [left, middle, right] = [
-      toSixteenths(wall.left),
-      toSixteenths(wall.middle),
-      toSixteenths(wall.right),
+      toSixteenths(face.left),
+      toSixteenths(face.middle),
+      toSixteenths(face.right),
     ];
     const front: Surface = {
-      ...framed(coveringsOf(room).walls),
-      id: `wall:${at}`,
+      id,
       roomId,
-      name: wall.name,
-      kind: 'wall',
-      length: toSixteenths(wall.length),
+      name,
+      kind,
+      board: { type: covering.type, sizes: covering.sizes },
+      layers: covering.layers,
+      standUp: standsUp(room, panel),
+      closet: Boolean(panel.closet),
+      length: toSixteenths(face.length),
       left,
       right,
       peak: middle > Math.max(left, right) ? middle : null,
+      ...(corners && {
+        outline: corners.map(({ x, y }) => ({ x: Math.round(x * INCH), y: Math.round(y * INCH) })),
+      }),
+      bay: Number(covering.spacing) * INCH,
       reversed: false,
-      openings: room.openings.filter((opening) => opening.wall === at + 1).flatMap(placed),
-      area: faceArea(wall),
+      openings: openingsOf(panel),
+      area,
     };
-    return wall.faces === 2 ? [front, turnedRound(front, `${wall.name}, back`)] : [front];
+    if (!front.length || !heightOf(front)) return [];
+    return panel.back ? turnedRound(front) : front;
   });
-  return [...ceilingSurfaces(room, roomId), ...walls].filter(
-    (surface) => surface.length > 0 && heightOf(surface) > 0,
-  );
 }
 
 export const planRoom = (room: RoomInput): Plan => planSurfaces(surfacesOf(room));

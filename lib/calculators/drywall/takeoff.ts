@@ -1,118 +1,79 @@
 import type Fraction from 'fraction.js';
 
-import { grossArea, type GrossArea } from '@/lib/calculation/wall-area';
-import { roundUp, squareFeet, sum, withWaste, ZERO } from '@/lib/measure/exact';
+import { countedOpenings } from '@/lib/calculation/wall-area';
+import { exact, squareFeet, sum, ZERO } from '@/lib/measure/exact';
 
-import { boardId, sheetArea, type Board } from './boards';
+import { sheetArea } from './boards';
+import type { Covering } from './coverings';
 import type { RoomInput } from './fields';
-import { ceilingArea, ceilingOf, faceArea, wallsOf } from './room';
+import { panelsOf, type Panel } from './panels';
 
 /** In square feet: a 4×8 sheet. */
 const LARGE_OPENING = 32;
 
-/** All in square feet, for one layer. Extra areas count as wall or ceiling. */
+/** A panel with its openings taken off. */
+export type Hung = { covering: Covering; overhead: boolean; drawn: boolean; area: Fraction };
+
+/** All in square feet, for one layer. Extras count as wall or ceiling. */
 export type Areas = {
   walls: Fraction;
   ceiling: Fraction;
   openings: Fraction;
   deducted: Fraction;
   net: Fraction;
+  parts: Hung[];
 };
 
-const extraArea = ({ by, area, length, width }: RoomInput['extras'][number]): Fraction =>
-  by === 'size' ? squareFeet(length, width) : area;
+const totalArea = (some: readonly { area: Fraction }[] = []) => sum(some.map(({ area }) => area));
 
-const extrasOf = (room: RoomInput, overhead: boolean): Fraction =>
-  sum(room.extras.filter((extra) => extra.overhead === overhead).map(extraArea));
+/** With its second layers. */
+export const areaHung = ({ parts }: Areas): Fraction =>
+  sum(parts.map(({ area, covering }) => area.mul(covering.layers)));
 
-/** What is known only by its area, so that no drawing shows it. */
-export const shapelessAreas = (room: RoomInput): GrossArea => ({
-  walls: extrasOf(room, false).add(room.mode === 'area' ? room.wallArea : ZERO),
-  ceiling: extrasOf(room, true).add(room.ceilingArea ?? ZERO),
-});
+function measureTally({ tally, framing }: RoomInput): Areas {
+  const parts = tally.map(({ board: type, sheet, count }): Hung => ({
+    covering: { type, sizes: [sheet], layers: 1, spacing: framing },
+    overhead: type === 'ceiling',
+    drawn: false,
+    area: exact(count * sheetArea(sheet)),
+  }));
+  const [net, ceiling] = [totalArea(parts), totalArea(parts.filter(({ overhead }) => overhead))];
+  return { walls: net.sub(ceiling), ceiling, openings: ZERO, deducted: ZERO, net, parts };
+}
 
 export function measureRoom(room: RoomInput): Areas {
-  const shaped = wallsOf(room);
-  const overhead = ceilingOf(room);
-  const shapeless = shapelessAreas(room);
-  const measured =
-    room.mode === 'perimeter'
-      ? grossArea(room.mode, room).walls
-      : sum(shaped.map((wall) => faceArea(wall).mul(wall.faces)));
-  const walls = shapeless.walls.add(measured);
-  const ceiling = shapeless.ceiling.add(overhead ? ceilingArea(overhead) : ZERO);
+  if (room.mode === 'tally') return measureTally(room);
+  const panels = panelsOf(room);
+  const isDeducted = (area: Fraction) =>
+    room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING));
+  const gross = (panel: Panel) => panel.area.sub(totalArea(panel.surrounds));
+  const ownDeduction = ({ openings }: Panel) =>
+    totalArea(openings?.filter(({ width, height }) => isDeducted(squareFeet(width, height))));
+  const counted = countedOpenings({
+    ...room,
+    doors: isDeducted(room.doorArea) ? room.doors : 0,
+    windows: isDeducted(room.windowArea) ? room.windows : 0,
+  });
 
-  const holes = [
-    { area: room.doorArea, count: room.doors },
-    { area: room.windowArea, count: room.windows },
-    ...room.openings.map(({ width, height, wall }) => ({
-      area: squareFeet(width, height),
-      count: shaped[wall - 1]?.faces ?? 1,
-    })),
-  ];
-  const total = (some: typeof holes) => sum(some.map(({ area, count }) => area.mul(count)));
-  const deducted = total(
-    holes.filter(({ area }) => room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING))),
-  );
-  return { walls, ceiling, openings: total(holes), deducted, net: walls.add(ceiling).sub(deducted) };
+  const parts = panels.map((panel) => ({
+    covering: panel.covering,
+    overhead: panel.kind !== 'wall',
+    drawn: Boolean(panel.face),
+    area: gross(panel).sub(ownDeduction(panel)),
+  }));
+  // Openings that have no wall, or more area than theirs, come off the room's own board first.
+  const upright = parts.filter(({ overhead }) => !overhead);
+  const isOwn = ({ covering }: Hung) => Number(covering.type === room.board);
+  let loose = counted.sub(totalArea(upright.filter(({ area }) => area.lt(0))));
+  for (const part of upright.sort((a, b) => isOwn(b) - isOwn(a))) {
+    const left = part.area.lt(0) ? ZERO : part.area;
+    const taken = left.lt(loose) ? left : loose;
+    [part.area, loose] = [left.sub(taken), loose.sub(taken)];
+  }
+
+  const walls = sum(panels.filter(({ kind }) => kind === 'wall').map(gross));
+  const ceiling = totalArea(panels.filter(({ kind }) => kind !== 'wall'));
+  const deducted = counted.add(sum(panels.map(ownDeduction)));
+  const openings = countedOpenings(room).add(sum(panels.map((panel) => totalArea(panel.openings))));
+  return { walls, ceiling, openings, deducted, net: walls.add(ceiling).sub(deducted), parts };
 }
-
-/** What goes on the walls, or on the ceiling. */
-export type Covering = { board: Board; layers: number; spacing: RoomInput['framing'] };
-
-const orAsWalls = <Value>(choice: Value | 'same', walls: Value): Value =>
-  choice === 'same' ? walls : choice;
-
-export function coveringsOf(room: RoomInput): { walls: Covering; ceiling: Covering } {
-  return {
-    walls: {
-      board: { size: room.sheet, type: room.board },
-      layers: Number(room.layers),
-      spacing: room.framing,
-    },
-    ceiling: {
-      board: {
-        size: orAsWalls(room.ceilingSheet, room.sheet),
-        type: orAsWalls(room.ceilingBoard, room.board),
-      },
-      layers: Number(orAsWalls(room.ceilingLayers, room.layers)),
-      spacing: orAsWalls(room.ceilingFraming, room.framing),
-    },
-  };
-}
-
-export type BoardLine = {
-  board: Board;
-  /** Set when walls and ceiling take different boards. */
-  place: 'walls' | 'ceiling' | null;
-  /** Net square feet, times layers. */
-  area: Fraction;
-  extra: number;
-  /** Sheets with waste and extras, not rounded. */
-  amount: Fraction;
-  sheets: number;
-};
-
-/** One line for each different board, rounded up on its own. */
-export function orderBoard(room: RoomInput, areas: Areas): BoardLine[] {
-  const { walls, ceiling } = coveringsOf(room);
-  const onWalls = areas.walls.sub(areas.deducted).mul(walls.layers);
-  const onCeiling = areas.ceiling.mul(ceiling.layers);
-  const line = (board: Board, place: BoardLine['place'], area: Fraction, extra: number): BoardLine => {
-    const amount = withWaste(area, room.waste).div(sheetArea(board.size)).add(extra);
-    return { board, place, area, extra, amount, sheets: roundUp(amount) };
-  };
-  const [wallExtra, ceilingExtra] = [
-    room.extraSheets + room.planSheets,
-    room.extraCeilingSheets + room.planCeilingSheets,
-  ];
-  return boardId(walls.board) === boardId(ceiling.board)
-    ? [line(walls.board, null, onWalls.add(onCeiling), wallExtra + ceilingExtra)]
-    : [
-        line(walls.board, 'walls', onWalls, wallExtra),
-        line(ceiling.board, 'ceiling', onCeiling, ceilingExtra),
-      ];
-}
-
-export const totalSheets = (lines: readonly { sheets: number }[]): number =>
-  lines.reduce((total, { sheets }) => total + sheets, 0);

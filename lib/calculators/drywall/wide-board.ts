@@ -1,13 +1,12 @@
 import { wallCourses } from './boards';
+import { coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
-import { wallsOf } from './room';
+import { topOf, wallsOf } from './room';
+import { isWide } from './stock';
 
 /** Whether 54" board covers some wall in fewer courses than 48" board does. */
 export function wideBoardSavesSeam(room: RoomInput): boolean {
-  if (room.sheet === '54x12') return false;
-  const heights =
-    room.mode === 'perimeter'
-      ? [room.height.valueOf()]
-      : wallsOf(room).map(({ left, middle, right }) => Math.max(...[left, middle, right].map(Number)));
-  return heights.some((height) => wallCourses(height, '54x12') < wallCourses(height, room.sheet));
+  if (room.board === 'backer' || coveringsOf(room).walls.sizes.some(isWide)) return false;
+  const heights = room.mode === 'perimeter' ? [room.height.valueOf()] : wallsOf(room).map(topOf);
+  return heights.some((height) => wallCourses(height, '54x12') < wallCourses(height, '4x8'));
 }

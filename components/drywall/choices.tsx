@@ -1,0 +1,200 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ChoiceGrid, GridField, inRowsOf, type Cell } from '@/components/form/ChoiceGrid';
+import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
+import { PickerField } from '@/components/form/PickerField';
+import { Labelled } from '@/components/ui/Labelled';
+import { gap, size } from '@/constants/tokens';
+import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
+import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { isWide, lengthLabel, readStock, stockText } from '@/lib/calculators/drywall/stock';
+import type { Option } from '@/lib/forms/fields';
+import { textAt, type Path } from '@/lib/forms/form';
+
+// Drywall's choices, each in rows that fill the width.
+
+const HALF = 110;
+const THIRD = 76;
+
+const sizesFor = (board: string) => sizesOf(board === 'backer' ? board : 'regular');
+const comesIn = (board: string, sheet: string) =>
+  sheet === 'same' || sheet === 'mixed' || sizesFor(board).some((made) => made === sheet);
+const madeIn = (board: string, options: readonly Option[]) =>
+  options.filter(({ value }) => comesIn(board, value));
+
+const byLength = (sheet: SheetSize): Cell => ({
+  value: sheet,
+  label: lengthLabel(sheet),
+  spokenLabel: `${lengthLabel(sheet)}, ${SHEETS[sheet].width}" wide`,
+});
+const wideLengths = () => sizesOf('regular').filter(isWide).map(byLength);
+
+export const ModeChoice = () => <GridField path="mode" arrange={(modes) => [modes]} />;
+
+export const FinishChoice = () => (
+  <GridField path="finish" cellWidth={THIRD} arrange={(levels) => inRowsOf(3, levels)} />
+);
+
+export const UseChoice = () => (
+  <GridField path="use" cellWidth={HALF} arrange={(uses) => inRowsOf(2, uses)} />
+);
+
+export const CeilingShapeChoice = () => (
+  <GridField
+    path="ceilingShape"
+    cellWidth={THIRD}
+    arrange={(shapes) => [shapes.slice(0, 2), shapes.slice(2)]}
+  />
+);
+
+export const TurnChoice = ({ path }: { path: Path }) => (
+  <GridField path={path} cellWidth={size.target} arrange={(turns) => [turns]} />
+);
+
+/** All the 54" lengths share one cell, and show under the grid once it is chosen. */
+export function SheetChoice() {
+  const { edit } = useFormActions();
+  const { form } = useFormState();
+  const sheet = textAt(form, 'sheet');
+  const wide = sheet.startsWith('54x') ? sheet : null;
+  const cells = (options: readonly Option[]) =>
+    madeIn(textAt(form, 'board'), options).flatMap((option): Cell | [] => {
+      if (option.value !== '54x12') return option.value.startsWith('54x') ? [] : option;
+      return {
+        value: wide ?? option.value,
+        label: '54"',
+        spokenLabel: '54" wide',
+        testID: 'field-sheet-54x12',
+      };
+    });
+  return (
+    <View style={styles.stack}>
+      <GridField path="sheet" cellWidth={size.key} arrange={(options) => inRowsOf(4, cells(options))} />
+      {wide && (
+        <Labelled label={'Length of the 54" board'}>
+          <ChoiceGrid
+            label={'Length of the 54" board'}
+            rows={[wideLengths()]}
+            isChosen={(value) => value === wide}
+            onPress={(value) => edit({ sheet: value })}
+            cellWidth={size.target - gap.xs}
+            testID="wide-sheet"
+          />
+        </Labelled>
+      )}
+    </View>
+  );
+}
+
+export function StockChoice() {
+  const { edit } = useFormActions();
+  const { sizes } = readStock(textAt(useFormState().form, 'stock'));
+  const isTicked = (value: string) => sizes.some((ticked) => ticked === value);
+  const ticks = {
+    several: true,
+    isChosen: isTicked,
+    onPress: (value: string) =>
+      edit({ stock: stockText(sizesOf('regular').filter((one) => isTicked(one) !== (one === value))) }),
+  };
+  const usual = sizesOf('regular')
+    .filter((one) => !isWide(one))
+    .map(byLength);
+  return (
+    <View style={styles.stack}>
+      <Labelled {...useFieldMarks('stock')} label="The yard carries, 4' wide">
+        <ChoiceGrid
+          {...ticks}
+          label="4' lengths"
+          rows={inRowsOf(3, usual)}
+          cellWidth={THIRD}
+          testID="field-stock"
+        />
+      </Labelled>
+      <Labelled label={'And 54" wide'}>
+        <ChoiceGrid
+          {...ticks}
+          label={'54" lengths'}
+          rows={[wideLengths()]}
+          cellWidth={size.target - gap.xs}
+          testID="wide-stock"
+        />
+      </Labelled>
+    </View>
+  );
+}
+
+export function BoardChoice() {
+  const { edit } = useFormActions();
+  const sheet = textAt(useFormState().form, 'sheet');
+  return (
+    <GridField
+      path="board"
+      cellWidth={HALF}
+      arrange={(boards) => inRowsOf(2, boards)}
+      onChange={(board) =>
+        edit({ board, ...(!comesIn(board, sheet) && { sheet: sizesFor(board)[0] ?? '' }) })
+      }
+    />
+  );
+}
+
+export const CeilingBoardChoice = () => (
+  <GridField
+    path="ceilingBoard"
+    cellWidth={HALF}
+    arrange={(boards) => [boards.slice(0, 1), ...inRowsOf(2, boards.slice(1))]}
+  />
+);
+
+export function CeilingSheetChoice() {
+  const { form } = useFormState();
+  const board = textAt(form, form.ceilingBoard === 'same' ? 'board' : 'ceilingBoard');
+  return (
+    <GridField
+      path="ceilingSheet"
+      cellWidth={THIRD}
+      arrange={(sheets) => inRowsOf(3, madeIn(board, sheets))}
+    />
+  );
+}
+
+/** The board and sheet of one wall, vault or extra, for a FieldGrid. `item` is its path. */
+export function OwnBoardFields({ item }: { item: Path }) {
+  const { edit } = useFormActions();
+  const { form } = useFormState();
+  const { board: boards, sheet: sheets } = DRYWALL_FIELDS.walls.fields;
+  const isTub = textAt(form, `${item}.kind`) === 'tub';
+  const resolved = (own: string) => (own !== 'same' ? own : isTub ? 'backer' : textAt(form, 'board'));
+  const [board, sheet] = [textAt(form, `${item}.board`), textAt(form, `${item}.sheet`)];
+  const relabelled = (options: readonly Option[], label: string | false) =>
+    options.map((option) => (label && option.value === 'same' ? { ...option, label } : option));
+  return (
+    <>
+      <PickerField
+        path={`${item}.board`}
+        label="Board"
+        options={relabelled(boards.options, isTub && 'Usual backer').filter(
+          ({ value }) => !isTub || value !== 'same' || board === 'same',
+        )}
+        onChange={(next) =>
+          edit({
+            [`${item}.board`]: next,
+            ...(!comesIn(resolved(next), sheet) && { [`${item}.sheet`]: 'same' }),
+          })
+        }
+      />
+      {board !== 'none' && (
+        <PickerField
+          path={`${item}.sheet`}
+          label="Sheet"
+          options={relabelled(
+            madeIn(resolved(board), sheets.options),
+            resolved(board) === 'backer' && 'Usual size',
+          )}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: gap.md } });

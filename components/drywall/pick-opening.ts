@@ -1,0 +1,27 @@
+import { OPENING_PRESETS } from '@/lib/calculators/drywall/edits';
+import type { Form } from '@/lib/forms/fields';
+import { pick } from '@/stores/app/prompts';
+
+const ICONS: Record<string, string> = { door: 'exit-outline', window: 'grid-outline', garage: 'car-outline' };
+
+/** A new opening of the size that the user picks, or null when they back out. */
+export async function pickOpening(): Promise<Form | null> {
+  const size = await pick({
+    title: 'Add an opening',
+    options: [
+      {
+        value: 'other',
+        label: 'Another size',
+        detail: 'Key in the width and height',
+        icon: 'resize-outline',
+      },
+      ...OPENING_PRESETS.map(({ label, opening: { kind, width, height, sill } }) => ({
+        value: label,
+        label,
+        detail: kind === 'window' ? `Sill at ${sill}` : `Opening of ${width} × ${height}`,
+        icon: ICONS[kind],
+      })),
+    ],
+  });
+  return size ? { ...OPENING_PRESETS.find(({ label }) => label === size)?.opening } : null;
+}

@@ -1,0 +1,119 @@
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Labelled } from '@/components/ui/Labelled';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, gap } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
+import type { Option } from '@/lib/forms/fields';
+import { fieldAt, labelAt, textAt, type Path } from '@/lib/forms/form';
+import { vibrate } from '@/stores/app/vibrate';
+
+import { useFieldMarks, useFormActions, useFormState } from './form-context';
+
+export type Cell = Option & { spokenLabel?: string; testID?: string };
+
+export const inRowsOf = <Item,>(count: number, items: readonly Item[]): Item[][] =>
+  Array.from({ length: Math.ceil(items.length / count) }, (_, row) =>
+    items.slice(row * count, (row + 1) * count),
+  );
+
+type Props = {
+  label: string;
+  rows: readonly (readonly Cell[])[];
+  isChosen: (value: string) => boolean;
+  onPress: (value: string) => void;
+  /** Any number may be ticked. */
+  several?: boolean;
+  /** The cells of a row are equal, and at least this wide at the usual text size. Left out, each fits its words. */
+  cellWidth?: number;
+  /** Each cell takes this, a hyphen and its value. */
+  testID: string;
+};
+
+/** Choices in set rows that each fill the width, for when chips would wrap raggedly. */
+export function ChoiceGrid({ label, rows, isChosen, onPress, several, cellWidth, testID }: Props) {
+  const accent = useAccent();
+  const width = cellWidth ? { flexBasis: cellWidth * textScale() } : null;
+  return (
+    <View role={several ? 'group' : 'radiogroup'} aria-label={label} testID={testID} style={styles.grid}>
+      {rows.map((row, at) => (
+        <View key={at} style={styles.row}>
+          {row.map(({ value, label: words, spokenLabel = words, testID: ownID }) => {
+            const chosen = isChosen(value);
+            return (
+              <Touch
+                key={value}
+                role={several ? 'checkbox' : 'radio'}
+                aria-checked={chosen}
+                label={spokenLabel}
+                testID={ownID ?? `${testID}-${value}`}
+                onPress={() => {
+                  vibrate('choice');
+                  onPress(value);
+                }}
+                style={[styles.cell, width, chosen && { backgroundColor: accent, borderColor: accent }]}
+              >
+                <AppText variant="strong" tint={chosen ? colour.ink : colour.text} centred>
+                  {words}
+                </AppText>
+              </Touch>
+            );
+          })}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type FieldProps = Pick<Props, 'cellWidth'> & {
+  path: Path;
+  /** Lays the field's options out. */
+  arrange: (options: readonly Option[]) => Props['rows'];
+  /** In place of just setting the field. */
+  onChange?: (value: string) => void;
+};
+
+/** A choice field as a grid, with its label and error. */
+export function GridField({ path, arrange, onChange, cellWidth }: FieldProps) {
+  const { fields, edit } = useFormActions();
+  const chosen = textAt(useFormState().form, path);
+  const marks = useFieldMarks(path);
+  const field = fieldAt(fields, path);
+  if (field?.kind !== 'choice') return null;
+  return (
+    <Labelled
+      {...marks}
+      label={path === 'mode' ? undefined : field.label}
+      hint={field.hint}
+      style={styles.whole}
+    >
+      <ChoiceGrid
+        label={labelAt(fields, path)}
+        rows={arrange(field.options)}
+        isChosen={(value) => value === chosen}
+        onPress={onChange ?? ((value) => edit({ [path]: value }))}
+        cellWidth={cellWidth}
+        testID={`field-${path}`}
+      />
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  whole: { width: '100%' },
+  grid: { gap: gap.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
+  cell: {
+    flexGrow: 1,
+    flexShrink: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    padding: gap.xs / 2,
+    borderRadius: corner.button,
+    borderWidth: 1,
+    borderColor: colour.chipEdge,
+    backgroundColor: colour.bar,
+  },
+});

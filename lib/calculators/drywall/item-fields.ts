@@ -1,0 +1,169 @@
+import { AREA, type Form, type Option } from '@/lib/forms/fields';
+import { TURN_FIELD } from '@/lib/outline/form';
+
+import { BOARD_TYPES, SHEETS } from './boards';
+import { isDrawn, type When } from './conditions';
+
+// The fields of one wall, opening, vault, extra or count.
+
+export const MAX_WALLS = 40;
+
+export const optionsOf = <Value extends string>(table: Record<Value, { label: string }>): Option<Value>[] =>
+  (Object.keys(table) as Value[]).map((value) => ({ value, label: table[value].label }));
+
+export const SPAN = { kind: 'length', bare: 'ft', usual: [18, 100 * 12] } as const;
+export const HEIGHT = { kind: 'length', bare: 'ft', usual: [12, 40 * 12] } as const;
+export const RISE = { ...HEIGHT, quick: ["2'", "4'", "6'"] } as const;
+
+const NAME = { kind: 'text', label: 'Name', maxLength: 30 } as const;
+const IN_WALL = {
+  kind: 'count',
+  label: 'Wall',
+  min: 1,
+  max: MAX_WALLS,
+  stepper: true,
+  itemOf: 'walls',
+} as const;
+const FROM_LEFT = { kind: 'length', label: 'From left', bare: 'ft', offset: true, optional: true } as const;
+
+const AS_ROOM = { value: 'same', label: 'As the room' } as const;
+const OWN_BOARD = {
+  board: {
+    kind: 'choice',
+    label: 'Board',
+    quiet: true,
+    options: [AS_ROOM, ...optionsOf(BOARD_TYPES), { value: 'none', label: 'No board' }],
+  },
+  sheet: { kind: 'choice', label: 'Sheet', quiet: true, options: [AS_ROOM, ...optionsOf(SHEETS)] },
+} as const;
+
+export const WALL_FIELDS = {
+  name: NAME,
+  length: { ...SPAN, label: 'Length', usual: [4, 100 * 12] },
+  turn: { ...TURN_FIELD, quiet: true },
+  /** Empty while the wall takes the room's height. On a raked wall it is the left end's. */
+  height: { ...HEIGHT, label: 'Height', optional: true },
+  shape: {
+    kind: 'choice',
+    label: 'Top',
+    quiet: true,
+    options: [
+      { value: 'level', label: 'Level' },
+      { value: 'gable', label: 'Gable' },
+      { value: 'raked', label: 'Raked' },
+    ],
+  },
+  rise: {
+    ...RISE,
+    label: 'Gable rise',
+    hint: 'From the top of the wall to its peak. Left empty, it follows the vault.',
+    optional: true,
+    when: (wall: Form) => wall.shape === 'gable' && !wall.peak,
+  },
+  /** A link may give a gable by its peak, which then stays where it is. */
+  peak: {
+    ...HEIGHT,
+    label: 'Peak height',
+    hint: 'From the floor, at the middle of the wall',
+    optional: true,
+    when: (wall: Form) => wall.shape === 'gable' && Boolean(wall.peak),
+  },
+  rightHeight: { ...HEIGHT, label: 'Right height', when: (wall: Form) => wall.shape === 'raked' },
+  bothFaces: { kind: 'toggle', label: 'Both faces', quiet: true },
+  ...OWN_BOARD,
+} as const;
+
+export const VAULT_FIELDS = {
+  wall: { ...IN_WALL, label: 'From wall', initial: '1' },
+  rise: { ...RISE, label: 'Rise', initial: "4'", hint: 'From the top of the walls to the ridge' },
+  length: { ...SPAN, label: 'Ridge length', optional: true, hint: 'Left empty, it runs as far as it can.' },
+  ...OWN_BOARD,
+} as const;
+
+export const OPENING_KINDS = {
+  door: { label: 'Door' },
+  window: { label: 'Window' },
+  garage: { label: 'Garage door' },
+} as const;
+
+export const MEASURED_OPENING_FIELDS = {
+  kind: { kind: 'choice', label: 'Kind', options: optionsOf(OPENING_KINDS) },
+  width: { kind: 'length', label: 'Width', bare: 'ft', usual: [8, 20 * 12] },
+  height: { kind: 'length', label: 'Height', bare: 'ft', usual: [8, 20 * 12] },
+  wall: { ...IN_WALL, initial: '1', when: isDrawn },
+  position: { ...FROM_LEFT, when: isDrawn },
+  sill: { kind: 'length', label: 'Sill height', bare: 'ft', offset: true, initial: '0"', when: isDrawn },
+} as const;
+
+export const EXTRA_KINDS = {
+  area: { label: 'Extra area' },
+  closet: { label: 'Closet' },
+  soffit: { label: 'Soffit' },
+  tub: { label: 'Tub surround' },
+} as const;
+
+const isKind = (kind: keyof typeof EXTRA_KINDS) => (extra: Form) => extra.kind === kind;
+const byArea = (extra: Form) => extra.kind === 'area' && extra.by !== 'size';
+const bySize = (extra: Form) => extra.kind === 'area' && extra.by === 'size';
+const isPlacedTub: When = (extra, whole) => extra.kind === 'tub' && isDrawn(extra, whole);
+
+export const EXTRA_FIELDS = {
+  name: NAME,
+  kind: { kind: 'choice', label: 'Kind', quiet: true, options: optionsOf(EXTRA_KINDS) },
+  by: {
+    kind: 'choice',
+    label: 'Measured by',
+    quiet: true,
+    when: isKind('area'),
+    options: [
+      { value: 'area', label: 'Area' },
+      { value: 'size', label: 'Length × width' },
+    ],
+  },
+  area: { ...AREA, label: 'Area', when: byArea },
+  length: {
+    kind: 'length',
+    label: 'Length',
+    bare: 'ft',
+    usual: [4, 200 * 12],
+    when: (extra: Form) => !byArea(extra),
+  },
+  width: { kind: 'length', label: 'Width', bare: 'ft', usual: [3, 100 * 12], when: bySize },
+  depth: {
+    kind: 'length',
+    label: 'Depth',
+    bare: 'ft',
+    usual: [3, 20 * 12],
+    when: (extra: Form) => extra.kind !== 'area',
+  },
+  drop: {
+    kind: 'length',
+    label: 'Drop',
+    bare: 'in',
+    inchesOnly: true,
+    usual: [3, 60],
+    when: isKind('soffit'),
+  },
+  height: { ...HEIGHT, label: 'Height', optional: true, when: isKind('closet') },
+  surround: { ...HEIGHT, label: 'Height above tub', initial: "5'", when: isKind('tub') },
+  rim: {
+    kind: 'length',
+    label: 'Tub height',
+    bare: 'in',
+    inchesOnly: true,
+    offset: true,
+    initial: '16"',
+    when: isPlacedTub,
+  },
+  wall: { ...IN_WALL, optional: true, when: isPlacedTub },
+  position: { ...FROM_LEFT, when: isPlacedTub },
+  overhead: { kind: 'toggle', label: 'Ceiling board', quiet: true, when: isKind('area') },
+  ...OWN_BOARD,
+} as const;
+
+/** So many sheets of one board. */
+export const COUNT_FIELDS = {
+  board: { kind: 'choice', label: 'Board', options: optionsOf(BOARD_TYPES) },
+  sheet: { kind: 'choice', label: 'Sheet', options: optionsOf(SHEETS) },
+  count: { kind: 'count', label: 'Sheets', initial: '0', stepper: true },
+} as const;

@@ -1,0 +1,62 @@
+import { sameCalculation } from '@/lib/calculation/compare';
+import { readForm } from '@/lib/forms/read-form';
+import { INSTALLED_SETTINGS } from '@/lib/settings';
+
+import { drywall } from '.';
+import { changeRoom, storedRoom, withPlannedSheets } from './stored-room';
+
+const run = (form) => drywall.run('drywall', form, INSTALLED_SETTINGS);
+
+/** As release 1 stored walls: each with its own height, and a gable with its peak. */
+function savedByRelease1() {
+  const [side, end] = [
+    { length: '30', height: '8' },
+    { length: '24', height: '8', shape: 'gable', peak: '13' },
+  ];
+  const form = { mode: 'walls', walls: [side, end, side, end, { length: '10', height: '3' }], waste: '0' };
+  const vault = { ceilingShape: 'vaulted', ceilingLength: '30', ceilingWidth: '24', ceilingRise: '5' };
+  const { height: _height, ...inputs } = readForm(
+    drywall.fields,
+    { ...form, ...vault },
+    INSTALLED_SETTINGS,
+  ).stored;
+  return { ...run({ ...form, ...vault }), inputs, inputVersion: 1 };
+}
+
+it("raises a release 1 room's gables with its walls, and leaves its knee wall", () => {
+  const saved = savedByRelease1();
+  // 108' of wall, two gables of 60 sq ft, two slopes of 30' × 13', and the knee wall's 30.
+  expect(storedRoom(saved).areaHung.valueOf()).toBe(108 * 8 + 120 + 780 + 30);
+  const raised = storedRoom(changeRoom(saved, { height: "9'" }), 'den');
+  expect(raised.areaHung.valueOf()).toBe(108 * 9 + 120 + 780 + 30);
+  expect(raised.surfaces.find(({ name }) => name === 'Wall 2')).toMatchObject({
+    roomId: 'den',
+    peak: 14 * 12 * 16,
+  });
+});
+
+it('adds what the plan takes, and is still the same calculation', () => {
+  const shown = run({ mode: 'walls', walls: [{ length: '8' }, { length: '8' }], doors: '2' });
+  const saved = withPlannedSheets(shown);
+  expect(saved.results.materials[0]).toMatchObject({
+    id: 'board:regular:4x8',
+    amount: '473/160',
+    planned: 4,
+  });
+  expect(sameCalculation(drywall, shown, saved)).toBe(true);
+  expect(storedRoom(saved).weightOf().valueOf()).toBeCloseTo(3 * 32 * 1.6);
+});
+
+it('keeps a line for board that only the plan takes', () => {
+  const shown = run({ mode: 'walls', walls: [{ length: '8' }], doors: '1', doorArea: '64' });
+  expect(withPlannedSheets(shown).results.materials).toMatchObject([{ amount: '0', planned: 2 }]);
+  expect(sameCalculation(drywall, shown, withPlannedSheets(shown))).toBe(true);
+});
+
+it('leaves a room with no shape in its own sheet when the rest go to mixed lengths', () => {
+  const changed = changeRoom(run({ mode: 'area', wallArea: '320' }), { sheet: 'mixed', waste: '0' });
+  expect(storedRoom(changed)).toMatchObject({
+    surfaces: [],
+    undrawn: [{ board: { size: '4x8' }, sheets: 10 }],
+  });
+});
