@@ -32,7 +32,7 @@ test("squares 24' × 40' forms in two readings", async ({ page, context }) => {
   await expect(page.getByTestId('result-primary')).toHaveText(`46' 7 3/4"`);
   await expect(page.getByTestId('verdict')).toHaveText('Out of square');
   await expect(page.getByTestId('instruction')).toHaveText(
-    `Move C and D 9/16" toward A's end, parallel to AB.`,
+    `Move C and D by 9/16" toward A's end, parallel to AB.`,
   );
   await expect(page.getByTestId('move-arrow')).toHaveCount(2);
   for (const id of ['result-primary', 'layout-diagram', 'measure-again']) {
@@ -64,10 +64,12 @@ test('changes the held side, tolerance and tape on a result with no credits left
   await startWith(page, 'billing', { freeUsed: 14 });
   await calculate(page, 'right-angle', { a: '32', b: '24', measured: `40' 1/2"` });
   await freeLeft(page, 0);
-  await expect(page.getByTestId('instruction')).toHaveText(`Move D 5/8" toward B's end, parallel to AB.`);
+  await expect(page.getByTestId('instruction')).toHaveText(`Move D by 5/8" toward B's end, parallel to AB.`);
 
   await page.getByTestId('swap-held').click();
-  await expect(page.getByTestId('instruction')).toHaveText(`Move B 13/16" toward D's end, parallel to AD.`);
+  await expect(page.getByTestId('instruction')).toHaveText(
+    `Move B by 13/16" toward D's end, parallel to AD.`,
+  );
   await page.getByTestId('field-tolerance-1/2').click();
   await expect(page.getByTestId('verdict')).toHaveText('Within tolerance');
   await page.getByTestId('field-tape-25').click();

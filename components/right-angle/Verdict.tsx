@@ -1,44 +1,51 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { useAnnouncement } from '@/components/ui/Callout';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
-import type { Check, Verdict } from '@/lib/calculators/right-angle/check';
-import type { Layout } from '@/lib/calculators/right-angle/layout';
-import { finding, instructions, VERDICT_WORDS } from '@/lib/calculators/right-angle/wording';
+import type { Verdict } from '@/lib/calculators/right-angle/judging';
 
 const LOOKS: Record<Verdict, { icon: IconName; tint: string }> = {
   square: { icon: 'checkmark-done-circle', tint: colour.good },
   within: { icon: 'checkmark-circle-outline', tint: colour.good },
   out: { icon: 'warning-outline', tint: colour.warning },
   conflict: { icon: 'help-circle-outline', tint: colour.error },
+  unproven: { icon: 'help-circle-outline', tint: colour.warning },
 };
 
 export const VerdictIcon = ({ verdict }: { verdict: Verdict }) => (
   <Icon name={LOOKS[verdict].icon} tint={LOOKS[verdict].tint} size={26} />
 );
 
+type Props = {
+  verdict: Verdict;
+  title: string;
+  finding: string;
+  instructions: string[];
+  /** The instructions are moves, to be read from the stake. */
+  large: boolean;
+  stale: boolean;
+};
+
 /** The verdict, what the tape showed, and what to do about it in the largest words. */
-export function VerdictPanel({ layout, check, stale }: { layout: Layout; check: Check; stale: boolean }) {
-  const tint = stale ? colour.muted : LOOKS[check.verdict].tint;
+export function VerdictPanel({ verdict, title, finding, instructions, large, stale }: Props) {
+  useAnnouncement(stale ? null : [`${title}.`, finding, ...instructions].join(' '));
+  const tint = stale ? colour.muted : LOOKS[verdict].tint;
   return (
     <View
       role="status"
       style={[styles.box, { backgroundColor: tintedFill(tint), borderColor: tintedEdge(tint) }]}
     >
       <View style={styles.head}>
-        <VerdictIcon verdict={check.verdict} />
+        <VerdictIcon verdict={verdict} />
         <AppText testID="verdict" variant="title" style={styles.words}>
-          {VERDICT_WORDS[check.verdict]}
+          {title}
         </AppText>
       </View>
-      <AppText tint={colour.text}>{finding(layout, check)}</AppText>
-      {instructions(layout, check).map((sentence) => (
-        <AppText
-          key={sentence}
-          testID="instruction"
-          variant={check.moves.length && !stale ? 'input' : 'strong'}
-        >
+      <AppText tint={colour.text}>{finding}</AppText>
+      {instructions.map((sentence) => (
+        <AppText key={sentence} testID="instruction" variant={large && !stale ? 'input' : 'strong'}>
           {sentence}
         </AppText>
       ))}

@@ -19,16 +19,16 @@ it('says which stake to move, then takes a second reading', async () => {
 
   await tap('calculate');
   expect(await screen.findByTestId('instruction')).toHaveTextContent(
-    `Move D 1 1/4" toward A's end, parallel to AB.`,
+    `Move D by 1 1/4" toward A's end, parallel to AB.`,
   );
   expect(useKeepAwake).toHaveBeenCalled();
-  const spoken = /Move D 1 and 1 quarter inches toward A's end/;
+  const spoken = /Move D by 1 and 1 quarter inches toward A's end/;
   expect(announce).toHaveBeenCalledWith(expect.stringMatching(spoken));
   expect(screen.getByRole('img', { name: spoken })).toHaveProp('testID', 'layout-diagram');
 
   await tap('swap-held');
   expect(screen.getByTestId('instruction')).toHaveTextContent(
-    /^Move B 1 11\/16" toward A's end, parallel to AD/,
+    /^Move B by 1 11\/16" toward A's end, parallel to AD/,
   );
 
   await tap('measure-again');

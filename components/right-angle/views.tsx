@@ -1,27 +1,53 @@
-import { useMemo } from 'react';
-
+import { Summary } from '@/components/calculator/Summary';
 import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 import { layoutOf } from '@/lib/calculators/right-angle';
 
-import { Outcome } from './Outcome';
-import { ReadingsCard } from './ReadingsCard';
+import { UnitsChoice } from './Choices';
+import { PierRows } from './outline/PierRows';
+import { SideList } from './outline/SideList';
+import { StakeDetails } from './outline/StakeDetails';
+import { StakeOutcome } from './outline/StakeOutcome';
+import { RoomOutcome } from './RoomOutcome';
 import { Sketch } from './Sketch';
-import { TripleCard } from './TripleCard';
+import { Outcome } from './square/Outcome';
+import { ReadingsCard } from './square/ReadingsCard';
+import { TripleCard } from './square/TripleCard';
+import { StayAwake } from './StayAwake';
 
-function Details({ calculation, stale }: ResultViewProps) {
-  const layout = useMemo(() => layoutOf(calculation), [calculation]);
-  if (!layout) return null;
+function UnderGold(props: ResultViewProps) {
+  const solved = layoutOf(props.calculation);
+  if (!solved) return <Summary calculation={props.calculation} />;
   return (
     <>
-      {layout.run.length > 0 && <ReadingsCard layout={layout} stale={stale} />}
-      <TripleCard layout={layout} stale={stale} />
+      <StayAwake />
+      {solved.mode === 'outline' ? (
+        <StakeOutcome {...props} plan={solved} />
+      ) : solved.mode === 'walls' ? (
+        <RoomOutcome room={solved} />
+      ) : (
+        <Outcome {...props} layout={solved} />
+      )}
+    </>
+  );
+}
+
+function Details(props: ResultViewProps) {
+  const { calculation, stale } = props;
+  const solved = layoutOf(calculation);
+  if (!solved || solved.mode === 'walls') return null;
+  if (solved.mode === 'outline') return <StakeDetails {...props} plan={solved} />;
+  return (
+    <>
+      {solved.run.length > 0 && <ReadingsCard layout={solved} stale={stale} />}
+      <TripleCard layout={solved} stale={stale} />
     </>
   );
 }
 
 export const rightAngleViews: DeepViews = {
   AboveInputs: Sketch,
-  UnderGold: Outcome,
+  editors: { sides: SideList, rows: PierRows, units: UnitsChoice },
+  UnderGold,
   Details,
   drawsSections: true,
 };

@@ -1,4 +1,4 @@
-import type { Bounds, Point, Tone } from './scene';
+import type { Bounds, Point, Segment, Shape, Tone } from './scene';
 
 /** `turned` text reads upward, and its box is turned with it. */
 export type Label = Bounds & { text: string; size: number; tone: Tone; turned: boolean };
@@ -32,6 +32,35 @@ const overlap = (one: Bounds, other: Bounds) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
   Math.abs(one.y - other.y) < (one.height + other.height) / 2;
 
+/** Whether any part of a line lies in the box. */
+export function crosses({ from, to }: Segment, { x, y, width, height }: Bounds): boolean {
+  const [dx, dy] = [to.x - from.x, to.y - from.y];
+  const [offX, offY] = [x - from.x - dx / 2, y - from.y - dy / 2];
+  return (
+    Math.abs(offX) < (width + Math.abs(dx)) / 2 &&
+    Math.abs(offY) < (height + Math.abs(dy)) / 2 &&
+    Math.abs(offX * dy - offY * dx) < (width * Math.abs(dy) + height * Math.abs(dx)) / 2
+  );
+}
+
+export const isClear = (box: Bounds, obstacles: readonly Bounds[], lines: readonly Segment[]): boolean =>
+  !obstacles.some((other) => overlap(box, other)) && !lines.some((line) => crosses(line, box));
+
+/** The room that a label takes, with its margin. */
+export function labelBox(text: string, size: number, turned = false): { width: number; height: number } {
+  const [length, depth] = [textWidth(text, size) + 2 * PADDING, size + 2 * PADDING];
+  return turned ? { width: depth, height: length } : { width: length, height: depth };
+}
+
+export const labelShape = ({ x, y, text, size, tone, turned }: Label): Shape => ({
+  kind: 'label',
+  at: { x, y },
+  text,
+  size,
+  tone,
+  turned,
+});
+
 export function boundsOf(boxes: Bounds[]): Bounds {
   const span = (centre: 'x' | 'y', extent: 'width' | 'height') => {
     const edges = boxes.flatMap((box) => [box[centre] - box[extent] / 2, box[centre] + box[extent] / 2]);
@@ -43,12 +72,16 @@ export function boundsOf(boxes: Bounds[]): Bounds {
 }
 
 /** Gives each label in turn its best spot, or else the nearest free place, all within `maxWidth`. */
-export function placeLabels(wanted: WantedLabel[], obstacles: Bounds[], maxWidth: number): Label[] {
+export function placeLabels(
+  wanted: WantedLabel[],
+  obstacles: Bounds[],
+  maxWidth: number,
+  lines: readonly Segment[] = [],
+): Label[] {
   const taken = [...obstacles];
   const middle = boundsOf(obstacles).x;
   return wanted.map(({ text, tone, size = LABEL_SIZE, turned = false, spot }) => {
-    const [length, depth] = [textWidth(text, size) + 2 * PADDING, size + 2 * PADDING];
-    const [width, height] = turned ? [depth, length] : [length, depth];
+    const { width, height } = labelBox(text, size, turned);
     const best = typeof spot === 'function' ? spot(width) : spot;
     const play = (maxWidth - width) / 2;
     for (let reach = 0; ; reach += SEARCH_STEP) {
@@ -57,7 +90,7 @@ export function placeLabels(wanted: WantedLabel[], obstacles: Bounds[], maxWidth
         y: best.y + dy * reach,
         width,
         height,
-      })).find((box) => !taken.some((other) => overlap(box, other)));
+      })).find((box) => isClear(box, taken, lines));
       if (!free) continue;
       taken.push(free);
       return { ...free, text, size, tone, turned };

@@ -3,6 +3,8 @@
 
 export type Point = { x: number; y: number };
 
+export type Segment = { from: Point; to: Point };
+
 /** A rectangle, by its centre. */
 export type Bounds = Point & { width: number; height: number };
 

@@ -84,3 +84,24 @@ export function surveyQuadrilateral(base: number, taped: Taped): Survey {
   // Readings too wild to settle agree with no layout at all.
   return { stakes: place(fitted), misfit: Math.abs(gap(fitted)) < NUDGE ? misfit : Infinity };
 }
+
+export const distance = (one: Point, other: Point): number =>
+  Math.sqrt((one.x - other.x) ** 2 + (one.y - other.y) ** 2);
+
+export const between = (from: Point, to: Point, share = 0.5): Point => ({
+  x: from.x + (to.x - from.x) * share,
+  y: from.y + (to.y - from.y) * share,
+});
+
+export const shifted = ({ x, y }: Point, dx: number, dy: number): Point => ({ x: x + dx, y: y + dy });
+
+/** How far a point lies to the left of the line from one point through another. */
+export const leftOf = (from: Point, to: Point, point: Point): number =>
+  ((to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x)) / distance(from, to);
+
+/** The point `along` the line from one point toward another, and then `left` of it. */
+export function offLine(from: Point, to: Point, along: number, left: number): Point {
+  const length = distance(from, to);
+  const [dx, dy] = [(to.x - from.x) / length, (to.y - from.y) / length];
+  return shifted(from, along * dx - left * dy, along * dy + left * dx);
+}

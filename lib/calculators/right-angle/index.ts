@@ -1,34 +1,67 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator, type Refusal } from '@/lib/calculation/definition';
+import type { CalculationSettings } from '@/lib/settings';
 
-import { answerFor } from './answer';
-import { FIELDS } from './fields';
-import { solveLayout, type Layout } from './layout';
-import { migrateResults } from './migrate';
-import { extendRun } from './run';
-import { layoutDrawing } from './scene';
+import { FIELDS, type RightAngleInput } from './fields';
+import { migrateForm, migrateResults } from './migrate';
+import { outlineAnswer } from './outline/answer';
+import { outlineSummary } from './outline/item-text';
+import { planDrawings } from './outline/paper';
+import { planStakes, type StakePlan } from './outline/plan';
+import { roomAnswer } from './room/answer';
+import { roomDrawing } from './room/drawing';
+import { solveRoom, type Room } from './room/room';
+import { rulerFor } from './ruler';
+import { answerFor } from './square/answer';
+import { solveLayout, type Layout } from './square/layout';
+import { extendRun } from './square/run';
+import { layoutDrawing } from './square/scene';
+
+export type Solved = Layout | StakePlan | Room;
+
+function solve(
+  input: RightAngleInput,
+  { fractionDenom }: CalculationSettings,
+  asksForSides = true,
+): Solved | Refusal {
+  const ruler = rulerFor(input.units, fractionDenom);
+  if (input.mode === 'outline') return planStakes(input, ruler);
+  return input.mode === 'walls'
+    ? solveRoom(input, ruler)
+    : solveLayout(input, input.mode, ruler, asksForSides);
+}
 
 export const rightAngle = defineCalculator({
-  version: 1,
+  version: 2,
   labels: { names: ['Layout', 'Foundation', 'Slab', 'Deck', 'Addition'] },
   fields: FIELDS,
+  summary: outlineSummary,
   onCalculate: extendRun,
-  migrate: { results: migrateResults },
+  migrate: { form: migrateForm, results: migrateResults },
   drawings: {
-    sketch(input, { fractionDenom }) {
-      const layout = solveLayout(input, fractionDenom);
-      return 'errors' in layout ? [] : [layoutDrawing(layout)];
+    sketch(input, settings) {
+      const solved = solve(input, settings);
+      if ('errors' in solved) return [];
+      if (solved.mode === 'outline') return planDrawings(solved);
+      return [solved.mode === 'walls' ? roomDrawing(solved) : layoutDrawing(solved)];
     },
   },
-  compute(input, { fractionDenom }) {
-    const layout = solveLayout(input, fractionDenom);
-    return 'errors' in layout ? layout : answerFor(layout);
+  compute(input, settings) {
+    const solved = solve(input, settings);
+    if ('errors' in solved) return solved;
+    if (solved.mode === 'outline') return outlineAnswer(solved);
+    return solved.mode === 'walls' ? roomAnswer(solved) : answerFor(solved);
   },
 });
 
-/** The layout behind a stored calculation, for drawing. Null if this version can't read it. */
-export function layoutOf(calculation: Calculation): Layout | null {
-  const input = rightAngle.inputOf(calculation);
-  const layout = input && solveLayout(input, calculation.settings.fractionDenom);
-  return layout && !('errors' in layout) ? layout : null;
+const solutions = new WeakMap<Calculation, Solved | null>();
+
+/** What is behind a stored calculation, worked out once for all its views. Null if this version can't read it. */
+export function layoutOf(calculation: Calculation): Solved | null {
+  if (!solutions.has(calculation)) {
+    const input = rightAngle.inputOf(calculation);
+    const solved = input && solve(input, calculation.settings, calculation.inputVersion > 1);
+    solutions.set(calculation, solved && !('errors' in solved) ? solved : null);
+  }
+  return solutions.get(calculation) ?? null;
 }

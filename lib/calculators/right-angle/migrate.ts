@@ -1,6 +1,10 @@
 import type { Results } from '@/lib/calculation/calculation';
+import type { Form } from '@/lib/forms/fields';
 
-import { verdictAfter } from './wording';
+import { verdictAfter } from './square/wording';
+
+/** Version 1 had only feet and inches, so its results must not follow units that were chosen since. */
+export const migrateForm = (form: Form): Form => ({ units: 'feet', ...form });
 
 /** Release 1 stored a verdict only as the first row under "Check", and its readings as rows under "Readings". */
 export function migrateResults(results: Results): Results {

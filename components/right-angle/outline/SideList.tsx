@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+
+import { FieldGrid } from '@/components/form/FieldGrid';
+import { ItemFields, useItemList } from '@/components/form/ItemList';
+import { OutlineEditor } from '@/components/outline/OutlineEditor';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import {
+  rectangleSides,
+  sideDetail,
+  sideLength,
+  sideNames,
+} from '@/lib/calculators/right-angle/outline/item-text';
+import { outlineRules } from '@/lib/calculators/right-angle/outline/stakes';
+import { rulerFor } from '@/lib/calculators/right-angle/ruler';
+import { useFormActions } from '@/components/form/form-context';
+import { gap } from '@/constants/tokens';
+import { cornerName } from '@/lib/outline/outline';
+
+const ADD = { first: 'Walk the outline', next: 'Add a side', testID: 'add-side' };
+
+export function SideList() {
+  const { edit } = useFormActions();
+  const list = useItemList('sides');
+  const { form, items } = list;
+  const names = sideNames(form);
+  const rectangle = items.length ? null : rectangleSides(form);
+  return (
+    <>
+      {!items.length && (
+        <AppText style={styles.intro}>
+          Go around the plan from corner A, one side and one turn at a time. Start with the longest side, or
+          the house wall.
+        </AppText>
+      )}
+      <OutlineEditor
+        list={list}
+        rules={outlineRules(rulerFor(form.units === 'decimal' ? 'decimal' : 'feet', 16))}
+        add={ADD}
+        cornerLabel={cornerName}
+        sideLabel={(side) => sideLength(form, side)}
+        describe={(side, at) => ({ title: `Side ${names[at]}`, detail: sideDetail(form, side) })}
+        editor={(_, at) => (
+          <>
+            <FieldGrid>
+              <ItemFields list="sides" at={at} names={['length', 'turn']} />
+            </FieldGrid>
+            <Button
+              testID="remove-side"
+              icon="trash-outline"
+              look="danger"
+              label="Remove"
+              onPress={() => list.remove(at, `Removed side ${names[at]}`)}
+            />
+          </>
+        )}
+      >
+        {rectangle && (
+          <Button
+            testID="use-rectangle"
+            icon="square-outline"
+            label={rectangle.label}
+            grow
+            onPress={() => edit({ sides: rectangle.sides })}
+          />
+        )}
+      </OutlineEditor>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { marginBottom: gap.md } });

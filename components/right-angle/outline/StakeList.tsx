@@ -1,0 +1,122 @@
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccent } from '@/components/ui/accent';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card, Heading } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, gap, size, tintedFill } from '@/constants/tokens';
+import { remarksOn } from '@/lib/calculators/right-angle/outline/answer';
+import type { Step } from '@/lib/calculators/right-angle/outline/order';
+import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
+import { vibrate } from '@/stores/app/vibrate';
+
+import { TapeChoice } from '../Choices';
+import { Proofs } from './StepCard';
+import type { StakeOut } from './use-stake-out';
+
+const FIRST_SCREENFUL = 6;
+
+type RowProps = Pick<StakeOut, 'pick' | 'toggle'> & {
+  plan: StakePlan;
+  step: Step;
+  set: boolean;
+  inHand: boolean;
+};
+
+const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle }: RowProps) {
+  const accent = useAccent();
+  const { stake, pulls } = step;
+  const title = stakeTitle(stake, plan);
+  const remarks = remarksOn(plan, step);
+  return (
+    <View style={[styles.row, inHand && { backgroundColor: tintedFill(accent) }]}>
+      <Touch
+        testID={`stake-${stake.name}`}
+        label={[title, pullWords(plan, pulls), remarks].filter(Boolean).join(', ')}
+        onPress={() => pick(step, true)}
+        style={styles.words}
+      >
+        <AppText variant="small" tint={inHand ? accent : undefined}>
+          {title}
+        </AppText>
+        <View style={styles.pulls}>
+          {pulls.map(({ from, length }) => (
+            <AppText
+              key={from.name}
+              variant="strong"
+              tint={set ? colour.muted : undefined}
+              style={styles.pull}
+            >
+              {`${plan.ruler.read(length)} from ${from.name}`}
+            </AppText>
+          ))}
+        </View>
+        {remarks ? <AppText variant="small">{remarks}</AppText> : null}
+      </Touch>
+      <Touch
+        testID={`tick-${stake.name}`}
+        role="checkbox"
+        aria-checked={set}
+        label={`${title} is set`}
+        onPress={() => {
+          vibrate('choice');
+          toggle(step);
+        }}
+        style={styles.tick}
+      >
+        <Icon name={set ? 'checkbox' : 'square-outline'} size={28} tint={set ? colour.good : colour.muted} />
+      </Touch>
+    </View>
+  );
+});
+
+/** Every pull in the order of work, ending with the checks that prove it square. */
+export function StakeList({ plan, work, stale }: { plan: StakePlan; work: StakeOut; stale: boolean }) {
+  const { steps, choices } = plan;
+  const drawn = useDeferredValue(steps.length, FIRST_SCREENFUL);
+  return (
+    <Card title={`Stake-out: ${work.setCount} of ${steps.length} set`}>
+      <TapeChoice value={choices.tape} stale={stale} />
+      <View testID="stake-out">
+        {steps.slice(0, drawn).map((step) => (
+          <StakeRow
+            key={step.stake.name}
+            plan={plan}
+            step={step}
+            set={work.isSet(step)}
+            inHand={step === work.focus}
+            pick={work.pick}
+            toggle={work.toggle}
+          />
+        ))}
+        <View style={styles.proofs}>
+          <Heading>Prove it square</Heading>
+          {drawn >= steps.length && <Proofs plan={plan} />}
+        </View>
+      </View>
+      {work.setCount > 0 && (
+        <Button testID="clear-ticks" look="plain" label="Clear the check marks" onPress={work.clear} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: -gap.sm,
+    paddingLeft: gap.sm,
+    borderRadius: corner.small,
+    borderTopWidth: 1,
+    borderTopColor: colour.edge,
+  },
+  words: { flex: 1, justifyContent: 'center', paddingVertical: gap.sm },
+  pulls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.lg },
+  pull: { flexShrink: 1 },
+  tick: { width: size.target, alignItems: 'center', justifyContent: 'center' },
+  proofs: { gap: gap.sm, paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colour.edge },
+});

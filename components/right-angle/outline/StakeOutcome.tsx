@@ -1,0 +1,48 @@
+import { useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ResultViewProps } from '@/components/calculator/views';
+import { useReveal } from '@/components/ui/reveal';
+import type { ViewHandle } from '@/components/ui/Touch';
+import { gap } from '@/constants/tokens';
+import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { layoutVerdict, moveWords } from '@/lib/calculators/right-angle/outline/wording';
+
+import { VerdictPanel } from '../Verdict';
+import { PlanDrawing } from './PlanDrawing';
+import { StepCard } from './StepCard';
+import { usePicked, useStakeOut } from './use-stake-out';
+
+/** What the user needs at the stake: the verdict, the plan with its two tapes, and the way on. */
+export function StakeOutcome({ plan, stale, editing }: ResultViewProps & { plan: StakePlan }) {
+  const work = useStakeOut(plan, editing);
+  const { focus, done } = work;
+  const verdict = layoutVerdict(plan);
+  const check = plan.checks.find(({ stake }) => focus !== 'proofs' && stake === focus.stake);
+
+  const box = useRef<ViewHandle>(null);
+  const reveal = useReveal();
+  useEffect(
+    () => usePicked.subscribe(({ jumps }, before) => jumps !== before.jumps && reveal(box.current, 'top')),
+    [reveal],
+  );
+
+  return (
+    <View ref={box} collapsable={false} style={styles.stack}>
+      {verdict && (
+        <VerdictPanel
+          verdict={verdict.verdict}
+          title={verdict.title}
+          finding={verdict.detail}
+          instructions={check ? [moveWords(plan, check)] : []}
+          large={Boolean(check?.move)}
+          stale={stale}
+        />
+      )}
+      <PlanDrawing plan={plan} focus={focus} done={done} />
+      <StepCard plan={plan} work={work} stale={stale} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ stack: { gap: gap.md } });

@@ -1,0 +1,136 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Figures } from '@/components/calculator/Summary';
+import { useFormActions } from '@/components/form/form-context';
+import { AppText } from '@/components/ui/AppText';
+import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
+import { Callout, useAnnouncement } from '@/components/ui/Callout';
+import { ValueRow } from '@/components/ui/Card';
+import { colour, gap } from '@/constants/tokens';
+import { proofRows } from '@/lib/calculators/right-angle/outline/answer';
+import { withCheck } from '@/lib/calculators/right-angle/outline/checks';
+import type { Step } from '@/lib/calculators/right-angle/outline/order';
+import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { lineName } from '@/lib/calculators/right-angle/outline/stakes';
+import {
+  flawWords,
+  passedOverWords,
+  placeWords,
+  pullWords,
+  stakeTitle,
+} from '@/lib/calculators/right-angle/outline/wording';
+import { vibrate } from '@/stores/app/vibrate';
+
+import { useReadings } from '../use-readings';
+import type { StakeOut } from './use-stake-out';
+
+type Props = { plan: StakePlan; work: StakeOut; stale: boolean };
+
+function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
+  const { currentForm } = useFormActions();
+  const askFor = useReadings();
+  const { stake, pulls } = step;
+  const [passedOver, flaw] = [passedOverWords(plan, step), flawWords(step)];
+  const set = work.isSet(step);
+  const checked = plan.checks.some((check) => check.stake === stake);
+  useAnnouncement(stale ? null : `${stakeTitle(stake, plan)}: ${pullWords(plan, pulls)}`);
+
+  function setAndGoOn() {
+    vibrate('choice');
+    const { steps } = plan;
+    const at = steps.indexOf(step);
+    if (!set) work.toggle(step);
+    work.pick(
+      [...steps.slice(at + 1), ...(set ? [] : steps.slice(0, at))].find(
+        (other) => set || !work.isSet(other),
+      ) ?? 'proofs',
+    );
+  }
+
+  function check() {
+    work.pick(step);
+    askFor(
+      pulls.map(({ from }) => ({ label: `Tape from ${lineName(from, stake)}` })),
+      (readings) => withCheck(currentForm(), plan.checks, step, readings),
+    );
+  }
+
+  return (
+    <>
+      <Figures
+        figures={pulls.map(({ from, length }) => ({
+          label: `From ${from.name}`,
+          value: plan.ruler.read(length),
+        }))}
+      />
+      <ButtonRow>
+        <Button
+          testID="stake-set"
+          look="filled"
+          icon={set ? 'arrow-forward' : 'checkmark'}
+          label={set ? 'Next stake' : 'Set, go on'}
+          grow
+          disabled={stale}
+          onPress={setAndGoOn}
+        />
+        <Button
+          testID="stake-check"
+          icon="resize-outline"
+          label={checked ? 'Check again' : 'Check it'}
+          grow
+          disabled={stale}
+          onPress={check}
+        />
+      </ButtonRow>
+      <AppText testID="stake-place">{[placeWords(plan, step), passedOver].filter(Boolean).join(' ')}</AppText>
+      {flaw && <Callout tone="warning" message={flaw} />}
+    </>
+  );
+}
+
+export const Proofs = ({ plan }: Pick<Props, 'plan'>) =>
+  proofRows(plan).map((row) => <ValueRow key={row.label} {...row} />);
+
+/** The step in hand, large enough to read from the stake. */
+export function StepCard(props: Props) {
+  const { plan, work } = props;
+  const { order, focus, pick } = work;
+  const at = order.indexOf(focus);
+  const [before, after] = [order[at - 1], order[at + 1]];
+  const set = focus !== 'proofs' && work.isSet(focus);
+  return (
+    <View testID="stake-step" style={styles.card}>
+      <View style={styles.head}>
+        <IconButton
+          testID="step-back"
+          icon="chevron-back"
+          label="Previous step"
+          disabled={!before}
+          onPress={() => before && pick(before)}
+        />
+        <View role="status" style={styles.title}>
+          <AppText testID="stake-title" variant="title" centred>
+            {focus === 'proofs' ? 'Prove it square' : stakeTitle(focus.stake, plan)}
+          </AppText>
+          <AppText variant="small" tint={set ? colour.good : undefined} centred>
+            {`Step ${at + 1} of ${order.length}${set ? ', set' : ''}`}
+          </AppText>
+        </View>
+        <IconButton
+          testID="step-on"
+          icon="chevron-forward"
+          label="Next step"
+          disabled={!after}
+          onPress={() => after && pick(after)}
+        />
+      </View>
+      {focus === 'proofs' ? <Proofs plan={plan} /> : <Pulls {...props} step={focus} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: gap.sm },
+  head: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  title: { flex: 1 },
+});

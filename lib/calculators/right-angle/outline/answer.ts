@@ -1,0 +1,134 @@
+import type { Row, Section } from '@/lib/calculation/calculation';
+import type { Answer } from '@/lib/calculation/definition';
+import { formatCount } from '@/lib/measure/format';
+
+import { listed } from '../judging';
+import type { Step } from './order';
+import type { StakePlan } from './plan';
+import { diagonalsOf, sidesOf, type Line } from './proofs';
+import { lineName } from './stakes';
+import {
+  flawWarnings,
+  layoutVerdict,
+  moveWords,
+  passedOverWords,
+  placeWords,
+  pullWords,
+  readingWords,
+  rowTitle,
+  rowWords,
+  stakeTitle,
+} from './wording';
+
+// A string through two stakes, run out to this many times their distance, points only roughly.
+const FAR_PAST_BASELINE = 3;
+
+const lineRows = ({ ruler }: StakePlan, kind: string, lines: Line[]): Row[] =>
+  lines.map(({ from, to, length }) => ({
+    label: `${kind} ${lineName(from, to)}`,
+    value: ruler.read(length),
+  }));
+
+export const proofRows = (plan: StakePlan): Row[] => [
+  ...lineRows(plan, 'Diagonal', plan.proofs.diagonals),
+  ...lineRows(plan, 'Side', plan.proofs.sides),
+];
+
+export const pierSections = (plan: StakePlan): (Section & { words: string })[] =>
+  plan.rows.map((row) => ({
+    title: rowTitle(plan, row),
+    words: rowWords(plan, row),
+    rows: row.marks.map(({ stake, along }) => ({
+      label: stake.kind === 'corner' ? `On corner ${stake.name}` : stake.name,
+      value: plan.ruler.read(along),
+    })),
+  }));
+
+export function offsetSection(plan: StakePlan): Section | null {
+  const { offset, ruler, house } = plan;
+  return (
+    offset && {
+      title: `Offset lines, ${ruler.write(offset.by)} ${offset.way}side`,
+      rows: [
+        ...lineRows(plan, 'Line', sidesOf(offset.stakes).slice(house ? 1 : 0)),
+        ...lineRows(plan, 'Diagonal', diagonalsOf(offset.stakes).slice(0, 1)),
+      ],
+    }
+  );
+}
+
+/** Empty for a stake that is pulled from A and B toward the inside, as most are. */
+export function remarksOn(plan: StakePlan, step: Step): string {
+  const plain = !step.passedOver && step.stake.at.y * plan.inward > 1;
+  return plain ? '' : [placeWords(plan, step), passedOverWords(plan, step)].filter(Boolean).join(' ');
+}
+
+const stepRow = (plan: StakePlan, step: Step, at: number): Row => ({
+  label: `${at + 1}. ${stakeTitle(step.stake, plan)}`,
+  value: [pullWords(plan, step.pulls), remarksOn(plan, step)].filter(Boolean).join('. '),
+});
+
+function sectionsOf(plan: StakePlan): Section[] {
+  const { checks, steps, ruler, tolerance } = plan;
+  const verdict = layoutVerdict(plan);
+  const checkRows = verdict && [
+    { label: 'Verdict', value: verdict.title },
+    { label: 'Tolerance', value: ruler.write(tolerance) },
+    ...checks.map((check) => ({
+      label: check.stake.name,
+      value: `${readingWords(plan, check)} ${moveWords(plan, check)}`,
+    })),
+  ];
+  return [
+    { title: 'Stake-out', rows: steps.map((step, at) => stepRow(plan, step, at)) },
+    ...pierSections(plan).map(({ title, words, rows }) => ({
+      title,
+      rows: [{ label: 'Running marks', value: words }, ...rows],
+    })),
+    offsetSection(plan),
+    { title: 'Prove it square', rows: proofRows(plan) },
+    checkRows && { title: 'Check', rows: checkRows },
+  ].filter((section) => section !== null);
+}
+
+export function outlineAnswer(plan: StakePlan): Answer {
+  const { longest, ruler, corners, rows, offset, outdated, stakes, sides, inward } = plan;
+  const text = ruler.read(longest.length);
+  const verdict = layoutVerdict(plan);
+  const piers = new Set(rows.flatMap(({ marks }) => marks.map(({ stake }) => stake))).size;
+  const counts = [
+    formatCount(corners.length, 'corner'),
+    piers && formatCount(piers, 'pier'),
+    offset && 'offset lines',
+  ];
+  const baseline = sides[0]?.to.x ?? 0;
+  const runsFar = stakes.some(
+    ({ kind, at }) => kind === 'line' && Math.max(at.x, baseline - at.x) > FAR_PAST_BASELINE * baseline,
+  );
+  return {
+    gold: {
+      label: `Longest diagonal, ${lineName(longest.from, longest.to)}`,
+      text,
+      quantity: longest.length,
+    },
+    sentence: [
+      verdict && `${verdict.title}. ${verdict.detail}`,
+      `${listed(counts.filter((count) => typeof count === 'string'))}, on your ${inward > 0 ? 'left' : 'right'} facing from A to B.`,
+    ]
+      .filter(Boolean)
+      .join(' '),
+    verdict: verdict ? `${verdict.title}, ${verdict.count}` : undefined,
+    sections: sectionsOf(plan),
+    warnings: [
+      ...flawWarnings(plan),
+      ...(runsFar
+        ? [
+            'AB is short for this layout. It will come out square, but may sit turned on the lot. Start from a longer side if you can.',
+          ]
+        : []),
+    ],
+    notes: outdated
+      ? [`The plan has changed, so the old readings for ${formatCount(outdated, 'stake')} no longer count.`]
+      : [],
+  };
+}

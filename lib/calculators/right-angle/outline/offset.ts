@@ -1,0 +1,50 @@
+import type Fraction from 'fraction.js';
+
+import { refuse, type Refusal } from '@/lib/calculation/definition';
+import type { Point, Segment } from '@/lib/drawing/scene';
+
+import { between, distance, leftOf, offLine } from '../geometry';
+import type { Ruler } from '../ruler';
+import { aroundLoop, distanceToSide, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
+
+/** Lines parallel to the sides, and a stake where each two meet. At a house they end on the wall. */
+export type Offset = { by: Fraction; way: 'out' | 'in'; stakes: Stake[] };
+
+function meeting(before: Segment, after: Segment): Point {
+  const [start, end] = [before.from, before.to].map((point) => leftOf(after.from, after.to, point));
+  if (start === undefined || end === undefined || Math.abs(start - end) < SAME_SPOT) return after.from;
+  return between(before.from, before.to, start / (start - end));
+}
+
+export function layOutOffset(
+  { corners, sides, inward, house }: Footprint,
+  by: Fraction,
+  way: Offset['way'],
+  { write }: Ruler,
+): Offset | Refusal {
+  const widthAt = (side: number) => (house && side === 0 ? 0 : by.valueOf());
+  const lines = sides.map(({ from, to }, at) => {
+    const left = widthAt(at) * (way === 'in' ? inward : -inward);
+    return { from: offLine(from, to, 0, left), to: offLine(from, to, distance(from, to), left) };
+  });
+  const stakes = lines.map((line, at): Stake => ({
+    name: `${corners[at]?.name} ${way}`,
+    kind: 'offset',
+    at: meeting(lines.at(at - 1) ?? line, line),
+  }));
+
+  const runsBackward = aroundLoop(stakes).findIndex(([start, end], at) => {
+    const { from, to } = sides[at] ?? { from: start.at, to: end.at };
+    return (end.at.x - start.at.x) * (to.x - from.x) + (end.at.y - start.at.y) * (to.y - from.y) <= SAME_SPOT;
+  });
+  const crowded = sides.findIndex((side, at) =>
+    stakes.some((stake) => distanceToSide(side, stake.at) < widthAt(at) - SAME_SPOT),
+  );
+  const lost = runsBackward >= 0 ? runsBackward : crowded;
+  return lost < 0
+    ? { by, way, stakes }
+    : refuse(
+        'offset',
+        `At ${write(by)}, the offset lines run into each other by side ${sideName(lost, sides.length)}. Use a smaller offset`,
+      );
+}

@@ -1,0 +1,149 @@
+import type { Point } from '@/lib/drawing/scene';
+
+import { distance } from '../geometry';
+import { weighPair, type Anchor, type Flaw, type Pair, type Site } from './pairs';
+import type { Stake } from './stakes';
+
+export type Pull = { from: Stake; length: number };
+
+/** One stake to set. B and a line stake take one pull, along the string; every other stake takes two. */
+export type Step = {
+  stake: Stake;
+  pulls: Pull[];
+  /** What is still wrong with these pulls, when there are no better ones. */
+  flaw: Flaw | null;
+  /** The pulls from A and B, and why they gave way to better ones. */
+  passedOver: { pulls: Pull[]; flaw: Flaw } | null;
+};
+
+/** `weighed` counts the anchors whose pairs have all been tried. */
+type Waiting = { stake: Stake; fromBaseline: Pair; best: Pair; weighed: number };
+
+const pullsTo = ({ at }: Stake, from: Stake[]): Pull[] =>
+  from.map((stake) => ({ from: stake, length: distance(stake.at, at) }));
+
+// In marks of the tape. Past this, errors have built up over too many stakes, as they do from a short baseline.
+const MOST_DOUBT = 3;
+/** In inches. */
+const MOST_DRIFT = 1 / 4;
+
+/** Whole feet along the baseline from which a pull to this point is in reach, and well off square to it. */
+function lineSpots({ tape, baseline }: Site, { x, y }: Point): number[] {
+  const reach = Math.min(Math.abs(y), tape === null ? Infinity : Math.sqrt(Math.max(0, tape ** 2 - y ** 2)));
+  const outside = (spot: number) => Math.max(0, -spot, spot - baseline);
+  return [Math.ceil((x - reach) / 12) * 12, Math.floor((x + reach) / 12) * 12].sort(
+    (a, b) => outside(a) - outside(b),
+  );
+}
+
+/**
+ * Puts the stakes in an order in which each can be pulled from two that are already set.
+ * A stake is pulled from A and B wherever that will do. Of the other corners, the surest goes next,
+ * so that errors build up least. `later` stakes follow the corners, and keep their own order where they can.
+ */
+export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], later: Stake[]): Step[] {
+  const onString = (stake: Stake): Anchor => ({
+    stake,
+    doubt: stake === A ? 0 : site.step / 2,
+    lands: { x: Math.round(stake.at.x / site.step) * site.step, y: 0 },
+  });
+  const ends = [onString(A), onString(B)] as const;
+  const anchors: Anchor[] = [...ends];
+  const steps: Step[] = [{ stake: B, pulls: pullsTo(B, [A]), flaw: null, passedOver: null }];
+
+  const isSure = (pair: Pair | null) => pair?.flaw === null && pair.doubt <= MOST_DOUBT * site.step;
+
+  const waitingFor = (stakes: Stake[]): Waiting[] =>
+    stakes.flatMap((stake) => {
+      const fromBaseline = weighPair(site, stake.at, ...ends);
+      return fromBaseline ? { stake, fromBaseline, best: fromBaseline, weighed: 2 } : [];
+    });
+
+  function weighUpTo(one: Waiting, count: number): void {
+    if (!one.fromBaseline.flaw) return;
+    for (const latest of anchors.slice(one.weighed, count)) {
+      for (const earlier of anchors) {
+        if (earlier === latest) break;
+        one.best = weighPair(site, one.stake.at, earlier, latest, one.best.cost) ?? one.best;
+      }
+      one.weighed++;
+    }
+  }
+
+  function set({ stake, best, fromBaseline }: Waiting): void {
+    const passedOver =
+      best !== fromBaseline && fromBaseline.flaw
+        ? { pulls: pullsTo(stake, [A, B]), flaw: fromBaseline.flaw }
+        : null;
+    steps.push({
+      stake,
+      pulls: pullsTo(
+        stake,
+        best.from.map((anchor) => anchor.stake),
+      ),
+      flaw: best.flaw ?? (distance(best.lands, stake.at) > MOST_DRIFT ? 'drift' : null),
+      passedOver,
+    });
+    anchors.push({ stake, doubt: best.doubt, lands: best.lands });
+  }
+
+  /** Adds one or two stakes on the baseline's string, if that gives this stake a good pair. */
+  function addLineStakes({ stake }: Waiting): boolean {
+    const onLine = anchors.filter((anchor) => anchor.stake.kind === 'line').length;
+    const lineStake = (x: number, at: number) =>
+      onString({ name: `T${onLine + at + 1}`, kind: 'line', at: { x, y: 0 } });
+    const spots = lineSpots(site, stake.at).filter((x) =>
+      anchors.every((anchor) => distance(anchor.stake.at, { x, y: 0 }) >= 12),
+    );
+    const added = [...spots.map((x) => [x]), spots]
+      .map((xs) => xs.map(lineStake))
+      .find((extra) =>
+        extra.some((one) =>
+          [...anchors, ...extra].some((other) => isSure(weighPair(site, stake.at, other, one))),
+        ),
+      );
+    for (const anchor of added ?? []) {
+      const nearer = anchor.stake.at.x > site.baseline / 2 ? B : A;
+      steps.push({
+        stake: anchor.stake,
+        pulls: pullsTo(anchor.stake, [nearer]),
+        flaw: null,
+        passedOver: null,
+      });
+      anchors.push(anchor);
+    }
+    return added !== undefined;
+  }
+
+  function surest(waiting: Waiting[]): Waiting {
+    const cheapest = () => {
+      for (const one of waiting) weighUpTo(one, anchors.length);
+      return waiting.reduce((one, other) => (other.best.cost < one.best.cost ? other : one));
+    };
+    const next = cheapest();
+    if (isSure(next.best)) return next;
+    // Line stakes for the farthest corner make a baseline long enough for the rest too.
+    const farthestFirst = [...waiting].sort(
+      (one, other) => distance(other.stake.at, A.at) - distance(one.stake.at, A.at),
+    );
+    return farthestFirst.some(addLineStakes) ? cheapest() : next;
+  }
+
+  function setAll(stakes: Stake[], ready: (one: Waiting) => boolean): void {
+    const waiting = waitingFor(stakes);
+    while (waiting.length) {
+      const next = waiting.find(ready) ?? surest(waiting);
+      set(next);
+      waiting.splice(waiting.indexOf(next), 1);
+    }
+  }
+
+  setAll(corners, ({ fromBaseline }) => !fromBaseline.flaw);
+  const afterCorners = anchors.length;
+  setAll(later, (one) => {
+    weighUpTo(one, afterCorners);
+    if (one.best.flaw) weighUpTo(one, anchors.length);
+    return !one.best.flaw;
+  });
+  return steps;
+}

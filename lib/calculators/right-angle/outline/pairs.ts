@@ -1,0 +1,71 @@
+import type { Point } from '@/lib/drawing/scene';
+
+import { distance, leftOf, offLine, triangulate } from '../geometry';
+import type { Stake } from './stakes';
+
+/** What decides whether two pulls will do. Lengths are in inches. */
+export type Site = {
+  tape: number | null;
+  /** Pulls are rounded to this. */
+  step: number;
+  /** A house stands behind AB, where y has this sign. 0 when there is none. */
+  houseSide: number;
+  baseline: number;
+};
+
+/** A stake that is set. `doubt` is its likely error, and `lands` is where its rounded pulls put it. */
+export type Anchor = { stake: Stake; doubt: number; lands: Point };
+
+/** `drift`: small errors have added up over the stakes before this one. */
+export type Flaw = 'house' | 'angle' | 'tape' | 'drift';
+
+/** Two stakes to pull from. The lowest `cost` is the best, and any flaw outweighs any doubt. */
+export type Pair = Omit<Anchor, 'stake'> & { from: [Anchor, Anchor]; flaw: Flaw | null; cost: number };
+
+// Under 30° or over 150°, a misread moves the stake more than twice as far as it would at 90°.
+const GOOD_SINE = 0.5 - 1e-9;
+// Under about 10°, the tapes hardly fix it at all, which is worse than finding a longer tape.
+const USELESS_SINE = 0.17;
+const COST = { angle: 100, tape: 1e4, useless: 1e6, house: 1e8 };
+
+/** The house is taken to be as wide as its wall, and to run straight back from it. */
+function throughHouse({ houseSide, baseline }: Site, from: Point, to: Point): boolean {
+  const [fromDepth, toDepth] = [from.y * houseSide - 1, to.y * houseSide - 1];
+  if (fromDepth <= 0 && toDepth <= 0) return false;
+  const atWall = from.x + ((to.x - from.x) * fromDepth) / (fromDepth - toDepth);
+  const [one, other] = [fromDepth > 0 ? from.x : atWall, toDepth > 0 ? to.x : atWall];
+  return Math.max(one, other) > 0 && Math.min(one, other) < baseline;
+}
+
+/** Where two tapes meet, on the same side of their stakes as `near`. */
+export function crossing(one: Point, other: Point, lengths: [number, number], near: number): Point {
+  const { x, y } = triangulate(distance(one, other), ...lengths);
+  return offLine(one, other, x, near < 0 ? -y : y);
+}
+
+/** Null when it can't cost less than `toBeat`, which most pairs show before the costly part. */
+export function weighPair(
+  site: Site,
+  target: Point,
+  one: Anchor,
+  other: Anchor,
+  toBeat = Infinity,
+): Pair | null {
+  const [p, q] = [one.stake.at, other.stake.at];
+  const [first, second] = [distance(p, target), distance(q, target)];
+  const area = (p.x - target.x) * (q.y - target.y) - (p.y - target.y) * (q.x - target.x);
+  const sine = Math.max(1e-4, Math.abs(area) / (first * second) || 0);
+  const doubt = Math.sqrt(site.step ** 2 / 2 + one.doubt ** 2 + other.doubt ** 2) / sine;
+  const over = site.tape === null ? 0 : Math.max(first, second) - site.tape - site.step / 2;
+  let cost = Math.min(doubt, COST.angle / 2);
+  if (sine < GOOD_SINE) cost += sine < USELESS_SINE ? COST.useless - sine : COST.angle - sine;
+  if (over > 0) cost += COST.tape + over;
+  if (cost >= toBeat) return null;
+
+  const blocked = site.houseSide !== 0 && (throughHouse(site, p, target) || throughHouse(site, q, target));
+  const rounded = (length: number) => Math.round(length / site.step) * site.step;
+  const lands = crossing(one.lands, other.lands, [rounded(first), rounded(second)], leftOf(p, q, target));
+  cost += Math.min(distance(lands, target), COST.angle / 4) + (blocked ? COST.house : 0);
+  const flaw = blocked ? 'house' : over > 0 ? 'tape' : sine < GOOD_SINE ? 'angle' : null;
+  return cost < toBeat ? { from: [one, other], doubt, lands, flaw, cost } : null;
+}

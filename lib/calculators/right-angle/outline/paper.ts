@@ -1,0 +1,29 @@
+import type { Drawing } from '@/lib/drawing/scene';
+
+import { drawPlan } from './drawing';
+import type { StakePlan } from './plan';
+import { closeView, wholeView } from './view';
+
+const PAGE = { width: 620, height: 400, detail: { width: 300, height: 200 }, mostDetails: 6 };
+
+/** For paper: the whole plan, then a close-up of each place where the names did not fit. */
+export function planDrawings(plan: StakePlan): Drawing[] {
+  const whole = wholeView(plan, PAGE.width, PAGE.height);
+  const { scene, unnamed } = drawPlan(plan, whole, 'proofs');
+  const key = [
+    'To scale. The thin lines are the diagonals to check.',
+    plan.rows.length && 'Squares are piers.',
+    plan.offset && 'The dashed lines are the offset.',
+    plan.checks.some(({ verdict }) => verdict === 'out') && 'Arrows are not to scale.',
+  ];
+  const drawings = [{ title: 'Stake-out', scene, notes: [key.filter(Boolean).join(' ')] }];
+  let [next, ...rest] = unnamed;
+  while (next && drawings.length <= PAGE.mostDetails) {
+    const detail = drawPlan(plan, closeView(plan, { ...whole, ...PAGE.detail }, next), null).scene;
+    const title = `Close-up at ${next.name}`;
+    drawings.push({ title, scene: detail, notes: [title] });
+    const shown = new Set(detail.shapes.flatMap((shape) => (shape.kind === 'label' ? shape.text : [])));
+    [next, ...rest] = rest.filter(({ name }) => !shown.has(name));
+  }
+  return drawings;
+}

@@ -1,0 +1,35 @@
+import { distance } from '../geometry';
+import type { Step } from './order';
+import { aroundLoop, type Stake } from './stakes';
+
+export type Line = { from: Stake; to: Stake; length: number };
+
+/** What to tape once the corners are set. */
+export type Proofs = { diagonals: Line[]; sides: Line[] };
+
+const lineOf = (from: Stake, to: Stake): Line => ({ from, to, length: distance(from.at, to.at) });
+
+export const sidesOf = (loop: Stake[]): Line[] => aroundLoop(loop).map(([from, to]) => lineOf(from, to));
+
+/** Longest first. Of equal ones, the first in the alphabet. */
+export const diagonalsOf = (corners: Stake[]): Line[] =>
+  corners
+    .flatMap((from, at) => corners.slice(at + 2, at ? undefined : -1).map((to) => lineOf(from, to)))
+    .sort((one, other) => Math.round((other.length - one.length) * 1e3));
+
+/** A line that set a stake would read true whatever went wrong, so the proof lies in those that did not. */
+export function findProofs(corners: Stake[], diagonals: Line[], steps: Step[], tape: number | null): Proofs {
+  const pulledFrom = new Map(steps.map(({ stake, pulls }) => [stake, pulls.map(({ from }) => from)]));
+  const unused = ({ from, to }: Line) =>
+    !pulledFrom.get(from)?.includes(to) && !pulledFrom.get(to)?.includes(from);
+  const inReach = diagonals.filter(({ length }) => tape === null || length <= tape);
+  const [longest] = inReach;
+  const apart = (line: Line) =>
+    [line.from, line.to].every((end) => end !== longest?.from && end !== longest?.to);
+  const second = inReach.find(apart);
+  const fresh = inReach.find(unused);
+  return {
+    diagonals: [...new Set([longest, second, fresh])].filter((line) => line !== undefined),
+    sides: sidesOf(corners).filter(unused),
+  };
+}

@@ -1,0 +1,109 @@
+import fc from 'fast-check';
+
+// A job site in coordinates, which knows nothing of the app but its words.
+
+export const distance = (p, q) => Math.hypot(p.x - q.x, p.y - q.y);
+
+export function inchesIn(text) {
+  if (/^\d+\.\d+'$/.test(text)) return parseFloat(text) * 12;
+  const [, feet = 0, whole = 0, top = 0, bottom = 1] =
+    /^(?:(\d+)' ?)?(?:(\d+)(?: |"))?(?:(\d+)\/(\d+)")?$/.exec(text);
+  return feet * 12 + Number(whole) + top / bottom;
+}
+
+export const rowsOf = ({ results }, title) =>
+  results.sections.find((section) => section.title === title)?.rows ?? [];
+
+/** Link fields from a walk such as `48 left 30 left`. */
+export const outline = (walk, more = {}) => ({
+  mode: 'outline',
+  ...Object.fromEntries(
+    walk.split(' ').map((word, at) => [`sides.${at >> 1}.${at % 2 ? 'turn' : 'length'}`, word]),
+  ),
+  ...more,
+});
+
+export const letter = (at) => String.fromCharCode(65 + (at % 26)) + (at < 26 ? '' : '2');
+
+/** A polygon as link fields, and its corners as seen from its first side. */
+function walked(points) {
+  const way = (at) => {
+    const [from, to] = [points[at % points.length], points[(at + 1) % points.length]];
+    return { angle: Math.atan2(to.y - from.y, to.x - from.x), length: distance(from, to) };
+  };
+  const fields = { mode: 'outline' };
+  points.forEach((_, at) => {
+    const eighths = (Math.round(((way(at + 1).angle - way(at).angle) * 4) / Math.PI) + 8) % 8;
+    fields[`sides.${at}.length`] = `${way(at).length.toFixed(8)}"`;
+    fields[`sides.${at}.turn`] = { 1: 'left45', 2: 'left', 6: 'right', 7: 'right45' }[eighths];
+  });
+  const [cos, sin] = [Math.cos(way(0).angle), Math.sin(way(0).angle)];
+  const corners = points.map(({ x, y }) => {
+    const [dx, dy] = [x - points[0].x, y - points[0].y];
+    return { x: dx * cos + dy * sin, y: dy * cos - dx * sin };
+  });
+  return { fields, corners };
+}
+
+const share = fc.integer({ min: 0, max: 1000 }).map((at) => at / 1000);
+const quarters = (inches) => Math.round(inches * 4) / 4;
+
+/** Up to 100' each way, with 4 to 40 sides: bays of any width that jog in and out, walked from any corner, either way. */
+export const footprints = fc
+  .record({
+    bays: fc.array(fc.tuple(share, share, share), { minLength: 1, maxLength: 10, size: 'max' }),
+    width: fc.integer({ min: 20, max: 100 }),
+    depth: fc.integer({ min: 12, max: 100 }),
+    start: fc.nat(),
+    mirrored: fc.boolean(),
+    clipped: fc.boolean(),
+  })
+  .map(({ bays, width, depth, start, mirrored, clipped }) => {
+    const total = bays.reduce((sum, [wide]) => sum + 0.5 + wide, 0);
+    const [near, far] = [[], []];
+    let x = 0;
+    for (const [wide, front, back] of bays) {
+      const next = x + quarters((width * 12 * (0.5 + wide)) / total);
+      for (const [edge, y] of [
+        [near, Math.round(front * depth * 0.4) * 12],
+        [far, Math.round(depth * (1 - back * 0.4)) * 12],
+      ]) {
+        if (edge.at(-1)?.y === y) edge.pop();
+        else edge.push({ x, y });
+        edge.push({ x: next, y });
+      }
+      x = next;
+    }
+    const points = [...near, ...far.reverse()];
+    const [first] = points;
+    if (clipped && points.length < 40) points.splice(0, 1, { ...first, y: first.y + 6 }, { ...first, x: 6 });
+    const turned = [...points.slice(start % points.length), ...points.slice(0, start % points.length)];
+    return walked(turned.map((point) => ({ ...point, y: mirrored ? -point.y : point.y })));
+  });
+
+/** Sets every stake as the list says, each from the stakes as they were really set. */
+export function followList(calculation) {
+  const stakes = { A: { x: 0, y: 0 } };
+  const inside = /on your (left|right) facing from A to B/.exec(calculation.results.sentence)[1];
+  for (const { label, value } of rowsOf(calculation, 'Stake-out')) {
+    const name = /(\w+(?: out| in)?)$/.exec(label)[1];
+    const [[first, from], second] = value
+      .split(/\. /)[0]
+      .split(', ')
+      .map((pull) => pull.split(' from '));
+    const [p, one] = [stakes[from], inchesIn(first)];
+    if (!second) {
+      const towardB = !/toward A|away from B/.test(value);
+      stakes[name] = { x: p.x + (towardB ? one : -one), y: 0 };
+      continue;
+    }
+    const [q, other] = [stakes[second[1]], inchesIn(second[0])];
+    const side = (/On your (left|right)/.exec(value)?.[1] ?? inside) === 'left' ? 1 : -1;
+    const apart = distance(p, q);
+    const along = (apart ** 2 + one ** 2 - other ** 2) / (2 * apart);
+    const aside = side * Math.sqrt(Math.max(0, one ** 2 - along ** 2));
+    const [dx, dy] = [(q.x - p.x) / apart, (q.y - p.y) / apart];
+    stakes[name] = { x: p.x + along * dx - aside * dy, y: p.y + along * dy + aside * dx };
+  }
+  return stakes;
+}
