@@ -13,6 +13,7 @@ import { goTo } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
 
 import { CredentialsForm } from './CredentialsForm';
+import { UnclaimedWork } from './UnclaimedWork';
 
 const logOut = () =>
   account.logOut().catch((error: unknown) => notify({ tone: 'problem', message: explainFailure(error) }));
@@ -37,6 +38,7 @@ function SignedIn({ email }: { email: string }) {
         />
       </Card>
       <SyncStatus />
+      <UnclaimedWork email={email} />
       <ListRow
         icon="log-out-outline"
         title="Sign out"

@@ -1,5 +1,6 @@
 import { LoginRequest, RegisterRequest } from '@calc/contract';
-import { type ComponentProps, useRef } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ComponentProps, useCallback, useRef } from 'react';
 
 import type { TextInputHandle } from '@/components/ui/TextField';
 import { account } from '@/stores/account/account';
@@ -25,6 +26,9 @@ export function CredentialsForm({ isNew, onDone, ...card }: Props) {
       onDone?.();
     },
   );
+  // This form stays open under the others, where the address may have been typed or corrected.
+  const { fill } = form;
+  useFocusEffect(useCallback(() => fill((typed) => ({ ...typed, email: knownEmail() })), [fill]));
   return (
     <FormCard {...card} form={form}>
       <EmailField

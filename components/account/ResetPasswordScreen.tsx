@@ -2,6 +2,7 @@ import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, ResetConfirmRequest, ResetReques
 import { router } from 'expo-router';
 import { useState } from 'react';
 
+import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Frame } from '@/components/ui/Frame';
 import { TextField } from '@/components/ui/TextField';
@@ -48,7 +49,14 @@ function EnterCode({ onBack }: { onBack: () => void }) {
       hint={`If this address has an account, its code is on the way and works for ${RESET_CODE_MINUTES} minutes.`}
       action="Set the password"
       form={form}
-      alternatives={<Button look="plain" label="Send a new code" onPress={onBack} />}
+      alternatives={
+        <>
+          <AppText variant="small" centred>
+            No code? Check your spam folder and the spelling of the address, then send a new one. If none comes, back up your projects, create a new account and restore them there.
+          </AppText>
+          <Button look="plain" label="Send a new code" onPress={onBack} />
+        </>
+      }
     >
       <EmailField {...form.field('email')} />
       <TextField

@@ -32,7 +32,7 @@ export function useForm<Name extends string, Output>(
     onSubmitEditing: () => void submit(),
   });
 
-  return { field, submit, failure, busy };
+  return { field, fill: setTyped, submit, failure, busy };
 }
 
-export type AccountForm = Omit<ReturnType<typeof useForm>, 'field'>;
+export type AccountForm = Omit<ReturnType<typeof useForm>, 'field' | 'fill'>;

@@ -9,7 +9,7 @@ import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSubmit } from '@/components/ui/use-submit';
 import { gap } from '@/constants/tokens';
-import { FREE_USES, type PlanId } from '@/lib/billing/entitlement';
+import { FREE_USES, isUpgrade, type PlanId } from '@/lib/billing/entitlement';
 import type { Plan } from '@/lib/billing/service';
 import { formatDateOrTime } from '@/lib/dates';
 import { causeOf, ExplainedError } from '@/lib/failure';
@@ -19,7 +19,9 @@ import {
   entitlement,
   freeUsesLeft,
   isPro,
+  receiptIsAnothers,
   restorePurchase,
+  runningPlan,
   useBilling,
 } from '@/stores/account/billing';
 import { goBack, goTo } from '@/stores/app/navigation';
@@ -35,6 +37,7 @@ const BENEFITS = [
 ] as const;
 
 const NO_STORE = 'The store could not be reached. Try again.';
+const ANOTHERS = "This device's subscription belongs to another account.";
 const THANKS = 'Pro is on. Thank you.';
 
 function Standing() {
@@ -46,7 +49,16 @@ function Standing() {
     const uses = left
       ? `You have ${left} of ${FREE_USES} free calculations left.`
       : `You have used your ${FREE_USES} free calculations.`;
-    return `${expiresAt ? 'Your subscription has ended. Your projects can still be viewed and exported. ' : 'Saving to projects needs Pro. '}${uses} The fraction converter is always free.`;
+    return [
+      receiptIsAnothers(billing) && `${ANOTHERS} This one needs its own.`,
+      expiresAt && 'Your subscription has ended. Your projects can still be viewed and exported.',
+      // With none left it was most likely Calculate that led here.
+      !expiresAt && left > 0 && 'Projects and sync need Pro.',
+      uses,
+      'The fraction converter is always free.',
+    ]
+      .filter(Boolean)
+      .join(' ');
   });
   return <AppText>{standing}</AppText>;
 }
@@ -65,13 +77,17 @@ async function restore(): Promise<void> {
   if (found === 'ended')
     throw new ExplainedError('Your last subscription has ended, so there is nothing to restore.');
   if (found === 'none') throw new ExplainedError('No purchase was found to restore.');
-  notify({ message: THANKS });
+  if (found === 'anothers') throw new ExplainedError(ANOTHERS);
+  notify({ message: found === 'account' ? 'Pro is already on, through your account.' : THANKS });
 }
 
 export function PaywallScreen() {
   // Null when the store could not be asked for them.
   const [plans, setPlans] = useState<Plan[] | null>([]);
-  const [chosen, setChosen] = useState<PlanId>('monthly');
+  // Read once, so that a purchase doesn't change the button as the screen closes.
+  const [current] = useState(() => runningPlan());
+  const [chosen, setChosen] = useState<PlanId>(current ?? 'monthly');
+  const keeps = current !== null && !isUpgrade(current, chosen);
   const { submit, busy, failure } = useSubmit({ closes: true, explain: (cause) => causeOf(cause, NO_STORE) });
   useEffect(() => {
     billingService()
@@ -100,11 +116,11 @@ export function PaywallScreen() {
             testID="paywall-buy"
             look="filled"
             large
-            label="Subscribe"
-            caption={plan && `${plan.price} ${plan.period}`}
+            label={keeps ? 'Keep my plan' : current ? 'Switch to yearly' : 'Subscribe'}
+            caption={keeps ? 'Nothing to pay' : plan && `${plan.price} ${plan.period}`}
             disabled={!plan}
             busy={busy}
-            onPress={() => submit(() => purchase(chosen))}
+            onPress={() => submit(() => keeps || purchase(chosen))}
           />
         </>
       }
@@ -116,10 +132,18 @@ export function PaywallScreen() {
             key={offer.id}
             plan={offer}
             selected={offer.id === chosen}
+            current={offer.id === current}
             onPress={() => setChosen(offer.id)}
           />
         ))}
       </View>
+      {current && chosen !== current && (
+        <AppText>
+          {keeps
+            ? 'You can switch to monthly when your paid year ends.'
+            : 'The year starts when your paid month ends.'}
+        </AppText>
+      )}
       <Callout tone="note" message="Purchases in this version are a sandbox and charge nothing." />
       <Card>
         {BENEFITS.map((benefit) => (

@@ -9,10 +9,12 @@ import type { Plan } from '@/lib/billing/service';
 export function PlanCard({
   plan: { id, title, price, period },
   selected,
+  current,
   onPress,
 }: {
   plan: Plan;
   selected: boolean;
+  current: boolean;
   onPress: () => void;
 }) {
   return (
@@ -20,7 +22,7 @@ export function PlanCard({
       testID={`plan-${id}`}
       role="radio"
       aria-checked={selected}
-      label={`${title}, ${price} ${period}`}
+      label={`${title}, ${price} ${period}${current ? ', your plan' : ''}`}
       onPress={onPress}
       style={[styles.card, selected && styles.selected]}
     >
@@ -32,6 +34,11 @@ export function PlanCard({
       <View style={styles.words}>
         <AppText variant="title">{title}</AppText>
         <AppText variant="strong">{`${price} ${period}`}</AppText>
+        {current && (
+          <AppText variant="small" tint={colour.text} style={styles.mark}>
+            Your plan
+          </AppText>
+        )}
       </View>
     </Touch>
   );
@@ -49,6 +56,7 @@ const styles = StyleSheet.create({
     backgroundColor: colour.card,
   },
   selected: { borderColor: colour.accent, backgroundColor: tintedFill(colour.accent) },
+  mark: { width: '100%' },
   words: {
     flex: 1,
     flexDirection: 'row',

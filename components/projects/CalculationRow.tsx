@@ -17,6 +17,11 @@ import { showCalculationMenu } from '@/stores/projects/calculation-menu';
 
 const NOTE_SHOWN = 120;
 
+const LEFT_OUT_BY: Partial<Record<string, string>> = {
+  backup: 'Restored · Left out of the order',
+  sync: 'Back after a delete · Left out of the order',
+};
+
 function noteLine(note: string): string {
   const start = clip(note, NOTE_SHOWN);
   return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
@@ -37,7 +42,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
       .join(' · '),
     calculation && verdictOf(calculation),
     unsaved && 'Has unsaved changes',
-    excluded && 'Left out of the order',
+    excluded && (LEFT_OUT_BY[saved.leftOutBy ?? ''] ?? 'Left out of the order'),
     !canReopen(saved) && NEEDS_UPDATE,
     noteLine(note),
   ];

@@ -19,7 +19,7 @@ export function DetailsDialog() {
         phone: { ...textField(TEXT_RULES.phone, project.phone), inputMode: 'tel' },
         notes: textField(TEXT_RULES.notes, project.notes),
       }}
-      save={(details) => operations.editProject(id, details)}
+      save={(_, changed) => operations.editProject(id, changed)}
     />
   );
 }

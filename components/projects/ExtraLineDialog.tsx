@@ -65,7 +65,7 @@ export function ExtraLineDialog() {
           read: readPrice,
         },
       }}
-      save={(line) => operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line })}
+      save={(line, changed) => operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line }, changed)}
     >
       {extra && <DeleteLine projectId={project.id} extra={extra} />}
     </FormDialog>

@@ -21,7 +21,8 @@ export type FormField<Value> = Pick<
 type Props<Values> = {
   title: string;
   fields: { [Name in keyof Values]: FormField<Values[Name]> };
-  save: (values: Values) => Promise<unknown>;
+  /** `changed` has only the fields that the user changed, so that what has synced in meanwhile stays. */
+  save: (values: Values, changed: Partial<Values>) => Promise<unknown>;
   children?: ReactNode;
 };
 
@@ -32,14 +33,15 @@ export function FormDialog<Values>({ title, fields, save, children }: Props<Valu
   const { submit, busy, failure } = useSubmit({ closes: true });
   const rows = Object.entries<FormField<unknown>>(fields).map(([name, { initial, read, ...input }]) => {
     const text = typed[name] ?? initial;
-    return { name, text, input, ...read(text) };
+    return { name, text, input, changed: text !== initial, ...read(text) };
   });
 
   function confirm() {
     setTried(true);
     if (rows.some((row) => row.error) || !requirePro()) return;
     // Each value came from its own field's reader.
-    void submit(() => save(Object.fromEntries(rows.map(({ name, value }) => [name, value])) as Values));
+    const valuesOf = (some: typeof rows) => Object.fromEntries(some.map(({ name, value }) => [name, value])) as Values;
+    void submit(() => save(valuesOf(rows), valuesOf(rows.filter((row) => row.changed))));
   }
 
   const buttons = (

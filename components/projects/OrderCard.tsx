@@ -50,7 +50,7 @@ function Lines({ project, order }: { project: Project; order: Order }) {
 
   return (
     <>
-      {unreadable > 0 && <Callout tone="warning" message={missingFromOrder(order)} />}
+      {unreadable > 0 && <Callout tone="warning" message={missingFromOrder({ unreadable, incomplete: false })} />}
       {lines.length ? (
         <View>
           {lines.map((line) => (

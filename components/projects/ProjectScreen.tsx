@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { columnStyle, Scroller } from '@/components/ui/Scroller';
 import { gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
+import { INCOMPLETE } from '@/lib/projects/order-export';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { attempt } from '@/stores/app/failures';
@@ -60,6 +61,7 @@ function Contents({ project }: { project: Project }) {
   const overview = (
     <>
       {standing !== 'ordinary' && <Callout tone="warning" message={STANDING[standing]} />}
+      {project.incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
       <Client project={project} />
       {(sideBySide || calculations.length + extras.length > 0) && <OrderCard project={project} />}
     </>

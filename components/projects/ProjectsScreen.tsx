@@ -11,35 +11,37 @@ import { SearchField } from '@/components/ui/TextField';
 import { gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { searchProjects, SORT_NAMES, SORTS, sortProjects, type Found } from '@/lib/projects/search';
+import { showMenu } from '@/stores/app/menu';
 import { pick } from '@/stores/app/prompts';
 import { backUpEverything, restoreFromFile } from '@/stores/projects/backup';
 import { useProjectList, useProjects } from '@/stores/projects/library';
 import { createProject } from '@/stores/projects/project-menu';
+import { recentlyDeletedItem } from '@/stores/projects/recently-deleted';
 
 import { CardList, FIRST_CARDS } from './CardList';
 import { ProjectRow } from './ProjectRow';
 import { RecordsGate } from './RecordsGate';
 
-async function showBackupMenu() {
-  const chosen = await pick({
-    title: 'Backup',
-    options: [
-      {
-        value: 'backup',
-        label: 'Back up everything',
-        detail: 'Projects, settings and branding, in one file',
-        icon: 'download-outline',
-      },
-      {
-        value: 'restore',
-        label: 'Restore from a file',
-        detail: 'Adds what is missing, and overwrites nothing',
-        icon: 'folder-open-outline',
-      },
-    ],
-  });
-  if (chosen) await (chosen === 'backup' ? backUpEverything() : restoreFromFile());
-}
+const showBackupMenu = () =>
+  showMenu('Backup', [
+    {
+      value: 'backup',
+      label: 'Back up everything',
+      detail: 'Projects, settings and branding, in one file',
+      icon: 'download-outline',
+      free: true,
+      run: backUpEverything,
+    },
+    {
+      value: 'restore',
+      label: 'Restore from a file',
+      detail: 'Shows what differs, and takes what you tick',
+      icon: 'folder-open-outline',
+      free: true,
+      run: restoreFromFile,
+    },
+    recentlyDeletedItem(),
+  ]);
 
 async function chooseSort() {
   const options = SORT_NAMES.map((value) => ({ value, label: SORTS[value] }));

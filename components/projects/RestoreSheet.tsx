@@ -1,44 +1,62 @@
 import { Redirect } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Heading, ValueRow } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSubmit } from '@/components/ui/use-submit';
 import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import type { Backup } from '@/lib/projects/backup-file';
-import { planRestore, planSettings, type RestorePlan } from '@/lib/projects/restore';
+import type { orderChanges } from '@/lib/projects/order-changes';
+import { defaultTicks, planRestore, planSettings } from '@/lib/projects/restore';
 import { goBack } from '@/stores/app/navigation';
 import { useSettings } from '@/stores/app/settings';
-import { restore, useRestoring } from '@/stores/projects/backup';
+import { orderChangesOf, restore, useRestoring } from '@/stores/projects/backup';
 import { records } from '@/stores/projects/records';
+
+import { RestoreDifferences } from './RestoreDifferences';
 
 const PROJECTS_LISTED = 20;
 
-const gainText = ({ isNew, added, copies }: RestorePlan['projects'][number]): string =>
-  [
-    isNew && 'New project',
-    added && `adds ${formatCount(added, 'calculation')}`,
-    copies && `${formatCount(copies, 'copy', 'copies')} of what has changed`,
-  ]
-    .filter(Boolean)
-    .join(', ')
-    .replace(/^adds/, 'Adds');
+/** What the ticks would do to the orders on this device, before and after. */
+function OrderChanges({ changed }: { changed: ReturnType<typeof orderChanges> }) {
+  return changed.map(({ id, name, changes }) => (
+    <View key={id} testID="restore-order">
+      <Heading>{`Order for ${name}`}</Heading>
+      {changes.map((line, index) => (
+        <ValueRow key={index} label={line.name} value={`${line.before} → ${line.after}`} />
+      ))}
+    </View>
+  ));
+}
 
 function Preview({ backup }: { backup: Backup }) {
   const { submit, busy, failure } = useSubmit({ closes: true });
-  const [{ projects, identical, branding, records: added }] = useState(() =>
-    planRestore(backup, records.get),
-  );
+  const [plan] = useState(() => planRestore(backup, records.get));
   const [settings] = useState(() => planSettings(backup, useSettings.getState()).outcome);
-  const changes = added.length > 0 || settings === 'restored';
+  const [ticked, setTicked] = useState(() => defaultTicks(plan));
+  const [listed, setListed] = useState(PROJECTS_LISTED);
+  const changed = useMemo(() => orderChangesOf(plan, ticked), [plan, ticked]);
+  const tick = (keys: string[], on: boolean) =>
+    setTicked((before) => {
+      const next = new Set(before);
+      for (const key of keys) next[on ? 'add' : 'delete'](key);
+      return next;
+    });
+
+  const { identical, branding } = plan;
+  // Those with choices to make come first.
+  const projects = [...plan.projects].sort((a, b) => Number(a.isNew) - Number(b.isNew));
+  const hasChoices = projects.some(({ differences }) => differences.length > 0);
+  const adds = plan.records.length > 0 || settings === 'restored';
+  const changes = adds || hasChoices;
   const notes = [
     identical && `${formatCount(identical, 'item')} already here will be skipped.`,
-    projects.some(({ copies }) => copies) &&
-      'A changed calculation comes in as a copy marked “(restored)”. Beside its original, it is left out of the order.',
     (settings === 'kept' || branding === 'kept') &&
       'The settings and branding that you have set on this device are kept.',
   ].filter((note) => typeof note === 'string');
@@ -52,8 +70,10 @@ function Preview({ backup }: { backup: Backup }) {
           look="filled"
           large
           label="Restore"
+          caption={hasChoices ? (changed.length ? `Changes ${formatCount(changed.length, 'order')}` : 'No order changes') : undefined}
+          disabled={!adds && !ticked.size}
           busy={busy}
-          onPress={() => submit(() => restore(backup))}
+          onPress={() => submit(() => restore(backup, ticked))}
         />
       ) : (
         <Button large label="Close" onPress={goBack} />
@@ -63,7 +83,7 @@ function Preview({ backup }: { backup: Backup }) {
   return (
     <BottomSheet title="Restore a backup" footer={footer} testID="restore-preview">
       <AppText>
-        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? 'Nothing on this device will be overwritten.' : 'It has nothing to add to this device.'}`}
+        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? hasChoices ? 'What you leave unticked stays as it is.' : 'Nothing on this device will be overwritten.' : 'It has nothing to add to this device.'}`}
       </AppText>
       {backup.damaged > 0 && (
         <Callout
@@ -71,18 +91,13 @@ function Preview({ backup }: { backup: Backup }) {
           message={`${formatCount(backup.damaged, 'damaged item')} in the file can't be restored.`}
         />
       )}
-      {projects.slice(0, PROJECTS_LISTED).map((project) => (
-        <ListRow
-          key={project.id}
-          inset
-          icon="folder-outline"
-          title={project.name}
-          detail={gainText(project)}
-        />
+      {projects.slice(0, listed).map((project) => (
+        <RestoreDifferences key={project.id} project={project} ticked={ticked} onTick={tick} />
       ))}
-      {projects.length > PROJECTS_LISTED && (
-        <AppText variant="strong">{`And ${formatCount(projects.length - PROJECTS_LISTED, 'more project')}`}</AppText>
+      {projects.length > listed && (
+        <Button label={`Show more projects (${projects.length - listed})`} onPress={() => setListed(listed + PROJECTS_LISTED)} />
       )}
+      <OrderChanges changed={changed} />
       {settings === 'restored' && (
         <ListRow
           inset

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { AccountEntitlement } from './entitlement';
+import { Identifier } from './values';
 
 export const SHORTEST_PASSWORD = 8;
 export const RESET_CODE_DIGITS = 8;
@@ -61,3 +62,8 @@ export const SignedIn = v.object({
   entitlement: AccountEntitlement,
 });
 export type SignedIn = v.InferOutput<typeof SignedIn>;
+
+export const DeletedAccountsRequest = v.object({
+  uids: v.pipe(v.array(Identifier), v.minLength(1), v.maxLength(100)),
+});
+export const DeletedAccountsReply = v.object({ deleted: v.array(v.string()) });

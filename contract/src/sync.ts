@@ -22,9 +22,16 @@ export const WireRecord = v.pipe(
 );
 export type WireRecord = v.InferOutput<typeof WireRecord>;
 
+/**
+ * `base` is the edit that the sender last had from the server, or null for none. If the server holds another,
+ * it writes nothing and answers with that. Without `base`, the newer record wins whole.
+ */
+export const PushedRecord = v.intersect([WireRecord, v.object({ base: v.nullish(Identifier) })]);
+export type PushedRecord = v.InferOutput<typeof PushedRecord>;
+
 type Stamp = { updatedAt: number; editId: string };
 
-/** The one conflict rule, for the server and every device. */
+/** Which of two whole records is the later, for the server and every device. */
 export const isNewer = (a: Stamp, b: Stamp): boolean =>
   a.updatedAt === b.updatedAt ? a.editId > b.editId : a.updatedAt > b.updatedAt;
 

@@ -1,6 +1,8 @@
 import type { AccountEntitlement, Credentials, SignedIn } from '@calc/contract';
 import * as v from 'valibot';
 
+import type { Unclaimed } from '@/lib/records/ownership';
+import { ACCOUNT_KEY } from '@/lib/records/profiles';
 import { parseJson } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import type { KeyValue } from '@/lib/storage/key-value';
@@ -9,11 +11,13 @@ import { createQueue } from '@/lib/storage/queue';
 import type { Backend } from './backend';
 import { hasStatus } from './server-error';
 
-const ACCOUNT_KEY = 'account';
-
 /** The token is kept with its uid, so that it can never be paired with another account's records. */
 const Session = v.object({ uid: v.string(), token: v.string() });
 export type Session = v.InferOutput<typeof Session>;
+
+/** Tokens that were signed out here, and that the server has not heard of yet. They share the session's entry. */
+const Ended = v.object({ ended: v.array(v.string()) });
+const ENDED_KEPT = 10;
 
 const LastAccount = v.object({
   uid: v.string(),
@@ -57,6 +61,10 @@ function readStored<Schema extends v.GenericSchema>(schema: Schema, text: string
 export function createAccount({ backend, records, storage, vault, onChange, onEntitlement }: AccountOptions) {
   const inTurn = createQueue();
   let state: AccountState | null = null;
+  let ended: string[] = [];
+
+  const keepSecrets = (session: Session | null) =>
+    session || ended.length ? vault.write(JSON.stringify({ v: 1, ...session, ended })) : vault.clear();
 
   function change(next: AccountState): AccountState {
     state = next;
@@ -66,10 +74,12 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
 
   async function readState(): Promise<AccountState> {
     const last = readStored(LastAccount, await storage.getItem(ACCOUNT_KEY));
-    const kept = last && readStored(Session, await vault.read());
+    const secrets = last && (await vault.read());
+    const kept = readStored(Session, secrets);
+    ended = readStored(Ended, secrets)?.ended ?? [];
     // The iOS keychain outlives the app, so a token counts only beside the account that it was for.
     const session = kept && kept.uid === last?.uid ? kept : null;
-    if (session) await records.join(session.uid);
+    if (session) await records.join(session.uid, last?.email);
     else if (last) onEntitlement(null);
     return change({ session, last, expired: false });
   }
@@ -82,18 +92,17 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
   const begin = ({ uid, email, token, entitlement }: SignedIn) =>
     loaded(async (current) => {
       if (current.session) await end(current);
-      // The same address under a new uid: the old account was deleted elsewhere, which frees its records.
-      if (current.last?.email === email && current.last.uid !== uid) await records.leave(current.last.uid);
-      await records.join(uid);
+      await records.join(uid, email);
       const last = { uid, email, downloadOwed: true };
       await remember(last);
-      await vault.write(JSON.stringify({ v: 1, uid, token }));
+      await keepSecrets({ uid, token });
       onEntitlement(entitlement);
       change({ session: { uid, token }, last, expired: false });
     });
 
-  async function end({ last }: AccountState, expired = false): Promise<void> {
-    await vault.clear();
+  async function end({ session, last }: AccountState, expired = false): Promise<void> {
+    if (session && last && !expired) ended = [...ended, session.token].slice(-ENDED_KEPT);
+    await keepSecrets(null);
     onEntitlement(null);
     change({ session: null, last, expired });
   }
@@ -103,6 +112,21 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     loaded(async (current) => (current.session?.token === token ? job(current) : undefined));
 
   const expire = (session: Session) => during(session, (current) => end(current, true));
+
+  /** Tells the server of sign-outs. Never rejects: what fails is tried again with the next sync. */
+  async function finishSignOuts(): Promise<void> {
+    try {
+      for (const token of ended) {
+        await backend.logOut({ token }).catch((error: unknown) => {
+          if (!hasStatus(error, 401)) throw error;
+        });
+        await loaded(({ session }) => {
+          ended = ended.filter((other) => other !== token);
+          return keepSecrets(session);
+        });
+      }
+    } catch {}
+  }
 
   return {
     /** Safe to call again: it reads only until it has once succeeded. */
@@ -114,10 +138,20 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     logOut: (): Promise<void> =>
       loaded(async (current) => {
         await end(current);
-        if (current.session) backend.logOut(current.session).catch(() => undefined);
+        void finishSignOuts();
       }),
+    finishSignOuts,
 
-    /** Deletes the account and its copies on the server. The records stay, free to join another. */
+    /** Work on this device whose account no longer exists. Out of the server's reach, it gives what is already known. */
+    async findUnclaimed(): Promise<Unclaimed[]> {
+      const { session } = await loaded(async (current) => current);
+      const uids = records.otherOwners();
+      const reply = session && uids.length > 0 && (await backend.deletedAccounts(session, uids).catch(() => null));
+      for (const uid of reply ? reply.deleted : []) await records.leave(uid);
+      return records.unclaimed();
+    },
+
+    /** Deletes the account and its copies on the server. The records stay, and another account can claim them. */
     async erase(session: Session, password: string): Promise<void> {
       await backend.deleteAccount(session, password).catch(async (error: unknown) => {
         if (hasStatus(error, 401)) await expire(session);

@@ -1,15 +1,16 @@
 import {
   type Credentials,
+  DeletedAccountsReply,
   type Diagnostic,
   EntitlementReply,
   LogoReply,
   Problem,
   PullReply,
+  type PushedRecord,
   PushReply,
   type Receipt,
   type ResetConfirmRequest,
   SignedIn,
-  type WireRecord,
 } from '@calc/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
@@ -70,10 +71,12 @@ export function createBackend(address: () => string, { brief, transfer } = TIMEO
       call(NoContent, { method: 'POST', url: '/auth/reset/confirm', data }),
     deleteAccount: (caller: Caller, password: string) =>
       call(NoContent, { ...caller, method: 'DELETE', url: '/account', data: { password } }),
+    deletedAccounts: (caller: Caller, uids: string[]) =>
+      call(DeletedAccountsReply, { ...caller, method: 'POST', url: '/accounts/deleted', data: { uids } }),
 
     sendReceipt: (caller: Caller, receipt: Receipt | null) =>
       call(EntitlementReply, { ...caller, method: 'PUT', url: '/entitlement', data: { receipt } }),
-    push: (caller: Caller, records: WireRecord[]) =>
+    push: (caller: Caller, records: PushedRecord[]) =>
       call(PushReply, { ...caller, method: 'POST', url: '/sync/push', data: { records }, timeout: transfer }),
     pull: (caller: Caller, since: string) =>
       call(PullReply, { ...caller, url: '/sync/pull', params: { since }, timeout: transfer }),

@@ -38,3 +38,6 @@ export const laterOf = (one: Entitlement, other: Entitlement): Entitlement =>
   ((one.expiresAt ?? 0) - (other.expiresAt ?? 0) || one.lastCheckedAt - other.lastCheckedAt) >= 0
     ? one
     : other;
+
+/** While a plan runs, only a longer one can be bought. */
+export const isUpgrade = (from: PlanId, to: PlanId): boolean => from === 'monthly' && to === 'yearly';

@@ -12,7 +12,7 @@ function peek({ body }: StoredRecord, field: string): string {
   return (read.success && read.output[field]) || '';
 }
 
-function savedFrom(stored: StoredRecord): SavedCalculation {
+export function savedFrom(stored: StoredRecord): SavedCalculation {
   const { id, updatedAt, syncState } = stored;
   const data = dataOf('calculation', stored) ?? {
     projectId: peek(stored, 'projectId'),
@@ -25,7 +25,7 @@ function savedFrom(stored: StoredRecord): SavedCalculation {
   return { ...data, id, updatedAt, syncState };
 }
 
-function projectFrom(stored: StoredRecord | null, members: Iterable<SavedCalculation>): Project {
+export function projectFrom(stored: StoredRecord | null, members: Iterable<SavedCalculation>, incomplete = false): Project {
   const calculations = [...members].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
   const parts = stored ? [stored, ...calculations] : calculations;
   const states = new Set(parts.map((part) => part.syncState));
@@ -37,7 +37,8 @@ function projectFrom(stored: StoredRecord | null, members: Iterable<SavedCalcula
     standing: data ? 'ordinary' : stored ? 'newer' : 'recovered',
     calculations,
     editedAt: parts.reduce((latest, part) => Math.max(latest, part.updatedAt), 0),
-    syncState: states.has('error') ? 'error' : states.has('pending') ? 'pending' : 'synced',
+    syncState: states.has('error') ? 'error' : states.has('pending') || incomplete ? 'pending' : 'synced',
+    incomplete,
   };
 }
 
@@ -82,16 +83,16 @@ export function createLibrary(records: RecordStore) {
   records.subscribe(({ cause, ids }) => {
     listed = null;
     built.delete(RECOVERED_ID);
-    if (cause === 'load') indexed = false;
+    if (cause === 'load' || cause === 'switch') indexed = false;
     else if (indexed) ids.forEach(index);
   });
 
   function build(id: string): Project | null {
     const head = heads.get(id);
-    if (head) return projectFrom(head, members.get(id)?.values() ?? []);
+    if (head) return projectFrom(head, members.get(id)?.values() ?? [], records.incomplete().has(id));
     if (id !== RECOVERED_ID) return null;
     const strays = [...members].flatMap(([owner, own]) => (heads.has(owner) ? [] : [...own.values()]));
-    return strays.length ? projectFrom(null, strays) : null;
+    return strays.length ? projectFrom(null, strays, records.incomplete().size > 0) : null;
   }
 
   function project(id: string): Project | null {

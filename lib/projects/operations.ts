@@ -75,8 +75,12 @@ export function createOperations(records: RecordStore, library: Library, { now, 
   const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
     records.edit((batch) => batch.put('project', id, changes(projectAt(id))));
 
-  const removeAll = (batch: WriteBatch, ids: readonly string[]) =>
-    ids.flatMap((id) => batch.remove(id) ?? []);
+  /** Later than every price typed so far, whatever the clock said then. */
+  const nextPriceTime = () =>
+    library
+      .projects()
+      .flatMap(({ prices, taxedAt }) => [taxedAt, ...prices.map(({ at }) => at)])
+      .reduce((latest, at) => Math.max(latest, at + 1), now());
 
   return {
     createProject: (details: Details & { name: string }) => records.edit((batch) => create(batch, details)),
@@ -98,13 +102,12 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         return projectId;
       }),
 
-    /** The project goes last, so that a delete cut short leaves a project that can be deleted again. */
     deleteProject: (id: string) =>
       records.edit((batch) =>
-        removeAll(batch, [...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id]),
+        batch.removeProject(id, library.project(id)?.calculations.map((saved) => saved.id) ?? []),
       ),
 
-    deleteCalculation: (id: string) => records.edit((batch) => removeAll(batch, [id])),
+    deleteCalculation: (id: string) => records.edit((batch) => [batch.remove(id) ?? []].flat()),
 
     undo: (removed: readonly Removed[]) =>
       records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
@@ -126,7 +129,8 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       }: Partial<Pick<Body<'calculation'>, 'label' | 'note' | 'excluded' | 'calculation'>>,
     ) =>
       records.edit((batch) =>
-        batch.put('calculation', savedAt(id).id, { ...cleaned({ label, note }), ...rest }),
+        batch.put('calculation', savedAt(id).id, {
+...cleaned({ label, note }), ...rest, ...('excluded' in rest && { leftOutBy: undefined }) }),
       ),
 
     /** Resolves to the project that it went to, as does a copy. */
@@ -154,18 +158,18 @@ export function createOperations(records: RecordStore, library: Library, { now, 
           : {
               prices: [
                 ...prices.filter(({ material }) => material !== line),
-                { material: line, cents, at: now() },
+                { material: line, cents, at: nextPriceTime() },
               ],
             },
       ),
 
-    setTaxRate: (id: string, taxRate: number) => changeProject(id, () => ({ taxRate, taxedAt: now() })),
+    setTaxRate: (id: string, taxRate: number) => changeProject(id, () => ({ taxRate, taxedAt: nextPriceTime() })),
 
-    /** Changes the line with the same id, or else adds it. */
-    putExtra: (id: string, extra: Extra) =>
+    /** Adds the line, or makes `changes` to the one with the same id. */
+    putExtra: (id: string, extra: Extra, changes: Partial<Extra> = extra) =>
       changeProject(id, ({ extras }) => ({
         extras: extras.some((other) => other.id === extra.id)
-          ? extras.map((other) => (other.id === extra.id ? { ...other, ...extra } : other))
+          ? extras.map((other) => (other.id === extra.id ? { ...other, ...changes } : other))
           : [...extras, extra],
       })),
 

@@ -6,11 +6,17 @@ import { formatTaxRate, plainDollars } from './money';
 import { quantityText, type Order } from './order';
 import type { Project } from './project';
 
+export const INCOMPLETE = 'Incomplete: this job has not finished downloading. Sync before ordering.';
+
 /** Empty when the order is whole. */
-export const missingFromOrder = ({ unreadable }: Order): string =>
-  unreadable
-    ? `Not counted: ${formatCount(unreadable, 'calculation')} saved by a newer version. Update the app before ordering.`
-    : '';
+export const missingFromOrder = ({ unreadable, incomplete }: Pick<Order, 'unreadable' | 'incomplete'>): string =>
+  [
+    incomplete && INCOMPLETE,
+    unreadable &&
+      `Not counted: ${formatCount(unreadable, 'calculation')} saved by a newer version. Update the app before ordering.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 
 /** For a message to a supplier: no prices, and none of the client's details but where to deliver. */
 export function supplierText(project: Project, order: Order, from: readonly string[] = []): string {
@@ -56,7 +62,7 @@ export function orderCsv(project: Project, order: Order): string {
           footer(cost.unpriced ? 'Total of the priced lines' : 'Total', cost.total),
         ]
       : []),
-    ...(order.unreadable ? [footer(missingFromOrder(order), null)] : []),
+    ...(missingFromOrder(order) ? [footer(missingFromOrder(order), null)] : []),
   ];
   // Without the byte-order mark, Excel reads 4×8 and accented names as Windows-1252.
   return `\uFEFF${Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@]/ })}\r\n`;

@@ -38,6 +38,8 @@ export type Order = {
   leftOut: number;
   /** Calculations from a newer release, whose materials are missing from the list. */
   unreadable: number;
+  /** Part of the project may not have been downloaded yet. */
+  incomplete: boolean;
 };
 
 function roundToStep(amount: Fraction, { step }: MaterialLine): Fraction {
@@ -84,7 +86,7 @@ function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
   return [...pools.values()].sort((a, b) => rank(a) - rank(b) || place(a) - place(b));
 }
 
-export function orderFor({ calculations, prices, taxRate, extras }: Project): Order {
+export function orderFor({ calculations, prices, taxRate, extras, incomplete = false }: Project): Order {
   const centsOf = new Map(prices.map(({ material, cents }) => [material, cents]));
 
   const lines = poolMaterials(calculations).map(({ material, sources, amounts }): OrderLine => {
@@ -131,6 +133,7 @@ export function orderFor({ calculations, prices, taxRate, extras }: Project): Or
     cost: totals.length ? { subtotal, taxRate, tax, total: subtotal + tax, unpriced } : null,
     leftOut: calculations.filter((saved) => saved.excluded).length,
     unreadable: calculations.filter((saved) => !saved.calculation).length,
+    incomplete,
   };
 }
 

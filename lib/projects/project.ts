@@ -21,6 +21,8 @@ export type Project = Body<'project'> & {
   editedAt: number;
   /** The worst of the project's and its calculations'. */
   syncState: SyncState;
+  /** A download that touched it has not reached its end. */
+  incomplete?: boolean;
 };
 
 export const RECOVERED_ID = 'recovered';

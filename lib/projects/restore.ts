@@ -1,78 +1,160 @@
-import { dataOf, portable, type StoredRecord, type Portable } from '@/lib/records/record';
+import { isKind } from '@/lib/records/bodies';
+import { projectIdOf } from '@/lib/records/deleted';
+import { stampOf, withStamps } from '@/lib/records/field-stamps';
+import { asPlain } from '@/lib/records/fields';
+import { dataOf, portable, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
+import type { WriteBatch } from '@/lib/records/write-batch';
 import { sameData } from '@/lib/same-data';
 import { INSTALLED_SETTINGS, type Settings } from '@/lib/settings';
 
 import type { Backup } from './backup-file';
-import { withSuffix } from './text';
+import { fieldDifferences, takingField, type FieldDifference } from './differences';
+import { savedFrom } from './library';
+import { titleOf } from './project';
 
 /** `kept` is for what there can be only one of: the device's own differs from the backup's, and stays. */
 type Single = 'none' | 'restored' | 'kept';
 
+/** Something that the user can tick. `record` is the backup's. */
+export type Difference = { key: string; title: string; record: StoredRecord } & (
+  | { type: 'missing' }
+  /** Counts a missing calculation in the order, once `needs` is ticked too. */
+  | { type: 'order'; needs: string }
+  | ({ type: 'field' } & FieldDifference)
+);
+
+export type ProjectPlan = {
+  id: string;
+  name: string;
+  isNew: boolean;
+  /** The calculations that come back with a new project. */
+  added: number;
+  differences: Difference[];
+};
+
 export type RestorePlan = {
-  /** Projects first, so that a restore cut short strands no calculation. */
-  records: Portable[];
-  /** What each project gains, for the preview. */
-  projects: { id: string; name: string; isNew: boolean; added: number; copies: number }[];
+  /** What is added with no choice to make: projects that are not here, whole, and branding. */
+  records: StoredRecord[];
+  projects: ProjectPlan[];
   identical: number;
   branding: Single;
 };
 
-/** The copy's id is the edit that it copies, so restoring the same file again finds it and adds no other. */
-function copyOf(stored: StoredRecord, own: StoredRecord): Portable {
-  const project = dataOf('project', stored);
-  const saved = dataOf('calculation', stored);
-  const body = Object.assign(
-    {},
-    stored.body,
-    project && { name: withSuffix(project.name, '(restored)') },
-    saved && {
-      label: withSuffix(saved.label, '(restored)'),
-      // Two versions of one room must not both be ordered.
-      excluded: saved.excluded || saved.projectId === dataOf('calculation', own)?.projectId,
-    },
-  );
-  return { ...portable(stored), id: stored.editId, editId: `${stored.editId.slice(0, 90)}.copy`, body };
-}
+type Find = (id: string) => StoredRecord | undefined;
 
-export function planRestore(backup: Backup, find: (id: string) => StoredRecord | undefined): RestorePlan {
-  const live = (id: string) => (find(id)?.deleted ? undefined : find(id));
-  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none' };
-  const gains = new Map<string, RestorePlan['projects'][number]>();
-
-  function gainOf(id: string, newName?: string) {
-    const name = newName ?? dataOf('project', live(id))?.name ?? 'Recovered';
-    const gain = gains.get(id) ?? { id, name, isNew: newName !== undefined, added: 0, copies: 0 };
-    gains.set(id, gain);
-    return gain;
-  }
-
-  const isProject = (stored: StoredRecord) => Number(stored.kind === 'project');
-  for (const stored of [...backup.records].sort((a, b) => isProject(b) - isProject(a))) {
-    const own = live(stored.id);
-    if (stored.kind === 'branding') {
-      if (!own) plan.records.push(portable(stored));
-      if (!own || !sameData(own.body, stored.body)) plan.branding = own ? 'kept' : 'restored';
-    } else if (own && (live(stored.editId) || sameData(own.body, stored.body))) {
-      plan.identical++;
-    } else {
-      const record = own ? copyOf(stored, own) : portable(stored);
-      plan.records.push(record);
-      const name = dataOf('project', stored)?.name ?? 'Project';
-      if (stored.kind === 'project') gainOf(record.id, own ? withSuffix(name, '(restored)') : name);
-      if (stored.kind === 'calculation') {
-        gainOf(dataOf('calculation', stored)?.projectId ?? '')[own ? 'copies' : 'added']++;
-      }
+function namesIn(backup: Backup, live: Find) {
+  const names = new Map<string, string>();
+  for (const stored of backup.records) {
+    const project = dataOf('project', stored);
+    if (project) names.set(stored.id, project.name);
+    for (const copy of [stored, live(stored.id)]) {
+      for (const { id, name } of dataOf('calculation', copy)?.calculation.results.materials ?? []) names.set(id, name);
     }
   }
-  return { ...plan, projects: [...gains.values()] };
+  return (id: string) => dataOf('project', live(id))?.name ?? names.get(id);
+}
+
+function missing(record: StoredRecord): Difference[] {
+  const saved = savedFrom(record);
+  const title = titleOf(saved);
+  const ordered = !saved.excluded && !!saved.calculation?.results.materials.length;
+  return [
+    { type: 'missing', key: record.id, title, record },
+    ...(ordered ? [{ type: 'order', key: `${record.id} order`, needs: record.id, title, record } as const] : []),
+  ];
+}
+
+export function planRestore(backup: Backup, find: Find): RestorePlan {
+  const live: Find = (id) => (find(id)?.deleted ? undefined : find(id));
+  const names = namesIn(backup, live);
+  const inBackup = new Set(backup.records.map(({ id }) => id));
+  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none' };
+  const projects = new Map<string, ProjectPlan>();
+
+  function projectOf(stored: StoredRecord): ProjectPlan {
+    const id = projectIdOf(stored);
+    const name = names(id) ?? (inBackup.has(id) ? 'Project' : 'Recovered');
+    const project = projects.get(id) ?? { id, name, isNew: !live(id), added: 0, differences: [] };
+    projects.set(id, project);
+    return project;
+  }
+
+  function changed(own: StoredRecord, record: StoredRecord): Difference[] {
+    if (!own.data || !record.data || own.kind !== record.kind || own.editId === record.editId) return [];
+    const room = own.kind === 'calculation' && titleOf(savedFrom(own));
+    return fieldDifferences(own, record, names)
+      // A room can't go back to a project that is nowhere.
+      .filter(({ path }) => path !== 'projectId' || names(projectIdOf(record)) !== undefined)
+      .map((field) => ({
+        ...field,
+        type: 'field',
+        key: `${record.id} ${field.path}`,
+        title: room ? `${room} · ${field.label}` : field.label,
+        record,
+      }));
+  }
+
+  for (const stored of backup.records) {
+    const own = live(stored.id);
+    if (stored.kind === 'branding') {
+      if (!own) plan.records.push(stored);
+      if (!own || !sameData(own.data, stored.data)) plan.branding = own ? 'kept' : 'restored';
+    } else if (own) {
+      const differences = changed(own, stored);
+      if (differences.length) projectOf(stored).differences.push(...differences);
+      else plan.identical++;
+    } else if (stored.kind === 'calculation' && !projectOf(stored).isNew) {
+      projectOf(stored).differences.push(...missing(stored));
+    } else {
+      plan.records.push(stored);
+      if (isKind(stored.kind)) projectOf(stored).added += Number(stored.kind === 'calculation');
+    }
+  }
+  return { ...plan, projects: [...projects.values()] };
+}
+
+const differencesIn = ({ projects }: RestorePlan) => projects.flatMap(({ differences }) => differences);
+
+/** Only missing calculations, which come back left out, so that no order changes. */
+export const defaultTicks = (plan: RestorePlan): ReadonlySet<string> =>
+  new Set(differencesIn(plan).flatMap(({ type, key }) => (type === 'missing' ? key : [])));
+
+/** As an edit of the backup's record, so that it holds against a copy that is still to be downloaded. */
+const leftOut = (record: StoredRecord) => ({
+  ...portable(record),
+  editId: `${record.editId.slice(0, 90)}.out`,
+  body: withStamps(
+    { ...asPlain(record.body), excluded: true, leftOutBy: 'backup' },
+    { excluded: stampOf(record.body, 'excluded') + 1 },
+  ),
+});
+
+export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: ReadonlySet<string>): void {
+  plan.records.forEach((record) => batch.restore(record));
+  const differences = differencesIn(plan);
+  const unordered = new Set(
+    differences.flatMap((each) => (each.type === 'order' && !ticked.has(each.key) ? each.needs : [])),
+  );
+  for (const difference of differences.filter(({ key }) => ticked.has(key))) {
+    const { record } = difference;
+    const own = batch.get(record.id);
+    if (difference.type === 'missing') batch.restore(unordered.has(record.id) ? leftOut(record) : record);
+    if (difference.type === 'field' && own && isKind(own.kind)) {
+      batch.put(own.kind, own.id, takingField(own, record, difference.path));
+    }
+  }
 }
 
 /** Plans again as it writes, since a sync may have run while the preview was open. */
-export const restoreRecords = (records: RecordStore, backup: Backup): Promise<RestorePlan> =>
+export const restoreRecords = (
+  records: RecordStore,
+  backup: Backup,
+  ticked?: ReadonlySet<string>,
+): Promise<RestorePlan> =>
   records.edit((batch) => {
     const plan = planRestore(backup, batch.get);
-    plan.records.forEach(batch.restore);
+    applyRestore(batch, plan, ticked ?? defaultTicks(plan));
     return plan;
   });
 

@@ -47,6 +47,8 @@ export const BODIES = {
     note: text,
     /** An alternative, left out of the order. */
     excluded: v.optional(v.boolean(), false),
+    /** When the user didn't leave it out: it came back from a backup, or by an edit on another device. */
+    leftOutBy: v.optional(v.string()),
     createdAt: Time,
     calculation: Calculation,
   }),

@@ -1,11 +1,15 @@
 import * as v from 'valibot';
 
 import type { KeyValue } from '@/lib/storage/key-value';
+import type { Changes } from '@/lib/storage/write-together';
 
 import { parseJson } from './record';
 
 const PROFILES_KEY = 'profiles';
+const PLAIN_KEYS_OWNER = 'plain-keys-owner';
+export const ACCOUNT_KEY = 'account';
 export const recordPrefix = (profile: string): string => `record/${profile}/`;
+export const deletedPrefix = (profile: string): string => `deleted/${profile}/`;
 export const cursorKey = (profile: string): string => `cursor/${profile}`;
 export const setAsideKey = (key: string, time: number): string => `set-aside/${key}/${time}`;
 
@@ -14,6 +18,8 @@ const Profile = v.looseObject({
   uid: v.nullable(v.string()),
   /** A new round makes every record pending and voids the cursor, in one write. */
   round: v.string(),
+  /** Of the account that it belongs, or last belonged, to. */
+  email: v.optional(v.string()),
 });
 export type Profile = v.InferOutput<typeof Profile>;
 
@@ -21,37 +27,66 @@ export type Profile = v.InferOutput<typeof Profile>;
 const Profiles = v.looseObject({ v: v.number(), profiles: v.tupleWithRest([Profile], Profile) });
 export type Profiles = [Profile, ...Profile[]];
 
-const Cursor = v.object({ uid: v.string(), round: v.string(), cursor: v.string() });
+const Cursor = v.object({
+  uid: v.nullable(v.string()),
+  round: v.string(),
+  cursor: v.string(),
+  /** The projects touched by a download that has not reached its end. */
+  incomplete: v.optional(v.array(v.string()), () => []),
+});
 
-export const writeProfiles = (storage: KeyValue, profiles: Profiles): Promise<void> =>
-  storage.setItem(PROFILES_KEY, JSON.stringify({ v: 1, profiles }));
-
-export const writeCursor = (storage: KeyValue, { id, uid, round }: Profile, cursor: string): Promise<void> =>
-  storage.setItem(cursorKey(id), JSON.stringify({ v: 1, uid, round, cursor }));
-
-export async function readCursor(storage: KeyValue, profile: string) {
-  const read = v.safeParse(Cursor, parseJson((await storage.getItem(cursorKey(profile))) ?? ''));
+export async function readJson<Schema extends v.GenericSchema>(storage: KeyValue, key: string, schema: Schema) {
+  const read = v.safeParse(schema, parseJson((await storage.getItem(key)) ?? ''));
   return read.success ? read.output : null;
 }
 
+export const cursorText = ({ uid, round }: Profile, cursor: string, incomplete: Iterable<string>): string =>
+  JSON.stringify({ v: 1, uid, round, cursor, incomplete: [...incomplete] });
+
+export const readCursor = (storage: KeyValue, profile: string) => readJson(storage, cursorKey(profile), Cursor);
+
+export const profilesChange = (profiles: Profiles): Changes[number] => [
+  PROFILES_KEY,
+  JSON.stringify({ v: 1, profiles }),
+];
+
 const FIRST: Profile = { id: 'first', uid: null, round: '' };
 
-/** A damaged list is rebuilt from the keys. Each cursor names its account, so no profile changes hands. */
-export async function readProfiles(storage: KeyValue, newId: () => string): Promise<Profiles> {
-  const text = await storage.getItem(PROFILES_KEY);
-  if (text === null) return [FIRST];
-  const read = v.safeParse(Profiles, parseJson(text));
-  if (read.success) return read.output.profiles;
+/** Joining an account starts a round, so only work from before any sign-in has none. */
+export const neverJoined = ({ uid, round }: Profile): boolean => uid === null && round === '';
 
-  const sizes = new Map<string, number>();
-  for (const key of await storage.getAllKeys()) {
-    const id = /^record\/([^/]+)\//.exec(key)?.[1];
-    if (id) sizes.set(id, (sizes.get(id) ?? 0) + 1);
-  }
-  const [largest = FIRST, ...others] = await Promise.all(
-    [...sizes]
-      .sort(([, a], [, b]) => b - a)
-      .map(async ([id]) => ({ id, uid: (await readCursor(storage, id))?.uid ?? null, round: newId() })),
+/** A lost or damaged list is rebuilt from the keys. Each cursor names its account, so no profile changes hands. */
+export async function readProfiles(storage: KeyValue): Promise<Profiles> {
+  const listed = await readJson(storage, PROFILES_KEY, Profiles);
+  if (listed) return listed.profiles;
+
+  const keys = await storage.getAllKeys();
+  const signs = [PROFILES_KEY, ACCOUNT_KEY, cursorKey(FIRST.id)];
+  const ids = [...new Set(keys.flatMap((key) => /^(?:record|cursor)\/([^/]+)/.exec(key)?.[1] ?? []))].sort();
+  if (ids.every((id) => id === FIRST.id) && !keys.some((key) => signs.includes(key))) return [FIRST];
+
+  const found = await Promise.all(
+    ids.map(async (id): Promise<Profile> => {
+      const cursor = await readCursor(storage, id);
+      return { id, uid: cursor?.uid ?? null, round: cursor?.round ?? 'rebuilt' };
+    }),
   );
-  return [largest, ...others];
+  const last = await readJson(storage, ACCOUNT_KEY, v.object({ uid: v.string() }));
+  const inUse =
+    found.find(({ uid }) => uid === (last?.uid ?? null)) ??
+    (last ? { id: last.uid, uid: last.uid, round: 'rebuilt' } : (found[0] ?? FIRST));
+  return [inUse, ...found.filter((profile) => profile !== inUse)];
+}
+
+/** What goes before the keys of the drafts and lists of the profile in use. Those of one profile have nothing. */
+export async function readKeyPrefix(storage: KeyValue): Promise<string> {
+  const owner = await storage.getItem(PLAIN_KEYS_OWNER);
+  if (owner === null) return '';
+  const [{ id }] = await readProfiles(storage);
+  return id === owner ? '' : `profile/${id}/`;
+}
+
+/** Before the first switch, the plain keys go for good to the profile that has been using them. */
+export async function keepPlainKeys(storage: KeyValue, { id }: Profile): Promise<void> {
+  if ((await storage.getItem(PLAIN_KEYS_OWNER)) === null) await storage.setItem(PLAIN_KEYS_OWNER, id);
 }

@@ -1,48 +1,84 @@
+import { isNewer } from '@calc/contract';
+
 import type { KeyValue } from '@/lib/storage/key-value';
+import { writeMany, type Changes } from '@/lib/storage/write-together';
 
-import { cursorKey, readCursor, recordPrefix, setAsideKey, type Profile } from './profiles';
-import { parseJson, readRecord, type StoredRecord } from './record';
+import { aged } from './deleted';
+import { cursorKey, cursorText, deletedPrefix, readCursor, recordPrefix, setAsideKey, type Profile } from './profiles';
+import { parseJson, readRecord, recordText, type StoredRecord } from './record';
 
-/** Few enough to check within a frame or two on a slow phone. */
-const BATCH = 25;
+/** Each read is a trip to the platform, so there are few. */
+const KEYS_A_READ = 500;
 
-export const asPending = (stored: StoredRecord): StoredRecord => ({
-  ...stored,
-  syncState: 'pending',
-  syncError: undefined,
-  round: undefined,
-});
+/** For a round in which the server has not seen it yet. */
+export const asUnsent = (stored: StoredRecord): StoredRecord =>
+  isSettledDelete(stored)
+    ? stored
+    : { ...stored, syncState: 'pending', syncError: undefined, round: undefined, base: undefined };
 
-type Reader = { storage: KeyValue; now: () => number; yieldToUi?: () => Promise<void> };
+export const isSettledDelete = ({ deleted, syncState }: StoredRecord): boolean =>
+  deleted && syncState === 'synced';
 
-/** Reads every record of a profile. Damaged ones are moved out of the way, never dropped. */
+export const keyFor = (profile: string, stored: StoredRecord): string =>
+  (isSettledDelete(stored) ? deletedPrefix : recordPrefix)(profile) + stored.id;
+
+export type Reader = {
+  storage: KeyValue;
+  now: () => number;
+  /** Asked after each record of a load. It gives a promise when taps are due a turn. */
+  yieldToUi?: () => Promise<void> | undefined;
+};
+
+/** Reads every record of a profile, and its remembered deletes. Damaged records are moved out of the way, never dropped. */
 export async function readProfile({ storage, now, yieldToUi }: Reader, profile: Profile) {
-  const prefix = recordPrefix(profile.id);
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  const [live, deleted] = [recordPrefix(profile.id), deletedPrefix(profile.id)];
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(live) || key.startsWith(deleted));
   const byId = new Map<string, StoredRecord>();
   const damaged: [key: string, text: string][] = [];
-  for (let from = 0; from < keys.length; from += BATCH) {
-    if (from) await yieldToUi?.();
-    for (const [key, text] of await storage.multiGet(keys.slice(from, from + BATCH))) {
-      const stored = readRecord(parseJson(text ?? ''));
-      if (!stored || key !== prefix + stored.id) damaged.push([key, text ?? '']);
-      else byId.set(stored.id, stored.round === profile.round ? stored : asPending(stored));
+  const tidying = new Map<string, string | null>();
+
+  function take(key: string, text: string) {
+    const read = readRecord(parseJson(text));
+    if (!read || key !== keyFor(profile.id, read)) {
+      return key.startsWith(live) ? damaged.push([key, text]) : tidying.set(key, null);
+    }
+    const kept = isSettledDelete(read) ? aged(read, now()) : read;
+    if (kept !== read) tidying.set(key, kept && recordText(kept));
+    if (!kept) return;
+    const stored = kept.round === profile.round ? kept : asUnsent(kept);
+    // A record is under both keys when a sync was cut short while moving it.
+    const twin = byId.get(stored.id);
+    const [winner, loser] = twin && isNewer(twin, stored) ? [twin, stored] : [stored, twin];
+    byId.set(stored.id, winner);
+    if (loser) tidying.set(keyFor(profile.id, loser), null);
+  }
+
+  for (let from = 0; from < keys.length; from += KEYS_A_READ) {
+    for (const [key, text] of await storage.multiGet(keys.slice(from, from + KEYS_A_READ))) {
+      take(key, text ?? '');
+      const turn = yieldToUi?.();
+      if (turn) await turn;
     }
   }
 
   const cursor = await readCursor(storage, profile.id);
   const current = cursor?.round === profile.round && cursor.uid === profile.uid;
+  const incomplete = cursor?.incomplete ?? [];
   try {
     // The cursor goes first, so that the next pull brings back the server's copy whatever happens after.
-    if (damaged.length && cursor) {
-      await storage.setItem(cursorKey(profile.id), JSON.stringify({ v: 1, ...cursor, cursor: '' }));
-    }
-    for (const [key, text] of damaged) {
-      await storage.setItem(setAsideKey(key, now()), text);
-      await storage.removeItem(key);
-    }
+    if (damaged.length && cursor) await storage.setItem(cursorKey(profile.id), cursorText(profile, '', incomplete));
+    const setAside = damaged.flatMap(([key, text]): Changes => [
+      [setAsideKey(key, now()), text],
+      [key, null],
+    ]);
+    await writeMany(storage, [...setAside, ...tidying]);
   } catch {
     // With storage full they stay where they are, and are found again at the next start.
   }
-  return { byId, damaged: damaged.length, cursor: current && !damaged.length ? cursor.cursor : '' };
+  return {
+    records: [...byId.values()],
+    damaged: damaged.length,
+    cursor: current && !damaged.length ? cursor.cursor : '',
+    incomplete,
+  };
 }

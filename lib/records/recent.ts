@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
-import type { KeyValue } from '@/lib/storage/key-value';
+import type { Slots } from '@/lib/storage/key-value';
 import { createQueue } from '@/lib/storage/queue';
 
 import { Time } from './bodies';
@@ -16,7 +16,7 @@ export type Recent = v.InferOutput<typeof Recent>;
 const StoredList = v.object({ items: v.array(v.unknown()) });
 
 /** Each calculator's last few results, newest first. They belong to no project and never leave the device. */
-export function createRecentLists({ storage, now, newId }: Stamper & { storage: KeyValue }) {
+export function createRecentLists({ storage, now, newId }: Stamper & { storage: Slots }) {
   const inTurn = createQueue();
   const keyOf = (type: string) => `recent/${type}`;
 

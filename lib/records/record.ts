@@ -18,8 +18,13 @@ export const DeviceRecord = v.object({
   syncError: v.optional(v.string()),
   /** The profile's round when the server answered. An answer from an earlier round no longer counts. */
   round: v.optional(v.string()),
-  /** From a backup and not yet acked, so it outlives any tombstone that it meets. */
+  /** The edit on the server that a pending record was made from. */
+  base: v.optional(v.string()),
+  /** From outside the account, as from a backup, and not yet acked. It yields to the account's deletes and branding. */
   restored: v.optional(v.boolean()),
+  /** In a tombstone: the body that was deleted, and when this device learnt of the delete. */
+  lastBody: v.optional(v.unknown()),
+  seenAt: v.optional(v.number()),
 });
 export type DeviceRecord = v.InferOutput<typeof DeviceRecord>;
 export type SyncState = DeviceRecord['syncState'];
@@ -36,6 +41,10 @@ export const portable = ({ id, kind, v, updatedAt, editId, deleted, body }: Port
   deleted,
   body,
 });
+
+/** The server's edit that a change to this record builds on. */
+export const baseOf = (stored: DeviceRecord | undefined): string | undefined =>
+  stored?.syncState === 'synced' ? stored.editId : stored?.base;
 
 export const toWire = (record: Portable): WireRecord => ({
   ...portable(record),

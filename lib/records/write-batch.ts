@@ -1,81 +1,114 @@
 import { LIMITS } from '@calc/contract';
 
 import { RECORD_VERSION, type Body, type Kind } from './bodies';
+import { editIdWithProject } from './deleted';
 import { NEEDS_UPDATE, RecordError } from './errors';
-import { fitsRecord, portable, readRecord, type StoredRecord, type Portable } from './record';
+import { stampsForChanges, UNDELETED, withStamps } from './field-stamps';
+import { asPlain, STAMPS } from './fields';
+import { baseOf, fitsRecord, portable, readRecord, type DeviceRecord, type Portable, type StoredRecord } from './record';
 
 export type Stamper = { now: () => number; newId: () => string };
 
-/** What undoing a delete needs: the tombstone itself may be purged by then. */
+/** What undoing a delete needs, even when storage was too full to keep the body. */
 export type Removed = { record: Portable; deletedAt: number };
 
-export const stampAbove = ({ now, newId }: Stamper, previous = -1) => ({
+const stampAbove = ({ now, newId }: Stamper, previous = -1) => ({
   updatedAt: Math.max(now(), previous + 1),
   editId: newId(),
 });
 
-/** The edits of one action. They are checked as they are made, and written afterwards in this order. */
+/** The edits of one action, checked as they are made. `find` must give remembered tombstones too. */
 export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredRecord | undefined) {
   const edits = new Map<string, StoredRecord>();
   const get = (id: string) => edits.get(id) ?? find(id);
 
-  function stage(record: Portable, restored?: boolean) {
+  function stage(record: Portable & Partial<DeviceRecord>) {
     if (!fitsRecord(record.body)) {
       throw new RecordError(
         `Not saved: it is larger than the ${LIMITS.recordBytes / 1024} kB that a record can hold.`,
       );
     }
-    const stored = readRecord({ ...record, syncState: 'pending', restored });
+    const stored = readRecord({ ...record, syncState: 'pending', base: baseOf(get(record.id)) });
     if (!stored) throw new RecordError('Not saved: part of it is missing or out of range.');
     edits.set(stored.id, stored);
   }
 
-  function write<K extends Kind>(
-    kind: K,
-    id: string,
-    base: StoredRecord | undefined,
-    fields: Partial<Body<K>>,
-  ) {
-    if (base && !base.deleted && !base.data)
+  function editable(id: string): StoredRecord | undefined {
+    const stored = get(id);
+    if (stored && !stored.deleted && !stored.data)
       throw new RecordError(`${NEEDS_UPDATE} what a newer version saved.`);
+    return stored;
+  }
+
+  function write(kind: Kind, id: string, body: unknown) {
     const before = get(id);
-    const body = Object.assign({}, base?.body, fields);
     const stamp = stampAbove(stamper, before?.updatedAt);
-    stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body }, before?.restored);
+    stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body, restored: before?.restored });
+  }
+
+  /** Tombstones that share one time, so that an edit is newer than all of them or than none. */
+  function removeTogether(ids: readonly string[], projectId?: string): Removed[] {
+    const live = ids.flatMap((id) => get(id) ?? []).filter(({ deleted }) => !deleted);
+    const deletedAt = live.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt + 1), stamper.now());
+    return live.map((before) => {
+      const editId = stamper.newId();
+      stage({
+        ...portable(before),
+        updatedAt: deletedAt,
+        editId: projectId && before.id !== projectId ? editIdWithProject(editId, projectId) : editId,
+        deleted: true,
+        body: null,
+        lastBody: before.body,
+        seenAt: stamper.now(),
+      });
+      return { record: portable(before), deletedAt };
+    });
+  }
+
+  function undo({ record, deletedAt }: Removed): void {
+    const current = get(record.id);
+    if (current && !current.deleted) return;
+    const latest = Math.max(deletedAt, current?.updatedAt ?? 0);
+    const body = withStamps(record.body, { [UNDELETED]: latest });
+    stage({ ...portable(record), body, ...stampAbove(stamper, Math.max(latest, record.updatedAt)) });
   }
 
   return {
     edits,
     get,
 
-    /** Creates a record, or changes the given fields of one and keeps the rest. */
-    put: <K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>): void =>
-      write(kind, id, get(id), fields),
+    /** Creates a record, or changes the given fields of one and keeps the rest. Only those that differ count as edited. */
+    put<K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>): void {
+      const before = editable(id);
+      const shown = { ...asPlain(before?.body), ...before?.data };
+      // Only branding can be created on two devices at once.
+      const shared = before?.data || kind === 'branding';
+      const stamps = shared ? stampsForChanges(kind, shown, { ...shown, ...fields }, stamper.now()) : {};
+      write(kind, id, withStamps({ ...asPlain(before?.body), ...fields }, stamps));
+    },
 
-    copy: <K extends Kind>(kind: K, fromId: string, id: string, fields: Partial<Body<K>>): void =>
-      write(kind, id, get(fromId), fields),
+    copy<K extends Kind>(kind: K, fromId: string, id: string, fields: Partial<Body<K>>): void {
+      const { [STAMPS]: _stamps, ...body } = asPlain(editable(fromId)?.body);
+      write(kind, id, { ...body, ...fields });
+    },
 
     /** Null when there was nothing to delete. */
-    remove(id: string): Removed | null {
-      const before = get(id);
-      if (!before || before.deleted) return null;
-      const stamp = stampAbove(stamper, before.updatedAt);
-      stage({ ...portable(before), ...stamp, deleted: true, body: null });
-      return { record: portable(before), deletedAt: stamp.updatedAt };
-    },
+    remove: (id: string): Removed | null => removeTogether([id])[0] ?? null,
 
-    undo({ record, deletedAt }: Removed): void {
-      const current = get(record.id);
-      if (current && !current.deleted) return;
-      stage({ ...record, ...stampAbove(stamper, Math.max(deletedAt, current?.updatedAt ?? 0)) });
-    },
+    removeProject: (id: string, calculationIds: readonly string[]): Removed[] =>
+      removeTogether([...calculationIds, id], id),
+
+    undo,
 
     /** Adds a record from a backup with its own id and stamp. A live record is never overwritten. */
     restore(record: Portable): void {
       const current = get(record.id);
-      if (current && !current.deleted) return;
-      const stamp = current && stampAbove(stamper, Math.max(current.updatedAt, record.updatedAt));
-      stage({ ...record, ...stamp }, true);
+      if (!current) return stage({ ...portable(record), restored: true });
+      // The server may still hold the body that was deleted here, and the backup's must win over that.
+      const last = current.lastBody ?? record.body;
+      const changed = stampsForChanges(record.kind, last, record.body, stamper.now());
+      const body = withStamps(record.body, { ...asPlain(asPlain(last)[STAMPS]), ...changed });
+      undo({ record: { ...record, body }, deletedAt: current.updatedAt });
     },
   };
 }

@@ -123,10 +123,11 @@ const orderRow = (line: OrderLine, priced: boolean) => html`<tr>
 
 // prettier-ignore
 function orderList(order: Order, withPrices: boolean): Markup | null {
-  if (!order.lines.length) return null;
+  const missing = warningList([missingFromOrder(order)].filter(Boolean));
+  if (!order.lines.length) return order.incomplete ? html`${missing}` : null;
   const cost = withPrices && order.cost;
   return html`<h2>Order list</h2>
-    ${warningList(order.unreadable ? [missingFromOrder(order)] : [])}
+    ${missing}
     <table>
       <thead><tr><th>Material</th><th>Quantity</th>${cost && html`<th>Each</th><th>Amount</th>`}</tr></thead>
       <tbody>${order.lines.map((line) => orderRow(line, !!cost))}</tbody>

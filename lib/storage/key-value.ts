@@ -5,4 +5,10 @@ export type KeyValue = {
   removeItem(key: string): Promise<void>;
   getAllKeys(): Promise<readonly string[]>;
   multiGet(keys: readonly string[]): Promise<readonly (readonly [string, string | null])[]>;
+  /** Neither of these is atomic, and neither takes an empty list. */
+  multiSet(pairs: [string, string][]): Promise<void>;
+  multiRemove(keys: readonly string[]): Promise<void>;
 };
+
+/** Enough for values that are read and written one at a time. */
+export type Slots = Pick<KeyValue, 'getItem' | 'setItem' | 'removeItem'>;

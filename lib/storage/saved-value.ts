@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import type { KeyValue } from './key-value';
+import type { Slots } from './key-value';
 import { createQueue } from './queue';
 
 const FORMAT = 1;
@@ -9,7 +9,7 @@ const Envelope = v.object({ v: v.number(), data: v.unknown() });
 export type Trouble = 'unreadable' | 'damaged' | 'newer' | 'unsaved';
 
 type Options<T> = {
-  storage: KeyValue;
+  storage: Slots;
   key: string;
   /** Must accept `{}`, which yields the value as installed. */
   schema: v.GenericSchema<unknown, T>;

@@ -27,6 +27,8 @@ export type EngineOptions = {
   records: RecordStore;
   logos: LogoFiles;
   receipt: () => Promise<Receipt | null>;
+  /** The device's receipt serves another account than the one signed in. */
+  onReceiptTaken?: (receipt: Receipt) => unknown;
   isOnline: () => Promise<boolean>;
   now: () => number;
   random: () => number;
@@ -50,6 +52,7 @@ export function createSyncEngine(options: EngineOptions) {
 
   async function syncAccount(signal: AbortSignal): Promise<SyncProgress> {
     const { session, last } = await account.load();
+    void account.finishSignOuts();
     if (!session) return { phase: 'idle', problem: null };
     if (!(await options.isOnline())) return { phase: 'offline', problem: null };
     // A problem stays on show through the automatic tries, so that it doesn't blink.
@@ -61,6 +64,7 @@ export function createSyncEngine(options: EngineOptions) {
         account,
         logo,
         receipt: await options.receipt(),
+        onReceiptTaken: options.onReceiptTaken,
         downloadOwed: last?.downloadOwed ?? false,
         now,
       });

@@ -14,6 +14,7 @@ export type SyncPass = {
   account: Account;
   logo: LogoSync;
   receipt: Receipt | null;
+  onReceiptTaken?: (receipt: Receipt) => unknown;
   downloadOwed: boolean;
   now: () => number;
 };
@@ -25,12 +26,15 @@ export type PassResult = {
   receiptRefusal: string | null;
 };
 
-async function askEntitlement({ link: { backend, caller }, receipt }: SyncPass) {
+async function askEntitlement({ link: { backend, caller }, receipt, onReceiptTaken }: SyncPass) {
   try {
     return { ...(await backend.sendReceipt(caller, receipt)), refusal: null };
   } catch (error) {
     if (!hasStatus(error, 400, 409, 422)) throw error;
-    return { ...(await backend.sendReceipt(caller, null)), refusal: error.message };
+    const reply = await backend.sendReceipt(caller, null);
+    if (receipt && error.status === 409) onReceiptTaken?.(receipt);
+    // The app then shows the account's own plan, so a receipt in use needs no other word.
+    return { ...reply, refusal: error.status === 409 && reply.entitlement ? null : error.message };
   }
 }
 
@@ -44,7 +48,7 @@ async function exchange(
     await pushPending(link);
   }
   const { logoHash } = await pullChanges(link);
-  // A restored record that met a tombstone is pending again.
+  // Merging can leave records pending.
   if (mayWrite) await pushPending(link);
   const logoRefusal = await logo.reconcile(link, logoHash, mayWrite);
   await account.noteDownloaded(session);

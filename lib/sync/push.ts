@@ -1,7 +1,7 @@
-import { LIMITS, type PushReply, type RefusalCode, type WireRecord } from '@calc/contract';
+import { LIMITS, type PushedRecord, type PushReply, type RefusalCode } from '@calc/contract';
 
 import { hasStatus, unreadableReply } from '@/lib/account/server-error';
-import type { PushOutcome } from '@/lib/records/store';
+import type { PushOutcome } from '@/lib/records/exchange';
 
 import type { Link } from './link';
 
@@ -17,18 +17,18 @@ const REASONS: Partial<Record<string, string>> = {
 
 const DAMAGED_WINNER = "The server has a newer copy that can't be read. Edit this one to replace it.";
 
-function nextBatch({ records, uid }: Link, most: number): WireRecord[] {
+function nextBatch({ records, uid }: Link, most: number): PushedRecord[] {
   let characters = 0;
   return records
     .pending(uid, most)
     .filter(({ body }, index) => (characters += body?.length ?? 0) <= BATCH_CHARACTERS || index === 0);
 }
 
-function outcomeOf(batch: WireRecord[], { acked, newer, rejected }: PushReply): PushOutcome {
+function outcomeOf(batch: PushedRecord[], { acked, newer, rejected }: PushReply): PushOutcome {
   const refused = batch.flatMap(({ id, editId }, position) => {
     const refusal = rejected.find(({ index }) => index === position);
     if (refusal) return [{ editId, reason: REASONS[refusal.code] ?? 'The server refused it.' }];
-    // The winner replaces this edit, so the refusal counts only if the store can't take the winner.
+    // The server's copy is merged into this edit, so the refusal counts only if the store can't read that copy.
     if (newer.some((winner) => winner.id === id)) return [{ editId, reason: DAMAGED_WINNER }];
     if (acked.includes(editId)) return [];
     throw unreadableReply();

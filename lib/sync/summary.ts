@@ -8,6 +8,8 @@ export type SyncFacts = SyncProgress & {
   expired: boolean;
   pending: number;
   refused: number;
+  /** A download has not reached its end. */
+  incomplete?: boolean;
   /** Why the first refused record was refused. */
   refusal: string | undefined;
 };
@@ -28,6 +30,7 @@ export function summariseSync({
   receiptRefusal,
   pending,
   refused,
+  incomplete,
   refusal,
 }: SyncFacts): SyncSummary {
   if (!signedIn) {
@@ -35,11 +38,10 @@ export function summariseSync({
     return { state: 'local', title: 'Projects are on this device only', detail, offer: 'sign-in' };
   }
   if (phase === 'barred') {
-    if (receiptRefusal) return { state: 'error', title: 'Sync is off', detail: receiptRefusal };
     return {
       state: 'local',
       title: 'Sync needs Pro',
-      detail: 'Changes stay on this device.',
+      detail: receiptRefusal ?? 'Changes stay on this device.',
       offer: 'plans',
     };
   }
@@ -51,7 +53,8 @@ export function summariseSync({
       offer: 'retry',
     };
   }
-  const waiting = pending > 0 ? `${formatCount(pending, 'change')} waiting to sync` : undefined;
+  const unsent = pending > 0 ? `${formatCount(pending, 'change')} waiting to sync` : undefined;
+  const waiting = incomplete ? 'The download is incomplete' : unsent;
   if (phase === 'offline') {
     return { state: 'pending', title: waiting ?? 'Offline', detail: 'Sync resumes when you have a signal.' };
   }

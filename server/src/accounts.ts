@@ -99,3 +99,8 @@ export async function deleteAccount(db: Database, uid: string, password: string)
   await scrubDeletedRows(db);
   return user.email;
 }
+
+export async function deletedAmong(db: Database, uids: string[]): Promise<string[]> {
+  const existing = await db.selectFrom('users').select('uid').where('uid', 'in', uids).execute();
+  return uids.filter((uid) => !existing.some((user) => user.uid === uid));
+}

@@ -1,3 +1,4 @@
+import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as v from 'valibot';
 
@@ -7,6 +8,10 @@ const path = v.pipe(
   v.string(),
   v.transform((given) => resolve(given)),
 );
+
+// Fastify reads "1" as the address 0.0.0.1, and so would trust nothing.
+const isProxy = (entry: string) =>
+  ['loopback', 'linklocal', 'uniquelocal'].includes(entry) || isIP(entry.split('/')[0] ?? '') !== 0;
 
 const Config = v.object({
   HOST: v.optional(v.string(), '127.0.0.1'),
@@ -20,7 +25,15 @@ const Config = v.object({
   SMTP_URL: v.optional(v.pipe(v.string(), v.regex(/^smtps?:\/\//, 'It must start with smtp:// or smtps://'))),
   MAIL_FROM: v.optional(v.string(), 'Construction Calculator <no-reply@localhost>'),
   CORS_ORIGIN: v.optional(v.string()),
-  TRUST_PROXY: v.optional(v.string()),
+  TRUST_PROXY: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        (list) => list.split(',').every((entry) => isProxy(entry.trim())),
+        "It must list the proxy's addresses or ranges, such as 127.0.0.1 or 10.0.0.0/8.",
+      ),
+    ),
+  ),
   RATE_LIMIT_SCALE: v.optional(numberFrom(1, 1_000_000), '1'),
   LOG_LEVEL: v.optional(v.picklist(['silent', 'error', 'warn', 'info']), 'info'),
 });

@@ -5,8 +5,8 @@ import { withUserLocked } from './database/user-lock';
 import { Refusal } from './refusal';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
-// The longest month and year, and a day for clocks and daylight saving.
-const LONGEST_TERM_MS = { monthly: 32 * DAY_MS, yearly: 367 * DAY_MS };
+// The longest month and year, and a day for clocks and daylight saving. A year can follow a paid month.
+const LONGEST_TERM_MS = { monthly: 32 * DAY_MS, yearly: (31 + 367) * DAY_MS };
 const RECEIPTS_PER_ACCOUNT = 100;
 
 /** Turns what a device claims into what is true, or throws a Refusal. */

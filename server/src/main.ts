@@ -32,7 +32,7 @@ async function run([command, file]: string[]): Promise<string> {
   if (command === 'new-epoch') {
     const db = await openDatabase(config);
     await startNewEpoch(db).finally(() => db.destroy());
-    return 'Every device will send its records again.';
+    return 'Every device will sign in and send its records again.';
   }
   if (!file || (command !== 'backup' && command !== 'restore')) throw new Error(USAGE);
   if (config.DATABASE_URL) throw new Error('On PostgreSQL, use pg_dump and pg_restore: see docs/server.md.');

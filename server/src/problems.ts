@@ -25,5 +25,6 @@ export function replyWithProblem(error: FastifyError, request: FastifyRequest, r
     code: refusal?.code ?? 'server_error',
     message: refusal?.message ?? 'The server had a problem. Try again shortly.',
   };
-  void reply.code(refusal?.status ?? 500).send(problem);
+  const locked = String(error.code).startsWith('SQLITE_BUSY');
+  void reply.code(refusal?.status ?? (locked ? 503 : 500)).send(problem);
 }

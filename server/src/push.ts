@@ -1,4 +1,4 @@
-import { isNewer, LIMITS, type PushReply, RECORD_KINDS, type RefusalCode, WireRecord } from '@calc/contract';
+import { isNewer, LIMITS, PushedRecord, type PushReply, RECORD_KINDS, type RefusalCode, type WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
 import { fromRow, toRow } from './database/record-row';
@@ -7,13 +7,17 @@ import { withUserLocked } from './database/user-lock';
 
 const bytesOf = ({ body }: WireRecord): number => (body === null ? 0 : Buffer.byteLength(body));
 
-function check(offered: unknown): WireRecord | RefusalCode {
-  const read = v.safeParse(WireRecord, offered, { abortEarly: true });
+function check(offered: unknown): PushedRecord | RefusalCode {
+  const read = v.safeParse(PushedRecord, offered, { abortEarly: true });
   if (!read.success) return 'invalid_record';
   const record = read.output.deleted ? { ...read.output, body: null } : read.output;
   if (!RECORD_KINDS.some((kind) => kind === record.kind)) return 'unknown_kind';
   return bytesOf(record) > LIMITS.recordBytes ? 'record_too_large' : record;
 }
+
+/** The sender has not merged this edit into its own yet. */
+const isUnseen = (held: WireRecord, { base, editId }: PushedRecord): boolean =>
+  base !== undefined && held.editId !== base && held.editId !== editId;
 
 async function storedById(trx: Database, uid: string, ids: string[]): Promise<Map<string, WireRecord>> {
   if (ids.length === 0) return new Map();
@@ -43,7 +47,7 @@ const upsert = (trx: Database, rows: RecordRow[]) =>
     )
     .execute();
 
-/** Writes each record that is newer than the stored one, and resolves only once that has committed. */
+/** Writes each record that is newer than the stored one and based on it, and resolves only once that has committed. */
 export function pushRecords(db: Database, uid: string, offered: unknown[]): Promise<PushReply> {
   const checked = offered.map(check);
   const ids = checked.flatMap((record) => (typeof record === 'string' ? [] : [record.id]));
@@ -62,7 +66,7 @@ export function pushRecords(db: Database, uid: string, offered: unknown[]): Prom
           continue;
         }
         const held = stored.get(record.id);
-        if (held && isNewer(held, record)) {
+        if (held && (isNewer(held, record) || isUnseen(held, record))) {
           reply.newer.push(held);
           continue;
         }
@@ -76,7 +80,8 @@ export function pushRecords(db: Database, uid: string, offered: unknown[]): Prom
           }
           record_count += held ? 0 : 1;
           stored_bytes += growth;
-          stored.set(record.id, record);
+          const { base: _base, ...kept } = record;
+          stored.set(record.id, kept);
           written.set(record.id, { ...toRow(record), uid, bytes, seq: counter - checked.length + index + 1 });
         }
         reply.acked.push(record.editId);

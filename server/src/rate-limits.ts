@@ -10,15 +10,15 @@ const ALLOWANCES = {
   requests: { max: 3000, timeWindow: MINUTE },
   requestsOfAccount: { max: 1200, timeWindow: MINUTE },
   signIns: { max: 60, timeWindow: MINUTE },
-  /** Keyed by e-mail address, or by uid when deleting the account. */
+  /** Wrong passwords, keyed by e-mail address, or by uid when deleting the account. */
   passwordTries: { max: 10, timeWindow: 5 * MINUTE },
   codeTries: { max: 15, timeWindow: 15 * MINUTE },
   resetMails: { max: 5, timeWindow: 60 * MINUTE },
   diagnostics: { max: 30, timeWindow: MINUTE },
 };
 
-/** Counts one request, and refuses it with 429 once the allowance is spent. */
-export type Spend = (allowance: keyof typeof ALLOWANCES, reply: FastifyReply, key?: string) => Promise<void>;
+/** Counts one request, and refuses it with 429 once the allowance is spent. Resolves to a way to uncount it. */
+export type Spend = (allowance: keyof typeof ALLOWANCES, reply: FastifyReply, key?: string) => Promise<() => Promise<unknown>>;
 
 function inWords(seconds: number): string {
   return seconds <= 60 ? 'a minute' : `${Math.ceil(seconds / 60)} minutes`;
@@ -38,7 +38,11 @@ export async function createRateLimits(app: FastifyInstance, scale: number): Pro
   return async (allowance, reply, key = normalizeIP(reply.request.ip)) => {
     keys.set(reply.request, key);
     const count = await counters.get(allowance)?.(reply.request);
-    if (!count || count.isAllowed || !count.isExceeded) return;
+    const refund = async () => {
+      keys.set(reply.request, key);
+      return counters.get(allowance)?.(reply.request, { refund: true });
+    };
+    if (!count || count.isAllowed || !count.isExceeded) return refund;
     reply.header('retry-after', count.ttlInSeconds);
     throw new Refusal(
       429,

@@ -8,7 +8,8 @@ import { tokenVault } from '@/lib/device/token';
 import { notify } from '@/stores/app/notice';
 import { records } from '@/stores/projects/records';
 
-import { setAccountTerm } from './billing';
+import { forgetRefusedReceipt, setAccountTerm } from './billing';
+import { forgetLastProfile } from './profile';
 
 export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
   status: 'loading',
@@ -17,16 +18,29 @@ export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 
   expired: false,
 }));
 
+records.subscribe(({ cause }) => cause === 'switch' && forgetLastProfile());
+
+let freshSignIn = false;
+
+/** True once after each sign-in. */
+export function takeFreshSignIn(): boolean {
+  const fresh = freshSignIn;
+  freshSignIn = false;
+  return fresh;
+}
+
 export const account = createAccount({
   backend,
   records,
   storage: deviceStorage,
   vault: tokenVault,
   onChange(state) {
-    const before = useAccount.getState().last;
+    const { last: before, session, status } = useAccount.getState();
+    freshSignIn ||= status === 'ready' && !session && !!state.session;
     useAccount.setState({ ...state, status: 'ready' });
+    if (before && !state.session) void forgetRefusedReceipt();
     if (before && state.last && before.email !== state.last.email) {
-      notify({ message: `The projects of ${before.email} are put away until that account signs in again.` });
+      notify({ message: "The last account's work is put away until it signs in again." });
     }
   },
   onEntitlement: (entitlement) => void setAccountTerm(entitlement),

@@ -21,6 +21,8 @@ import { persisted } from '@/stores/app/persisted';
 const Billing = v.object({
   freeUsed: v.optional(v.pipe(v.number(), v.integer(), v.minValue(0)), 0),
   receipt: v.optional(v.nullable(Receipt), null),
+  /** The id of a receipt that serves another account than the one signed in, so it brings no Pro for now. */
+  refusedReceipt: v.optional(v.nullable(v.string()), null),
   fromStore: v.optional(Entitlement, NO_ENTITLEMENT),
   fromAccount: v.optional(Entitlement, NO_ENTITLEMENT),
 });
@@ -41,8 +43,15 @@ export const billingService = (): BillingService =>
   });
 
 // Selectors for useBilling, which read the present state when called bare.
-export const entitlement = ({ fromStore, fromAccount }: Billing = useBilling.getState()) =>
-  laterOf(fromStore, fromAccount);
+export const receiptIsAnothers = ({ receipt, refusedReceipt }: Billing = useBilling.getState()): boolean =>
+  receipt !== null && receipt.id === refusedReceipt;
+export const entitlement = (billing: Billing = useBilling.getState()) =>
+  receiptIsAnothers(billing) ? billing.fromAccount : laterOf(billing.fromStore, billing.fromAccount);
+/** The plan that is paid for at this moment, without the days of trust. */
+export function runningPlan(billing: Billing = useBilling.getState()): PlanId | null {
+  const { plan, expiresAt } = entitlement(billing);
+  return (expiresAt ?? 0) > Date.now() ? plan : null;
+}
 export const isPro = (billing: Billing = useBilling.getState()): boolean =>
   holdsPro(entitlement(billing), Date.now());
 export const freeUsesLeft = ({ freeUsed }: Billing = useBilling.getState()): number =>
@@ -67,7 +76,18 @@ const keepReceipt = (receipt: Receipt | null) =>
 export const setAccountTerm = (term: Term | null) =>
   useBilling.update({ fromAccount: checked(term, Date.now()) });
 
+export const forgetRefusedReceipt = () => useBilling.update({ refusedReceipt: null });
+
+const CLOCK_CHECK_MS = 60_000;
+
+/** Pro can end with no change but the clock's, so selectors are run again now and then. Returns how to stop. */
+export function watchTheClock(): () => void {
+  const timer = setInterval(() => useBilling.setState({}), CLOCK_CHECK_MS);
+  return () => clearInterval(timer);
+}
+
 export async function checkEntitlement(): Promise<void> {
+  useBilling.setState({});
   try {
     if (await isOnline()) await keepReceipt(await billingService().getEntitlement());
   } catch {
@@ -76,17 +96,22 @@ export async function checkEntitlement(): Promise<void> {
 }
 
 export async function buy(plan: PlanId): Promise<Purchase> {
-  const purchase = await billingService().purchase(plan);
+  const purchase = await billingService().purchase(plan, {
+    paidUntil: entitlement().expiresAt,
+    separate: receiptIsAnothers(),
+  });
   if (purchase.status === 'success') await keepReceipt(purchase.receipt);
   return purchase;
 }
 
-/** Resolves to what the store knew of. */
-export async function restorePurchase(): Promise<'active' | 'ended' | 'none'> {
+/** Resolves to where Pro now comes from, or to why there is none. */
+export async function restorePurchase(): Promise<'store' | 'account' | 'anothers' | 'ended' | 'none'> {
   const receipt = await billingService().restore();
+  if (receipt) await keepReceipt(receipt);
+  if (receipt && useBilling.getState().fromStore.isPro && !receiptIsAnothers()) return 'store';
+  if (isPro()) return 'account';
   if (!receipt) return 'none';
-  await keepReceipt(receipt);
-  return useBilling.getState().fromStore.isPro ? 'active' : 'ended';
+  return receiptIsAnothers() ? 'anothers' : 'ended';
 }
 
 /** The sandbox's "expire now". Offline, the 7 days of trust then begin, as they would at a real expiry. */

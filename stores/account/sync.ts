@@ -4,6 +4,7 @@ import { backend } from '@/lib/device/backend';
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import { isOnline, onWake } from '@/lib/device/network';
 import { createSyncEngine, type SyncProgress } from '@/lib/sync/engine';
+import { showSyncNews } from '@/stores/projects/recently-deleted';
 import { records } from '@/stores/projects/records';
 
 import { account, loadAccount, useAccount } from './account';
@@ -17,6 +18,7 @@ const engine = createSyncEngine({
   records,
   logos: { read: (hash) => readLogo(hash), write: (image) => writeLogo(image) },
   receipt: async () => useBilling.getState().receipt,
+  onReceiptTaken: ({ id }) => useBilling.update({ refusedReceipt: id }),
   isOnline,
   now: () => Date.now(),
   random: Math.random,
@@ -36,7 +38,10 @@ export const retrySync = (): void => void engine.retry();
 export function startSync(): () => void {
   const restart = () => void engine.restart();
   const stops = [
-    records.subscribe(({ cause }) => cause === 'edit' && syncNow()),
+    records.subscribe(({ cause, news }) => {
+      if (cause === 'edit') syncNow();
+      if (news?.length) showSyncNews(news);
+    }),
     useAccount.subscribe((now, before) => now.session !== before.session && restart()),
     useBilling.subscribe(({ receipt }, before) => {
       if (receipt?.id !== before.receipt?.id || receipt?.expiresAt !== before.receipt?.expiresAt) syncNow();

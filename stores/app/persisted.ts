@@ -5,6 +5,7 @@ import { deviceStorage } from '@/lib/device/storage';
 import { savedValue, type Trouble } from '@/lib/storage/saved-value';
 
 import { notify } from './notice';
+import { onProfileSwitch, profileStorage } from './profile-storage';
 
 const MESSAGES: Record<Trouble, (what: string) => string> = {
   unreadable: (what) => `Your ${what} could not be read from this device. Nothing stored was changed.`,
@@ -13,15 +14,36 @@ const MESSAGES: Record<Trouble, (what: string) => string> = {
   unsaved: (what) => `Your ${what} could not be saved. The device's storage may be full.`,
 };
 
+/** Every other value belongs to the profile in use, so that one account's never shows to the next. */
+const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list'];
+
 /** A zustand hook over one stored object. `what` is its plural name in messages; `schema` must accept `{}`. */
 export function persisted<T extends object>(key: string, what: string, schema: GenericSchema<unknown, T>) {
-  const saved = savedValue<T>({
-    storage: deviceStorage,
-    key: `calc:${key}`,
-    schema,
-    onChange: (value) => store.setState(value, true),
-    onTrouble: (trouble) => notify({ tone: 'problem', message: MESSAGES[trouble](what) }),
-  });
+  const deviceWide = DEVICE_WIDE.includes(key);
+  function open() {
+    const opened = savedValue<T>({
+      storage: deviceWide ? deviceStorage : profileStorage(),
+      key: `calc:${key}`,
+      schema,
+      onChange: (value): void => void (opened === saved && store.setState(value, true)),
+      onTrouble: (trouble) => notify({ tone: 'problem', message: MESSAGES[trouble](what) }),
+    });
+    return opened;
+  }
+  let saved = open();
   const store = create<T>(() => saved.installed);
-  return Object.assign(store, { isLoaded: saved.isLoaded, load: saved.load, update: saved.update });
+
+  if (!deviceWide) {
+    onProfileSwitch(() => {
+      const wasInUse = saved.isLoaded();
+      saved = open();
+      store.setState(saved.installed, true);
+      if (wasInUse) void saved.load();
+    });
+  }
+  return Object.assign(store, {
+    isLoaded: () => saved.isLoaded(),
+    load: () => saved.load(),
+    update: (changes: Partial<T>) => saved.update(changes),
+  });
 }

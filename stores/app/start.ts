@@ -1,5 +1,5 @@
 import { onWake } from '@/lib/device/network';
-import { checkEntitlement, useBilling } from '@/stores/account/billing';
+import { checkEntitlement, useBilling, watchTheClock } from '@/stores/account/billing';
 import { startSync } from '@/stores/account/sync';
 import { preloadRecords } from '@/stores/projects/records';
 
@@ -17,6 +17,7 @@ export function startBackgroundWork(): () => void {
     runWhenIdle([
       checkEntitlement,
       () => stops.push(onWake(() => void checkEntitlement())),
+      () => stops.push(watchTheClock()),
       preloadRecords,
       () => stops.push(startSync()),
     ]),

@@ -2,25 +2,35 @@ import { useEffect } from 'react';
 import { create } from 'zustand';
 
 import type { Calculation } from '@/lib/calculation/calculation';
-import { deviceStorage } from '@/lib/device/storage';
 import { createRecentLists, type Recent } from '@/lib/records/recent';
+import { onProfileSwitch, profileStorage } from '@/stores/app/profile-storage';
 import { stamper } from '@/stores/projects/records';
 
-const recentLists = createRecentLists({ ...stamper, storage: deviceStorage });
+const openLists = () => createRecentLists({ ...stamper, storage: profileStorage() });
+let recentLists = openLists();
 const useRecentLists = create<Partial<Record<string, Recent[]>>>(() => ({}));
 const NONE: Recent[] = [];
 
+onProfileSwitch(() => {
+  recentLists = openLists();
+  useRecentLists.setState({}, true);
+});
+
 // Recent is a convenience: when storage fails, the result on screen matters more than an error message.
-const showRecent = (type: string, list: Promise<Recent[]>) =>
-  list.then((items) => useRecentLists.setState({ [type]: items })).catch(() => undefined);
+async function showRecent(type: string, list: Promise<Recent[]>): Promise<void> {
+  const from = recentLists;
+  const items = await list.catch(() => null);
+  if (items && from === recentLists) useRecentLists.setState({ [type]: items });
+}
 
 export const addRecent = (calculation: Calculation, replaces?: Calculation): Promise<void> =>
   showRecent(calculation.type, recentLists.add(calculation, replaces));
 
 /** Newest first. */
 export function useRecent(type: string): Recent[] {
+  const items = useRecentLists((lists) => lists[type]);
   useEffect(() => {
-    if (!useRecentLists.getState()[type]) void showRecent(type, recentLists.read(type));
-  }, [type]);
-  return useRecentLists((lists) => lists[type] ?? NONE);
+    if (!items) void showRecent(type, recentLists.read(type));
+  }, [type, items]);
+  return items ?? NONE;
 }

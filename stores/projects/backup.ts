@@ -11,8 +11,9 @@ import {
   type Backup,
   type BackupContents,
 } from '@/lib/projects/backup-file';
+import { orderChanges } from '@/lib/projects/order-changes';
 import type { Project } from '@/lib/projects/project';
-import { planSettings, restoreRecords } from '@/lib/projects/restore';
+import { applyRestore, planSettings, restoreRecords, type RestorePlan } from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
 import { attempt, showError } from '@/stores/app/failures';
@@ -21,6 +22,7 @@ import { dismissNotice, notify } from '@/stores/app/notice';
 import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
 
+import { library } from './library';
 import { records } from './records';
 
 function backUp(name: string, gather: () => BackupContents | Promise<BackupContents>): Promise<void> {
@@ -64,6 +66,10 @@ export const restoreFromFile = (): Promise<void> =>
     goTo('/restore');
   }, "That file couldn't be read. Nothing was changed.");
 
+/** New projects change no order that is here, so only the ticks are tried. */
+export const orderChangesOf = (plan: RestorePlan, ticked: ReadonlySet<string>) =>
+  orderChanges(records, library, records.preview((batch) => applyRestore(batch, { ...plan, records: [] }, ticked)));
+
 async function restoreLogo(logo: string): Promise<boolean> {
   try {
     await writeLogo(fromBase64(logo));
@@ -74,8 +80,8 @@ async function restoreLogo(logo: string): Promise<boolean> {
 }
 
 /** Rejects, having changed nothing, when the records can't be stored. */
-export async function restore(backup: Backup): Promise<void> {
-  await restoreRecords(records, backup);
+export async function restore(backup: Backup, ticked: ReadonlySet<string>): Promise<void> {
+  await restoreRecords(records, backup, ticked);
   const { changes, outcome } = planSettings(backup, useSettings.getState());
   const missed = [
     outcome === 'restored' && !(await changeDefaults(changes)) && 'settings',

@@ -13,6 +13,7 @@ import { addCalculationTo } from '@/stores/calculator/editing';
 import { backUpProject } from './backup';
 import { chooseForSaving, openProject } from './destination';
 import { library, operations } from './library';
+import { recentlyDeletedItem } from './recently-deleted';
 import { offerUndo } from './undo';
 
 export function checkProjectName(typed: string, exceptId?: string): { error?: string; hint?: string } {
@@ -107,6 +108,7 @@ export function showProjectMenu(project: Project, onDeleted?: () => void): Promi
         );
       },
     },
+    recentlyDeletedItem(id),
     {
       value: 'backup',
       label: 'Back up this project',

@@ -12,11 +12,19 @@ export const stamper = { now: () => Date.now(), newId: () => randomUUID() };
 /** Whether a screen is waiting for the records. Until one is, they load only while the app is idle. */
 let awaited = false;
 
-export const records = createRecordStore({
-  ...stamper,
-  storage: deviceStorage,
-  yieldToUi: () => (awaited ? new Promise((resolve) => setTimeout(resolve)) : untilIdle()),
-});
+/** How long a load runs between turns for taps. Each turn can cost a frame, so a waiting screen gives few. */
+const SLICE_MS = { awaited: 80, idle: 12 };
+let sliceStart = 0;
+
+function yieldToUi(): Promise<void> | undefined {
+  const now = performance.now();
+  sliceStart ||= now;
+  if (now - sliceStart < SLICE_MS[awaited ? 'awaited' : 'idle']) return;
+  const turn = awaited ? new Promise((resolve) => setTimeout(resolve)) : untilIdle();
+  return turn.then(() => void (sliceStart = performance.now()));
+}
+
+export const records = createRecordStore({ ...stamper, storage: deviceStorage, yieldToUi });
 
 /** `revision` rises with every change, so that a selector that reads `records` runs again. */
 export const useRecords = create<{ status: 'loading' | 'ready' | 'failed'; revision: number }>(() => ({

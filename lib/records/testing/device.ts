@@ -34,6 +34,13 @@ export function memoryStorage(initial = []) {
       writing();
       data.delete(key);
     },
+    // Key by key, since AsyncStorage's can stop part-way too.
+    async multiSet(pairs) {
+      for (const [key, value] of pairs) await this.setItem(key, value);
+    },
+    async multiRemove(keys) {
+      for (const key of keys) await this.removeItem(key);
+    },
   };
 }
 

@@ -5,9 +5,16 @@ import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 import { openSqlite, sqliteFile } from './open';
 import type { Database } from './schema';
 
-/** Voids every cursor, so that each device sends again what a restored database lacks. */
+/**
+ * Voids every cursor, so that each device sends again what a restored database lacks.
+ * Sign-ins and reset codes end too, since the backup holds some that had been ended since.
+ */
 export async function startNewEpoch(db: Database): Promise<void> {
-  await db.updateTable('users').set({ epoch: randomUUID() }).execute();
+  await db.transaction().execute(async (trx) => {
+    await trx.updateTable('users').set({ epoch: randomUUID() }).execute();
+    await trx.deleteFrom('sessions').execute();
+    await trx.deleteFrom('reset_codes').execute();
+  });
 }
 
 /** SQLite's online backup: one consistent copy, even while the server writes. */

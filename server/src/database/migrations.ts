@@ -60,7 +60,17 @@ async function accountsAndRecords({ schema }: Kysely<unknown>): Promise<void> {
   for (const step of steps) await step.ifNotExists().execute();
 }
 
+async function healthCheck({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('health')
+    .ifNotExists()
+    .addColumn('id', 'integer', key)
+    .addColumn('checked_at', 'bigint', required)
+    .execute();
+}
+
 /** Applied in name order at start. Add new ones; never edit one that has shipped. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': { up: accountsAndRecords },
+  '002-health-check': { up: healthCheck },
 };

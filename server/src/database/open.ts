@@ -19,14 +19,17 @@ async function migrated(dialect: Dialect): Promise<Database> {
   throw error;
 }
 
-export function openSqlite(file: string): Promise<Database> {
+export async function openSqlite(file: string): Promise<Database> {
   const database = new Sqlite(file);
   database.pragma('journal_mode = WAL');
   // An ack promises that the record is on disk.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
   database.pragma('secure_delete = ON');
-  return migrated(new SqliteDialect({ database }));
+  const db = await migrated(new SqliteDialect({ database }));
+  // SQLite waits for a lock on the one thread that serves everyone, so a write fails at once instead.
+  database.pragma('busy_timeout = 0');
+  return db;
 }
 
 export function openPostgres(connectionString: string): Promise<Database> {

@@ -33,6 +33,8 @@ export type Tables = {
   reset_codes: { uid: string; code_hash: string; expires_at: number; tries: number };
   receipts: { id: string; uid: string; plan: Receipt['plan']; expires_at: number };
   logos: { uid: string; hash: string; media_type: string; base64: string };
+  /** One row, which `/health` writes. */
+  health: { id: number; checked_at: number };
 };
 
 export type Database = Kysely<Tables>;

@@ -1,5 +1,6 @@
 import {
   DeleteAccountRequest,
+  DeletedAccountsRequest,
   LoginRequest,
   RegisterRequest,
   ResetConfirmRequest,
@@ -7,7 +8,7 @@ import {
 } from '@calc/contract';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
-import { deleteAccount, logIn, logOut, register } from '../accounts';
+import { deleteAccount, deletedAmong, findUser, logIn, logOut, register } from '../accounts';
 import { mailResetCode, resetPassword } from '../password-reset';
 import { read } from '../refusal';
 import { acceptAnyBody, bearerToken, type RouteContext, signedIn } from './context';
@@ -20,8 +21,12 @@ export function accountRoutes(app: FastifyInstance, context: RouteContext): void
 
   app.post('/auth/login', guarded, async ({ body }, reply) => {
     const credentials = read(LoginRequest, body);
-    await spend('passwordTries', reply, credentials.email);
-    return logIn(db, credentials, now());
+    // Tries are counted against one password, so a reset starts afresh on every server.
+    const user = await findUser(db, credentials.email);
+    const refund = await spend('passwordTries', reply, `${credentials.email} ${user?.password_hash}`);
+    const session = await logIn(db, credentials, now());
+    await refund();
+    return session;
   });
 
   // It needs no body, and a malformed one must not leave the token alive.
@@ -48,6 +53,11 @@ export function accountRoutes(app: FastifyInstance, context: RouteContext): void
     await resetPassword(db, request, now());
     return reply.code(204).send();
   });
+
+  // A device asks this of the accounts whose work it holds, so that work without an owner can be reached.
+  app.post('/accounts/deleted', { onRequest: signedIn(context) }, async ({ body }) => ({
+    deleted: await deletedAmong(db, read(DeletedAccountsRequest, body).uids),
+  }));
 
   app.delete('/account', { onRequest: signedIn(context) }, async ({ uid, body }, reply) => {
     const { password } = read(DeleteAccountRequest, body);

@@ -1,13 +1,18 @@
 import { Diagnostic, LIMITS } from '@calc/contract';
 import type { FastifyInstance } from 'fastify';
-import { sql } from 'kysely';
 
 import { read } from '../refusal';
 import type { RouteContext } from './context';
 
-export function monitoringRoutes(app: FastifyInstance, { db, spend }: RouteContext): void {
+export function monitoringRoutes(app: FastifyInstance, { db, now, spend }: RouteContext): void {
   app.get('/health', async () => {
-    await sql`select 1`.execute(db);
+    // A locked, full or read-only database still answers reads.
+    const check = { checked_at: now() };
+    await db
+      .insertInto('health')
+      .values({ id: 1, ...check })
+      .onConflict((conflict) => conflict.column('id').doUpdateSet(check))
+      .execute();
     return { status: 'ok' };
   });
 

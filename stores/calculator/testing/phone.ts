@@ -19,6 +19,8 @@ jest.mock('@/lib/device/storage', () => ({
     removeItem: async (key) => void mockStorage.delete(key),
     getAllKeys: async () => [...mockStorage.keys()],
     multiGet: async (keys) => keys.map((key) => [key, mockStorage.get(key) ?? null]),
+    multiSet: async (pairs) => pairs.forEach(([key, text]) => mockStorage.set(key, text)),
+    multiRemove: async (keys) => keys.forEach((key) => mockStorage.delete(key)),
   },
 }));
 

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Touch } from '@/components/ui/Touch';
+import { colour, gap } from '@/constants/tokens';
+import { formatCount } from '@/lib/measure/format';
+import type { Difference, ProjectPlan } from '@/lib/projects/restore';
+
+const LISTED_AT_A_TIME = 20;
+
+type Ticks = { ticked: ReadonlySet<string>; onTick: (keys: string[], on: boolean) => void };
+
+function wordsFor(difference: Difference): { title: string; lines: string[] } {
+  const { title } = difference;
+  if (difference.type === 'missing') return { title: `Bring back ${title}`, lines: ['Missing on this device'] };
+  if (difference.type === 'order') return { title: `Count ${title} in the order`, lines: [] };
+  const { here, inBackup, newer } = difference;
+  if (here === inBackup) return { title, lines: [newer === 'backup' ? 'Newer in the backup' : 'Newer here'] };
+  const line = (side: string, value: string | null, isNewer: boolean) =>
+    `${side}${isNewer ? ' (newer)' : ''}: ${value ?? 'has one'}`;
+  return { title, lines: [line('Backup', inBackup, newer === 'backup'), line('Here', here, newer === 'here')] };
+}
+
+function TickRow({ difference, ticked, onTick }: Ticks & { difference: Difference }) {
+  const { key, type } = difference;
+  const { title, lines } = wordsFor(difference);
+  const on = ticked.has(key);
+  return (
+    <Touch
+      testID="restore-difference"
+      role="checkbox"
+      aria-checked={on}
+      label={[title, ...lines].join(', ')}
+      onPress={() => onTick([key], !on)}
+      style={[styles.row, type === 'order' && styles.under]}
+    >
+      <Icon name={on ? 'checkbox' : 'square-outline'} size={26} tint={on ? colour.accent : colour.muted} />
+      <View style={styles.words}>
+        <AppText tint={colour.text}>{title}</AppText>
+        {lines.length > 0 && <AppText variant="small">{lines.join('\n')}</AppText>}
+      </View>
+    </Touch>
+  );
+}
+
+/** One project of a backup, with a tick for each thing that it has otherwise than this device. */
+export function RestoreDifferences({ project, ...ticks }: Ticks & { project: ProjectPlan }) {
+  const { name, isNew, added, differences } = project;
+  const [listed, setListed] = useState(LISTED_AT_A_TIME);
+  const offered = differences.filter((each) => each.type !== 'order' || ticks.ticked.has(each.needs));
+  const keys = differences.map(({ key }) => key);
+  const all = keys.every((key) => ticks.ticked.has(key));
+  const gain = added ? `, adds ${formatCount(added, 'calculation')}` : '';
+  return (
+    <View>
+      <ListRow
+        inset
+        icon="folder-outline"
+        title={name}
+        detail={isNew ? `New project${gain}` : 'Tick what to take from the backup'}
+        trailing={
+          keys.length > 2 && (
+            <Button testID="restore-all" look="plain" label={all ? 'None' : 'All'} onPress={() => ticks.onTick(keys, !all)} />
+          )
+        }
+      />
+      {offered.slice(0, listed).map((difference) => (
+        <TickRow key={difference.key} difference={difference} {...ticks} />
+      ))}
+      {offered.length > listed && (
+        <Button label={`Show more (${offered.length - listed})`} onPress={() => setListed(listed + LISTED_AT_A_TIME)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingVertical: gap.sm, paddingLeft: gap.sm },
+  under: { paddingLeft: gap.sm + 26 + gap.md },
+  words: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+import { projectIdOf } from '@/lib/records/deleted';
+import type { StoredRecord } from '@/lib/records/record';
+import type { RecordStore } from '@/lib/records/store';
+
+import { projectFrom, savedFrom, type Library } from './library';
+import { formatMoney } from './money';
+import { orderFor, quantityText, type Order } from './order';
+
+export type OrderChange = { name: string; before: string; after: string };
+
+function rowsOf({ lines, cost }: Order): Map<string, { name: string; text: string }> {
+  const rows = new Map(lines.map((line) => [line.id, { name: line.name, text: quantityText(line) }]));
+  return cost ? rows.set('', { name: 'Total', text: formatMoney(cost.total) }) : rows;
+}
+
+function compare(before: Order, after: Order): OrderChange[] {
+  const [old, next] = [rowsOf(before), rowsOf(after)];
+  return [...new Map([...next, ...old])]
+    .sort(([a], [b]) => Number(a === '') - Number(b === ''))
+    .map(([id, { name }]) => ({ name, before: old.get(id)?.text ?? 'none', after: next.get(id)?.text ?? 'none' }))
+    .filter((change) => change.before !== change.after);
+}
+
+/** What some edits would do to the order of each project that is here. A project whose order stays is left out. */
+export function orderChanges(records: RecordStore, library: Library, edits: ReadonlyMap<string, StoredRecord>) {
+  const arriving = new Map<string, StoredRecord[]>();
+  for (const stored of edits.values()) {
+    for (const id of [stored, records.get(stored.id) ?? stored].map(projectIdOf)) {
+      if (!arriving.has(id)) arriving.set(id, []);
+    }
+    if (stored.kind === 'calculation' && !stored.deleted) arriving.get(projectIdOf(stored))?.push(stored);
+  }
+  return [...arriving].flatMap(([id, edited]) => {
+    const project = library.project(id);
+    if (!project) return [];
+    const members = [...project.calculations.filter((saved) => !edits.has(saved.id)), ...edited.map(savedFrom)];
+    const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members);
+    const changes = compare(orderFor(project), orderFor(after));
+    return changes.length ? { id, name: project.name, changes } : [];
+  });
+}

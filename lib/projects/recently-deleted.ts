@@ -1,0 +1,50 @@
+import { aged, beforeDelete, projectIdOf, wentWith } from '@/lib/records/deleted';
+import { dataOf, type StoredRecord } from '@/lib/records/record';
+import type { RecordStore } from '@/lib/records/store';
+import type { Removed } from '@/lib/records/write-batch';
+
+import { savedFrom } from './library';
+import { titleOf } from './project';
+
+/** `removed` is what `operations.undo` takes to bring it back. */
+export type Deleted = { id: string; title: string; deletedAt: number; removed: Removed[] };
+
+type Kept = { tombstone: StoredRecord; record: StoredRecord };
+
+const kept = (records: RecordStore, kind: string, now: number): Kept[] =>
+  records
+    .tombstones()
+    .flatMap((stored) => {
+      const tombstone = stored.kind === kind && aged(stored, now);
+      const record = tombstone && beforeDelete(tombstone);
+      return record ? { tombstone, record } : [];
+    })
+    .sort((a, b) => b.tombstone.updatedAt - a.tombstone.updatedAt);
+
+const removal = ({ tombstone, record }: Kept): Removed => ({ record, deletedAt: tombstone.updatedAt });
+
+/** The latest first. */
+export const deletedCalculations = (records: RecordStore, projectId: string, now: number): Deleted[] =>
+  kept(records, 'calculation', now)
+    .filter(({ record }) => projectIdOf(record) === projectId)
+    .map((each) => ({
+      id: each.record.id,
+      title: titleOf(savedFrom(each.record)),
+      deletedAt: each.tombstone.seenAt ?? now,
+      removed: [removal(each)],
+    }));
+
+/** Each with the calculations that it had when it was deleted. */
+export function deletedProjects(records: RecordStore, now: number): Deleted[] {
+  const calculations = kept(records, 'calculation', now);
+  return kept(records, 'project', now).map((project) => {
+    const { id, seenAt, updatedAt } = project.tombstone;
+    const members = calculations.filter(({ tombstone }) => tombstone.updatedAt === updatedAt && wentWith(tombstone, id));
+    return {
+      id,
+      title: dataOf('project', project.record)?.name ?? 'Project',
+      deletedAt: seenAt ?? now,
+      removed: [...members, project].map(removal),
+    };
+  });
+}

@@ -1,0 +1,41 @@
+import { asPlain } from './fields';
+import { portable, readRecord, type Portable, type StoredRecord } from './record';
+
+const DAY_MS = 24 * 60 * 60 * 1000;
+export const DAYS_TO_BRING_BACK = 30;
+/** Long enough to delete it again on a server that was restored from a backup. */
+const DAYS_REMEMBERED = 90;
+
+const isOlderThan = (days: number, { seenAt = 0 }: StoredRecord, now: number) => now - seenAt > days * DAY_MS;
+
+/** What is still kept of an acknowledged tombstone: all of it, then its stamp alone, then nothing. */
+export function aged(tombstone: StoredRecord, now: number): StoredRecord | null {
+  if (isOlderThan(DAYS_REMEMBERED, tombstone, now)) return null;
+  return tombstone.lastBody !== undefined && isOlderThan(DAYS_TO_BRING_BACK, tombstone, now)
+    ? { ...tombstone, lastBody: undefined }
+    : tombstone;
+}
+
+/** The record as it was before the delete, while this device still has that. */
+export const beforeDelete = (tombstone: StoredRecord): StoredRecord | null =>
+  tombstone.lastBody === undefined
+    ? null
+    : readRecord({ ...portable(tombstone), deleted: false, body: tombstone.lastBody, syncState: 'pending' });
+
+const WITH = ':with:';
+const ID_KEPT = 50;
+
+/** A tombstone has no body, so its edit id is what says that a calculation went with its project. */
+export const editIdWithProject = (editId: string, projectId: string): string =>
+  editId + WITH + projectId.slice(0, ID_KEPT);
+
+export const wentAlone = ({ editId }: Portable): boolean => !editId.includes(WITH);
+
+export const wentWith = ({ editId }: Portable, projectId: string): boolean =>
+  editId.endsWith(editIdWithProject('', projectId));
+
+/** The project that a record is, or is in. Empty for branding. */
+export function projectIdOf({ id, kind, body, lastBody }: Portable & { lastBody?: unknown }): string {
+  const projectId = kind === 'project' ? id : asPlain(body ?? lastBody).projectId;
+  return typeof projectId === 'string' ? projectId : '';
+}

@@ -1,0 +1,161 @@
+import { isNewer } from '@calc/contract';
+
+import { beforeDelete, projectIdOf, wentAlone, wentWith } from './deleted';
+import {
+  fillBlanks,
+  mergeBodies,
+  RETURNED,
+  sameBody,
+  stampOf,
+  UNDELETED,
+  withStamps,
+} from './field-stamps';
+import { asPlain } from './fields';
+import { baseOf, portable, readRecord, type StoredRecord } from './record';
+import type { Stamper } from './write-batch';
+
+// What becomes of this device's copy of a record when the server's differs. `theirs` is the server's.
+
+/** A pending edit on top of the server's copy. It takes no time from the clock, so merging alone beats no delete. */
+function editOver(
+  { newId }: Stamper,
+  theirs: StoredRecord,
+  own: StoredRecord,
+  body: unknown,
+): StoredRecord | null {
+  return readRecord({
+    ...portable(own.deleted ? theirs : own),
+    deleted: false,
+    body,
+    updatedAt: Math.max(own.updatedAt, theirs.updatedAt + 1),
+    editId: newId(),
+    syncState: 'pending',
+    base: baseOf(theirs),
+  });
+}
+
+const sentAgain = (own: StoredRecord, theirs: StoredRecord): StoredRecord => ({
+  ...own,
+  syncState: 'pending',
+  syncError: undefined,
+  base: theirs.editId,
+});
+
+function bothLive(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+  const whole = isNewer(own, theirs) ? sentAgain(own, theirs) : theirs;
+  if (!own.data || !theirs.data || own.kind !== theirs.kind) return whole;
+  const { kind } = own;
+  // Every edit made over a known base is stamped, so an unstamped difference is then the other side's.
+  const [preferred, other] = !own.base && isNewer(own, theirs) ? [own, theirs] : [theirs, own];
+  const body =
+    kind === 'branding' && own.restored
+      ? fillBlanks(kind, theirs.body, own.body, stamper.now())
+      : mergeBodies(kind, preferred.body, other.body);
+  return sameBody(kind, body, theirs.body) ? theirs : (editOver(stamper, theirs, own, body) ?? whole);
+}
+
+const hasOutlived = (body: unknown, { updatedAt }: StoredRecord) =>
+  Math.max(stampOf(body, UNDELETED), stampOf(body, RETURNED)) >= updatedAt;
+
+/** The body that a live record goes on with after meeting a tombstone, or null when the delete stands. */
+function survivor(live: StoredRecord, tombstone: StoredRecord, body: unknown, now: number): unknown {
+  if (hasOutlived(live.body, tombstone)) return body;
+  // Deleting a project doesn't reach a calculation that had been moved out of it.
+  if (!wentAlone(tombstone) && !wentWith(tombstone, projectIdOf(live))) {
+    return withStamps(body, { [UNDELETED]: tombstone.updatedAt });
+  }
+  if (!isNewer(live, tombstone)) return null;
+  const returned = withStamps(body, { [RETURNED]: tombstone.updatedAt });
+  if (live.kind !== 'calculation' || !live.data || !wentAlone(tombstone)) return returned;
+  // Whoever deleted the room may have measured it again.
+  return withStamps(
+    { ...returned, excluded: true, leftOutBy: 'sync' },
+    { excluded: Math.max(now, stampOf(body, 'excluded') + 1) },
+  );
+}
+
+function deletedHere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+  const body = theirs.data ? mergeBodies(theirs.kind, theirs.body, own.lastBody) : theirs.body;
+  const kept = survivor(theirs, own, body, stamper.now());
+  if (kept === null) return { ...sentAgain(own, theirs), lastBody: body };
+  return sameBody(theirs.kind, kept, theirs.body) ? theirs : (editOver(stamper, theirs, own, kept) ?? theirs);
+}
+
+function deletedThere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+  const yields = own.syncState === 'synced' || (own.restored && !hasOutlived(own.body, theirs));
+  const kept = yields ? null : survivor(own, theirs, own.body, stamper.now());
+  return (kept !== null && editOver(stamper, theirs, own, kept)) || { ...theirs, lastBody: own.body };
+}
+
+/** Returns `own` itself when nothing changes. */
+export function mergeRecord(
+  stamper: Stamper,
+  own: StoredRecord | undefined,
+  theirs: StoredRecord,
+): StoredRecord {
+  if (!own) return theirs;
+  const synced = own.syncState === 'synced';
+  if (own.editId === theirs.editId) return synced ? own : { ...theirs, lastBody: own.lastBody };
+  if (own.base === theirs.editId) return own;
+  if (own.deleted && theirs.deleted) {
+    if (isNewer(theirs, own)) return { ...theirs, lastBody: own.lastBody };
+    return sentAgain(own, theirs);
+  }
+  if (own.deleted) return deletedHere(stamper, own, theirs);
+  if (synced && !isNewer(theirs, own)) return own;
+  if (theirs.deleted) return deletedThere(stamper, own, theirs);
+  return synced ? theirs : bothLive(stamper, own, theirs);
+}
+
+/**
+ * A project that was edited after its delete comes back whole, and an edit of any of its calculations counts.
+ * It reads only what is stored, so it can be run again at any time, on any device that kept the bodies.
+ */
+export function returningProjects(stamper: Stamper, records: readonly StoredRecord[]): StoredRecord[] {
+  const projects = new Map(records.filter(({ kind }) => kind === 'project').map((each) => [each.id, each]));
+  const calculations = records.filter(({ kind }) => kind === 'calculation');
+  const back: StoredRecord[] = [];
+
+  function bringBack(tombstone: StoredRecord, mark: string): StoredRecord | null {
+    const last = beforeDelete(tombstone);
+    const body = withStamps(tombstone.lastBody, { [mark]: tombstone.updatedAt });
+    const live = last && editOver(stamper, tombstone, last, body);
+    if (live) back.push(live);
+    return live;
+  }
+
+  for (const calculation of calculations) {
+    const project = projects.get(projectIdOf(calculation));
+    // What came back only because its project did is no edit.
+    const justFollowed = calculation.updatedAt === stampOf(calculation.body, UNDELETED) + 1;
+    const edited = !calculation.deleted && !calculation.restored && !justFollowed;
+    if (edited && project?.deleted && calculation.updatedAt > project.updatedAt) {
+      projects.set(project.id, bringBack(project, RETURNED) ?? project);
+    }
+  }
+  for (const calculation of calculations) {
+    const project = projects.get(projectIdOf(calculation));
+    if (!calculation.deleted || !project || !wentWith(calculation, project.id)) continue;
+    if (calculation.updatedAt <= stampOf(project.body, RETURNED)) bringBack(calculation, UNDELETED);
+  }
+  return back;
+}
+
+/** What sync did that the user must be told: a record is back, or one from a backup stays deleted. */
+export type News = { what: 'returned' | 'stays-deleted'; kind: string; name: string; projectId: string };
+
+export function newsOf(before: StoredRecord | undefined, after: StoredRecord): News | null {
+  if (!before) return null;
+  const staysDeleted = after.deleted && !before.deleted && before.restored;
+  const returned =
+    stampOf(after.body, RETURNED) > stampOf(before.body ?? before.lastBody, RETURNED) &&
+    (after.kind === 'project' || asPlain(after.body).leftOutBy === 'sync');
+  if (!staysDeleted && !returned) return null;
+  const { name, label } = asPlain(after.body ?? after.lastBody);
+  return {
+    what: returned ? 'returned' : 'stays-deleted',
+    kind: after.kind,
+    name: String(name || label || 'A calculation'),
+    projectId: projectIdOf(after),
+  };
+}
