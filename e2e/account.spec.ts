@@ -26,6 +26,12 @@ test('a forgotten password is reset with the mailed code, which signs out the ot
   await submitAccountForm(page, { email, password: 'forgotten' });
   await expect(page.getByTestId('account-failure')).toContainText('password is wrong');
 
+  await page.getByTestId('open-register').click();
+  await inFront(page, 'account-email').fill('corrected@example.com');
+  await page.getByRole('button', { name: 'I already have an account' }).click();
+  await expect(page.getByTestId('register')).toHaveCount(0);
+  await expect(inFront(page, 'account-email')).toHaveValue('corrected@example.com');
+  await inFront(page, 'account-email').fill(email);
   await page.getByTestId('open-reset').click();
   await expect(inFront(page, 'account-email')).toHaveValue(email);
   await submitAccountForm(page, {});

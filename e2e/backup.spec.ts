@@ -1,21 +1,9 @@
 import { readFileSync } from 'node:fs';
 
+import { expectAccessible } from './support/access';
 import { expect, startAsPro, startWith, test } from './support/app';
-import { downloadedBy, fromMenu, startJob } from './support/projects';
-
-async function fromBackupMenu(page, item) {
-  await page.getByTestId('backup-menu').click();
-  await page.getByTestId(`pick-${item}`).click();
-}
-
-async function offer(page, contents) {
-  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), fromBackupMenu(page, 'restore')]);
-  await chooser.setFiles({
-    name: 'backup.json',
-    mimeType: 'application/json',
-    buffer: Buffer.from(contents),
-  });
-}
+import { downloadedBy, fromBackupMenu, fromMenu, offerBackup, startJob } from './support/projects';
+import { startWithProject } from './support/saved-project';
 
 test('a backup that an editor saved again restores on a free device, without the subscription', async ({
   page,
@@ -31,7 +19,10 @@ test('a backup that an editor saved again restores on a free device, without the
   expect(text).not.toMatch(/receipt|expiresAt|freeUsed|token/);
 
   await secondDevice.goto('/projects');
-  await offer(secondDevice, `\uFEFF${JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n')}`);
+  await offerBackup(
+    secondDevice,
+    `\uFEFF${JSON.stringify(JSON.parse(text), null, 4).replaceAll('\n', '\r\n')}`,
+  );
   await expect(secondDevice.getByTestId('restore-preview')).toContainText(
     /Smith 🏠New project, adds 1 calculation.*Settings/,
   );
@@ -39,7 +30,7 @@ test('a backup that an editor saved again restores on a free device, without the
   await secondDevice.getByTestId('restore-confirm').click();
   await expect(secondDevice.getByTestId('project-row')).toContainText('1 calculation');
   await secondDevice.reload();
-  await offer(secondDevice, text);
+  await offerBackup(secondDevice, text);
   await expect(secondDevice.getByTestId('restore-preview')).toContainText('nothing to add');
 });
 
@@ -52,15 +43,52 @@ test('a bad file is refused with its cause; the version 1 file restores with its
     [JSON.stringify({ ...JSON.parse(good), version: 2 }), 'newer version'],
     [good.padEnd(25 * 1024 * 1024 + 1), 'over 25 MB'],
   ]) {
-    await offer(page, contents);
+    await offerBackup(page, contents);
     await expect(page.getByTestId('notice')).toContainText(cause);
   }
   await expect(page.getByText('No projects yet')).toBeVisible();
 
-  await offer(page, good);
+  await offerBackup(page, good);
   await page.getByTestId('restore-confirm').click();
   await page.getByTestId('restore-done').waitFor();
   const again = JSON.parse((await downloadedBy(page, () => fromBackupMenu(page, 'backup'))).text);
   const { logo, records } = JSON.parse(good);
   expect([again.logo, new Set(again.records)]).toEqual([logo, new Set(records)]);
+});
+
+test('a restore changes no order until it is ticked to, and deleted rooms can be brought back', async ({
+  page,
+}) => {
+  await startAsPro(page);
+  // 640 and 320 sq ft with 10% waste are 22 and 11 sheets.
+  const id = await startWithProject(page, 'Smith', [
+    ['Den', 'drywall', { mode: 'area', wallArea: 640 }],
+    ['Hall', 'drywall', { mode: 'area', wallArea: 320 }],
+  ]);
+  await page.goto('/projects');
+  const { text } = await downloadedBy(page, () => fromBackupMenu(page, 'backup'));
+  await page.goto(`/projects/${id}`);
+  for (const room of ['Den', 'Hall']) {
+    await fromMenu(page, 'calculation', room, 'delete');
+    await expect(page.getByTestId('notice')).toContainText(`Deleted ${room}`);
+  }
+  await page.reload();
+  await page.getByTestId('project-actions').click();
+  await page.getByTestId('pick-deleted').click();
+  await page.getByText('Hall', { exact: true }).click();
+  await expect(page.getByTestId('order-quantity').first()).toHaveText('11 sheets');
+
+  await page.goto('/projects');
+  await offerBackup(page, text);
+  await expect(page.getByTestId('restore-confirm')).toContainText('No order changes');
+  const counted = page.getByRole('checkbox', { name: 'Count Den in the order' });
+  await counted.click();
+  await expect(page.getByTestId('restore-order')).toContainText('11 sheets → 33 sheets');
+  await expectAccessible(page);
+  await counted.click();
+  await page.getByTestId('restore-confirm').click();
+  await page.getByTestId('restore-done').waitFor();
+  await page.getByTestId('project-row').click();
+  await expect(page.getByTestId('order-quantity').first()).toHaveText('11 sheets');
+  await expect(page.getByTestId('calculation-row').first()).toContainText('Restored · Left out of the order');
 });

@@ -103,3 +103,27 @@ test('Pro spends no credits, and "expire now" ends it', async ({ page }) => {
   await page.getByTestId('paywall-close').click();
   await expect(page.getByTestId('credit-badge')).toHaveText('15 of 15 free left');
 });
+
+test('a yearly plan is marked, and no tap takes its paid time away', async ({ page }) => {
+  await page.goto('/paywall');
+  await page.getByTestId('plan-yearly').click();
+  await page.getByTestId('paywall-buy').click();
+  await page.getByTestId('credit-badge').click();
+  const standing = await page.getByText('You have Pro on the yearly plan').textContent();
+  await expect(page.getByTestId('plan-yearly')).toContainText('Your plan');
+  await page.getByTestId('plan-monthly').click();
+  await expect(page.getByTestId('paywall-buy')).toContainText('Keep my plan');
+  await page.getByTestId('paywall-buy').click();
+  await page.getByTestId('credit-badge').click();
+  await expect(page.getByText(standing)).toBeVisible();
+});
+
+test("Home's badge ends with the 7 days, while the app stays open", async ({ page }) => {
+  await reportOffline(page);
+  await page.clock.install();
+  await startAsPro(page, Date.now() + DAY);
+  await page.goto('/');
+  await expect(page.getByTestId('credit-badge')).toHaveText('Pro');
+  await page.clock.fastForward(9 * DAY);
+  await expect(page.getByTestId('credit-badge')).toHaveText('15 of 15 free left');
+});

@@ -108,6 +108,8 @@ test('a refused record shows its reason until Retry, and a 403 opens the Paywall
 test("the next account on a device gets none of the last one's projects or branding", async ({ page }) => {
   const first = await startSynced(page);
   await brand(page, 'Peña & Sons');
+  await calculate(page, 'drywall', ROOM);
+  await page.getByTestId('result-primary').waitFor();
   await page.goto('/account');
   await page.getByTestId('sign-out').click();
   await page.getByTestId('open-register').waitFor();
@@ -117,6 +119,13 @@ test("the next account on a device gets none of the last one's projects or brand
 
   await register(page);
   await expectSync(page, 'belongs to another account');
+  await expect(page.getByTestId('account-plan')).toContainText('Free plan');
+  await page.getByTestId('sync-plans').click();
+  await page.getByTestId('paywall-buy').click();
+  await expectSync(page, 'Everything is synced');
+  await page.goto('/calc/drywall');
+  await expect(page.getByTestId('calculate')).toBeVisible();
+  await expect(page.getByText(/1,?600|55 sheets/)).toHaveCount(0);
   await page.goto('/projects');
   await expect(page.getByText('No projects yet')).toBeVisible();
   await page.goto('/settings');
@@ -127,6 +136,52 @@ test("the next account on a device gets none of the last one's projects or brand
   await page.getByTestId('sign-out').click();
   await submitAccountForm(page, { email: first, password: PASSWORD });
   await expectSync(page, 'Everything is synced');
+  await page.goto('/projects');
+  await expect(rows(page)).toContainText('Oak Street');
+  await page.goto('/calc/drywall');
+  await expect(page.getByTestId('result-primary')).toHaveText('55 sheets');
+});
+
+test('branding typed on a new device gives way to the account on sign-in', async ({ page, secondDevice }) => {
+  const email = await startSynced(page);
+  const logo = await brand(page, 'Peña & Sons');
+  await page.goto('/account');
+  await expectSync(page, 'Everything is synced');
+  await secondDevice.goto('/settings');
+  await secondDevice.getByTestId('setting-companyName').fill('Pena');
+  await secondDevice.getByTestId('setting-companyPhone').fill('555 0142');
+  await signIn(secondDevice, email);
+  await expectSync(secondDevice, 'Everything is synced');
+  for (const device of [page, secondDevice]) {
+    await device.goto('/settings');
+    await expect(device.getByTestId('setting-companyPhone')).toHaveValue('555 0142');
+    await expect(device.getByTestId('setting-companyName')).toHaveValue('Peña & Sons');
+    await expect(device.getByRole('img', { name: 'Your logo' })).toHaveAttribute('src', logo);
+  }
+});
+
+test('after the account is deleted on another device, a new one is asked about the projects', async ({
+  page,
+  secondDevice,
+}) => {
+  await signIn(secondDevice, await startSynced(page));
+  await secondDevice.getByTestId('open-delete-account').click();
+  await submitAccountForm(secondDevice, { password: PASSWORD });
+  await secondDevice.getByTestId('open-register').waitFor();
+
+  await register(page);
+  await expect(page.getByText('Add this work to your account?')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page).toHaveURL(/account/);
+  await page.goto('/projects');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+
+  await page.goto('/account');
+  await page.getByTestId('unclaimed-work').click();
+  await page.getByTestId('prompt-confirm').click();
+  await expect(page.getByTestId('notice')).toContainText('Added to');
+  await expect(page.getByTestId('unclaimed-work')).toHaveCount(0);
   await page.goto('/projects');
   await expect(rows(page)).toContainText('Oak Street');
 });

@@ -52,7 +52,8 @@ function EnterCode({ onBack }: { onBack: () => void }) {
       alternatives={
         <>
           <AppText variant="small" centred>
-            No code? Check your spam folder and the spelling of the address, then send a new one. If none comes, back up your projects, create a new account and restore them there.
+            No code? Check your spam folder and the spelling of the address, then send a new one. If none
+            comes, back up your projects, create a new account and restore them there.
           </AppText>
           <Button look="plain" label="Send a new code" onPress={onBack} />
         </>

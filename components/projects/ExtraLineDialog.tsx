@@ -65,7 +65,9 @@ export function ExtraLineDialog() {
           read: readPrice,
         },
       }}
-      save={(line, changed) => operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line }, changed)}
+      save={(line, changed) =>
+        operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line }, changed)
+      }
     >
       {extra && <DeleteLine projectId={project.id} extra={extra} />}
     </FormDialog>

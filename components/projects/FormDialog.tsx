@@ -40,7 +40,8 @@ export function FormDialog<Values>({ title, fields, save, children }: Props<Valu
     setTried(true);
     if (rows.some((row) => row.error) || !requirePro()) return;
     // Each value came from its own field's reader.
-    const valuesOf = (some: typeof rows) => Object.fromEntries(some.map(({ name, value }) => [name, value])) as Values;
+    const valuesOf = (some: typeof rows) =>
+      Object.fromEntries(some.map(({ name, value }) => [name, value])) as Values;
     void submit(() => save(valuesOf(rows), valuesOf(rows.filter((row) => row.changed))));
   }
 

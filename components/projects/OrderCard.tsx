@@ -50,7 +50,9 @@ function Lines({ project, order }: { project: Project; order: Order }) {
 
   return (
     <>
-      {unreadable > 0 && <Callout tone="warning" message={missingFromOrder({ unreadable, incomplete: false })} />}
+      {unreadable > 0 && (
+        <Callout tone="warning" message={missingFromOrder({ unreadable, incomplete: false })} />
+      )}
       {lines.length ? (
         <View>
           {lines.map((line) => (

@@ -32,7 +32,9 @@ export const ProjectRow = memo(function ProjectRow({
   const { id, name, client, archived, standing, syncState } = project;
   const sync = SYNC[syncState];
   const lines = [
-    [project.incomplete && 'Incomplete', archived && 'Archived', standing === 'newer' && NEEDS_UPDATE, client].filter(Boolean).join(' · '),
+    [project.incomplete && 'Incomplete', archived && 'Archived', standing === 'newer' && NEEDS_UPDATE, client]
+      .filter(Boolean)
+      .join(' · '),
     projectSummary(project),
     matched && `Has ${matched}`,
   ].filter(Boolean);

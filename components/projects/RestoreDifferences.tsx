@@ -16,13 +16,17 @@ type Ticks = { ticked: ReadonlySet<string>; onTick: (keys: string[], on: boolean
 
 function wordsFor(difference: Difference): { title: string; lines: string[] } {
   const { title } = difference;
-  if (difference.type === 'missing') return { title: `Bring back ${title}`, lines: ['Missing on this device'] };
+  if (difference.type === 'missing')
+    return { title: `Bring back ${title}`, lines: ['Missing on this device'] };
   if (difference.type === 'order') return { title: `Count ${title} in the order`, lines: [] };
   const { here, inBackup, newer } = difference;
   if (here === inBackup) return { title, lines: [newer === 'backup' ? 'Newer in the backup' : 'Newer here'] };
   const line = (side: string, value: string | null, isNewer: boolean) =>
     `${side}${isNewer ? ' (newer)' : ''}: ${value ?? 'has one'}`;
-  return { title, lines: [line('Backup', inBackup, newer === 'backup'), line('Here', here, newer === 'here')] };
+  return {
+    title,
+    lines: [line('Backup', inBackup, newer === 'backup'), line('Here', here, newer === 'here')],
+  };
 }
 
 function TickRow({ difference, ticked, onTick }: Ticks & { difference: Difference }) {
@@ -64,7 +68,12 @@ export function RestoreDifferences({ project, ...ticks }: Ticks & { project: Pro
         detail={isNew ? `New project${gain}` : 'Tick what to take from the backup'}
         trailing={
           keys.length > 2 && (
-            <Button testID="restore-all" look="plain" label={all ? 'None' : 'All'} onPress={() => ticks.onTick(keys, !all)} />
+            <Button
+              testID="restore-all"
+              look="plain"
+              label={all ? 'None' : 'All'}
+              onPress={() => ticks.onTick(keys, !all)}
+            />
           )
         }
       />
@@ -72,14 +81,23 @@ export function RestoreDifferences({ project, ...ticks }: Ticks & { project: Pro
         <TickRow key={difference.key} difference={difference} {...ticks} />
       ))}
       {offered.length > listed && (
-        <Button label={`Show more (${offered.length - listed})`} onPress={() => setListed(listed + LISTED_AT_A_TIME)} />
+        <Button
+          label={`Show more (${offered.length - listed})`}
+          onPress={() => setListed(listed + LISTED_AT_A_TIME)}
+        />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingVertical: gap.sm, paddingLeft: gap.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.md,
+    paddingVertical: gap.sm,
+    paddingLeft: gap.sm,
+  },
   under: { paddingLeft: gap.sm + 26 + gap.md },
   words: { flex: 1 },
 });

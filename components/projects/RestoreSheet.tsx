@@ -70,7 +70,13 @@ function Preview({ backup }: { backup: Backup }) {
           look="filled"
           large
           label="Restore"
-          caption={hasChoices ? (changed.length ? `Changes ${formatCount(changed.length, 'order')}` : 'No order changes') : undefined}
+          caption={
+            hasChoices
+              ? changed.length
+                ? `Changes ${formatCount(changed.length, 'order')}`
+                : 'No order changes'
+              : undefined
+          }
           disabled={!adds && !ticked.size}
           busy={busy}
           onPress={() => submit(() => restore(backup, ticked))}
@@ -83,7 +89,7 @@ function Preview({ backup }: { backup: Backup }) {
   return (
     <BottomSheet title="Restore a backup" footer={footer} testID="restore-preview">
       <AppText>
-        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? hasChoices ? 'What you leave unticked stays as it is.' : 'Nothing on this device will be overwritten.' : 'It has nothing to add to this device.'}`}
+        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? (hasChoices ? 'What you leave unticked stays as it is.' : 'Nothing on this device will be overwritten.') : 'It has nothing to add to this device.'}`}
       </AppText>
       {backup.damaged > 0 && (
         <Callout
@@ -95,7 +101,10 @@ function Preview({ backup }: { backup: Backup }) {
         <RestoreDifferences key={project.id} project={project} ticked={ticked} onTick={tick} />
       ))}
       {projects.length > listed && (
-        <Button label={`Show more projects (${projects.length - listed})`} onPress={() => setListed(listed + PROJECTS_LISTED)} />
+        <Button
+          label={`Show more projects (${projects.length - listed})`}
+          onPress={() => setListed(listed + PROJECTS_LISTED)}
+        />
       )}
       <OrderChanges changed={changed} />
       {settings === 'restored' && (

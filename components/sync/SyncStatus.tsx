@@ -30,7 +30,12 @@ const OFFERS = {
 
 function readUnsynced() {
   const { pending, error } = records.counts();
-  return { pending, refused: error, incomplete: records.incomplete().size > 0, refusal: records.refused()[0]?.syncError };
+  return {
+    pending,
+    refused: error,
+    incomplete: records.incomplete().size > 0,
+    refusal: records.refused()[0]?.syncError,
+  };
 }
 
 /** Where sync stands, with the way forward. Opening a screen that shows it starts a sync. */

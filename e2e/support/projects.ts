@@ -46,3 +46,18 @@ export async function downloadedBy(page, action) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);
   return { name: download.suggestedFilename(), text: await readFile(await download.path(), 'utf8') };
 }
+
+export async function fromBackupMenu(page, item) {
+  await page.getByTestId('backup-menu').click();
+  await page.getByTestId(`pick-${item}`).click();
+}
+
+/** Picks a file to restore, from the Projects screen. */
+export async function offerBackup(page, contents) {
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), fromBackupMenu(page, 'restore')]);
+  await chooser.setFiles({
+    name: 'backup.json',
+    mimeType: 'application/json',
+    buffer: Buffer.from(contents),
+  });
+}

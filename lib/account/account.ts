@@ -146,7 +146,8 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     async findUnclaimed(): Promise<Unclaimed[]> {
       const { session } = await loaded(async (current) => current);
       const uids = records.otherOwners();
-      const reply = session && uids.length > 0 && (await backend.deletedAccounts(session, uids).catch(() => null));
+      const reply =
+        session && uids.length > 0 && (await backend.deletedAccounts(session, uids).catch(() => null));
       for (const uid of reply ? reply.deleted : []) await records.leave(uid);
       return records.unclaimed();
     },

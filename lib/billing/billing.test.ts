@@ -45,16 +45,23 @@ describe('the local store', () => {
     });
   }
 
-  it('grants a month or a year, on one running subscription', async () => {
+  it('grants a month, then a year after it, and never takes paid time away', async () => {
     const billing = store('succeed');
     const { receipt } = await billing.purchase('monthly');
     expect(new Date(receipt.expiresAt)).toEqual(new Date(2027, 1, 28));
-    await billing.purchase('yearly');
+    for (const plan of ['yearly', 'monthly', 'yearly']) await billing.purchase(plan);
     expect(await billing.restore()).toEqual({
       id: receipt.id,
       plan: 'yearly',
-      expiresAt: new Date(2028, 0, 31).getTime(),
+      expiresAt: new Date(2028, 1, 28).getTime(),
     });
+  });
+
+  it("starts a subscription of its own beside another account's", async () => {
+    const billing = store('succeed');
+    const first = (await billing.purchase('yearly')).receipt;
+    const second = (await billing.purchase('monthly', { separate: true })).receipt;
+    expect([second.id === first.id, new Date(second.expiresAt)]).toEqual([false, new Date(2027, 1, 28)]);
   });
 
   it.each([

@@ -70,5 +70,8 @@ export function takingField(own: StoredRecord, backed: StoredRecord, path: strin
   if (taken) fields.set(path, taken);
   else fields.delete(path);
   const emptied = Object.keys(mine?.values ?? { [name]: null }).map((part) => [part, undefined]);
-  return { ...Object.fromEntries(emptied), ...joinBody([...fields.values()].filter((field) => field.name === name)) };
+  return {
+    ...Object.fromEntries(emptied),
+    ...joinBody([...fields.values()].filter((field) => field.name === name)),
+  };
 }

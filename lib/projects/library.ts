@@ -25,7 +25,11 @@ export function savedFrom(stored: StoredRecord): SavedCalculation {
   return { ...data, id, updatedAt, syncState };
 }
 
-export function projectFrom(stored: StoredRecord | null, members: Iterable<SavedCalculation>, incomplete = false): Project {
+export function projectFrom(
+  stored: StoredRecord | null,
+  members: Iterable<SavedCalculation>,
+  incomplete = false,
+): Project {
   const calculations = [...members].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
   const parts = stored ? [stored, ...calculations] : calculations;
   const states = new Set(parts.map((part) => part.syncState));

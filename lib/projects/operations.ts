@@ -130,7 +130,10 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     ) =>
       records.edit((batch) =>
         batch.put('calculation', savedAt(id).id, {
-...cleaned({ label, note }), ...rest, ...('excluded' in rest && { leftOutBy: undefined }) }),
+          ...cleaned({ label, note }),
+          ...rest,
+          ...('excluded' in rest && { leftOutBy: undefined }),
+        }),
       ),
 
     /** Resolves to the project that it went to, as does a copy. */
@@ -163,7 +166,8 @@ export function createOperations(records: RecordStore, library: Library, { now, 
             },
       ),
 
-    setTaxRate: (id: string, taxRate: number) => changeProject(id, () => ({ taxRate, taxedAt: nextPriceTime() })),
+    setTaxRate: (id: string, taxRate: number) =>
+      changeProject(id, () => ({ taxRate, taxedAt: nextPriceTime() })),
 
     /** Adds the line, or makes `changes` to the one with the same id. */
     putExtra: (id: string, extra: Extra, changes: Partial<Extra> = extra) =>

@@ -17,12 +17,20 @@ function compare(before: Order, after: Order): OrderChange[] {
   const [old, next] = [rowsOf(before), rowsOf(after)];
   return [...new Map([...next, ...old])]
     .sort(([a], [b]) => Number(a === '') - Number(b === ''))
-    .map(([id, { name }]) => ({ name, before: old.get(id)?.text ?? 'none', after: next.get(id)?.text ?? 'none' }))
+    .map(([id, { name }]) => ({
+      name,
+      before: old.get(id)?.text ?? 'none',
+      after: next.get(id)?.text ?? 'none',
+    }))
     .filter((change) => change.before !== change.after);
 }
 
 /** What some edits would do to the order of each project that is here. A project whose order stays is left out. */
-export function orderChanges(records: RecordStore, library: Library, edits: ReadonlyMap<string, StoredRecord>) {
+export function orderChanges(
+  records: RecordStore,
+  library: Library,
+  edits: ReadonlyMap<string, StoredRecord>,
+) {
   const arriving = new Map<string, StoredRecord[]>();
   for (const stored of edits.values()) {
     for (const id of [stored, records.get(stored.id) ?? stored].map(projectIdOf)) {
@@ -33,7 +41,10 @@ export function orderChanges(records: RecordStore, library: Library, edits: Read
   return [...arriving].flatMap(([id, edited]) => {
     const project = library.project(id);
     if (!project) return [];
-    const members = [...project.calculations.filter((saved) => !edits.has(saved.id)), ...edited.map(savedFrom)];
+    const members = [
+      ...project.calculations.filter((saved) => !edits.has(saved.id)),
+      ...edited.map(savedFrom),
+    ];
     const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members);
     const changes = compare(orderFor(project), orderFor(after));
     return changes.length ? { id, name: project.name, changes } : [];

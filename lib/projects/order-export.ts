@@ -9,7 +9,10 @@ import type { Project } from './project';
 export const INCOMPLETE = 'Incomplete: this job has not finished downloading. Sync before ordering.';
 
 /** Empty when the order is whole. */
-export const missingFromOrder = ({ unreadable, incomplete }: Pick<Order, 'unreadable' | 'incomplete'>): string =>
+export const missingFromOrder = ({
+  unreadable,
+  incomplete,
+}: Pick<Order, 'unreadable' | 'incomplete'>): string =>
   [
     incomplete && INCOMPLETE,
     unreadable &&

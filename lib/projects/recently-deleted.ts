@@ -39,7 +39,9 @@ export function deletedProjects(records: RecordStore, now: number): Deleted[] {
   const calculations = kept(records, 'calculation', now);
   return kept(records, 'project', now).map((project) => {
     const { id, seenAt, updatedAt } = project.tombstone;
-    const members = calculations.filter(({ tombstone }) => tombstone.updatedAt === updatedAt && wentWith(tombstone, id));
+    const members = calculations.filter(
+      ({ tombstone }) => tombstone.updatedAt === updatedAt && wentWith(tombstone, id),
+    );
     return {
       id,
       title: dataOf('project', project.record)?.name ?? 'Project',

@@ -49,7 +49,8 @@ function namesIn(backup: Backup, live: Find) {
     const project = dataOf('project', stored);
     if (project) names.set(stored.id, project.name);
     for (const copy of [stored, live(stored.id)]) {
-      for (const { id, name } of dataOf('calculation', copy)?.calculation.results.materials ?? []) names.set(id, name);
+      for (const { id, name } of dataOf('calculation', copy)?.calculation.results.materials ?? [])
+        names.set(id, name);
     }
   }
   return (id: string) => dataOf('project', live(id))?.name ?? names.get(id);
@@ -61,7 +62,9 @@ function missing(record: StoredRecord): Difference[] {
   const ordered = !saved.excluded && !!saved.calculation?.results.materials.length;
   return [
     { type: 'missing', key: record.id, title, record },
-    ...(ordered ? [{ type: 'order', key: `${record.id} order`, needs: record.id, title, record } as const] : []),
+    ...(ordered
+      ? [{ type: 'order', key: `${record.id} order`, needs: record.id, title, record } as const]
+      : []),
   ];
 }
 
@@ -83,16 +86,18 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
   function changed(own: StoredRecord, record: StoredRecord): Difference[] {
     if (!own.data || !record.data || own.kind !== record.kind || own.editId === record.editId) return [];
     const room = own.kind === 'calculation' && titleOf(savedFrom(own));
-    return fieldDifferences(own, record, names)
-      // A room can't go back to a project that is nowhere.
-      .filter(({ path }) => path !== 'projectId' || names(projectIdOf(record)) !== undefined)
-      .map((field) => ({
-        ...field,
-        type: 'field',
-        key: `${record.id} ${field.path}`,
-        title: room ? `${room} · ${field.label}` : field.label,
-        record,
-      }));
+    return (
+      fieldDifferences(own, record, names)
+        // A room can't go back to a project that is nowhere.
+        .filter(({ path }) => path !== 'projectId' || names(projectIdOf(record)) !== undefined)
+        .map((field) => ({
+          ...field,
+          type: 'field',
+          key: `${record.id} ${field.path}`,
+          title: room ? `${room} · ${field.label}` : field.label,
+          record,
+        }))
+    );
   }
 
   for (const stored of backup.records) {

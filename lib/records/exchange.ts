@@ -117,7 +117,11 @@ export function createExchange({ options, state, find, everything, commit, annou
       table.loaded((current) =>
         commit(
           current,
-          [...state.error.values()].map((stored) => ({ ...stored, syncState: 'pending', syncError: undefined })),
+          [...state.error.values()].map((stored) => ({
+            ...stored,
+            syncState: 'pending',
+            syncError: undefined,
+          })),
           { cause: 'sync' },
         ),
       ),

@@ -5,6 +5,8 @@ import { asPlain, joinBody, splitBody, STAMPS, type Plain } from './fields';
 /** Among the stamps, the time of the latest delete that the user took back, and that a newer edit overruled. */
 export const UNDELETED = '!undeleted';
 export const RETURNED = '!returned';
+/** The same for a calculation, of a delete of its project. That says nothing of a delete of its own. */
+export const OUTLIVED_PROJECT = '!outlivedProject';
 
 export function stampOf(body: unknown, path: string): number {
   const stamp = asPlain(asPlain(body)[STAMPS])[path];
@@ -52,10 +54,17 @@ export const sameBody = (kind: string, a: unknown, b: unknown): boolean =>
 /** What `filler` has and `body` leaves empty. */
 export const blanksFilled = (body: unknown, filler: unknown): Plain =>
   Object.fromEntries(
-    Object.entries(asPlain(filler)).filter(([name, value]) => name !== STAMPS && value && !asPlain(body)[name]),
+    Object.entries(asPlain(filler)).filter(
+      ([name, value]) => name !== STAMPS && value && !asPlain(body)[name],
+    ),
   );
 
 export function fillBlanks(kind: string, body: unknown, filler: unknown, now: number): Plain {
   const filled = { ...asPlain(body), ...blanksFilled(body, filler) };
   return withStamps(filled, stampsForChanges(kind, body, filled, now));
+}
+
+export function withoutStamps(body: unknown): Plain {
+  const { [STAMPS]: _stamps, ...fields } = asPlain(body);
+  return fields;
 }

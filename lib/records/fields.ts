@@ -32,7 +32,8 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
     extras: {
       label: 'Line',
       key: 'id',
-      show: ({ name, quantity, unit, cents }) => `${name}, ${`${quantity} ${unit}`.trim()}, ${priceText(cents)}`,
+      show: ({ name, quantity, unit, cents }) =>
+        `${name}, ${`${quantity} ${unit}`.trim()}, ${priceText(cents)}`,
     },
   },
   calculation: {

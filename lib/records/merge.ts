@@ -4,6 +4,7 @@ import { beforeDelete, projectIdOf, wentAlone, wentWith } from './deleted';
 import {
   fillBlanks,
   mergeBodies,
+  OUTLIVED_PROJECT,
   RETURNED,
   sameBody,
   stampOf,
@@ -49,24 +50,28 @@ function bothLive(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): St
   const [preferred, other] = !own.base && isNewer(own, theirs) ? [own, theirs] : [theirs, own];
   const body =
     kind === 'branding' && own.restored
-      ? fillBlanks(kind, theirs.body, own.body, stamper.now())
+      ? fillBlanks(kind, mergeBodies(kind, theirs.body, own.body), own.body, stamper.now())
       : mergeBodies(kind, preferred.body, other.body);
   return sameBody(kind, body, theirs.body) ? theirs : (editOver(stamper, theirs, own, body) ?? whole);
 }
 
-const hasOutlived = (body: unknown, { updatedAt }: StoredRecord) =>
-  Math.max(stampOf(body, UNDELETED), stampOf(body, RETURNED)) >= updatedAt;
+function hasOutlived(body: unknown, tombstone: StoredRecord): boolean {
+  const marks = [UNDELETED, wentAlone(tombstone) ? RETURNED : OUTLIVED_PROJECT];
+  return marks.some((mark) => stampOf(body, mark) >= tombstone.updatedAt);
+}
 
 /** The body that a live record goes on with after meeting a tombstone, or null when the delete stands. */
 function survivor(live: StoredRecord, tombstone: StoredRecord, body: unknown, now: number): unknown {
   if (hasOutlived(live.body, tombstone)) return body;
-  // Deleting a project doesn't reach a calculation that had been moved out of it.
-  if (!wentAlone(tombstone) && !wentWith(tombstone, projectIdOf(live))) {
-    return withStamps(body, { [UNDELETED]: tombstone.updatedAt });
+  if (!wentAlone(tombstone)) {
+    const movedOut = !wentWith(tombstone, projectIdOf(live));
+    return movedOut || isNewer(live, tombstone)
+      ? withStamps(body, { [OUTLIVED_PROJECT]: tombstone.updatedAt })
+      : null;
   }
   if (!isNewer(live, tombstone)) return null;
   const returned = withStamps(body, { [RETURNED]: tombstone.updatedAt });
-  if (live.kind !== 'calculation' || !live.data || !wentAlone(tombstone)) return returned;
+  if (live.kind !== 'calculation' || !live.data) return returned;
   // Whoever deleted the room may have measured it again.
   return withStamps(
     { ...returned, excluded: true, leftOutBy: 'sync' },
@@ -87,6 +92,14 @@ function deletedThere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord)
   return (kept !== null && editOver(stamper, theirs, own, kept)) || { ...theirs, lastBody: own.body };
 }
 
+/** A calculation's own delete outranks its project's, so that it doesn't return with the project. */
+function bothDeleted({ newId }: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+  const rank = own.syncState === 'synced' ? 0 : Number(wentAlone(own)) - Number(wentAlone(theirs));
+  const later = isNewer(own, theirs);
+  if (rank < 0 || (rank === 0 && !later)) return { ...theirs, lastBody: own.lastBody };
+  return sentAgain(later ? own : { ...own, updatedAt: theirs.updatedAt + 1, editId: newId() }, theirs);
+}
+
 /** Returns `own` itself when nothing changes. */
 export function mergeRecord(
   stamper: Stamper,
@@ -97,10 +110,7 @@ export function mergeRecord(
   const synced = own.syncState === 'synced';
   if (own.editId === theirs.editId) return synced ? own : { ...theirs, lastBody: own.lastBody };
   if (own.base === theirs.editId) return own;
-  if (own.deleted && theirs.deleted) {
-    if (isNewer(theirs, own)) return { ...theirs, lastBody: own.lastBody };
-    return sentAgain(own, theirs);
-  }
+  if (own.deleted && theirs.deleted) return bothDeleted(stamper, own, theirs);
   if (own.deleted) return deletedHere(stamper, own, theirs);
   if (synced && !isNewer(theirs, own)) return own;
   if (theirs.deleted) return deletedThere(stamper, own, theirs);
@@ -127,7 +137,7 @@ export function returningProjects(stamper: Stamper, records: readonly StoredReco
   for (const calculation of calculations) {
     const project = projects.get(projectIdOf(calculation));
     // What came back only because its project did is no edit.
-    const justFollowed = calculation.updatedAt === stampOf(calculation.body, UNDELETED) + 1;
+    const justFollowed = calculation.updatedAt === stampOf(calculation.body, OUTLIVED_PROJECT) + 1;
     const edited = !calculation.deleted && !calculation.restored && !justFollowed;
     if (edited && project?.deleted && calculation.updatedAt > project.updatedAt) {
       projects.set(project.id, bringBack(project, RETURNED) ?? project);
@@ -136,7 +146,7 @@ export function returningProjects(stamper: Stamper, records: readonly StoredReco
   for (const calculation of calculations) {
     const project = projects.get(projectIdOf(calculation));
     if (!calculation.deleted || !project || !wentWith(calculation, project.id)) continue;
-    if (calculation.updatedAt <= stampOf(project.body, RETURNED)) bringBack(calculation, UNDELETED);
+    if (calculation.updatedAt <= stampOf(project.body, RETURNED)) bringBack(calculation, OUTLIVED_PROJECT);
   }
   return back;
 }

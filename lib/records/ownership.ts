@@ -18,7 +18,7 @@ import {
 import { asUnsent, readProfile } from './read-profile';
 import { recordText, type StoredRecord } from './record';
 import type { Table } from './table';
-import { createWriteBatch } from './write-batch';
+import { createWriteBatch, fromOutside } from './write-batch';
 
 /** Work on this device whose account is gone, or is not known. */
 export type Unclaimed = { profileId: string; email?: string; calculations: number; projects: number };
@@ -35,9 +35,8 @@ export function createOwnership({ options, state, find, everything, show, loaded
 
   async function startRound([active, ...others]: Profiles, owner: Partial<Profile>) {
     const next: Profiles = [{ ...active, ...owner, round: newId() }, ...others];
-    // Branding from before the first sign-in only fills what the account lacks.
     const records = everything().map((stored) =>
-      asUnsent(neverJoined(active) && stored.id === BRANDING_ID ? { ...stored, restored: true } : stored),
+      asUnsent(neverJoined(active) && stored.id === BRANDING_ID ? fromOutside(stored) : stored),
     );
     const branding = records.filter(({ id }) => id === BRANDING_ID);
     const incomplete = next[0].uid === null ? [] : [...state.incomplete];
@@ -50,7 +49,9 @@ export function createOwnership({ options, state, find, everything, show, loaded
 
   async function switchTo(uid: string, email: string | undefined, current: Profiles) {
     const known = current.find((profile) => profile.uid === uid);
-    const target = known ? { ...known, email: email ?? known.email } : { id: newId(), uid, email, round: newId() };
+    const target = known
+      ? { ...known, email: email ?? known.email }
+      : { id: newId(), uid, email, round: newId() };
     const next: Profiles = [target, ...current.filter((other) => other !== known)];
     const contents = await readProfile(options, target);
     await keepPlainKeys(storage, current[0]);
@@ -67,7 +68,7 @@ export function createOwnership({ options, state, find, everything, show, loaded
       batch.put('branding', BRANDING_ID, blanksFilled(own.body, stored.body));
       return false;
     });
-    return [...taken.map((stored) => ({ ...asUnsent(stored), restored: true })), ...batch.edits.values()];
+    return [...taken.map((stored) => fromOutside(asUnsent(stored))), ...batch.edits.values()];
   }
 
   const putAway = (): Profile[] => state.profiles?.slice(1) ?? [];
@@ -91,7 +92,10 @@ export function createOwnership({ options, state, find, everything, show, loaded
       loaded(async (current) => {
         const [active, ...others] = current;
         if (active.uid === uid) return startRound(current, { uid: null });
-        const next: Profiles = [active, ...others.map((each) => (each.uid === uid ? { ...each, uid: null } : each))];
+        const next: Profiles = [
+          active,
+          ...others.map((each) => (each.uid === uid ? { ...each, uid: null } : each)),
+        ];
         await table.writeTogether([profilesChange(next)]);
         state.profiles = next;
       }),
@@ -103,7 +107,8 @@ export function createOwnership({ options, state, find, everything, show, loaded
           const live = (await readProfile(options, profile)).records.filter(({ deleted }) => !deleted);
           const count = (wanted: string) => live.filter(({ kind }) => kind === wanted).length;
           const [projects, calculations] = [count('project'), count('calculation')];
-          if (live.length) found.push({ profileId: profile.id, email: profile.email, projects, calculations });
+          if (live.length)
+            found.push({ profileId: profile.id, email: profile.email, projects, calculations });
         }
         return found;
       }),
@@ -118,7 +123,10 @@ export function createOwnership({ options, state, find, everything, show, loaded
         const { records } = await readProfile(options, source);
         await table.commit(next, takenIn(records), { cause: 'edit', together: [profilesChange(next)] });
         state.profiles = next;
-        const keys = records.flatMap(({ id }) => [recordPrefix(source.id) + id, deletedPrefix(source.id) + id]);
+        const keys = records.flatMap(({ id }) => [
+          recordPrefix(source.id) + id,
+          deletedPrefix(source.id) + id,
+        ]);
         await storage.multiRemove([...keys, cursorKey(source.id)]);
       }),
 

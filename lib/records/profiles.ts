@@ -35,7 +35,11 @@ const Cursor = v.object({
   incomplete: v.optional(v.array(v.string()), () => []),
 });
 
-export async function readJson<Schema extends v.GenericSchema>(storage: KeyValue, key: string, schema: Schema) {
+export async function readJson<Schema extends v.GenericSchema>(
+  storage: KeyValue,
+  key: string,
+  schema: Schema,
+) {
   const read = v.safeParse(schema, parseJson((await storage.getItem(key)) ?? ''));
   return read.success ? read.output : null;
 }
@@ -43,7 +47,8 @@ export async function readJson<Schema extends v.GenericSchema>(storage: KeyValue
 export const cursorText = ({ uid, round }: Profile, cursor: string, incomplete: Iterable<string>): string =>
   JSON.stringify({ v: 1, uid, round, cursor, incomplete: [...incomplete] });
 
-export const readCursor = (storage: KeyValue, profile: string) => readJson(storage, cursorKey(profile), Cursor);
+export const readCursor = (storage: KeyValue, profile: string) =>
+  readJson(storage, cursorKey(profile), Cursor);
 
 export const profilesChange = (profiles: Profiles): Changes[number] => [
   PROFILES_KEY,

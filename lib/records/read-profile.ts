@@ -4,7 +4,15 @@ import type { KeyValue } from '@/lib/storage/key-value';
 import { writeMany, type Changes } from '@/lib/storage/write-together';
 
 import { aged } from './deleted';
-import { cursorKey, cursorText, deletedPrefix, readCursor, recordPrefix, setAsideKey, type Profile } from './profiles';
+import {
+  cursorKey,
+  cursorText,
+  deletedPrefix,
+  readCursor,
+  recordPrefix,
+  setAsideKey,
+  type Profile,
+} from './profiles';
 import { parseJson, readRecord, recordText, type StoredRecord } from './record';
 
 /** Each read is a trip to the platform, so there are few. */
@@ -66,7 +74,8 @@ export async function readProfile({ storage, now, yieldToUi }: Reader, profile: 
   const incomplete = cursor?.incomplete ?? [];
   try {
     // The cursor goes first, so that the next pull brings back the server's copy whatever happens after.
-    if (damaged.length && cursor) await storage.setItem(cursorKey(profile.id), cursorText(profile, '', incomplete));
+    if (damaged.length && cursor)
+      await storage.setItem(cursorKey(profile.id), cursorText(profile, '', incomplete));
     const setAside = damaged.flatMap(([key, text]): Changes => [
       [setAsideKey(key, now()), text],
       [key, null],

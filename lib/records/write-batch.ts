@@ -3,9 +3,17 @@ import { LIMITS } from '@calc/contract';
 import { RECORD_VERSION, type Body, type Kind } from './bodies';
 import { editIdWithProject } from './deleted';
 import { NEEDS_UPDATE, RecordError } from './errors';
-import { stampsForChanges, UNDELETED, withStamps } from './field-stamps';
+import { mergeBodies, stampsForChanges, UNDELETED, withoutStamps, withStamps } from './field-stamps';
 import { asPlain, STAMPS } from './fields';
-import { baseOf, fitsRecord, portable, readRecord, type DeviceRecord, type Portable, type StoredRecord } from './record';
+import {
+  baseOf,
+  fitsRecord,
+  portable,
+  readRecord,
+  type DeviceRecord,
+  type Portable,
+  type StoredRecord,
+} from './record';
 
 export type Stamper = { now: () => number; newId: () => string };
 
@@ -69,7 +77,9 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
     const current = get(record.id);
     if (current && !current.deleted) return;
     const latest = Math.max(deletedAt, current?.updatedAt ?? 0);
-    const body = withStamps(record.body, { [UNDELETED]: latest });
+    // Sync may since have brought the tombstone edits that were made elsewhere before the delete.
+    const merged = current?.lastBody ? mergeBodies(record.kind, record.body, current.lastBody) : record.body;
+    const body = withStamps(merged, { [UNDELETED]: latest });
     stage({ ...portable(record), body, ...stampAbove(stamper, Math.max(latest, record.updatedAt)) });
   }
 
@@ -88,8 +98,7 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
     },
 
     copy<K extends Kind>(kind: K, fromId: string, id: string, fields: Partial<Body<K>>): void {
-      const { [STAMPS]: _stamps, ...body } = asPlain(editable(fromId)?.body);
-      write(kind, id, { ...body, ...fields });
+      write(kind, id, { ...withoutStamps(editable(fromId)?.body), ...fields });
     },
 
     /** Null when there was nothing to delete. */
@@ -103,7 +112,7 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
     /** Adds a record from a backup with its own id and stamp. A live record is never overwritten. */
     restore(record: Portable): void {
       const current = get(record.id);
-      if (!current) return stage({ ...portable(record), restored: true });
+      if (!current) return stage(fromOutside(portable(record)));
       // The server may still hold the body that was deleted here, and the backup's must win over that.
       const last = current.lastBody ?? record.body;
       const changed = stampsForChanges(record.kind, last, record.body, stamper.now());
@@ -114,3 +123,11 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
 }
 
 export type WriteBatch = ReturnType<typeof createWriteBatch>;
+
+/** Marks a record as from outside the account. Branding loses its stamps, so that it only fills what the account lacks. */
+export function fromOutside<Stored extends Portable>(record: Stored): Stored {
+  const stamped = record.kind === 'branding' && STAMPS in asPlain(record.body);
+  // Another body is another edit.
+  const bare = stamped && { body: withoutStamps(record.body), editId: `${record.editId.slice(0, 90)}.in` };
+  return { ...record, ...bare, restored: true };
+}

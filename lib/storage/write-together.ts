@@ -56,7 +56,10 @@ export function createJournal(storage: KeyValue) {
       );
       // Removals go first, to make room in a full store.
       for (const removing of [true, false]) {
-        await writeMany(storage, before.filter(([, old]) => (old === null) === removing));
+        await writeMany(
+          storage,
+          before.filter(([, old]) => (old === null) === removing),
+        );
       }
       await storage.removeItem(JOURNAL);
       if (keys.length) await storage.multiRemove(keys);
@@ -73,7 +76,10 @@ export function createJournal(storage: KeyValue) {
     const partText = (before?: Changes) => JSON.stringify({ v: 1, moreParts: others.length, before });
     try {
       clean = false;
-      await writeMany(storage, keys.map((key, index) => [key, partText(others[index])]));
+      await writeMany(
+        storage,
+        keys.map((key, index) => [key, partText(others[index])]),
+      );
       await storage.setItem(JOURNAL, partText(first));
       await writeMany(storage, changes);
       await storage.removeItem(JOURNAL);

@@ -1,6 +1,6 @@
-import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { setTimeout as pause } from 'node:timers/promises';
 
 import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';
@@ -51,7 +51,7 @@ describe('when the server is out of reach', () => {
     ['busy', { refuse: 429, only: '/sync/push' }],
   ])('%s: a save stays pending, and tries come further apart', async (_, conditions) => {
     weather(conditions);
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     const waits = [];
     for (let tries = 0; tries < 10; tries++) {
       await phone.engine.sync();
@@ -71,7 +71,7 @@ describe('when the server is out of reach', () => {
       push: createBackend(() => server.address, { transfer: 20 }).push,
     });
     weather({ delay: 300, only: '/sync/push' });
-    await hasty.save('Oak');
+    await hasty.putProject('Oak');
     await hasty.engine.sync();
     expect([hasty.projects(), hasty.status.phase]).toEqual([['Oak: pending'], 'waiting']);
 
@@ -85,7 +85,7 @@ describe('when the server is out of reach', () => {
     weather({ refuse: 429, retryAfter: 90 });
     await phone.engine.sync();
     weather();
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.engine.sync();
     expect([phone.projects(), phone.timer.afterMs]).toEqual([['Oak: pending'], 90_000]);
   });
@@ -96,14 +96,14 @@ describe('when the server is out of reach', () => {
     const caught = await signedInPhone(user, {
       push: createBackend(() => `http://127.0.0.1:${portal.address().port}`).push,
     });
-    await caught.save('Oak');
+    await caught.putProject('Oak');
     await caught.engine.sync().finally(() => portal.close());
     expect([caught.projects(), caught.status.phase]).toEqual([['Oak: pending'], 'waiting']);
   });
 
   test('with no connection nothing is tried', async () => {
     phone.online = false;
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.engine.sync();
     expect([phone.status.phase, phone.timer, await namesOnServer()]).toEqual(['offline', null, []]);
   });
@@ -111,7 +111,7 @@ describe('when the server is out of reach', () => {
 
 describe('refusals', () => {
   test('401 signs out and keeps the data, which syncs when the account returns', async () => {
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     weather({ refuse: 401 });
     await phone.engine.sync();
     expect(phone).toMatchObject({ session: null, expired: true, entitlement: null });
@@ -130,7 +130,7 @@ describe('refusals', () => {
 
   test('403 stays pending and shows the Paywall once', async () => {
     weather({ refuse: 403, only: '/sync/push' });
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     for (let tries = 0; tries < 3; tries++) await phone.engine.sync();
     expect([phone.projects(), phone.paywalls, phone.status.phase]).toEqual([['Oak: pending'], 1, 'barred']);
   });
@@ -142,7 +142,7 @@ describe('refusals', () => {
       return backend.push(caller, batch);
     };
     const sender = await signedInPhone(user, { push });
-    for (const id of 'abcde') await sender.save(id);
+    for (const id of 'abcde') await sender.putProject(id);
     await sender.engine.sync();
     expect(await namesOnServer()).toEqual([...'abde']);
     expect(sender.records.refused()).toMatchObject([{ id: 'c', syncError: 'Not that one.' }]);
@@ -156,39 +156,50 @@ describe('refusals', () => {
     const fill = (record_count) =>
       server.db.updateTable('users').set({ record_count }).where('uid', '=', user.uid).execute();
     await fill(500_000);
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.engine.sync();
     expect(phone.records.get('Oak')).toMatchObject({
       syncState: 'error',
       syncError: expect.stringMatching(/full/),
     });
     await fill(0);
-    await phone.save('Oak', 'Oak Street');
+    await phone.putProject('Oak', 'Oak Street');
     await phone.engine.sync();
     expect(phone.projects()).toEqual(['Oak Street: synced']);
   });
 
   test('a damaged newer copy on the server replaces nothing and blocks nothing', async () => {
     await user.push(wireRecord({ id: 'Oak', updatedAt: Date.now() + DAY, body: '{"name":' }));
-    await phone.save('Oak');
-    await phone.save('Elm');
+    await phone.putProject('Oak');
+    await phone.putProject('Elm');
     await phone.engine.sync();
     expect(phone.projects()).toEqual(['Elm: synced', 'Oak: error']);
   });
 
-  test('after the server is restored from a backup, the device sends what it lost', async () => {
-    await phone.save('Oak');
+  test('after the server is restored, sign-ins end, what it lost is sent again, and deletes stand', async () => {
+    await phone.putProject('Elm');
+    await phone.engine.sync();
+    const backup = await server.db.selectFrom('records').selectAll().where('uid', '=', user.uid).execute();
+    await phone.putProject('Oak');
+    await phone.remove('Elm');
     await phone.engine.sync();
     await server.db.deleteFrom('records').where('uid', '=', user.uid).execute();
+    await server.db.insertInto('records').values(backup).execute();
     await startNewEpoch(server.db);
-    await phone.engine.sync();
-    expect([phone.projects(), await namesOnServer()]).toEqual([['Oak: synced'], ['Oak']]);
+
+    const restarted = startPhone({ backend, storage: phone.storage });
+    await restarted.engine.sync();
+    expect([restarted.session, (await user.pull()).status]).toEqual([null, 401]);
+    await restarted.account.logIn(credentials(user));
+    await restarted.engine.sync();
+    const names = await namesOnServer(server.as(restarted.session.token));
+    expect([restarted.projects(), names]).toEqual([['Oak: synced'], ['Oak']]);
   });
 });
 
 describe('subscriptions', () => {
   test('a lapsed user gets one download at sign-in, and no more', async () => {
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.engine.sync();
     phone.receipt = { ...user.receipt, expiresAt: Date.now() };
     await phone.remove('Oak');
@@ -230,7 +241,7 @@ describe('the logo', () => {
   test('when refused holds no record back, and goes again on Retry', async () => {
     weather({ refuse: 415, only: '/media/logo' });
     await setLogo(phone, 'first');
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.engine.sync();
     expect([phone.projects(), phone.status.problem]).toEqual([
       ['Oak: synced'],
@@ -247,7 +258,7 @@ describe('accounts on one device', () => {
     const other = await server.register();
     await setLogo(phone, 'first');
     await phone.account.logOut();
-    await phone.save('Oak');
+    await phone.putProject('Oak');
     await phone.account.logIn(credentials(other));
     await phone.engine.sync();
     expect([phone.records.all(), (await other.pull()).body]).toMatchObject([
@@ -265,25 +276,66 @@ describe('accounts on one device', () => {
     expect(phone.session.uid).toBe(user.uid);
   });
 
-  test("a deleted account's records stay, and all go to the next account", async () => {
-    await phone.save('Oak');
+  test("a deleted account's records stay, and go to the next account only when claimed", async () => {
+    await phone.putProject('Oak');
+    await phone.records.edit((batch) =>
+      batch.put('branding', BRANDING_ID, { companyName: 'Ana', companyPhone: '1' }),
+    );
     await phone.engine.sync();
     await phone.account.erase(phone.session, PASSWORD);
     expect([phone.projects(), phone.session, phone.last]).toEqual([['Oak: pending'], null, null]);
     const next = await server.register();
+    await next.push(wireRecord({ id: BRANDING_ID, kind: 'branding', body: '{"companyName":"Ben"}' }));
     await phone.account.logIn(credentials(next));
+    await phone.engine.sync();
+    expect([phone.projects(), await namesOnServer(next)]).toEqual([[], []]);
+
+    const [work] = await phone.account.findUnclaimed();
+    expect(work).toMatchObject({ email: user.email, projects: 1 });
+    await phone.records.claim(work.profileId);
+    await phone.engine.sync();
+    expect([await namesOnServer(next), await phone.account.findUnclaimed()]).toEqual([['Oak'], []]);
+    expect(phone.records.read('branding', BRANDING_ID)).toMatchObject({
+      companyName: 'Ben',
+      companyPhone: '1',
+    });
+  });
+
+  test('work can be claimed once its account is deleted elsewhere, and not while that exists', async () => {
+    await phone.putProject('Oak');
+    const next = await server.register();
+    await phone.account.logIn(credentials(next));
+    expect(await phone.account.findUnclaimed()).toEqual([]);
+    await user.call('DELETE /account', { json: { password: PASSWORD } });
+    const [work] = await phone.account.findUnclaimed();
+    await phone.records.claim(work.profileId);
     await phone.engine.sync();
     expect(await namesOnServer(next)).toEqual(['Oak']);
   });
 
-  test('when it was deleted elsewhere, the same address gets the records back', async () => {
-    await phone.save('Oak');
-    await user.call('DELETE /account', { json: { password: PASSWORD } });
-    await phone.engine.sync();
-    phone.receipt = { ...user.receipt, id: randomUUID() };
-    await phone.account.register(credentials(user));
-    await phone.engine.sync();
-    expect(await namesOnServer(server.as(phone.session.token))).toEqual(['Oak']);
+  test('with the list of profiles lost, the next account still gets nothing', async () => {
+    await phone.putProject('Oak');
+    await phone.account.logOut();
+    phone.storage.data.delete('profiles');
+    const [restarted, next] = [startPhone({ backend, storage: phone.storage }), await server.register()];
+    await restarted.account.logIn(credentials(next));
+    await restarted.engine.sync();
+    expect([restarted.projects(), await namesOnServer(next)]).toEqual([[], []]);
+    await restarted.account.logIn(credentials(user));
+    expect(restarted.projects()).toEqual(['Oak: pending']);
+  });
+
+  test('a sign-out made offline reaches the server later, through a restart', async () => {
+    const signedOut = server.as(phone.session.token);
+    weather({ offline: true });
+    await phone.account.logOut();
+    await phone.account.finishSignOuts();
+    weather();
+    expect((await signedOut.pull()).status).toBe(200);
+    const restarted = startPhone({ backend, storage: phone.storage });
+    await restarted.engine.sync();
+    while (phone.storage.data.has('vault')) await pause(5);
+    expect((await signedOut.pull()).status).toBe(401);
   });
 
   test('a token left in the keychain by an earlier install signs nobody in', async () => {

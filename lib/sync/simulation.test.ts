@@ -1,3 +1,6 @@
+import * as fieldStamps from '@/lib/records/field-stamps';
+import * as merge from '@/lib/records/merge';
+import * as journal from '@/lib/storage/write-together';
 import { openSqlite } from '@/server/src/database/open';
 
 import { simulate } from './testing/simulation';
@@ -6,6 +9,7 @@ const SEEDS = Array.from({ length: Number(process.env.SIMULATION_SEEDS ?? 200) }
 
 let db;
 beforeAll(async () => (db = await openSqlite(':memory:')));
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => db.destroy());
 
 async function firstFailure(tamper?) {
@@ -16,7 +20,7 @@ async function firstFailure(tamper?) {
   return null;
 }
 
-test(`${SEEDS.length} seeded runs converge, with nothing lost, brought back or leaked`, async () => {
+test(`${SEEDS.length} seeded runs converge, with the four promises kept field by field`, async () => {
   expect(await firstFailure()).toBeNull();
 }, 600_000);
 
@@ -32,16 +36,34 @@ test('the simulation fails when an ack counts for the record, whichever edit it 
       },
     };
   };
-  expect(await firstFailure(ackById)).toMatch(/lost|brought back|differs/);
+  expect(await firstFailure(ackById)).toMatch(/lost|erased|differs/);
 });
 
 test('the simulation fails when the cursor is written before the records', async () => {
   const cursorFirst = (records) => ({
     ...records,
-    async takePulled(uid, pulled, cursor) {
-      await records.takePulled(uid, [], cursor);
-      await records.takePulled(uid, pulled, cursor);
+    async takePulled(uid, pulled, cursor, more) {
+      await records.takePulled(uid, [], cursor, more);
+      await records.takePulled(uid, pulled, cursor, more);
     },
   });
-  expect(await firstFailure(cursorFirst)).toMatch(/differs/);
+  expect(await firstFailure(cursorFirst)).toMatch(/differs|shrank/);
+});
+
+test('the simulation fails when one whole body wins instead of each field', async () => {
+  jest.spyOn(fieldStamps, 'mergeBodies').mockImplementation((_kind, preferred) => preferred);
+  expect(await firstFailure()).toMatch(/erased/);
+});
+
+test('the simulation fails when a project comes back without its calculations', async () => {
+  jest.spyOn(merge, 'returningProjects').mockReturnValue([]);
+  expect(await firstFailure()).toMatch(/came back without/);
+});
+
+test('the simulation fails when an action is written without its journal', async () => {
+  jest.spyOn(journal, 'createJournal').mockImplementation((storage) => ({
+    recover: async () => {},
+    writeTogether: (changes) => journal.writeMany(storage, changes),
+  }));
+  expect(await firstFailure()).toMatch(/half done/);
 });

@@ -14,7 +14,7 @@ test.each([
   [{}, 'synced', 'Everything is synced', undefined],
   [{ signedIn: false, pending: 3 }, 'local', 'Projects are on this device only', 'sign-in'],
   [{ phase: 'barred', pending: 3 }, 'local', 'Sync needs Pro', 'plans'],
-  [{ phase: 'barred', receiptRefusal: 'It belongs to another account.' }, 'error', 'Sync is off', undefined],
+  [{ phase: 'barred', receiptRefusal: 'It belongs to another account.' }, 'local', 'Sync needs Pro', 'plans'],
   [{ pending: 1 }, 'pending', 'Syncing…', undefined],
   [{ phase: 'offline', pending: 1 }, 'pending', '1 change waiting to sync', undefined],
   [{ phase: 'waiting' }, 'pending', "Couldn't check for changes", 'retry'],

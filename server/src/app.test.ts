@@ -197,3 +197,21 @@ test('settings default to loopback, and a bad one is named without its secret', 
   expect(() => readConfig({ PORT: 'eighty' })).toThrow(/^PORT/);
   expect(() => readConfig({ DATABASE_URL: 'mysql://me:secret@db' })).toThrow(/^DATABASE_URL(?!.*secret)/);
 });
+
+test('only wrong passwords count toward the sign-in lock, and a reset lifts it', async () => {
+  const own = await startStandIn({ env: { RATE_LIMIT_SCALE: '1' } });
+  const { email } = await own.register();
+  const logIn = async (password) =>
+    (await own.call('POST /auth/login', { json: { email, password } })).status;
+  try {
+    for (let tries = 0; tries < 11; tries++) expect(await logIn(PASSWORD)).toBe(200);
+    for (let tries = 0; tries < 10; tries++) expect(await logIn('not the one')).toBe(401);
+    expect(await logIn(PASSWORD)).toBe(429);
+    await own.call('POST /auth/reset', { json: { email } });
+    const [code] = /\d{8}/.exec(own.mail[0].text);
+    await own.call('POST /auth/reset/confirm', { json: { email, code, password: 'a new password' } });
+    expect(await logIn('a new password')).toBe(200);
+  } finally {
+    await own.close();
+  }
+});

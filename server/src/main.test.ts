@@ -1,3 +1,4 @@
+import Sqlite from 'better-sqlite3';
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:net';
@@ -8,6 +9,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { readConfig } from './config';
 import { restoreSqlite } from './database/backup';
+import { sqliteFile } from './database/open';
 import { createMailer } from './mail';
 import { runMain, startServerProcess } from './testing/server-process';
 import { httpClient, PASSWORD, wireRecord } from './testing/stand-in';
@@ -79,8 +81,27 @@ test('a backup taken while serving restores under a new epoch, and a stop is cle
 
   expect(await runMain(env, 'restore', backup).ended).toEqual({ code: 0, errors: '' });
   server = await start();
-  expect((await server.as(user.token).pull(cursor)).status).toBe(409);
-  expect((await server.as(user.token).pullAll()).records).toEqual([early]);
+  expect((await server.as(user.token).pull(cursor)).status).toBe(401);
+  const again = await server.call('POST /auth/login', { json: { email: user.email, password: PASSWORD } });
+  expect((await server.as(again.body.token).pull(cursor)).status).toBe(409);
+  expect((await server.as(again.body.token).pullAll()).records).toEqual([early]);
+});
+
+test('while the database is locked, writes and /health answer 503 and reads go on', async () => {
+  server = await start();
+  const user = await server.register();
+  const other = new Sqlite(sqliteFile(env.DATA_DIR));
+  other.exec('begin immediate');
+  const replies = [await user.push(wireRecord()), await server.call('GET /health'), await user.pull()];
+  other.close();
+  expect(replies.map(({ status }) => status)).toEqual([503, 503, 200]);
+  expect((await server.call('GET /health')).status).toBe(200);
+});
+
+test('TRUST_PROXY takes addresses, and refuses what would trust nothing', () => {
+  expect(readConfig({ TRUST_PROXY: '127.0.0.1, 10.0.0.0/8,::1' }).TRUST_PROXY).toBeDefined();
+  for (const TRUST_PROXY of ['1', 'true'])
+    expect(() => readConfig({ TRUST_PROXY })).toThrow("proxy's addresses");
 });
 
 test('a deleted account leaves no trace in the data folder', async () => {

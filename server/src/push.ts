@@ -1,4 +1,12 @@
-import { isNewer, LIMITS, PushedRecord, type PushReply, RECORD_KINDS, type RefusalCode, type WireRecord } from '@calc/contract';
+import {
+  isNewer,
+  LIMITS,
+  PushedRecord,
+  type PushReply,
+  RECORD_KINDS,
+  type RefusalCode,
+  type WireRecord,
+} from '@calc/contract';
 import * as v from 'valibot';
 
 import { fromRow, toRow } from './database/record-row';

@@ -18,7 +18,11 @@ const ALLOWANCES = {
 };
 
 /** Counts one request, and refuses it with 429 once the allowance is spent. Resolves to a way to uncount it. */
-export type Spend = (allowance: keyof typeof ALLOWANCES, reply: FastifyReply, key?: string) => Promise<() => Promise<unknown>>;
+export type Spend = (
+  allowance: keyof typeof ALLOWANCES,
+  reply: FastifyReply,
+  key?: string,
+) => Promise<() => Promise<unknown>>;
 
 function inWords(seconds: number): string {
   return seconds <= 60 ? 'a minute' : `${Math.ceil(seconds / 60)} minutes`;

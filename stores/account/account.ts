@@ -9,7 +9,7 @@ import { notify } from '@/stores/app/notice';
 import { records } from '@/stores/projects/records';
 
 import { forgetRefusedReceipt, setAccountTerm } from './billing';
-import { forgetLastProfile } from './profile';
+import { watchProfile } from './profile';
 
 export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
   status: 'loading',
@@ -18,7 +18,8 @@ export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 
   expired: false,
 }));
 
-records.subscribe(({ cause }) => cause === 'switch' && forgetLastProfile());
+// Only a sign-in switches profiles, so this is always in place before one.
+watchProfile();
 
 let freshSignIn = false;
 

@@ -8,12 +8,14 @@ import { useDestination } from '@/stores/projects/destination';
 import { records } from '@/stores/projects/records';
 
 /** Nothing that the last account typed or was offered stays on show for the next. */
-export function forgetLastProfile(): void {
+function forgetLastProfile(): void {
   switchProfileStorage();
   useTypedLabels.setState(useTypedLabels.getInitialState(), true);
   useDestination.setState(useDestination.getInitialState(), true);
   dismissNotice();
 }
+
+export const watchProfile = () => records.subscribe(({ cause }) => cause === 'switch' && forgetLastProfile());
 
 export function describeUnclaimed({ email, projects, calculations }: Unclaimed): string {
   const what = projects

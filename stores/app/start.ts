@@ -14,10 +14,10 @@ export const loadEssentials = () =>
 /** Everything that can wait until the first screen has painted. Returns how to stop it. */
 export function startBackgroundWork(): () => void {
   const stops: (() => void)[] = [
+    watchTheClock(),
     runWhenIdle([
       checkEntitlement,
       () => stops.push(onWake(() => void checkEntitlement())),
-      () => stops.push(watchTheClock()),
       preloadRecords,
       () => stops.push(startSync()),
     ]),

@@ -68,7 +68,11 @@ export const restoreFromFile = (): Promise<void> =>
 
 /** New projects change no order that is here, so only the ticks are tried. */
 export const orderChangesOf = (plan: RestorePlan, ticked: ReadonlySet<string>) =>
-  orderChanges(records, library, records.preview((batch) => applyRestore(batch, { ...plan, records: [] }, ticked)));
+  orderChanges(
+    records,
+    library,
+    records.preview((batch) => applyRestore(batch, { ...plan, records: [] }, ticked)),
+  );
 
 async function restoreLogo(logo: string): Promise<boolean> {
   try {

@@ -1,69 +1,118 @@
 import assert from 'node:assert/strict';
 
-// The conflict rule, written apart from the code under test.
-const byStamp = (a, b) =>
-  a.updatedAt - b.updatedAt || Number(a.editId > b.editId) - Number(a.editId < b.editId);
+const keyed = (name, list = [], key, value) => list.map((item) => [`${name} ${item[key]}`, item[value]]);
 
-/** Everything that the users did, from which the right ending follows. Each body written is unique. */
+/** The values that a run edits, by field. Written apart from the code under test. */
+export function valuesIn(body) {
+  const { client, notes, label, note, companyName, companyPhone, logoHash } = body ?? {};
+  return Object.fromEntries(
+    [
+      ...Object.entries({ client, notes, label, note, companyName, companyPhone, logoHash }),
+      ...keyed('price', body?.prices, 'material', 'cents'),
+      ...keyed('line', body?.extras, 'id', 'name'),
+    ].filter(([, value]) => value),
+  );
+}
+
+/** Everything that the users did, from which the right ending follows. Each value typed is unique. */
 export function createLedger() {
-  const edits = [];
-  const of = (uid, id) => edits.filter((edit) => edit.uid === uid && edit.id === id);
+  const histories = new Map();
+
+  /** Work from before any sign-in is kept under its device, until that joins an account. */
+  function historyOf(device, id) {
+    const owner = device.owner ?? device;
+    const records = histories.get(owner) ?? new Map();
+    histories.set(owner, records);
+    if (!records.has(id)) records.set(id, { writes: [], restored: [], deeds: new Set() });
+    return records.get(id);
+  }
 
   return {
-    /** `replaced` is the version that the user was looking at; their edit must beat it on any clock. */
-    note(device, entry, replaced, extra = {}) {
-      if (replaced)
-        assert(byStamp(entry, replaced) > 0, `an edit of ${entry.id} is not stamped above what it replaced`);
-      const { id, updatedAt, editId, deleted } = entry;
-      edits.push({
-        device,
-        uid: device.owner,
-        id,
-        updatedAt,
-        editId,
-        deleted,
-        body: JSON.stringify(entry.body),
-        ...extra,
-      });
+    /** Notes each field in which two bodies differ. A value that was on screen is replaced for good. */
+    noteEdit(device, id, before, after) {
+      const { writes } = historyOf(device, id);
+      const [old, next] = [valuesIn(before), valuesIn(after)];
+      for (const field of new Set([...Object.keys(old), ...Object.keys(next)])) {
+        if (old[field] !== next[field]) writes.push({ field, value: next[field], replaced: old[field] });
+      }
     },
 
-    /** Work done before any sign-in belongs to the first account. */
-    applyResultChoice(device) {
-      for (const edit of edits) if (edit.device === device) edit.uid ??= device.owner;
+    noteDeed: (device, id, deed) => historyOf(device, id).deeds.add(deed),
+
+    noteRestored(device, id, body) {
+      historyOf(device, id).restored.push(valuesIn(body));
+      historyOf(device, id).deeds.add('restored');
     },
 
-    /** The deletes that a restore on this device is bound to meet, given what the server holds now. */
-    deletesKnown: (device, id, onServer) =>
-      of(device.owner, id).filter(
-        (edit) => edit.deleted && (edit.device === device || (onServer && byStamp(edit, onServer) <= 0)),
-      ),
+    join(device) {
+      for (const [id, { writes, restored, deeds }] of histories.get(device) ?? []) {
+        const history = historyOf(device, id);
+        // Branding from before a sign-in gives way to the account's, so it is only ever allowed.
+        if (id === 'branding')
+          history.restored.push(...writes.map(({ field, value }) => ({ [field]: value, guest: true })));
+        else history.writes.push(...writes);
+        history.restored.push(...restored);
+        deeds.forEach((deed) => history.deeds.add(deed));
+      }
+      histories.delete(device);
+    },
 
-    assertOwned(uid, { id, deleted, body }) {
-      const own = of(uid, id).some((edit) => deleted || edit.body === body);
-      assert(own, `leaked: ${id} ${body} was never written by this account`);
+    /** Promise 4. */
+    assertOwned(owner, { id, body }) {
+      const history = histories.get(owner)?.get(id);
+      assert(history, `leaked: ${id} was never written by this account`);
+      for (const [field, value] of Object.entries(valuesIn(body))) {
+        const own =
+          history.writes.some((write) => write.value === value) ||
+          history.restored.some((values) => values[field] === value);
+        assert(own, `leaked: ${id} has ${field} ${value}`);
+      }
     },
 
     assertEnding(uid, serverRecords) {
-      serverRecords.forEach((record) => this.assertOwned(uid, record));
-      for (const id of new Set(edits.filter((edit) => edit.uid === uid).map((edit) => edit.id))) {
-        const history = of(uid, id);
-        const newest = history.reduce((a, b) => (byStamp(a, b) > 0 ? a : b));
-        const restores = history.filter((edit) => edit.outlives);
-        const final = serverRecords.find((record) => record.id === id);
-        assert(final, `lost: ${id} never reached the server`);
-
-        if (restores.length === 0) {
-          const wrong = `${newest.deleted ? 'brought back' : 'lost'}: ${id} did not end at its newest edit`;
-          assert.deepEqual([final.editId, final.body ?? 'null'], [newest.editId, newest.body], wrong);
-          continue;
-        }
-        // A restored record may have been stamped again, above a tombstone.
-        assert(byStamp(final, newest) >= 0, `lost: ${id} ended older than its newest edit`);
-        const deletes = history.filter((edit) => edit.deleted);
-        if (restores.some(({ outlives }) => deletes.every((edit) => outlives.includes(edit)))) {
-          assert(!final.deleted, `lost: ${id} was restored after every delete`);
-        }
+      const bodies = new Map(serverRecords.map(({ id, body }) => [id, JSON.parse(body)]));
+      bodies.forEach((body, id) => this.assertOwned(uid, { id, body }));
+      const all = histories.get(uid) ?? new Map();
+      for (const [id, history] of all) {
+        assert(bodies.has(id), `lost: ${id} never reached the server`);
+        if (bodies.get(id)) assertFieldsKept(id, history, valuesIn(bodies.get(id)));
+        assertOrderHeld(id, history, bodies, all);
       }
     },
   };
+}
+
+/** Promise 1: each field ends at a value that nobody went on to replace. */
+function assertFieldsKept(id, { writes, restored }, final) {
+  for (const field of new Set(writes.map((write) => write.field))) {
+    const own = writes.filter((write) => write.field === field);
+    const standing = own.filter(
+      ({ value }) => value === undefined || !own.some(({ replaced }) => replaced === value),
+    );
+    const allowed = [
+      ...standing.map(({ value }) => value),
+      ...restored.filter((values) => !values.guest || field in values).map((values) => values[field]),
+    ];
+    assert(
+      allowed.includes(final[field]),
+      `erased: ${field} of ${id} is ${final[field]}, not one of ${allowed}`,
+    );
+  }
+}
+
+/** Promise 2: nothing enters or leaves an order unless somebody did that to it. */
+function assertOrderHeld(id, { deeds }, bodies, all) {
+  const body = bodies.get(id);
+  const did = (...names) => names.some((name) => deeds.has(name));
+  if (!did('deleted', 'deleted with its project')) assert(body, `shrank: ${id} was never deleted`);
+  if (body?.excluded) assert(did('deleted', 'left out', 'restored'), `shrank: ${id} was never left out`);
+  if (body?.projectId && !body.excluded && did('deleted')) {
+    assert(did('undone', 'put back', 'restored'), `grew: ${id} was deleted, and is in the order`);
+  }
+  const [only, ...others] = [...deeds].flatMap((deed) => /^in (.+)/.exec(deed)?.[1] ?? []);
+  const projectDeeds = all.get(only)?.deeds;
+  const cameBackByAnEdit = bodies.get(only) && !projectDeeds.has('undone') && !projectDeeds.has('restored');
+  if (cameBackByAnEdit && !others.length && !did('deleted')) {
+    assert(body, `shrank: ${only} came back without ${id}`);
+  }
 }

@@ -1,6 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createAccount } from '@/lib/account/account';
+import { createLibrary } from '@/lib/projects/library';
+import { createOperations } from '@/lib/projects/operations';
 import { createRecordStore } from '@/lib/records/store';
 import { memoryStorage } from '@/lib/records/testing/device';
 
@@ -22,7 +24,21 @@ export function startPhone({
     write: (image) =>
       storage.setItem(`logo/${sha256(image)}`, Buffer.from(image).toString('hex')).then(() => sha256(image)),
   };
-  const phone = { storage, records, logos, online: true, receipt: null, paywalls: 0, timer: null };
+  const library = createLibrary(records);
+  const news = [];
+  records.subscribe((change) => news.push(...(change.news ?? [])));
+  const phone = {
+    storage,
+    records,
+    library,
+    news,
+    now,
+    logos,
+    online: true,
+    receipt: null,
+    paywalls: 0,
+    timer: null,
+  };
   const account = createAccount({
     backend,
     records,
@@ -55,7 +71,8 @@ export function startPhone({
   return Object.assign(phone, {
     account,
     engine,
-    save: (id, name = id) => records.edit((batch) => batch.put('project', id, { name, createdAt: 1 })),
+    ...createOperations(records, library, { now, newId }),
+    putProject: (id, name = id) => records.edit((batch) => batch.put('project', id, { name, createdAt: 1 })),
     remove: (id) => records.edit((batch) => batch.remove(id)),
     /** Each project's name and sync state, such as "Oak Street: synced". */
     projects: () =>

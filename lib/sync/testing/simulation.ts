@@ -4,29 +4,25 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
 
 import { BRANDING_ID } from '@/lib/records/bodies';
-import { portable, toWire } from '@/lib/records/record';
+import { toWire } from '@/lib/records/record';
 import { memoryStorage } from '@/lib/records/testing/device';
 import { insertUser } from '@/server/src/accounts';
 import { keepReceipt } from '@/server/src/entitlements';
 import { logoOf } from '@/server/src/logos';
 import { pullRecords } from '@/server/src/pull';
-import { pngOf } from '@/server/src/testing/stand-in';
 
 import { createLedger } from './ledger';
 import { createNetwork } from './network';
 import { startPhone } from './phone';
+import { createWork } from './work';
 
 const STEPS = 120;
 const WEIGHTS = {
   deliver: 30,
   lose: 3,
   delay: 2,
-  create: 4,
-  rename: 8,
-  remove: 4,
-  undo: 3,
-  restore: 3,
-  brand: 2,
+  work: 38,
+  dieAtWork: 6,
   wake: 6,
   crash: 4,
   switchAccount: 3,
@@ -38,7 +34,7 @@ const HOUR = 3_600_000;
 const byId = (a, b) => a.id.localeCompare(b.id);
 
 function seededDice(seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 20 });
+  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 30 });
   let next = 0;
   const below = (limit) => rolls[next++] % limit;
   return { below, pick: (list) => list[below(list.length || 1)] };
@@ -46,11 +42,13 @@ function seededDice(seed) {
 
 /**
  * Three devices and two accounts go through one seeded run of edits and faults, and are then left to
- * sync in peace. Throws if they differ, or if anything was lost, brought back or leaked. `tamper`
+ * sync in peace. Throws if they differ, or if a field was erased, an order moved, an action
+ * was left half done or anything leaked. `tamper`
  * wraps the record store that the engine sees, to take a rule out.
  */
 export async function simulate(db, seed, tamper?) {
-  const { below, pick } = seededDice(seed);
+  const dice = seededDice(seed);
+  const { below, pick } = dice;
   const uids = {};
   for (const email of ['ana', 'ben']) {
     const { uid } = await insertUser(db, randomUUID(), 'unused');
@@ -58,7 +56,12 @@ export async function simulate(db, seed, tamper?) {
     uids[email] = uid;
   }
   const { backend, inFlight, sessions } = createNetwork(db, uids);
-  const onServer = async (uid) => (await pullRecords(db, uid, '')).records;
+  const onServer = async (uid) => {
+    const records = [];
+    for (let page = { more: true, cursor: '' }; page.more; records.push(...page.records))
+      page = await pullRecords(db, uid, page.cursor);
+    return records;
+  };
   const ledger = createLedger();
   let time = 1_800_000_000_000;
   let made = 0;
@@ -79,61 +82,53 @@ export async function simulate(db, seed, tamper?) {
     await device.phone.account.logIn({ email });
     device.owner = uids[email];
     device.removed = null;
-    ledger.applyResultChoice(device);
+    ledger.join(device);
     void device.phone.engine.restart();
   }
 
-  async function edit(device, id, plan, replaced = device.phone.records.get(id), extra?) {
-    const { records, engine } = device.phone;
-    const result = await records.edit(plan);
-    ledger.note(device, records.get(id), replaced, extra);
-    void engine.sync();
-    return result;
+  const jobs = createWork(dice, unique).flatMap((job) => Array(job.weight).fill(job));
+  const snapshot = ({ phone }) => new Map(phone.records.all().map((stored) => [stored.id, stored]));
+  const stampsOf = (records) => [...records.values()].map(({ editId }) => editId).sort();
+
+  /** Does one thing as a user, and notes what it changed. */
+  async function work(device) {
+    const { act, deed } = pick(jobs);
+    const before = snapshot(device);
+    await act(device);
+    for (const [id, { body, editId }] of snapshot(device)) {
+      const old = before.get(id);
+      if (old?.editId === editId) continue;
+      if (deed) ledger.noteDeed(device, id, deed);
+      if (body?.projectId) ledger.noteDeed(device, id, `in ${body.projectId}`);
+      if (body?.excluded && !old) ledger.noteDeed(device, id, 'left out');
+      if (deed === 'restored') ledger.noteRestored(device, id, body);
+      else if (body && deed !== 'undone') ledger.noteEdit(device, id, old?.body, body);
+    }
+    void device.phone.engine.sync();
   }
 
-  const live = ({ phone }) =>
-    phone.records.all().filter(({ kind, deleted }) => kind === 'project' && !deleted);
-  const isLive = (device, id) => live(device).some((entry) => entry.id === id);
-  const put = (device, id) =>
-    edit(device, id, (draft) => draft.put('project', id, { name: unique(), createdAt: 1 }));
   const takeMessage = () => inFlight.splice(below(inFlight.length || 1), 1)[0];
   async function deliverSome(count, done = () => false) {
     for (; count > 0 && inFlight.length > 0 && !done(); count--, await settle())
       await takeMessage().deliver();
   }
-  const backups = [];
 
   const actions = {
     deliver: () => deliverSome(1 + below(5)),
     lose: () => takeMessage()?.timeOut(),
     // The device gives up, but the message is still on its way.
     delay: () => pick(inFlight)?.timeOut(),
-    create: (device) => put(device, `project-${unique()}`),
-    rename: (device, target) => target && put(device, target.id),
-    async remove(device, target) {
-      if (!target) return;
-      backups.push({ device, owner: device.owner, record: portable(target) });
-      const removed = await edit(device, target.id, (draft) => draft.remove(target.id));
-      device.removed = { removed, tombstone: device.phone.records.get(target.id) };
-    },
-    async undo(device) {
-      const { removed, tombstone } = device.removed ?? {};
-      if (!removed || isLive(device, tombstone.id)) return;
-      await edit(device, tombstone.id, (draft) => draft.undo(removed), tombstone);
-    },
-    async restore(device) {
-      const { record } = pick(backups.filter(({ owner }) => owner && owner === device.owner)) ?? {};
-      if (!record || isLive(device, record.id)) return;
-      const held = (await onServer(device.owner)).find(({ id }) => id === record.id);
-      const outlives = ledger.deletesKnown(device, record.id, held);
-      await edit(device, record.id, (draft) => draft.restore(record), undefined, { outlives });
-    },
-    async brand(device) {
-      const fields = {
-        companyName: unique(),
-        logoHash: below(4) ? await device.phone.logos.write(pngOf(unique())) : null,
-      };
-      await edit(device, BRANDING_ID, (draft) => draft.put('branding', BRANDING_ID, fields));
+    work,
+    // Promise 3.
+    async dieAtWork(device) {
+      const before = stampsOf(snapshot(device));
+      device.phone.storage.faults.writesLeft = below(6);
+      const expected = await work(device).then(
+        () => stampsOf(snapshot(device)),
+        (error) => (error instanceof assert.AssertionError ? Promise.reject(error) : before),
+      );
+      await boot(device);
+      assert.deepEqual(stampsOf(snapshot(device)), expected, 'half done: an action was cut short');
     },
     wake: ({ phone }) => void (phone.timer ? phone.timer.fire() : phone.engine.sync()),
     async crash(device) {
@@ -156,10 +151,9 @@ export async function simulate(db, seed, tamper?) {
     // A clock that often stands still makes ties.
     time += below(4) ? 0 : 1;
     const device = pick(devices);
-    await pick(weighted)(device, pick(live(device)));
+    await pick(weighted)(device);
     await settle();
-    for (const { owner, phone } of devices)
-      phone.records.all().forEach((entry) => ledger.assertOwned(owner, toWire(entry)));
+    device.phone.records.all().forEach((entry) => ledger.assertOwned(device.owner ?? device, entry));
   }
 
   async function syncInPeace(device, email) {
@@ -168,8 +162,8 @@ export async function simulate(db, seed, tamper?) {
     for (; inFlight.length > 0; await settle()) await inFlight.shift().deliver();
   }
   for (const [email, uid] of Object.entries(uids)) {
-    // Twice round spreads every record; the last looks at what each device ended with.
-    for (const device of [...devices, ...devices]) await syncInPeace(device, email);
+    // Three rounds spread every record and what merging made of it; the last looks at what each device ended with.
+    for (const device of [...devices, ...devices, ...devices]) await syncInPeace(device, email);
     const held = await onServer(uid);
     ledger.assertEnding(uid, held);
     for (const device of devices) {

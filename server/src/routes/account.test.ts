@@ -130,7 +130,8 @@ describe.each(DATABASES)('account routes on %s', (_, open) => {
     await user.push(wireRecord({ id: 'shared' }), wireRecord({ deleted: true, body: null }));
     await user.call('PUT /media/logo', { body: pngOf('logo') });
     await mailedCode(user.email);
-    for (const rows of Object.values(await everyRow())) expect(rows).toContain(user.uid);
+    const { health: _nobodys, ...owned } = await everyRow();
+    for (const rows of Object.values(owned)) expect(rows).toContain(user.uid);
 
     const remove = (password) => user.call('DELETE /account', { json: { password } });
     expect(await remove('not the password')).toMatchObject({ status: 403, body: { code: 'wrong_password' } });

@@ -150,7 +150,24 @@ describe.each(DATABASES)('sync routes on %s', (_, open) => {
     for (const bad of [`${cursor}9`, '2027-01-06T00:00:00Z', '\u0000'])
       expect(await user.pull(bad)).toMatchObject(refused);
     await startNewEpoch(server.db);
-    expect(await user.pull(cursor)).toMatchObject(refused);
+    expect((await user.pull(cursor)).status).toBe(401);
+    const { body } = await server.call('POST /auth/login', {
+      json: { email: user.email, password: PASSWORD },
+    });
+    expect(await server.as(body.token).pull(cursor)).toMatchObject(refused);
+  });
+
+  test('a push based on an edit that the server no longer holds writes nothing', async () => {
+    const first = wireRecord();
+    const after = (base, updatedAt) => ({ ...wireRecord({ id: first.id, updatedAt }), base });
+    await user.push({ ...first, base: null });
+    for (const base of [null, 'another']) {
+      expect((await user.push(after(base, 2000))).body).toEqual({ acked: [], newer: [first], rejected: [] });
+    }
+    const second = after(first.editId, 2000);
+    for (let times = 0; times < 2; times++)
+      expect((await user.push(second)).body.acked).toEqual([second.editId]);
+    expect((await user.pullAll()).records).toEqual([{ ...second, base: undefined }]);
   });
 
   describe('entitlement', () => {

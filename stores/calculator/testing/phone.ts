@@ -39,7 +39,9 @@ async function launch() {
     ...[
       '@/lib/calculators/catalogue',
       '@/stores/account/billing',
+      '@/stores/account/profile',
       '@/stores/app/notice',
+      '@/stores/app/profile-storage',
       '@/stores/app/settings',
       '@/stores/calculator/defaults',
       '@/stores/calculator/editing',
@@ -50,6 +52,7 @@ async function launch() {
       '@/stores/projects/records',
     ].map((name) => jest.requireActual(name)),
   );
+  stores.watchProfile();
   await Promise.all([stores.useSettings.load(), stores.useBilling.load(), stores.loadRecords()]);
   const fromStore = { isPro: true, plan: 'yearly', expiresAt: Date.now() + 1e10, lastCheckedAt: Date.now() };
   await stores.useBilling.update({ fromStore });
@@ -99,9 +102,9 @@ export async function startPhone(stored = {}) {
     clear: () => worksheet().clear(),
     async recent() {
       await settle();
-      return JSON.parse(mockStorage.get(`recent/${editing.item.type}`) ?? '{"items":[]}').items.map(
-        (item) => item.calculation,
-      );
+      return JSON.parse(
+        (await app.profileStorage().getItem(`recent/${editing.item.type}`)) ?? '{"items":[]}',
+      ).items.map((item) => item.calculation);
     },
     restore: (calculation) => worksheet().restore(calculation),
     putAside: () =>
@@ -124,6 +127,20 @@ export async function startPhone(stored = {}) {
     },
     archive: (projectId) => app.operations.setArchived(projectId, true),
     deleteSaved: (id) => app.operations.deleteCalculation(id),
+
+    async signIn(uid) {
+      await settle();
+      await app.records.join(uid);
+      await settle();
+    },
+    typeInSaveSheet({ label, newName }) {
+      app.typeLabel(editing, label);
+      app.useDestination.setState({ newName });
+    },
+    typedInSaveSheet: () =>
+      [...Object.values(app.useTypedLabels.getState()), app.useDestination.getState().newName].filter(
+        Boolean,
+      ),
 
     notice: () => app.useNotice.getState().notice,
     dismissNotice: () => app.dismissNotice(),
