@@ -4,10 +4,12 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { FieldInput } from '@/components/form/FieldInput';
 import { useFormActions, useFormState } from '@/components/form/form-context';
+import { useAccent } from '@/components/ui/accent';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
+import { Icon } from '@/components/ui/Icon';
 import { Labelled } from '@/components/ui/Labelled';
 import { gap } from '@/constants/tokens';
 import type { Preset } from '@/lib/calculation/definition';
@@ -63,12 +65,12 @@ function Presets({ presets, onPreset }: PresetProps) {
       style={styles.presets}
       contentContainerStyle={styles.presetRow}
     >
+      <Icon name="flash-outline" size={20} tint={useAccent()} />
       {presets.map((preset) => (
         <Chip
           key={preset.label}
           label={preset.label}
           spokenLabel={`Preset: ${preset.label}`}
-          icon="flash-outline"
           grow
           onPress={() => onPreset(preset)}
         />
@@ -126,5 +128,5 @@ export const InputForm = memo(function InputForm({
 const styles = StyleSheet.create({
   whole: { width: '100%' },
   presets: { flexGrow: 0 },
-  presetRow: { flexGrow: 1, gap: gap.sm },
+  presetRow: { flexGrow: 1, alignItems: 'center', gap: gap.xs + 2 },
 });

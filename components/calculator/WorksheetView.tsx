@@ -139,9 +139,6 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
     [form, settings, shown, worksheet],
   );
 
-  const { Wide } = views;
-  const wide = shown && Wide && <Wide calculation={shown} stale={stale} editing={editing} />;
-
   return (
     <Frame
       title={title}
@@ -174,11 +171,9 @@ export function WorksheetView({ editing, title, action, above, onPreset, Below }
                   />
                 )
               )}
-              {!sideBySide && wide}
               {Below && <Below item={item} showResult={showResult} />}
             </View>
           </View>
-          {sideBySide && wide}
         </FormStateContext>
       </FormActionsContext>
     </Frame>

@@ -22,8 +22,6 @@ export type DeepViews = {
   sectionUnderGold?: string;
   /** After the result card. */
   Details?: ComponentType<ResultViewProps>;
-  /** After the details, and across both columns on a tablet. */
-  Wide?: ComponentType<ResultViewProps>;
   /** The views above show what the result's sections hold, so the result card does not list them. */
   drawsSections?: boolean;
 };

@@ -1,8 +1,8 @@
 import { ChoiceGrid, inRowsOf } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { Labelled } from '@/components/ui/Labelled';
-import { wallForms } from '@/lib/calculators/drywall/edits';
 import { wallLabel } from '@/lib/calculators/drywall/item-text';
+import { wallForms } from '@/lib/calculators/drywall/room-form';
 import { labelAt, textAt, type Path } from '@/lib/forms/form';
 
 /** Chooses the wall that an opening, a vault or a tub belongs to. */

@@ -2,9 +2,10 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { centredPosition, wallOf } from '@/lib/calculators/drywall/edits';
 import { describeOpening } from '@/lib/calculators/drywall/item-text';
+import { centredPosition } from '@/lib/calculators/drywall/opening-edits';
 import { canPlan } from '@/lib/calculators/drywall/planning';
+import { wallOf } from '@/lib/calculators/drywall/room-form';
 import type { Form } from '@/lib/forms/fields';
 
 import { InWall } from './InWall';

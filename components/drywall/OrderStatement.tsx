@@ -37,7 +37,7 @@ const Boards = ({ rows, stale }: { rows: Row[]; stale: boolean }) => (
   <View testID="board-list" style={styles.boards}>
     {rows.map(({ label, value }) => (
       <View key={label} style={styles.board}>
-        <AppText variant="strong" style={styles.name}>
+        <AppText variant="strong" style={[styles.name, { flexBasis: 130 * textScale() }]}>
           {label}
         </AppText>
         <AppText variant="title" tint={stale ? colour.muted : colour.gold}>
@@ -73,11 +73,11 @@ export function OrderStatement({ calculation, stale, editing }: ResultViewProps)
       {hasPlan(calculation) && roomPlan !== null ? (
         <>
           <View style={styles.figures}>
-            <PlanFigure testID="plan-count" label="Sheets to hang" value={hanging?.cover.toHang} />
+            <PlanFigure testID="plan-count" label="To hang" value={hanging?.cover.toHang} />
             <PlanFigure testID="butt-joints" label="Butt joints" value={hanging?.plan.buttJoints} />
             <PlanFigure
               testID="board-bought"
-              label="Sq ft bought"
+              label="Sq ft board"
               value={boardBought(boardsOrdered(materials))}
             />
           </View>
@@ -93,7 +93,7 @@ export function OrderStatement({ calculation, stale, editing }: ResultViewProps)
 
 const styles = StyleSheet.create({
   boards: { gap: gap.xs },
-  board: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: gap.md },
+  board: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.md },
   name: { flexGrow: 1, flexShrink: 1 },
   figures: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
   figure: {

@@ -10,9 +10,9 @@ import { Labelled } from '@/components/ui/Labelled';
 import { Toggle } from '@/components/ui/Toggle';
 import { gap } from '@/constants/tokens';
 import { boardName, SHEETS, sizesOf, type BoardType } from '@/lib/calculators/drywall/boards';
-import { setTally, tallyOf } from '@/lib/calculators/drywall/edits';
 import { COUNT_FIELDS } from '@/lib/calculators/drywall/item-fields';
 import { isWide } from '@/lib/calculators/drywall/stock';
+import { setTally, tallyOf } from '@/lib/calculators/drywall/tally';
 import { textScale } from '@/lib/device/text-scale';
 import { formatCount } from '@/lib/measure/format';
 

@@ -1,7 +1,7 @@
 import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { measureCounted } from '@/lib/calculators/drywall/edits';
+import { measureCounted } from '@/lib/calculators/drywall/opening-edits';
 import { itemsAt } from '@/lib/forms/form';
 
 import { toOpening } from './jumps';

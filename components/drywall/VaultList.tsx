@@ -3,9 +3,10 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button } from '@/components/ui/Button';
 import { colour } from '@/constants/tokens';
-import { newVault, vaultsIn, walkIn } from '@/lib/calculators/drywall/edits';
+import { newVault } from '@/lib/calculators/drywall/edits';
 import { floorScene } from '@/lib/calculators/drywall/floor';
 import { describeVault } from '@/lib/calculators/drywall/item-text';
+import { vaultsIn, walkIn } from '@/lib/calculators/drywall/room-form';
 
 import { OwnBoardFields } from './choices';
 import { InWall } from './InWall';

@@ -1,4 +1,4 @@
-import { OPENING_PRESETS } from '@/lib/calculators/drywall/edits';
+import { OPENING_PRESETS } from '@/lib/calculators/drywall/opening-edits';
 import type { Form } from '@/lib/forms/fields';
 import { pick } from '@/stores/app/prompts';
 

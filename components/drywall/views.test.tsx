@@ -6,7 +6,8 @@ import { openApp, tap, tapKeys } from '@/testing/screens';
 it('measures a wall and its door, and changes the sheet at no cost', async () => {
   await openApp('/calc/drywall?mode=walls&sheet=4x12&doors=1');
   await tap('add-wall');
-  await tapKeys(['1', '2', 'next', 'next']);
+  await tapKeys(['1', '2', 'done']);
+  await tap('calculate');
 
   // 96 less 21 sq ft, with 10%, is 1.7 sheets.
   expect(await screen.findByTestId('result-primary')).toHaveTextContent('2 sheets');

@@ -101,10 +101,13 @@ export function GridField({ path, arrange, onChange, cellWidth }: FieldProps) {
   );
 }
 
+/** Five targets then fit across a card on a 320 px screen. */
+const GAP = gap.xs - 1;
+
 const styles = StyleSheet.create({
   whole: { width: '100%' },
-  grid: { gap: gap.xs },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.xs },
+  grid: { gap: GAP },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
   cell: {
     flexGrow: 1,
     flexShrink: 1,

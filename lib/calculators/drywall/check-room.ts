@@ -6,11 +6,11 @@ import { BOARD_TYPES, SHEETS, sizesOf, type BoardType, type SheetSize } from './
 import { ceilingsOf, type Ceilings } from './ceilings';
 import { coveringsOf, type OwnBoard } from './coverings';
 import type { Extra, RoomInput, MeasuredOpening } from './fields';
-import { surroundOf } from './panels';
+import { shared } from './holes';
 import { canPlan } from './planning';
 import { headroom, vaultRiseAt, wallsOf, type Wall } from './room';
 import { readStock } from './stock';
-import { tubWall } from './tub';
+import { surroundOf, tubWall } from './tub';
 import { TAPE_SLACK, walkFault } from './walk';
 
 type Misfit = [field: keyof MeasuredOpening, message: string];
@@ -70,8 +70,19 @@ function tubMisfit(room: RoomInput, tub: Extra, walls: Wall[]): [field: keyof Ex
     const message = `The tub ends at ${formatExactLength(far)}, past the end of ${back.name}, which is ${formatExactLength(back.length)} long`;
     return [tub.position ? 'position' : 'length', message];
   }
+  const sides = surroundOf(room, tub, walls);
+  const taken = room.extras
+    .slice(0, room.extras.indexOf(tub))
+    .flatMap((other) => (other.kind === 'tub' ? surroundOf(room, other, walls) : []));
+  if (
+    sides.some(({ wall, hole }) =>
+      taken.some((other) => wall !== null && other.wall === wall && shared(hole, other.hole)),
+    )
+  )
+    return ['wall', 'This surround overlaps another. Choose another wall, or move it along.'];
+
   const top = tub.rim.add(tub.surround);
-  const [low] = surroundOf(room, tub, walls).flatMap(({ wall: at, hole: { from, width } }) => {
+  const [low] = sides.flatMap(({ wall: at, hole: { from, width } }) => {
     const wall = walls[at ?? -1];
     return wall && top.gt(headroom(wall, from, from.add(width))) ? wall : [];
   });

@@ -3,7 +3,8 @@ import { removeItem } from '@/lib/forms/list-edits';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
-import { centredPosition, duplicateWall, measureCounted, OPENING_PRESETS, roomToWalls } from './edits';
+import { duplicateWall, roomToWalls } from './edits';
+import { centredPosition, measureCounted, OPENING_PRESETS } from './opening-edits';
 
 const filled = (form) => fillForm(drywall.fields, form, INSTALLED_SETTINGS);
 const edited = (form, edit, ...rest) => withChanges(form, edit(filled(form), ...rest));

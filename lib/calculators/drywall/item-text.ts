@@ -3,9 +3,9 @@ import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
 import { formatCount, formatExactLength } from '@/lib/measure/format';
 
-import { valueAt, wallFormName, wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 import { extraName } from './panels';
+import { valueAt, wallFormName, wallForms, wallOf } from './room-form';
 
 /** A list item on two lines, however little of it has been entered. */
 type ItemText = { title: string; detail: string };
@@ -100,5 +100,5 @@ export function describeExtra(form: Form, extra: Form, at: number): ItemText {
 /** A stored room on one line. Its walls' height reads as a height only with the word. */
 export function summariseRoom(form: Form, measurements: string): string {
   if (form.mode === 'tally') return `Tally of ${formatCount(itemsAt(form, 'tally').length, 'size')}`;
-  return form.mode === 'walls' ? measurements.replace(/^(\d+ walls?, [^,]+)/, '$1 high') : measurements;
+  return form.mode === 'walls' ? measurements.replace(/^(\d+ walls?, \d+'[^,]*)/, '$1 high') : measurements;
 }

@@ -6,18 +6,10 @@ import { squareFeet, sum, ZERO } from '@/lib/measure/exact';
 import { ceilingsOf, slopeLength, type Ceilings, type Flat } from './ceilings';
 import { coveringsOf, ownCovering, type Covering } from './coverings';
 import type { Extra, RoomInput } from './fields';
-import { EXTRA_KINDS, OPENING_KINDS } from './item-fields';
+import { areaOf, holesIn, shared, type Hole } from './holes';
+import { EXTRA_KINDS } from './item-fields';
 import { faceArea, levelFace, wallsOf, type Face, type Wall } from './room';
-import { tubSides } from './tub';
-
-/** Inches from a face's left end and its floor. `from` is null for an opening that is not located yet. */
-export type Hole = {
-  label: string;
-  from: Fraction | null;
-  width: Fraction;
-  sill: Fraction;
-  height: Fraction;
-};
+import { surroundOf } from './tub';
 
 /** One thing to hang, from which both the order and the plan are worked out. Areas are in square feet. */
 export type Panel = {
@@ -100,39 +92,6 @@ function ceilingPanels(room: RoomInput, { flats, vaults }: Ceilings): Draft[] {
     },
   ];
 }
-
-function shared(one: Hole, other: Hole): Omit<Hole, 'label'> | null {
-  if (!one.from || !other.from) return null;
-  const overlap = (a: Fraction, aSize: Fraction, b: Fraction, bSize: Fraction): [Fraction, Fraction] => {
-    const [start, aEnd, bEnd] = [a.gt(b) ? a : b, a.add(aSize), b.add(bSize)];
-    return [start, (aEnd.lt(bEnd) ? aEnd : bEnd).sub(start)];
-  };
-  const [from, width] = overlap(one.from, one.width, other.from, other.width);
-  const [sill, height] = overlap(one.sill, one.height, other.sill, other.height);
-  return width.gt(0) && height.gt(0) ? { from, width, sill, height } : null;
-}
-
-const areaOf = (hole: Pick<Hole, 'width' | 'height'> | null) =>
-  hole ? squareFeet(hole.width, hole.height) : ZERO;
-
-const holesIn = (room: RoomInput, wall: number | null): Hole[] =>
-  room.openings
-    .filter((opening) => opening.wall - 1 === wall)
-    .map(({ kind, position, width, sill, height }) => ({
-      label: OPENING_KINDS[kind].label,
-      from: position,
-      width,
-      sill,
-      height,
-    }));
-
-/** Each side of a tub's surround, and where it lies on its wall. */
-export const surroundOf = (room: RoomInput, tub: Extra, walls: readonly Wall[]) =>
-  tubSides(room, tub, walls).map(({ side, wall, from, width }) => ({
-    side,
-    wall,
-    hole: { label: 'Tub surround', from, width, sill: tub.rim, height: tub.surround },
-  }));
 
 function wallPanels(room: RoomInput, walls: Wall[]): Draft[] {
   const base = coveringsOf(room).walls;

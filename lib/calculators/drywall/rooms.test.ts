@@ -172,6 +172,13 @@ describe('extras', () => {
     });
   });
 
+  it('refuse two surrounds in one place, and order the backer for one that has no wall around it', () => {
+    expect(run({ ...BATH, extras: [TUB, TUB] }).errors).toMatchObject([{ path: 'extras.1.wall' }]);
+    expect(amounts({ mode: 'area', wallArea: '0', waste: '0', extras: [TUB] })['board:backer:3x5']).toBe(
+      '10/3',
+    );
+  });
+
   it('refuse a tub that is longer than its wall', () => {
     expect(run({ ...BATH, extras: [{ ...TUB, length: '6', wall: '2' }] }).errors[0].message).toContain(
       'Wall 2',

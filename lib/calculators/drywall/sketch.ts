@@ -4,10 +4,10 @@ import { itemsAt, textAt } from '@/lib/forms/form';
 import { readForm } from '@/lib/forms/read-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
-import { vaultRiseIn, wallForms, wallOf } from './edits';
 import { DRYWALL_FIELDS } from './fields';
 import { projection, wholeOf } from './plan/projection';
 import type { Surface } from './plan/surfaces';
+import { vaultRiseIn, wallForms, wallOf } from './room-form';
 import { surfacesOf } from './surfaces';
 
 function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {

@@ -1,6 +1,7 @@
 import { FLOOR_GAP, SHEETS } from './boards';
 import type { RoomInput } from './fields';
-import { panelsOf, type Hole, type Panel } from './panels';
+import type { Hole } from './holes';
+import { panelsOf, type Panel } from './panels';
 import { planSurfaces, type Plan } from './plan';
 import { heightOf, INCH, toSixteenths, type Opening, type Surface } from './plan/surfaces';
 import { topOf } from './room';

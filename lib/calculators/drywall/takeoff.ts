@@ -26,6 +26,8 @@ export type Areas = {
 
 const totalArea = (some: readonly { area: Fraction }[] = []) => sum(some.map(({ area }) => area));
 
+const atLeastZero = (area: Fraction) => (area.lt(0) ? ZERO : area);
+
 /** With its second layers. */
 export const areaHung = ({ parts }: Areas): Fraction =>
   sum(parts.map(({ area, covering }) => area.mul(covering.layers)));
@@ -46,7 +48,7 @@ export function measureRoom(room: RoomInput): Areas {
   const panels = panelsOf(room);
   const isDeducted = (area: Fraction) =>
     room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING));
-  const gross = (panel: Panel) => panel.area.sub(totalArea(panel.surrounds));
+  const gross = ({ area, surrounds }: Panel) => atLeastZero(area.sub(totalArea(surrounds)));
   const ownDeduction = ({ openings }: Panel) =>
     totalArea(openings?.filter(({ width, height }) => isDeducted(squareFeet(width, height))));
   const counted = countedOpenings({
@@ -66,7 +68,7 @@ export function measureRoom(room: RoomInput): Areas {
   const isOwn = ({ covering }: Hung) => Number(covering.type === room.board);
   let loose = counted.sub(totalArea(upright.filter(({ area }) => area.lt(0))));
   for (const part of upright.sort((a, b) => isOwn(b) - isOwn(a))) {
-    const left = part.area.lt(0) ? ZERO : part.area;
+    const left = atLeastZero(part.area);
     const taken = left.lt(loose) ? left : loose;
     [part.area, loose] = [left.sub(taken), loose.sub(taken)];
   }

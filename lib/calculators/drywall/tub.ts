@@ -8,7 +8,7 @@ import type { Wall } from './room';
 import { TAPE_SLACK, walkOf } from './walk';
 
 /** One of a surround's three sides. `wall` is the room's wall that it stands on, and null for a wing wall. */
-export type TubSide = {
+type TubSide = {
   side: 'back' | 'left end' | 'right end';
   width: Fraction;
   wall: number | null;
@@ -40,7 +40,7 @@ function neighbour(room: RoomInput, at: number, end: 'left' | 'right'): number |
   return (step > 0 ? turnBetween(own, beside) : turnBetween(beside, own)) === winding ? other : null;
 }
 
-export function tubSides(room: RoomInput, tub: Extra, walls: readonly Wall[]): TubSide[] {
+function tubSides(room: RoomInput, tub: Extra, walls: readonly Wall[]): TubSide[] {
   const at = tubWall(tub, walls);
   const back = walls[at];
   const from = tub.position ?? ZERO;
@@ -62,3 +62,11 @@ export function tubSides(room: RoomInput, tub: Extra, walls: readonly Wall[]): T
   const width = toRight?.lt(0) ? tub.length.add(toRight) : tub.length;
   return [{ side: 'back', width, wall: back ? at : null, from }, end('left'), end('right')];
 }
+
+/** Each side of a tub's surround, and where it lies on its wall. */
+export const surroundOf = (room: RoomInput, tub: Extra, walls: readonly Wall[]) =>
+  tubSides(room, tub, walls).map(({ side, wall, from, width }) => ({
+    side,
+    wall,
+    hole: { label: 'Tub surround', from, width, sill: tub.rim, height: tub.surround },
+  }));
