@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SceneView } from '@/components/drawing/SceneView';
@@ -8,42 +7,33 @@ import { Fold } from '@/components/ui/Fold';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { gap } from '@/constants/tokens';
 import { boardName } from '@/lib/calculators/drywall/boards';
-import type { Plan, Sheet } from '@/lib/calculators/drywall/plan';
+import type { Sheet } from '@/lib/calculators/drywall/plan';
 import { sheetScene } from '@/lib/calculators/drywall/plan/scenes';
-import { formatAmount, formatCount } from '@/lib/measure/format';
-import { notify } from '@/stores/app/notice';
-import { changeTicks } from '@/stores/calculator/cut-ticks';
+import { placeText, sizeOf } from '@/lib/calculators/drywall/plan/wording';
+import { formatCount } from '@/lib/measure/format';
 
-import { PieceRow, useTicked } from './PieceRow';
+import { PieceRow, type Ticking } from './PieceRow';
 
-function SheetDrawing({ sheet, ticked }: { sheet: Sheet; ticked: ReadonlySet<string> }) {
+function SheetDrawing({ sheet, ticked }: { sheet: Sheet; ticked: Ticking['ticked'] }) {
   const scene = sheetScene(sheet, ticked);
   return scene ? <SceneView scene={scene} /> : <AppText variant="small">Whole sheet</AppText>;
 }
 
-export const CutList = memo(function CutList({ plan: { sheets }, planId }: { plan: Plan; planId: string }) {
-  const ticked = useTicked(planId);
-  const pieces = sheets.reduce((count, sheet) => count + sheet.pieces.length, 0);
-  const progress = `${formatAmount(ticked.size)} of ${formatCount(pieces, 'piece')} checked off`;
+type Props = Ticking & {
+  sheets: readonly Sheet[];
+  roomId: string;
+  roomName?: (roomId: string) => string;
+  onClear: () => void;
+};
 
-  function clear() {
-    void changeTicks(planId, () => []);
-    notify({
-      message: 'Check marks cleared',
-      action: { label: 'Undo', run: () => void changeTicks(planId, () => [...ticked]) },
-    });
-  }
+export function CutList({ sheets, roomId, roomName, ticked, onToggle, onClear }: Props) {
   return (
-    <Fold
-      testID="cut-list"
-      title="Cut list by sheet"
-      summary={`${formatCount(sheets.length, 'sheet')} · ${progress}`}
-    >
-      <AppText variant="small">{`${progress}. Pencil the letters on each offcut that you keep.`}</AppText>
+    <Fold testID="cut-list" title="Cut list by sheet" summary={formatCount(sheets.length, 'sheet')}>
+      <AppText variant="small">Pencil the letters on each offcut that you keep.</AppText>
       {ticked.size > 0 && (
-        <Button testID="clear-ticks" icon="refresh-outline" label="Clear the check marks" onPress={clear} />
+        <Button testID="clear-ticks" icon="refresh-outline" label="Clear the check marks" onPress={onClear} />
       )}
-      <ShowMore key={planId} items={sheets} step={16} noun="sheets">
+      <ShowMore items={sheets} step={16} noun="sheets">
         {(sheet) => (
           <View key={sheet.number} testID="cut-sheet">
             <View style={styles.head}>
@@ -53,21 +43,28 @@ export const CutList = memo(function CutList({ plan: { sheets }, planId }: { pla
               </View>
               <SheetDrawing sheet={sheet} ticked={ticked} />
             </View>
-            {sheet.pieces.map((piece) => (
-              <PieceRow
-                key={piece.letter}
-                piece={piece}
-                planId={planId}
-                ticked={ticked.has(piece.letter)}
-                by="sheet"
-              />
-            ))}
+            {sheet.pieces.map((piece, at) =>
+              piece.surface.roomId === roomId ? (
+                <PieceRow
+                  key={at}
+                  piece={piece}
+                  ticked={ticked.has(piece)}
+                  onToggle={onToggle}
+                  by="sheet"
+                  place={placeText(piece)}
+                />
+              ) : (
+                <AppText key={at} variant="small" style={styles.other}>
+                  {`${roomName?.(piece.surface.roomId) ?? 'Another room'} takes ${piece.letter}, ${sizeOf(piece)}`}
+                </AppText>
+              ),
+            )}
           </View>
         )}
       </ShowMore>
     </Fold>
   );
-});
+}
 
 const styles = StyleSheet.create({
   head: {
@@ -78,5 +75,6 @@ const styles = StyleSheet.create({
     gap: gap.sm,
     paddingVertical: gap.sm,
   },
+  other: { paddingVertical: gap.sm },
   words: { flexShrink: 1 },
 });

@@ -1,21 +1,83 @@
-import { useEffect } from 'react';
+import { useCallback, useMemo } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { fingerprint, type Plan } from '@/lib/calculators/drywall/plan';
-import { useCutTicks } from '@/stores/calculator/cut-ticks';
+import { StayAwake } from '@/components/right-angle/StayAwake';
+import { Callout } from '@/components/ui/Callout';
+import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
+import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
+import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
+import { vibrate } from '@/stores/app/vibrate';
+import { changeTicks } from '@/stores/calculator/stored-ticks';
+import { clearTicks, toggled, useTickGroups } from '@/stores/calculator/ticks';
 
 import { CutList } from './CutList';
+import { Progress } from './Progress';
 import { SurfacePlans } from './SurfacePlans';
 
-export function HangingPlan({ plan }: { plan: Plan }) {
-  useEffect(() => void useCutTicks.load(), []);
-  const planId = fingerprint(plan);
+type Props = {
+  /** A room's own plan, or a whole job's. */
+  plan: Plan;
+  /** The room to show. */
+  roomId: string;
+  /** Whose ticks it shows: a saved room's id, or `useTickOwner`. */
+  owner: string;
+  /** Names the other rooms that share a sheet with this one. */
+  roomName?: (roomId: string) => string;
+};
+
+/** One room's part of a plan, for a screen's scrolling column. */
+export function HangingPlan({ plan, roomId, owner, roomName }: Props) {
+  const surfacePlans = useMemo(
+    () => plan.surfacePlans.filter(({ surface, pieces }) => surface.roomId === roomId && pieces.length),
+    [plan, roomId],
+  );
+  const sheets = useMemo(
+    () => plan.sheets.filter(({ pieces }) => pieces.some(({ surface }) => surface.roomId === roomId)),
+    [plan, roomId],
+  );
+  const withPlan = useMemo(() => planGroup(plan), [plan]);
+  const groups = useTickGroups(owner);
+  const ticked = useMemo(() => tickedPieces(surfacePlans, groups), [surfacePlans, groups]);
+  const toggle = useCallback(
+    (piece: Piece) => {
+      const group = groupOf(piece.surface);
+      vibrate('choice');
+      void changeTicks(owner, (all) => ({
+        ...all,
+        ...withPlan,
+        [group]: toggled(all[group], tickOf(piece)),
+      }));
+    },
+    [owner, withPlan],
+  );
+  const notes = tooLargeText(plan.tooLarge.filter(({ surface }) => surface.roomId === roomId));
+  if (!notes.length && !sheets.length)
+    notes.push("There is nothing to draw: a plan needs a wall, or a ceiling's length and width.");
+
   return (
     <>
-      <Card>
-        <SurfacePlans plan={plan} planId={planId} />
-      </Card>
-      <CutList plan={plan} planId={planId} />
+      {notes.map((message) => (
+        <Callout key={message} tone="note" message={message} />
+      ))}
+      {sheets.length > 0 && (
+        <>
+          <StayAwake />
+          <Progress surfacePlans={surfacePlans} sheets={sheets.length} done={ticked.size} />
+          <SurfacePlans surfacePlans={surfacePlans} ticked={ticked} onToggle={toggle} />
+          <CutList
+            sheets={sheets}
+            roomId={roomId}
+            roomName={roomName}
+            ticked={ticked}
+            onToggle={toggle}
+            onClear={() =>
+              clearTicks(
+                owner,
+                surfacePlans.map(({ surface }) => groupOf(surface)),
+              )
+            }
+          />
+        </>
+      )}
     </>
   );
 }

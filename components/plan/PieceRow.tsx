@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -8,37 +8,29 @@ import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedEdge } from '@/constants/tokens';
 import type { Piece } from '@/lib/calculators/drywall/plan';
 import { cutNotes, sizeOf } from '@/lib/calculators/drywall/plan/wording';
-import { vibrate } from '@/stores/app/vibrate';
-import { changeTicks, ticksOn, useCutTicks } from '@/stores/calculator/cut-ticks';
 
-export function useTicked(planId: string): ReadonlySet<string> {
-  const letters = useCutTicks((ticks) => ticksOn(ticks, planId));
-  return useMemo(() => new Set(letters), [letters]);
-}
+export type Ticking = { ticked: ReadonlySet<Piece>; onToggle: (piece: Piece) => void };
 
-/** Listed by surface, a piece names its sheet; listed by sheet, its surface. */
-type Props = { piece: Piece; planId: string; ticked: boolean; by: 'surface' | 'sheet' };
+type Props = Pick<Ticking, 'onToggle'> & {
+  piece: Piece;
+  ticked: boolean;
+  by: 'surface' | 'sheet';
+  /** Listed by surface, a piece names its sheet; listed by sheet, its surface. */
+  place: string;
+};
 
-export const PieceRow = memo(function PieceRow({ piece, planId, ticked, by }: Props) {
+export const PieceRow = memo(function PieceRow({ piece, ticked, onToggle, by, place }: Props) {
   const accent = useAccent();
-  const { letter, surface } = piece;
-  const layer = surface.layers > 1 ? (piece.layer ? ', face layer' : ', base layer') : '';
-  const place = by === 'surface' ? `Sheet ${piece.sheet}` : surface.name + layer;
-  const notes = [...(piece.narrow ? ['Narrow rip'] : []), ...cutNotes(piece)];
+  const { letter } = piece;
+  const notes = [...(piece.narrow ? ['Narrow piece'] : []), ...cutNotes(piece)];
 
-  function flip() {
-    vibrate('choice');
-    void changeTicks(planId, (letters) =>
-      letters.includes(letter) ? letters.filter((other) => other !== letter) : [...letters, letter],
-    );
-  }
   return (
     <Touch
       testID={`${by}-piece-${letter}`}
       role="checkbox"
       aria-checked={ticked}
       label={[letter, sizeOf(piece), place, ...notes].join(', ')}
-      onPress={flip}
+      onPress={() => onToggle(piece)}
       style={styles.row}
     >
       <View style={[styles.badge, { borderColor: tintedEdge(accent) }]}>

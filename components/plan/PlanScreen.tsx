@@ -1,25 +1,97 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { useRoomPlan } from '@/components/drywall/use-room-plan';
+import { RecordsGate } from '@/components/projects/RecordsGate';
+import { Callout } from '@/components/ui/Callout';
+import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
+import { NotFoundView } from '@/components/ui/NotFoundView';
+import { categoryColour, gap } from '@/constants/tokens';
 import type { Calculation } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
+import { boardsOrdered } from '@/lib/calculators/drywall/order';
+import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
+import { titleOf } from '@/lib/projects/project';
+import { goToCalculator } from '@/stores/app/navigation';
 import { worksheetFor, type Editing } from '@/stores/calculator/editing';
+import { newWorkFor } from '@/stores/calculator/new-work';
+import { savedEditsFor } from '@/stores/calculator/saved-edits';
+import { useTickOwner } from '@/stores/calculator/ticks';
+import { useSavedCalculation } from '@/stores/projects/library';
 
 import { HangingPlan } from './HangingPlan';
+import { useTickedPlan } from './use-ticked-plan';
 
-function Planned({ calculation }: { calculation: Calculation }) {
-  const plan = useRoomPlan(calculation)?.hanging?.plan;
-  return plan && <HangingPlan plan={plan} />;
+const NoPlan = ({ editing: { item, savedId } }: { editing: Editing }) => (
+  <EmptyView
+    icon="grid-outline"
+    headline="No plan yet"
+    hint="Measure a room or its walls, and press Calculate."
+    action={{ label: 'Open the calculator', onPress: () => goToCalculator(item.type, savedId) }}
+  />
+);
+
+function Planned({ editing, calculation }: { editing: Editing; calculation: Calculation }) {
+  const owner = useTickOwner(editing);
+  const found = useTickedPlan(calculation, owner);
+  if (found === null) return <NoPlan editing={editing} />;
+  if (!found)
+    return (
+      <ActivityIndicator
+        aria-label="Laying out the sheets"
+        size="large"
+        color={categoryColour[editing.item.category]}
+        style={styles.spinner}
+      />
+    );
+  const over = overOrderText(found.plan, found.fresh, boardsOrdered(calculation.results.materials));
+  return (
+    <>
+      {worksheetFor(editing).isOutOfDate() && (
+        <Callout
+          testID="plan-stale"
+          tone="warning"
+          message="Out of date: go back and press Calculate before you cut."
+        />
+      )}
+      {over !== '' && <Callout testID="plan-over" tone="warning" message={over} />}
+      <HangingPlan plan={found.plan} roomId="" owner={owner} />
+    </>
+  );
 }
 
-function Shown({ editing }: { editing: Editing }) {
+function RoomPlanView({ editing }: { editing: Editing }) {
+  const { item, savedId } = editing;
+  const drafts = savedId ? savedEditsFor(item).useEdits : newWorkFor(item).useDraft;
+  const [read, setRead] = useState(drafts.isLoaded());
+  useEffect(() => void drafts.load().then(() => setRead(true)), [drafts]);
   const { shown } = worksheetFor(editing).useDraft();
-  return shown && <Planned calculation={shown} />;
+  if (!read) return null;
+  return shown?.type === item.type ? (
+    <Planned editing={editing} calculation={shown} />
+  ) : (
+    <NoPlan editing={editing} />
+  );
 }
 
+/** `/plan` is the plan of the drywall calculator's new work, and `?saved=<id>` that of a saved room. */
 export function PlanScreen() {
-  const { saved } = useLocalSearchParams<{ saved?: string }>();
+  const params = useLocalSearchParams();
+  const savedId = typeof params.saved === 'string' ? params.saved : undefined;
+  const saved = useSavedCalculation(savedId ?? '');
   const item = findCalculator('drywall');
-  return <Frame title="Hanging plan">{item && <Shown editing={{ item, savedId: saved }} />}</Frame>;
+  if (!item) return <NotFoundView />;
+  const view = <RoomPlanView key={savedId} editing={{ item, savedId }} />;
+  return (
+    <Frame
+      testID="plan-screen"
+      title={saved ? `${titleOf(saved)} plan` : 'Hanging plan'}
+      accent={categoryColour[item.category]}
+    >
+      {savedId ? <RecordsGate>{view}</RecordsGate> : view}
+    </Frame>
+  );
 }
+
+const styles = StyleSheet.create({ spinner: { margin: gap.page } });

@@ -4,15 +4,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SceneView } from '@/components/drawing/SceneView';
 import { AppText } from '@/components/ui/AppText';
 import { gap } from '@/constants/tokens';
+import type { Piece } from '@/lib/calculators/drywall/plan';
 import { surfaceScene, type SurfacePart } from '@/lib/calculators/drywall/plan/scenes';
 import { textScale } from '@/lib/device/text-scale';
 
+type Props = { part: SurfacePart; ticked: ReadonlySet<Piece>; enlarged: boolean };
+
 /** A surface as wide as the card, or wider and scrolling where its labels need that. */
-export function SurfaceDrawing({ part, ticked }: { part: SurfacePart; ticked: ReadonlySet<string> }) {
+export function SurfaceDrawing({ part, ticked, enlarged }: Props) {
   const [width, setWidth] = useState(340);
   // The picture grows with the text, so that its labels do.
-  const zoom = Math.min(Math.max(textScale(), 1), 1.5);
-  const scene = surfaceScene(part, width / zoom, ticked);
+  const zoom = Math.min(Math.max(textScale(), enlarged || width > 600 ? 1.4 : 1), 1.5);
+  const scene = surfaceScene(part, (enlarged ? 2 * width : width) / zoom, ticked);
   const picture = <SceneView scene={scene} scale={zoom} testID="plan-drawing" />;
   return (
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -26,7 +29,7 @@ export function SurfaceDrawing({ part, ticked }: { part: SurfacePart; ticked: Re
           </AppText>
         </>
       ) : (
-        picture
+        <View style={styles.centred}>{picture}</View>
       )}
     </View>
   );
@@ -35,4 +38,5 @@ export function SurfaceDrawing({ part, ticked }: { part: SurfacePart; ticked: Re
 const styles = StyleSheet.create({
   // Out to the card's edges: every point of width makes the labels fit better.
   frame: { marginHorizontal: -gap.lg, overflow: 'hidden' },
+  centred: { alignItems: 'center' },
 });

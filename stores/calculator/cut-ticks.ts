@@ -1,26 +1,26 @@
 import * as v from 'valibot';
 
+import { firstReleaseTicks } from '@/lib/calculators/drywall/plan/first-release';
+import type { Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { persisted } from '@/stores/app/persisted';
 
-const KEPT_PLANS = 100;
+import { runSteps } from './run-steps';
+import { changeTicks, ticksOf, useStoredTicks } from './stored-ticks';
 
 const CutTicks = v.object({
-  /** The most recently ticked first. */
   plans: v.optional(v.array(v.object({ fingerprint: v.string(), letters: v.array(v.string()) })), []),
 });
 
-/** The pieces ticked off each hanging plan. They stay on this device. */
-export const useCutTicks = persisted('cut-ticks', 'cut list ticks', CutTicks);
+/** What release 1 stored. It is only read. */
+const useCutTicks = persisted('cut-ticks', 'cut list ticks', CutTicks);
 
-const NONE: string[] = [];
+const hasNone = (owner: string) => !Object.keys(ticksOf(owner)).length;
 
-export const ticksOn = ({ plans }: v.InferOutput<typeof CutTicks>, plan: string): string[] =>
-  plans.find(({ fingerprint }) => fingerprint === plan)?.letters ?? NONE;
-
-export async function changeTicks(plan: string, change: (letters: string[]) => string[]): Promise<void> {
-  await useCutTicks.load();
-  const ticks = useCutTicks.getState();
-  const others = ticks.plans.filter(({ fingerprint }) => fingerprint !== plan);
-  const changed = { fingerprint: plan, letters: change(ticksOn(ticks, plan)) };
-  await useCutTicks.update({ plans: [changed, ...others].slice(0, KEPT_PLANS) });
+/** Gives a room from release 1 the ticks that it showed then. The plan stays with them, so this happens only once. */
+export async function adoptReleasedTicks(owner: string, surfaces: readonly Surface[]): Promise<void> {
+  await Promise.all([useCutTicks.load(), useStoredTicks.load()]);
+  const { plans } = useCutTicks.getState();
+  if (!plans.length || !hasNone(owner)) return;
+  const found = await runSteps(firstReleaseTicks(surfaces, plans));
+  if (found && hasNone(owner)) await changeTicks(owner, () => found);
 }

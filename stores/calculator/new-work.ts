@@ -49,6 +49,7 @@ function createNewWork(item: CatalogueItem) {
     ...work,
     version: Math.max(version, work.version),
     form: migrateForm(work.form, work.version),
+    tickOwner: work.tickOwner ?? (work.source === 'saved' ? work.savedId : null),
     putAside: work.putAside.map(({ at, form }) => ({ at, form: migrateForm(form, work.version) })),
   }));
   const useDraft = persisted(`draft:${item.type}`, `${item.title} inputs`, v.pipe(StoredWork, migrated));

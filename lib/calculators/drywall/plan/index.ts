@@ -1,151 +1,110 @@
-import { boardId, type Board } from '../boards';
-import { NARROW_RIP, sheetLength, sheetWidth } from './runs';
-import { arrange, type Arrangement, type Placed } from './search';
-import { heightOf, largestBoard, sheetsByArea, type Rectangle, type Surface } from './surfaces';
+import { finish } from '@/lib/steps';
 
-export const MAX_SURFACE_SHEETS = 400;
-export const MAX_PLAN_SHEETS = 2000;
+import { SHEETS } from '../boards';
+import { assemble, placeInSheet, type Cut, type Hung, type Plan } from './assemble';
+import { hang } from './hang';
+import { improve } from './improve';
+import { withinLimits } from './limits';
+import { groupBy, total } from './lists';
+import type { Opened } from './packing';
+import { search } from './search';
+import { around } from './shape';
+import { share, type Steps } from './steps';
+import { hungIn, type StoredPlan } from './stored';
+import { supplied, supplyId, type Supplied } from './supply';
+import { INCH, sheetsByArea, type Surface } from './surfaces';
 
-/** The rectangle to cut; rakes and openings are then cut out of it. */
-export type Piece = Rectangle & {
-  letter: string;
-  surface: Surface;
-  layer: number;
-  narrow: boolean;
-  /** Its sheet's number, and its place in that sheet. */
-  sheet: number;
-  cutAt: { x: number; y: number };
-};
+export type { MarkedJoint, Piece, Plan, Sheet, SurfacePlan } from './assemble';
 
-/** An end joint that breaks a rule, because no arrangement of its surface was found that keeps them all. */
-export type MarkedJoint = { layer: number; x: number; y0: number; y1: number; fault: 'stagger' | 'corner' };
+/** Surfaces to hang exactly as an earlier plan does, from the same places in the same sheets, unless they have changed. Of several, the first that holds a surface counts. */
+export type Keep = { from: StoredPlan; surfaces: (surface: Surface) => boolean };
 
-export type SurfacePlan = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[] };
-export type Sheet = { number: number; board: Board; pieces: Piece[] };
+// Offcuts pass between about a floor's worth of rooms, so the cost grows no faster than the job.
+const BATCH_SHEETS = 200;
 
-export type Plan = {
-  /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
-  surfacePlans: SurfacePlan[];
-  sheets: Sheet[];
-  /** Joints between the cut ends of two pieces, in the layer that gets taped. */
-  buttJoints: number;
-  tooLarge: { surface: Surface; limit: 'surface' | 'plan' }[];
-};
-
-// I and O read as digits on a pencilled offcut.
-const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
-const letterAt = (at: number): string =>
-  (at < LETTERS.length ? '' : letterAt(Math.floor(at / LETTERS.length) - 1)) +
-  LETTERS.charAt(at % LETTERS.length);
-
-export function groupBy<Item, Key>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => Key,
-): Map<Key, [Item, ...Item[]]> {
-  const groups = new Map<Key, [Item, ...Item[]]>();
-  for (const item of items) {
-    const group = groups.get(keyOf(item));
-    if (group) group.push(item);
-    else groups.set(keyOf(item), [item]);
-  }
-  return groups;
-}
-
-function markedJoints({ joints }: Arrangement) {
-  return [...joints].flatMap(([run, own]) =>
-    own.flatMap((x) => {
-      const { surface, layer, y0, y1 } = run;
-      // Of two joints in line, the one that is hung later carries the mark.
-      const linedUp = run.beside.some(
-        (other) => (layer - other.layer || other.y0 - y0) > 0 && joints.get(other)?.includes(x),
-      );
-      const faults = [
-        ...(linedUp ? ['stagger' as const] : []),
-        ...(run.tight.has(x) ? ['corner' as const] : []),
-      ];
-      return faults.map((fault) => ({ surface, joint: { layer, x, y0, y1, fault } }));
-    }),
-  );
-}
-
-const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
-  a.run.layer - b.run.layer || b.run.y0 - a.run.y0 || a.x0 - b.x0;
-
-/** Plans the surfaces in the order given. Offcuts pass between all that take the same board, whatever their room. */
-export function planSurfaces(all: readonly Surface[]): Plan {
-  const tooLarge: Plan['tooLarge'] = [];
-  let sheetsLeft = MAX_PLAN_SHEETS;
-  const surfaces = all.filter((surface) => {
-    const sheets = sheetsByArea(surface);
-    // A long sliver takes few sheets but many pieces.
-    const spans = Math.max(surface.length / sheetLength(surface), heightOf(surface) / sheetWidth(surface));
-    const size = Math.max(sheets, spans * surface.layers);
-    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : size > sheetsLeft ? 'plan' : null;
-    if (limit) tooLarge.push({ surface, limit });
-    else sheetsLeft -= size;
-    return !limit;
+/** Whole rooms, in the order given, in batches of about the same size. */
+function batchesOf(surfaces: readonly Surface[]): Surface[][] {
+  const sheets = total(surfaces, sheetsByArea);
+  const each = sheets / Math.ceil(sheets / BATCH_SHEETS);
+  let before = 0;
+  const rooms = [...groupBy(surfaces, ({ roomId }) => roomId).values()];
+  const batches = groupBy(rooms, (room) => {
+    const batch = Math.floor(before / each);
+    before += total(room, sheetsByArea);
+    return batch;
   });
+  return [...batches.values()].map((batch) => batch.flat());
+}
 
-  const arrangements = [...groupBy(surfaces, (surface) => boardId(largestBoard(surface))).values()].map(
-    arrange,
-  );
-  const placed = groupBy(
-    arrangements.flatMap((arrangement) => arrangement.placed),
-    ({ blank }) => blank.run.surface,
-  );
-  const marked = groupBy(arrangements.flatMap(markedJoints), ({ surface }) => surface);
+/** What is left of each sheet around the pieces that are kept. */
+function openedBy(kept: readonly Hung[]) {
+  const pieces = kept.flatMap(({ surface, cuts }) => cuts.map((cut) => ({ ...cut, surface })));
+  return [...groupBy(pieces, ({ from }) => from)].map(([from, own], number) => {
+    const { x0, x1, y0, y1 } = around(own.map(placeInSheet));
+    const [length, height] = [SHEETS[from.board.size].length * INCH, SHEETS[from.board.size].width * INCH];
+    const spaces = [
+      { x: 0, y: 0, length: x0, height },
+      { x: x1, y: 0, length: length - x1, height },
+      { x: x0, y: 0, length: x1 - x0, height: y0 },
+      { x: x0, y: y1, length: x1 - x0, height: height - y1 },
+    ].filter((space) => space.length > 0 && space.height > 0);
+    return { from, number, spaces, roomId: own[0].surface.roomId };
+  });
+}
 
-  const sheets = new Map<string, Sheet>();
-  let lettered = 0;
-  const surfacePlans = surfaces.map((surface) => ({
-    surface,
-    marked: marked.get(surface)?.map(({ joint }) => joint) ?? [],
-    pieces: (placed.get(surface)?.sort(hangingOrder) ?? []).map(
-      ({ blank: { run, ...box }, sheet: at, x, y }) => {
-        const key = `${boardId(largestBoard(surface))}:${at}`;
-        const sheet = sheets.get(key) ?? {
-          number: sheets.size + 1,
-          board: largestBoard(surface),
-          pieces: [],
-        };
-        const piece = {
-          ...box,
-          letter: letterAt(lettered++),
-          surface,
-          layer: run.layer,
-          narrow: box.y1 - box.y0 < NARROW_RIP,
-          sheet: sheet.number,
-          cutAt: { x, y },
-        };
-        sheets.set(key, sheet);
-        sheet.pieces.push(piece);
-        return piece;
-      },
-    ),
-  }));
-  const buttJoints = arrangements
-    .flatMap(({ joints }) => [...joints])
-    .reduce((sum, [run, own]) => sum + (run.layer === run.surface.layers - 1 ? own.length : 0), 0);
-  return { surfacePlans, sheets: [...sheets.values()], buttJoints, tooLarge };
+function* hangGroup(
+  group: [Supplied, ...Supplied[]],
+  opened: readonly Opened[],
+  kept: readonly Cut['from'][],
+) {
+  const [{ supply }] = group;
+  const found = yield* share(search(group), 0, 0.5);
+  const runs = group.flatMap((each) => each.runs);
+  return hang(group, yield* share(improve(runs, found, supply, opened), 0.5, 1), kept);
 }
 
 /** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
-export function* planInSteps(surfaces: readonly Surface[]): Generator<number, Plan> {
-  yield 0;
-  return planSurfaces(surfaces);
+export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []): Steps<Plan> {
+  const { surfaces, tooLarge } = withinLimits(all);
+  const hung = new Map<Surface, Hung>();
+  for (const { from, surfaces: isKept } of keep)
+    for (const each of hungIn(
+      from,
+      surfaces.filter((surface) => !hung.has(surface) && isKept(surface)),
+    ))
+      hung.set(each.surface, each);
+  const kept = [...hung.values()];
+  const opened = openedBy(kept);
+  const keptSheets = opened.map(({ from }) => from);
+  const unused = new Set(opened.filter(({ spaces }) => spaces.length));
+  const work = surfaces.length - kept.length;
+  let done = 0;
+
+  for (const batch of batchesOf(surfaces)) {
+    const rooms = new Set(batch.map(({ roomId }) => roomId));
+    const ready: Supplied[] = [];
+    for (const surface of batch.filter((each) => !hung.has(each))) {
+      ready.push(supplied(surface));
+      yield done / work;
+    }
+    for (const group of groupBy(ready, supplyId).values()) {
+      const { type, sizes } = group[0].surface.board;
+      const own = [...unused].filter(
+        ({ from: { board }, roomId }) =>
+          rooms.has(roomId) && board.type === type && sizes.includes(board.size),
+      );
+      own.forEach((sheet) => unused.delete(sheet));
+      const steps = share(hangGroup(group, own, keptSheets), done / work, (done + group.length) / work);
+      for (const each of yield* steps) hung.set(each.surface, each);
+      done += group.length;
+    }
+  }
+  return assemble(
+    surfaces.flatMap((surface) => hung.get(surface) ?? []),
+    tooLarge,
+  );
 }
 
-/** The same for any two plans with the same pieces, so that ticks outlast a change of waste or of rates. */
-export function fingerprint({ surfacePlans }: Plan): string {
-  let hash = 0;
-  for (const { surface, pieces } of surfacePlans) {
-    const text = [
-      surface.name,
-      boardId(largestBoard(surface)),
-      ...pieces.map((p) => [p.x0, p.x1, p.y0, p.y1, p.sheet]),
-    ].join();
-    // The largest prime under 2^45 keeps each step within a double's whole numbers.
-    for (let at = 0; at < text.length; at++) hash = (hash * 131 + text.charCodeAt(at)) % 35_184_372_088_777;
-  }
-  return hash.toString(36);
-}
+/** Plans the surfaces in the order given, closets last. Offcuts pass between all that take the same board, whatever their room. */
+export const planSurfaces = (surfaces: readonly Surface[], keep: readonly Keep[] = []): Plan =>
+  finish(planInSteps(surfaces, keep));

@@ -1,8 +1,9 @@
 import { cheapestCut, takeCut, type Cut, type Pile, type Stock } from './offcuts';
-import { blankFor, sheetLength, type Run } from './runs';
+import { STAGGER } from './rules';
+import type { Blank, Run } from './runs';
 import { INCH } from './surfaces';
 
-/** The end joints of each run, left to right. */
+/** The butt joints of each run, left to right. */
 export type Joints = Map<Run, readonly number[]>;
 
 // Penalties in sheets. Breaking a rule costs more than any board, and a joint at a corner more than one unstaggered.
@@ -14,7 +15,38 @@ export const AT_CORNER = 1e7;
 const PATCH_AREA = (48 * INCH) ** 2;
 const PATCHWORK = 2;
 
-function faultAt(run: Run, x: number, joints: Joints): number {
+// Dearer than a second joint, except where the fewest joints come first.
+const TOO_SMALL = 6;
+
+const isPatchy = (run: Run, length: number, height: number) =>
+  length <= run.longest && length * height <= PATCH_AREA;
+
+const isTooSmall = (run: Run, length: number, height: number) =>
+  length < run.x1 - run.x0 && (length < run.leastLength || height < run.leastHeight);
+
+export const tooSmallIn = (blanks: readonly Blank[]): number =>
+  blanks.filter(({ run, length, height }) => isTooSmall(run, length, height)).length;
+
+/** What a hanger would mind about one run's pieces. */
+export function pieceTrouble(blanks: readonly Blank[]): number {
+  const patches = blanks.filter(({ run, x1, height }, at) => {
+    const before = blanks[at - 1];
+    return before && isPatchy(run, x1 - before.x0, Math.max(height, before.height));
+  });
+  return patches.length * PATCHWORK + tooSmallIn(blanks) * TOO_SMALL;
+}
+
+/** How far a joint falls short of a full stagger from those beside it, from 0 to 1 for each. */
+export function crowdingAt(run: Run, x: number, joints: Joints): number {
+  let short = 0;
+  for (const other of run.beside) {
+    if (other.layer !== run.layer) continue;
+    for (const joint of joints.get(other) ?? []) short += Math.max(0, STAGGER - Math.abs(joint - x));
+  }
+  return short / STAGGER;
+}
+
+export function faultAt(run: Run, x: number, joints: Joints): number {
   let fault = run.tight.has(x) ? AT_CORNER : 0;
   for (const other of run.beside) if (joints.get(other)?.includes(x)) fault += LINED_UP;
   return fault;
@@ -36,13 +68,13 @@ export function faultsIn(runs: readonly Run[], joints: Joints): number {
 export function longestPieces(runs: readonly Run[], start: 'left' | 'right'): Joints {
   const joints: Joints = new Map();
   for (const run of runs) {
-    const longest = sheetLength(run.surface);
+    const { longest } = run;
     const [studs, first, last] =
       start === 'left' ? [run.studs, run.x0, run.x1] : [[...run.studs].reverse(), run.x1, run.x0];
     const own: number[] = [];
     for (let from = first, ahead = 0; Math.abs(last - from) > longest; own.push(from)) {
       const reached = studs
-        .slice(ahead, ahead + Math.ceil(longest / run.surface.bay))
+        .slice(ahead, ahead + Math.ceil(longest / run.bay))
         .filter((x) => Math.abs(x - from) <= longest);
       from = reached.reduce((best, x) => (faultAt(run, x, joints) <= faultAt(run, best, joints) ? x : best));
       ahead += reached.indexOf(from) + 1;
@@ -55,26 +87,35 @@ export function longestPieces(runs: readonly Run[], start: 'left' | 'right'): Jo
   return joints;
 }
 
+/** In sheets: for each butt joint, and for each that is crowded by its neighbour. */
+export type JointCosts = { jointCost: number; crowdingCost: number };
+
 /** `height` is that of the piece that ends here. */
 type Stop = { x: number; height: number; cost: number; pile: Pile; before: Stop | null };
 
 /**
- * The cheapest end joints for one run, given those of its neighbours: a shortest path from stud to stud.
+ * The cheapest butt joints for one run, given those of its neighbours: a shortest path from stud to stud.
  * Each stop carries the offcuts left on the way to it, so a piece can come from the sheet before it.
  */
-export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, jointCost: number) {
+export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, costs: JointCosts) {
   const stops: Stop[] = [{ x: run.x0, height: 0, cost: 0, pile, before: null }];
   for (const x of [...run.studs, run.x1]) {
     let best: { before: Stop; cut: Cut; cost: number; height: number } | null = null;
+    let [low, high] = run.bays ? [Infinity, -Infinity] : [run.y0, run.y1];
     for (let at = stops.length - 1; at >= 0; at--) {
       const before = stops[at];
       if (!before || x - before.x > stock.length) break;
-      const blank = blankFor(run, before.x, x);
-      const height = blank.y1 - blank.y0;
+      const bay = run.bays?.[at];
+      if (bay && bay.y0 < low) low = bay.y0;
+      if (bay && bay.y1 > high) high = bay.y1;
+      const height = high - low;
       const cut = cheapestCut(stock, before.pile, x - before.x, height);
-      const both = before.before ? x - before.before.x : Infinity;
-      const patchy = both <= stock.length && both * Math.max(height, before.height) <= PATCH_AREA;
-      const cost = before.cost + cut.loss + (patchy ? PATCHWORK : 0);
+      const patchy = before.before && isPatchy(run, x - before.before.x, Math.max(height, before.height));
+      const cost =
+        before.cost +
+        cut.loss +
+        (patchy ? PATCHWORK : 0) +
+        (isTooSmall(run, x - before.x, height) ? TOO_SMALL : 0);
       // A tie goes to the longer first piece, as a hanger would start.
       if (!best || cost < best.cost - 1e-6) best = { before, cut, cost, height };
     }
@@ -83,7 +124,11 @@ export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, joi
     stops.push({
       x,
       height,
-      cost: cost + (x < run.x1 ? jointCost + faultAt(run, x, joints) : 0),
+      cost:
+        cost +
+        (x < run.x1
+          ? costs.jointCost + faultAt(run, x, joints) + costs.crowdingCost * crowdingAt(run, x, joints)
+          : 0),
       pile: takeCut(stock, before.pile, cut, x - before.x, height),
       before,
     });

@@ -1,14 +1,13 @@
 import fc from 'fast-check';
 
-import { planRoom } from '../surfaces';
-import { formOf, jobFrom } from '../testing/forms';
 import { labelPiece, partsOf } from './labels';
-import { anyRoom } from './testing/rooms';
+import { anyRoom, shapedRoom } from './testing/rooms';
+import { oneCeiling, oneWall, planOf } from './testing/surfaces';
 
 it('letters every piece, on the piece and clear of its openings where there is room', () => {
   fc.assert(
-    fc.property(anyRoom, fc.constantFrom(1.15, 2, 3), (room, pointsPerInch) => {
-      const misplaced = planRoom(jobFrom(formOf(room)))
+    fc.property(fc.oneof(anyRoom, shapedRoom), fc.constantFrom(1.15, 2, 3), (room, pointsPerInch) => {
+      const misplaced = planOf(room)
         .surfacePlans.flatMap(({ pieces }) => pieces)
         .filter((piece) => {
           const { x, y, lines, outside } = labelPiece(piece, pointsPerInch / 16);
@@ -23,9 +22,9 @@ it('letters every piece, on the piece and clear of its openings where there is r
 });
 
 it("draws a 40' ceiling whole, and a 190' wall in parts that hold each piece once", () => {
-  const piecesOf = (form) => planRoom(jobFrom(form)).surfacePlans[0].pieces;
-  expect(partsOf(piecesOf({ length: '40', width: '40', ceiling: 'yes' }))).toHaveLength(1);
-  const pieces = piecesOf({ mode: 'walls', walls: [{ length: '190' }] });
+  const piecesOf = (room) => planOf(room).surfacePlans[0].pieces;
+  expect(partsOf(piecesOf(oneCeiling({ length: 480, width: 480 })))).toHaveLength(1);
+  const pieces = piecesOf(oneWall({ length: 2280, height: 96 }));
   expect(partsOf(pieces)).toHaveLength(4);
   expect(new Set(partsOf(pieces).flat())).toEqual(new Set(pieces));
 });

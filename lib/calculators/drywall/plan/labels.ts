@@ -1,7 +1,8 @@
-import { groupBy, type Piece } from '.';
-import { reach } from './runs';
+import type { Piece } from './assemble';
+import { groupBy } from './lists';
+import { ascending, heightOn, outlineOf, slicesOf } from './shape';
 import { INCH, type Rectangle } from './surfaces';
-import { onTape, rakeCuts, sizeOf } from './wording';
+import { onTape, sizeOf } from './wording';
 
 /** In points: the labels' type size, their line height, and a character's width at its widest. */
 export const LABEL = { size: 12, line: 14, character: 7.2 } as const;
@@ -37,21 +38,41 @@ export function fitLabel(
   return null;
 }
 
+/** Rectangles of a piece that lie inside its surface's outline. */
+function boxesInside({ surface, x0, x1, y0, y1 }: Piece): Rectangle[] {
+  if (!surface.outline && surface.peak === null && surface.left === surface.right)
+    return [{ x0, x1, y0, y1 }];
+  const slices = slicesOf(outlineOf(surface));
+  const eighths = Array.from({ length: 9 }, (_, at) => x0 + ((x1 - x0) * at) / 8);
+  const cuts = ascending([...eighths, ...slices.map((slice) => slice.x0).filter((x) => x > x0 && x < x1)]);
+  const found: Rectangle[] = [];
+  let growing: Rectangle[] = [];
+  for (const [at, to] of cuts.slice(1).entries()) {
+    const from = cuts[at] ?? to;
+    growing = slices
+      .filter((slice) => slice.x0 <= from && slice.x1 >= to)
+      .flatMap(({ low, high }) =>
+        [...growing, { x0: from, y0, y1 }].map((box) => ({
+          x0: box.x0,
+          x1: to,
+          y0: Math.max(box.y0, heightOn(low, from), heightOn(low, to)),
+          y1: Math.min(box.y1, heightOn(high, from), heightOn(high, to)),
+        })),
+      )
+      .filter((box) => box.y1 > box.y0);
+    found.push(...growing);
+  }
+  return found;
+}
+
 /** Rectangles of a piece that are left after its rakes and openings are cut, largest first. */
 function clearBoxes(piece: Piece): Rectangle[] {
-  const { surface, x0, x1, y0, y1 } = piece;
-  const underRake = (share: number) => {
-    const top = y0 + (y1 - y0) * share;
-    const [from, to] = reach(surface, top);
-    return { x0: Math.max(x0, from), x1: Math.min(x1, to), y0, y1: top };
-  };
   const largest = (boxes: Rectangle[]) =>
     boxes
       .filter((box) => box.x1 > box.x0 && box.y1 > box.y0)
       .sort((a, b) => areaOf(b) - areaOf(a))
       .slice(0, 8);
-  const whole = rakeCuts(piece).length ? [1, 0.8, 0.65, 0.5, 0.35, 0.2].map(underRake) : [{ x0, x1, y0, y1 }];
-  return surface.openings.reduce(
+  return piece.surface.openings.reduce(
     (boxes, hole) =>
       largest(
         boxes.flatMap((box) =>
@@ -65,7 +86,7 @@ function clearBoxes(piece: Piece): Rectangle[] {
               ],
         ),
       ),
-    largest(whole),
+    largest(boxesInside(piece)),
   );
 }
 

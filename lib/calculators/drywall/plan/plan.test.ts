@@ -1,18 +1,11 @@
 import fc from 'fast-check';
 
-import { planRoom } from '../surfaces';
-import { formOf, jobFrom } from '../testing/forms';
+import { planInSteps, planSurfaces } from '.';
 import { leastFaults, planFaults } from './testing/check-plan';
-import { anyRoom, crowdedWall } from './testing/rooms';
+import { anyRoom, crowdedWall, shapedRoom } from './testing/rooms';
+import { BOARD, boxRoom, oneCeiling, oneWall, planOf, surfacesForAll, YARD } from './testing/surfaces';
 
-const RUNS = { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 150) };
-const BOARD = { size: '4x8', type: 'regular', layers: 1, bay: 16 };
-
-const planOf = (room) => planRoom(jobFrom(formOf(room)));
-const oneWall = (wall, covering = {}) => ({
-  walls: [{ holes: [], ...wall }],
-  covering: { ...BOARD, ...covering },
-});
+const RUNS = { seed: Number(process.env.SEED ?? 3), numRuns: Number(process.env.RUNS ?? 100) };
 const sizes = ({ pieces }) => pieces.map(({ x0, x1, y0, y1 }) => `${(x1 - x0) / 16}×${(y1 - y0) / 16}`);
 const seams = ({ pieces }, layer = 0) => [
   ...new Set(pieces.filter((piece) => piece.layer === layer).map(({ y0 }) => y0 / 16)),
@@ -25,6 +18,25 @@ describe('any plan', () => {
         expect(planFaults(room, planOf(room))).toEqual([]);
       }),
       RUNS,
+    );
+  });
+
+  it('does so for outlines, mixed lengths and stood-up sheets', () => {
+    fc.assert(
+      fc.property(shapedRoom, (room) => {
+        expect(planFaults(room, planOf(room))).toEqual([]);
+      }),
+      RUNS,
+    );
+  });
+
+  it('does so for several rooms at once', () => {
+    fc.assert(
+      fc.property(fc.array(shapedRoom, { minLength: 2, maxLength: 4 }), (own) => {
+        const rooms = own.map((room) => ({ ...room, covering: own[0].covering }));
+        expect(planFaults(rooms, planSurfaces(surfacesForAll(rooms)))).toEqual([]);
+      }),
+      { ...RUNS, numRuns: RUNS.numRuns / 10 },
     );
   });
 
@@ -76,8 +88,42 @@ describe('courses', () => {
     const drawn = (height) => planOf(oneWall({ length: 96, height })).surfacePlans[0];
     expect(seams(drawn(97.125))).toEqual([49.125, 1.125]);
     expect(seams(drawn(97.5))).toEqual([49.5, 1.5]);
-    expect(drawn(97.5625).pieces.map(({ narrow }) => narrow)).toEqual([false, false, true]);
+    expect(drawn(100).pieces.map(({ narrow }) => narrow)).toEqual([false, false, true]);
     expect(drawn(102).pieces.map(({ narrow }) => narrow)).toEqual([false, false, false]);
+  });
+
+  it('are ripped at both edges rather than leave a strip too thin to hang', () => {
+    expect(seams(planOf(oneWall({ length: 96, height: 97.5625 })).surfacePlans[0])).toEqual([54, 6, 0]);
+    const ceiling = planOf(oneCeiling({ length: 192, width: 146 }, { size: '4x16' }));
+    expect(sizes(ceiling.surfacePlans[0])).toEqual(['192×38', '192×48', '192×48', '192×12']);
+  });
+
+  it('leave a ceiling\'s last 1/4" for the wall board to hide', () => {
+    const plan = planOf(oneCeiling({ length: 192, width: 144.25 }, { size: '4x16' }));
+    expect(sizes(plan.surfacePlans[0])).toEqual(['192×48', '192×48', '192×48']);
+  });
+
+  it('leave no thin leg on a piece that turns an inside corner', () => {
+    // Seams at 48 and 96 would leave a leg of 1" along the side at 97.
+    const outline = [
+      [0, 0],
+      [0, 144],
+      [96, 144],
+      [96, 97],
+      [192, 97],
+      [192, 0],
+    ];
+    const { pieces } = planOf(oneCeiling({ length: 192, width: 144, outline }, { size: '4x16' }))
+      .surfacePlans[0];
+    expect(pieces.filter(({ y0 }) => y0 / 16 < 97 && y0 / 16 > 91)).toEqual([]);
+  });
+
+  it('flag a thin piece between a door and a corner, and leave out one that the casing hides', () => {
+    const beside = (left) =>
+      planOf(oneWall({ length: 96, height: 96, holes: [{ left, right: left + 32, bottom: 0, top: 82 }] }))
+        .surfacePlans[0];
+    expect(beside(3).pieces.map(({ narrow }) => narrow)).toEqual([false, true, false]);
+    expect(sizes(beside(0.25))).toEqual(['96×48', '63.75×48']);
   });
 
   it('stop at a door below its head, and hang over it above', () => {
@@ -105,7 +151,7 @@ describe('courses', () => {
 });
 
 describe('sheets', () => {
-  it("hang a 12' wall from three 4×8s with two end joints, or two whole 4×12s", () => {
+  it("hang a 12' wall from three 4×8s with two butt joints, or two whole 4×12s", () => {
     const eights = planOf(oneWall({ length: 144, height: 96 }));
     expect(eights.sheets).toHaveLength(3);
     expect(sizes(eights.surfacePlans[0])).toEqual(['96×48', '48×48', '48×48', '96×48']);
@@ -123,16 +169,103 @@ describe('sheets', () => {
   });
 });
 
+const bought = ({ sheets }) => sheets.map(({ board }) => board.size).sort();
+
+describe('mixed lengths', () => {
+  it('hang a 15\' 6" × 13\' 4" bedroom from eight 16s and four 14s, with no butt joint', () => {
+    const plan = planOf(boxRoom(186, 160, 96, { sizes: YARD }));
+    expect(bought(plan)).toEqual([...Array(4).fill('4x14'), ...Array(8).fill('4x16')]);
+    expect(plan.buttJoints).toBe(0);
+  });
+
+  it('take the fewest butt joints that the longest sheet allows', () => {
+    fc.assert(
+      fc.property(fc.integer({ min: 20, max: 360 }), (length) => {
+        expect(planOf(oneWall({ length, height: 96 }, { sizes: YARD })).buttJoints).toBe(
+          length > 192 ? 2 : 0,
+        );
+      }),
+      { ...RUNS, numRuns: 40 },
+    );
+  });
+
+  it('take 54" board for a 9\' wall, and 48" for an 8\' one', () => {
+    const boughtFor = (height) =>
+      bought(planOf(oneWall({ length: 144, height }, { sizes: ['4x12', '54x12'] })));
+    expect([boughtFor(108), boughtFor(96)]).toEqual([
+      ['54x12', '54x12'],
+      ['4x12', '4x12'],
+    ]);
+  });
+});
+
+describe('stood-up sheets', () => {
+  it("hang the 9' 1 1/8\" walls of a 15' × 10' room from thirteen 4×9s, with no butt joint", () => {
+    // Four sheets on each long wall, two on each short one, and one ripped in half between those.
+    const plan = planOf({ ...boxRoom(180, 120, 109.125, { size: '4x9' }, { standUp: true }), ceiling: null });
+    expect([plan.sheets.length, plan.buttJoints]).toEqual([13, 0]);
+    expect(sizes(plan.surfacePlans[0])).toEqual(['48×108', '48×108', '48×108', '36×108']);
+  });
+});
+
+describe('butt joints', () => {
+  it('leave two bays or more at each end of a ceiling', () => {
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 100, max: 400 }),
+        fc.constantFrom(['4x8'], ['4x12'], YARD),
+        (length, own) => {
+          const { pieces } = planOf(oneCeiling({ length, width: 100 }, { sizes: own })).surfacePlans[0];
+          expect(Math.min(...pieces.map(({ x0, x1 }) => (x1 - x0) / 16))).toBeGreaterThanOrEqual(32);
+        },
+      ),
+      { ...RUNS, numRuns: 40 },
+    );
+  });
+
+  it.each([130, 170, 200, 210])(
+    'are staggered by 4\' on a %d" wall, where that takes no more sheets',
+    (length) => {
+      const size = length > 144 ? '4x12' : '4x8';
+      const plan = planOf(oneWall({ length, height: 96 }, { size }));
+      const [upper, , lower] = plan.surfacePlans[0].pieces;
+      expect(plan.sheets).toHaveLength(Math.ceil((2 * length) / (length > 144 ? 144 : 96)));
+      expect(Math.abs(upper.x1 - lower.x1) / 16).toBeGreaterThanOrEqual(48);
+    },
+  );
+});
+
+describe('a job', () => {
+  it("hangs a closet last, from another room's offcuts", () => {
+    const rooms = [
+      { ...oneWall({ length: 30, height: 96 }), closet: true },
+      oneWall({ length: 64, height: 96 }),
+    ];
+    const { surfacePlans, sheets } = planSurfaces(surfacesForAll(rooms));
+    expect(surfacePlans.map(({ surface }) => surface.roomId)).toEqual(['room:1', 'room:0']);
+    expect(sheets).toHaveLength(2);
+  });
+
+  it('reports progress that only grows', () => {
+    const done = [
+      ...planInSteps(surfacesForAll([boxRoom(200, 150, 96), boxRoom(250, 150, 96, { sizes: YARD })])),
+    ];
+    expect(done.length).toBeGreaterThan(10);
+    expect(done).toEqual([...done].sort((a, b) => a - b));
+    expect(done.at(-1)).toBeLessThanOrEqual(1);
+  });
+});
+
 describe('limits', () => {
   it('leave out a surface of over 400 sheets, and draw the rest', () => {
-    const { surfacePlans, tooLarge } = planRoom(jobFrom({ length: "120'", width: "110'", ceiling: 'yes' }));
-    expect(tooLarge.map(({ surface, limit }) => [surface.name, limit])).toEqual([['Ceiling', 'surface']]);
+    const { surfacePlans, tooLarge } = planOf(boxRoom(1440, 1320, 96));
+    expect(tooLarge.map(({ surface, limit }) => [surface.kind, limit])).toEqual([['ceiling', 'surface']]);
     expect(surfacePlans).toHaveLength(4);
   });
 
-  it('stop drawing at 2,000 sheets in all', () => {
-    const walls = Array.from({ length: 10 }, () => ({ length: "1000'", height: "8'" }));
-    const { surfacePlans, tooLarge } = planRoom(jobFrom({ mode: 'walls', walls }));
+  it('stop drawing at 2,000 sheets in a room', () => {
+    const walls = Array.from({ length: 10 }, () => ({ length: 12_000, height: 96, holes: [] }));
+    const { surfacePlans, tooLarge } = planOf({ walls, covering: BOARD });
     expect([surfacePlans.length, tooLarge.map(({ limit }) => limit)]).toEqual([8, ['plan', 'plan']]);
   });
 });

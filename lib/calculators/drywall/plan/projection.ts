@@ -1,5 +1,6 @@
 import type { Bounds, Point } from '@/lib/drawing/scene';
 
+import { outlineOf } from './shape';
 import { heightOf, type Rectangle, type Surface } from './surfaces';
 
 export const wholeOf = (surface: Surface): Rectangle => ({
@@ -22,13 +23,7 @@ export function projection(view: Rectangle, scale: number, margin: Point) {
       width: (x1 - x0) * scale,
       height: (y1 - y0) * scale,
     }),
-    outline: ({ length, left, right, peak }: Surface): Point[] => [
-      point(0, 0),
-      point(0, left),
-      ...(peak === null ? [] : [point(length / 2, peak)]),
-      point(length, right),
-      point(length, 0),
-    ],
+    outline: (surface: Surface): Point[] => outlineOf(surface).map(({ x, y }) => point(x, y)),
   };
 }
 

@@ -1,93 +1,62 @@
-import { FLOOR_GAP, SHEETS } from '../boards';
+import { FLOOR_GAP } from '../boards';
+import { layersOf, type Course } from './courses';
+import { CORNER_CLEARANCE, NARROW, RULES, type Rules } from './rules';
 import {
-  framingBetween,
-  heightOf,
-  INCH,
-  largestBoard,
-  topAt,
-  type Rectangle,
-  type Surface,
-} from './surfaces';
+  around,
+  ascending,
+  boxAround,
+  onItsSide,
+  outlineOf,
+  overlap,
+  sidesOf,
+  slicesOf,
+  type Slice,
+} from './shape';
+import { framingBetween, INCH, type Rectangle, type Surface } from './surfaces';
 
-export const NARROW_RIP = 6 * INCH;
-const CORNER_CLEARANCE = 4 * INCH;
+/** The board that a surface is hung with: one width, and the lengths that it comes in, shortest first. */
+export type Supply = { width: number; lengths: readonly number[]; longest: number };
 
-/** A stretch of one course that is hung end to end: it stops at a corner, a rake or a full-height opening. */
+/**
+ * A stretch of one course that is hung end to end: it stops at a corner, a rake or an opening that spans it.
+ * `x` is always along the sheets, so on a stood-up wall it counts up from the floor.
+ */
 export type Run = Rectangle & {
   surface: Surface;
   /** 0 is against the framing. */
   layer: number;
-  /** Where an end joint may land, leaving a bay or more to either end. */
+  longest: number;
+  /** Where a butt joint may land, `bay` apart, leaving a bay or more to either end. */
   studs: number[];
+  bay: number;
   /** Those of `studs` that are too close to an opening's corner. */
   tight: Set<number>;
-  /** The runs whose end joints must not line up with this one's. */
+  /** The board that is needed up to each of `studs`, and then to the end. Null when that is the whole course. */
+  bays: Rectangle[] | null;
+  /** A butt joint should leave no piece smaller than these. */
+  leastLength: number;
+  leastHeight: number;
+  /** The runs whose butt joints must not line up with this one's. */
   beside: Run[];
 };
 
-type Course = [y0: number, y1: number];
+/** The rectangle of board that hangs part of a run. */
+export type Blank = Rectangle & { run: Run; length: number; height: number };
 
-export const sheetLength = (surface: Surface): number => SHEETS[largestBoard(surface).size].length * INCH;
-export const sheetWidth = (surface: Surface): number => SHEETS[largestBoard(surface).size].width * INCH;
+const FOOT = 12 * INCH;
 
-const isNarrow = (y0: number, y1: number) => y1 - y0 < NARROW_RIP;
-
-/** Top first, with one seam at `seam` and the rest a sheet's width apart. */
-function coursesThrough(surface: Surface, seam: number): Course[] {
-  const width = sheetWidth(surface);
-  const gap = surface.kind === 'wall' ? FLOOR_GAP * INCH : 0;
-  const courses: Course[] = [];
-  let top = heightOf(surface);
-  let bottom = seam + Math.ceil((top - seam) / width - 1) * width;
-  do {
-    courses.push([Math.max(bottom, 0), top]);
-    top = bottom;
-    bottom -= width;
-  } while (top > gap);
-  return courses;
+export function blankFor(run: Run, x0: number, x1: number): Blank {
+  const { y0, y1 } = run.bays ? around(run.bays.filter((bay) => bay.x0 >= x0 && bay.x1 <= x1)) : run;
+  return { x0, x1, y0, y1, run, length: x1 - x0, height: y1 - y0 };
 }
 
-/** The first of the seams that gives the fewest narrow rips, best kept behind the baseboard, and the fewest courses. */
-function bestCourses(surface: Surface, seams: number[]): Course[] {
-  const trouble = (courses: Course[]) =>
-    courses.reduce((sum, [y0, y1]) => sum + 1 + (isNarrow(y0, y1) ? (y0 === 0 ? 2 : 3) : 0), 0);
-  return seams
-    .map((seam) => coursesThrough(surface, seam))
-    .reduce((best, courses) => (trouble(courses) < trouble(best) ? courses : best));
-}
+export const blanksOf = (run: Run, joints: readonly number[] = []): Blank[] =>
+  [...joints, run.x1].map((to, at) => blankFor(run, joints[at - 1] ?? run.x0, to));
 
-// Under a rake, a seam at the top plate lines up with the seams of the walls beside it.
-const faceCourses = (surface: Surface): Course[] =>
-  bestCourses(surface, [Math.min(surface.left, surface.right), heightOf(surface)]);
-
-function layersOf(surface: Surface): Course[][] {
-  const face = faceCourses(surface);
-  if (surface.layers === 1) return [face];
-  const seam = face[1]?.[1];
-  if (seam === undefined) return [face, face];
-  // The base layer's long seams fall a foot or more from the face layer's.
-  const shifts = [sheetWidth(surface) / 2, 12 * INCH, -12 * INCH];
-  return [
-    bestCourses(
-      surface,
-      shifts.map((shift) => seam + shift),
-    ),
-    face,
-  ];
-}
-
-/** How far a course reaches before the rake cuts it off. */
-export function reach({ length, left, right, peak }: Surface, y0: number): [number, number] {
-  const inset = (low: number, high: number, span: number) =>
-    y0 > low ? Math.floor((span * (y0 - low)) / (high - low)) : 0;
-  if (peak !== null) return [inset(left, peak, length / 2), length - inset(right, peak, length / 2)];
-  return [inset(left, right, length), length - inset(right, left, length)];
-}
-
-/** What is left of the heights `y0` to `y1` once openings that span `x0` to `x1` are cut off its top and bottom. */
-function trimmed({ openings }: Surface, { x0, x1, y0, y1 }: Rectangle): Rectangle {
-  for (let at = 0; at < openings.length && y0 < y1; at++) {
-    const hole = openings[at];
+/** What is left of a box once the openings that span its length are cut off its top and bottom. */
+function trimmed(holes: readonly Rectangle[], { x0, x1, y0, y1 }: Rectangle): Rectangle {
+  for (let at = 0; at < holes.length && y0 < y1; at++) {
+    const hole = holes[at];
     if (!hole || hole.x0 > x0 || hole.x1 < x1) continue;
     if (hole.y0 <= y0 && hole.y1 > y0) y0 = hole.y1;
     else if (hole.y1 >= y1 && hole.y0 < y1) y1 = hole.y0;
@@ -98,54 +67,134 @@ function trimmed({ openings }: Surface, { x0, x1, y0, y1 }: Rectangle): Rectangl
   return { x0, x1, y0, y1 };
 }
 
-/** The smallest rectangle of board that hangs the part of a run between two joints. */
-export function blankFor({ surface, y0, y1 }: Run, x0: number, x1: number): Rectangle {
-  const middle = Math.min(Math.max(surface.length / 2, x0), x1);
-  const top = Math.max(topAt(surface, x0), topAt(surface, middle), topAt(surface, x1));
-  return trimmed(surface, { x0, x1, y0, y1: Math.min(y1, Math.ceil(top)) });
-}
-
-function stretches(surface: Surface, [y0, y1]: Course): Rectangle[] {
-  const [from, to] = reach(surface, y0);
-  const jambs = surface.openings.flatMap(({ x0, x1 }) => [x0, x1]).filter((x) => x > from && x < to);
-  const found: Rectangle[] = [];
-  let x0 = from;
-  for (const x1 of [...new Set(jambs)].sort((a, b) => a - b).concat(to)) {
-    const rest = trimmed(surface, { x0, x1, y0, y1 });
-    const last = found.at(-1);
-    if (rest.y1 > rest.y0) {
-      if (last?.x1 === x0) last.x1 = x1;
-      else found.push({ x0, x1, y0, y1 });
-    }
-    x0 = x1;
+/** A surface turned so that its sheets lie along `x`. */
+function faceOf(surface: Surface) {
+  const corners = outlineOf(surface);
+  if (!surface.standUp) {
+    const uprights = sidesOf(surface.outline ?? []).filter(([from, to]) => from.x === to.x);
+    return {
+      slices: slicesOf(corners),
+      holes: surface.openings as readonly Rectangle[],
+      // A joint keeps as clear of an outline's inside corner as of an opening's.
+      notches: uprights.map((side) => around(side.map(({ x, y }) => ({ x0: x, x1: x, y0: y, y1: y })))),
+      start: 0,
+      bay: surface.bay,
+      studsIn: (from: number, to: number) => framingBetween(surface, from, to),
+    };
   }
-  return found;
+  // Sheets come in whole feet, and the baseboard hides what a wall has over that.
+  const over = Math.min(surface.left, surface.right) % FOOT;
+  const start = over <= FLOOR_GAP * INCH && surface.left > FOOT ? over : 0;
+  const blocking = { ...surface, bay: FOOT, length: start, reversed: true };
+  return {
+    slices: slicesOf(corners.map(({ x, y }) => ({ x: y, y: x }))),
+    holes: surface.openings.map(onItsSide),
+    notches: [],
+    start,
+    bay: FOOT,
+    studsIn: (from: number, to: number) => framingBetween(blocking, from, to),
+  };
+}
+type Face = ReturnType<typeof faceOf>;
+
+type Part = Rectangle & { slice: Slice };
+
+/** What a course has to cover, cut at each corner and jamb, and gathered into stretches that hang together. */
+function stretchesOf({ slices, holes, start }: Face, [y0, y1]: Course, { hiddenGap }: Rules): Part[][] {
+  const course = { x0: start, x1: Infinity, y0, y1 };
+  const own = holes.filter((hole) => overlap(hole, course));
+  const parts: Part[] = [];
+  for (const slice of slices) {
+    const whole = boxAround(slice, course);
+    if (!whole) continue;
+    const jambs = own.flatMap(({ x0, x1 }) => [x0, x1]).filter((x) => x > whole.x0 && x < whole.x1);
+    let x0 = whole.x0;
+    for (const x1 of [...ascending(jambs), whole.x1]) {
+      const box = jambs.length ? boxAround(slice, { x0, x1, y0, y1 }) : whole;
+      const rest = box && trimmed(own, box);
+      if (rest && rest.y1 - rest.y0 > hiddenGap) parts.push({ ...rest, slice });
+      x0 = x1;
+    }
+  }
+  const stretches: Part[][] = [];
+  let end = -1;
+  for (const part of parts.sort((a, b) => a.x0 - b.x0)) {
+    if (part.x0 > end) stretches.push([]);
+    stretches.at(-1)?.push(part);
+    end = Math.max(end, part.x1);
+  }
+  return stretches;
 }
 
-/** The runs of the layer that gets taped, as bare rectangles. */
-export const faceStretches = (surface: Surface): Rectangle[] =>
-  faceCourses(surface).flatMap((course) => stretches(surface, course));
+function baysOf(parts: readonly Part[], course: Rectangle, studs: readonly number[]): Rectangle[] | null {
+  const isLevel = ({ low, high }: Slice) => low[0].y === low[1].y && high[0].y === high[1].y;
+  if (parts.every(({ y0, y1, slice }) => y0 === course.y0 && y1 === course.y1 && isLevel(slice))) return null;
+  return [...studs, course.x1].map((x1, at) => {
+    const x0 = studs[at - 1] ?? course.x0;
+    let [y0, y1] = [Infinity, -Infinity];
+    for (const part of parts) {
+      if (part.x1 <= x0 || part.x0 >= x1) continue;
+      const box =
+        boxAround(part.slice, { ...part, x0: Math.max(x0, part.x0), x1: Math.min(x1, part.x1) }) ?? part;
+      y0 = Math.min(y0, box.y0);
+      y1 = Math.max(y1, box.y1);
+    }
+    return { x0, x1, y0, y1 };
+  });
+}
 
 function mustStagger(a: Run, b: Run): boolean {
   if (a.x0 >= b.x1 || b.x0 >= a.x1) return false;
   if (a.layer !== b.layer) return a.y0 < b.y1 && b.y0 < a.y1;
-  return (a.y0 === b.y1 || b.y0 === a.y1) && !isNarrow(a.y0, a.y1) && !isNarrow(b.y0, b.y1);
+  return (a.y0 === b.y1 || b.y0 === a.y1) && a.y1 - a.y0 >= NARROW && b.y1 - b.y0 >= NARROW;
 }
 
 /** From the top down, with the layers interleaved so that few of a run's neighbours come before it. */
-export function runsOf(surface: Surface): Run[] {
-  const runs = layersOf(surface).flatMap((courses, layer) =>
-    courses
-      .flatMap((course) => stretches(surface, course))
-      .map(({ x0, x1, y0, y1 }): Run => {
-        const studs = framingBetween(surface, x0 + surface.bay, x1 - surface.bay);
-        const jambs = surface.openings
-          .filter((hole) => hole.y0 < y1 + CORNER_CLEARANCE && hole.y1 > y0 - CORNER_CLEARANCE)
-          .flatMap((hole) => [hole.x0, hole.x1]);
-        const tight = studs.filter((x) => jambs.some((jamb) => Math.abs(x - jamb) < CORNER_CLEARANCE));
-        return { x0, x1, y0, y1, surface, layer, studs, tight: new Set(tight), beside: [] };
-      }),
-  );
+export function runsOf(surface: Surface, { width, longest }: Supply, rules = RULES): Run[] {
+  const face = faceOf(surface);
+  const { bay } = face;
+  const isWall = surface.kind === 'wall';
+  const leastLength = isWall ? 0 : rules.leastCeilingBays * bay;
+  const leastHeight = isWall ? rules.leastWallCourse : rules.leastCeilingCourse;
+
+  function runOf(parts: Part[], [y0, y1]: Course, layer: number): Run {
+    const { x0, x1 } = around(parts);
+    const studs = face.studsIn(x0 + bay, x1 - bay);
+    const jambs = [...face.holes, ...face.notches]
+      .filter((hole) => hole.y0 < y1 + CORNER_CLEARANCE && hole.y1 > y0 - CORNER_CLEARANCE)
+      .flatMap((hole) => [hole.x0, hole.x1]);
+    const tight = new Set(
+      jambs.length ? studs.filter((x) => jambs.some((jamb) => Math.abs(x - jamb) < CORNER_CLEARANCE)) : [],
+    );
+    const bays = baysOf(parts, { x0, x1, y0, y1 }, studs);
+    return {
+      x0,
+      x1,
+      y0,
+      y1,
+      surface,
+      layer,
+      longest,
+      studs,
+      bay,
+      tight,
+      bays,
+      leastLength,
+      leastHeight,
+      beside: [],
+    };
+  }
+
+  const runs = layersOf(surface, width, rules)
+    .flatMap((courses, layer) =>
+      courses.flatMap((course) =>
+        stretchesOf(face, course, rules).map((parts) => runOf(parts, course, layer)),
+      ),
+    )
+    .filter(({ x0, x1 }) => x1 - x0 > rules.hiddenGap);
   for (const run of runs) run.beside = runs.filter((other) => mustStagger(run, other));
   return runs.sort((a, b) => b.y0 + b.y1 - (a.y0 + a.y1) || a.layer - b.layer || a.x0 - b.x0);
 }
+
+/** The fewest butt joints that the board's length allows, whatever the framing. */
+export const leastJoints = ({ x0, x1, longest }: Run): number => Math.ceil((x1 - x0) / longest) - 1;

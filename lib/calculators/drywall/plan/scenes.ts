@@ -1,15 +1,16 @@
 import { viewOfSize, type Drawing, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
 
-import type { MarkedJoint, Piece, Plan, Sheet } from '.';
-import { boardName, SHEETS } from '../boards';
+import { SHEETS } from '../boards';
+import { placeInSheet, type MarkedJoint, type Piece, type Plan, type Sheet } from './assemble';
 import { fitLabel, LABEL, labelPiece, labelWidth, partsOf, type PieceLabel } from './labels';
 import { projection, wholeOf, type Projection } from './projection';
-import { framingBetween, INCH, largestBoard, type Opening, type Rectangle, type Surface } from './surfaces';
-import { markText, onTape, sizeOf, surfaceText } from './wording';
+import { around } from './shape';
+import { framingBetween, INCH, type Opening, type Rectangle, type Surface } from './surfaces';
+import { boardText, framingText, markText, onTape, piecesAt, sizeOf, surfaceSize } from './wording';
 
 const MARGIN = { x: 8, y: 20 };
 /** Points to an inch. A surface that would fit only below `least` is drawn at `scrolled`, wider than was asked. */
-const SCALE = { least: 1.15, scrolled: 1.5, most: 3 };
+const SCALE = { least: 1.15, scrolled: 1.5, most: 4 };
 const COMFORTABLE_HEIGHT = 460;
 const SHEET_SCALE = 1.2 / INCH;
 const PAPER_WIDTH = 680;
@@ -19,13 +20,6 @@ function scaleFor({ x0, x1, y0, y1 }: Rectangle, width: number): number {
   const upright = Math.max(SCALE.scrolled, (COMFORTABLE_HEIGHT * INCH) / (y1 - y0));
   return (across < SCALE.least ? SCALE.scrolled : Math.min(across, upright, SCALE.most)) / INCH;
 }
-
-const around = (pieces: readonly Rectangle[]): Rectangle => ({
-  x0: Math.min(...pieces.map(({ x0 }) => x0)),
-  x1: Math.max(...pieces.map(({ x1 }) => x1)),
-  y0: Math.min(...pieces.map(({ y0 }) => y0)),
-  y1: Math.max(...pieces.map(({ y1 }) => y1)),
-});
 
 /** `backing` hides the framing behind the words. */
 function labelShapes(
@@ -72,26 +66,22 @@ export function surfaceParts(
     surface,
     pieces: own,
     whole: parts.length < 2,
-    marked: marked.filter(
-      (mark) =>
-        mark.layer === layer && own.some(({ x0, y0, y1 }) => x0 === mark.x && y0 < mark.y1 && y1 > mark.y0),
-    ),
+    marked: marked.filter((mark) => piecesAt(mark, own).length > 0),
   }));
 }
 
-/** A wall or ceiling to scale, with its framing, its openings and each piece. `ticked` holds the letters of hung pieces. */
+/** A wall or ceiling to scale, with its framing, its openings and each piece. `ticked` holds the pieces that are hung. */
 export function surfaceScene(
   { surface, pieces, marked, whole }: SurfacePart,
   width: number,
-  ticked: ReadonlySet<string> = new Set(),
+  ticked: ReadonlySet<Piece> = new Set(),
 ): Scene {
   const view = whole ? wholeOf(surface) : around(pieces);
   const scale = scaleFor(view, width);
   const to = projection(view, scale, MARGIN);
-  const fillOf = ({ letter, narrow }: Piece): Tone =>
-    ticked.has(letter) ? 'accent' : narrow ? 'warning' : 'solid';
-  const edgeOf = ({ letter, narrow }: Piece): Tone =>
-    ticked.has(letter) ? 'inverse' : narrow ? 'warning' : 'accent';
+  const fillOf = (piece: Piece): Tone => (ticked.has(piece) ? 'accent' : piece.narrow ? 'warning' : 'solid');
+  const edgeOf = (piece: Piece): Tone =>
+    ticked.has(piece) ? 'inverse' : piece.narrow ? 'warning' : 'accent';
   const upright = (x: number, y0: number, y1: number) => [to.point(x, y1), to.point(x, y0)];
 
   const board = [
@@ -115,9 +105,9 @@ export function surfaceScene(
     ...surface.openings
       .filter(({ x0, x1 }) => x1 > view.x0 && x0 < view.x1)
       .flatMap((opening) => openingShapes(opening, to, scale)),
-    ...marked.map(({ x, y0, y1 }): Shape => ({
+    ...marked.map(({ x0, x1, y0, y1 }): Shape => ({
       kind: 'line',
-      points: upright(x, y0, y1),
+      points: [to.point(x0, y0), to.point(x1, y1)],
       stroke: 'warning',
       weight: 6,
       dash: [8, 3],
@@ -138,14 +128,15 @@ export function surfaceScene(
 }
 
 /** Where each piece lies in its sheet; the rest is scrap. Null for a sheet that is hung whole. */
-export function sheetScene({ board, pieces }: Sheet, ticked: ReadonlySet<string>): Scene | null {
+export function sheetScene({ board, pieces }: Sheet, ticked: ReadonlySet<Piece>): Scene | null {
   const whole = { x0: 0, x1: SHEETS[board.size].length * INCH, y0: 0, y1: SHEETS[board.size].width * INCH };
-  if (pieces.some(({ x0, x1, y0, y1 }) => x1 - x0 === whole.x1 && y1 - y0 === whole.y1)) return null;
+  if (pieces.map(placeInSheet).some(({ x0, x1, y0, y1 }) => x1 - x0 === whole.x1 && y1 - y0 === whole.y1))
+    return null;
   const to = projection(whole, SHEET_SCALE, { x: 1, y: 1 });
-  const cuts = pieces.flatMap(({ letter, x0, x1, y0, y1, cutAt: { x, y } }): Shape[] => {
-    const place = { x0: x, x1: x + x1 - x0, y0: y, y1: y + y1 - y0 };
-    const label = fitLabel([place], [[letter]], SHEET_SCALE);
-    const done = ticked.has(letter);
+  const cuts = pieces.flatMap((piece): Shape[] => {
+    const place = placeInSheet(piece);
+    const label = fitLabel([place], [[piece.letter]], SHEET_SCALE);
+    const done = ticked.has(piece);
     return [
       {
         kind: 'rect',
@@ -166,8 +157,8 @@ export function sheetScene({ board, pieces }: Sheet, ticked: ReadonlySet<string>
 
 export const layerName = (layer: number): string => (layer ? 'Face layer' : 'Base layer');
 
-export const surfaceCaption = (surface: Surface): string =>
-  `${surfaceText(surface)} Board: ${boardName(largestBoard(surface))}.`;
+const surfaceCaption = (surface: Surface): string =>
+  `${surfaceSize(surface)}. ${framingText(surface)} Board: ${boardText(surface)}.`;
 
 /** Every surface of a plan, in hanging order, at the width of a page. */
 export const planDrawings = ({ surfacePlans }: Plan): Drawing[] =>

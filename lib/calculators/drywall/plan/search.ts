@@ -1,13 +1,15 @@
-import { faultsIn, jointRun, type Joints } from './joints';
+import type { Cutting } from './improve';
+import { faultsIn, jointRun, tooSmallIn, type JointCosts, type Joints } from './joints';
+import { groupBy, total } from './lists';
 import { cheapestCut, EMPTY_PILE, takeCut, type Pile, type Stock, type OffcutValuation } from './offcuts';
-import { blankFor, runsOf, sheetLength, sheetWidth, type Run } from './runs';
+import type { Placed } from './packing';
+import { blanksOf, leastJoints, type Blank, type Run } from './runs';
 import { safestJoints } from './safest-joints';
-import type { Rectangle, Surface } from './surfaces';
+import { share, type Steps } from './steps';
+import type { Supplied } from './supply';
 
-export type Blank = Rectangle & { run: Run };
-/** `sheet` counts from 0 for each board; `x` and `y` are the blank's place in that sheet. */
-export type Placed = { blank: Blank; sheet: number; x: number; y: number };
-export type Arrangement = { joints: Joints; placed: Placed[]; sheets: number };
+/** `sheet` counts from 0. */
+type Arrangement = { joints: Joints; placed: (Placed & { sheet: number })[]; sheets: number };
 
 /** `jointCost` is in sheets. `backwards` joints the last surface first. */
 type Tactic = OffcutValuation & { jointCost: number; backwards: boolean };
@@ -26,6 +28,10 @@ const TACTICS: Tactic[] = [
   { jointCost: 0.005, keep: 0.9, shortLoss: 0.3, narrowLoss: 0.4, backwards: false },
 ];
 
+// With several lengths to choose from, no saving of board is worth a butt joint.
+const MIXED: Tactic = { ...FEWEST_JOINTS, jointCost: 20 };
+const CROWDING_COST = 0.05;
+
 const BEST_FIT: OffcutValuation = { keep: 0.5, shortLoss: 0.5, narrowLoss: 0.3 };
 
 // Work is bounded by count, never by the clock, so that a room always gets the same plan.
@@ -34,27 +40,15 @@ const SWEEP_BUDGET = 1_000_000;
 const MAX_SWEEP_CASES = 1024;
 const RECUT_BUDGET = 2000;
 
-const total = <Item>(items: readonly Item[], sizeOf: (item: Item) => number) =>
-  items.reduce((sum, item) => sum + sizeOf(item), 0);
 const stopsIn = (runs: readonly Run[]) => total(runs, ({ studs }) => studs.length + 1);
 
-function blanksOf(runs: readonly Run[], joints: Joints): Blank[] {
-  const blanks: Blank[] = [];
-  for (const run of runs) {
-    let from = run.x0;
-    for (const to of [...(joints.get(run) ?? []), run.x1]) {
-      const { x0, x1, y0, y1 } = blankFor(run, from, to);
-      if (y1 > y0) blanks.push({ x0, x1, y0, y1, run });
-      from = to;
-    }
-  }
-  return blanks;
-}
+const allBlanks = (runs: readonly Run[], joints: Joints) =>
+  runs.flatMap((run) => blanksOf(run, joints.get(run)));
 
 function cutInOrder(blanks: readonly Blank[], joints: Joints, stock: Stock): Arrangement {
   let pile = EMPTY_PILE;
   const placed = blanks.map((blank) => {
-    const [length, height] = [blank.x1 - blank.x0, blank.y1 - blank.y0];
+    const { length, height } = blank;
     const cut = cheapestCut(stock, pile, length, height);
     const { sheet, x, y } = cut.from ?? { sheet: pile.sheets, x: 0, y: 0 };
     pile = takeCut(stock, pile, cut, length, height);
@@ -65,17 +59,31 @@ function cutInOrder(blanks: readonly Blank[], joints: Joints, stock: Stock): Arr
 
 /** Once every piece is known, cutting the largest first often beats cutting them as they come. */
 function cutLargestFirst(blanks: readonly Blank[], joints: Joints, stock: Stock): Arrangement {
-  const sorted = [...blanks].sort((a, b) => b.y1 - b.y0 - (a.y1 - a.y0) || b.x1 - b.x0 - (a.x1 - a.x0));
-  const leastLength = sorted.reduce((least, { x0, x1 }) => Math.min(least, x1 - x0), Infinity);
+  const sorted = [...blanks].sort((a, b) => b.height - a.height || b.length - a.length);
+  const leastLength = sorted.reduce((least, { length }) => Math.min(least, length), Infinity);
   return cutInOrder(sorted, joints, { ...stock, ...BEST_FIT, leastLength });
 }
 
-function jointSurface(runs: Run[], start: Joints, stock: Stock, pile: Pile, jointCost: number) {
+const STOPS_PER_STEP = 60;
+
+function* jointSurface(
+  runs: Run[],
+  start: Joints,
+  stock: Stock,
+  pile: Pile,
+  costs: JointCosts,
+  done: number,
+) {
   const joints = new Map(start);
+  let stops = 0;
   for (const run of runs) {
-    const jointed = jointRun(run, joints, stock, pile, jointCost);
+    const jointed = jointRun(run, joints, stock, pile, costs);
     joints.set(run, jointed.chosen);
     pile = jointed.pile;
+    stops += run.studs.length + 1;
+    if (stops < STOPS_PER_STEP) continue;
+    stops = 0;
+    yield done;
   }
   return { joints, pile, faults: faultsIn(runs, joints) };
 }
@@ -85,34 +93,55 @@ const byFewestSheets = (a: Arrangement, b: Arrangement) =>
 
 /** The better of cutting the pieces in the order of `runs` and largest first. */
 function cutUp(runs: readonly Run[], joints: Joints, stock: Stock): Arrangement {
-  const blanks = blanksOf(runs, joints);
+  const blanks = allBlanks(runs, joints);
   const [sorted, inOrder] = [cutLargestFirst(blanks, joints, stock), cutInOrder(blanks, joints, stock)];
   return sorted.sheets <= inOrder.sheets ? sorted : inOrder;
 }
 
 /** Hangs each run in as few pieces as it can take, wherever that costs no sheet. */
-function withFewerJoints(runs: readonly Run[], arrangement: Arrangement, stock: Stock): Arrangement {
+function* withFewerJoints(
+  runs: readonly Run[],
+  arrangement: Arrangement,
+  stock: Stock,
+  crowdingCost: number,
+): Steps<Arrangement> {
   let best = arrangement;
   let budget = RECUT_BUDGET;
-  const spare = (run: Run) =>
-    (best.joints.get(run)?.length ?? 0) + 1 - Math.ceil((run.x1 - run.x0) / stock.length);
+  const spare = (run: Run) => (best.joints.get(run)?.length ?? 0) - leastJoints(run);
   for (const run of runs.filter((each) => spare(each) > 0).sort((a, b) => spare(b) - spare(a))) {
     if (budget < best.placed.length) break;
-    const { chosen } = jointRun(run, best.joints, stock, EMPTY_PILE, FEWEST_JOINTS.jointCost);
+    const { chosen } = jointRun(run, best.joints, stock, EMPTY_PILE, { ...FEWEST_JOINTS, crowdingCost });
     if (chosen.length >= (best.joints.get(run)?.length ?? 0)) continue;
     budget -= best.placed.length;
     const recut = cutUp(runs, new Map(best.joints).set(run, chosen), stock);
     if (byFewestSheets(recut, best) < 0) best = recut;
+    yield 1;
   }
   return best;
 }
 
-/** Joints and cuts for surfaces that share one board: the fewest sheets found, and then the fewest end joints. */
-export function arrange(surfaces: readonly [Surface, ...Surface[]]): Arrangement {
-  const groups = surfaces.map(runsOf);
+function cuttingOf({ joints, placed }: Arrangement, { length, height }: Stock): Cutting {
+  const sheets = [...groupBy(placed, ({ sheet }) => sheet).values()].map((own) => ({
+    length,
+    placed: own,
+    spare: length * height - total(own, ({ blank }) => blank.length * blank.height),
+    opened: null,
+  }));
+  return { joints, sheets };
+}
+
+/**
+ * Joints and cuts for surfaces that share one board. In one length, the fewest sheets found and then the fewest
+ * butt joints; in several, the fewest butt joints, with the cutting left to be done.
+ */
+export function* search(
+  surfaces: readonly [Supplied, ...Supplied[]],
+  crowdingCost = CROWDING_COST,
+): Steps<Cutting> {
+  const groups = surfaces.map((surface) => surface.runs);
   const runs = groups.flat();
-  const [length, height] = [sheetLength(surfaces[0]), sheetWidth(surfaces[0])];
-  const leastLength = runs.reduce((least, run) => Math.min(least, run.x1 - run.x0, run.surface.bay), length);
+  const { longest: length, width: height, lengths } = surfaces[0].supply;
+  const leastLength = runs.reduce((least, run) => Math.min(least, run.x1 - run.x0, run.bay), length);
   const leastHeight = runs.reduce((least, run) => Math.min(least, run.y1 - run.y0), height / 4);
   const stockFor = ({ keep, shortLoss, narrowLoss }: OffcutValuation): Stock => ({
     keep,
@@ -128,33 +157,47 @@ export function arrange(surfaces: readonly [Surface, ...Surface[]]): Arrangement
   const maxCases = Math.min(MAX_SWEEP_CASES, Math.ceil(SWEEP_BUDGET / sweepWork));
   const safest = new Map<Run[], Joints>();
 
-  function attempt(tactic: Tactic) {
-    const stock = stockFor(tactic);
-    const order = tactic.backwards ? [...groups].reverse() : groups;
+  function* jointAll(order: Run[][], tactic: Tactic, done: number) {
+    const [stock, costs] = [stockFor(tactic), { jointCost: tactic.jointCost, crowdingCost }];
     const joints: Joints = new Map();
     let pile = EMPTY_PILE;
     let faults = 0;
     for (const group of order) {
-      let jointed = jointSurface(group, new Map(), stock, pile, tactic.jointCost);
+      let jointed = yield* jointSurface(group, new Map(), stock, pile, costs, done);
       if (jointed.faults) {
-        const safe = safest.get(group) ?? safestJoints(group, jointed.joints, maxCases);
+        const safe =
+          safest.get(group) ?? (yield* share(safestJoints(group, jointed.joints, maxCases), done, done));
         safest.set(group, safe);
         // Rejointing a run among settled neighbours can only keep or lessen the faults.
         if (faultsIn(group, safe) < jointed.faults)
-          jointed = jointSurface(group, safe, stock, pile, tactic.jointCost);
+          jointed = yield* jointSurface(group, safe, stock, pile, costs, done);
       }
       jointed.joints.forEach((own, run) => joints.set(run, own));
       pile = jointed.pile;
       faults += jointed.faults;
+      yield done;
     }
-    const ordered = order.flat();
-    return { faults, ordered, stock, arrangement: cutUp(ordered, joints, stock) };
+    return { joints, faults };
   }
 
-  const best = TACTICS.slice(0, Math.max(1, STUD_BUDGET / stopsIn(runs)))
-    .map(attempt)
-    .reduce((kept, next) =>
-      (next.faults - kept.faults || byFewestSheets(next.arrangement, kept.arrangement)) < 0 ? next : kept,
-    );
-  return withFewerJoints(best.ordered, best.arrangement, best.stock);
+  if (lengths.length > 1 || !runs.length)
+    return { joints: (yield* jointAll(groups, MIXED, 0)).joints, sheets: [] };
+
+  const tactics = TACTICS.slice(0, Math.max(1, STUD_BUDGET / stopsIn(runs)));
+  const attempts: { faults: number; ordered: Run[]; stock: Stock; arrangement: Arrangement }[] = [];
+  for (const tactic of tactics) {
+    const order = tactic.backwards ? [...groups].reverse() : groups;
+    const { joints, faults } = yield* jointAll(order, tactic, attempts.length / tactics.length);
+    const [ordered, stock] = [order.flat(), stockFor(tactic)];
+    const arrangement = cutUp(ordered, joints, stock);
+    const tooSmall = tooSmallIn(arrangement.placed.map(({ blank }) => blank));
+    attempts.push({ faults: faults + tooSmall, ordered, stock, arrangement });
+  }
+  const best = attempts.reduce((kept, next) =>
+    (next.faults - kept.faults || byFewestSheets(next.arrangement, kept.arrangement)) < 0 ? next : kept,
+  );
+  return cuttingOf(
+    yield* withFewerJoints(best.ordered, best.arrangement, best.stock, crowdingCost),
+    best.stock,
+  );
 }

@@ -1,7 +1,11 @@
-import { formatAmount, formatInches, formatLength } from '@/lib/measure/format';
+import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
-import { MAX_PLAN_SHEETS, MAX_SURFACE_SHEETS, type MarkedJoint, type Piece, type Plan } from '.';
-import { toInches, topAt, type Rectangle, type Surface } from './surfaces';
+import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
+import type { MarkedJoint, Piece, Plan } from './assemble';
+import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
+import { groupBy, total } from './lists';
+import { sidesOf, type Side } from './shape';
+import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
 
 /** Always to the sixteenth: rounding each piece to an eighth would walk its joints off the framing. */
 export const onTape = (sixteenths: number): string => formatInches(toInches(sixteenths), 16);
@@ -30,6 +34,58 @@ export function rakeCuts({ surface, x0, x1, y0, y1 }: Piece): RakeCut[] {
   return cuts;
 }
 
+/** The part of a side that crosses a piece, measured from the piece's lower left corner. */
+function across([from, to]: Side, { x0, x1, y0, y1 }: Rectangle): Side | null {
+  let [enters, leaves] = [0, 1];
+  for (const [start, end, low, high] of [
+    [from.x, to.x, x0, x1],
+    [from.y, to.y, y0, y1],
+  ] as const) {
+    if (start === end && (start <= low || start >= high)) return null;
+    if (start === end) continue;
+    const [a, b] = [(low - start) / (end - start), (high - start) / (end - start)];
+    [enters, leaves] = [Math.max(enters, Math.min(a, b)), Math.min(leaves, Math.max(a, b))];
+  }
+  const at = (share: number) => ({
+    x: Math.round(from.x + (to.x - from.x) * share - x0),
+    y: Math.round(from.y + (to.y - from.y) * share - y0),
+  });
+  const [first, last] = [at(enters), at(leaves)];
+  return enters < leaves && Math.abs(last.x - first.x) + Math.abs(last.y - first.y) > 2
+    ? [first, last]
+    : null;
+}
+
+function spotOn({ x0, x1, y0, y1 }: Rectangle, { x, y }: Corner): string {
+  const end = x <= 0 ? 'left' : x >= x1 - x0 ? 'right' : null;
+  const edge = y <= 0 ? 'bottom' : y >= y1 - y0 ? 'top' : null;
+  if (end)
+    return edge
+      ? `the ${edge === 'top' ? 'upper' : 'lower'} ${end} corner`
+      : `${onTape(y)} up the ${end} end`;
+  return edge ? `${onTape(x)} along the ${edge} edge` : `${onTape(x)} along and ${onTape(y)} up`;
+}
+
+/** Each line along which a ceiling's outline cuts into a piece. */
+function outlineNotes(piece: Piece): string[] {
+  const sides = sidesOf(piece.surface.outline ?? []).flatMap((side) => {
+    const part = across(side, piece);
+    return part ? [part] : [];
+  });
+  const isSame = (a: Corner, b: Corner) => a.x === b.x && a.y === b.y;
+  return sides
+    .filter(([from]) => !sides.some(([, to]) => isSame(from, to)))
+    .map(([from, to]) => {
+      const line = [from];
+      for (let next: Corner | undefined = to; next && line.length <= sides.length;) {
+        const end: Corner = next;
+        line.push(end);
+        next = sides.find(([start]) => isSame(start, end))?.[1];
+      }
+      return `${line.length > 2 ? 'Notch' : 'Cut'}: from ${line.map((spot) => spotOn(piece, spot)).join(', to ')}`;
+    });
+}
+
 /** What to mark on a piece once it is cut to size, as seen from the room. */
 export function cutNotes(piece: Piece): string[] {
   const { surface, x0, x1, y0, y1 } = piece;
@@ -43,38 +99,64 @@ export function cutNotes(piece: Piece): string[] {
   const openingNotes = surface.openings
     .filter((hole) => hole.x0 < x1 && hole.x1 > x0 && hole.y0 < y1 && hole.y1 > y0)
     .map((hole) => {
-      const across = `${onTape(Math.max(hole.x0, x0) - x0)} to ${onTape(Math.min(hole.x1, x1) - x0)} from the left`;
+      const along = `${onTape(Math.max(hole.x0, x0) - x0)} to ${onTape(Math.min(hole.x1, x1) - x0)} from the left`;
       const [low, high] = [Math.max(hole.y0, y0), Math.min(hole.y1, y1)];
       // A raked piece has no top edge left to hook a tape on.
       const upright = rakes.length
         ? `${onTape(low - y0)} to ${onTape(high - y0)} from the bottom`
         : `${onTape(y1 - high)} to ${onTape(y1 - low)} from the top`;
-      return `${hole.label}: ${across},\n${upright}`;
+      return `${hole.label}: ${along},\n${upright}`;
     });
-  return [...rakeNotes, ...openingNotes];
+  return [...rakeNotes, ...outlineNotes(piece), ...openingNotes];
 }
 
 const inFeet = (sixteenths: number) => formatLength(toInches(sixteenths), 16);
 
-/** A surface's size, and which way its drawing faces. */
-export function surfaceText({ kind, length, left, right, peak, bay, reversed }: Surface): string {
+export function surfaceSize({ length, left, right, peak, outline }: Surface): string {
   const top = peak !== null ? `, ${inFeet(peak)} at the peak` : left !== right ? ` to ${inFeet(right)}` : '';
+  return `${inFeet(length)} × ${inFeet(left)}${outline ? ' overall' : top}`;
+}
+
+/** Which way a surface's drawing faces, and where its framing starts. */
+export function framingText({ kind, bay, reversed }: Surface): string {
   const { view, framing } = {
     wall: { view: 'from the room', framing: 'Studs' },
     ceiling: { view: 'from below', framing: 'Joists' },
     slope: { view: 'from below, ridge at the top', framing: 'Rafters' },
   }[kind];
-  return `${inFeet(length)} × ${inFeet(left)}${top}, seen ${view}. ${framing} (dashed) are ${onTape(bay)} on center from the ${reversed ? 'right' : 'left'} end.`;
+  return `Seen ${view}. ${framing} (dashed) are ${onTape(bay)} on center from the ${reversed ? 'right' : 'left'} end.`;
 }
 
-export function markText({ layer, x, y0, y1, fault }: MarkedJoint, pieces: readonly Piece[]): string {
-  const sides = pieces.filter(
-    (piece) => piece.layer === layer && (piece.x1 === x || piece.x0 === x) && piece.y0 < y1 && piece.y1 > y0,
+/** What a piece is cut from. */
+export const sheetText = ({ sheet, board, fromOffcut }: Piece): string =>
+  fromOffcut ? `Offcut of sheet ${sheet}` : `Sheet ${sheet} · ${SHEETS[board.size].label}`;
+
+export const placeText = ({ surface: { name, layers }, layer }: Piece): string =>
+  layers > 1 ? `${name}, ${layer ? 'face' : 'base'} layer` : name;
+
+export function boardText(surface: Surface): string {
+  const { type, sizes } = surface.board;
+  const name = sizes.length > 1 ? BOARD_TYPES[type].label : boardName(largestBoard(surface));
+  return surface.standUp ? `${name}, stood up` : name;
+}
+
+/** The pieces on either side of a joint. */
+export const piecesAt = ({ layer, x0, x1, y0, y1 }: MarkedJoint, pieces: readonly Piece[]): Piece[] =>
+  pieces.filter(
+    (piece) =>
+      piece.layer === layer &&
+      (x0 === x1
+        ? (piece.x0 === x0 || piece.x1 === x0) && piece.y0 < y1 && piece.y1 > y0
+        : (piece.y0 === y0 || piece.y1 === y0) && piece.x0 < x1 && piece.x1 > x0),
   );
-  const joint = `The joint between ${sides.map(({ letter }) => letter).join(' and ')}`;
-  return fault === 'corner'
-    ? `${joint} is within 4" of an opening's corner, as no stud in reach is clear of one. Watch it for cracks.`
-    : `${joint} shares its framing with the joint next to it or under it, as no layout was found that staggers both.`;
+
+export function markText(mark: MarkedJoint, pieces: readonly Piece[]): string {
+  const joint = `The joint between ${piecesAt(mark, pieces)
+    .map(({ letter }) => letter)
+    .join(' and ')}`;
+  return mark.fault === 'corner'
+    ? `${joint} is within 4" of a corner, as no framing in reach is clear of one. Watch it for cracks.`
+    : `${joint} lines up with the joint next to it or under it, as no layout was found that staggers both.`;
 }
 
 export function tooLargeText(tooLarge: Plan['tooLarge']): string[] {
@@ -84,6 +166,27 @@ export function tooLargeText(tooLarge: Plan['tooLarge']): string[] {
     names('surface') &&
       `${names('surface')}: not drawn, as a surface of over ${MAX_SURFACE_SHEETS} sheets is too large to plan. The order still counts it.`,
     names('plan') &&
-      `${names('plan')}: not drawn, as one plan stops at about ${formatAmount(MAX_PLAN_SHEETS)} sheets. The order still counts them.`,
+      `${names('plan')}: not drawn, as a plan stops at about ${formatAmount(MAX_ROOM_SHEETS)} sheets in a room, or ${formatAmount(MAX_JOB_SHEETS)} in a job. The order still counts them.`,
   ].filter(Boolean);
+}
+
+/** What a plan that keeps its ticked surfaces takes beyond both the order and the fresh plan. Empty when nothing. */
+export function overOrderText(
+  kept: Plan,
+  fresh: Plan,
+  ordered: readonly { board: Board; sheets: number }[],
+): string {
+  const more = [...groupBy(kept.sheets, ({ board }) => boardName(board))].flatMap(([name, sheets]) => {
+    const isSame = ({ board }: { board: Board }) => boardName(board) === name;
+    const over =
+      sheets.length -
+      Math.max(
+        fresh.sheets.filter(isSame).length,
+        total(ordered.filter(isSame), (line) => line.sheets),
+      );
+    return over > 0 ? `${formatCount(over, 'more sheet')} of ${name}` : [];
+  });
+  return more.length
+    ? `To keep what is already hung, this plan takes ${more.join(' and ')} than the order has.`
+    : '';
 }

@@ -1,41 +1,11 @@
 // Judges a plan by the hanging rules alone. It imports nothing from the planner, and works out each surface afresh,
 // in inches, from the plain numbers that describe the room.
 
-const SIZES = { '4x8': 96, '4x9': 108, '4x10': 120, '4x12': 144, '4x14': 168, '4x16': 192, '54x12': 144 };
-const sheetOf = (size) => ({ long: SIZES[size], wide: size === '54x12' ? 54 : 48 });
+import { areaWithin, facesOf, isInside } from './faces';
 
-/** `tops` are the heights at the left end, the middle and the right end. */
-function facesOf(room) {
-  const faces = [];
-  const { ceiling } = room;
-  if (ceiling) {
-    const flat = (length, height, fromRight) => ({
-      ...ceiling.covering,
-      length,
-      tops: [height, height, height],
-      fromRight,
-      holes: [],
-      gap: 0,
-    });
-    const [short, long] = [ceiling.length, ceiling.width].sort((a, b) => a - b);
-    const slope = Math.round(Math.hypot(ceiling.width / 2, ceiling.rise) * 16) / 16;
-    if (ceiling.rise) faces.push(flat(ceiling.length, slope, false), flat(ceiling.length, slope, true));
-    else faces.push(ceiling.turned ? flat(short, long, false) : flat(long, short, false));
-  }
-  for (const { length, height, peak, rightHeight = height, bothFaces, holes } of room.walls) {
-    const tops = [height, peak ?? (height + rightHeight) / 2, rightHeight];
-    const face = { ...room.covering, length, tops, fromRight: false, holes, gap: 1.5 };
-    faces.push(face);
-    if (!bothFaces) continue;
-    const mirrored = holes.map((hole) => ({ ...hole, left: length - hole.right, right: length - hole.left }));
-    faces.push({ ...face, tops: [...tops].reverse(), fromRight: true, holes: mirrored });
-  }
-  return faces;
-}
-
-export function ceilingLine({ length, tops: [left, middle, right] }, x) {
-  const along = (2 * x) / length;
-  return along < 1 ? left + (middle - left) * along : middle + (right - middle) * (along - 1);
+function sheetOf(size) {
+  const [wide, long] = size.split('x').map(Number);
+  return { long: long * 12, wide: wide === 54 ? 54 : wide * 12 };
 }
 
 const inInches = ({ x0, x1, y0, y1 }) => ({ left: x0 / 16, right: x1 / 16, bottom: y0 / 16, top: y1 / 16 });
@@ -43,40 +13,73 @@ const holds = (box, x, y) => x > box.left && x < box.right && y > box.bottom && 
 const ordered = (values) => [...new Set(values)].sort((a, b) => a - b);
 const pairs = (items) => items.flatMap((a, at) => items.slice(at + 1).map((b) => [a, b]));
 
+const turned = ({ left, right, bottom, top, ...rest }) => ({
+  ...rest,
+  left: bottom,
+  right: top,
+  bottom: left,
+  top: right,
+});
+
+/** Whether bare framing would show here: over the baseboard, and more than 1/2" from any edge or opening. */
+const shows = (face, x, y) =>
+  y > face.gap &&
+  [
+    [0, 0],
+    [0.51, 0],
+    [-0.51, 0],
+    [0, 0.51],
+    [0, -0.51],
+  ].every(
+    ([dx, dy]) =>
+      isInside(face.corners, x + dx, y + dy) && !face.holes.some((hole) => holds(hole, x + dx, y + dy)),
+  );
+
+const samples = (from, to) => [from + 0.001, (from + to) / 2, to - 0.001];
+
 /** Cuts the face along every edge, and looks at each cell. */
 function* coverFaults(face, boards) {
   const boxes = [...boards, ...face.holes];
-  const xs = ordered([0, face.length / 2, face.length, ...boxes.flatMap((box) => [box.left, box.right])]);
-  const ys = ordered([0, face.gap, Math.max(...face.tops), ...boxes.flatMap((box) => [box.bottom, box.top])]);
+  const xs = ordered([...face.corners.map(([x]) => x), ...boxes.flatMap((box) => [box.left, box.right])]);
+  const ys = ordered([
+    face.gap,
+    ...face.corners.map(([, y]) => y),
+    ...boxes.flatMap((box) => [box.bottom, box.top]),
+  ]);
   const useful = new Set();
   for (let i = 1; i < xs.length; i++) {
     const x = (xs[i - 1] + xs[i]) / 2;
     const column = boards.filter((board) => x > board.left && x < board.right);
-    const roof = Math.max(ceilingLine(face, xs[i - 1]), ceilingLine(face, xs[i]));
     for (let j = 1; j < ys.length; j++) {
-      const y = (ys[j - 1] + ys[j]) / 2;
+      const cell = { left: xs[i - 1], right: xs[i], bottom: ys[j - 1], top: ys[j] };
+      const y = (cell.bottom + cell.top) / 2;
       const over = column.filter((board) => holds(board, x, y));
       if (over.length > 1) yield `${over.map(({ letter }) => letter)} overlap`;
-      if (ys[j - 1] >= roof - 1e-9 || face.holes.some((hole) => holds(hole, x, y)) || y < face.gap) continue;
-      if (over.length) useful.add(over[0]);
-      else yield `bare at ${x}, ${y}`;
-    }
-  }
-  for (const { letter, left, right, bottom, top } of boards) {
-    if (left < 0 || right > face.length || bottom < 0 || top > Math.max(...face.tops))
-      yield `${letter} sticks out`;
-    if (
-      face.holes.some(
-        (hole) => hole.bottom <= bottom && hole.top >= top && hole.left < right && hole.right > left,
-      )
-    ) {
-      yield `${letter} runs through an opening that spans it`;
+      if (face.holes.some((hole) => holds(hole, x, y)) || useful.has(over[0])) continue;
+      if (over.length && areaWithin(face.corners, cell) > 1e-9) useful.add(over[0]);
+      const bare = (along) => samples(cell.bottom, cell.top).some((up) => shows(face, along, up));
+      if (!over.length && samples(cell.left, cell.right).some(bare)) yield `bare at ${x}, ${y}`;
     }
   }
   for (const board of boards) {
-    if (!useful.has(board) && !face.holes.some((hole) => hole.bottom <= face.gap && hole.bottom > 0)) {
-      yield `${board.letter} covers nothing that needs board`;
-    }
+    const { letter, left, right, bottom, top } = board;
+    if (left < 0 || right > face.length || bottom < 0 || top > Math.max(...face.tops))
+      yield `${letter} sticks out`;
+    const [lying, holes] = face.standUp ? [turned(board), face.holes.map(turned)] : [board, face.holes];
+    const spans = (hole) =>
+      hole.bottom <= lying.bottom &&
+      hole.top >= lying.top &&
+      hole.left < lying.right &&
+      hole.right > lying.left;
+    if (holes.some(spans)) yield `${letter} runs through an opening that spans it`;
+    if (!useful.has(board)) yield `${letter} covers nothing that needs board`;
+    const least = Math.min(right - left, top - bottom);
+    if (least <= 0.5) yield `${letter} is a sliver`;
+    if (board.narrow !== least < 6) yield `${letter} is misflagged`;
+    const isPlain =
+      face.tops.every((each) => each === face.tops[0] && each > 48) && !face.outline && !face.holes.length;
+    if (isPlain && !face.standUp && top - bottom < (face.kind === 'wall' ? 3 : 6))
+      yield `${letter} is too thin to hang`;
   }
 }
 
@@ -93,31 +96,50 @@ const jointsOf = (boards) =>
       })),
   );
 
+const isOnFraming = (face, x) => (face.fromRight ? face.length - x : x) % face.bay === 0;
+
+const isAtCorner = (holes, { x, bottom, top }) =>
+  holes.some(
+    (hole) =>
+      [hole.left, hole.right].some((side) => Math.abs(side - x) < 4) &&
+      [hole.bottom, hole.top].some((edge) => edge >= bottom && edge <= top),
+  );
+
+const isMarked = (marks, joint, fault) =>
+  marks.some(
+    (mark) =>
+      mark.fault === fault &&
+      mark.layer === joint.layer &&
+      mark.left === joint.x &&
+      mark.right === joint.x &&
+      mark.bottom <= joint.bottom &&
+      mark.top >= joint.top,
+  );
+
+/** The long edges of stood-up sheets. */
+function* seamFaults(face, boards, marks) {
+  for (const seam of jointsOf(boards)) {
+    if (!isOnFraming(face, seam.x)) yield `the seam at ${seam.x} misses the framing`;
+    if (isAtCorner(face.holes, seam) && !isMarked(marks, seam, 'corner'))
+      yield `the seam at ${seam.x} is at a corner, unmarked`;
+  }
+}
+
+/** Given as they lie, with the sheets' length from left to right. A stood-up wall's joints land on blocking. */
 function* jointFaults(face, boards, marks) {
-  const marked = (joint, fault) =>
-    marks.some(
-      (mark) =>
-        mark.fault === fault &&
-        mark.layer === joint.layer &&
-        mark.x / 16 === joint.x &&
-        mark.y0 / 16 <= joint.bottom &&
-        mark.y1 / 16 >= joint.top,
-    );
+  const marked = (joint, fault) => isMarked(marks, joint, fault);
+  const [bay, holes] = face.standUp ? [12, face.holes.map(turned)] : [face.bay, face.holes];
   const joints = jointsOf(boards);
   for (const joint of joints) {
-    const { x, bottom, top, sides } = joint;
+    const { x, sides } = joint;
     const name = `joint ${sides[0].letter}|${sides[1].letter}`;
-    if ((face.fromRight ? face.length - x : x) % face.bay) yield `${name} misses the framing`;
-    if (sides.some((side) => side.right - side.left < face.bay)) yield `${name} leaves a piece under a bay`;
-    const atCorner = face.holes.some(
-      (hole) =>
-        [hole.left, hole.right].some((side) => Math.abs(side - x) < 4) &&
-        [hole.bottom, hole.top].some((edge) => edge >= bottom && edge <= top),
-    );
-    if (atCorner && !marked(joint, 'corner')) yield `${name} is at an opening's corner, unmarked`;
+    if (!face.standUp && !isOnFraming(face, x)) yield `${name} misses the framing`;
+    if (sides.some((side) => side.right - side.left < bay)) yield `${name} leaves a piece under a bay`;
+    if (isAtCorner(holes, joint) && !marked(joint, 'corner'))
+      yield `${name} is at an opening's corner, unmarked`;
   }
   for (const [a, b] of pairs(joints)) {
-    if (Math.abs(a.x - b.x) >= face.bay) continue;
+    if (Math.abs(a.x - b.x) >= bay) continue;
     const shared = Math.min(a.top, b.top) - Math.max(a.bottom, b.bottom);
     const narrow = a.top - a.bottom < 6 || b.top - b.bottom < 6;
     const linedUp = a.layer === b.layer ? shared === 0 && !narrow : shared > 0;
@@ -147,9 +169,17 @@ function snapsApart(boxes) {
 
 function* sheetFaults({ number, board, pieces }, faceOf) {
   const { long, wide } = sheetOf(board.size);
-  const boxes = pieces.map(({ x0, x1, y0, y1, cutAt: { x, y } }) =>
-    inInches({ x0: x, x1: x + x1 - x0, y0: y, y1: y + y1 - y0 }),
-  );
+  const boxes = pieces.map((piece) => {
+    const {
+      x0,
+      x1,
+      y0,
+      y1,
+      cutAt: { x, y },
+    } = piece;
+    const [along, across] = faceOf.get(piece)?.standUp ? [y1 - y0, x1 - x0] : [x1 - x0, y1 - y0];
+    return inInches({ x0: x, x1: x + along, y0: y, y1: y + across });
+  });
   if (!boxes.length) yield `sheet ${number} is unused`;
   if (boxes.some((box) => box.left < 0 || box.bottom < 0 || box.right > long || box.top > wide)) {
     yield `a piece runs off sheet ${number}`;
@@ -157,37 +187,47 @@ function* sheetFaults({ number, board, pieces }, faceOf) {
   if (!snapsApart(boxes)) yield `sheet ${number} can't be cut into its pieces`;
   for (const piece of pieces) {
     const face = faceOf.get(piece);
-    if (face?.size !== board.size || face.type !== board.type) yield `${piece.letter} is of the wrong board`;
+    if (!face?.sizes.includes(board.size) || face.type !== board.type)
+      yield `${piece.letter} is of the wrong board`;
     if (piece.sheet !== number) yield `${piece.letter} names the wrong sheet`;
   }
 }
 
-/** Everything that is wrong with a plan for this room. */
-export function planFaults(room, { surfacePlans, sheets }) {
-  const faces = facesOf(room);
+/** Everything that is wrong with a plan for this room, or these rooms. */
+export function planFaults(rooms, { surfacePlans, sheets, buttJoints }) {
+  const faces = [rooms]
+    .flat()
+    .flatMap(facesOf)
+    .sort((a, b) => a.closet - b.closet);
   if (faces.length !== surfacePlans.length)
     return [`${surfacePlans.length} plans for ${faces.length} surfaces`];
   const faceOf = new Map();
+  let taped = 0;
   const faults = faces.flatMap((face, at) => {
     const { pieces, marked } = surfacePlans[at];
     pieces.forEach((piece) => faceOf.set(piece, face));
-    const boards = pieces.map((piece) => ({ ...piece, ...inInches(piece) }));
+    const [boards, marks] = [pieces, marked].map((boxes) =>
+      boxes.map((box) => ({ ...box, ...inInches(box) })),
+    );
+    const [lying, lyingMarks] = [boards, marks].map((boxes) => (face.standUp ? boxes.map(turned) : boxes));
     const layers = Array.from({ length: face.layers }, (_, layer) =>
       boards.filter((board) => board.layer === layer),
     );
+    taped += jointsOf(lying).filter(({ layer }) => layer === face.layers - 1).length;
     return [
       ...layers.flatMap((layer) => [...coverFaults(face, layer)]),
-      ...jointFaults(face, boards, marked),
-      ...boards
-        .filter((board) => board.narrow !== board.top - board.bottom < 6)
-        .map(() => 'a rip is misflagged'),
+      ...jointFaults(face, lying, lyingMarks),
+      ...(face.standUp ? seamFaults(face, boards, marks) : []),
       ...(layers.flat().length === boards.length ? [] : ['too many layers']),
     ].map((fault) => `surface ${at}: ${fault}`);
   });
   const cut = sheets.flatMap(({ pieces }) => pieces);
-  if (cut.length !== faceOf.size || new Set(cut.map(({ letter }) => letter)).size !== cut.length) {
+  if (
+    cut.length !== faceOf.size ||
+    new Set(cut.map(({ letter, surface }) => surface.roomId + letter)).size !== cut.length
+  )
     faults.push('the cut list does not hold each piece once');
-  }
+  if (taped !== buttJoints) faults.push(`${buttJoints} butt joints are claimed for ${taped}`);
   return [...faults, ...sheets.flatMap((sheet) => [...sheetFaults(sheet, faceOf)])];
 }
 

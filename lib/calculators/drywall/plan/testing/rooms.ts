@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { ceilingLine } from './check-plan';
+import { ceilingLine } from './faces';
 
 /** Any sixteenth, with plenty of values on or just off the framing and the seams, where the rules bite. */
 const inches = (least, most) =>
@@ -80,6 +80,67 @@ export const anyRoom = fc.record({
       covering,
     }),
   ),
+});
+
+const supply = fc.oneof(
+  covering,
+  fc
+    .tuple(
+      covering,
+      fc.subarray(['4x8', '4x9', '4x10', '4x12', '4x14', '4x16', '54x12', '54x16'], { minLength: 2 }),
+    )
+    .map(([plain, sizes]) => ({ ...plain, sizes })),
+  covering.map((plain) => ({ ...plain, type: 'backer', sizes: ['3x5'] })),
+);
+
+/** A rectangle whose corners are each left square, notched or cut at 45°, perhaps with a notch in its bottom side. */
+const outline = fc
+  .tuple(
+    inches(60, 400),
+    inches(60, 300),
+    fc.array(fc.tuple(fc.constantFrom('square', 'notch', 'angle'), inches(2, 160), inches(2, 120)), {
+      minLength: 5,
+      maxLength: 5,
+    }),
+    fc.boolean(),
+  )
+  .map(([length, width, cuts, backwards]) => {
+    const corners = [
+      [0, 0, 1, 1],
+      [0, width, 1, -1],
+      [length, width, -1, -1],
+      [length, 0, -1, 1],
+    ].flatMap(([x, y, right, up], at) => {
+      const [kind, wide, high] = cuts[at];
+      const [most, deepest] = [Math.floor(length / 2) - 12, Math.floor(width / 2) - 6];
+      const [dx, dy] =
+        kind === 'angle'
+          ? Array(2).fill(Math.min(wide, most, deepest))
+          : [Math.min(wide, most), Math.min(high, deepest)];
+      if (kind === 'square') return [[x, y]];
+      const cut = [
+        [x + right * dx, y],
+        ...(kind === 'notch' ? [[x + right * dx, y + up * dy]] : []),
+        [x, y + up * dy],
+      ];
+      return at % 2 ? cut.reverse() : cut;
+    });
+    const [kind, , high] = cuts[4];
+    const [middle, deep] = [Math.floor(length / 2), Math.min(high, Math.floor(width / 2))];
+    if (kind === 'notch')
+      corners.push([middle + 9, 0], [middle + 9, deep], [middle - 9, deep], [middle - 9, 0]);
+    return { length, width, rise: 0, outline: backwards ? corners.reverse() : corners };
+  });
+
+/** Mixed lengths and widths, stood-up walls, and a ceiling that follows an outline. */
+export const shapedRoom = fc.record({
+  covering: supply,
+  closet: fc.constantFrom(false, false, true),
+  walls: fc.array(
+    fc.tuple(wall, fc.boolean()).map(([plain, standUp]) => ({ ...plain, standUp })),
+    { minLength: 1, maxLength: 3 },
+  ),
+  ceiling: fc.tuple(outline, supply).map(([plain, own]) => ({ ...plain, covering: own })),
 });
 
 /** An 8' wall on 24" studs with narrow windows whose jambs crowd the studs: these often have no clean plan. */

@@ -1,0 +1,125 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { ChipChoice } from '@/components/ui/Chip';
+import { ShowMore } from '@/components/ui/ShowMore';
+import { gap } from '@/constants/tokens';
+import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
+import { layerName, surfaceParts } from '@/lib/calculators/drywall/plan/scenes';
+import {
+  boardText,
+  framingText,
+  markText,
+  sheetText,
+  surfaceSize,
+} from '@/lib/calculators/drywall/plan/wording';
+
+import { PieceRow, type Ticking } from './PieceRow';
+import { SurfaceDrawing } from './SurfaceDrawing';
+
+const LAYERS = [0, 1].map((value) => ({ value, label: layerName(value) }));
+
+function PartPager({ at, count, onChange }: { at: number; count: number; onChange: (at: number) => void }) {
+  return (
+    <View style={styles.pager}>
+      <IconButton
+        icon="chevron-back"
+        label="Previous part"
+        disabled={at === 0}
+        onPress={() => onChange(at - 1)}
+      />
+      <AppText variant="strong" centred style={styles.words}>{`Part ${at + 1} of ${count}`}</AppText>
+      <IconButton
+        icon="chevron-forward"
+        label="Next part"
+        disabled={at === count - 1}
+        onPress={() => onChange(at + 1)}
+      />
+    </View>
+  );
+}
+
+/** A surface's drawing, and then its pieces. */
+export function OneSurface({ surfacePlan, ticked, onToggle }: Ticking & { surfacePlan: SurfacePlan }) {
+  const { surface } = surfacePlan;
+  const [layer, setLayer] = useState(0);
+  const [part, setPart] = useState(0);
+  const [enlarged, setEnlarged] = useState(false);
+  const parts = useMemo(() => surfaceParts(surfacePlan, layer), [surfacePlan, layer]);
+  const shown = parts[part];
+  if (!shown) return null;
+  const { pieces, marked } = shown;
+  const narrow = pieces.filter((piece) => piece.narrow).map(({ letter }) => letter);
+
+  return (
+    <>
+      <View style={styles.pager}>
+        <View style={styles.words}>
+          <AppText variant="title" role="heading" aria-level={2}>
+            {surface.name}
+          </AppText>
+          <AppText variant="small">{surfaceSize(surface)}</AppText>
+          <AppText variant="small">{boardText(surface)}</AppText>
+        </View>
+        <IconButton
+          testID="plan-zoom"
+          icon={enlarged ? 'contract-outline' : 'expand-outline'}
+          label={enlarged ? 'Fit the drawing' : 'Enlarge the drawing'}
+          onPress={() => setEnlarged(!enlarged)}
+        />
+      </View>
+      {surface.layers > 1 && (
+        <ChipChoice
+          testID="plan-layer"
+          label="Layer"
+          options={LAYERS}
+          value={layer}
+          onChange={(chosen) => {
+            setLayer(chosen);
+            setPart(0);
+          }}
+        />
+      )}
+      {parts.length > 1 && <PartPager at={part} count={parts.length} onChange={setPart} />}
+      <SurfaceDrawing part={shown} ticked={ticked} enlarged={enlarged} />
+      <AppText variant="small">{framingText(surface)}</AppText>
+      {narrow.length > 0 && (
+        <Callout
+          testID="plan-narrow"
+          tone="warning"
+          message={`Under 6" wide, and easy to break: ${narrow.join(', ')}.`}
+        />
+      )}
+      {marked.map((mark) => (
+        <Callout
+          key={`${mark.x0} ${mark.y0} ${mark.fault}`}
+          testID="plan-mark"
+          tone="warning"
+          message={markText(mark, surfacePlan.pieces)}
+        />
+      ))}
+      <View>
+        <ShowMore key={`${layer} ${part}`} items={pieces} step={16} noun="pieces">
+          {(piece) => (
+            <PieceRow
+              key={piece.letter}
+              piece={piece}
+              onToggle={onToggle}
+              ticked={ticked.has(piece)}
+              by="surface"
+              place={sheetText(piece)}
+            />
+          )}
+        </ShowMore>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
+  words: { flex: 1 },
+});

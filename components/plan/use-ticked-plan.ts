@@ -1,0 +1,43 @@
+import { useEffect, useState } from 'react';
+
+import { useRoomPlan } from '@/components/drywall/use-room-plan';
+import type { Calculation } from '@/lib/calculation/calculation';
+import type { Plan } from '@/lib/calculators/drywall/plan';
+import { planAsTicked } from '@/lib/calculators/drywall/plan/ticks';
+import { attempt } from '@/stores/app/failures';
+import { adoptReleasedTicks } from '@/stores/calculator/cut-ticks';
+import { runSteps } from '@/stores/calculator/run-steps';
+import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
+
+export async function loadTicks(owner: string, calculation: Calculation, plan: Plan): Promise<void> {
+  await useStoredTicks.load();
+  if (calculation.inputVersion === 1)
+    await adoptReleasedTicks(
+      owner,
+      plan.surfacePlans.map(({ surface }) => surface),
+    );
+}
+
+/**
+ * A room's plan with its ticked pieces where they were hung, beside the plan that its order rests on. It is settled
+ * once for each visit, so no tick moves a piece. Undefined while it is worked out, and null for a room with no plan.
+ */
+export function useTickedPlan(calculation: Calculation, owner: string) {
+  const roomPlan = useRoomPlan(calculation);
+  const fresh = roomPlan?.calculation === calculation ? roomPlan.hanging?.plan : undefined;
+  const [found, setFound] = useState<{ plan: Plan; fresh: Plan }>();
+  useEffect(() => {
+    if (!fresh) return;
+    let wanted = true;
+    void attempt(async () => {
+      await loadTicks(owner, calculation, fresh);
+      const plan = await runSteps(planAsTicked(fresh, ticksOf(owner)), () => wanted);
+      if (wanted && plan) setFound({ plan, fresh });
+    });
+    return () => {
+      wanted = false;
+    };
+  }, [calculation, fresh, owner]);
+  if (roomPlan === null || roomPlan?.hanging === null) return null;
+  return found?.fresh === fresh ? found : undefined;
+}

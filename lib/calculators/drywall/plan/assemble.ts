@@ -1,0 +1,101 @@
+import type { Board } from '../boards';
+import { total } from './lists';
+import { NARROW } from './rules';
+import type { Rectangle, Surface } from './surfaces';
+
+/** The rectangle to cut, as it lies on its surface; rakes, notches and openings are then cut out of it. */
+export type Piece = Rectangle & {
+  /** Each room's letters start at A. */
+  letter: string;
+  surface: Surface;
+  layer: number;
+  /** Under 6" either way. */
+  narrow: boolean;
+  /** Its sheet's number. `cutAt` is its place in that sheet. */
+  sheet: number;
+  board: Board;
+  /** An earlier piece has already been cut from its sheet. */
+  fromOffcut: boolean;
+  cutAt: { x: number; y: number };
+};
+
+/** A joint that breaks a rule, because no arrangement of its surface was found that keeps them all. It has no width. */
+export type MarkedJoint = Rectangle & { layer: number; fault: 'stagger' | 'corner' };
+
+export type SurfacePlan = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[]; buttJoints: number };
+export type Sheet = { number: number; board: Board; pieces: Piece[] };
+
+export type Plan = {
+  /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
+  surfacePlans: SurfacePlan[];
+  sheets: Sheet[];
+  /** Joints between the cut ends of two pieces, in the layer that gets taped. */
+  buttJoints: number;
+  tooLarge: { surface: Surface; limit: 'surface' | 'plan' }[];
+};
+
+/** A piece before it is lettered. Those from one sheet share the object `from`. */
+export type Cut = Rectangle & { layer: number; from: { board: Board }; cutAt: Piece['cutAt'] };
+export type Hung = Omit<SurfacePlan, 'pieces'> & { cuts: Cut[] };
+
+// I and O read as digits on a pencilled offcut.
+const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
+const letterAt = (at: number): string =>
+  (at < LETTERS.length ? '' : letterAt(Math.floor(at / LETTERS.length) - 1)) +
+  LETTERS.charAt(at % LETTERS.length);
+
+/** A piece's place in its sheet. A stood-up piece has its height along the sheet. */
+export function placeInSheet({
+  surface,
+  x0,
+  x1,
+  y0,
+  y1,
+  cutAt: { x, y },
+}: Rectangle & Pick<Piece, 'surface' | 'cutAt'>): Rectangle {
+  const [length, height] = surface.standUp ? [y1 - y0, x1 - x0] : [x1 - x0, y1 - y0];
+  return { x0: x, x1: x + length, y0: y, y1: y + height };
+}
+
+/** Puts closets last, then letters the pieces and numbers their sheets. */
+export function assemble(hung: readonly Hung[], tooLarge: Plan['tooLarge']): Plan {
+  const sheets = new Map<Cut['from'], Sheet>();
+  const lettered = new Map<string, number>();
+  const ordered = [
+    ...hung.filter(({ surface }) => !surface.closet),
+    ...hung.filter(({ surface }) => surface.closet),
+  ];
+
+  const surfacePlans = ordered.map(({ surface, cuts, marked, buttJoints }) => {
+    const first = lettered.get(surface.roomId) ?? 0;
+    lettered.set(surface.roomId, first + cuts.length);
+    const pieces = cuts.map(({ x0, x1, y0, y1, layer, from, cutAt }, at) => {
+      const sheet = sheets.get(from) ?? { number: sheets.size + 1, board: from.board, pieces: [] };
+      const narrow = Math.min(x1 - x0, y1 - y0) < NARROW;
+      const piece = {
+        x0,
+        x1,
+        y0,
+        y1,
+        letter: letterAt(first + at),
+        surface,
+        layer,
+        narrow,
+        sheet: sheet.number,
+        board: from.board,
+        fromOffcut: sheet.pieces.length > 0,
+        cutAt,
+      };
+      sheets.set(from, sheet);
+      sheet.pieces.push(piece);
+      return piece;
+    });
+    return { surface, pieces, marked, buttJoints };
+  });
+  return {
+    surfacePlans,
+    sheets: [...sheets.values()],
+    buttJoints: total(hung, ({ buttJoints }) => buttJoints),
+    tooLarge,
+  };
+}

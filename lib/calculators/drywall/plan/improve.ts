@@ -1,0 +1,153 @@
+import { crowdingAt, faultAt, pieceTrouble, type Joints } from './joints';
+import { total } from './lists';
+import { pack, type Opened, type Packed } from './packing';
+import { blanksOf, type Blank, type Run, type Supply } from './runs';
+import type { Steps } from './steps';
+
+/** The butt joints of some runs, and the sheets that their pieces come out of. */
+export type Cutting = { joints: Joints; sheets: Packed[] };
+
+// Work is bounded by count, never by the clock, so that a room always gets the same plan.
+const TRIES_PER_PIECE = { oneLength: 1, mixed: 16 };
+const STAGGER_TRIES = 24;
+const MAX_TRIES = 4000;
+const TRIES_PER_STEP = 40;
+const PACKED_AT_ONCE = 120;
+
+const lengthOf = (sheets: readonly Packed[]) => total(sheets, ({ length }) => length);
+/** Grows as the waste gathers in few sheets, where it can be used or a shorter sheet will do. */
+const gathered = (sheets: readonly Packed[]) => total(sheets, ({ spare }) => spare * spare);
+const largestFirst = (a: Blank, b: Blank) => b.length * b.height - a.length * a.height;
+
+/** Cuts every piece afresh, a batch at a time so that the cost stays in step with the job. */
+function* packAll(blanks: readonly Blank[], supply: Supply, opened: readonly Opened[]): Steps<Packed[]> {
+  const sheets: Packed[] = [];
+  for (let at = 0; at < blanks.length; at += PACKED_AT_ONCE) {
+    const batch = blanks.slice(at, at + PACKED_AT_ONCE).sort(largestFirst);
+    sheets.push(...(pack(batch, supply, at ? [] : opened) ?? []));
+    yield 0;
+  }
+  return sheets;
+}
+
+type Random = (below: number) => number;
+
+/** A run with one butt joint moved to another stud, or taken out. `was` is how to put it back. */
+type Move = { run: Run; was: readonly number[]; blanks: Blank[]; crowding: number };
+
+/** Makes the move in `all`, unless it would break a rule or leave a worse piece. */
+function moveJoint(run: Run, all: Joints, random: Random): Move | null {
+  const was = all.get(run) ?? [];
+  const at = random(was.length);
+  const from = was[at];
+  if (from === undefined) return null;
+  const [left, right] = [was[at - 1] ?? run.x0, was[at + 1] ?? run.x1];
+  const reached = run.studs.filter(
+    (x) => x > left && x < right && x !== from && Math.max(x - left, right - x) <= run.longest,
+  );
+  const canGo = right - left <= run.longest;
+  const to = canGo && random(2) ? undefined : reached[random(reached.length)];
+  if (to === undefined ? !canGo : faultAt(run, to, all) > faultAt(run, from, all)) return null;
+
+  const joints = was.flatMap((x) => (x === from ? (to ?? []) : x));
+  const blanks = blanksOf(run, joints);
+  const trouble = pieceTrouble(blanks);
+  if (trouble && trouble > pieceTrouble(blanksOf(run, was))) return null;
+  all.set(run, joints);
+  return {
+    run,
+    was,
+    blanks,
+    crowding: (to === undefined ? 0 : crowdingAt(run, to, all)) - crowdingAt(run, from, all),
+  };
+}
+
+/**
+ * Again and again, cuts a few sheets' pieces another way, perhaps with one joint moved. A try is kept if it takes
+ * less board, or the same board with fewer joints or a wider stagger. Yields the share that is done.
+ */
+export function* improve(
+  runs: readonly Run[],
+  start: Cutting,
+  supply: Supply,
+  opened: readonly Opened[],
+): Steps<Cutting> {
+  const joints = new Map(start.joints);
+  const all = runs.flatMap((run) => blanksOf(run, joints.get(run)));
+  const afresh = yield* packAll(all, supply, opened);
+  const sheets =
+    start.sheets.length && lengthOf(start.sheets) < lengthOf(afresh)
+      ? [...start.sheets, ...(pack([], supply, opened) ?? [])]
+      : afresh;
+  const jointed = runs.filter((run) => joints.get(run)?.length);
+
+  let seed = 1;
+  const random: Random = (below) => (seed = (seed * 48_271) % 2_147_483_647) % below;
+  const anySheet = () => sheets[random(sheets.length)];
+
+  /** Cuts the moved runs' sheets again, with a few wasteful others. True when that is kept. */
+  function recut(moves: readonly Move[]): boolean {
+    const moved = moves.map(({ run }) => run);
+    const taken = moves.length
+      ? sheets.filter(({ placed }) => placed.some(({ blank }) => moved.includes(blank.run)))
+      : [];
+    for (let more = moves.length ? 1 + random(2) : 2 + random(3); more > 0; more--) {
+      const [a, b] = [anySheet(), anySheet()];
+      const wasteful = a && b && a.spare > b.spare ? a : b;
+      if (wasteful && !taken.includes(wasteful)) taken.push(wasteful);
+    }
+
+    const blanks = moves.flatMap((move) => move.blanks);
+    for (const { placed } of taken)
+      for (const { blank } of placed) if (!moved.includes(blank.run)) blanks.push(blank);
+    blanks.sort(largestFirst);
+    // Starting from another piece than the largest finds other pairings.
+    if (blanks.length && random(2)) blanks.unshift(...blanks.splice(random(blanks.length), 1));
+    const before = lengthOf(taken);
+    const cut = pack(
+      blanks,
+      supply,
+      opened.length ? taken.flatMap((sheet) => sheet.opened ?? []) : opened,
+      before,
+    );
+    if (!cut) return false;
+    const worse =
+      lengthOf(cut) - before ||
+      total(moves, ({ was, blanks: own }) => own.length - 1 - was.length) ||
+      total(moves, ({ crowding }) => crowding) ||
+      gathered(taken) - gathered(cut);
+    if (worse > 0) return false;
+    for (const sheet of taken) sheets.splice(sheets.indexOf(sheet), 1);
+    sheets.push(...cut);
+    return true;
+  }
+
+  const moveIn = (among: readonly Run[]): Move[] => {
+    const run = among[random(among.length)];
+    const move = run && moveJoint(run, joints, random);
+    return move ? [move] : [];
+  };
+  const undo = (moves: readonly Move[]) => moves.forEach(({ run, was }) => joints.set(run, was));
+
+  const tries = Math.min(
+    MAX_TRIES,
+    all.length * TRIES_PER_PIECE[supply.lengths.length > 1 ? 'mixed' : 'oneLength'],
+  );
+  for (let at = 1; at <= tries; at++) {
+    const moves = random(2) ? moveIn(jointed) : [];
+    if (!recut(moves)) undo(moves);
+    if (at % TRIES_PER_STEP === 0) yield at / tries;
+  }
+
+  // Two crowded joints often have to move together, so that their offcuts still pair up.
+  const isCrowded = (run: Run) => joints.get(run)?.some((x) => crowdingAt(run, x, joints) > 0);
+  const crowded = jointed.filter(isCrowded).slice(0, MAX_TRIES / STAGGER_TRIES);
+  for (const run of crowded) {
+    for (let left = STAGGER_TRIES * (crowded.length > 4 ? 1 : 4); left > 0 && isCrowded(run); left--) {
+      const moves = [...moveIn([run]), ...(random(3) ? moveIn(run.beside) : [])];
+      if (total(moves, ({ crowding }) => crowding) >= 0 || !recut(moves)) undo(moves);
+    }
+    yield 1;
+  }
+  return { joints, sheets };
+}
