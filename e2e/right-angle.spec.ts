@@ -1,24 +1,8 @@
 import { expectAccessible } from './support/access';
+import { crowdedLabels } from './support/drawing';
 import { calculate, enlargeText, expect, startWith, tapKeys, test } from './support/app';
 
 const freeLeft = (page, count) => expect(page.getByTestId('calculate')).toContainText(`${count} free left`);
-
-/** The drawing's texts that touch another or leave the frame, as the browser really sets them. */
-const crowdedLabels = (page) =>
-  page.getByTestId('layout-diagram').evaluate(async (drawing) => {
-    await document.fonts.ready;
-    const frame = drawing.getBoundingClientRect();
-    const texts = [...drawing.querySelectorAll('text')].map((text) => [
-      text.textContent,
-      text.getBoundingClientRect(),
-    ]);
-    const touch = (p, q) => p.left < q.right && q.left < p.right && p.top < q.bottom && q.top < p.bottom;
-    const outside = (box) =>
-      box.left < frame.left || box.right > frame.right || box.top < frame.top || box.bottom > frame.bottom;
-    return texts
-      .filter(([, box], at) => outside(box) || texts.slice(at + 1).some(([, other]) => touch(box, other)))
-      .map(([text]) => text);
-  });
 
 test("squares 24' × 40' forms in two readings", async ({ page, context }) => {
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
@@ -60,7 +44,53 @@ test("squares 24' × 40' forms in two readings", async ({ page, context }) => {
     );
 });
 
-test('changes the held side, tolerance and tape on a result with no credits left', async ({ page }) => {
+test('asks for the opposite sides, and loses nothing when Measure again is backed out of', async ({
+  page,
+}) => {
+  await calculate(page, 'right-angle', {
+    mode: 'rectangle',
+    a: 24,
+    b: 40,
+    d1: `46' 7 1/2"`,
+    d2: `46' 7 1/2"`,
+  });
+  await expect(page.getByTestId('verdict')).toHaveText('Measure DC and BC');
+  await page.getByTestId('measure-again').click();
+  await tapKeys(page, [..."23'11", 'next', ...'40', 'next']);
+  await expect(page.getByTestId('result-panel')).toContainText('this is a trapezoid');
+
+  await page.getByTestId('measure-again').click();
+  await tapKeys(page, [...'47', 'next', 'done']);
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+  await expect(page.getByTestId('save-to-project')).toBeEnabled();
+  await expect(page.getByTestId('field-d1')).toHaveText(`46' 7 1/2"`);
+
+  await page.getByTestId('measure-again').click();
+  const square = [..."46'7", '1/2', '1/4', 'next'];
+  await tapKeys(page, [...square, ...square, ...'24', 'next', ...'40', 'next']);
+  await expect(page.getByTestId('verdict')).toHaveText('Square');
+  await expect(page.getByTestId('reading').last()).toContainText("BC 40'");
+
+  await page.getByTestId('remove-reading').last().click();
+  await expect(page.getByTestId('verdict')).toHaveText('Out of square');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByTestId('reading')).toHaveCount(3);
+  await freeLeft(page, 12);
+});
+
+test('turns a result into decimal feet at no cost, and remembers them', async ({ page }) => {
+  await calculate(page, 'right-angle', { mode: 'rectangle', a: 40, b: 24 });
+  await page.getByTestId('field-units-decimal').click();
+  await expect(page.getByTestId('result-primary')).toHaveText("46.65'");
+  await expect(page.getByTestId('field-b')).toHaveText("24.00'");
+  await freeLeft(page, 14);
+  await calculate(page, 'right-angle', { mode: 'walls', a: 16, b: 12, dc: 16.1, bc: 12, ac: 20 });
+  await expect(page.getByTestId('result-panel')).toContainText("0.10' out at D");
+  await expect(page.getByTestId('snap-step').nth(1)).toContainText("8.10' from D along DC");
+  await expectAccessible(page);
+});
+
+test('changes the fixed side, tolerance and tape on a result with no credits left', async ({ page }) => {
   await startWith(page, 'billing', { freeUsed: 14 });
   await calculate(page, 'right-angle', { a: '32', b: '24', measured: `40' 1/2"` });
   await freeLeft(page, 0);

@@ -3,10 +3,11 @@ import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { gap } from '@/constants/tokens';
-import { drawPlan, type Focus } from '@/lib/calculators/right-angle/outline/drawing';
+import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
+import { drawPlan } from '@/lib/calculators/right-angle/outline/drawing/scene';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
-import { closeView, needsCloseView, wholeView } from '@/lib/calculators/right-angle/outline/view';
+import { closeView, needsCloseView, wholeView } from '@/lib/calculators/right-angle/outline/drawing/view';
 
 import { DrawingWell, NotToScale } from '../DrawingWell';
 
@@ -31,8 +32,9 @@ export const PlanDrawing = memo(function PlanDrawing({ plan, focus, done }: Prop
   }, [done, focus, height, plan, width]);
   const crowded = stake !== null && needsCloseView(plan, whole.view, stake, whole.unnamed);
   const close = stake && (chosen?.focus === focus ? chosen.close : crowded);
-  const { scene } = close ? drawPlan(plan, closeView(plan, whole.view, stake), focus, done) : whole;
-  const arrows = scene.shapes.some((shape) => shape.kind === 'group' && shape.testID === 'move-arrow');
+  const { scene, hasArrows } = close
+    ? drawPlan(plan, closeView(plan, whole.view, stake), focus, done)
+    : whole;
 
   return (
     <DrawingWell
@@ -40,7 +42,7 @@ export const PlanDrawing = memo(function PlanDrawing({ plan, focus, done }: Prop
       scale={1}
       onLayout={({ nativeEvent }) => nativeEvent.layout.width > 0 && setRoom(nativeEvent.layout.width)}
     >
-      {arrows && <NotToScale text="Arrow not to scale" />}
+      {hasArrows && <NotToScale text="Arrow not to scale" />}
       {stake && (crowded || whole.unnamed.length > 0) && (
         <Button
           testID="zoom-plan"

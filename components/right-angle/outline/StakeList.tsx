@@ -7,14 +7,15 @@ import { Button } from '@/components/ui/Button';
 import { Card, Heading } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
-import { colour, corner, gap, size, tintedFill } from '@/constants/tokens';
-import { remarksOn } from '@/lib/calculators/right-angle/outline/answer';
+import { colour, gap, size, tintedFill } from '@/constants/tokens';
+import { unusualPlace } from '@/lib/calculators/right-angle/outline/answer';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
 import { TapeChoice } from '../Choices';
+import { PassedOver } from './PassedOver';
 import { Proofs } from './StepCard';
 import type { StakeOut } from './use-stake-out';
 
@@ -31,12 +32,12 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
   const accent = useAccent();
   const { stake, pulls } = step;
   const title = stakeTitle(stake, plan);
-  const remarks = remarksOn(plan, step);
+  const place = unusualPlace(plan, step);
   return (
     <View style={[styles.row, inHand && { backgroundColor: tintedFill(accent) }]}>
       <Touch
         testID={`stake-${stake.name}`}
-        label={[title, pullWords(plan, pulls), remarks].filter(Boolean).join(', ')}
+        label={[title, pullWords(plan, pulls), place].filter(Boolean).join(', ')}
         onPress={() => pick(step, true)}
         style={styles.words}
       >
@@ -55,7 +56,12 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
             </AppText>
           ))}
         </View>
-        {remarks ? <AppText variant="small">{remarks}</AppText> : null}
+        {place ? (
+          <AppText variant="small" tint={colour.second}>
+            {place}
+          </AppText>
+        ) : null}
+        <PassedOver plan={plan} step={step} />
       </Touch>
       <Touch
         testID={`tick-${stake.name}`}
@@ -108,9 +114,9 @@ export function StakeList({ plan, work, stale }: { plan: StakePlan; work: StakeO
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    marginHorizontal: -gap.sm,
-    paddingLeft: gap.sm,
-    borderRadius: corner.small,
+    marginHorizontal: -gap.lg,
+    paddingLeft: gap.lg,
+    paddingRight: gap.sm,
     borderTopWidth: 1,
     borderTopColor: colour.edge,
   },
@@ -118,5 +124,12 @@ const styles = StyleSheet.create({
   pulls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.lg },
   pull: { flexShrink: 1 },
   tick: { width: size.target, alignItems: 'center', justifyContent: 'center' },
-  proofs: { gap: gap.sm, paddingTop: gap.md, borderTopWidth: 1, borderTopColor: colour.edge },
+  proofs: {
+    marginHorizontal: -gap.lg,
+    paddingHorizontal: gap.lg,
+    gap: gap.sm,
+    paddingTop: gap.md,
+    borderTopWidth: 1,
+    borderTopColor: colour.edge,
+  },
 });

@@ -12,13 +12,7 @@ import { withCheck } from '@/lib/calculators/right-angle/outline/checks';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { lineName } from '@/lib/calculators/right-angle/outline/stakes';
-import {
-  flawWords,
-  passedOverWords,
-  placeWords,
-  pullWords,
-  stakeTitle,
-} from '@/lib/calculators/right-angle/outline/wording';
+import { flawWords, placeWords, pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
 import { useReadings } from '../use-readings';
@@ -29,8 +23,7 @@ type Props = { plan: StakePlan; work: StakeOut; stale: boolean };
 function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
   const { currentForm } = useFormActions();
   const askFor = useReadings();
-  const { stake, pulls } = step;
-  const [passedOver, flaw] = [passedOverWords(plan, step), flawWords(step)];
+  const { stake, pulls, flaw } = step;
   const set = work.isSet(step);
   const checked = plan.checks.some((check) => check.stake === stake);
   useAnnouncement(stale ? null : `${stakeTitle(stake, plan)}: ${pullWords(plan, pulls)}`);
@@ -63,12 +56,15 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
           value: plan.ruler.read(length),
         }))}
       />
+      <AppText testID="stake-place" centred>
+        {placeWords(plan, step)}
+      </AppText>
       <ButtonRow>
         <Button
           testID="stake-set"
           look="filled"
           icon={set ? 'arrow-forward' : 'checkmark'}
-          label={set ? 'Next stake' : 'Set, go on'}
+          label={set ? 'Next stake' : 'Stake is set'}
           grow
           disabled={stale}
           onPress={setAndGoOn}
@@ -82,8 +78,7 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
           onPress={check}
         />
       </ButtonRow>
-      <AppText testID="stake-place">{[placeWords(plan, step), passedOver].filter(Boolean).join(' ')}</AppText>
-      {flaw && <Callout tone="warning" message={flaw} />}
+      {flaw && <Callout tone="warning" message={flawWords(plan, flaw, stake.name)} />}
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
-import type { Focus } from '@/lib/calculators/right-angle/outline/drawing';
+import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { spotOf } from '@/lib/calculators/right-angle/outline/stakes';

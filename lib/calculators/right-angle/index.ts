@@ -6,7 +6,7 @@ import { FIELDS, type RightAngleInput } from './fields';
 import { migrateForm, migrateResults } from './migrate';
 import { outlineAnswer } from './outline/answer';
 import { outlineSummary } from './outline/item-text';
-import { planDrawings } from './outline/paper';
+import { planDrawings } from './outline/drawing/paper';
 import { planStakes, type StakePlan } from './outline/plan';
 import { roomAnswer } from './room/answer';
 import { roomDrawing } from './room/drawing';

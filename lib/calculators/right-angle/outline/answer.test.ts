@@ -46,7 +46,7 @@ describe('a better pair', () => {
     const list = lines(outline(ELL, { tape: '35' }), 'Stake-out');
     expect(list[1]).toBe(`2. Corner E: 31' 1 3/8" from A, 34' 0 11/16" from B`);
     expect(list.join('\n')).toContain(
-      `Corner F: 22' from A, 22' from E. On your left, facing from A to E. It is also 22' from A, 52' 9 5/8" from B, but your tape is too short.`,
+      `Corner F: 22' from A, 22' from E. On your left, facing from A to E. (22' from A, 52' 9 5/8" from B: tape too short.)`,
     );
     expect(solve(outline(ELL, { tape: '35' })).warnings).toEqual([]);
   });
@@ -56,9 +56,7 @@ describe('a better pair', () => {
       outline('12 left 8 right 10 right 8 left 12 left 30 left 34 left 30 left'),
       'Stake-out',
     );
-    expect(list.find((line) => line.includes('Corner E'))).toMatch(
-      /It is also 22' from A, 10' from B, but the tapes cross at a poor angle/,
-    );
+    expect(list.find((line) => line.includes('Corner E'))).toMatch(/22' from A, 10' from B: poor angle/);
   });
 
   it('comes from an extra stake on the baseline when no two corners will do', () => {
@@ -77,7 +75,7 @@ describe('a better pair', () => {
 
   it('keeps clear of the house on a deck that wraps around it', () => {
     const wrap = '20 right 10 left 8 left 22 left 28 left 12 left';
-    expect(shownText(solve(outline(wrap, { house: 'yes' })))).toMatch(/Corner D:.*the house is in the way/);
+    expect(shownText(solve(outline(wrap, { house: 'yes' })))).toMatch(/Corner D:.*house in the way/);
   });
 });
 

@@ -11,7 +11,7 @@ import {
   flawWarnings,
   layoutVerdict,
   moveWords,
-  passedOverWords,
+  passedOverParts,
   placeWords,
   pullWords,
   readingWords,
@@ -57,16 +57,17 @@ export function offsetSection(plan: StakePlan): Section | null {
   );
 }
 
-/** Empty for a stake that is pulled from A and B toward the inside, as most are. */
-export function remarksOn(plan: StakePlan, step: Step): string {
-  const plain = !step.passedOver && step.stake.at.y * plan.inward > 1;
-  return plain ? '' : [placeWords(plan, step), passedOverWords(plan, step)].filter(Boolean).join(' ');
-}
+/** Where the stake lies. Empty for one that is pulled from A and B toward the inside, as most are. */
+export const unusualPlace = (plan: StakePlan, step: Step): string =>
+  !step.passedOver && step.stake.at.y * plan.inward > 1 ? '' : placeWords(plan, step);
 
-const stepRow = (plan: StakePlan, step: Step, at: number): Row => ({
-  label: `${at + 1}. ${stakeTitle(step.stake, plan)}`,
-  value: [pullWords(plan, step.pulls), remarksOn(plan, step)].filter(Boolean).join('. '),
-});
+function stepRow(plan: StakePlan, step: Step, at: number): Row {
+  const remarks = [unusualPlace(plan, step), ...passedOverParts(plan, step)].join(' ').trim();
+  return {
+    label: `${at + 1}. ${stakeTitle(step.stake, plan)}`,
+    value: pullWords(plan, step.pulls) + (remarks && `. ${remarks}`),
+  };
+}
 
 function sectionsOf(plan: StakePlan): Section[] {
   const { checks, steps, ruler, tolerance } = plan;

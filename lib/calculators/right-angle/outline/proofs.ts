@@ -7,6 +7,8 @@ export type Line = { from: Stake; to: Stake; length: number };
 /** What to tape once the corners are set. */
 export type Proofs = { diagonals: Line[]; sides: Line[] };
 
+const MOST_DIAGONALS = 3;
+
 const lineOf = (from: Stake, to: Stake): Line => ({ from, to, length: distance(from.at, to.at) });
 
 export const sidesOf = (loop: Stake[]): Line[] => aroundLoop(loop).map(([from, to]) => lineOf(from, to));
@@ -22,14 +24,14 @@ export function findProofs(corners: Stake[], diagonals: Line[], steps: Step[], t
   const pulledFrom = new Map(steps.map(({ stake, pulls }) => [stake, pulls.map(({ from }) => from)]));
   const unused = ({ from, to }: Line) =>
     !pulledFrom.get(from)?.includes(to) && !pulledFrom.get(to)?.includes(from);
-  const inReach = diagonals.filter(({ length }) => tape === null || length <= tape);
-  const [longest] = inReach;
+  const inReach = ({ length }: Line) => tape === null || length <= tape;
+  const [longest] = diagonals;
   const apart = (line: Line) =>
     [line.from, line.to].every((end) => end !== longest?.from && end !== longest?.to);
-  const second = inReach.find(apart);
-  const fresh = inReach.find(unused);
+  // The trade's own check comes first, whether or not its lines were pulled: the two great diagonals.
+  const great = [longest, diagonals.find(apart)].filter((line) => line !== undefined);
   return {
-    diagonals: [...new Set([longest, second, fresh])].filter((line) => line !== undefined),
+    diagonals: [...new Set([...great, ...diagonals.filter(unused)])].filter(inReach).slice(0, MOST_DIAGONALS),
     sides: sidesOf(corners).filter(unused),
   };
 }

@@ -35,29 +35,34 @@ export function placeWords({ house, sides }: StakePlan, { stake, pulls: [first, 
 }
 
 const FLAW_WORDS: Record<Flaw, string> = {
-  angle: 'the tapes cross at a poor angle',
-  tape: 'your tape is too short',
-  house: 'the house is in the way',
-  drift: 'small errors add up on the way here',
+  angle: 'poor angle',
+  tape: 'tape too short',
+  house: 'house in the way',
+  drift: 'errors add up',
 };
 
-/** The pulls from A and B, where better ones took their place. */
-export const passedOverWords = (plan: StakePlan, { passedOver }: Step): string | null =>
-  passedOver && `It is also ${pullWords(plan, passedOver.pulls)}, but ${FLAW_WORDS[passedOver.flaw]}.`;
+/** The pulls from A and B, where better ones took their place, in parts that must each stay on one line. */
+export const passedOverParts = (plan: StakePlan, { passedOver }: Step): string[] =>
+  passedOver
+    ? [
+        ...passedOver.pulls.map((pull, at) => `${at ? '' : '('}${pullWords(plan, [pull])}${at ? ':' : ','}`),
+        `${FLAW_WORDS[passedOver.flaw]}.)`,
+      ]
+    : [];
 
-export const flawWords = ({ flaw }: Step): string | null =>
-  flaw && `These are the best pulls there are, but ${FLAW_WORDS[flaw]}.`;
+/** Why the best pulls that there are for these stakes are still not good. */
+export const flawWords = ({ choices }: StakePlan, flaw: Flaw, names: string): string =>
+  ({
+    tape: `Your ${choices.tape}' tape can't reach ${names} from two stakes. Use a longer one.`,
+    angle: `The tapes cross at a poor angle for ${names}. Check against the sides.`,
+    drift: `Small errors add up on the way to ${names}. Use a longer tape if you can.`,
+    house: `The house is in the way of a pull to ${names}. Measure along the sides instead.`,
+  })[flaw];
 
-export function flawWarnings({ steps, choices }: StakePlan): string[] {
-  const ADVICE: Record<Flaw, (names: string) => string> = {
-    tape: (names) => `Your ${choices.tape}' tape can't reach ${names} from two stakes. Use a longer one.`,
-    angle: (names) => `The tapes cross at a poor angle for ${names}. Check against the sides.`,
-    drift: (names) => `Small errors add up on the way to ${names}. Use a longer tape if you can.`,
-    house: (names) => `The house is in the way of a pull to ${names}. Measure along the sides instead.`,
-  };
+export function flawWarnings(plan: StakePlan): string[] {
   return (['tape', 'angle', 'drift', 'house'] as const).flatMap((flaw) => {
-    const names = steps.filter((step) => step.flaw === flaw).map(({ stake }) => stake.name);
-    return names.length ? ADVICE[flaw](fewOf(names)) : [];
+    const names = plan.steps.filter((step) => step.flaw === flaw).map(({ stake }) => stake.name);
+    return names.length ? flawWords(plan, flaw, fewOf(names)) : [];
   });
 }
 
@@ -108,7 +113,7 @@ export function layoutVerdict({ checks, steps }: StakePlan) {
     count,
     detail: good
       ? `${count}.`
-      : `${count}. ${verdict === 'out' ? `Move ${worst}.` : `Measure ${worst} again.`}`,
+      : `${count}. ${verdict === 'out' ? `Out of place: ${worst}.` : `Measure ${worst} again.`}`,
   };
 }
 

@@ -93,15 +93,15 @@ export function finishFigure(
 
 /** The letters alone, for beside the inputs, with the line that is being asked for picked out. */
 export function sketch(mode: Mode, held: Held, asked?: Line): Figure {
-  const corners = squareCorners(held, 200, 72);
+  const corners = squareCorners(held, 200, 80);
   const { A, end, overA, overEnd } = corners;
   const { lines, stakes } = sidesAndStakes(mode, held, corners);
-  const named = (text: string, at: Point): WantedLabel => ({ text, tone: 'accent', spot: at });
+  const named = (text: string, at: Point): WantedLabel => ({ text, tone: 'accent', size: 14, spot: at });
   const names =
     mode === 'rectangle'
       ? [
-          named('AC', shifted(between(A, overEnd, 0.12), 0, -26)),
-          named('BD', shifted(between(end, overA, 0.12), 0, -26)),
+          named('AC', shifted(between(A, overEnd, 0.41), 0, 16)),
+          named('BD', shifted(between(end, overA, 0.41), 0, 16)),
         ]
       : [named('BD', shifted(between(end, overA), awayFromA(held) * 16, -18))];
   const [from, to] = stakes.filter(({ letter }) => asked?.includes(letter)).map(({ at }) => at);

@@ -1,8 +1,8 @@
 import type { Point } from '@/lib/drawing/scene';
 
-import { distance } from '../geometry';
-import type { StakePlan } from './plan';
-import type { Stake } from './stakes';
+import { distance } from '../../geometry';
+import type { StakePlan } from '../plan';
+import type { Stake } from '../stakes';
 
 /** A window on the plan: `scale` units to the inch, with the plan's `centre` in the middle. */
 export type View = { width: number; height: number; scale: number; centre: Point };

@@ -1,7 +1,7 @@
 import type { Drawing } from '@/lib/drawing/scene';
 
-import { drawPlan } from './drawing';
-import type { StakePlan } from './plan';
+import { drawPlan } from './scene';
+import type { StakePlan } from '../plan';
 import { closeView, wholeView } from './view';
 
 const PAGE = { width: 620, height: 400, detail: { width: 300, height: 200 }, mostDetails: 6 };

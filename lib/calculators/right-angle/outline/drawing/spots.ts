@@ -1,9 +1,9 @@
 import { isClear, labelBox, type Label } from '@/lib/drawing/labels';
 import type { Bounds, Point, Segment, Tone } from '@/lib/drawing/scene';
 
-import { between, distance, offLine, shifted } from '../geometry';
+import { between, distance, offLine, shifted } from '../../geometry';
 
-export const SMALL = 13;
+const SMALL = 13;
 
 type Size = { width: number; height: number };
 type Wanted = { text: string; tone: Tone; size?: number; turned?: boolean };
@@ -14,13 +14,13 @@ const AROUND = Array.from({ length: 8 }, (_, at) => ({
   y: Math.sin((at * Math.PI) / 4),
 }));
 
-/** Spots that just clear a mark of this radius, starting from the way that faces `toward`. */
+/** Spots at each reach from a point, starting from the way that faces `toward`. */
 export const spotsAround =
-  (at: Point, radius: number, toward: Point) =>
+  (at: Point, reaches: number[], toward: Point) =>
   (box: Size): Point[] => {
     const facing = (way: Point) => way.x * toward.x + way.y * toward.y;
     const ways = [...AROUND].sort((one, other) => facing(other) - facing(one));
-    return [radius, radius + 7].flatMap((reach) =>
+    return reaches.flatMap((reach) =>
       ways.map(({ x, y }) =>
         shifted(
           at,

@@ -2,10 +2,10 @@ import fc from 'fast-check';
 
 import { calculate } from '@/testing/calculate';
 
-import { layoutOf, rightAngle } from '..';
-import { collisions } from '../testing/collisions';
-import { footprints, letter } from '../testing/site';
-import { drawPlan } from './drawing';
+import { layoutOf, rightAngle } from '../..';
+import { collisions } from '../../testing/collisions';
+import { footprints, letter } from '../../testing/site';
+import { drawPlan } from './scene';
 import { closeView, needsCloseView, wholeView } from './view';
 
 const texts = ({ shapes }) => shapes.flatMap((shape) => (shape.kind === 'label' ? shape.text : []));

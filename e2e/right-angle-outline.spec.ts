@@ -1,0 +1,121 @@
+import { outline } from '../lib/calculators/right-angle/testing/site';
+import { expectAccessible } from './support/access';
+import { calculate, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { crowdedLabels } from './support/drawing';
+import { catchPrinting, printedByShare } from './support/printing';
+import { saveResult } from './support/projects';
+
+async function walk(page, sides) {
+  await page.getByRole('radio', { name: 'Outline' }).click();
+  await page.getByTestId('add-side').click();
+  for (const [length, turn] of sides) {
+    await tapKeys(page, length);
+    await page.getByTestId(`turn-${turn}`).click();
+  }
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+}
+
+test('stakes an L-shaped house with a garage bump-out, then saves, copies and prints it', async ({
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await startAsPro(page);
+  await catchPrinting(page);
+  await page.goto('/calc/right-angle');
+  await walk(page, [
+    ['48', 'left'],
+    ['20', 'right'],
+    ['4', 'left'],
+    ['22', 'left'],
+    ['24', 'left'],
+    ['12', 'right'],
+    ['28', 'close'],
+  ]);
+  await page.getByTestId('calculate').click();
+  // E is at (52', 42').
+  await expect(page.getByTestId('result-primary')).toHaveText(`66' 10 1/8"`);
+
+  await page.getByTestId('stake-set').dblclick();
+  await expect(page.getByTestId('stake-step')).toContainText(`Corner C`);
+  await expect(page.getByTestId('stake-step')).toContainText(`52'From A20'From B`);
+  await expect(page.getByTestId('tape-line')).toHaveCount(2);
+  await expect(page.getByTestId('stake-set')).toBeInViewport({ ratio: 1 });
+
+  // (625² − 624²) ÷ 1152 = 1.08.
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [..."52'1", 'next', ...'20', 'next']);
+  await expect(page.getByTestId('instruction')).toHaveText(
+    `Move C by 1 1/16" toward A's end, parallel to AB.`,
+  );
+  await expect(page.getByTestId('move-arrow')).toHaveCount(1);
+  await expectAccessible(page);
+
+  // The phone may be put away between stakes.
+  await page.reload();
+  await expect(page.getByTestId('tick-B')).toBeChecked();
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [...'52', 'next', ...'20', 'next']);
+  await expect(page.getByTestId('verdict')).toHaveText('Square so far');
+
+  await page.getByTestId('copy').click();
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toContain("Corner C: 52' from A, 20' from B");
+  await saveResult(page, { project: 'Lot 7', label: 'Foundation' });
+  await page.goto('/projects');
+  await page.getByTestId('project-row').click();
+  const project = page.url();
+  await page.getByTestId('calculation-row').getByRole('button').first().click();
+  await expect(page.getByTestId('tick-B')).toBeChecked();
+  await expect(page.getByTestId('verdict')).toHaveText('Square so far');
+
+  await page.goto(`${project}/pdf`);
+  const { html } = await printedByShare(page);
+  expect(html).toMatch(/<svg[^>]*Plan of the outline, with 8 corners/);
+  expect(html).toContain('52&#39; from A, 20&#39; from B');
+});
+
+test('lays out six piers for a deck on a house wall', async ({ page }) => {
+  await page.goto('/calc/right-angle');
+  await walk(page, [
+    ['20', 'left'],
+    ['12', 'close'],
+  ]);
+  await page.getByTestId('field-house').click();
+  await page.getByRole('button', { name: /^Piers and posts/ }).click();
+  await page.getByTestId('add-row').click();
+  await keyIn(page, 'rows.0.setback', '2');
+  await keyIn(page, 'rows.0.inset', '1');
+  await page.getByTestId('add-row').click();
+  await keyIn(page, 'rows.1.setback', '7');
+  await page.getByTestId('calculate').click();
+
+  await expect(page.getByTestId('running-marks').last()).toContainText("P41'P510'P619'");
+  // P2 is at (10', 10').
+  await page.getByTestId('stake-P2').click();
+  await expect(page.getByTestId('stake-step')).toContainText(`14' 1 11/16"From A14' 1 11/16"From B`);
+  await expect(page.getByTestId('layout-diagram')).toBeInViewport({ ratio: 1 });
+  expect(await crowdedLabels(page)).toEqual([]);
+  await expectAccessible(page);
+});
+
+test('says how far an outline is from closing, and uses no credit', async ({ page }) => {
+  await calculate(page, 'right-angle', outline('40 left 24 left 39 left 24 left'));
+  await expect(page.getByTestId('field-error')).toContainText("1' along AB and CD");
+  await expect(page.getByTestId('calculate')).toContainText('15 free left');
+});
+
+test('zooms in on a crowded corner of 40 sides, on a small phone with large text', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
+  const teeth = '5 left 4 right 5 right 4 left '.repeat(9);
+  await calculate(page, 'right-angle', outline(`95 left 40 left ${teeth}5 left 40 left`));
+  await page.getByTestId('stake-R').click();
+  await expect(page.getByTestId('zoom-plan')).toContainText('Whole plan');
+  expect(await crowdedLabels(page)).toEqual([]);
+  await page.getByTestId('zoom-plan').click();
+  await expect(page.getByTestId('layout-diagram')).toContainText("95'");
+  expect(await crowdedLabels(page)).toEqual([]);
+  await expectAccessible(page);
+});
