@@ -1,5 +1,5 @@
 import { expectSync, register, signIn } from './support/account';
-import { expect, startAsPro, test } from './support/app';
+import { expect, startAsPro, tapKeys, test } from './support/app';
 import { downloadedBy, fromBackupMenu, fromMenu, offerBackup } from './support/projects';
 import { startWithProject } from './support/saved-project';
 
@@ -139,6 +139,28 @@ test('a job whose first download is cut short says so, and so does its order', a
   await b.goto(job);
   await expect(sheets(b)).toHaveText('2,310 sheets');
   await expect(b.getByTestId('project-incomplete')).toHaveCount(0);
+});
+
+test('a note and a later price outlast a clock that was ahead', async ({ page: a, secondDevice: b }) => {
+  const job = await startApart(a, b);
+  async function price(keys) {
+    await a.getByTestId('edit-prices').click();
+    await tapKeys(a, [...keys, 'done']);
+    await expect(a.getByTestId('order-total')).toHaveText(`$${33 * keys}.00`);
+  }
+  await a.clock.setSystemTime(Date.now() + 6 * 86_400_000);
+  await price('10');
+  await a.clock.setSystemTime(Date.now());
+  await a.reload();
+  await price('12');
+  await openDetails(b);
+  await submit(b, { notes: 'Dog' });
+  for (const device of [a, b, a]) await sync(device);
+  for (const device of [a, b]) {
+    await device.goto(job);
+    await expect(device.getByTestId('order-total')).toHaveText('$396.00');
+    await expect(device.getByTestId('project-client')).toContainText('Dog');
+  }
 });
 
 test('a room restored on a new phone stays deleted once that signs in', async ({

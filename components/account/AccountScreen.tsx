@@ -1,3 +1,4 @@
+import { SyncNews } from '@/components/sync/SyncNews';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -38,6 +39,7 @@ function SignedIn({ email }: { email: string }) {
         />
       </Card>
       <SyncStatus />
+      <SyncNews />
       <UnclaimedWork email={email} />
       <ListRow
         icon="log-out-outline"

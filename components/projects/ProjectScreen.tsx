@@ -2,6 +2,7 @@ import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useEffect } from 'react';
 import { Linking, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SyncNews } from '@/components/sync/SyncNews';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Heading } from '@/components/ui/Card';
@@ -62,6 +63,7 @@ function Contents({ project }: { project: Project }) {
     <>
       {standing !== 'ordinary' && <Callout tone="warning" message={STANDING[standing]} />}
       {project.incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
+      <SyncNews projectId={project.id} />
       <Client project={project} />
       {(sideBySide || calculations.length + extras.length > 0) && <OrderCard project={project} />}
     </>

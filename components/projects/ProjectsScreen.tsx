@@ -1,6 +1,7 @@
 import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SyncNews } from '@/components/sync/SyncNews';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { IconButton } from '@/components/ui/Button';
 import { Heading } from '@/components/ui/Card';
@@ -35,7 +36,7 @@ const showBackupMenu = () =>
     {
       value: 'restore',
       label: 'Restore from a file',
-      detail: 'Shows what differs, and takes what you tick',
+      detail: 'You choose what comes back',
       icon: 'folder-open-outline',
       free: true,
       run: restoreFromFile,
@@ -116,6 +117,7 @@ export function ProjectsScreen() {
   const header = (
     <View style={styles.header}>
       <SyncStatus />
+      <SyncNews />
       {projects.length > 0 && (
         <View style={styles.tools}>
           <View style={styles.search}>

@@ -65,7 +65,7 @@ export function RestoreDifferences({ project, ...ticks }: Ticks & { project: Pro
         inset
         icon="folder-outline"
         title={name}
-        detail={isNew ? `New project${gain}` : 'Tick what to take from the backup'}
+        detail={isNew ? `New project${gain}` : 'Check what to restore'}
         trailing={
           keys.length > 2 && (
             <Button

@@ -1,6 +1,6 @@
 import { Redirect } from 'expo-router';
 import { useEffect, useMemo, useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
@@ -9,6 +9,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Heading, ValueRow } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSubmit } from '@/components/ui/use-submit';
+import { gap } from '@/constants/tokens';
 import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import type { Backup } from '@/lib/projects/backup-file';
@@ -26,7 +27,7 @@ const PROJECTS_LISTED = 20;
 /** What the ticks would do to the orders on this device, before and after. */
 function OrderChanges({ changed }: { changed: ReturnType<typeof orderChanges> }) {
   return changed.map(({ id, name, changes }) => (
-    <View key={id} testID="restore-order">
+    <View key={id} testID="restore-order" style={styles.order}>
       <Heading>{`Order for ${name}`}</Heading>
       {changes.map((line, index) => (
         <ValueRow key={index} label={line.name} value={`${line.before} → ${line.after}`} />
@@ -89,7 +90,7 @@ function Preview({ backup }: { backup: Backup }) {
   return (
     <BottomSheet title="Restore a backup" footer={footer} testID="restore-preview">
       <AppText>
-        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? (hasChoices ? 'What you leave unticked stays as it is.' : 'Nothing on this device will be overwritten.') : 'It has nothing to add to this device.'}`}
+        {`Made: ${formatDateOrTime(backup.exportedAt)}. ${changes ? (hasChoices ? 'Only what you check will change.' : 'Nothing on this device will be overwritten.') : 'It has nothing to add to this device.'}`}
       </AppText>
       {backup.damaged > 0 && (
         <Callout
@@ -133,3 +134,5 @@ export function RestoreSheet() {
   useEffect(() => useRestoring.setState({ backup: null }), []);
   return backup ? <Preview backup={backup} /> : <Redirect href="/projects" />;
 }
+
+const styles = StyleSheet.create({ order: { gap: gap.xs } });

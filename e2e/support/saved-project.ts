@@ -3,7 +3,7 @@ import { calculate } from '@/testing/calculate';
 
 /** Stores a project of `[label, type, link fields]` entries before the app first starts. Resolves to its id. */
 export async function startWithProject(page, name, entries, details = {}) {
-  const { records, storage, newId, now } = await startDevice();
+  const { records, storage, newId, now } = await startDevice(undefined, { time: Date.now() - 60_000 });
   const id = newId();
   await records.edit((batch) => {
     batch.put('project', id, { name, createdAt: now(), ...details });

@@ -1,4 +1,4 @@
-import { aged, beforeDelete, projectIdOf, wentWith } from '@/lib/records/deleted';
+import { aged, beforeDelete, projectIdOf, wentAlone, wentWith } from '@/lib/records/deleted';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import type { Removed } from '@/lib/records/write-batch';
@@ -11,11 +11,11 @@ export type Deleted = { id: string; title: string; deletedAt: number; removed: R
 
 type Kept = { tombstone: StoredRecord; record: StoredRecord };
 
-const kept = (records: RecordStore, kind: string, now: number): Kept[] =>
+const kept = (records: RecordStore, now: number, wanted: (tombstone: StoredRecord) => boolean): Kept[] =>
   records
     .tombstones()
     .flatMap((stored) => {
-      const tombstone = stored.kind === kind && aged(stored, now);
+      const tombstone = wanted(stored) && aged(stored, now);
       const record = tombstone && beforeDelete(tombstone);
       return record ? { tombstone, record } : [];
     })
@@ -25,19 +25,19 @@ const removal = ({ tombstone, record }: Kept): Removed => ({ record, deletedAt: 
 
 /** The latest first. */
 export const deletedCalculations = (records: RecordStore, projectId: string, now: number): Deleted[] =>
-  kept(records, 'calculation', now)
-    .filter(({ record }) => projectIdOf(record) === projectId)
-    .map((each) => ({
+  kept(records, now, (each) => each.kind === 'calculation' && projectIdOf(each) === projectId).map(
+    (each) => ({
       id: each.record.id,
       title: titleOf(savedFrom(each.record)),
       deletedAt: each.tombstone.seenAt ?? now,
       removed: [removal(each)],
-    }));
+    }),
+  );
 
 /** Each with the calculations that it had when it was deleted. */
 export function deletedProjects(records: RecordStore, now: number): Deleted[] {
-  const calculations = kept(records, 'calculation', now);
-  return kept(records, 'project', now).map((project) => {
+  const calculations = kept(records, now, (each) => !wentAlone(each));
+  return kept(records, now, ({ kind }) => kind === 'project').map((project) => {
     const { id, seenAt, updatedAt } = project.tombstone;
     const members = calculations.filter(
       ({ tombstone }) => tombstone.updatedAt === updatedAt && wentWith(tombstone, id),

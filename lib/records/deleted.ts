@@ -6,14 +6,15 @@ export const DAYS_TO_BRING_BACK = 30;
 /** Long enough to delete it again on a server that was restored from a backup. */
 const DAYS_REMEMBERED = 90;
 
-const isOlderThan = (days: number, { seenAt = 0 }: StoredRecord, now: number) => now - seenAt > days * DAY_MS;
+export const isForgotten = (deletedAt: number, now: number): boolean =>
+  now - deletedAt > DAYS_REMEMBERED * DAY_MS;
 
 /** What is still kept of an acknowledged tombstone: all of it, then its stamp alone, then nothing. */
 export function aged(tombstone: StoredRecord, now: number): StoredRecord | null {
-  if (isOlderThan(DAYS_REMEMBERED, tombstone, now)) return null;
-  return tombstone.lastBody !== undefined && isOlderThan(DAYS_TO_BRING_BACK, tombstone, now)
-    ? { ...tombstone, lastBody: undefined }
-    : tombstone;
+  const { seenAt = tombstone.updatedAt, lastBody } = tombstone;
+  if (isForgotten(seenAt, now)) return null;
+  const expired = lastBody !== undefined && now - seenAt > DAYS_TO_BRING_BACK * DAY_MS;
+  return expired ? { ...tombstone, lastBody: undefined } : tombstone;
 }
 
 /** The record as it was before the delete, while this device still has that. */

@@ -1,10 +1,12 @@
 import type { PushedRecord, WireRecord } from '@calc/contract';
 
-import { projectIdOf } from './deleted';
+import { isForgotten, projectIdOf } from './deleted';
 import { RETURNED, stampOf } from './field-stamps';
-import { mergeRecord, newsOf, returningProjects } from './merge';
+import { mergeRecord } from './merge';
+import { newsOf } from './news';
 import { cursorKey, cursorText, type Profiles } from './profiles';
 import { parseJson, readRecord, toWire, type StoredRecord } from './record';
+import { returningProjects } from './returning-projects';
 import type { Table } from './table';
 
 export type PushOutcome = {
@@ -36,6 +38,7 @@ export function createExchange({ options, state, find, everything, commit, annou
       const theirs = body !== undefined && readRecord({ ...record, body, seenAt, syncState: 'synced' });
       if (!theirs) continue;
       const own = writes.get(record.id) ?? find(record.id);
+      if (!own && record.deleted && isForgotten(record.updatedAt, options.now())) continue;
       const merged = mergeRecord(options, own, theirs);
       if (merged === own) continue;
       writes.set(record.id, merged);

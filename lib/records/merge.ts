@@ -1,6 +1,6 @@
 import { isNewer } from '@calc/contract';
 
-import { beforeDelete, projectIdOf, wentAlone, wentWith } from './deleted';
+import { projectIdOf, wentAlone, wentWith } from './deleted';
 import {
   fillBlanks,
   mergeBodies,
@@ -11,14 +11,13 @@ import {
   UNDELETED,
   withStamps,
 } from './field-stamps';
-import { asPlain } from './fields';
 import { baseOf, portable, readRecord, type StoredRecord } from './record';
 import type { Stamper } from './write-batch';
 
 // What becomes of this device's copy of a record when the server's differs. `theirs` is the server's.
 
 /** A pending edit on top of the server's copy. It takes no time from the clock, so merging alone beats no delete. */
-function editOver(
+export function editOver(
   { newId }: Stamper,
   theirs: StoredRecord,
   own: StoredRecord,
@@ -63,13 +62,13 @@ function hasOutlived(body: unknown, tombstone: StoredRecord): boolean {
 /** The body that a live record goes on with after meeting a tombstone, or null when the delete stands. */
 function survivor(live: StoredRecord, tombstone: StoredRecord, body: unknown, now: number): unknown {
   if (hasOutlived(live.body, tombstone)) return body;
+  // Stamps tie when a wrong clock has run the record's ahead, and then the work is kept.
+  const editedSince = live.updatedAt >= tombstone.updatedAt;
   if (!wentAlone(tombstone)) {
     const movedOut = !wentWith(tombstone, projectIdOf(live));
-    return movedOut || isNewer(live, tombstone)
-      ? withStamps(body, { [OUTLIVED_PROJECT]: tombstone.updatedAt })
-      : null;
+    return movedOut || editedSince ? withStamps(body, { [OUTLIVED_PROJECT]: tombstone.updatedAt }) : null;
   }
-  if (!isNewer(live, tombstone)) return null;
+  if (!editedSince) return null;
   const returned = withStamps(body, { [RETURNED]: tombstone.updatedAt });
   if (live.kind !== 'calculation' || !live.data) return returned;
   // Whoever deleted the room may have measured it again.
@@ -115,57 +114,4 @@ export function mergeRecord(
   if (synced && !isNewer(theirs, own)) return own;
   if (theirs.deleted) return deletedThere(stamper, own, theirs);
   return synced ? theirs : bothLive(stamper, own, theirs);
-}
-
-/**
- * A project that was edited after its delete comes back whole, and an edit of any of its calculations counts.
- * It reads only what is stored, so it can be run again at any time, on any device that kept the bodies.
- */
-export function returningProjects(stamper: Stamper, records: readonly StoredRecord[]): StoredRecord[] {
-  const projects = new Map(records.filter(({ kind }) => kind === 'project').map((each) => [each.id, each]));
-  const calculations = records.filter(({ kind }) => kind === 'calculation');
-  const back: StoredRecord[] = [];
-
-  function bringBack(tombstone: StoredRecord, mark: string): StoredRecord | null {
-    const last = beforeDelete(tombstone);
-    const body = withStamps(tombstone.lastBody, { [mark]: tombstone.updatedAt });
-    const live = last && editOver(stamper, tombstone, last, body);
-    if (live) back.push(live);
-    return live;
-  }
-
-  for (const calculation of calculations) {
-    const project = projects.get(projectIdOf(calculation));
-    // What came back only because its project did is no edit.
-    const justFollowed = calculation.updatedAt === stampOf(calculation.body, OUTLIVED_PROJECT) + 1;
-    const edited = !calculation.deleted && !calculation.restored && !justFollowed;
-    if (edited && project?.deleted && calculation.updatedAt > project.updatedAt) {
-      projects.set(project.id, bringBack(project, RETURNED) ?? project);
-    }
-  }
-  for (const calculation of calculations) {
-    const project = projects.get(projectIdOf(calculation));
-    if (!calculation.deleted || !project || !wentWith(calculation, project.id)) continue;
-    if (calculation.updatedAt <= stampOf(project.body, RETURNED)) bringBack(calculation, OUTLIVED_PROJECT);
-  }
-  return back;
-}
-
-/** What sync did that the user must be told: a record is back, or one from a backup stays deleted. */
-export type News = { what: 'returned' | 'stays-deleted'; kind: string; name: string; projectId: string };
-
-export function newsOf(before: StoredRecord | undefined, after: StoredRecord): News | null {
-  if (!before) return null;
-  const staysDeleted = after.deleted && !before.deleted && before.restored;
-  const returned =
-    stampOf(after.body, RETURNED) > stampOf(before.body ?? before.lastBody, RETURNED) &&
-    (after.kind === 'project' || asPlain(after.body).leftOutBy === 'sync');
-  if (!staysDeleted && !returned) return null;
-  const { name, label } = asPlain(after.body ?? after.lastBody);
-  return {
-    what: returned ? 'returned' : 'stays-deleted',
-    kind: after.kind,
-    name: String(name || label || 'A calculation'),
-    projectId: projectIdOf(after),
-  };
 }

@@ -2,7 +2,7 @@ import { createQueue } from '@/lib/storage/queue';
 import { createJournal, writeMany, type Changes } from '@/lib/storage/write-together';
 
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
-import type { News } from './merge';
+import type { News } from './news';
 import { readProfiles, type Profiles } from './profiles';
 import { isSettledDelete, keyFor, readProfile, type Reader } from './read-profile';
 import { recordText, type StoredRecord } from './record';

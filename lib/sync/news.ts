@@ -1,18 +1,19 @@
 import { formatCount } from '@/lib/measure/format';
-import type { News } from '@/lib/records/merge';
+import type { News } from '@/lib/records/news';
 
-/** One message for all that a sync brought back or kept deleted, and the item that it leads with. */
-export function tellNews(news: readonly News[]): { message: string; lead: News } | null {
-  const projects = news.filter(({ kind }) => kind === 'project');
+/** Words for the first project that has news, and the items that they cover. */
+export function tellNews(news: readonly News[]): { message: string; lead: News; covers: News[] } | null {
+  const [first] = news;
+  if (!first) return null;
+  const covers = news.filter(({ projectId, what }) => projectId === first.projectId && what === first.what);
   // A project speaks for its calculations.
-  const rooms = news.filter(({ projectId }) => !projects.some((project) => project.projectId === projectId));
-  const [lead, ...others] = [...projects, ...rooms];
-  if (!lead) return null;
-  const alike = others.filter(({ what }) => what === lead.what).length;
-  const who = alike ? `${lead.name} and ${formatCount(alike, 'other')}` : lead.name;
+  const lead = covers.find(({ kind }) => kind === 'project') ?? first;
+  const isProject = lead.kind === 'project';
+  const others = isProject ? 0 : covers.length - 1;
+  const who = others ? `${lead.name} and ${formatCount(others, 'other')}` : lead.name;
   const message =
     lead.what === 'stays-deleted'
-      ? `${who} from the backup had been deleted in this account, and ${alike ? 'stay' : 'stays'} deleted.`
-      : `${who} came back${lead.kind === 'project' ? '' : ', left out of the order'}. One device edited what another had deleted.`;
-  return { message, lead };
+      ? `${who} from the backup had been deleted in this account, and ${others ? 'stay' : 'stays'} deleted.`
+      : `${who} came back${isProject ? '' : ', left out of the order'}. One device edited what another had deleted.`;
+  return { message, lead, covers };
 }

@@ -4,11 +4,11 @@ import { backend } from '@/lib/device/backend';
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import { isOnline, onWake } from '@/lib/device/network';
 import { createSyncEngine, type SyncProgress } from '@/lib/sync/engine';
-import { showSyncNews } from '@/stores/projects/recently-deleted';
 import { records } from '@/stores/projects/records';
 
 import { account, loadAccount, useAccount } from './account';
 import { openPaywall, useBilling } from './billing';
+import { keepSyncNews } from './news';
 
 export const useSync = create<SyncProgress>(() => ({ phase: 'syncing', problem: null }));
 
@@ -40,7 +40,7 @@ export function startSync(): () => void {
   const stops = [
     records.subscribe(({ cause, news }) => {
       if (cause === 'edit') syncNow();
-      if (news?.length) showSyncNews(news);
+      if (news?.length) void keepSyncNews(news);
     }),
     useAccount.subscribe((now, before) => now.session !== before.session && restart()),
     useBilling.subscribe(({ receipt }, before) => {

@@ -1,12 +1,9 @@
 import { formatDateOrTime } from '@/lib/dates';
 import { deletedCalculations, deletedProjects, type Deleted } from '@/lib/projects/recently-deleted';
 import { DAYS_TO_BRING_BACK } from '@/lib/records/deleted';
-import type { News } from '@/lib/records/merge';
-import { tellNews } from '@/lib/sync/news';
 import { notify } from '@/stores/app/notice';
 import { pick } from '@/stores/app/prompts';
 
-import { openProject } from './destination';
 import { operations } from './library';
 import { records } from './records';
 
@@ -16,7 +13,8 @@ const MOST_LISTED = 100;
 const recentlyDeleted = (projectId?: string): Deleted[] =>
   projectId ? deletedCalculations(records, projectId, Date.now()) : deletedProjects(records, Date.now());
 
-async function offerToBringBack(projectId?: string): Promise<void> {
+/** Resolves to whether something was brought back. */
+export async function offerToBringBack(projectId?: string): Promise<boolean> {
   const deleted = recentlyDeleted(projectId).slice(0, MOST_LISTED);
   const options = deleted.map(({ id, title, deletedAt }) => ({
     value: id,
@@ -26,9 +24,10 @@ async function offerToBringBack(projectId?: string): Promise<void> {
   }));
   const id = await pick({ title: 'Bring back', options });
   const chosen = deleted.find((each) => each.id === id);
-  if (!chosen) return;
+  if (!chosen) return false;
   await operations.undo(chosen.removed);
   notify({ message: `${chosen.title} is back` });
+  return true;
 }
 
 /** For a menu. False when there is nothing to bring back. */
@@ -41,15 +40,3 @@ export const recentlyDeletedItem = (projectId?: string) =>
     free: true,
     run: () => offerToBringBack(projectId),
   };
-
-/** It stays until it is dismissed, since a sync can run while nobody is looking. */
-export function showSyncNews(news: readonly News[]): void {
-  const told = tellNews(news);
-  if (!told) return;
-  const { what, kind, projectId } = told.lead;
-  const action =
-    what === 'returned'
-      ? { label: 'Open', run: () => openProject(projectId) }
-      : { label: 'Bring back', run: () => offerToBringBack(kind === 'project' ? undefined : projectId) };
-  notify({ tone: 'problem', message: told.message, action, testID: 'sync-news' });
-}
