@@ -81,6 +81,10 @@ test('the converter carries on exactly, after a restart too, and keeps its direc
   await tapKeys(page, ['times', '7', '0', 'next']);
   await expect(page.getByTestId('result-primary')).toHaveText('1,200 in');
 
+  await page.getByTestId('field-precision-32').click();
+  await keyIn(page, 'value', [...'3/16', 'divide', '2']);
+  await expect(page.getByTestId('field-value')).toHaveText('3/32"');
+
   await page.getByTestId('field-mode-toFraction').click();
   await keyIn(page, 'decimal', '.5');
   await page.getByTestId('clear').click();

@@ -7,21 +7,21 @@ import { Labelled } from '@/components/ui/Labelled';
 import { TextField } from '@/components/ui/TextField';
 import { Toggle } from '@/components/ui/Toggle';
 import { textScale } from '@/lib/device/text-scale';
-import { isKeyed, showsDecimalFeet, type SingleField } from '@/lib/forms/fields';
+import { ownDisplay, type Display } from '@/lib/forms/entry';
+import { isKeyed, type SingleField } from '@/lib/forms/fields';
 import { fieldAt, labelAt, textAt, type Path } from '@/lib/forms/form';
 
 import { useFormActions, useFormState } from './form-context';
 
-type ControlProps = {
+type ControlProps = Display & {
   path: Path;
   field: SingleField;
   text: string;
-  decimalFeet: boolean;
   error?: string;
   attention: number | false;
 };
 
-const Control = memo(function Control({ path, field, text, decimalFeet, ...marks }: ControlProps) {
+const Control = memo(function Control({ path, field, text, decimalFeet, precision, ...marks }: ControlProps) {
   const { fields, edit, openField } = useFormActions();
   const change = (next: string) => edit({ [path]: next });
   const testID = `field-${path}`;
@@ -37,6 +37,7 @@ const Control = memo(function Control({ path, field, text, decimalFeet, ...marks
         fullLabel={labelAt(fields, path)}
         text={text}
         decimalFeet={decimalFeet}
+        precision={precision}
         onChange={change}
         onOpen={() => openField(path)}
         style={width}
@@ -94,7 +95,7 @@ export function FieldInput({ path }: { path: Path }) {
       path={path}
       field={field}
       text={textAt(form, path)}
-      decimalFeet={showsDecimalFeet(field, form)}
+      {...ownDisplay(field, form)}
       error={error?.message}
       attention={error !== undefined && error === errors[0] && refusals}
     />

@@ -26,6 +26,8 @@ type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   hideLabel?: boolean;
   text: string;
   decimalFeet?: boolean;
+  /** In place of the one in Settings. */
+  precision?: number;
   onChange: (text: string) => void;
   /** In place of opening the keypad on this field alone. */
   onOpen?: () => void;
@@ -86,6 +88,7 @@ export function KeyedField({
   hideLabel,
   text,
   decimalFeet = false,
+  precision,
   error,
   attention,
   style,
@@ -97,8 +100,8 @@ export function KeyedField({
   const keypadHeight = useKeypad((keypad) => activeStop(keypad)?.id === id && keypad.height);
   const active = keypadHeight !== false;
   useLayoutEffect(() => {
-    if (active) useKeypad.setState({ decimalFeet });
-  }, [active, decimalFeet]);
+    if (active) useKeypad.setState({ display: { decimalFeet, precision } });
+  }, [active, decimalFeet, precision]);
   // Only the well has to clear the sheet, which names the field itself. A small phone has room for no more.
   const well = useRef<ViewHandle>(null);
   const reveal = useReveal();
@@ -108,7 +111,7 @@ export function KeyedField({
   const open =
     onOpen ??
     (() => openKeypad({ accent, stops: [{ id, label: fullLabel, field, text, commit: onChange }] }));
-  const display = { precision: useSettings((settings) => settings.fractionDenom), decimalFeet };
+  const display = { precision: useSettings((settings) => precision ?? settings.fractionDenom), decimalFeet };
   const shown = showField(field, text, display);
   const placeholder = field.optional
     ? 'Optional'

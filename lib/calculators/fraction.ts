@@ -2,8 +2,8 @@ import type Fraction from 'fraction.js';
 
 import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
-import { textForEntry, workedEntry } from '@/lib/forms/entry';
-import { inMode } from '@/lib/forms/fields';
+import { ownDisplay, textForEntry, workedEntry } from '@/lib/forms/entry';
+import { inMode, type Form } from '@/lib/forms/fields';
 import { textAt, type Changes } from '@/lib/forms/form';
 import { rangeError, showField } from '@/lib/forms/read-field';
 import { formatAmount, formatInches, formatLength, isOnATape, roundLength } from '@/lib/measure/format';
@@ -18,6 +18,7 @@ const LENGTH = {
   hint: `Or a sum, such as 12' 6" + 3' 4"`,
   bare: 'in',
   when: inMode('toDecimal'),
+  precision: (whole: Form) => [8, 16, 32, 64].find((per) => String(per) === whole.precision),
 } as const;
 
 const DECIMAL = { kind: 'decimal', label: 'Decimal', max: 12_000, when: inMode('toFraction') } as const;
@@ -130,7 +131,7 @@ export const fraction = defineCalculator({
   },
   // A draft keeps the number of the other direction too, which is no part of this result.
   summary(form) {
-    if (form.mode !== 'toFraction') return showField(LENGTH, textAt(form, 'value'));
+    if (form.mode !== 'toFraction') return showField(LENGTH, textAt(form, 'value'), ownDisplay(LENGTH, form));
     const decimal = showField(DECIMAL, textAt(form, 'decimal'));
     return decimal && `${decimal} ${form.unit === 'ft' ? 'ft' : 'in'}`;
   },

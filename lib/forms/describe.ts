@@ -1,7 +1,8 @@
 import { formatCount } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import { showsDecimalFeet, type Field, type Fields, type Form, type SingleField } from './fields';
+import { ownDisplay } from './entry';
+import type { Field, Fields, Form, SingleField } from './fields';
 import { activeFields, initialText, itemsAt, textAt } from './form';
 import { showField } from './read-field';
 
@@ -12,7 +13,8 @@ export function describeField(
   settings: CalculationSettings,
   whole: Form = {},
 ): string {
-  const display = { precision: settings.fractionDenom, decimalFeet: showsDecimalFeet(field, whole) };
+  const { precision = settings.fractionDenom, decimalFeet } = ownDisplay(field, whole);
+  const display = { precision, decimalFeet };
   const value = showField(field, text, display);
   return field.quiet && value === showField(field, initialText(field, settings), display) ? '' : value;
 }
@@ -45,7 +47,7 @@ function briefField(field: Field, form: Form, name: string): string {
     return length ? formatCount(length, field.itemLabel.toLowerCase()) : '';
   }
   if (field.kind !== 'length' && field.kind !== 'decimal') return '';
-  const value = showField(field, textAt(form, name), { decimalFeet: showsDecimalFeet(field, form) });
+  const value = showField(field, textAt(form, name), ownDisplay(field, form));
   return value && field.kind === 'length' && field.brief ? `${field.brief} ${value}` : value;
 }
 

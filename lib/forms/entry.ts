@@ -15,13 +15,19 @@ import {
 } from '@/lib/measure/format';
 import type { Measure } from '@/lib/measure/sums';
 
-import { AREA, type KeyedField } from './fields';
+import { AREA, showsDecimalFeet, type Field, type Form, type KeyedField } from './fields';
 
 /** An exact value and how it came: `worked` by a sum that left it uneven, or typed as a decimal length. */
 export type Entry = { value: Fraction; style?: 'worked' | DecimalStyle };
 
 /** How lengths are shown. `precision` rounds only what a sum left uneven. */
 export type Display = { precision?: number; decimalFeet?: boolean };
+
+/** How a field asks to be shown, given the whole form. */
+export const ownDisplay = (field: Field, whole: Form): Display => ({
+  decimalFeet: showsDecimalFeet(field, whole),
+  precision: field.kind === 'length' ? field.precision?.(whole) : undefined,
+});
 
 export const measureOf = (field: KeyedField): Measure =>
   field.kind === 'length' ? field.bare : field.unit === AREA.unit ? 'area' : 'number';

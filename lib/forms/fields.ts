@@ -46,6 +46,8 @@ export type LengthField = Keyed & {
   inchesOnly?: boolean;
   /** While true of the whole form, it is shown as 46.65'. The value stays exact. */
   decimalFeet?: (whole: Form) => boolean;
+  /** What a sum's result is shown to, in place of the precision in Settings. */
+  precision?: (whole: Form) => number | undefined;
   /** Names it in a one-line summary, where it would otherwise pass for one more side: BD 20'. */
   brief?: string;
   /** The range in inches outside which feet and inches were probably mixed up. */

@@ -1,8 +1,8 @@
-import type Fraction from 'fraction.js';
-
 import { DIGIT_KEYS, isFractionKey, type Key } from '@/lib/measure/keyed-length';
 import { MAX_TEXT_LENGTH } from '@/lib/measure/parsed';
 import { OPERATORS, splitSum, type Measure, type Operator } from '@/lib/measure/sums';
+
+import type { Entry } from './entry';
 
 /** One number of what is being typed, with the operator before it. */
 export type KeyedTerm = {
@@ -15,7 +15,7 @@ export type KeyedTerm = {
   /** The text is the field's old value, so backspace takes it off part by part. */
   old?: boolean;
   /** The old value itself, which its text may round. It holds until the text is changed. */
-  exact?: Fraction;
+  exact?: Entry;
 };
 
 /** What has been typed since the keypad came to a field. With no terms, the field keeps its old value. */

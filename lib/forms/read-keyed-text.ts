@@ -24,7 +24,10 @@ function readTerm(field: KeyedField, term: KeyedTerm): Parsed<{ operands: Operan
   const { keys, text, exact } = term;
   if (exact)
     return {
-      value: { operands: [{ amount: exact, mark: field.kind === 'length' ? 'length' : 'none' }], ask: false },
+      value: {
+        operands: [{ amount: exact.value, mark: field.kind === 'length' ? 'length' : 'none' }],
+        ask: false,
+      },
     };
   if (text !== null || measureOf(field) === 'number') {
     const operand = readOperand(field, termText(term));
@@ -71,7 +74,8 @@ export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
 
   const { value, error } = readSum(field, terms);
   if (!value) return { kind: 'error', error };
-  if (terms.length > 1 || first.exact) return { kind: 'value', offers, ...workedEntry(field, value) };
+  if (terms.length > 1) return { kind: 'value', offers, ...workedEntry(field, value) };
+  if (first.exact) return { kind: 'value', offers, ...first.exact };
   const style = field.kind === 'length' ? decimalStyleOf(termText(first), field.bare) : undefined;
   return { kind: 'value', offers, value, style };
 }

@@ -84,13 +84,18 @@ it.each([
   [`24' 6 3/4"`, 'plus 3 in', `24' 6 3/4" + 3"`, 297.75],
   [`24' 6 3/4"`, '9', '9', 108],
 ])('mends %s with %s', (text, keys, typed, inches) => {
-  const entry = keyed(keys.split(' '), { text, exact: readKeyed(length(), text).value });
+  const entry = keyed(keys.split(' '), { text, exact: readKeyed(length(), text) });
   expect([typedText(entry), readKeyedText(length(), entry).value?.valueOf()]).toEqual([typed, inches]);
 });
 
 it('continues from the exact value, not the rounded one on show', () => {
-  const old = { text: `1' 5 1/8"`, exact: readKeyed(length(), "10' ÷ 7").value };
+  const old = { text: `1' 5 1/8"`, exact: readKeyed(length(), "10' ÷ 7") };
   expect(readKeyedText(length(), keyed(['times', '7'], old)).value.toFraction()).toBe('120');
+});
+
+it('leaves a value as it was written when an operator gets no number', () => {
+  const old = { text: "57.23'", exact: readKeyed(length(), "57.23'") };
+  expect(textForEntry(length(), readKeyedText(length(), keyed(['plus'], old)))).toBe("57.23'");
 });
 
 it.each([

@@ -51,12 +51,12 @@ type Keypad = {
   /** What `keyed` means, read once for the sheet and the field behind it. */
   reading: KeyedValue;
   height: number;
-  /** Whether the field on the screen behind shows decimal feet. */
-  decimalFeet: boolean;
+  /** How the field on the screen behind shows its lengths. */
+  display: Display;
 };
 
 const NOTHING_KEYED = { keyed: UNTOUCHED, reading: { kind: 'untouched' } } as const;
-const CLOSED = { ...NOTHING_KEYED, run: null, height: 0, decimalFeet: false };
+const CLOSED = { ...NOTHING_KEYED, run: null, height: 0, display: {} };
 
 export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, held: '' }));
 
@@ -67,8 +67,8 @@ export const isOnLastStop = ({ run, at }: Pick<Keypad, 'run' | 'at'>): boolean =
   run !== null && at === run.stops.length - 1 && !run.stops[at]?.next;
 
 export const displayOf = (keypad: Keypad): Display => ({
-  precision: useSettings.getState().fractionDenom,
-  decimalFeet: activeStop(keypad)?.decimalFeet ?? keypad.decimalFeet,
+  precision: keypad.display.precision ?? useSettings.getState().fractionDenom,
+  decimalFeet: activeStop(keypad)?.decimalFeet ?? keypad.display.decimalFeet,
 });
 
 const goToStop = (run: KeypadSequence, at: number) =>
@@ -82,7 +82,7 @@ export function openKeypad(run: KeypadSequence, at = 0): void {
 function oldValue(keypad: Keypad, field: KeyedField): OldValue {
   const { value, style } = readKeyed(field, keypad.held);
   return value
-    ? { text: showEntry(field, { value, style }, displayOf(keypad)), exact: value }
+    ? { text: showEntry(field, { value, style }, displayOf(keypad)), exact: { value, style } }
     : { text: keypad.held };
 }
 
