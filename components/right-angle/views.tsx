@@ -1,5 +1,6 @@
 import { Summary } from '@/components/calculator/Summary';
 import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { layoutOf } from '@/lib/calculators/right-angle';
 
 import { UnitsChoice } from './Choices';
@@ -21,7 +22,9 @@ function UnderGold(props: ResultViewProps) {
     <>
       <StayAwake />
       {solved.mode === 'outline' ? (
-        <StakeOutcome {...props} plan={solved} />
+        <AfterPaint>
+          <StakeOutcome {...props} plan={solved} />
+        </AfterPaint>
       ) : solved.mode === 'walls' ? (
         <RoomOutcome room={solved} />
       ) : (

@@ -1,3 +1,4 @@
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldGrid } from '@/components/form/FieldGrid';
@@ -13,13 +14,13 @@ import {
 } from '@/lib/calculators/right-angle/outline/item-text';
 import { outlineRules } from '@/lib/calculators/right-angle/outline/stakes';
 import { rulerFor } from '@/lib/calculators/right-angle/ruler';
-import { useFormActions } from '@/components/form/form-context';
+import { FormStateContext, useFormActions, useFormState } from '@/components/form/form-context';
 import { gap } from '@/constants/tokens';
 import { cornerName } from '@/lib/outline/outline';
 
 const ADD = { first: 'Walk the outline', next: 'Add a side', testID: 'add-side' };
 
-export function SideList() {
+const Sides = memo(function Sides() {
   const { edit } = useFormActions();
   const list = useItemList('sides');
   const { form, items } = list;
@@ -66,6 +67,20 @@ export function SideList() {
         )}
       </OutlineEditor>
     </>
+  );
+});
+
+/** Drawing 40 sides again is slow, so it waits for a change that concerns them. Calculate is not one. */
+export function SideList() {
+  const state = useFormState();
+  const { sides, rows, units, a, b } = state.form;
+  const concerns = JSON.stringify([sides, rows, units, a, b, state.errors, state.refusals]);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `concerns` is all that the list reads of the state
+  const settled = useMemo(() => state, [concerns]);
+  return (
+    <FormStateContext value={settled}>
+      <Sides />
+    </FormStateContext>
   );
 }
 

@@ -114,7 +114,7 @@ export function outlineAnswer(plan: StakePlan): Answer {
     },
     sentence: [
       verdict && `${verdict.title}. ${verdict.detail}`,
-      `${listed(counts.filter((count) => typeof count === 'string'))}, on your ${inward > 0 ? 'left' : 'right'} facing from A to B.`,
+      `The outline lies on your ${inward > 0 ? 'left' : 'right'} facing from A to B, with ${listed(counts.filter((count) => typeof count === 'string'))}.`,
     ]
       .filter(Boolean)
       .join(' '),

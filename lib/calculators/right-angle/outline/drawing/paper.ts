@@ -4,14 +4,18 @@ import { drawPlan } from './scene';
 import type { StakePlan } from '../plan';
 import { closeView, wholeView } from './view';
 
-const PAGE = { width: 620, height: 400, detail: { width: 300, height: 200 }, mostDetails: 6 };
+const PAGE = { width: 620, height: 300, detail: { width: 300, height: 150 }, mostDetails: 6 };
 
 /** For paper: the whole plan, then a close-up of each place where the names did not fit. */
 export function planDrawings(plan: StakePlan): Drawing[] {
   const whole = wholeView(plan, PAGE.width, PAGE.height);
-  const { scene, unnamed } = drawPlan(plan, whole, 'proofs');
+  const withDiagonals = drawPlan(plan, whole, 'proofs');
+  // The names matter more than the diagonals, which are listed too.
+  const crowded = withDiagonals.unnamed.length > 0;
+  const { scene, unnamed } = crowded ? drawPlan(plan, whole, null) : withDiagonals;
   const key = [
-    'To scale. The thin lines are the diagonals to check.',
+    'To scale.',
+    !crowded && plan.proofs.diagonals.length && 'The thin lines are the diagonals to check.',
     plan.rows.length && 'Squares are piers.',
     plan.offset && 'The dashed lines are the offset.',
     plan.checks.some(({ verdict }) => verdict === 'out') && 'Arrows are not to scale.',
