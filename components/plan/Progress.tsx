@@ -4,7 +4,7 @@ import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { colour, corner, gap } from '@/constants/tokens';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
-import { total } from '@/lib/calculators/drywall/plan/lists';
+import { total } from '@/lib/lists';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
 type Props = { surfacePlans: readonly SurfacePlan[]; sheets: number; done: number };

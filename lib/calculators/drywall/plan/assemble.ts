@@ -1,5 +1,6 @@
+import { total } from '@/lib/lists';
+
 import type { Board } from '../boards';
-import { total } from './lists';
 import { NARROW } from './rules';
 import type { Rectangle, Surface } from './surfaces';
 

@@ -1,5 +1,6 @@
+import { total } from '@/lib/lists';
+
 import { FLOOR_GAP } from '../boards';
-import { total } from './lists';
 import { CORNER_CLEARANCE, NARROW, type Rules } from './rules';
 import { slicesOf } from './shape';
 import { framingBetween, heightOf, INCH, type Surface } from './surfaces';

@@ -1,10 +1,11 @@
 // Release 1 kept ticks as letters under a fingerprint of the whole plan. Only that plan says which pieces they were.
 
+import { groupBy } from '@/lib/lists';
+
 import { boardId } from '../boards';
 import { assemble, type Plan } from './assemble';
 import { hang } from './hang';
 import { withinLimits } from './limits';
-import { groupBy } from './lists';
 import type { Rules } from './rules';
 import { search } from './search';
 import type { Steps } from './steps';

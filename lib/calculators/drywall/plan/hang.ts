@@ -1,9 +1,10 @@
+import { groupBy, total } from '@/lib/lists';
+
 import { SHEETS, type Board, type BoardType } from '../boards';
 import type { Cut, Hung, MarkedJoint } from './assemble';
 import { isAtJamb } from './courses';
 import type { Cutting } from './improve';
 import type { Joints } from './joints';
-import { groupBy, total } from './lists';
 import type { Placed } from './packing';
 import type { Run } from './runs';
 import { onItsSide } from './shape';

@@ -1,5 +1,6 @@
+import { total } from '@/lib/lists';
+
 import { crowdingAt, faultAt, pieceTrouble, type Joints } from './joints';
-import { total } from './lists';
 import { pack, type Opened, type Packed } from './packing';
 import { blanksOf, type Blank, type Run, type Supply } from './runs';
 import type { Steps } from './steps';

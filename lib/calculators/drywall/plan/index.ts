@@ -1,3 +1,4 @@
+import { groupBy, total } from '@/lib/lists';
 import { finish } from '@/lib/steps';
 
 import { SHEETS } from '../boards';
@@ -5,7 +6,6 @@ import { assemble, placeInSheet, type Cut, type Hung, type Plan } from './assemb
 import { hang } from './hang';
 import { improve } from './improve';
 import { withinLimits } from './limits';
-import { groupBy, total } from './lists';
 import type { Opened } from './packing';
 import { search } from './search';
 import { around } from './shape';

@@ -1,5 +1,6 @@
+import { groupBy } from '@/lib/lists';
+
 import type { Piece } from './assemble';
-import { groupBy } from './lists';
 import { ascending, heightOn, outlineOf, slicesOf } from './shape';
 import { INCH, type Rectangle } from './surfaces';
 import { onTape, sizeOf } from './wording';

@@ -1,6 +1,7 @@
+import { groupBy, total } from '@/lib/lists';
+
 import type { Cutting } from './improve';
 import { faultsIn, jointRun, tooSmallIn, type JointCosts, type Joints } from './joints';
-import { groupBy, total } from './lists';
 import { cheapestCut, EMPTY_PILE, takeCut, type Pile, type Stock, type OffcutValuation } from './offcuts';
 import type { Placed } from './packing';
 import { blanksOf, leastJoints, type Blank, type Run } from './runs';

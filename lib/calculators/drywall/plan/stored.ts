@@ -1,9 +1,10 @@
 import * as v from 'valibot';
 
+import { groupBy } from '@/lib/lists';
+
 import { BOARD_TYPES, SHEETS, type BoardType, type SheetSize } from '../boards';
 import { assemble, type Cut, type Hung, type Plan } from './assemble';
 import { withinLimits } from './limits';
-import { groupBy } from './lists';
 import type { Surface } from './surfaces';
 
 const Numbers = v.array(v.pipe(v.number(), v.integer()));

@@ -1,5 +1,6 @@
+import { groupBy, total } from '@/lib/lists';
+
 import { SHEETS } from '../boards';
-import { groupBy, total } from './lists';
 import { RULES } from './rules';
 import { leastJoints, runsOf, type Run, type Supply } from './runs';
 import { ascending } from './shape';

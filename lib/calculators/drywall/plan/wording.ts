@@ -1,9 +1,9 @@
+import { groupBy, total } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
 import type { MarkedJoint, Piece, Plan } from './assemble';
 import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
-import { groupBy, total } from './lists';
 import { sidesOf, type Side } from './shape';
 import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
 
