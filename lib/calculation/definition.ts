@@ -66,7 +66,11 @@ type Definition<F extends Fields> = {
   };
   drawings?: Partial<Record<DrawingKind, (input: Values<F>, settings: CalculationSettings) => Drawing[]>>;
   /** An answer that takes long to find comes as steps. Whatever refuses it must be found before those. */
-  compute: (input: Values<F>, settings: CalculationSettings) => Answer | Refusal | Steps<Answer>;
+  compute: (
+    input: Values<F>,
+    settings: CalculationSettings,
+    shown: (name: keyof F & string) => string,
+  ) => Answer | Refusal | Steps<Answer>;
   /** Adds to the material lines what their plan takes. Calculate does not wait for it, but Save and Copy do. */
   planMaterials?: (input: Values<F>, materials: MaterialLine[]) => Steps<MaterialLine[]>;
   /** How far those lines fall short of their plan, in words. Empty when they cover it. */
@@ -121,7 +125,7 @@ export function defineCalculator<const F extends Fields>({
   function start(type: string, form: Form, allSettings: CalculationSettings) {
     // Parsing drops the settings that can't change a result, such as vibration.
     const settings = v.parse(CalculationSettings, allSettings);
-    const { input, stored, errors, slips } = readForm(fields, form, settings);
+    const { input, stored, errors, slips, shown } = readForm(fields, form, settings);
     if (errors.length) return { errors };
     const answered = ({ gold, warnings = [], ...results }: Answer): Calculation => ({
       type,
@@ -144,7 +148,7 @@ export function defineCalculator<const F extends Fields>({
     function* later(steps: Steps<Answer>) {
       return answered(yield* steps);
     }
-    const answer = compute(input, settings);
+    const answer = compute(input, settings, shown);
     if ('errors' in answer) return answer;
     return isSteps(answer) ? later(answer) : answered(answer);
   }

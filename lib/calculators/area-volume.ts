@@ -11,7 +11,7 @@ import {
 } from '@/lib/calculation/materials';
 import { formatArea } from '@/lib/calculation/wall-area';
 import { squareFeet, withWaste } from '@/lib/measure/exact';
-import { formatDecimal, formatExactLength } from '@/lib/measure/format';
+import { formatDecimal } from '@/lib/measure/format';
 
 const SIDE = { kind: 'length', bare: 'ft', usual: [6, 1000 * 12] } as const;
 
@@ -39,10 +39,10 @@ export const areaVolume = defineCalculator({
       hint: 'Such as gravel. The same name adds up to one order line.',
     },
   },
-  compute({ length, width, depth, waste, product }) {
+  compute({ length, width, depth, waste, product }, _settings, shown) {
     const area = squareFeet(length, width);
     const needed = withWaste(area, waste);
-    const size = (depth ? [length, width, depth] : [length, width]).map(formatExactLength).join(' × ');
+    const size = [shown('length'), shown('width'), shown('depth')].filter(Boolean).join(' × ');
     const sentence = `For ${size}, ${wasteWords(waste)}.`;
     const measured = { label: 'Area', value: formatArea(area) };
     // Unnamed, it might be gravel or mulch, so it goes by its size and is not pooled with the rest.

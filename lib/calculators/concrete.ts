@@ -12,6 +12,7 @@ import {
   wasteWords,
   yardsToOrder,
 } from '@/lib/calculation/materials';
+import { namingMode } from '@/lib/forms/describe';
 import { inMode, type Values } from '@/lib/forms/fields';
 import { unitSlip } from '@/lib/forms/read-field';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
@@ -21,6 +22,9 @@ const PI = '3.14159265358979323846';
 
 /** Cubic feet from one bag, by its weight in pounds. */
 const YIELD = { 40: '0.30', 60: '0.45', 80: '0.60' };
+
+/** The percent more that a pour takes, for spillage and an uneven grade. */
+const SPILLAGE = 5;
 
 const READY_MIX = { id: 'concrete:ready-mix', name: 'Ready-mix concrete', ...BY_THE_YARD };
 
@@ -104,16 +108,19 @@ function widthSlips({ mode, width }: Pour): string[] {
 export const concrete = defineCalculator({
   version: 1,
   labels: { names: ['Pour', 'Slab', 'Footing', 'Piers'] },
+  summary: namingMode(FIELDS.mode),
   fields: FIELDS,
   compute(pour) {
     const { bag, waste } = pour;
     const cubicFeet = withWaste(cubicInches(pour).div(1728), waste);
     const bags = cubicFeet.div(exact(YIELD[bag]));
+    const bagsOf = (count: Fraction) => formatCount(roundUp(count), 'bag');
+    const allowance = `With ${SPILLAGE}% for spillage and grade, order ${yardsToOrder(withWaste(cubicFeet, SPILLAGE)).text} yd³ or ${bagsOf(withWaste(bags, SPILLAGE))}.`;
     const bagged = { id: `concrete:${bag}lb`, name: `Concrete mix, ${bag} lb`, unit: BAGS };
 
     return {
       gold: yardsToOrder(cubicFeet),
-      sentence: `Or ${formatCount(roundUp(bags), 'bag')} of ${bag} lb pre-mix, ${wasteWords(waste)}.`,
+      sentence: `Or ${bagsOf(bags)} of ${bag} lb pre-mix, ${wasteWords(waste)}.${waste ? '' : ` ${allowance}`}`,
       figures: [
         { label: `${bag} lb bags`, value: String(roundUp(bags)) },
         { label: 'Cubic feet', value: formatCubicFeet(cubicFeet) },

@@ -1,6 +1,7 @@
 import { defineCalculator } from '@/lib/calculation/definition';
 import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords, WASTE } from '@/lib/calculation/materials';
 import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
+import { namingMode } from '@/lib/forms/describe';
 import { AREA } from '@/lib/forms/fields';
 import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
 
@@ -28,19 +29,22 @@ const CEMENT = {
   pooling: 'bulk',
 } as const;
 
+const MODE = {
+  kind: 'choice',
+  label: 'Laid in',
+  carry: true,
+  options: [
+    { value: 'block', label: 'Block' },
+    { value: 'brick', label: 'Brick' },
+  ],
+} as const;
+
 export const masonry = defineCalculator({
   version: 1,
   labels: { names: ['Wall'] },
+  summary: namingMode(MODE),
   fields: {
-    mode: {
-      kind: 'choice',
-      label: 'Laid in',
-      carry: true,
-      options: [
-        { value: 'block', label: 'Block' },
-        { value: 'brick', label: 'Brick' },
-      ],
-    },
+    mode: MODE,
     length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [16, 1000 * 12] },
     height: { kind: 'length', label: 'Wall height', bare: 'ft', usual: [8, 30 * 12], carry: true },
     openingArea: { ...AREA, label: 'Openings', allowZero: true, optional: true },

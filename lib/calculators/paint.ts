@@ -1,4 +1,4 @@
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator, refuse } from '@/lib/calculation/definition';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import {
   countedOpenings,
@@ -42,11 +42,12 @@ export const paint = defineCalculator({
   },
   compute(room, { paintCoverage }) {
     const { walls, ceiling } = grossArea(room.mode, room);
+    const gross = walls.add(ceiling);
+    if (gross.equals(0)) return refuse('wallArea', 'Wall area or ceiling area must be greater than 0');
     const openings = countedOpenings(room);
     const refusal = refuseOpenings(walls, openings, room.doors ? 'doors' : 'windows');
     if (refusal) return refusal;
 
-    const gross = walls.add(ceiling);
     const net = gross.sub(openings);
     const amount = withWaste(net.mul(room.coats), room.waste).div(paintCoverage);
     const quarts = roundUp(amount.mul(4));
@@ -62,7 +63,8 @@ export const paint = defineCalculator({
       sentence: `${inCans(quarts)} for ${formatCount(room.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(room.waste)}.`,
       figures: [
         { label: 'Gross', value: formatArea(gross) },
-        { label: 'Openings', value: formatArea(openings) },
+        // Taken between the rounded areas, so that the three agree as shown.
+        { label: 'Openings', value: formatArea(gross.round(2).sub(net.round(2))) },
         { label: 'Net', value: formatArea(net) },
       ],
       materials: [materialLine(PAINT, amount, room.product)],

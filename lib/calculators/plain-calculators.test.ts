@@ -3,10 +3,11 @@ import * as v from 'valibot';
 
 import { Calculation, goldQuantity } from '@/lib/calculation/calculation';
 import { restoreForm } from '@/lib/forms/stored';
+import { parseLength } from '@/lib/measure/parse';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { findCalculator } from './catalogue';
-import { copyText } from './describe';
+import { copyText, summaryOf } from './describe';
 
 const gold = (...job) => goldQuantity(calculate(...job));
 const figure = (calculation, label) => calculation.results.figures.find((row) => row.label === label)?.value;
@@ -37,6 +38,25 @@ describe('stairs', () => {
     [{ rise: 160, risers: 18, tread: 9, nosing: 2 }, [/riser/, /tread/, /landing/, /nosing/]],
   ])('warns on %j with %p', (fields, expected) => {
     expect(calculate('stairs', fields).warnings).toEqual(expected.map((text) => expect.stringMatching(text)));
+  });
+
+  it.each([
+    // 108.5625 ÷ 14 = 7.75446, and 108.501 ÷ 14 = 7.750071
+    [{ rise: '108 9/16', risers: 14 }, 'At 7.754", the riser is over'],
+    [{ rise: '108.501', risers: 14 }, 'At 7.7501", the riser is over'],
+    [{ rise: 112, risers: 14 }, 'At 8", the riser is over'],
+    [{ rise: 93, tread: '9 63/64' }, 'At 9 63/64", the tread is under'],
+    [{ rise: 93, tread: '69 15/16 ÷ 7' }, 'At 9.991", the tread is under'],
+    [{ rise: '151.01' }, 'At 151.01", the rise is over'],
+    [{ rise: 93, tread: '10.99', nosing: '1.26' }, 'This one is 10.99", with a nosing of 1.26"'],
+  ])('shows the figure that breaks a limit in %j', (fields, words) => {
+    expect(calculate('stairs', fields).warnings).toEqual([expect.stringContaining(words)]);
+  });
+
+  it('never shows a riser that is over the limit as the limit', () => {
+    const stair = calculate('stairs', { rise: '108 9/16', risers: 14 });
+    expect(figure(stair, 'Riser height')).toBe('7.754"');
+    expect(stair.results.sentence).toContain('14 risers at 7.754"');
   });
 
   it('takes a single step', () => {
@@ -82,6 +102,31 @@ describe('rafter', () => {
     ]);
   });
 
+  it('shows parts that add up to the total', () =>
+    fc.assert(
+      fc.property(
+        fc.integer({ min: 12, max: 400 }),
+        fc.integer({ min: 1, max: 24 }),
+        fc.integer({ min: 3, max: 36 }),
+        fc.constantFrom('common', 'hip'),
+        fc.constantFrom(8, 16),
+        (run, pitch, overhang, mode, fractionDenom) => {
+          const cut = calculate('rafter', { mode, run: `${run}"`, pitch, overhang }, { fractionDenom });
+          const [toWall, tail] = cut.results.figures.map(({ value }) =>
+            parseLength(value, 'in').value.valueOf(),
+          );
+          const stretch = Math.sqrt((mode === 'hip' ? 2 : 1) + (pitch / 12) ** 2);
+          expect(toWall + tail).toBe(cut.primaryQty);
+          for (const [shown, level] of [
+            [toWall, run],
+            [cut.primaryQty, run + overhang],
+          ])
+            expect(Math.abs(shown - level * stretch)).toBeLessThan(0.5001 / fractionDenom);
+        },
+      ),
+      { seed: 6, numRuns: 150 },
+    ));
+
   it('rounds half up, to the chosen precision', () => {
     // 120 3/8 × 13/12 = 130 13/32
     const job = { run: `10' 3/8"`, pitch: 5 };
@@ -113,7 +158,6 @@ describe('studs', () => {
 
 describe('paint', () => {
   it.each([
-    [0, '0 gallons', '0 gallons'],
     [1, '0.25 gallons', '1 quart'],
     [262.5, '0.75 gallons', '3 quarts'],
     [263, '1 gallon', '1 gallon'],
@@ -132,6 +176,25 @@ describe('paint', () => {
     expect(gold('paint', room, { paintCoverage: 400 })).toBe('2.25 gallons');
   });
 
+  it('refuses a job with no area, but takes a ceiling alone, or walls that are all openings', () => {
+    for (const more of [{}, { ceilingArea: 0 }, { doors: 1 }])
+      expect(errors('paint', { mode: 'area', wallArea: 0, ...more })).toEqual([
+        'wallArea: Wall area or ceiling area must be greater than 0',
+      ]);
+    expect(gold('paint', { mode: 'area', wallArea: 0, ceilingArea: 175 })).toBe('1 gallon');
+    expect(gold('paint', { mode: 'area', wallArea: 21, doors: 1 })).toBe('0 gallons');
+  });
+
+  it('shows areas that add up', () => {
+    // 100.333 − 17.778 = 82.556
+    const job = calculate('paint', { mode: 'area', wallArea: '301 ÷ 3', doors: 1, doorArea: '32" × 80"' });
+    expect(job.results.figures.map(({ value }) => value)).toEqual([
+      '100.33 sq ft',
+      '17.77 sq ft',
+      '82.56 sq ft',
+    ]);
+  });
+
   it('sets openings against the walls alone', () => {
     expect(errors('paint', { mode: 'area', wallArea: 40, ceilingArea: 100, doors: 3 })).toEqual([
       'doors: Openings exceed wall area',
@@ -141,6 +204,34 @@ describe('paint', () => {
 
 const SLAB = { length: 10, width: 10, thickness: 4 };
 const TILED = { area: 100, tileLength: 12, tileWidth: 24 };
+
+it('gives concrete with no waste its order with 5% more', () => {
+  // 33 1/3 ft³ × 1.05 is 35 ft³: 1.296 yd³, or 58.3 bags.
+  expect(calculate('concrete', SLAB).results.sentence).toContain(
+    'With 5% for spillage and grade, order 1.30 yd³ or 59 bags.',
+  );
+  expect(shownText(calculate('concrete', { ...SLAB, waste: 10 }))).not.toContain('spillage');
+});
+
+it.each([
+  ['rafter', { run: 10, pitch: 6 }, "Common, run 10', 6/12"],
+  ['rafter', { mode: 'HIP', run: 10, pitch: 6 }, "Hip, run 10', 6/12"],
+  ['concrete', SLAB, `Slab, 10' × 10' × 4"`],
+  ['concrete', { mode: 'footing', length: 10, width: 2, depth: 8 }, `Footing, 10' × 2' × 8"`],
+  ['masonry', { mode: 'brick', length: 20, height: 8 }, "Brick, 20' × 8'"],
+])('names the kind of %s in Recent: %j', (type, fields, summary) => {
+  expect(summaryOf(calculate(type, fields))).toBe(summary);
+});
+
+// 100' ÷ 7 is 171.43", and 1000' ÷ 7 is 1714.29".
+it.each([
+  ['rafter', { run: "100' ÷ 7", pitch: 6 }, `a run of 14' 3 7/16" at`],
+  ['rafter', { run: "1000' ÷ 7", pitch: 6 }, `Run is 142' 10 5/16", which`],
+  ['studs', { length: "100' ÷ 7", spacing: '96 ÷ 7' }, `14' 3 7/16" of wall at 13 11/16"`],
+  ['area-volume', { length: "100' ÷ 7", width: 57.23 }, `14' 3 7/16" × 57.23'`],
+])('%s words a sum as its field shows it: %j', (type, fields, words) => {
+  expect(shownText(calculate(type, fields))).toContain(words);
+});
 
 describe('waste and rates from Settings', () => {
   it('adds none to concrete or paint until a default is set', () => {

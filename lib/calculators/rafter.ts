@@ -1,26 +1,28 @@
 import type Fraction from 'fraction.js';
 
 import { defineCalculator } from '@/lib/calculation/definition';
-import { textAt } from '@/lib/forms/form';
+import { namingMode } from '@/lib/forms/describe';
 import { squareRoot, ZERO } from '@/lib/measure/exact';
-import { formatExactLength, formatExactNumber, formatLength, roundLength } from '@/lib/measure/format';
+import { formatLength, roundLength } from '@/lib/measure/format';
 
 const NAMES = { common: 'Common', hip: 'Hip', valley: 'Valley' } as const;
 
+const MODE = {
+  kind: 'choice',
+  label: 'Rafter',
+  carry: true,
+  options: [
+    { value: 'common', label: NAMES.common },
+    { value: 'hip', label: NAMES.hip },
+    { value: 'valley', label: NAMES.valley },
+  ],
+} as const;
+
 export const rafter = defineCalculator({
   version: 1,
-  summary: (form, measurements) => `${textAt(form, 'mode') || 'common'}, ${measurements}`,
+  summary: namingMode(MODE),
   fields: {
-    mode: {
-      kind: 'choice',
-      label: 'Rafter',
-      carry: true,
-      options: [
-        { value: 'common', label: NAMES.common },
-        { value: 'hip', label: NAMES.hip },
-        { value: 'valley', label: NAMES.valley },
-      ],
-    },
+    mode: MODE,
     run: {
       kind: 'length',
       label: 'Run',
@@ -50,30 +52,33 @@ export const rafter = defineCalculator({
       carry: true,
     },
   },
-  compute({ mode, run, pitch, overhang }, { fractionDenom }) {
+  compute({ mode, run, pitch, overhang }, { fractionDenom }, shown) {
     const slope = pitch.div(12);
     // A hip or valley crosses the plan at 45°, so its level length squared is twice the run's.
     const stretchSquared = slope.mul(slope).add(mode === 'common' ? 1 : 2);
-    const along = (level: Fraction) => squareRoot(level.mul(level).mul(stretchSquared));
+    const along = (level: Fraction) =>
+      roundLength(squareRoot(level.mul(level).mul(stretchSquared)), fractionDenom);
     const show = (inches: Fraction) => formatLength(inches, fractionDenom);
     const tail = overhang ?? ZERO;
     const total = along(run.add(tail));
+    const toWall = along(run);
     const rise = { label: 'Rise', value: show(run.mul(slope)) };
 
     return {
       gold: {
         label: `${NAMES[mode]} rafter length`,
         text: show(total),
-        quantity: roundLength(total, fractionDenom).valueOf(),
+        quantity: total.valueOf(),
       },
-      sentence: `For a run of ${formatExactLength(run)} at ${formatExactNumber(pitch)} in 12, with ${
-        tail.equals(0) ? 'no overhang' : `an overhang of ${formatExactLength(tail)}`
+      sentence: `For a run of ${shown('run')} at ${shown('pitch')} in 12, with ${
+        tail.equals(0) ? 'no overhang' : `an overhang of ${shown('overhang')}`
       }.`,
       figures: tail.equals(0)
         ? [rise]
         : [
-            { label: 'Ridge to wall', value: show(along(run)) },
-            { label: 'Tail', value: show(along(tail)) },
+            { label: 'Ridge to wall', value: show(toWall) },
+            // Both marks are measured from the ridge, so the tail is what lies between them on the tape.
+            { label: 'Tail', value: show(total.sub(toWall)) },
             rise,
           ],
       notes: ["The length is to the ridge's center line: shorten it for the ridge board."],

@@ -1,13 +1,29 @@
+import type Fraction from 'fraction.js';
+
 import { defineCalculator } from '@/lib/calculation/definition';
 import { piecesToOrder } from '@/lib/calculation/materials';
 import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
-import { formatCount, formatDecimal, formatInches, formatLength } from '@/lib/measure/format';
+import {
+  formatCount,
+  formatDecimal,
+  formatInches,
+  formatLength,
+  isOnATape,
+  roundLength,
+} from '@/lib/measure/format';
 
 // The 2021 International Residential Code's limits, in inches.
 const MAX_RISER = '7.75';
 const MIN_TREAD = 10;
 const MAX_FLIGHT = 151;
 const NOSING = { min: '0.75', max: '1.25', underTread: 11 };
+
+/** To thousandths, or as many more places as it takes to differ from the limit. */
+function decimalBeside(inches: Fraction, limit: Fraction): string {
+  let places = 3;
+  while (!inches.equals(limit) && formatDecimal(inches, places) === formatDecimal(limit, places)) places++;
+  return `${formatDecimal(inches, places)}"`;
+}
 
 const INCHES = { kind: 'length', bare: 'in', inchesOnly: true, carry: true } as const;
 
@@ -45,15 +61,29 @@ export const stairs = defineCalculator({
     const riser = rise.div(risers);
     const treads = risers - 1;
     const run = tread.mul(treads);
-    const riserText = formatInches(riser, fractionDenom);
+    /** A length that breaks a limit, which must not be rounded onto that limit. */
+    const breaking = (inches: Fraction, limit: string | number) => {
+      if (!roundLength(inches, fractionDenom).equals(limit)) return formatInches(inches, fractionDenom);
+      return isOnATape(inches) ? formatInches(inches, 64) : decimalBeside(inches, exact(limit));
+    };
+    const tooSteep = risers < fewest;
+    const riserText = tooSteep ? breaking(riser, MAX_RISER) : formatInches(riser, fractionDenom);
     const runText = formatLength(run, fractionDenom);
 
     const warnings: string[] = [];
-    if (risers < fewest) warnings.push(`The riser is over the 7 3/4" limit. Use at least ${fewest} risers.`);
-    if (tread.lt(MIN_TREAD)) warnings.push('The tread is under the 10" minimum.');
-    if (rise.gt(MAX_FLIGHT)) warnings.push(`The rise is over 151" (12' 7"), so the stair needs a landing.`);
+    if (tooSteep)
+      warnings.push(`At ${riserText}, the riser is over the 7 3/4" limit. Use at least ${fewest} risers.`);
+    if (tread.lt(MIN_TREAD))
+      warnings.push(`At ${breaking(tread, MIN_TREAD)}, the tread is under the 10" minimum.`);
+    if (rise.gt(MAX_FLIGHT))
+      warnings.push(
+        `At ${breaking(rise, MAX_FLIGHT)}, the rise is over 151" (12' 7"), so the stair needs a landing.`,
+      );
     if (tread.lt(NOSING.underTread) && (nosing.lt(NOSING.min) || nosing.gt(NOSING.max))) {
-      warnings.push('A tread under 11" needs a nosing of 3/4" to 1 1/4".');
+      const limit = nosing.lt(NOSING.min) ? NOSING.min : NOSING.max;
+      warnings.push(
+        `A tread under 11" needs a nosing of 3/4" to 1 1/4". This one is ${breaking(tread, NOSING.underTread)}, with a nosing of ${breaking(nosing, limit)}.`,
+      );
     }
 
     return {
@@ -70,7 +100,7 @@ export const stairs = defineCalculator({
           rows: [
             { label: 'Stringer length', value: formatLength(hypotenuse(rise, run), fractionDenom) },
             // Stepping off the rounded riser piles its error up in the last step.
-            { label: 'Riser, unrounded', value: `${formatDecimal(riser, 3)}"` },
+            { label: 'Riser, unrounded', value: decimalBeside(riser, exact(MAX_RISER)) },
           ],
         },
       ],

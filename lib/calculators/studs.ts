@@ -7,7 +7,7 @@ import {
   wasteWords,
 } from '@/lib/calculation/materials';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatExactInches, formatExactLength, formatLength } from '@/lib/measure/format';
+import { formatLength } from '@/lib/measure/format';
 
 const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
 
@@ -61,7 +61,7 @@ export const studs = defineCalculator({
       hint: 'Such as 2×6, 9 ft wall. Each name gets its own order line.',
     },
   },
-  compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }) {
+  compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }, shown) {
     const bays = length.div(spacing);
     const refusal = refuseTinySize(bays, 'spacing', 'Spacing');
     if (refusal) return refusal;
@@ -80,7 +80,7 @@ export const studs = defineCalculator({
 
     return {
       gold: piecesToOrder(amount, STUDS.unit),
-      sentence: `For ${formatExactLength(length)} of wall at ${formatExactInches(spacing)} on center, ${wasteWords(waste)}.`,
+      sentence: `For ${shown('length')} of wall at ${shown('spacing')} on center, ${wasteWords(waste)}.`,
       figures: [
         { label: 'Field studs', value: String(field) },
         { label: 'Before waste', value: String(framed) },

@@ -2,7 +2,7 @@ import { formatCount } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { ownDisplay } from './entry';
-import type { Field, Fields, Form, SingleField } from './fields';
+import type { ChoiceField, Field, Fields, Form, SingleField } from './fields';
 import { activeFields, initialText, itemsAt, textAt } from './form';
 import { showField } from './read-field';
 
@@ -64,3 +64,10 @@ export function summariseForm(fields: Fields, form: Form): string {
   }
   return parts.join(', ');
 }
+
+/** A summary that starts with the mode, for modes that are measured alike: Hip, run 10', 6/12. */
+export const namingMode =
+  (mode: ChoiceField) =>
+  (form: Form, measurements: string): string =>
+    measurements &&
+    `${showField(mode, textAt(form, 'mode') || (mode.options[0]?.value ?? ''))}, ${measurements}`;

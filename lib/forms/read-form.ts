@@ -1,11 +1,12 @@
 import Fraction from 'fraction.js';
 
 import { toRatio } from '@/lib/measure/exact';
+import { roundLength } from '@/lib/measure/format';
 import type { CalculationSettings } from '@/lib/settings';
 
-import { textForEntry } from './entry';
+import { showEntry, textForEntry } from './entry';
 import { isKeyed, type Fields, type Form, type Values } from './fields';
-import { fillForm, initialText, itemsAt, labelAt, textAt, type Path } from './form';
+import { fieldAt, fillForm, initialText, itemsAt, labelAt, textAt, type Path } from './form';
 import { readField, storedEntry, unitSlip } from './read-field';
 import type { StoredInputs } from './stored';
 
@@ -18,6 +19,8 @@ export type ReadForm<Input> = {
   stored: StoredInputs;
   errors: FieldError[];
   slips: string[];
+  /** A length or a number as its field shows it, without a number's unit, for a result's words. */
+  shown: (path: Path) => string;
 };
 
 /**
@@ -72,7 +75,8 @@ export function readForm<F extends Fields>(
             ratio: toRatio(value),
             ...(entry.style && { worked: true }),
           };
-          const slip = unitSlip(field, labelAt(fields, path), value);
+          const onShow = entry.style ? roundLength(value, settings.fractionDenom) : value;
+          const slip = unitSlip(field, labelAt(fields, path), onShow.equals(0) ? value : onShow);
           if (slip) slips.push(slip);
         } else {
           stored[name] = textForEntry(field, entry);
@@ -82,7 +86,14 @@ export function readForm<F extends Fields>(
     return { input, stored };
   }
 
+  function shown(path: Path) {
+    const field = fieldAt(fields, path);
+    if (!field || !isKeyed(field)) return '';
+    const entry = storedEntry(field, textAt(whole, path));
+    return entry ? showEntry(field, entry, { precision: settings.fractionDenom }) : '';
+  }
+
   const { input, stored } = readGroup(fields, whole, '');
   // Each value was read by its own field's kind, which is all that Values<F> says.
-  return { input: input as Values<F>, stored, errors, slips };
+  return { input: input as Values<F>, stored, errors, slips, shown };
 }
