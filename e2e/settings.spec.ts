@@ -42,8 +42,8 @@ test('each setting survives a restart and takes effect in the next calculation',
     // 800 × 2 × 1.15 ÷ 400 = 4.6
     ['paint', { mode: 'area', wallArea: 800 }, '4 gallons + 3 quarts'],
     // 1,035 blocks ÷ 35 = 29.6, and 6,210 bricks ÷ 125 = 49.7
-    ['masonry', { length: 100, height: 8 }, /1035 blocks.*30\s*Mortar bags/],
-    ['masonry', { mode: 'brick', length: 100, height: 8 }, /6210 bricks.*50\s*Mortar bags/],
+    ['masonry', { length: 100, height: 8 }, /1,035 blocks.*30\s*Mortar bags/],
+    ['masonry', { mode: 'brick', length: 100, height: 8 }, /6,210 bricks.*50\s*Mortar bags/],
   ]) {
     await calculate(page, type, fields);
     await expect(page.getByTestId('result-panel')).toContainText(shown);
@@ -85,6 +85,38 @@ test('a bad entry names its cause and leaves the setting as it was', async ({ pa
   await expect(page.getByTestId('setting-companyName')).toHaveValue('Peña & Sons');
   await expect(page.getByTestId('setting-companyPhone')).toHaveValue('');
   await expect(page.getByTestId('field-paintCoverage')).toHaveText('350 sq ft');
+});
+
+test('a name or phone that is refused part-way keeps the old one, after a restart too', async ({ page }) => {
+  const fields = page.getByTestId(/^setting-company/);
+  await page.goto('/settings');
+  await fields.first().fill('Ridgeline Builders');
+  await fields.last().fill('406-555-0123');
+  for (const [field, text] of [
+    [fields.first(), 'Long name '.repeat(9)],
+    [fields.last(), 'call me'],
+  ]) {
+    await field.clear();
+    await field.pressSequentially(text);
+  }
+  await expect(page.getByTestId('field-error')).toHaveText([
+    /80 characters.*still show Ridgeline Builders$/,
+    /needs digits.*still show 406-555-0123$/,
+  ]);
+  await page.reload();
+  await expect(fields.first()).toHaveValue('Ridgeline Builders');
+  await expect(fields.last()).toHaveValue('406-555-0123');
+});
+
+test('stepping the default waste leaves concrete and paint as they were set', async ({ page }) => {
+  const toggle = page.getByTestId('setting-wasteChosen');
+  await page.goto('/settings');
+  await page.getByLabel('More: Default waste').click();
+  await toggle.uncheck();
+  await page.reload();
+  await page.getByLabel('Less: Default waste').click({ clickCount: 2 });
+  await expect(page.getByTestId('field-wastePct')).toHaveText('9%');
+  await expect(toggle).not.toBeChecked();
 });
 
 test('a large logo is shrunk under 1 MB and kept, on a small phone with large text', async ({ page }) => {

@@ -24,9 +24,20 @@ export type CalculationSettings = v.InferOutput<typeof CalculationSettings>;
 /** Company name, phone and logo are the branding record, since they sync with an account. */
 export const Settings = v.looseObject({
   ...CalculationSettings.entries,
+  /** `wasteChosen` has been set once, and now only its own switch changes it. */
+  wasteSwitchSet: v.optional(v.boolean(), false),
   diagnostics: v.optional(v.boolean(), true),
   vibration: v.optional(v.boolean(), true),
 });
 export type Settings = v.InferOutput<typeof Settings>;
 
 export const INSTALLED_SETTINGS: Settings = v.parse(Settings, {});
+
+/**
+ * The first default that a user sets also reaches concrete and paint, unless the switch for that has been set.
+ * Release 1 did not note that, but there the switch could only be off beside a changed default by choice.
+ */
+export function withDefaultWaste(now: Settings, wastePct: number): Partial<Settings> {
+  const first = !now.wasteSwitchSet && now.wastePct === INSTALLED_SETTINGS.wastePct;
+  return { wastePct, wasteChosen: now.wasteChosen || first, wasteSwitchSet: true };
+}

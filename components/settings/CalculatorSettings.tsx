@@ -10,7 +10,7 @@ import { WASTE } from '@/lib/calculation/materials';
 import { textScale } from '@/lib/device/text-scale';
 import { type CountField } from '@/lib/forms/fields';
 import { readKeyed } from '@/lib/forms/read-field';
-import { RATE_RANGE } from '@/lib/settings';
+import { RATE_RANGE, withDefaultWaste } from '@/lib/settings';
 import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
 
@@ -42,7 +42,9 @@ function NumberSetting({ name, paired }: { name: keyof typeof NUMBERS; paired?: 
     const next = readKeyed(field, text).value?.valueOf();
     setCleared(next === undefined);
     if (next === undefined) return;
-    void changeDefaults({ [name]: next, ...(name === 'wastePct' && { wasteChosen: true }) });
+    void changeDefaults(
+      name === 'wastePct' ? withDefaultWaste(useSettings.getState(), next) : { [name]: next },
+    );
   }
 
   return (
@@ -69,7 +71,7 @@ export function CalculatorSettings() {
         <Toggle
           label="Also for concrete and paint"
           value={wasteChosen}
-          onChange={(on) => void changeDefaults({ wasteChosen: on })}
+          onChange={(on) => void changeDefaults({ wasteChosen: on, wasteSwitchSet: true })}
           testID="setting-wasteChosen"
         />
       </>

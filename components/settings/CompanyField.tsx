@@ -9,22 +9,25 @@ type Props = ComponentProps<typeof TextField> & {
   read: (typed: string) => Parsed<string>;
 };
 
-/** Saves as it is typed, so that leaving the screen loses nothing. */
+/** Saves as it is typed, so that leaving the screen loses nothing. A refused entry puts back what was there before. */
 export function CompanyField({ name, read, ...field }: Props) {
   const saved = useBranding()[name];
   const [typed, setTyped] = useState<string | null>(null);
+  const [before, setBefore] = useState(saved);
   const [editing, setEditing] = useState(false);
   const [failure, setFailure] = useState<string>();
-  const refusal = typed === null ? undefined : read(typed).error;
+  const cause = typed === null ? undefined : read(typed).error;
+  const refusal = cause && before ? `${cause}. PDFs still show ${before}` : cause;
 
   function change(text: string) {
+    const kept = typed === null ? saved : before;
+    setBefore(kept);
     setTyped(text);
     setEditing(true);
-    const { value } = read(text);
-    if (value === undefined) return;
+    const { value = kept } = read(text);
     saveBranding({ [name]: value }).then(
       () => setFailure(undefined),
-      (cause: Error) => setFailure(cause.message),
+      ({ message }: Error) => setFailure(message),
     );
   }
 
