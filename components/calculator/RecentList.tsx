@@ -9,7 +9,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colour, gap } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
-import { summaryOf } from '@/lib/calculators/describe';
+import { summaryOf, verdictOf } from '@/lib/calculators/describe';
 import { formatDateOrTime } from '@/lib/dates';
 import { markThousands } from '@/lib/measure/format';
 import type { Recent } from '@/lib/records/recent';
@@ -72,7 +72,7 @@ const Results = memo(function Results({ recent, item, showResult }: Props & { re
           testID="recent-row"
           title={summaryOf(calculation)}
           quantity={markThousands(goldQuantity(calculation))}
-          detail={formatDateOrTime(createdAt)}
+          detail={[verdictOf(calculation), formatDateOrTime(createdAt)].filter(Boolean).join(' · ')}
           mark={RESTORES}
           onPress={() => {
             newWorkFor(item).restore(calculation);
