@@ -48,7 +48,7 @@ function summarise(fields: Named[], form: Form, settings: CalculationSettings): 
     .flatMap(([name, field]) => {
       if (field.kind === 'list')
         return itemsAt(form, name).length ? `${field.label}: ${itemsAt(form, name).length}` : [];
-      const value = describeField(field, textAt(form, name), settings);
+      const value = describeField(field, textAt(form, name), settings, form);
       if (field.kind === 'toggle') return value === 'Yes' ? field.label : [];
       return value ? `${field.label}: ${value}` : [];
     })
