@@ -27,7 +27,7 @@ export function describeForm(
   whole = own,
 ): { label: string; value: string }[] {
   return activeFields(fields, own, whole).flatMap(([name, field]) => {
-    if (field.hidden && field.quiet) return [];
+    if (field.quiet && (field.hidden || field.kind === 'list')) return [];
     if (field.kind === 'list') {
       return itemsAt(own, name).map((item, at) => ({
         label: `${field.itemLabel} ${at + 1}`,

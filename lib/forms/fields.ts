@@ -26,7 +26,7 @@ type Common = {
   oneResult?: boolean;
   /** Kept and stored, but not laid out with the other fields. */
   hidden?: boolean;
-  /** Left out of Copy and the PDF while it holds its initial text. */
+  /** Left out of Copy and the PDF while it holds its initial text. A list, or a hidden field, always is. */
   quiet?: boolean;
 };
 
