@@ -59,6 +59,9 @@ test('"expire now" ends Pro on every device of the account', async ({ page, seco
   await expectSync(page, 'Everything is synced');
   await signIn(secondDevice, email);
   await expect(secondDevice.getByTestId('account-plan')).toContainText('Pro, ');
+  await secondDevice.goto('/paywall');
+  await secondDevice.getByTestId('paywall-restore').click();
+  await expect(secondDevice.getByTestId('notice')).toContainText('Pro is already on, through your account');
 
   await page.goto('/sandbox');
   const told = page.waitForResponse(

@@ -17,10 +17,14 @@ test('acceptance check 6: at the free limit Calculate opens the Paywall, and fra
   await page.goto(linkTo('right-angle', CORNER));
   await page.getByTestId('calculate').dblclick();
   await expect(page.getByTestId('result-primary')).toHaveText("40'");
+  await page.getByTestId('save-to-project').click();
+  await expect(page.getByTestId('paywall')).toContainText('Saving and editing projects needs Pro');
 
   // Nothing is filled in: the Paywall comes before validation.
   await calculate(page, 'drywall', {});
   await expect(page.getByTestId('paywall')).toContainText('sandbox and charge nothing');
+  await expect(page.getByTestId('paywall')).toContainText('You have used your 15 free calculations');
+  await expect(page.getByTestId('paywall')).not.toContainText('Saving');
   await expectAccessible(page);
   await page.getByTestId('paywall-close').click();
   // The browser's own step back would cancel a navigation begun before it.

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -41,6 +42,7 @@ const ANOTHERS = "This device's subscription belongs to another account.";
 const THANKS = 'Pro is on. Thank you.';
 
 function Standing() {
+  const forProjects = useLocalSearchParams().for === 'projects';
   const standing = useBilling((billing) => {
     const { plan, expiresAt } = entitlement(billing);
     if (isPro(billing) && expiresAt)
@@ -52,8 +54,7 @@ function Standing() {
     return [
       receiptIsAnothers(billing) && `${ANOTHERS} This one needs its own.`,
       expiresAt && 'Your subscription has ended. Your projects can still be viewed and exported.',
-      // With none left it was most likely Calculate that led here.
-      !expiresAt && left > 0 && 'Projects and sync need Pro.',
+      forProjects && 'Saving and editing projects needs Pro.',
       uses,
       'The fraction converter is always free.',
     ]

@@ -59,9 +59,9 @@ export const freeUsesLeft = ({ freeUsed }: Billing = useBilling.getState()): num
 
 export const openPaywall = (): void => goTo('/paywall');
 
-/** Opens the Paywall over the present screen unless the user is Pro. */
-export function requirePro(): boolean {
-  if (!isPro()) openPaywall();
+/** Opens the Paywall over the present screen, saying what Pro is `needed` for, unless the user is Pro. */
+export function requirePro(needed: 'projects' | 'calculating' = 'projects'): boolean {
+  if (!isPro()) goTo({ pathname: '/paywall', params: { for: needed } });
   return isPro();
 }
 

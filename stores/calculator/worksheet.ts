@@ -108,7 +108,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) 
       const { form, shown } = draft();
       if (working?.form === form) return working.pressed;
       if (lastPress?.form === form && Date.now() - lastPress.at < REPEATED_PRESS_MS) return 'shown';
-      if (!calculator.free && !freeUsesLeft() && !requirePro()) return 'paywall';
+      if (!calculator.free && !freeUsesLeft() && !requirePro('calculating')) return 'paywall';
 
       const previous = () => shown && fillForm(fields, calculator.formOf(shown), shown.settings);
       const pressed = withChanges(form, calculator.onCalculate?.(filled(), previous()) ?? {});
