@@ -30,6 +30,9 @@ const engine = createSyncEngine({
   onPaywall: openPaywall,
 });
 
+// A screen can start a sync before `startSync` has run.
+records.subscribe(({ news }) => void (news?.length && keepSyncNews(news)));
+
 export const syncNow = (): void => void engine.sync();
 
 export const retrySync = (): void => void engine.retry();
@@ -38,10 +41,7 @@ export const retrySync = (): void => void engine.retry();
 export function startSync(): () => void {
   const restart = () => void engine.restart();
   const stops = [
-    records.subscribe(({ cause, news }) => {
-      if (cause === 'edit') syncNow();
-      if (news?.length) void keepSyncNews(news);
-    }),
+    records.subscribe(({ cause }) => cause === 'edit' && syncNow()),
     useAccount.subscribe((now, before) => now.session !== before.session && restart()),
     useBilling.subscribe(({ receipt }, before) => {
       if (receipt?.id !== before.receipt?.id || receipt?.expiresAt !== before.receipt?.expiresAt) syncNow();
@@ -49,6 +49,7 @@ export function startSync(): () => void {
     onWake(restart),
   ];
   // Finding a stored session is a change of session, which starts the first sync.
-  void loadAccount();
+  if (useAccount.getState().session) syncNow();
+  else void loadAccount();
   return () => stops.forEach((stop) => stop());
 }

@@ -85,11 +85,13 @@ async function restoreLogo(logo: string): Promise<boolean> {
 
 /** Rejects, having changed nothing, when the records can't be stored. */
 export async function restore(backup: Backup, ticked: ReadonlySet<string>): Promise<void> {
+  // The logo shows only once a record names it, so it goes first and no record can be left without it.
+  const logoMissed = backup.logo !== undefined && !(await restoreLogo(backup.logo));
   await restoreRecords(records, backup, ticked);
   const { changes, outcome } = planSettings(backup, useSettings.getState());
   const missed = [
     outcome === 'restored' && !(await changeDefaults(changes)) && 'settings',
-    backup.logo !== undefined && !(await restoreLogo(backup.logo)) && 'logo',
+    logoMissed && 'logo',
   ].filter(Boolean);
   if (missed.length) showError(`The backup is restored, except for its ${missed.join(' and ')}.`);
   else notify({ message: 'The backup is restored', testID: 'restore-done' });
