@@ -35,12 +35,17 @@ type Stamp = { updatedAt: number; editId: string };
 export const isNewer = (a: Stamp, b: Stamp): boolean =>
   a.updatedAt === b.updatedAt ? a.editId > b.editId : a.updatedAt > b.updatedAt;
 
+/** A project of which only some records have been pushed, and the one that its sender will push next. */
+export const UnfinishedUpload = v.object({ projectId: Identifier, nextId: Identifier });
+export type UnfinishedUpload = v.InferOutput<typeof UnfinishedUpload>;
+
 /** Records are checked one by one, so that a bad one holds back no other. */
 export const PushRequest = v.object({
   records: v.pipe(
     v.custom<unknown[]>(Array.isArray, 'The records must be a list.'),
     v.maxLength(LIMITS.pushRecords, `A push holds at most ${LIMITS.pushRecords} records.`),
   ),
+  unfinished: v.optional(UnfinishedUpload),
 });
 
 export type RefusalCode = 'invalid_record' | 'unknown_kind' | 'record_too_large' | 'account_full';
@@ -61,6 +66,7 @@ export const PullReply = v.object({
   entitlement: AccountEntitlement,
   /** Which logo the server holds, so that a device can tell without fetching it. */
   logoHash: v.nullable(v.string()),
+  unfinished: v.optional(v.array(UnfinishedUpload)),
 });
 export type PullReply = v.InferOutput<typeof PullReply>;
 

@@ -11,6 +11,7 @@ import {
   type Receipt,
   type ResetConfirmRequest,
   SignedIn,
+  type UnfinishedUpload,
 } from '@calc/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
@@ -76,8 +77,14 @@ export function createBackend(address: () => string, { brief, transfer } = TIMEO
 
     sendReceipt: (caller: Caller, receipt: Receipt | null) =>
       call(EntitlementReply, { ...caller, method: 'PUT', url: '/entitlement', data: { receipt } }),
-    push: (caller: Caller, records: PushedRecord[]) =>
-      call(PushReply, { ...caller, method: 'POST', url: '/sync/push', data: { records }, timeout: transfer }),
+    push: (caller: Caller, records: PushedRecord[], unfinished?: UnfinishedUpload) =>
+      call(PushReply, {
+        ...caller,
+        method: 'POST',
+        url: '/sync/push',
+        data: { records, unfinished },
+        timeout: transfer,
+      }),
     pull: (caller: Caller, since: string) =>
       call(PullReply, { ...caller, url: '/sync/pull', params: { since }, timeout: transfer }),
 

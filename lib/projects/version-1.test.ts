@@ -69,7 +69,7 @@ test.each(Object.keys(OPENERS))('the version 1 %s opens whole', async (name) => 
 test('version 1 keeps its account, sync state, recent results and settings', async () => {
   const app = await OPENERS['stored records']();
   expect([app.records.setAside(), app.records.cursor()]).toEqual([0, 'epoch.17']);
-  expect(app.records.pending('user-1')).toMatchObject([{ deleted: true }]);
+  expect(app.records.nextPush('user-1').records).toMatchObject([{ deleted: true }]);
   expect(await createRecentLists(app).read('fraction')).toHaveLength(1);
   expect(backup()).toMatchObject({ damaged: 0, settings: { bagLb: 60 } });
 });

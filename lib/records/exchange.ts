@@ -1,4 +1,5 @@
-import type { PushedRecord, WireRecord } from '@calc/contract';
+import { UnfinishedUpload, type PushedRecord, type WireRecord } from '@calc/contract';
+import * as v from 'valibot';
 
 import { isForgotten, projectIdOf } from './deleted';
 import { RETURNED, stampOf } from './field-stamps';
@@ -10,10 +11,12 @@ import { returningProjects } from './returning-projects';
 import type { Table } from './table';
 
 export type PushOutcome = {
-  acked?: readonly string[];
+  /** Each edit that the server answered. One with no refusal is acked. */
+  sent: readonly { id: string; editId: string; refusal?: string }[];
   newer?: readonly WireRecord[];
-  refused?: readonly { editId: string; reason: string }[];
 };
+
+type Push = { records: PushedRecord[]; unfinished?: UnfinishedUpload };
 
 const asAcked = (stored: StoredRecord): StoredRecord => ({
   ...stored,
@@ -72,47 +75,64 @@ export function createExchange({ options, state, find, everything, commit, annou
   }
 
   return {
-    counts: () => ({ pending: state.pending.size, error: state.error.size }),
+    counts: () => ({ pending: state.pending.count(), error: state.error.size }),
     refused: (): StoredRecord[] => [...state.error.values()],
     cursor: (): string => state.cursor,
-    /** The projects that a download has touched without reaching its end. */
+    /** The projects that a download has touched without reaching its end, or that another device has sent only part of. */
     incomplete: (): ReadonlySet<string> => state.incomplete,
 
-    /** The oldest edits first. */
-    pending(uid: string, limit = Infinity): PushedRecord[] {
-      const batch: PushedRecord[] = [];
-      if (state.profiles?.[0].uid !== uid) return batch;
-      for (const stored of state.pending.values()) {
-        if (batch.length >= limit) break;
-        batch.push({ ...toWire(stored), base: stored.base ?? null });
+    /** The pending records that fit, and at least one. If they end part-way through a project, it says so. */
+    nextPush(uid: string, mostRecords = Infinity, mostCharacters = Infinity): Push {
+      const records: PushedRecord[] = [];
+      if (state.profiles?.[0].uid !== uid) return { records };
+      let characters = 0;
+      let projectId = '';
+      for (const stored of state.pending.inOrder()) {
+        const record = { ...toWire(stored), base: stored.base ?? null };
+        characters += record.body?.length ?? 0;
+        if (records.length > 0 && (records.length >= mostRecords || characters > mostCharacters)) {
+          const unfinished = { projectId, nextId: stored.id };
+          const cut = projectIdOf(stored) === projectId && v.is(UnfinishedUpload, unfinished);
+          return cut ? { records, unfinished } : { records };
+        }
+        records.push(record);
+        projectId = projectIdOf(stored);
       }
-      return batch;
+      return { records };
     },
 
     /** Applies a push's reply. An ack or a refusal counts only while the record is still at that edit. */
-    settle: (uid: string, { acked = [], newer = [], refused = [] }: PushOutcome): Promise<void> =>
+    settle: (uid: string, { sent, newer = [] }: PushOutcome): Promise<void> =>
       table.pinned(uid, async (current) => {
         const writes = merge(newer);
-        const acks = new Set(acked);
-        const reasons = new Map(refused.map(({ editId, reason }) => [editId, reason]));
-        for (const [id, stored] of state.pending) {
-          if (writes.has(id)) continue;
-          const syncError = reasons.get(stored.editId);
-          if (syncError !== undefined) writes.set(id, { ...stored, syncState: 'error', syncError });
-          else if (acks.has(stored.editId)) writes.set(id, asAcked(stored));
+        for (const { id, editId, refusal } of sent) {
+          const stored = state.pending.get(id);
+          if (stored?.editId !== editId || writes.has(id)) continue;
+          writes.set(id, refusal ? { ...stored, syncState: 'error', syncError: refusal } : asAcked(stored));
         }
         await store(current, writes);
       }),
 
     /** Applies one page of a pull: which projects it touches, then the records, and the cursor last. */
-    takePulled: (uid: string, records: readonly WireRecord[], next: string, more = false): Promise<void> =>
+    takePulled: (
+      uid: string,
+      records: readonly WireRecord[],
+      next: string,
+      more = false,
+      unfinished: readonly UnfinishedUpload[] = [],
+    ): Promise<void> =>
       table.pinned(uid, async (current) => {
         const writes = merge(records);
         const touched = [...writes.values()].flatMap((stored) => projectIdOf(stored) || []);
-        const incomplete = new Set([...state.incomplete, ...touched]);
-        if (more || writes.size > 1) await keepProgress(current, state.cursor, incomplete);
+        // The device that has still to send the rest has all of it.
+        const halfSent = unfinished.flatMap(({ projectId, nextId }) =>
+          state.pending.get(nextId) || state.error.has(nextId) ? [] : projectId,
+        );
+        const incomplete = new Set([...state.incomplete, ...touched, ...halfSent]);
+        if (more || writes.size > 1 || halfSent.length > 0)
+          await keepProgress(current, state.cursor, incomplete);
         await store(current, writes);
-        await keepProgress(current, next, more ? incomplete : new Set());
+        await keepProgress(current, next, more ? incomplete : new Set(halfSent));
       }),
 
     /** Makes every refused record pending again. */

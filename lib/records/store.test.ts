@@ -14,7 +14,7 @@ const wire = (id, name, updatedAt, more = {}) => ({
   ...more,
 });
 const names = (records) => records.all().flatMap((entry) => entry.data?.name ?? []);
-const ackAll = (records, uid) => records.settle(uid, { acked: records.pending(uid).map((r) => r.editId) });
+const ackAll = (records, uid) => records.settle(uid, { sent: records.nextPush(uid).records });
 
 async function signedIn(uid = 'ann') {
   const device = await startDevice();
@@ -38,7 +38,7 @@ describe('edits', () => {
     const body = JSON.stringify({ name: 'Old', createdAt: 1, colour: 'red' });
     await records.takePulled('ann', [wire('p', 'Old', 5, { body })], 'c1');
     await records.edit((batch) => batch.put('project', 'p', { name: 'New' }));
-    expect(JSON.parse(records.pending('ann')[0].body)).toEqual({
+    expect(JSON.parse(records.nextPush('ann').records[0].body)).toEqual({
       name: 'New',
       createdAt: 1,
       colour: 'red',
@@ -56,7 +56,7 @@ describe('edits', () => {
     const again = (await startDevice(storage)).records;
     await expect(put(again, 'p', 'Mine')).rejects.toThrow('Update the app to open');
     await again.markAllPending('ann');
-    expect(again.pending('ann')).toMatchObject(later);
+    expect(again.nextPush('ann').records).toMatchObject(later);
     expect(again.setAside()).toBe(0);
   });
 
@@ -99,16 +99,21 @@ describe('sync', () => {
   test('an ack or a refusal of an earlier edit leaves the record pending', async () => {
     const { records } = await signedIn();
     await put(records, 'p', 'Sent');
-    const [{ editId }] = records.pending('ann');
+    const [{ editId }] = records.nextPush('ann').records;
     await put(records, 'p', 'Edited during the push');
-    await records.settle('ann', { acked: [editId], refused: [{ editId, reason: 'No' }] });
+    await records.settle('ann', {
+      sent: [
+        { id: 'p', editId },
+        { id: 'p', editId, refusal: 'No' },
+      ],
+    });
     expect(records.counts()).toEqual({ pending: 1, error: 0 });
   });
 
   test('a refusal survives a restart, and Retry clears it', async () => {
     const { records, storage } = await signedIn();
     await put(records, 'p', 'One');
-    await records.settle('ann', { refused: [{ editId: records.get('p').editId, reason: 'Too large' }] });
+    await records.settle('ann', { sent: [{ ...records.get('p'), refusal: 'Too large' }] });
     const next = (await startDevice(storage)).records;
     expect(next.refused()).toMatchObject([{ id: 'p', syncError: 'Too large' }]);
     await next.retryRefused();
@@ -123,7 +128,7 @@ describe('sync', () => {
     expect(storage.data.has('record/first/p')).toBe(false);
     clock.time -= 1000;
     await records.edit((batch) => batch.undo(removed));
-    expect(records.pending('ann')).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 2 }]);
+    expect(records.nextPush('ann').records).toMatchObject([{ id: 'p', deleted: false, updatedAt: NOW + 2 }]);
   });
 
   test('a pull takes only what is absent or newer', async () => {
@@ -180,7 +185,7 @@ describe('profiles', () => {
     await put(records, 'p', "Ann's");
     await records.join('bob');
     await records.takePulled('ann', [wire('q', "Ann's too", 1)], 'c1');
-    expect([names(records), records.pending('ann'), records.cursor()]).toEqual([[], [], '']);
+    expect([names(records), records.nextPush('ann').records, records.cursor()]).toEqual([[], [], '']);
     const next = (await startDevice(storage)).records;
     expect(next.owner()).toBe('bob');
     await next.join('ann');

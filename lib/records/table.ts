@@ -3,6 +3,7 @@ import { createJournal, writeMany, type Changes } from '@/lib/storage/write-toge
 
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import type { News } from './news';
+import { createOutbox } from './outbox';
 import { readProfiles, type Profiles } from './profiles';
 import { isSettledDelete, keyFor, readProfile, type Reader } from './read-profile';
 import { recordText, type StoredRecord } from './record';
@@ -33,7 +34,7 @@ export function createTable(options: RecordStoreOptions) {
     byId: new Map<string, StoredRecord>(),
     /** Tombstones that the server has acknowledged. */
     deleted: new Map<string, StoredRecord>(),
-    pending: new Map<string, StoredRecord>(),
+    pending: createOutbox(),
     error: new Map<string, StoredRecord>(),
     cursor: '',
     incomplete: new Set<string>(),

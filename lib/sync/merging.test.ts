@@ -202,3 +202,44 @@ test('a download that is cut short marks the job and its exports, through a rest
   await phone.engine.sync();
   expect([warnings(), board(phone)]).toEqual([['synced', false, false, false], 252]);
 });
+
+describe('an upload that is cut short', () => {
+  /** A phone that loses its signal after one push, with the same storage as A. */
+  function cutAfterOnePush() {
+    let pushes = 0;
+    const push = (...request) =>
+      pushes++ ? Promise.reject(new ServerError(null, 'No signal')) : backend.push(...request);
+    return startPhone({ backend: { ...backend, push }, storage: a.storage }).engine.sync();
+  }
+  const marks = (phone) =>
+    Object.fromEntries(
+      phone.library
+        .projects()
+        .map(({ name, calculations, incomplete }) => [name, [calculations.length, incomplete]]),
+    );
+
+  test('sends whole projects first, and marks the one that it stopped in until the rest arrives', async () => {
+    const jones = await a.createProject({ name: 'Jones' });
+    const lee = await a.createProject({ name: 'Lee' });
+    for (let room = 0; room < 30; room++) {
+      for (const projectId of [jones, lee]) await a.save({ projectId }, `Room ${room}`, sheets(1));
+    }
+    await cutAfterOnePush();
+    await b.engine.sync();
+    // Of 50 records, Jones took 31.
+    expect(marks(b)).toEqual({ Smith: [2, false], Jones: [30, false], Lee: [18, true] });
+
+    await startPhone({ backend, storage: a.storage }).engine.sync();
+    await b.engine.sync();
+    expect(marks(b)).toEqual({ Smith: [2, false], Jones: [30, false], Lee: [30, false] });
+  });
+
+  test('marks a project that is half deleted', async () => {
+    for (let room = 0; room < 58; room++) await a.save({ projectId: smith }, `Room ${room}`, sheets(1));
+    await sync(a, b);
+    await a.deleteProject(smith);
+    await cutAfterOnePush();
+    await b.engine.sync();
+    expect(marks(b)).toEqual({ Smith: [10, true] });
+  });
+});

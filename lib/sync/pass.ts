@@ -78,6 +78,7 @@ export async function syncOnce(pass: SyncPass): Promise<PassResult> {
   } catch (error) {
     if (!hasStatus(error, 403)) throw error;
   }
-  if (pass.downloadOwed) await exchangeOrStartOver(pass, false);
+  // A job that was left incomplete is finished, even if the subscription has ended since.
+  if (pass.downloadOwed || pass.link.records.incomplete().size > 0) await exchangeOrStartOver(pass, false);
   return { barred: entitled ? 'refused' : 'lapsed', logoRefusal: null, receiptRefusal };
 }

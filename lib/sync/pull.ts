@@ -9,7 +9,7 @@ export async function pullChanges({ backend, records, uid, caller }: Link): Prom
   for (let since = records.cursor(); ;) {
     const page = await backend.pull(caller, since);
     if (page.more && page.cursor === since) throw unreadableReply();
-    await records.takePulled(uid, page.records, page.cursor, page.more);
+    await records.takePulled(uid, page.records, page.cursor, page.more, page.unfinished);
     if (!page.more) return page;
     since = page.cursor;
   }

@@ -17,39 +17,34 @@ const REASONS: Partial<Record<string, string>> = {
 
 const DAMAGED_WINNER = "The server has a newer copy that can't be read. Edit this one to replace it.";
 
-function nextBatch({ records, uid }: Link, most: number): PushedRecord[] {
-  let characters = 0;
-  return records
-    .pending(uid, most)
-    .filter(({ body }, index) => (characters += body?.length ?? 0) <= BATCH_CHARACTERS || index === 0);
-}
-
 function outcomeOf(batch: PushedRecord[], { acked, newer, rejected }: PushReply): PushOutcome {
-  const refused = batch.flatMap(({ id, editId }, position) => {
+  const sent = batch.map(({ id, editId }, position) => {
     const refusal = rejected.find(({ index }) => index === position);
-    if (refusal) return [{ editId, reason: REASONS[refusal.code] ?? 'The server refused it.' }];
+    if (refusal) return { id, editId, refusal: REASONS[refusal.code] ?? 'The server refused it.' };
     // The server's copy is merged into this edit, so the refusal counts only if the store can't read that copy.
-    if (newer.some((winner) => winner.id === id)) return [{ editId, reason: DAMAGED_WINNER }];
-    if (acked.includes(editId)) return [];
+    if (newer.some((winner) => winner.id === id)) return { id, editId, refusal: DAMAGED_WINNER };
+    if (acked.includes(editId)) return { id, editId };
     throw unreadableReply();
   });
-  return { acked, newer, refused };
+  return { sent, newer };
 }
 
 /** Sends records until none is pending, edits made meanwhile included. */
 export async function pushPending(link: Link): Promise<void> {
   const { backend, records, uid } = link;
   let most: number = LIMITS.pushRecords;
-  for (let batch = nextBatch(link, most); batch.length > 0; batch = nextBatch(link, most)) {
+  for (;;) {
+    const { records: batch, unfinished } = records.nextPush(uid, most, BATCH_CHARACTERS);
+    if (batch.length === 0) return;
     try {
-      await records.settle(uid, outcomeOf(batch, await backend.push(link.caller, batch)));
+      await records.settle(uid, outcomeOf(batch, await backend.push(link.caller, batch, unfinished)));
     } catch (error) {
       if (!hasStatus(error, 400, 413, 422)) throw error;
       if (batch.length > 1) {
         most = Math.ceil(batch.length / 2);
       } else {
         await records.settle(uid, {
-          refused: batch.map(({ editId }) => ({ editId, reason: error.message })),
+          sent: batch.map(({ id, editId }) => ({ id, editId, refusal: error.message })),
         });
         most = LIMITS.pushRecords;
       }

@@ -25,17 +25,15 @@ test(`${SEEDS.length} seeded runs converge, with the four promises kept field by
 }, 600_000);
 
 test('the simulation fails when an ack counts for the record, whichever edit it has reached', async () => {
-  const ackById = (records) => {
-    let sent = [];
-    return {
-      ...records,
-      pending: (...request) => (sent = records.pending(...request)),
-      settle(uid, outcome) {
-        const acked = sent.filter(({ editId }) => outcome.acked.includes(editId));
-        return records.settle(uid, { ...outcome, acked: acked.map(({ id }) => records.get(id)?.editId) });
-      },
-    };
-  };
+  const ackById = (records) => ({
+    ...records,
+    settle(uid, { sent, newer }) {
+      return records.settle(uid, {
+        newer,
+        sent: sent.map((each) => ({ ...each, editId: records.get(each.id)?.editId })),
+      });
+    },
+  });
   expect(await firstFailure(ackById)).toMatch(/lost|erased|differs/);
 });
 

@@ -18,6 +18,8 @@ test.each([
   [{ pending: 1 }, 'pending', 'Syncing…', undefined],
   [{ phase: 'offline', pending: 1 }, 'pending', '1 change waiting to sync', undefined],
   [{ phase: 'waiting' }, 'pending', "Couldn't check for changes", 'retry'],
+  [{ phase: 'waiting', incomplete: true }, 'pending', 'The download is incomplete', 'retry'],
+  [{ incomplete: true }, 'pending', 'Waiting for another device', 'retry'],
   [{ refused: 2, refusal: 'Full.' }, 'error', "2 changes didn't sync", 'retry'],
   [{ problem: "Your logo didn't sync." }, 'error', 'Projects are synced', 'retry'],
 ])('%j reads as %s: %s', (facts, state, title, offer) => {

@@ -8,7 +8,7 @@ export type SyncFacts = SyncProgress & {
   expired: boolean;
   pending: number;
   refused: number;
-  /** A download has not reached its end. */
+  /** A download, or another device's upload, has not reached its end. */
   incomplete?: boolean;
   /** Why the first refused record was refused. */
   refusal: string | undefined;
@@ -63,6 +63,14 @@ export function summariseSync({
       state: 'pending',
       title: waiting ?? "Couldn't check for changes",
       detail: problem ?? undefined,
+      offer: 'retry',
+    };
+  }
+  if (phase === 'idle' && incomplete) {
+    return {
+      state: 'pending',
+      title: 'Waiting for another device',
+      detail: 'It has sent only part of a project. Open the app there, with a signal.',
       offer: 'retry',
     };
   }

@@ -4,6 +4,7 @@ import { fromRow } from './database/record-row';
 import type { Database, UserRow } from './database/schema';
 import { entitlementOf } from './entitlements';
 import { Refusal, signedOut } from './refusal';
+import { AWAITED_MS } from './unfinished-uploads';
 
 function positionOf(cursor: string, { epoch, counter }: Pick<UserRow, 'epoch' | 'counter'>): number {
   if (cursor === '') return 0;
@@ -22,14 +23,28 @@ function pageEnd(sizes: { seq: number; bytes: number }[]): number | undefined {
 }
 
 /** One page of what changed after the cursor, oldest change first. */
-export async function pullRecords(db: Database, uid: string, cursor: string): Promise<PullReply> {
+export async function pullRecords(
+  db: Database,
+  uid: string,
+  cursor: string,
+  now: number,
+): Promise<PullReply> {
   // The counter is read first. Every write up to it has committed, and any later one lands above it.
-  const user = await db
+  // Unfinished uploads are read in the same statement, so that they are those of that moment.
+  const found = await db
     .selectFrom('users')
     .leftJoin('logos', 'logos.uid', 'users.uid')
-    .select(['epoch', 'counter', 'logos.hash as logoHash'])
+    .leftJoin('unfinished_uploads', (join) =>
+      join.onRef('unfinished_uploads.uid', '=', 'users.uid').on('stopped_at', '>', now - AWAITED_MS),
+    )
+    .select(['epoch', 'counter', 'logos.hash as logoHash', 'project_id as projectId', 'next_id as nextId'])
     .where('users.uid', '=', uid)
-    .executeTakeFirstOrThrow(signedOut);
+    .execute();
+  const [user] = found;
+  if (!user) throw signedOut();
+  const unfinished = found.flatMap(({ projectId, nextId }) =>
+    projectId && nextId ? { projectId, nextId } : [],
+  );
   const since = positionOf(cursor, user);
   const changesUpTo = (seq: number) =>
     db
@@ -51,5 +66,6 @@ export async function pullRecords(db: Database, uid: string, cursor: string): Pr
     more: end < user.counter,
     entitlement: await entitlementOf(db, uid),
     logoHash: user.logoHash,
+    ...(unfinished.length > 0 && { unfinished }),
   };
 }

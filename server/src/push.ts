@@ -5,6 +5,7 @@ import {
   type PushReply,
   RECORD_KINDS,
   type RefusalCode,
+  type UnfinishedUpload,
   type WireRecord,
 } from '@calc/contract';
 import * as v from 'valibot';
@@ -12,6 +13,7 @@ import * as v from 'valibot';
 import { fromRow, toRow } from './database/record-row';
 import type { Database, RecordRow } from './database/schema';
 import { withUserLocked } from './database/user-lock';
+import { noteUpload } from './unfinished-uploads';
 
 const bytesOf = ({ body }: WireRecord): number => (body === null ? 0 : Buffer.byteLength(body));
 
@@ -56,7 +58,12 @@ const upsert = (trx: Database, rows: RecordRow[]) =>
     .execute();
 
 /** Writes each record that is newer than the stored one and based on it, and resolves only once that has committed. */
-export function pushRecords(db: Database, uid: string, offered: unknown[]): Promise<PushReply> {
+export function pushRecords(
+  db: Database,
+  uid: string,
+  { records: offered, unfinished }: { records: unknown[]; unfinished?: UnfinishedUpload },
+  now: number,
+): Promise<PushReply> {
   const checked = offered.map(check);
   const ids = checked.flatMap((record) => (typeof record === 'string' ? [] : [record.id]));
 
@@ -99,6 +106,7 @@ export function pushRecords(db: Database, uid: string, offered: unknown[]): Prom
         await upsert(trx, [...written.values()]);
         await trx.updateTable('users').set({ record_count, stored_bytes }).where('uid', '=', uid).execute();
       }
+      await noteUpload(trx, uid, ids, unfinished, now);
       return reply;
     },
     checked.length,

@@ -48,8 +48,8 @@ export function createNetwork(db, uidsByEmail) {
       if (receipt) await keepReceipt(db, uid, receipt);
       return { entitlement: await entitlementOf(db, uid) };
     }),
-    push: route((uid, records) => pushRecords(db, uid, records)),
-    pull: route((uid, since) => pullRecords(db, uid, since)),
+    push: route((uid, records) => pushRecords(db, uid, { records }, Date.now())),
+    pull: route((uid, since) => pullRecords(db, uid, since, Date.now())),
     putLogo: route(async (uid, image) => keepLogo(db, uid, Buffer.from(image))),
     getLogo: route(async (uid) => (await logoOf(db, uid)).image),
   };

@@ -59,7 +59,7 @@ export async function simulate(db, seed, tamper?) {
   const onServer = async (uid) => {
     const records = [];
     for (let page = { more: true, cursor: '' }; page.more; records.push(...page.records))
-      page = await pullRecords(db, uid, page.cursor);
+      page = await pullRecords(db, uid, page.cursor, Date.now());
     return records;
   };
   const ledger = createLedger();

@@ -69,8 +69,21 @@ async function healthCheck({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function unfinishedUploads({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('unfinished_uploads')
+    .ifNotExists()
+    .addColumn('uid', 'text', owner)
+    .addColumn('next_id', 'text', required)
+    .addColumn('project_id', 'text', required)
+    .addColumn('stopped_at', 'bigint', required)
+    .addPrimaryKeyConstraint('unfinished_uploads_key', ['uid', 'next_id'])
+    .execute();
+}
+
 /** Applied in name order at start. Add new ones; never edit one that has shipped. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': { up: accountsAndRecords },
   '002-health-check': { up: healthCheck },
+  '003-unfinished-uploads': { up: unfinishedUploads },
 };

@@ -33,6 +33,7 @@ export type Tables = {
   reset_codes: { uid: string; code_hash: string; expires_at: number; tries: number };
   receipts: { id: string; uid: string; plan: Receipt['plan']; expires_at: number };
   logos: { uid: string; hash: string; media_type: string; base64: string };
+  unfinished_uploads: { uid: string; next_id: string; project_id: string; stopped_at: number };
   /** One row, which `/health` writes. */
   health: { id: number; checked_at: number };
 };

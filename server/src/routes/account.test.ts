@@ -128,6 +128,9 @@ describe.each(DATABASES)('account routes on %s', (_, open) => {
 
     const user = await server.register();
     await user.push(wireRecord({ id: 'shared' }), wireRecord({ deleted: true, body: null }));
+    await user.call('POST /sync/push', {
+      json: { records: [], unfinished: { projectId: 'shared', nextId: 'den' } },
+    });
     await user.call('PUT /media/logo', { body: pngOf('logo') });
     await mailedCode(user.email);
     const { health: _nobodys, ...owned } = await everyRow();

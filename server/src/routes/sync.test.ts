@@ -170,6 +170,25 @@ describe.each(DATABASES)('sync routes on %s', (_, open) => {
     expect((await user.pullAll()).records).toEqual([{ ...second, base: undefined }]);
   });
 
+  test('an unfinished upload is told to its own account, until the next record comes or a week has gone', async () => {
+    const [user, other] = [await server.register(), await server.register()];
+    const stopAt = (nextId) =>
+      user.call('POST /sync/push', {
+        json: { records: [wireRecord()], unfinished: { projectId: 'oak', nextId } },
+      });
+    const told = async (who = user) => (await who.pull()).body.unfinished;
+    await stopAt('den');
+    await stopAt('den');
+    await other.push(wireRecord({ id: 'den' }));
+    expect([await told(), await told(other)]).toEqual([[{ projectId: 'oak', nextId: 'den' }], undefined]);
+    await user.push(wireRecord({ id: 'den' }));
+    expect(await told()).toBeUndefined();
+
+    await stopAt('hall');
+    server.clock.ahead = 7 * DAY;
+    expect(await told()).toBeUndefined();
+  });
+
   describe('entitlement', () => {
     const send = (who, receipt) => who.call('PUT /entitlement', { json: { receipt } });
     const statuses = async (who) => [

@@ -20,10 +20,12 @@ export function syncRoutes(app: FastifyInstance, context: RouteContext): void {
   });
 
   app.post('/sync/push', { ...writer, bodyLimit: LIMITS.pushBytes }, ({ uid, body }) =>
-    pushRecords(db, uid, read(PushRequest, body).records),
+    pushRecords(db, uid, read(PushRequest, body), now()),
   );
 
-  app.get('/sync/pull', reader, ({ uid, query }) => pullRecords(db, uid, read(PullQuery, query).since));
+  app.get('/sync/pull', reader, ({ uid, query }) =>
+    pullRecords(db, uid, read(PullQuery, query).since, now()),
+  );
 
   app.get('/media/logo', reader, async ({ uid }, reply) => {
     const { mediaType, image } = await logoOf(db, uid);
