@@ -49,12 +49,17 @@ test('stakes an L-shaped house with a garage bump-out, then saves, copies and pr
     `Move C by 1 1/16" toward A's end, parallel to AB.`,
   );
   await expect(page.getByTestId('move-arrow')).toHaveCount(1);
+  await expect(page.getByTestId('layout-diagram')).toContainText('1 1/16"');
+  await expect(page.getByTestId('recent-row').first()).toContainText('Out of square, 1 of 7 stakes checked');
+  for (const id of ['check-again', 'layout-diagram'])
+    await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
+  expect(await crowdedLabels(page)).toEqual([]);
   await expectAccessible(page);
 
   // The phone may be put away between stakes.
   await page.reload();
   await expect(page.getByTestId('tick-B')).toBeChecked();
-  await page.getByTestId('stake-check').click();
+  await page.getByTestId('check-again').dblclick();
   await tapKeys(page, [...'52', 'next', ...'20', 'next']);
   await expect(page.getByTestId('verdict')).toHaveText('Square so far');
 
@@ -89,6 +94,7 @@ test('lays out six piers for a deck on a house wall', async ({ page }) => {
   await keyIn(page, 'rows.0.inset', '1');
   await page.getByTestId('add-row').click();
   await keyIn(page, 'rows.1.setback', '7');
+  await expect(page.getByTestId('pier-preview')).toContainText('P6');
   await page.getByTestId('calculate').click();
 
   await expect(page.getByTestId('running-marks').last()).toContainText("P41'P510'P619'");
@@ -98,6 +104,33 @@ test('lays out six piers for a deck on a house wall', async ({ page }) => {
   await expect(page.getByTestId('layout-diagram')).toBeInViewport({ ratio: 1 });
   expect(await crowdedLabels(page)).toEqual([]);
   await expectAccessible(page);
+});
+
+test('works down the list to its checks, and starts over when the marks are cleared', async ({ page }) => {
+  await calculate(page, 'right-angle', outline('40 left 30 left 40 left 30 left'));
+  await page.getByTestId('tick-B').click();
+  await page.getByTestId('tick-C').click();
+  await expect(page.getByTestId('stake-title')).toHaveText('Corner D');
+  await page.getByTestId('stake-set').click();
+  await expect(page.getByTestId('stake-step')).toContainText("Diagonal B to D50'");
+  await page.getByTestId('clear-ticks').click();
+  await expect(page.getByTestId('stake-title')).toHaveText('Stakes A and B');
+});
+
+test("walks and stakes an outline in an engineer's decimal feet", async ({ page }) => {
+  await page.goto('/calc/right-angle');
+  await page.getByTestId('field-units-decimal').click();
+  await page.getByRole('radio', { name: 'Outline' }).click();
+  await page.getByTestId('add-side').click();
+  await tapKeys(page, '40.5');
+  await expect(page.getByTestId('keypad-preview')).toHaveText("40.50'");
+  await page.getByTestId('turn-left').click();
+  await tapKeys(page, [...'24.25', 'done']);
+  await expect(page.getByTestId('close-outline')).toContainText("40.50' and 24.25'");
+  await page.getByTestId('close-outline').click();
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('stake-D')).toContainText("24.25' from A47.20' from B");
+  await expect(page.getByTestId('result-panel')).not.toContainText('"');
 });
 
 test('says how far an outline is from closing, and uses no credit', async ({ page }) => {

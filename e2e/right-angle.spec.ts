@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/access';
 import { crowdedLabels } from './support/drawing';
-import { calculate, enlargeText, expect, startWith, tapKeys, test } from './support/app';
+import { calculate, enlargeText, expect, keyIn, startWith, tapKeys, test } from './support/app';
 
 const freeLeft = (page, count) => expect(page.getByTestId('calculate')).toContainText(`${count} free left`);
 
@@ -33,6 +33,7 @@ test("squares 24' × 40' forms in two readings", async ({ page, context }) => {
   await expect(page.getByTestId('verdict')).toHaveText('Square');
   await expect(page.getByTestId('move-arrow')).toHaveCount(0);
   await expect(page.getByTestId('reading')).toHaveCount(2);
+  await expect(page.getByTestId('recent-row').first()).toContainText('Square after 2 readings');
   await freeLeft(page, 13);
 
   await page.getByTestId('copy').click();
@@ -76,6 +77,26 @@ test('asks for the opposite sides, and loses nothing when Measure again is backe
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(page.getByTestId('reading')).toHaveCount(3);
   await freeLeft(page, 12);
+});
+
+test('keeps a run through Missing side, and clears its reading when a side changes', async ({ page }) => {
+  await calculate(page, 'right-angle', { a: 16, b: 12, measured: `20' 1"` });
+  await page.getByTestId('measure-again').click();
+  await tapKeys(page, [...'20', 'next']);
+  await expect(page.getByTestId('verdict')).toHaveText('Square');
+
+  await page.getByRole('radio', { name: 'Missing side' }).click();
+  await keyIn(page, 'diagonal', '34');
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('result-primary')).toHaveText("30'");
+  await page.getByRole('radio', { name: 'Corner' }).click();
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('reading')).toHaveCount(2);
+
+  await keyIn(page, 'b', "12'6");
+  await page.getByTestId('calculate').click();
+  await expect(page.getByTestId('result-warning')).toContainText('the old reading was cleared');
+  await expect(page.getByTestId('verdict')).toHaveCount(0);
 });
 
 test('turns a result into decimal feet at no cost, and remembers them', async ({ page }) => {

@@ -1,4 +1,4 @@
-import { useFormActions, useFormState } from '@/components/form/form-context';
+import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
@@ -49,14 +49,14 @@ export function ToleranceChoice({ value, stale, ruler, hint }: Props & { ruler: 
 /** The units change no measurement, so a result on show follows them at no cost. */
 export function UnitsChoice() {
   const { edit, applyResultChoice } = useFormActions();
-  const { form, errors, refusals } = useFormState();
-  const error = errors.find(({ path }) => path === 'units');
+  const { form } = useFormState();
+  const marks = useFieldMarks('units');
   function choose(units: string) {
     applyResultChoice({ units });
     edit({ units });
   }
   return (
-    <Labelled error={error?.message} attention={error !== undefined && error === errors[0] && refusals}>
+    <Labelled {...marks}>
       <ChipChoice
         testID="field-units"
         label={FIELDS.units.label}

@@ -1,21 +1,28 @@
 import { memo } from 'react';
 
 import { Heading, ValueRow } from '@/components/ui/Card';
-import { snappingSteps, wallRows } from '@/lib/calculators/right-angle/room/answer';
+import { roomVerdict, snappingSteps, wallRows } from '@/lib/calculators/right-angle/room/answer';
 import { roomDrawing } from '@/lib/calculators/right-angle/room/drawing';
 import type { Room } from '@/lib/calculators/right-angle/room/room';
 import { STROKES } from '@/lib/calculators/right-angle/square/scene';
 
 import { DrawingWell, Key, NotToScale } from './DrawingWell';
 import { Steps } from './Steps';
+import { VerdictPanel } from './Verdict';
 
 /** How far each finished wall runs out, and where to snap two square lines. */
-export const RoomOutcome = memo(function RoomOutcome({ room }: { room: Room }) {
+export const RoomOutcome = memo(function RoomOutcome({ room, stale }: { room: Room; stale: boolean }) {
+  const { verdict, title, misread } = roomVerdict(room);
   return (
     <>
-      {wallRows(room).map((row) => (
-        <ValueRow key={row.label} {...row} />
-      ))}
+      <VerdictPanel
+        verdict={verdict}
+        title={title}
+        finding={misread ?? 'Working from wall AB:'}
+        stale={stale}
+      >
+        {!misread && wallRows(room).map((row) => <ValueRow key={row.label} {...row} />)}
+      </VerdictPanel>
       <DrawingWell scene={roomDrawing(room).scene}>
         <Key paint={STROKES.chalk} text="Chalk line" />
         <Key paint={STROKES.square} text="Square" />

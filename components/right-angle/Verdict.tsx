@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -22,14 +23,15 @@ type Props = {
   verdict: Verdict;
   title: string;
   finding: string;
-  instructions: string[];
+  instructions?: string[];
   /** The instructions are moves, to be read from the stake. */
-  large: boolean;
+  large?: boolean;
   stale: boolean;
+  children?: ReactNode;
 };
 
 /** The verdict, what the tape showed, and what to do about it in the largest words. */
-export function VerdictPanel({ verdict, title, finding, instructions, large, stale }: Props) {
+export function VerdictPanel({ verdict, title, finding, instructions = [], large, stale, children }: Props) {
   useAnnouncement(stale ? null : [`${title}.`, finding, ...instructions].join(' '));
   const tint = stale ? colour.muted : LOOKS[verdict].tint;
   return (
@@ -49,6 +51,7 @@ export function VerdictPanel({ verdict, title, finding, instructions, large, sta
           {sentence}
         </AppText>
       ))}
+      {children}
     </View>
   );
 }

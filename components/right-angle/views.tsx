@@ -26,7 +26,7 @@ function UnderGold(props: ResultViewProps) {
           <StakeOutcome {...props} plan={solved} />
         </AfterPaint>
       ) : solved.mode === 'walls' ? (
-        <RoomOutcome room={solved} />
+        <RoomOutcome room={solved} stale={props.stale} />
       ) : (
         <Outcome {...props} layout={solved} />
       )}

@@ -1,16 +1,27 @@
-/** The drawing's texts that touch another or leave the frame, as the browser really sets them. */
+/** The drawing's texts that touch another or leave the frame, as the browser really sets them, slanted or not. */
 export const crowdedLabels = (page) =>
   page.getByTestId('layout-diagram').evaluate(async (drawing) => {
     await document.fonts.ready;
     const frame = drawing.getBoundingClientRect();
-    const texts = [...drawing.querySelectorAll('text')].map((text) => [
-      text.textContent,
-      text.getBoundingClientRect(),
-    ]);
-    const touch = (p, q) => p.left < q.right && q.left < p.right && p.top < q.bottom && q.top < p.bottom;
-    const outside = (box) =>
-      box.left < frame.left || box.right > frame.right || box.top < frame.top || box.bottom > frame.bottom;
+    const texts = [...drawing.querySelectorAll('text')].map((text) => {
+      const { x, y, width, height } = text.getBBox();
+      const toScreen = text.getScreenCTM();
+      const points = Array.from({ length: 33 }, (_, at) =>
+        new DOMPoint(x + (width * Math.floor(at / 3)) / 10, y + (height * (at % 3)) / 2).matrixTransform(
+          toScreen,
+        ),
+      );
+      function holds(point) {
+        const own = point.matrixTransform(toScreen.inverse());
+        return own.x > x && own.x < x + width && own.y > y && own.y < y + height;
+      }
+      return { words: text.textContent, points, holds };
+    });
+    const outside = ({ x, y }) => x < frame.left || x > frame.right || y < frame.top || y > frame.bottom;
     return texts
-      .filter(([, box], at) => outside(box) || texts.slice(at + 1).some(([, other]) => touch(box, other)))
-      .map(([text]) => text);
+      .filter(
+        (text) =>
+          text.points.some(outside) || texts.some((other) => other !== text && other.points.some(text.holds)),
+      )
+      .map(({ words }) => words);
   });

@@ -40,8 +40,8 @@ export type Shape =
   | (Paint & { kind: 'line' | 'polygon'; points: readonly Point[] })
   | (Paint & { kind: 'rect'; bounds: Bounds; radius?: number })
   | (Paint & { kind: 'circle'; at: Point; radius: number })
-  /** Centred on `at`. A turned label reads upward. */
-  | { kind: 'label'; at: Point; text: string; size: number; tone: Tone; turned?: boolean }
+  /** Centred on `at`. A turned label reads upward, and `slant` tilts one clockwise by so many degrees. */
+  | { kind: 'label'; at: Point; text: string; size: number; tone: Tone; turned?: boolean; slant?: number }
   /** `clip` is a polygon outside which its shapes are not drawn. */
   | { kind: 'group'; shapes: readonly Shape[]; clip?: readonly Point[]; testID?: string };
 

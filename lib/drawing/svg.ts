@@ -58,7 +58,7 @@ export function svgNodes(scene: Scene, { colours, fontFamily, id }: SvgStyle): S
           attributes: { cx: tenths(shape.at.x), cy: tenths(shape.at.y), r: shape.radius, ...painted(shape) },
         };
       case 'label': {
-        const { at, text, size, tone, turned } = shape;
+        const { at, text, size, tone, turned, slant = turned ? -90 : 0 } = shape;
         const attributes = {
           x: tenths(at.x),
           // SVG places text by its baseline.
@@ -69,7 +69,7 @@ export function svgNodes(scene: Scene, { colours, fontFamily, id }: SvgStyle): S
           textAnchor: 'middle',
           // A wider space keeps 1 1/16" from passing for 11/16".
           wordSpacing: tenths(size * 0.12),
-          transform: turned ? `rotate(-90 ${tenths(at.x)} ${tenths(at.y)})` : undefined,
+          transform: slant ? `rotate(${tenths(slant)} ${tenths(at.x)} ${tenths(at.y)})` : undefined,
         };
         return { tag: 'text', attributes, children: text };
       }

@@ -1,25 +1,38 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { SceneView } from '@/components/drawing/SceneView';
 import { FieldGrid } from '@/components/form/FieldGrid';
-import { useFormActions, useFormState } from '@/components/form/form-context';
+import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
+import { colour, corner } from '@/constants/tokens';
+import { previewPiers } from '@/lib/calculators/right-angle/outline/drawing/preview';
 import { rowDetail, sideNames, sideOf } from '@/lib/calculators/right-angle/outline/item-text';
 import type { Form } from '@/lib/forms/fields';
+import { useSettings } from '@/stores/app/settings';
+
+/** Shows which side has which letters, and where the rows fall, before Calculate is pressed. */
+function Preview() {
+  const form = useDeferredValue(useFormState().form);
+  const scene = useMemo(() => previewPiers(form, useSettings.getState()), [form]);
+  return (
+    scene && (
+      <View style={styles.well}>
+        <SceneView scene={scene} ground={colour.well} fit testID="pier-preview" />
+      </View>
+    )
+  );
+}
 
 function SideChoice({ row, at, names }: { row: Form; at: number; names: string[] }) {
   const { edit } = useFormActions();
-  const { errors, refusals } = useFormState();
   const path = `rows.${at}.side`;
-  const error = errors.find((candidate) => candidate.path === path);
+  const marks = useFieldMarks(path);
   return (
-    <Labelled
-      label="Along side"
-      error={error?.message}
-      attention={error !== undefined && error === errors[0] && refusals}
-    >
+    <Labelled label="Along side" {...marks}>
       <ChipChoice
         label={`Row ${at + 1}: Along side`}
         options={names.map((label, index) => ({ value: index + 1, label }))}
@@ -53,6 +66,7 @@ export function PierRows() {
           <FieldGrid>
             <ItemFields list="rows" at={at} names={['setback', 'inset']} />
           </FieldGrid>
+          <Preview />
           <Button
             testID="remove-row"
             icon="trash-outline"
@@ -73,3 +87,7 @@ export function PierRows() {
     </ItemList>
   );
 }
+
+const styles = StyleSheet.create({
+  well: { borderRadius: corner.tile, backgroundColor: colour.well },
+});

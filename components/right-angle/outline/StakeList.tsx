@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, startTransition, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -16,10 +16,19 @@ import { vibrate } from '@/stores/app/vibrate';
 
 import { TapeChoice } from '../Choices';
 import { PassedOver } from './PassedOver';
-import { Proofs } from './StepCard';
+import { Proofs } from './Proofs';
 import type { StakeOut } from './use-stake-out';
 
-const FIRST_SCREENFUL = 6;
+const BATCH = 10;
+
+/** How many rows to draw so far. The list starts below the plan, so the plan never waits for it. */
+function useRowsDrawn(total: number): number {
+  const [drawn, setDrawn] = useState(0);
+  useEffect(() => {
+    if (drawn < total) startTransition(() => setDrawn(drawn + BATCH));
+  }, [drawn, total]);
+  return drawn;
+}
 
 type RowProps = Pick<StakeOut, 'pick' | 'toggle'> & {
   plan: StakePlan;
@@ -83,7 +92,7 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
 /** Every pull in the order of work, ending with the checks that prove it square. */
 export function StakeList({ plan, work, stale }: { plan: StakePlan; work: StakeOut; stale: boolean }) {
   const { steps, choices } = plan;
-  const drawn = useDeferredValue(steps.length, FIRST_SCREENFUL);
+  const drawn = useRowsDrawn(steps.length);
   return (
     <Card title={`Stake-out: ${work.setCount} of ${steps.length} set`}>
       <TapeChoice value={choices.tape} stale={stale} />

@@ -1,28 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Figures } from '@/components/calculator/Summary';
-import { useFormActions } from '@/components/form/form-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
-import { ValueRow } from '@/components/ui/Card';
 import { colour, gap } from '@/constants/tokens';
-import { proofRows } from '@/lib/calculators/right-angle/outline/answer';
-import { withCheck } from '@/lib/calculators/right-angle/outline/checks';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
-import { lineName } from '@/lib/calculators/right-angle/outline/stakes';
 import { flawWords, placeWords, pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
-import { useReadings } from '../use-readings';
+import { Proofs } from './Proofs';
+import { useStakeCheck } from './use-stake-check';
 import type { StakeOut } from './use-stake-out';
 
 type Props = { plan: StakePlan; work: StakeOut; stale: boolean };
 
 function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
-  const { currentForm } = useFormActions();
-  const askFor = useReadings();
+  const askForReadings = useStakeCheck(plan, work);
   const { stake, pulls, flaw } = step;
   const set = work.isSet(step);
   const checked = plan.checks.some((check) => check.stake === stake);
@@ -37,14 +32,6 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
       [...steps.slice(at + 1), ...(set ? [] : steps.slice(0, at))].find(
         (other) => set || !work.isSet(other),
       ) ?? 'proofs',
-    );
-  }
-
-  function check() {
-    work.pick(step);
-    askFor(
-      pulls.map(({ from }) => ({ label: `Tape from ${lineName(from, stake)}` })),
-      (readings) => withCheck(currentForm(), plan.checks, step, readings),
     );
   }
 
@@ -75,16 +62,13 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
           label={checked ? 'Check again' : 'Check it'}
           grow
           disabled={stale}
-          onPress={check}
+          onPress={() => askForReadings(stake)}
         />
       </ButtonRow>
       {flaw && <Callout tone="warning" message={flawWords(plan, flaw, stake.name)} />}
     </>
   );
 }
-
-export const Proofs = ({ plan }: Pick<Props, 'plan'>) =>
-  proofRows(plan).map((row) => <ValueRow key={row.label} {...row} />);
 
 /** The step in hand, large enough to read from the stake. */
 export function StepCard(props: Props) {

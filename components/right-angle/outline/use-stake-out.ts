@@ -1,30 +1,46 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
+import { isWrong } from '@/lib/calculators/right-angle/outline/checks';
 import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { spotOf } from '@/lib/calculators/right-angle/outline/stakes';
 import type { Editing } from '@/stores/calculator/editing';
-import { useTicks } from '@/stores/calculator/ticks';
+import { changeTicks } from '@/stores/calculator/stored-ticks';
+import { toggled, useTickOwner, useTicks } from '@/stores/calculator/ticks';
 
 /** The step in hand, which the drawing and the list share. `jumps` counts the picks made from the list. */
-export const usePicked = create(() => ({ footprint: '', spot: '', jumps: 0 }));
+export const usePicked = create(() => ({ job: '', spot: '', jumps: 0 }));
+
+const TICKS = 'stakes';
 
 const spotFor = (focus: Focus) => (focus === 'proofs' ? focus : spotOf(focus.stake));
 
 /** Where the work stands: which stakes are set, and which step is in hand. */
 export function useStakeOut(plan: StakePlan, editing: Editing) {
-  const ticks = useTicks(editing, 'stakes');
-  const footprint = useMemo(() => plan.corners.map(spotOf).join(), [plan]);
-  const picked = usePicked((state) => (state.footprint === footprint ? state.spot : null));
+  const owner = useTickOwner(editing);
+  const ticks = useTicks(editing, TICKS);
+  const job = useMemo(() => [owner, ...plan.corners.map(spotOf)].join(), [owner, plan]);
+  const picked = usePicked((state) => (state.job === job ? state.spot : null));
+
+  // These outlast a tick, so that ticking one row of the list draws no other.
+  const actions = useMemo(
+    () => ({
+      toggle: ({ stake }: Step) =>
+        void changeTicks(owner, (groups) => ({ ...groups, [TICKS]: toggled(groups[TICKS], spotOf(stake)) })),
+      pick: (next: Focus, jump = false) =>
+        usePicked.setState(({ jumps }) => ({ job, spot: spotFor(next), jumps: jumps + Number(jump) })),
+    }),
+    [job, owner],
+  );
 
   return useMemo(() => {
     const { steps, checks, stakes } = plan;
     const order: Focus[] = [...steps, 'proofs'];
     const isSet = (step: Step) => ticks.ticked.has(spotOf(step.stake));
     const done = steps.filter(isSet).map(({ stake }) => stake);
-    const wrong = checks.find(({ verdict }) => verdict === 'out' || verdict === 'conflict');
+    const wrong = checks.find(isWrong);
     const focus: Focus =
       order.find((one) => spotFor(one) === picked) ??
       steps.find((step) => (wrong ? step.stake === wrong.stake : !isSet(step))) ??
@@ -36,12 +52,15 @@ export function useStakeOut(plan: StakePlan, editing: Editing) {
       done: new Set(steps[0] && isSet(steps[0]) ? [...stakes.slice(0, 1), ...done] : done),
       setCount: done.length,
       isSet,
-      toggle: (step: Step) => ticks.toggle(spotOf(step.stake)),
-      clear: ticks.clear,
-      pick: (next: Focus, jump = false) =>
-        usePicked.setState(({ jumps }) => ({ footprint, spot: spotFor(next), jumps: jumps + Number(jump) })),
+      /** The first stake that needs moving or measuring again. */
+      wrong,
+      ...actions,
+      clear() {
+        ticks.clear();
+        usePicked.setState({ spot: '' });
+      },
     };
-  }, [footprint, picked, plan, ticks]);
+  }, [actions, picked, plan, ticks]);
 }
 
 export type StakeOut = ReturnType<typeof useStakeOut>;

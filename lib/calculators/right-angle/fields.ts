@@ -123,6 +123,8 @@ export const FIELDS = {
     itemLabel: 'Side',
     fields: { length: { ...LENGTH, label: 'Length' }, turn: TURN_FIELD },
     max: MAX_SIDES,
+    // The result lists the sides and the rows, by their letters.
+    quiet: true,
     when: inOutline,
   },
   house: { kind: 'toggle', label: 'AB is a house wall', quiet: true, when: inOutline },
@@ -132,6 +134,7 @@ export const FIELDS = {
     itemLabel: 'Row',
     fields: ROW_FIELDS,
     max: 12,
+    quiet: true,
     when: inOutline,
     fold: 'Piers and posts',
   },

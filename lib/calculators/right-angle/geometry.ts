@@ -99,6 +99,10 @@ export const shifted = ({ x, y }: Point, dx: number, dy: number): Point => ({ x:
 export const leftOf = (from: Point, to: Point, point: Point): number =>
   ((to.x - from.x) * (point.y - from.y) - (to.y - from.y) * (point.x - from.x)) / distance(from, to);
 
+/** How far a point lies along the line from one point through another. */
+export const alongLine = (from: Point, to: Point, point: Point): number =>
+  ((to.x - from.x) * (point.x - from.x) + (to.y - from.y) * (point.y - from.y)) / distance(from, to);
+
 /** The point `along` the line from one point toward another, and then `left` of it. */
 export function offLine(from: Point, to: Point, along: number, left: number): Point {
   const length = distance(from, to);

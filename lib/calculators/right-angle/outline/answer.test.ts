@@ -1,4 +1,5 @@
 import cases from '@/fixtures/layout-outlines.json';
+import { copyText } from '@/lib/calculators/describe';
 import { withChanges } from '@/lib/forms/form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate, shownText } from '@/testing/calculate';
@@ -30,6 +31,12 @@ it('says by how much an outline misses, and along which sides', () => {
   expect(
     solve(outline('40 left 24 left 39.5 left 24 left', { units: 'decimal' })).errors[0].message,
   ).toContain("0.50'");
+});
+
+it('copies the sides by their letters, after the pulls', () => {
+  const text = copyText(solve(outline(ELL, { 'rows.0.side': '2' })));
+  expect(text).toMatch(/Corner F: 22' from A[^]*Side DE: 8', then right/);
+  expect(text).not.toMatch(/Side 1|Row 1/);
 });
 
 it('ends with the diagonals, and the sides that set no stake', () => {
@@ -204,10 +211,32 @@ describe('checking', () => {
   // (601² − 600²) ÷ 960 = 1.251.
   it('gives the move, and one verdict for the layout', () => {
     const form = check(trueC, 'D', ['30', `50' 1"`]);
-    expect(run(trueC).results.verdict).toBe('Square so far, 1 of 2 stakes checked');
-    expect(run(form).results.verdict).toBe('Out of square, 2 stakes checked');
+    expect(run(trueC).results.verdict).toBe('Square so far, 1 of 3 stakes checked');
+    expect(run(form).results.verdict).toBe('Out of square, 2 of 3 stakes checked');
     expect(shownText(run(form))).toContain(`Move D by 1 1/4" toward B's end, parallel to AB.`);
-    expect(run(check(form, 'D', ['30', '50'])).results.verdict).toBe('Square, 2 stakes checked');
+    expect(run(check(check(form, 'D', ['30', '50']), 'B', ['40'])).results.verdict).toBe(
+      'Square, 3 stakes checked',
+    );
+  });
+
+  it('does not call it square on a baseline that was never checked', () => {
+    expect(run(check(trueC, 'D', ['30', '50'])).results.sentence).toMatch(
+      /^Square so far.*Still to check: B\./,
+    );
+  });
+
+  it('gives no move from a stake that is out, nor from where it stood once it is moved', () => {
+    const bothOut = check(check(start, 'C', ['50', `30' 1"`]), 'B', [`40' 2"`]);
+    expect(shownText(run(bothOut))).toContain('Move B first');
+    const moved = run(check(bothOut, 'B', ['40']));
+    for (const calculation of [run(bothOut), moved]) expect(shownText(calculation)).not.toContain('Move C');
+    expect(moved.results.notes).toEqual([expect.stringContaining('readings for C no longer count')]);
+  });
+
+  it('doubts the tape before a long move, and the baseline before several', () => {
+    expect(shownText(run(check(start, 'C', ['51', '30'])))).toContain('That is a long way');
+    const twoOut = check(check(start, 'C', ['50', `30' 1"`]), 'D', ['30', `50' 1"`]);
+    expect(shownText(run(twoOut))).toContain('check A to B first');
   });
 
   it('checks the baseline itself', () => {

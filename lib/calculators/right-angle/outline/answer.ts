@@ -6,10 +6,12 @@ import { listed } from '../judging';
 import type { Step } from './order';
 import type { StakePlan } from './plan';
 import { diagonalsOf, sidesOf, type Line } from './proofs';
-import { lineName } from './stakes';
+import { lineName, sideName } from './stakes';
 import {
+  fewOf,
   flawWarnings,
   layoutVerdict,
+  moveCaution,
   moveWords,
   passedOverParts,
   placeWords,
@@ -17,6 +19,7 @@ import {
   readingWords,
   rowTitle,
   rowWords,
+  sideWords,
   stakeTitle,
 } from './wording';
 
@@ -70,14 +73,16 @@ function stepRow(plan: StakePlan, step: Step, at: number): Row {
 }
 
 function sectionsOf(plan: StakePlan): Section[] {
-  const { checks, steps, ruler, tolerance } = plan;
+  const { checks, steps, ruler, tolerance, walk } = plan;
   const verdict = layoutVerdict(plan);
   const checkRows = verdict && [
     { label: 'Verdict', value: verdict.title },
     { label: 'Tolerance', value: ruler.write(tolerance) },
     ...checks.map((check) => ({
       label: check.stake.name,
-      value: `${readingWords(plan, check)} ${moveWords(plan, check)}`,
+      value: [readingWords(plan, check), moveCaution(plan, check), moveWords(plan, check)]
+        .filter(Boolean)
+        .join(' '),
     })),
   ];
   return [
@@ -89,6 +94,13 @@ function sectionsOf(plan: StakePlan): Section[] {
     offsetSection(plan),
     { title: 'Prove it square', rows: proofRows(plan) },
     checkRows && { title: 'Check', rows: checkRows },
+    {
+      title: 'Sides',
+      rows: walk.map(({ length, turn }, at) => ({
+        label: `Side ${sideName(at, walk.length)}`,
+        value: sideWords(ruler.write(ruler.roundFinest(length)), turn),
+      })),
+    },
   ].filter((section) => section !== null);
 }
 
@@ -128,8 +140,10 @@ export function outlineAnswer(plan: StakePlan): Answer {
           ]
         : []),
     ],
-    notes: outdated
-      ? [`The plan has changed, so the old readings for ${formatCount(outdated, 'stake')} no longer count.`]
+    notes: outdated.length
+      ? [
+          `The old readings for ${fewOf(outdated)} no longer count: the plan has changed, or a stake that they were pulled from has moved.`,
+        ]
       : [],
   };
 }

@@ -20,6 +20,8 @@ export type StakeCheck = {
   verdict: StakeVerdict;
   /** `along` is toward B's end of the baseline, and `across` to the left of it. Null when there is none to make. */
   move: Shift | null;
+  /** A stake that it was pulled from is out itself, so these readings can't say how to move it. */
+  waitsFor: Stake | null;
 };
 
 const spotsOf = (stakes: Stake[]) => stakes.map(spotOf).join(' ');
@@ -64,7 +66,7 @@ export function judgeChecks(
 ): StakeCheck[] {
   const named = new Map(stakes.map((stake) => [stake.name, stake]));
   const latest = new Map(inputs.map((input) => [input.stake, input]));
-  return steps.flatMap(({ stake, pulls }) => {
+  const judged = steps.flatMap(({ stake, pulls }) => {
     const input = latest.get(stake.name);
     if (!input) return [];
     const from = input.from
@@ -80,9 +82,20 @@ export function judgeChecks(
     if (moved || readings.length !== pulls.length || new Set([stake, ...from]).size <= from.length) return [];
     return { stake, readings, ...judge(stake, readings, ruler, tolerance) };
   });
+  const out = new Set(judged.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
+  return judged.map((check) => {
+    const waitsFor = check.readings.find(({ from }) => out.has(from))?.from ?? null;
+    return { ...check, waitsFor, move: waitsFor ? null : check.move };
+  });
 }
 
-/** The form with these readings as the stake's check, and without any that no longer count. */
+/** In place of a check's spot, which then matches no plan. */
+const ANCHOR_MOVED = 'moved';
+
+/**
+ * The form with these readings as the stake's check, and without any that no longer count.
+ * A stake that was out has been moved since, which spoils the readings that were pulled from it.
+ */
 export function withCheck(
   form: Form,
   kept: StakeCheck[],
@@ -97,16 +110,20 @@ export function withCheck(
     first,
     second,
   };
-  const counted = new Set(kept.map((one) => one.stake.name));
-  const others = itemsAt(form, 'checks').filter(
-    (item) => item.stake !== stake.name && counted.has(String(item.stake)),
-  );
+  const counted = new Map(kept.map((one) => [one.stake.name, one]));
+  const others = itemsAt(form, 'checks').flatMap((item): Form[] => {
+    const other = item.stake !== stake.name && counted.get(String(item.stake));
+    if (!other) return [];
+    return [other.waitsFor === stake ? { ...item, spot: ANCHOR_MOVED } : item];
+  });
   return { checks: [...others, check] };
 }
 
 export const withoutCheck = (form: Form, { name }: Stake): Changes => ({
   checks: itemsAt(form, 'checks').filter(({ stake }) => stake !== name),
 });
+
+export const isWrong = ({ verdict }: StakeCheck): boolean => verdict === 'out' || verdict === 'conflict';
 
 const WORST_FIRST = ['conflict', 'out', 'within', 'square'] as const;
 

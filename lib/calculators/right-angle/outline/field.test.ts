@@ -20,6 +20,34 @@ it.each([
   fc.assert(lands, { seed: 345, numRuns: 100 });
 });
 
+it.each(['any', '50', '35'])('lands piers and offset stakes too, or warns, with %s tape', (tape) => {
+  let followed = 0;
+  const lands = fc.property(footprints, ({ fields, corners }) => {
+    const piers = { 'rows.0.side': '1', 'rows.0.count': '3', 'rows.0.setback': '2"', 'rows.0.inset': '3"' };
+    const calculation = solve({ ...fields, ...piers, offset: '2"', tape });
+    if (calculation.warnings.some((warning) => /add up|poor angle|can't reach/.test(warning))) return;
+    followed++;
+    const stakes = followList(calculation);
+    const turning = corners.reduce(
+      (sum, p, at) => sum + p.x * (corners[(at + 1) % corners.length].y - corners.at(at - 1).y),
+      0,
+    );
+    [3, corners[1].x / 2, corners[1].x - 3].forEach((x, at) =>
+      expect(distance(stakes[`P${at + 1}`], { x, y: 2 * Math.sign(turning) })).toBeLessThanOrEqual(1 / 4),
+    );
+    corners.forEach((corner, at) => {
+      expect(distance(stakes[letter(at)], corner)).toBeLessThanOrEqual(1 / 4);
+      // An offset stake stands 2" ÷ cos(half the turn) from its corner.
+      const misses = [Math.PI / 4, Math.PI / 8].map((half) =>
+        Math.abs(distance(stakes[`${letter(at)} out`], corner) - 2 / Math.cos(half)),
+      );
+      expect(Math.min(...misses)).toBeLessThanOrEqual(1 / 4);
+    });
+  });
+  fc.assert(lands, { seed: 345, numRuns: 30 });
+  expect(followed).toBeGreaterThan(10);
+});
+
 it('never asks for a pull past the tape without saying so', () => {
   const honest = fc.property(footprints, ({ fields }) => {
     const calculation = solve({ ...fields, tape: '35' });

@@ -3,10 +3,11 @@ import { itemsAt, textAt } from '@/lib/forms/form';
 import { readKeyed, showField } from '@/lib/forms/read-field';
 import { formatCount } from '@/lib/measure/format';
 import { isClosed } from '@/lib/outline/faults';
-import { measuredSides, readSides, TURN_FIELD } from '@/lib/outline/form';
+import { measuredSides, readSides } from '@/lib/outline/form';
 
 import { FIELDS } from '../fields';
 import { CLOSES_WITHIN, sideName } from './stakes';
+import { sideWords } from './wording';
 
 // The form's sides and pier rows in words, as they stand while being typed.
 
@@ -26,7 +27,7 @@ export function sideNames(form: Form): string[] {
 export const sideLength = (form: Form, side: Form): string => shown(form, LENGTH, textAt(side, 'length'));
 
 export const sideDetail = (form: Form, side: Form): string =>
-  `${sideLength(form, side) || 'No length yet'}, then ${showField(TURN_FIELD, textAt(side, 'turn')).toLowerCase()}`;
+  sideWords(sideLength(form, side) || 'No length yet', textAt(side, 'turn'));
 
 /** Counted from 0, and -1 when it can't be read. */
 export const sideOf = (row: Form): number =>

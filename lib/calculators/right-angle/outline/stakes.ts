@@ -2,7 +2,7 @@ import type { Point, Segment } from '@/lib/drawing/scene';
 import type { OutlineRules } from '@/lib/outline/faults';
 import { cornerName } from '@/lib/outline/outline';
 
-import { between, distance, leftOf } from '../geometry';
+import { alongLine, between, distance, leftOf } from '../geometry';
 import type { Ruler } from '../ruler';
 
 // Points are in inches, from A at (0, 0), with B along x and y to the left of AB.
@@ -51,8 +51,8 @@ export function footprintOf(points: Point[], house: boolean): Footprint {
 }
 
 export function distanceToSide({ from, to }: Segment, point: Point): number {
-  const along = (point.x - from.x) * (to.x - from.x) + (point.y - from.y) * (to.y - from.y);
-  return distance(point, between(from, to, Math.min(1, Math.max(0, along / distance(from, to) ** 2))));
+  const share = alongLine(from, to, point) / distance(from, to);
+  return distance(point, between(from, to, Math.min(1, Math.max(0, share))));
 }
 
 /** A point on a side counts as inside. */

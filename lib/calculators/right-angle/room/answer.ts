@@ -3,9 +3,9 @@ import type { Answer } from '@/lib/calculation/definition';
 import { fromFloat } from '@/lib/measure/exact';
 
 import { distance } from '../geometry';
-import { listed } from '../judging';
+import { listed, VERDICT_WORDS, type Verdict } from '../judging';
 import { roundToShow } from '../ruler';
-import { tripleName } from '../square/triples';
+import { marksOf } from '../square/triples';
 import type { Room } from './room';
 
 /** In inches. Five readings, each to 1/16", can put the sixth about this far off. */
@@ -30,24 +30,41 @@ export const wallRows = (room: Room): Row[] =>
 
 export function snappingSteps({ marks, triple, ruler }: Room): string[] {
   const { read } = ruler;
+  const check = triple && marksOf(triple.size, triple.fourOn);
   return [
     `Mark ${read(marks.AD)} from A along AD, and ${read(marks.BC)} from B along BC. Snap line 1, parallel to AB.`,
     `Mark ${read(marks.AB)} from A along AB, and ${read(marks.DC)} from D along DC. Snap line 2, square to line 1.`,
-    ...(triple ? [`Check where they cross with a 3-4-5 of ${tripleName(triple, ruler)}.`] : []),
+    ...(check
+      ? [
+          `From where they cross, mark ${read(check.AB)} along line 1 and ${read(check.AD)} along line 2. The marks should be ${read(check.across)} apart.`,
+        ]
+      : []),
   ];
 }
 
-export function roomAnswer(room: Room): Answer {
-  const { ruler, corners, input, diagonal } = room;
-  const off = runOuts(room).filter(({ out }) => !out.equals(0));
+/** `misread` is set when the second diagonal doesn't fit the other readings. */
+export function roomVerdict(room: Room): { verdict: Verdict; title: string; misread: string | null } {
+  const { ruler, corners, input } = room;
   const BD = distance(corners.B, corners.D);
-  const misread = input.bd && Math.abs(input.bd.valueOf() - BD) > AGREES_WITHIN;
+  if (input.bd && Math.abs(input.bd.valueOf() - BD) > AGREES_WITHIN) {
+    const misread = `The other readings make BD ${ruler.read(BD)}. Measure again before you snap a line.`;
+    return { verdict: 'conflict', title: VERDICT_WORDS.conflict, misread };
+  }
+  return runOuts(room).every(({ out }) => out.equals(0))
+    ? { verdict: 'square', title: VERDICT_WORDS.square, misread: null }
+    : { verdict: 'out', title: 'Walls run out of square', misread: null };
+}
+
+export function roomAnswer(room: Room): Answer {
+  const { ruler, diagonal } = room;
+  const off = runOuts(room).filter(({ out }) => !out.equals(0));
+  const { title, misread } = roomVerdict(room);
   return {
     gold: { label: 'True diagonal', text: ruler.read(diagonal), quantity: diagonal },
     sentence: off.length
       ? `Working from wall AB, ${listed(off.map(({ name, words }) => `${name} runs ${words}`))}.`
       : 'The room is square.',
-    verdict: misread ? "Readings don't agree" : off.length ? 'Walls run out of square' : 'Square',
+    verdict: title,
     sections: [
       { title: 'Walls', rows: wallRows(room) },
       {
@@ -55,9 +72,7 @@ export function roomAnswer(room: Room): Answer {
         rows: snappingSteps(room).map((value, at) => ({ label: `Step ${at + 1}`, value })),
       },
     ],
-    warnings: misread
-      ? [`The other readings make BD ${ruler.read(BD)}. Measure again before you snap a line.`]
-      : [],
+    warnings: misread ? [misread] : [],
     notes: off.length ? ['“Out” is away from the middle of the room, and “in” is toward it.'] : [],
   };
 }

@@ -48,6 +48,12 @@ it('gives marks whose two lines are square', () => {
   fc.assert(square, { seed: 345, numRuns: 200 });
 });
 
+it('proves the lines with the largest 3-4-5 that fits where they cross', () => {
+  expect(rowsOf(solve({ a: 12, b: 16, dc: 12, bc: 16, ac: 20 }), 'Chalk lines')[2].value).toMatch(
+    /6' along line 1 and 8' along line 2.* 10' apart/,
+  );
+});
+
 it('doubts a second diagonal that does not fit, and refuses a first that is wild', () => {
   const sides = { a: 16, b: 12, dc: 16, bc: 12 };
   expect(solve({ ...sides, ac: 20, bd: `20' 1"` }).warnings).toEqual([

@@ -6,7 +6,7 @@ import type { RightAngleInput } from '../fields';
 import { distance, offLine, triangulate } from '../geometry';
 import { triangleFault, type NamedLength } from '../judging';
 import type { Ruler } from '../ruler';
-import { findTriples, type Triple } from '../square/triples';
+import { findTriples, type Triple, type Triples } from '../square/triples';
 
 /** A finished room, worked from wall AB, which runs from (0, 0) along x. Lengths are in inches. */
 export type Room = {
@@ -19,7 +19,7 @@ export type Room = {
   /** Where two square chalk lines meet the walls: from A on AD and B on BC, then from A on AB and D on DC. */
   marks: Record<'AD' | 'BC' | 'AB' | 'DC', number>;
   /** The largest 3-4-5 that fits where the lines cross. */
-  triple: Triple | null;
+  triple: { size: Triple; fourOn: Triples['fourOn'] } | null;
 };
 
 // Past about 25° out of square, a line through the middle of one wall can miss the wall opposite.
@@ -69,6 +69,7 @@ export function solveRoom(input: RightAngleInput, ruler: Ruler): Room | Refusal 
     DC: ((x - D.x) * distance(D, C)) / (C.x - D.x),
   };
   const [along, across] = [fromFloat(x - left), fromFloat(y)];
+  const { largest, fourOn } = findTriples(along, across, hypotenuse(along, across), null);
   return {
     mode: 'walls',
     ruler,
@@ -76,6 +77,6 @@ export function solveRoom(input: RightAngleInput, ruler: Ruler): Room | Refusal 
     corners: { A, B, C, D },
     diagonal: hypotenuse(a, b).valueOf(),
     marks,
-    triple: findTriples(along, across, hypotenuse(along, across), null).largest,
+    triple: largest && { size: largest, fourOn },
   };
 }

@@ -115,15 +115,18 @@ function tripleMarks(layout: Layout, now: Corners): Part {
   };
 }
 
-const moveLabel = (text: string, at: Point): WantedLabel => ({
+const moveLabel = (text: string, at: WantedLabel['spot']): WantedLabel => ({
   text,
   tone: 'warning',
   size: MOVE_SIZE,
   spot: at,
 });
 
-/** One arrow along the held side, then one across it. Their amounts stack above, each with its own pointer. */
-function moveArrows(ruler: Ruler, { along, across }: Move, now: Point, home: Point): Part {
+/**
+ * One arrow along the held side, then one across it. Their amounts stack above, each with its own pointer,
+ * or to one side where a string runs on to a batter board.
+ */
+function moveArrows({ ruler, held, check }: Layout, { along, across }: Move, now: Point, home: Point): Part {
   const turn = { x: home.x, y: now.y };
   const offStake = (to: Point) => between(now, to, STAKE_RADIUS / Math.hypot(to.x - now.x, to.y - now.y));
   const legs = [
@@ -136,13 +139,15 @@ function moveArrows(ruler: Ruler, { along, across }: Move, now: Point, home: Poi
     },
   ].filter(({ by }) => !by.equals(0));
   const above = { x: between(now, home).x, y: Math.min(now.y - STAKE_RADIUS, home.y - 6) - 3 };
+  const away = awayFromA(held);
+  const clearOfString = (width: number) =>
+    check?.batterMove ? { ...above, x: away * (Math.max(0, now.x * away) + width / 2 + 6) } : above;
   return {
     homes: [home],
     arrows: legs.map(({ from, to }) => ({ from, to })),
     labels: legs.map(({ by, pointer }, at) =>
-      moveLabel(
-        legs.length > 1 ? `${pointer} ${ruler.write(by)}` : ruler.write(by),
-        shifted(above, 0, (at + 0.5 - legs.length) * MOVE_LINE),
+      moveLabel(legs.length > 1 ? `${pointer} ${ruler.write(by)}` : ruler.write(by), (width) =>
+        shifted(clearOfString(width), 0, (at + 0.5 - legs.length) * MOVE_LINE),
       ),
     ),
   };
@@ -197,7 +202,7 @@ export function drawLayout(layout: Layout): Figure {
   }
 
   const parts = [
-    ...moves.map((move) => moveArrows(layout.ruler, move, now[cornerOf(move)], square[cornerOf(move)])),
+    ...moves.map((move) => moveArrows(layout, move, now[cornerOf(move)], square[cornerOf(move)])),
     dimensions(layout, square, now),
     batterBoard(layout, square, now),
     tripleMarks(layout, now),

@@ -1,17 +1,20 @@
-import type { Label } from '@/lib/drawing/labels';
-import type { Point } from '@/lib/drawing/scene';
+import type { Bounds, Point, Shape } from '@/lib/drawing/scene';
 
 import { between, distance, leftOf, shifted } from '../../geometry';
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
-import type { StakePlan } from '../plan';
+import type { Plot } from '../plan';
 import type { Stake } from '../stakes';
+import { createLabeller } from './labeller';
 import { isBaseline, type Mark, type Picture, type Stretch } from './picture';
-import { createLabeller, spotsAround, spotsBeside } from './spots';
+import { spotsAround } from './spots';
 import type { View } from './view';
 
 // From the stake that the tape is hooked on, where two tapes are still far apart.
-const ALONG_A_TAPE = [0.45, 0.35, 0.55, 0.25, 0.65, 0.15, 0.75];
+const ALONG_A_TAPE = [0.45, 0.35, 0.55, 0.25, 0.65, 0.75];
+const ALONG_A_SIDE = [0.5, 0.35, 0.65];
+/** A move has a colour of its own, so it may stand well away from its arrow. */
+const MOVE_REACHES = [4, 12, 22, 34, 48, 64];
 /** A length is left off a line that is much shorter than its text, or it would pass for a neighbour's. */
 const ROOM_PER_CHARACTER = 6;
 
@@ -20,78 +23,92 @@ const away = (from: Point, to: Point): Point => shifted(to, -from.x, -from.y);
 /** One amount needs only the drawn arrow. Two each take a pointer. */
 function moveText({ write }: Ruler, { along, across }: Shift): string {
   if (along.equals(0) || across.equals(0)) return write(along.add(across));
-  return `${along.gt(0) ? '→' : '←'} ${write(along)}  ${across.gt(0) ? '↑' : '↓'} ${write(across)}`;
+  return `${along.gt(0) ? '→' : '←'} ${write(along)}\n${across.gt(0) ? '↑' : '↓'} ${write(across)}`;
 }
 
-/** Labels in order of need, each clear of every line and of the rest. `unnamed` are the stakes whose names found no room. */
+const gapTo = ({ x, y, width, height }: Bounds, at: Point) =>
+  Math.hypot(Math.max(0, Math.abs(at.x - x) - width / 2), Math.max(0, Math.abs(at.y - y) - height / 2));
+
+/**
+ * Labels in order of need, each clear of every line and of the rest.
+ * `unnamed` are the stakes whose names or moves found no room.
+ */
 export function labelPicture(
-  { ruler, inward, house }: StakePlan,
+  { ruler, inward, house }: Plot,
   view: View,
   { marks, sides, tapes, strings, hatching, arrows }: Picture,
-): { labels: Label[]; unnamed: Stake[] } {
+): { labels: Shape[]; unnamed: Stake[] } {
   const taken = [...marks, ...arrows.map(({ to }) => ({ at: to, radius: 9 }))];
-  const { labels, place } = createLabeller(
+  const { labels, placeLevel, placeAlong } = createLabeller(
     view,
     taken.map(({ at, radius }) => ({ ...at, width: 2 * radius, height: 2 * radius })),
     [...sides, ...tapes, ...strings, ...hatching, ...arrows],
   );
   const middle = { x: view.width / 2, y: view.height / 2 };
+  const unnamed = new Set<Stake>();
 
-  function name({ stake, at, radius, lettered, inHand }: Mark): boolean {
+  function name({ stake, at, radius, lettered, inHand }: Mark): void {
     const tone = inHand ? 'accent' : stake.kind === 'corner' ? 'ink' : 'soft';
     // Only the stake in hand, which its colour picks out, can have its name set off from it.
     const reaches = inHand ? [radius + 1, radius + 8] : [radius + 1];
+    const nearestItsOwn = (box: Bounds) => marks.every((other) => gapTo(box, other.at) >= gapTo(box, at));
     const toward = stake.kind === 'pier' ? { x: -0.1, y: -1 } : away(middle, at);
-    return lettered || place({ text: stake.name, tone }, spotsAround(at, reaches, toward));
+    if (!lettered && !placeLevel({ text: stake.name, tone }, spotsAround(at, reaches, toward), nearestItsOwn))
+      unnamed.add(stake);
   }
 
-  function measure(stretch: Stretch, text: string, tape: boolean, outside: number): void {
-    const { from, to } = stretch;
-    if (distance(from, to) <= text.length * ROOM_PER_CHARACTER) return;
-    const look = tape ? ({ tone: 'accent', size: 14 } as const) : ({ tone: 'faint' } as const);
-    place(
-      { text, turned: Math.abs(to.x - from.x) < 1, ...look },
-      spotsBeside(stretch, tape ? ALONG_A_TAPE : [0.5], [outside, -outside]),
+  const hasRoom = ({ from, to }: Stretch, text: string) =>
+    distance(from, to) > text.length * ROOM_PER_CHARACTER;
+
+  function measureTape(tape: Stretch): void {
+    const { from: hook, length } = tape.line;
+    const other = tapes.find((one) => one !== tape);
+    const outside = other && leftOf(tape.from, tape.to, other.from) > 0 ? -1 : 1;
+    const wordings = marks.some(({ stake }) => stake === hook)
+      ? [ruler.read(length)]
+      : [`${ruler.read(length)} from ${hook.name}`, `From ${hook.name}`];
+    wordings.some(
+      (text) =>
+        hasRoom(tape, text) &&
+        placeAlong({ text, tone: 'accent', size: 14 }, tape, ALONG_A_TAPE, [outside, -outside]),
     );
   }
 
-  const taped = new Set(tapes.flatMap(({ line }) => [line.from, line.to]));
+  const isTaped = ({ line: { from, to } }: Stretch) =>
+    tapes.some(({ line }) => [line.from, line.to].every((end) => end === from || end === to));
+
+  const hooks = new Set(tapes.flatMap(({ line }) => [line.from, line.to]));
   const first = [
     ...marks.filter(({ inHand }) => inHand),
-    ...marks.filter(({ stake, inHand }) => !inHand && taped.has(stake)),
+    ...marks.filter(
+      ({ stake, inHand }) => !inHand && (hooks.has(stake) || arrows.some((arrow) => arrow.stake === stake)),
+    ),
   ];
-  const unnamed = first.filter((mark) => !name(mark));
+  first.forEach(name);
+  // An offset stake takes its corner's letter, so it needs a label only while it is in use.
+  const rest = marks.filter((mark) => !first.includes(mark) && mark.stake.kind !== 'offset');
 
-  for (const {
-    from,
-    to,
-    check: { move },
-  } of arrows)
-    if (move)
-      place(
-        { text: moveText(ruler, move), tone: 'warning', size: 15 },
-        spotsAround(from, [5, 12], away(to, from)),
-      );
-  for (const tape of tapes) {
-    const other = tapes.find((one) => one !== tape);
-    const hookInView = marks.some(({ stake }) => stake === tape.line.from);
-    const text = ruler.read(tape.line.length) + (hookInView ? '' : ` from ${tape.line.from.name}`);
-    measure(tape, text, true, other && leftOf(tape.from, tape.to, other.from) > 0 ? -1 : 1);
+  for (const { from, to, stake, move } of arrows) {
+    const whose = arrows.length > 1 ? `Move ${stake.name}\n` : '';
+    const wanted = { text: whose + moveText(ruler, move), tone: 'warning', size: 15 } as const;
+    const spots = MOVE_REACHES.flatMap((reach) =>
+      [from, to].map((end) => spotsAround(end, [reach], away(to, from))),
+    );
+    if (!placeLevel(wanted, (box) => spots.flatMap((around) => around(box)))) unnamed.add(stake);
   }
+  // A length can slide along its tape, and a name can't leave its stake.
+  rest.forEach(name);
+  tapes.forEach(measureTape);
+
   const wall = house && sides.find(isBaseline);
   if (wall)
-    place({ text: `House wall ${ruler.read(wall.line.length)}`, tone: 'soft' }, () => [
-      shifted(between(wall.from, wall.to), 0, 20 * inward),
-    ]);
-
-  // An offset stake takes its corner's letter, so it needs a label only while it is in use.
-  unnamed.push(
-    ...marks.filter((mark) => !first.includes(mark) && mark.stake.kind !== 'offset' && !name(mark)),
-  );
-  for (const side of sides) {
-    const ends = [side.line.from, side.line.to];
-    const isTaped = tapes.some(({ line }) => ends.includes(line.from) && ends.includes(line.to));
-    if (!isTaped && side !== wall) measure(side, ruler.read(side.line.length), false, inward);
+    placeLevel(
+      { text: isTaped(wall) ? 'House wall' : `House wall ${ruler.read(wall.line.length)}`, tone: 'soft' },
+      () => [shifted(between(wall.from, wall.to), 0, 20 * inward)],
+    );
+  for (const side of sides.filter((one) => one !== wall && !isTaped(one))) {
+    const text = ruler.read(side.line.length);
+    if (hasRoom(side, text)) placeAlong({ text, tone: 'faint' }, side, ALONG_A_SIDE, [inward, -inward]);
   }
-  return { labels, unnamed: unnamed.map(({ stake }) => stake) };
+  return { labels, unnamed: [...unnamed] };
 }

@@ -4,7 +4,7 @@ import { drawPlan } from './scene';
 import type { StakePlan } from '../plan';
 import { closeView, wholeView } from './view';
 
-const PAGE = { width: 620, height: 300, detail: { width: 300, height: 150 }, mostDetails: 6 };
+const PAGE = { width: 620, height: 380, detail: { width: 300, height: 180 }, mostDetails: 12 };
 
 /** For paper: the whole plan, then a close-up of each place where the names did not fit. */
 export function planDrawings(plan: StakePlan): Drawing[] {
@@ -17,8 +17,8 @@ export function planDrawings(plan: StakePlan): Drawing[] {
     'To scale.',
     !crowded && plan.proofs.diagonals.length && 'The thin lines are the diagonals to check.',
     plan.rows.length && 'Squares are piers.',
-    plan.offset && 'The dashed lines are the offset.',
-    plan.checks.some(({ verdict }) => verdict === 'out') && 'Arrows are not to scale.',
+    plan.offset && `The dashed lines are the offset, with stake “A ${plan.offset.way}” beside A, and so on.`,
+    plan.checks.some(({ verdict, move }) => verdict === 'out' && move) && 'Arrows are not to scale.',
   ];
   const drawings = [{ title: 'Stake-out', scene, notes: [key.filter(Boolean).join(' ')] }];
   let [next, ...rest] = unnamed;

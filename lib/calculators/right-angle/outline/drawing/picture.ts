@@ -1,13 +1,16 @@
 import type { Point, Segment } from '@/lib/drawing/scene';
 
 import { offLine, shifted } from '../../geometry';
-import type { StakeCheck } from '../checks';
+import type { Shift } from '../../judging';
 import type { Step } from '../order';
-import type { StakePlan } from '../plan';
+import type { Plot, StakePlan } from '../plan';
 import { sidesOf, type Line } from '../proofs';
 import type { Stake } from '../stakes';
 import { partInFrame } from './spots';
 import { elbowRoom, onView, type View } from './view';
+
+/** A plot, with as much of the work on it as has been planned. */
+export type Drawable = Plot & Partial<Pick<StakePlan, 'steps' | 'proofs' | 'checks'>>;
 
 /** A step of the list, or the checks that end it. */
 export type Focus = Step | 'proofs';
@@ -28,7 +31,7 @@ export type Picture = {
   /** Behind a house wall. */
   hatching: Segment[];
   /** Each ends at a stake's place, and points the way that it must move. */
-  arrows: (Segment & { check: StakeCheck })[];
+  arrows: (Segment & { stake: Stake; move: Shift })[];
 };
 
 export const RADIUS = { lettered: 11, dot: 4.5 };
@@ -36,7 +39,7 @@ const RING = 4;
 const ARROW_LENGTH = 30;
 const HATCH = 9;
 
-function marksIn(plan: StakePlan, view: View, inHand: Stake | undefined): Mark[] {
+function marksIn(plan: Plot, view: View, inHand: Stake | undefined): Mark[] {
   const stakes = plan.stakes.filter((stake) => {
     const { x, y } = onView(view, stake.at);
     return Math.min(x, y, view.width - x, view.height - y) >= RADIUS.lettered;
@@ -54,8 +57,8 @@ function marksIn(plan: StakePlan, view: View, inHand: Stake | undefined): Mark[]
   });
 }
 
-function tapesFor({ proofs }: StakePlan, focus: Focus | null): Line[] {
-  if (focus === 'proofs') return proofs.diagonals;
+function tapesFor({ proofs }: Drawable, focus: Focus | null): Line[] {
+  if (focus === 'proofs') return proofs?.diagonals ?? [];
   return focus ? focus.pulls.map(({ from, length }) => ({ from, to: focus.stake, length })) : [];
 }
 
@@ -67,8 +70,8 @@ const hatchingBehind = ({ from, to }: Segment, inward: number): Segment[] =>
 
 export const isBaseline = ({ line }: Stretch): boolean => line.from.name === 'A' && line.to.name === 'B';
 
-export function pictureOf(plan: StakePlan, view: View, focus: Focus | null): Picture {
-  const { corners, offset, house, inward, checks, steps } = plan;
+export function pictureOf(plan: Drawable, view: View, focus: Focus | null): Picture {
+  const { corners, offset, house, inward, checks = [], steps = [] } = plan;
   const inView = (lines: Line[]): Stretch[] =>
     lines.flatMap((line) => {
       const part = partInFrame({ from: onView(view, line.from.at), to: onView(view, line.to.at) }, view);
@@ -85,8 +88,7 @@ export function pictureOf(plan: StakePlan, view: View, focus: Focus | null): Pic
     tapes: inView(tapesFor(plan, focus)),
     strings: inView([...sidesOf(offset?.stakes ?? []).slice(house ? 1 : 0), ...runOn]),
     hatching: wall ? hatchingBehind(wall, inward) : [],
-    arrows: checks.flatMap((check) => {
-      const { stake, move, verdict } = check;
+    arrows: checks.flatMap(({ stake, move, verdict }) => {
       const mark = marks.find((one) => one.stake === stake);
       if (!mark || !move || (inHand ? stake !== inHand : verdict !== 'out')) return [];
       const { at, radius } = mark;
@@ -94,7 +96,8 @@ export function pictureOf(plan: StakePlan, view: View, focus: Focus | null): Pic
       return {
         from: offLine(at, behind, radius + ARROW_LENGTH, 0),
         to: offLine(at, behind, radius + 1, 0),
-        check,
+        stake,
+        move,
       };
     }),
   };

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
+import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '../..';
 import { collisions } from '../../testing/collisions';
-import { footprints, letter } from '../../testing/site';
+import { footprints, letter, outline } from '../../testing/site';
+import { previewPiers } from './preview';
 import { drawPlan } from './scene';
 import { closeView, needsCloseView, wholeView } from './view';
 
@@ -22,7 +24,55 @@ it('names the stake in hand, with no label on another or on a line, on a 320 px 
       step.stake.name,
     );
   });
-  fc.assert(clear, { seed: 345, numRuns: 80 });
+  fc.assert(clear, { seed: 345, numRuns: 80, endOnFailure: true });
+});
+
+const HOUSE = '48 left 20 right 4 left 22 left 24 left 12 right 28 left 30 left';
+const PHONE = [356, 290];
+
+it('keeps every letter of a house that has offset lines', () => {
+  const calculation = calculate('right-angle', outline(HOUSE, { offset: 4 }));
+  const plan = layoutOf(calculation);
+  expect(texts(drawPlan(plan, wholeView(plan, ...PHONE), plan.steps[0]).scene)).toEqual(
+    expect.arrayContaining([...'ABCEFGH']),
+  );
+  expect(rightAngle.drawingsOf(calculation, 'sketch')).toHaveLength(1);
+});
+
+it('writes both pulls on their tapes, at every corner of a house', () => {
+  const plan = layoutOf(calculate('right-angle', outline(HOUSE)));
+  for (const step of plan.steps)
+    expect(texts(drawPlan(plan, wholeView(plan, ...PHONE), step).scene)).toEqual(
+      expect.arrayContaining(step.pulls.map(({ length }) => plan.ruler.read(length))),
+    );
+});
+
+it("writes a stake's move beside its arrow, in a close-up where it must", () => {
+  const written = fc.property(footprints, fc.nat(), ({ fields }, pick) => {
+    const { steps } = layoutOf(calculate('right-angle', fields));
+    const corners = steps.filter(({ pulls }) => pulls.length === 2);
+    const { stake, pulls } = corners[pick % corners.length];
+    const [first, second] = pulls.map(({ length }, at) => `${Math.round(length) + 1 + at}"`);
+    const check = { 'checks.0.stake': stake.name, 'checks.0.first': first, 'checks.0.second': second };
+    const plan = layoutOf(calculate('right-angle', { ...fields, ...check }));
+    const step = plan.steps.find((one) => one.stake.name === stake.name);
+    const view = wholeView(plan, 286, 227);
+    const whole = drawPlan(plan, view, step);
+    const { scene } = needsCloseView(plan, view, step.stake, whole.unnamed)
+      ? drawPlan(plan, closeView(plan, view, step.stake), step)
+      : whole;
+    expect(collisions(scene)).toEqual([]);
+    expect(scene.shapes.some(({ kind, tone }) => kind === 'label' && tone === 'warning')).toBe(true);
+  });
+  fc.assert(written, { seed: 345, numRuns: 60, endOnFailure: true });
+});
+
+it('previews the rows of piers that fit, once the outline closes', () => {
+  const sides = ['20', '12', '20', '12'].map((length) => ({ length, turn: 'left' }));
+  const rows = [{ side: '3', setback: '2', inset: '1' }, { side: '3', setback: '13' }, { by: 'spacing' }];
+  const preview = (form) => previewPiers({ mode: 'outline', rows, ...form }, INSTALLED_SETTINGS);
+  expect(texts(preview({ sides })).filter((text) => text.startsWith('P'))).toEqual(['P1', 'P2', 'P3']);
+  expect(preview({ sides: sides.slice(1) })).toBeNull();
 });
 
 it('names every corner on paper, in close-ups where it must', () => {
@@ -33,5 +83,5 @@ it('names every corner on paper, in close-ups where it must', () => {
       expect.arrayContaining(corners.map((_, at) => letter(at))),
     );
   });
-  fc.assert(named, { seed: 345, numRuns: 30 });
+  fc.assert(named, { seed: 345, numRuns: 30, endOnFailure: true });
 });

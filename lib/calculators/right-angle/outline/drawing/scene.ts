@@ -1,4 +1,3 @@
-import { labelShape } from '@/lib/drawing/labels';
 import {
   arrow,
   viewOfSize,
@@ -10,14 +9,14 @@ import {
 } from '@/lib/drawing/scene';
 import { formatCount } from '@/lib/measure/format';
 
-import type { StakePlan } from '../plan';
+import type { Plot } from '../plan';
 import type { Stake } from '../stakes';
 import { pullWords, stakeTitle } from '../wording';
 import { labelPicture } from './labels';
-import { isBaseline, pictureOf, RADIUS, type Focus, type Mark } from './picture';
+import { isBaseline, pictureOf, RADIUS, type Drawable, type Focus, type Mark } from './picture';
 import type { View } from './view';
 
-/** `unnamed` are the stakes in view whose names found no room. */
+/** `unnamed` are the stakes in view whose names or moves found no room. */
 export type PlanScene = { scene: Scene; unnamed: Stake[]; hasArrows: boolean };
 
 const stroked = ({ from, to }: Segment, paint: Paint): Shape => ({
@@ -42,7 +41,7 @@ function stakeShapes({ stake, at, radius, lettered, inHand }: Mark, fill: Tone):
   return [...ring, { kind: 'circle', at, radius: RADIUS.dot - 1, ...paint }];
 }
 
-function wordsFor(plan: StakePlan, focus: Focus | null): string {
+function wordsFor(plan: Plot, focus: Focus | null): string {
   const whole = `Plan of the outline, with ${formatCount(plan.corners.length, 'corner')}. A to B runs left to right.`;
   return focus && focus !== 'proofs'
     ? `${whole} ${stakeTitle(focus.stake, plan)}: ${pullWords(plan, focus.pulls)}.`
@@ -51,7 +50,7 @@ function wordsFor(plan: StakePlan, focus: Focus | null): string {
 
 /** The plan to scale, with the tapes for the step in hand. `done` stakes are drawn as set. */
 export function drawPlan(
-  plan: StakePlan,
+  plan: Drawable,
   view: View,
   focus: Focus | null,
   done?: ReadonlySet<Stake>,
@@ -59,7 +58,7 @@ export function drawPlan(
   const picture = pictureOf(plan, view, focus);
   const { marks, sides, tapes, strings, hatching, arrows } = picture;
   const { labels, unnamed } = labelPicture(plan, view, picture);
-  const out = new Set(plan.checks.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
+  const out = new Set(plan.checks?.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
   const toneOf = ({ stake, inHand }: Mark): Tone =>
     out.has(stake) ? 'warning' : done?.has(stake) ? 'good' : inHand ? 'accent' : 'ink';
   const shapes: Shape[] = [
@@ -79,7 +78,7 @@ export function drawPlan(
       testID: 'move-arrow',
       shapes: arrow(from, to, 'warning'),
     })),
-    ...labels.map(labelShape),
+    ...labels,
   ];
   const scene = { view: viewOfSize(view.width, view.height), shapes, words: wordsFor(plan, focus) };
   return { scene, unnamed, hasArrows: arrows.length > 0 };

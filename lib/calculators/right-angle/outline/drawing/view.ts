@@ -1,7 +1,7 @@
 import type { Point } from '@/lib/drawing/scene';
 
 import { distance } from '../../geometry';
-import type { StakePlan } from '../plan';
+import type { Plot } from '../plan';
 import type { Stake } from '../stakes';
 
 /** A window on the plan: `scale` units to the inch, with the plan's `centre` in the middle. */
@@ -19,7 +19,7 @@ export const onView = ({ width, height, scale, centre }: View, { x, y }: Point):
 });
 
 /** The whole plan to scale, with AB running left to right. It is no taller than it need be. */
-export function wholeView({ stakes }: StakePlan, width: number, mostHeight: number): View {
+export function wholeView({ stakes }: Plot, width: number, mostHeight: number): View {
   const span = (axis: 'x' | 'y') => {
     const all = stakes.map(({ at }) => at[axis]);
     return { middle: (Math.min(...all) + Math.max(...all)) / 2, size: Math.max(...all) - Math.min(...all) };
@@ -38,10 +38,10 @@ export const elbowRoom = (stakes: Stake[], stake: Stake): number =>
   );
 
 /** Whether the whole plan leaves this stake without its name, or too near another to tell them apart. */
-export const needsCloseView = ({ stakes }: StakePlan, whole: View, stake: Stake, unnamed: Stake[]): boolean =>
+export const needsCloseView = ({ stakes }: Plot, whole: View, stake: Stake, unnamed: Stake[]): boolean =>
   unnamed.includes(stake) || elbowRoom(stakes, stake) * whole.scale < CROWDED;
 
-export const closeView = ({ stakes }: StakePlan, whole: View, stake: Stake): View => ({
+export const closeView = ({ stakes }: Plot, whole: View, stake: Stake): View => ({
   ...whole,
   centre: stake.at,
   scale: Math.max(2.5 * whole.scale, ROOMY / Math.max(1, elbowRoom(stakes, stake))),

@@ -1,0 +1,105 @@
+import { crosses, isClear, labelBox } from '@/lib/drawing/labels';
+import type { Bounds, Point, Segment, Shape, Tone } from '@/lib/drawing/scene';
+
+import { alongLine, degrees, distance, leftOf, offLine } from '../../geometry';
+import { aroundLoop } from '../stakes';
+import type { Size } from './spots';
+
+const SMALL = 13;
+/** Between a line and the box of its label. */
+const CLEARANCE = 2;
+
+/** A level label may have several lines, parted by line breaks. */
+type Wanted = { text: string; tone: Tone; size?: number };
+
+const cornersOf = ({ x, y, width, height }: Bounds): Point[] => [
+  { x: x - width / 2, y: y - height / 2 },
+  { x: x + width / 2, y: y - height / 2 },
+  { x: x + width / 2, y: y + height / 2 },
+  { x: x - width / 2, y: y + height / 2 },
+];
+
+const edgesOf = (corners: Point[]): Segment[] => aroundLoop(corners).map(([from, to]) => ({ from, to }));
+
+/** Takes labels one at a time, the most needed first. A label with no clear spot is left out, never moved far. */
+export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
+  const taken = [...marks];
+  // A slanted label is no upright box, so it stands here by its edges.
+  const lines = [...drawn];
+  const labels: Shape[] = [];
+  const inFrame = ({ x, y }: Point) => Math.min(x, y, frame.width - x, frame.height - y) >= 0;
+
+  function claim(spots: Point[], size: Size, suits?: (box: Bounds) => boolean): Point | undefined {
+    for (const spot of spots) {
+      const box = { ...spot, ...size };
+      if (!isClear(box, taken, lines) || !cornersOf(box).every(inFrame) || suits?.(box) === false) continue;
+      taken.push(box);
+      return spot;
+    }
+    return undefined;
+  }
+
+  /** `spots` are in the line's own terms: how far along it, and how far to its left. */
+  function claimSlanted({ from, to }: Segment, spots: Point[], size: Size): Point | undefined {
+    const toLine = (point: Point) => ({ x: alongLine(from, to, point), y: leftOf(from, to, point) });
+    const toFrame = ({ x, y }: Point) => offLine(from, to, x, y);
+    const inTheWay = [...lines, ...taken.flatMap((box) => edgesOf(cornersOf(box)))].map((line) => ({
+      from: toLine(line.from),
+      to: toLine(line.to),
+    }));
+    for (const spot of spots) {
+      const box = { ...spot, ...size };
+      const corners = cornersOf(box).map(toFrame);
+      if (!corners.every(inFrame) || inTheWay.some((line) => crosses(line, box))) continue;
+      lines.push(...edgesOf(corners));
+      return toFrame(spot);
+    }
+    return undefined;
+  }
+
+  function placeLevel(
+    { text, tone, size = SMALL }: Wanted,
+    spots: (box: Size) => Point[],
+    suits?: (box: Bounds) => boolean,
+  ): boolean {
+    const rows = text.split('\n').map((row) => ({ row, ...labelBox(row, size) }));
+    const box = {
+      width: Math.max(...rows.map(({ width }) => width)),
+      height: rows.reduce((total, { height }) => total + height, 0),
+    };
+    const at = claim(spots(box), box, suits);
+    if (!at) return false;
+    rows.forEach(({ row, height }, index) => {
+      const y = at.y - box.height / 2 + (index + 0.5) * height;
+      labels.push({ kind: 'label', at: { x: at.x, y }, text: row, size, tone });
+    });
+    return true;
+  }
+
+  /** Beside a line and parallel to it, at the first of these shares of its length and sides of it that is free. */
+  function placeAlong(
+    { text, tone, size = SMALL }: Wanted,
+    line: Segment,
+    shares: number[],
+    sides: number[],
+  ): boolean {
+    const { from, to } = line;
+    const box = labelBox(text, size);
+    const spots = shares.flatMap((share) =>
+      sides.map((side) => ({ x: share * distance(from, to), y: side * (box.height / 2 + CLEARANCE) })),
+    );
+    const upright = Math.abs(to.x - from.x) < 1;
+    const slant = upright ? -90 : Math.round(degrees(Math.atan((to.y - from.y) / (to.x - from.x))) * 10) / 10;
+    const at =
+      slant % 90
+        ? claimSlanted(line, spots, box)
+        : claim(
+            spots.map(({ x, y }) => offLine(from, to, x, y)),
+            labelBox(text, size, slant !== 0),
+          );
+    if (at) labels.push({ kind: 'label', at, text, size, tone, slant });
+    return at !== undefined;
+  }
+
+  return { labels, placeLevel, placeAlong };
+}
