@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 
 import { expectAccessible } from './support/access';
-import { expect, startAsPro, startWith, test } from './support/app';
+import { expect, startAsPro, startWith, tapKeys, test } from './support/app';
 import { downloadedBy, fromBackupMenu, fromMenu, offerBackup, startJob } from './support/projects';
 import { startWithProject } from './support/saved-project';
 
@@ -54,6 +54,32 @@ test('a bad file is refused with its cause; the version 1 file restores with its
   const again = JSON.parse((await downloadedBy(page, () => fromBackupMenu(page, 'backup'))).text);
   const { logo, records } = JSON.parse(good);
   expect([again.logo, new Set(again.records)]).toEqual([logo, new Set(records)]);
+});
+
+test('a backup from before a price and an archiving offers both, and makes no second project', async ({
+  page,
+}) => {
+  await startAsPro(page);
+  const id = await startWithProject(page, 'Smith', [['Hall', 'drywall', { mode: 'area', wallArea: 320 }]]);
+  await page.goto('/projects');
+  const { text } = await downloadedBy(page, () => fromBackupMenu(page, 'backup'));
+  await page.goto(`/projects/${id}`);
+  await page.getByTestId('edit-prices').click();
+  await tapKeys(page, [...'12', 'done']);
+  await expect(page.getByTestId('order-total')).toHaveText('$132.00');
+  await page.goto('/projects');
+  await fromMenu(page, 'project', 'Smith', 'archive');
+  await expect(page.getByTestId('project-row')).toHaveCount(0);
+
+  await offerBackup(page, text);
+  await expect(page.getByTestId('restore-confirm')).toBeDisabled();
+  await expect(page.getByRole('checkbox', { name: /^Price/ })).not.toBeChecked();
+  await page.getByRole('checkbox', { name: /^Archived/ }).click();
+  await page.getByTestId('restore-confirm').dblclick();
+  await page.getByTestId('restore-done').waitFor();
+  await page.reload();
+  await page.getByTestId('project-row').click();
+  await expect(page.getByTestId('order-total')).toHaveText('$132.00');
 });
 
 test('a restore changes no order until it is ticked to, and deleted rooms can be brought back', async ({

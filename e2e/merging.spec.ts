@@ -141,6 +141,26 @@ test('a job whose first download is cut short says so, and so does its order', a
   await expect(b.getByTestId('project-incomplete')).toHaveCount(0);
 });
 
+test('a job whose upload is cut short says so on the other device, until the rest arrives', async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  let pushes = 0;
+  await a.route('**/sync/push', (route) => (pushes++ ? route.abort() : route.continue()));
+  await startAsPro(a);
+  const job = `/projects/${await startWithProject(a, 'Smith', Array(60).fill(ROOMS[1]))}`;
+  const email = await register(a);
+  await expectSync(a, '11 changes waiting to sync');
+  await signIn(b, email);
+  await expectSync(b, 'Waiting for another device');
+  await b.goto(job);
+  await expect(b.getByTestId('project-incomplete')).toBeVisible();
+  for (const device of [a, b]) await sync(device);
+  await b.goto(job);
+  await expect(sheets(b)).toHaveText('660 sheets');
+  await expect(b.getByTestId('project-incomplete')).toHaveCount(0);
+});
+
 test('a note and a later price outlast a clock that was ahead', async ({ page: a, secondDevice: b }) => {
   const job = await startApart(a, b);
   async function price(keys) {

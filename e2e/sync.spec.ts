@@ -160,6 +160,74 @@ test('branding typed on a new device gives way to the account on sign-in', async
   }
 });
 
+test('a logo from one device and a phone number from another are both kept', async ({
+  page,
+  secondDevice,
+}) => {
+  await signIn(secondDevice, await startSynced(page));
+  await expectSync(secondDevice, 'Everything is synced');
+  await secondDevice.route('**/sync/**', (route) => route.abort());
+  const logo = await brand(page, 'Peña & Sons');
+  await page.goto('/account');
+  await expectSync(page, 'Everything is synced');
+  await secondDevice.goto('/settings');
+  await secondDevice.getByTestId('setting-companyPhone').fill('555 0142');
+  await secondDevice.getByTestId('back').click();
+  await secondDevice.getByTestId('open-projects').click();
+  await expectSync(secondDevice, '1 change waiting to sync');
+  await secondDevice.unrouteAll();
+  for (const device of [secondDevice, page]) {
+    await device.goto('/account');
+    await expectSync(device, 'Everything is synced');
+    await device.goto('/settings');
+    await expect(device.getByTestId('setting-companyPhone')).toHaveValue('555 0142');
+    await expect(device.getByRole('img', { name: 'Your logo' })).toHaveAttribute('src', logo);
+  }
+});
+
+for (const [fate, loseOwner] of Object.entries({
+  async 'is deleted here'(page) {
+    await page.getByTestId('open-delete-account').click();
+    await submitAccountForm(page, { password: PASSWORD });
+    await page.getByTestId('open-register').waitFor();
+  },
+  async 'is no longer known'(page) {
+    await page.getByTestId('sign-out').click();
+    await page.getByTestId('open-register').waitFor();
+    await page.evaluate(() =>
+      ['profiles', 'cursor/first', 'account'].forEach((key) => localStorage.setItem(key, '{')),
+    );
+  },
+}))
+  test(`when the first account ${fate}, the next is asked before it is sent anything`, async ({
+    page,
+    secondDevice,
+  }) => {
+    await startAsPro(secondDevice);
+    const next = await register(secondDevice);
+    await brand(secondDevice, 'Ben Drywall');
+    await secondDevice.goto('/account');
+    await expectSync(secondDevice, 'Everything is synced');
+    await startSynced(page);
+    await brand(page, 'Peña & Sons');
+    await page.goto('/account');
+    await loseOwner(page);
+
+    await signIn(page, next);
+    await expect(page.getByText('Add this work to your account?')).toBeVisible();
+    await secondDevice.goto('/projects');
+    await expectSync(secondDevice, 'Everything is synced');
+    await expect(secondDevice.getByText('No projects yet')).toBeVisible();
+
+    await page.getByTestId('prompt-confirm').click();
+    await expect(page.getByTestId('notice')).toContainText('Added to');
+    await expectSync(page, 'Everything is synced');
+    await secondDevice.reload();
+    await expect(rows(secondDevice)).toContainText('Oak Street');
+    await secondDevice.goto('/settings');
+    await expect(secondDevice.getByTestId('setting-companyName')).toHaveValue('Ben Drywall');
+  });
+
 test('after the account is deleted on another device, a new one is asked about the projects', async ({
   page,
   secondDevice,
