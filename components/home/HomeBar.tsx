@@ -1,14 +1,23 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import { goTo } from '@/stores/app/navigation';
 
+const PLACES = [
+  { name: 'projects', label: 'Projects', icon: 'folder-outline' },
+  { name: 'settings', label: 'Settings', icon: 'settings-outline' },
+  { name: 'account', label: 'Account', icon: 'person-outline' },
+] as const;
+
 export function HomeBar() {
-  const roomForLogo = useWindowDimensions().width >= 360 * textScale();
+  const width = useWindowDimensions().width / textScale();
+  const roomForLogo = width >= 375;
+  // A gear and a person need no words, where large text leaves room for only one.
+  const roomForWords = width >= 220;
   return (
     <View style={styles.bar}>
       <View style={styles.brand}>
@@ -25,24 +34,22 @@ export function HomeBar() {
         </View>
       </View>
       <View style={styles.buttons}>
-        <IconButton
-          testID="open-projects"
-          icon="folder-outline"
-          label="Projects"
-          onPress={() => goTo('/projects')}
-        />
-        <IconButton
-          testID="open-settings"
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => goTo('/settings')}
-        />
-        <IconButton
-          testID="open-account"
-          icon="person-outline"
-          label="Account"
-          onPress={() => goTo('/account')}
-        />
+        {PLACES.map(({ name, label, icon }) => (
+          <Touch
+            key={name}
+            testID={`open-${name}`}
+            label={label}
+            onPress={() => goTo(`/${name}`)}
+            style={styles.button}
+          >
+            <Icon name={icon} />
+            {(roomForWords || name === 'projects') && (
+              <AppText variant="label" tint={colour.second} style={styles.word}>
+                {label}
+              </AppText>
+            )}
+          </Touch>
+        ))}
       </View>
     </View>
   );
@@ -66,5 +73,15 @@ const styles = StyleSheet.create({
     borderRadius: corner.button,
     backgroundColor: colour.accent,
   },
-  buttons: { flexDirection: 'row', gap: gap.xs + 2 },
+  buttons: { flexDirection: 'row', gap: gap.xs },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: gap.xs,
+    paddingVertical: gap.xs,
+    borderRadius: corner.button,
+    borderWidth: 1,
+    borderColor: colour.edge,
+  },
+  word: { textTransform: 'none', letterSpacing: 0 },
 });

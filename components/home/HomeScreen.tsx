@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { warmUpCalculators } from '@/components/calculator/warm-up';
-import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Heading } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -17,10 +16,12 @@ import { useFavourites } from '@/stores/app/favourites';
 import { runWhenIdle } from '@/stores/app/idle';
 
 import { HomeBar } from './HomeBar';
-import { Tile, TILE_MARGIN } from './Tile';
+import { JobsInHand } from './JobsInHand';
+import { Tile, type TileShape } from './Tile';
 
-/** As many categories as a phone shows without scrolling. */
-const FIRST_GROUPS = 2;
+const TILES_ACROSS = 3;
+/** In points at the normal text size: any narrower, and three titles don't fit across. */
+const NARROWEST_GRID = 335;
 
 function CreditBadge() {
   const label = useBilling((billing) =>
@@ -29,17 +30,17 @@ function CreditBadge() {
   return <Chip testID="credit-badge" label={label} onPress={openPaywall} />;
 }
 
-function useColumns(): number {
-  const width = useWindowDimensions().width / textScale();
-  return width >= size.desk ? 4 : width >= size.tablet ? 3 : width >= 300 ? 2 : 1;
+/** A tile that would be left alone in its row takes the whole row, so the grid has no holes. */
+function shapeOf(at: number, count: number, width: number): TileShape {
+  const alone = at === count - 1 && at % TILES_ACROSS === 0;
+  if (alone || width < NARROWEST_GRID) return 'bar';
+  return width >= size.tablet ? 'large' : 'small';
 }
 
 export function HomeScreen() {
   const [query, setQuery] = useState('');
   const favourites = useFavourites((state) => state.types);
-  const columns = useColumns();
-  // No category has four tiles, so four columns are two categories side by side.
-  const abreast = columns === 4;
+  const width = useWindowDimensions().width / textScale();
   const found = searchCalculators(query);
   const groups = [
     {
@@ -54,21 +55,6 @@ export function HomeScreen() {
     })),
   ].filter(({ entries }) => entries.length);
 
-  const sections = groups.map(({ title, tint, entries }) => (
-    <View key={title} style={[styles.group, abreast && styles.half]}>
-      <Heading tint={tint}>{title}</Heading>
-      <View style={styles.grid}>
-        {entries.map((item) => (
-          <Tile
-            key={item.type}
-            item={item}
-            favourite={favourites.includes(item.type)}
-            columns={abreast ? 2 : columns}
-          />
-        ))}
-      </View>
-    </View>
-  ));
   useEffect(() => runWhenIdle(warmUpCalculators()), []);
 
   return (
@@ -79,10 +65,23 @@ export function HomeScreen() {
         </View>
         <CreditBadge />
       </View>
-      <View style={styles.grid}>
-        {sections.slice(0, FIRST_GROUPS)}
-        <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
-      </View>
+      {!query && <JobsInHand />}
+      {groups.map(({ title, tint, entries }) => (
+        <View key={title} style={styles.group}>
+          <Heading tint={tint}>{title}</Heading>
+          <View style={styles.grid}>
+            {entries.map((item, at) => (
+              <Tile
+                key={item.type}
+                item={item}
+                favourite={favourites.includes(item.type)}
+                shape={shapeOf(at, entries.length, width)}
+                roomForIcon={width >= 240}
+              />
+            ))}
+          </View>
+        </View>
+      ))}
       {!groups.length && (
         <EmptyView
           icon="search-outline"
@@ -98,7 +97,6 @@ export function HomeScreen() {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
   search: { flexGrow: 1, flexShrink: 1 },
-  group: { width: '100%', gap: gap.sm, padding: TILE_MARGIN, marginTop: gap.xs },
-  half: { width: '50%' },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
+  group: { gap: gap.xs + 2 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: gap.sm },
 });

@@ -4,37 +4,41 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
-import { categoryColour, colour, corner, gap } from '@/constants/tokens';
+import { categoryColour, colour, corner, gap, size } from '@/constants/tokens';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import { toggleFavourite } from '@/stores/app/favourites';
 import { goToCalculator } from '@/stores/app/navigation';
 import { vibrate } from '@/stores/app/vibrate';
 
-type Props = { item: CatalogueItem; favourite: boolean; columns: number };
+/** A `small` tile has no room to say what it does. A `bar` has its row to itself. */
+export type TileShape = 'small' | 'large' | 'bar';
 
-export const Tile = memo(function Tile({
-  item: { type, title, blurb, icon, category },
-  favourite,
-  columns,
-}: Props) {
+type Props = { item: CatalogueItem; favourite: boolean; shape: TileShape; roomForIcon: boolean };
+
+export const Tile = memo(function Tile({ item, favourite, shape, roomForIcon }: Props) {
+  const { type, title, blurb, icon, category } = item;
   const tint = categoryColour[category];
   function star() {
     vibrate('choice');
     toggleFavourite(type);
   }
   return (
-    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+    <View style={shape === 'bar' ? styles.wholeRow : styles.thirdOfRow}>
       <Touch
         testID={`tile-${type}`}
         label={`${title}: ${blurb}`}
         onPress={() => goToCalculator(type)}
-        style={styles.tile}
+        style={[styles.tile, styles[shape]]}
       >
-        <IconSquare name={icon} tint={tint} />
-        <AppText variant="title" style={styles.title}>
-          {title}
-        </AppText>
-        <AppText variant="small">{blurb}</AppText>
+        {roomForIcon && <IconSquare name={icon} tint={tint} size={shape === 'small' ? 38 : 44} />}
+        {shape === 'small' ? (
+          <AppText variant="strong">{title}</AppText>
+        ) : (
+          <View style={styles.words}>
+            <AppText variant={shape === 'large' ? 'title' : 'strong'}>{title}</AppText>
+            <AppText variant="small">{blurb}</AppText>
+          </View>
+        )}
       </Touch>
       <Touch
         testID={`favourite-${type}`}
@@ -44,32 +48,33 @@ export const Tile = memo(function Tile({
         onPress={star}
         style={styles.star}
       >
-        <Icon name={favourite ? 'star' : 'star-outline'} size={20} tint={favourite ? tint : colour.muted} />
+        <Icon name={favourite ? 'star' : 'star-outline'} size={18} tint={favourite ? tint : colour.muted} />
       </Touch>
     </View>
   );
 });
 
-/** Half the gap between tiles, which the grid takes back at its edges. */
-export const TILE_MARGIN = gap.md / 2;
-
 const styles = StyleSheet.create({
-  cell: { padding: TILE_MARGIN },
+  wholeRow: { width: '100%' },
+  // Three fit a row, and two grow to fill one.
+  thirdOfRow: { flexBasis: '26%', flexGrow: 1 },
   tile: {
     flexGrow: 1,
-    gap: 2,
-    padding: gap.md,
     borderRadius: corner.tile,
     borderWidth: 1,
     borderColor: colour.edge,
     backgroundColor: colour.card,
   },
-  title: { marginTop: gap.sm },
-  star: {
-    position: 'absolute',
-    top: TILE_MARGIN,
-    right: TILE_MARGIN,
+  // As high as a title of two lines needs, so that every row matches.
+  small: { minHeight: 106, gap: gap.xs + 2, padding: gap.sm + 2, paddingRight: gap.xs },
+  large: { gap: gap.sm, padding: gap.md },
+  bar: {
+    flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
+    gap: gap.md,
+    padding: gap.sm + 2,
+    paddingRight: size.target,
   },
+  words: { flexShrink: 1 },
+  star: { position: 'absolute', top: 0, right: 0, alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,0 +1,109 @@
+import { useMemo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Heading } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
+import { formatCount } from '@/lib/measure/format';
+import { openProjects } from '@/lib/projects/search';
+import { goTo } from '@/stores/app/navigation';
+import { openProject } from '@/stores/projects/destination';
+import { useProjects } from '@/stores/projects/library';
+import { createProject } from '@/stores/projects/project-menu';
+import { useRecords } from '@/stores/projects/records';
+
+const MOST_JOBS = 5;
+
+type CardProps = { icon: IconName; title: string; detail: string; onPress: () => unknown; testID: string };
+
+function JobCard({ icon, title, detail, onPress, testID }: CardProps) {
+  return (
+    <Touch testID={testID} label={`${title}, ${detail}`} onPress={onPress} style={styles.card}>
+      <Icon name={icon} tint={colour.accent} />
+      <View>
+        <AppText variant="strong">{title}</AppText>
+        <AppText variant="small" tint={colour.second}>
+          {detail}
+        </AppText>
+      </View>
+    </Touch>
+  );
+}
+
+function LatestJobs() {
+  const projects = useProjects();
+  const jobs = useMemo(() => openProjects(projects).slice(0, MOST_JOBS), [projects]);
+  if (!jobs.length) {
+    return (
+      <JobCard
+        testID="start-project"
+        icon="add"
+        title="Start a project"
+        detail="Its rooms and pours add up to one order"
+        onPress={() => createProject()}
+      />
+    );
+  }
+  return jobs.map(({ id, name, calculations }) => (
+    <JobCard
+      key={id}
+      testID="job-in-hand"
+      icon="folder-outline"
+      title={name}
+      detail={formatCount(calculations.length, 'calculation')}
+      onPress={() => openProject(id)}
+    />
+  ));
+}
+
+/**
+ * The projects last worked on. Home never waits for the records, so the row is one card high before and after
+ * they arrive, and no tile moves under a finger.
+ */
+export function JobsInHand() {
+  const status = useRecords((records) => records.status);
+  return (
+    <View style={styles.jobs}>
+      <Heading tint={colour.accent}>Jobs in hand</Heading>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.toTheEdges}
+        contentContainerStyle={styles.row}
+      >
+        {status === 'ready' ? (
+          <LatestJobs />
+        ) : (
+          <JobCard
+            testID="jobs-unread"
+            icon={status === 'failed' ? 'alert-circle-outline' : 'folder-outline'}
+            title="Your jobs"
+            detail={status === 'failed' ? "Couldn't be read. Tap to try again" : 'Loading…'}
+            onPress={() => goTo('/projects')}
+          />
+        )}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  jobs: { gap: gap.xs + 2 },
+  toTheEdges: { marginHorizontal: -gap.lg },
+  row: { flexGrow: 1, gap: gap.sm, paddingHorizontal: gap.lg },
+  card: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: gap.sm + 2,
+    paddingHorizontal: gap.md,
+    paddingVertical: gap.sm,
+    borderRadius: corner.tile,
+    borderWidth: 1,
+    borderColor: tintedEdge(colour.accent),
+    backgroundColor: tintedFill(colour.accent),
+  },
+});
