@@ -1,4 +1,3 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
 import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
 import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
@@ -11,7 +10,7 @@ import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { colour } from '@/constants/tokens';
+import { colour, typeface } from '@/constants/tokens';
 import { loadEssentials, startBackgroundWork } from '@/stores/app/start';
 
 import { CrashView } from './CrashView';
@@ -23,7 +22,7 @@ function prepare(): Promise<unknown> {
     SpaceGrotesk_400Regular,
     SpaceGrotesk_600SemiBold,
     SpaceGrotesk_700Bold,
-    ...Ionicons.font,
+    [typeface.icons]: require('../assets/icons.ttf'),
   });
   const settled = Promise.allSettled([fonts, setBackgroundColorAsync(colour.page)]);
   // A browser redraws text when its font arrives; a phone does not.

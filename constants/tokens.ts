@@ -42,6 +42,7 @@ export const typeface = {
   regular: 'SpaceGrotesk_400Regular',
   strong: 'SpaceGrotesk_600SemiBold',
   bold: 'SpaceGrotesk_700Bold',
+  icons: 'icons',
 } as const;
 
 export const typeSize = {

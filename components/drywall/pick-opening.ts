@@ -1,8 +1,13 @@
+import type { IconName } from '@/constants/icons';
 import { OPENING_PRESETS } from '@/lib/calculators/drywall/opening-edits';
 import type { Form } from '@/lib/forms/fields';
 import { pick } from '@/stores/app/prompts';
 
-const ICONS: Record<string, string> = { door: 'exit-outline', window: 'grid-outline', garage: 'car-outline' };
+const ICONS: Record<string, IconName> = {
+  door: 'exit-outline',
+  window: 'grid-outline',
+  garage: 'car-outline',
+};
 
 /** A new opening of the size that the user picks, or null when they back out. */
 export async function pickOpening(): Promise<Form | null> {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
-import { Icon, isIconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { keepFocus } from '@/components/ui/TapShield';
 import { Touch } from '@/components/ui/Touch';
 import { corner, tintedFill } from '@/constants/tokens';
@@ -20,7 +20,7 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
   const shielded = useTapShield(({ key }) => key === ROW);
   return (
     <View {...keepFocus} style={[styles.row, shielded && styles.shielded]}>
-      {actions.map(({ label, spokenLabel = label, icon = '', testID, run }) => (
+      {actions.map(({ label, spokenLabel = label, icon, testID, run }) => (
         <Touch
           key={spokenLabel}
           testID={testID}
@@ -29,7 +29,7 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
           onPress={() => commitThen(run)}
           style={[styles.action, { borderColor: accent, backgroundColor: tintedFill(accent) }]}
         >
-          {isIconName(icon) && <Icon name={icon} size={18} tint={accent} />}
+          {icon && <Icon name={icon} size={18} tint={accent} />}
           <AppText variant="strong" numberOfLines={1} allowFontScaling={false} style={styles.face}>
             {label}
           </AppText>

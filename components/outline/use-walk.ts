@@ -82,7 +82,7 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
       else walkFrom(at + 1);
     }
 
-    const actions = [
+    const actions: KeypadAction[] = [
       ...TURN_KEYS.map(([turn, key]) => ({ ...key, testID: `turn-${turn}`, run: () => goOn(turn) })),
       {
         label: 'Close',

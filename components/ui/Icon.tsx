@@ -1,15 +1,13 @@
-import Ionicons from '@expo/vector-icons/Ionicons';
 import { StyleSheet, Text, View } from 'react-native';
 
-import { colour, corner, tintedEdge, tintedFill } from '@/constants/tokens';
+import { GLYPHS, type IconName } from '@/constants/icons';
+import { colour, corner, tintedEdge, tintedFill, typeface } from '@/constants/tokens';
 
-export type IconName = keyof typeof Ionicons.glyphMap;
-
-export const isIconName = (name: string): name is IconName => name in Ionicons.glyphMap;
+export type { IconName };
 
 type Props = { name: IconName; size?: number; tint?: string };
 
-/** Decoration only: the control around it carries the label. The font is loaded once, at start. */
+/** Decoration only: the control around it carries the label. For a name that is new to the app, run `npm run icons`. */
 export function Icon({ name, size = 22, tint = colour.text }: Props) {
   return (
     <Text
@@ -18,7 +16,7 @@ export function Icon({ name, size = 22, tint = colour.text }: Props) {
       allowFontScaling={false}
       style={[styles.glyph, { fontSize: size, width: size, color: tint }]}
     >
-      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+      {GLYPHS[name]}
     </Text>
   );
 }
@@ -38,6 +36,6 @@ export function IconSquare({ name, tint, size = 44 }: Props & { tint: string }) 
 }
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: Ionicons.getFontFamily(), textAlign: 'center', flexShrink: 0 },
+  glyph: { fontFamily: typeface.icons, textAlign: 'center', flexShrink: 0 },
   square: { alignItems: 'center', justifyContent: 'center', borderRadius: corner.button, borderWidth: 1 },
 });

@@ -16,7 +16,7 @@ import { AppText } from './AppText';
 import { BottomSheet } from './BottomSheet';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
-import { Icon, isIconName } from './Icon';
+import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import { TextField } from './TextField';
 import { useSubmit } from './use-submit';
@@ -105,13 +105,13 @@ function TextDialog({
 function PickerSheet({ title, options, selected, answer }: Picker & Answering) {
   return (
     <BottomSheet title={title} onClose={() => answer(null)} testID="prompt">
-      {options.map(({ value, label, detail, icon = '', destructive }) => (
+      {options.map(({ value, label, detail, icon, destructive }) => (
         <ListRow
           key={value}
           inset
           title={label}
           detail={detail}
-          icon={isIconName(icon) ? icon : undefined}
+          icon={icon}
           tint={destructive ? colour.error : undefined}
           mark={value === selected && <Icon name="checkmark-circle" tint={colour.accent} />}
           spokenLabel={value === selected ? `${label}, selected` : undefined}

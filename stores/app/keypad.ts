@@ -1,5 +1,6 @@
 import { create } from 'zustand';
 
+import type { IconName } from '@/constants/icons';
 import { showEntry, textForEntry, type Display } from '@/lib/forms/entry';
 import type { KeyedField } from '@/lib/forms/fields';
 import { UNTOUCHED, type KeyedText, type OldValue } from '@/lib/forms/keyed-text';
@@ -11,11 +12,11 @@ import { goBack, goTo } from './navigation';
 import { useSettings } from './settings';
 import { vibrate } from './vibrate';
 
-/** Something to do once the keyed value is in its field, with the sheet still open. `icon` is an Ionicons name. */
+/** Something to do once the keyed value is in its field, with the sheet still open. */
 export type KeypadAction = {
   label: string;
   spokenLabel?: string;
-  icon?: string;
+  icon?: IconName;
   testID?: string;
   run: () => void;
 };

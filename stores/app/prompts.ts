@@ -1,3 +1,5 @@
+import type { IconName } from '@/constants/icons';
+
 import { goTo } from './navigation';
 
 export type Confirmation = { title: string; message: string; action: string; destructive?: boolean };
@@ -15,12 +17,11 @@ export type TextQuestion = {
   inputTestID?: string;
 };
 
-/** `icon` is an Ionicons name. */
 export type PickerOption<Value extends string = string> = {
   value: Value;
   label: string;
   detail?: string;
-  icon?: string;
+  icon?: IconName;
   destructive?: boolean;
 };
 export type Picker<Value extends string = string> = {

@@ -20,7 +20,7 @@ export async function offerToBringBack(projectId?: string): Promise<boolean> {
     value: id,
     label: title,
     detail: `Deleted: ${formatDateOrTime(deletedAt)}`,
-    icon: 'arrow-undo-outline',
+    icon: 'arrow-undo-outline' as const,
   }));
   const id = await pick({ title: 'Bring back', options });
   const chosen = deleted.find((each) => each.id === id);
@@ -36,7 +36,7 @@ export const recentlyDeletedItem = (projectId?: string) =>
     value: 'deleted',
     label: 'Recently deleted',
     detail: `Kept on this device for ${DAYS_TO_BRING_BACK} days`,
-    icon: 'arrow-undo-outline',
+    icon: 'arrow-undo-outline' as const,
     free: true,
     run: () => offerToBringBack(projectId),
   };
