@@ -1,9 +1,9 @@
-import { outline } from '../lib/calculators/right-angle/testing/site';
 import { expectAccessible } from './support/access';
 import { calculate, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
 import { crowdedLabels } from './support/drawing';
 import { catchPrinting, printedByShare } from './support/printing';
 import { saveResult } from './support/projects';
+import { outline } from '../lib/calculators/right-angle/testing/site';
 
 async function walk(page, sides) {
   await page.getByRole('radio', { name: 'Outline' }).click();

@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/access';
-import { crowdedLabels } from './support/drawing';
 import { calculate, enlargeText, expect, keyIn, startWith, tapKeys, test } from './support/app';
+import { crowdedLabels } from './support/drawing';
 
 const freeLeft = (page, count) => expect(page.getByTestId('calculate')).toContainText(`${count} free left`);
 

@@ -5,9 +5,9 @@ import { Button } from '@/components/ui/Button';
 import { gap } from '@/constants/tokens';
 import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import { drawPlan } from '@/lib/calculators/right-angle/outline/drawing/scene';
+import { closeView, needsCloseView, wholeView } from '@/lib/calculators/right-angle/outline/drawing/view';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
-import { closeView, needsCloseView, wholeView } from '@/lib/calculators/right-angle/outline/drawing/view';
 
 import { DrawingWell, NotToScale } from '../DrawingWell';
 

@@ -2,10 +2,12 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FieldGrid } from '@/components/form/FieldGrid';
+import { FormStateContext, useFormActions, useFormState } from '@/components/form/form-context';
 import { ItemFields, useItemList } from '@/components/form/ItemList';
 import { OutlineEditor } from '@/components/outline/OutlineEditor';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { gap } from '@/constants/tokens';
 import {
   rectangleSides,
   sideDetail,
@@ -14,8 +16,6 @@ import {
 } from '@/lib/calculators/right-angle/outline/item-text';
 import { outlineRules } from '@/lib/calculators/right-angle/outline/stakes';
 import { rulerFor } from '@/lib/calculators/right-angle/ruler';
-import { FormStateContext, useFormActions, useFormState } from '@/components/form/form-context';
-import { gap } from '@/constants/tokens';
 import { cornerName } from '@/lib/outline/outline';
 
 const ADD = { first: 'Walk the outline', next: 'Add a side', testID: 'add-side' };

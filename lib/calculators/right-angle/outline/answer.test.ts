@@ -5,8 +5,8 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '..';
-import { distance, followList, outline, rowsOf } from '../testing/site';
 import { withCheck } from './checks';
+import { distance, followList, outline, rowsOf } from '../testing/site';
 
 const solve = (fields) => calculate('right-angle', fields);
 const lines = (fields, title) => rowsOf(solve(fields), title).map(({ label, value }) => `${label}: ${value}`);

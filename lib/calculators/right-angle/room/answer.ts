@@ -5,8 +5,8 @@ import { fromFloat } from '@/lib/measure/exact';
 import { distance } from '../geometry';
 import { listed, VERDICT_WORDS, type Verdict } from '../judging';
 import { roundToShow } from '../ruler';
-import { marksOf } from '../square/triples';
 import type { Room } from './room';
+import { marksOf } from '../square/triples';
 
 /** In inches. Five readings, each to 1/16", can put the sixth about this far off. */
 const AGREES_WITHIN = 1 / 4;

@@ -2,10 +2,10 @@ import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Drawing, Point } from '@/lib/drawing/scene';
 
 import { between, shifted } from '../geometry';
-import { finishFigure, sidesAndStakes, squareCorners, type Figure } from '../square/figure';
-import { figureScene } from '../square/scene';
 import { runOuts, snappingSteps } from './answer';
 import type { Room } from './room';
+import { finishFigure, sidesAndStakes, squareCorners, type Figure } from '../square/figure';
+import { figureScene } from '../square/scene';
 
 const [WIDTH, HEIGHT] = [190, 160];
 const LEAN = 14;

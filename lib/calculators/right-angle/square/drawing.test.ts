@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf } from '..';
-import { collisions } from '../testing/collisions';
 import { drawLayout } from './drawing';
 import { sketch, STAKE_RADIUS } from './figure';
 import { figureScene } from './scene';
+import { collisions } from '../testing/collisions';
 
 const draw = (fields) => drawLayout(layoutOf(calculate('right-angle', fields)));
 const texts = ({ labels }) => labels.map(({ text }) => text);

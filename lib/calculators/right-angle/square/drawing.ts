@@ -4,7 +4,6 @@ import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Point } from '@/lib/drawing/scene';
 
 import { between, shifted } from '../geometry';
-import type { Ruler } from '../ruler';
 import { LETTERING, type Line, type Move } from './check';
 import {
   awayFromA,

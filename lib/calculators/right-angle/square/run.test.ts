@@ -3,8 +3,8 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '..';
-import { rowsOf } from '../testing/site';
 import { nextReading, removeReading } from './run';
+import { rowsOf } from '../testing/site';
 
 describe('the run of readings', () => {
   const fill = (form) => fillForm(rightAngle.fields, form, INSTALLED_SETTINGS);

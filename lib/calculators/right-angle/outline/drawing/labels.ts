@@ -52,7 +52,9 @@ export function labelPicture(
     // Only the stake in hand, which its colour picks out, can have its name set off from it.
     const reaches = inHand ? [radius + 1, radius + 8] : [radius + 1];
     const nearestItsOwn = (box: Bounds) => marks.every((other) => gapTo(box, other.at) >= gapTo(box, at));
-    const toward = stake.kind === 'pier' ? { x: -0.1, y: -1 } : away(middle, at);
+    // A name keeps out of the way of the length on a tape that is hooked there.
+    const tape = tapes.find(({ line }) => line.from === stake);
+    const toward = stake.kind === 'pier' ? { x: -0.1, y: -1 } : away(tape?.to ?? middle, at);
     if (!lettered && !placeLevel({ text: stake.name, tone }, spotsAround(at, reaches, toward), nearestItsOwn))
       unnamed.add(stake);
   }

@@ -4,11 +4,11 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '../..';
-import { collisions } from '../../testing/collisions';
-import { footprints, letter, outline } from '../../testing/site';
 import { previewPiers } from './preview';
 import { drawPlan } from './scene';
 import { closeView, needsCloseView, wholeView } from './view';
+import { collisions } from '../../testing/collisions';
+import { footprints, letter, outline } from '../../testing/site';
 
 const texts = ({ shapes }) => shapes.flatMap((shape) => (shape.kind === 'label' ? shape.text : []));
 
