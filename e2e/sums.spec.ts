@@ -106,6 +106,40 @@ test('the gold number stays on one line on a small phone', async ({ page }) => {
   expect(lines).toBe(1);
 });
 
+test('a long sum leaves the keys and the field in view on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await page.goto('/calc/concrete');
+  const field = page.getByTestId('field-length');
+  await field.click();
+  await expect(page.getByTestId('keypad-input')).toBeFocused();
+  await page.keyboard.insertText(Array(15).fill(`12' 7 15/16"`).join('+'));
+  await expect(field).toHaveText(`189' 11 1/16"`);
+  await expect(page.getByTestId('key-done')).toBeInViewport({ ratio: 1 });
+  const isClear = async () => {
+    const { y, height } = await field.boundingBox();
+    return y > 64 && y + height <= (await page.getByTestId('keypad').boundingBox()).y;
+  };
+  await expect.poll(isClear).toBe(true);
+  await tapKeys(page, ['done']);
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+  await expectAccessible(page);
+});
+
+test('no length breaks across lines, and Copy keeps plain spaces', async ({ page, context }) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
+  await calculate(page, 'rafter', { run: `16' 4 1/8"`, pitch: 7, overhang: `1' 4 1/8"` });
+  const sentence = page.getByText('For a run of');
+  const linesOfLengths = await sentence.evaluate((element) =>
+    [...Array(50).keys()].flatMap((step) => {
+      element.style.width = `${100 + 5 * step}px`;
+      return [...element.children].map((length) => Math.round(length.getBoundingClientRect().height / 22));
+    }),
+  );
+  expect(linesOfLengths).toEqual(Array(100).fill(1));
+  await page.getByTestId('copy').click();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`a run of 16' 4 1/8" at`);
+});
+
 test.describe('on a touch screen', () => {
   test.use({ hasTouch: true });
 

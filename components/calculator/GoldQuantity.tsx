@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
+import { AppText, pointsToFit } from '@/components/ui/AppText';
 import { useAnnouncement } from '@/components/ui/Callout';
 import { Heading } from '@/components/ui/Card';
 import { colour, gap, size, typeSize } from '@/constants/tokens';
@@ -9,20 +9,17 @@ import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { textScale } from '@/lib/device/text-scale';
 import { markThousands } from '@/lib/measure/format';
 import { speak } from '@/lib/measure/speak';
+import { widthInEms } from '@/lib/measure/typeset';
 
-/** In ems, of the typeface's widest digit and its widest mark. */
-const DIGIT_WIDTH = 0.66;
-const MARK_WIDTH = 0.42;
 /** The unit moves to a line of its own before it would make the number smaller than this. */
 const LEAST_BESIDE_UNIT = 36;
 
 /** As large as fits on one line, whatever the text size: a figure that wraps can be misread. */
-function pointsToFit(text: string, unit: string, across: number): number {
-  const marks = text.match(/[ .,'"/]/g)?.length ?? 0;
-  const ems = (text.length - marks) * DIGIT_WIDTH + marks * MARK_WIDTH;
+function goldPoints(text: string, unit: string, across: number): number {
   // Each glyph also takes a pixel of letter spacing.
-  const fitting = (room: number) => Math.min(typeSize.gold, Math.floor((room - text.length) / ems));
-  const besideUnit = fitting(across - unit.length * DIGIT_WIDTH * typeSize.figure * textScale());
+  const fitting = (room: number) => Math.min(typeSize.gold, pointsToFit(text, room - text.length));
+  if (!unit) return fitting(across);
+  const besideUnit = fitting(across - widthInEms(` ${unit}`) * typeSize.figure * textScale());
   return besideUnit >= LEAST_BESIDE_UNIT ? besideUnit : fitting(across);
 }
 
@@ -31,7 +28,7 @@ export function GoldQuantity({ calculation, stale }: { calculation: Calculation;
   const tint = stale ? colour.muted : colour.gold;
   const [across, setAcross] = useState(Math.min(useWindowDimensions().width, size.content / 2) - 4 * gap.lg);
   const text = markThousands(results.goldText);
-  const points = pointsToFit(text, primaryUnit, across);
+  const points = goldPoints(text, primaryUnit, across);
   const fitted = { fontSize: points, lineHeight: Math.round(points * 1.15) };
   useAnnouncement(stale ? null : `${results.goldLabel}: ${goldQuantity(calculation)}`);
   return (

@@ -2,7 +2,6 @@ import { useEffect, useLayoutEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
-import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { Icon } from '@/components/ui/Icon';
 import { Labelled, wellStyles, type LabelledProps } from '@/components/ui/Labelled';
@@ -16,6 +15,8 @@ import { countRange, readKeyed, showField } from '@/lib/forms/read-field';
 import { activeStop, openKeypad, useKeypad } from '@/stores/app/keypad';
 import { useSettings } from '@/stores/app/settings';
 import { vibrate } from '@/stores/app/vibrate';
+
+import { FieldValue } from './FieldValue';
 
 type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   /** Unique on the screen. The test id is `field-` and this. */
@@ -61,14 +62,6 @@ function Step({
   );
 }
 
-function Value({ shown, placeholder }: { shown: string; placeholder: string }) {
-  return (
-    <AppText variant={shown ? 'input' : 'body'} tint={shown ? undefined : colour.muted} numberOfLines={3}>
-      {shown || placeholder}
-    </AppText>
-  );
-}
-
 type LiveProps = { field: Rules; display: Display; shown: string; placeholder: string };
 
 /** What the field would hold if the keypad closed now. A key draws this again, and not the whole field. */
@@ -77,7 +70,7 @@ function LiveValue({ field, display, shown, placeholder }: LiveProps) {
     if (reading.kind === 'value') return withUnit(field, showEntry(field, reading, display));
     return reading.kind === 'empty' ? '' : shown;
   });
-  return <Value shown={live} placeholder={placeholder} />;
+  return <FieldValue shown={live} placeholder={placeholder} />;
 }
 
 /** A length or a number. Tapping it opens the keypad, never the system keyboard. */
@@ -155,7 +148,7 @@ export function KeyedField({
             {active ? (
               <LiveValue {...{ field, display, shown, placeholder }} />
             ) : (
-              <Value {...{ shown, placeholder }} />
+              <FieldValue {...{ shown, placeholder }} />
             )}
           </Touch>
           {step(1)}

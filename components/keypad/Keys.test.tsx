@@ -1,7 +1,13 @@
 import { fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { splitAtLengths } from '@/lib/measure/typeset';
 import { openApp, tap } from '@/testing/screens';
+
+jest.mock('@/lib/measure/typeset', () => {
+  const actual = jest.requireActual('@/lib/measure/typeset');
+  return { ...actual, splitAtLengths: jest.fn(actual.splitAtLengths) };
+});
 
 // On a pad 356 wide, keys are 60 apart each way. These are their columns and rows.
 const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3] };
@@ -66,6 +72,25 @@ it('takes overlapping thumbs in the order that they land, Next among them', asyn
   expect(field('length')).toHaveTextContent("12'");
   expect(field('width')).toHaveTextContent("8'");
   expect(screen.getByTestId('keypad-input')).toHaveProp('value', '');
+});
+
+it('draws three texts again for a key, however long the sum', async () => {
+  await openKeys();
+  const { press, lift } = thumbs();
+  const tapKey = async (key) => {
+    await press(key);
+    await lift(key);
+  };
+  await fireEvent.changeText(screen.getByTestId('keypad-input'), `1' 6 1/2" + 2' 6 1/2" + 1`);
+  jest.mocked(splitAtLengths).mockClear();
+  await tapKey('2');
+  // Every text on every screen passes through there.
+  expect(jest.mocked(splitAtLengths).mock.calls.flat().sort()).toEqual([
+    `1' 6 1/2" + 2' 6 1/2" + 12`,
+    `16' 1"`,
+    `16' 1"`,
+  ]);
+  expect(screen.getByTestId('keypad-preview').children.join('')).toBe(`16'\u00A01"`);
 });
 
 it("takes a screen reader's tap", async () => {

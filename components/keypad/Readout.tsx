@@ -1,16 +1,19 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAccent } from '@/components/ui/accent';
-import { AppText, textStyles } from '@/components/ui/AppText';
+import { AppText, pointsToFit, textStyles } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { FieldError, useAnnouncement } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { keepFocus } from '@/components/ui/TapShield';
 import { colour, gap, size } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 import { measureOf, previewEntry } from '@/lib/forms/entry';
 import { chooseReading, typedText } from '@/lib/forms/keyed-text';
 import { readKeyed } from '@/lib/forms/read-field';
+import type { KeyedValue } from '@/lib/forms/read-keyed-text';
 import { formatExactLength } from '@/lib/measure/format';
 import { changeKeyed, closeKeypad, displayOf, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
@@ -28,9 +31,22 @@ const PROMPTS = {
 /** A longer expression is set smaller, so that the sheet grows less. */
 const FITS_ONE_LINE = 26;
 
+const PREVIEW_POINTS = 26;
+/** The preview is large already, so it follows the text size only this far. */
+const PREVIEW_GROWTH = 1.4;
+/** The margins and the Cancel button beside the readout's words. */
+const BESIDE_WORDS = 3 * gap.sm + size.target;
+/** The title bar, the field, the rest of the readout and five rows of keys. The expression has what is left. */
+const BESIDE_EXPRESSION = 488;
+
+const TWO_LINES = 44;
+
+const hasOffers = (reading: KeyedValue): reading is Extract<KeyedValue, { offers: unknown }> =>
+  'offers' in reading && reading.offers.length > 0;
+
 // Each part follows only its own text, so that a key draws two texts again and nothing else.
 
-function Preview({ stop: { field } }: Props) {
+function Preview({ stop: { field }, room }: Props & { room: number }) {
   const preview = useKeypad((keypad) => {
     const { reading, held } = keypad;
     if (reading.kind === 'error' || reading.kind === 'ask') return null;
@@ -40,14 +56,20 @@ function Preview({ stop: { field } }: Props) {
   });
   const touched = useKeypad(({ keyed }) => keyed.length > 0);
   useAnnouncement(preview);
+  const largest = Math.round(PREVIEW_POINTS * Math.min(textScale(), PREVIEW_GROWTH));
+  const fontSize = Math.min(largest, pointsToFit(preview ?? '', room));
+  const { lineHeight } = sized(largest, 1.15);
   return (
     <AppText
       testID="keypad-preview"
       role="status"
       variant="figure"
       tint={touched ? colour.text : colour.muted}
+      maxFontSizeMultiplier={1}
       // With nothing to preview, the cause takes this room and the sheet keeps its height.
-      style={preview === null ? styles.gone : styles.preview}
+      style={
+        preview === null ? styles.gone : [styles.preview, { fontSize, lineHeight, minHeight: lineHeight }]
+      }
     >
       {preview}
     </AppText>
@@ -67,13 +89,26 @@ function Expression({ stop }: Props) {
   );
 }
 
+/** Where a long expression has no room, its start goes out at the top, and the keys and the field stay in view. */
+function ExpressionWindow({ stop }: Props) {
+  const { top, bottom } = useSafeAreaInsets();
+  const buttonRows = useKeypad(({ reading }) => Number(hasOffers(reading)) + Number(Boolean(stop.actions)));
+  const left =
+    useWindowDimensions().height - top - bottom - BESIDE_EXPRESSION - buttonRows * (size.target + gap.xs);
+  return (
+    <View style={[styles.window, { maxHeight: Math.max(left, TWO_LINES * textScale()) }]}>
+      <Expression stop={stop} />
+    </View>
+  );
+}
+
 function Cause() {
   const error = useKeypad(({ reading }) => reading.kind === 'error' && reading.error);
   return error ? <FieldError testID="keypad-error" message={error} /> : null;
 }
 
 function Offers() {
-  const reading = useKeypad(({ reading: now }) => ('offers' in now && now.offers.length ? now : null));
+  const reading = useKeypad(({ reading: now }) => (hasOffers(now) ? now : null));
   const asks = reading?.kind === 'ask';
   useAnnouncement(asks ? 'Choose which length you mean' : null);
   if (!reading) return null;
@@ -96,6 +131,7 @@ function Offers() {
 /** The field's name, the value so far, what was typed, and the way out that changes nothing. */
 export const Readout = memo(function Readout({ stop }: Props) {
   const accent = useAccent();
+  const room = useWindowDimensions().width - BESIDE_WORDS;
   return (
     <View style={styles.readout}>
       <View style={styles.top}>
@@ -106,9 +142,9 @@ export const Readout = memo(function Readout({ stop }: Props) {
               <AppText variant="label" role="heading" aria-level={1} tint={accent} style={styles.name}>
                 {stop.label}
               </AppText>
-              <Preview stop={stop} />
+              <Preview stop={stop} room={room} />
             </View>
-            <Expression stop={stop} />
+            <ExpressionWindow stop={stop} />
             <Cause />
           </View>
         </View>
@@ -123,17 +159,19 @@ const sized = (points: number, leading: number) => ({
   fontSize: points,
   lineHeight: Math.round(points * leading),
 });
-const preview = sized(textStyles.figure.fontSize * 1.2, 1.15);
 
 const styles = StyleSheet.create({
   readout: { gap: gap.xs, paddingLeft: gap.sm, paddingBottom: gap.xs },
   top: { flexDirection: 'row', alignItems: 'center' },
-  words: { flex: 1, minHeight: size.target + gap.xs },
+  // As high as the name, the expression and a cause, so that a half-typed fraction does not move the sheet.
+  words: { flex: 1, minHeight: size.key, justifyContent: 'flex-end' },
   // A long press goes through to the input, for its Paste menu.
   lines: { pointerEvents: 'none' },
   firstLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   name: { flexShrink: 1 },
-  preview: { ...preview, minHeight: preview.lineHeight, flexShrink: 1, marginLeft: 'auto' },
+  preview: { flexShrink: 1, marginLeft: 'auto' },
+  // On a phone `scroll` only clips, and lets the text keep its full height. With `hidden` it would lose its end.
+  window: { justifyContent: 'flex-end', overflow: Platform.OS === 'web' ? 'hidden' : 'scroll' },
   gone: { display: 'none' },
   expression: sized(textStyles.title.fontSize, 1.2),
   longExpression: sized(textStyles.body.fontSize, 1.2),

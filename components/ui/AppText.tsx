@@ -1,50 +1,67 @@
+import { memo } from 'react';
 import { Platform, StyleSheet, Text, type StyleProp, type TextProps, type TextStyle } from 'react-native';
 
 import { colour, typeface, typeSize } from '@/constants/tokens';
 import { fontSize } from '@/lib/device/text-scale';
 import { speak } from '@/lib/measure/speak';
+import { splitAtFraction, splitAtLengths, widthInEms, withHardSpaces } from '@/lib/measure/typeset';
 
 export type TextVariant = keyof typeof textStyles;
 
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
 
-const MIXED_INCHES = /(\d+) (\d+\/\d+)"/;
-const NO_WRAP = { whiteSpace: 'nowrap' } as TextStyle;
 const FRACTION_SCALE = 0.72;
+const HAS_MARKS = /\d['"]|ft|³|×/;
 
 /**
- * Broken across two lines, 1 1/16" reads as 1/16", and in one size on this typeface's narrow space as 11/16".
- * So it is kept whole, by a style in a browser and a hard space on a phone, and its fraction is set smaller.
+ * A length, kept on one line: by hard spaces on a phone, and by a style where text can be selected and copied.
+ * In one size, on this typeface's narrow space, 1 1/16" reads as 11/16", so the fraction is set smaller.
  */
-function setInches(text: string, style: StyleProp<TextStyle>) {
-  const parts = text.split(MIXED_INCHES);
-  if (parts.length === 1) return text;
-  const points = StyleSheet.flatten(style)?.fontSize ?? 0;
-  const smaller = { fontSize: Math.max(fontSize(typeSize.label), Math.round(points * FRACTION_SCALE)) };
+const Length = memo(function Length({ text, points }: { text: string; points: number }) {
   const web = Platform.OS === 'web';
-  return parts.map((part, at) =>
-    at % 3 === 0 ? (
-      part
-    ) : at % 3 === 1 ? (
-      <Text key={at} style={web && NO_WRAP}>
-        {part + (web ? ' ' : '\u00A0')}
-        <Text style={smaller}>{parts[at + 1]}</Text>
-        {'"'}
-      </Text>
-    ) : null,
+  const kept = web ? text : withHardSpaces(text);
+  const [whole = kept, fraction, mark] = splitAtFraction(kept) ?? [];
+  const smaller = { fontSize: Math.max(typeSize.label, Math.round(points * FRACTION_SCALE)) };
+  const parts = (
+    <>
+      {whole}
+      {fraction && <Text style={smaller}>{fraction}</Text>}
+      {mark}
+    </>
   );
+  return web ? <Text style={styles.whole}>{parts}</Text> : parts;
+});
+
+/** The largest size at which a figure takes no more than `room`. It is 12 at the least, like all text. */
+export function pointsToFit(text: string, room: number): number {
+  const points = Math.floor(room / widthInEms(text, FRACTION_SCALE));
+  if (points * FRACTION_SCALE >= typeSize.label) return points;
+  // The fraction has reached the least size, so only the rest still shrinks.
+  const rest = widthInEms(text, 0);
+  const left = room - (widthInEms(text) - rest) * typeSize.label;
+  return Math.max(typeSize.label, Math.floor(left / rest));
 }
 
-/** All of the app's text. A string with feet and inches in it is read aloud as words. */
+function setLengths(text: string, style: StyleProp<TextStyle>) {
+  const pieces = splitAtLengths(text);
+  if (pieces.length === 1) return text;
+  const points = StyleSheet.flatten(style)?.fontSize ?? 0;
+  return pieces.map((piece, at) => (at % 2 ? <Length key={at} text={piece} points={points} /> : piece));
+}
+
+/** All of the app's text. Feet and inches in it are kept whole, and read aloud as words. */
 export function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
-  const spoken = typeof children === 'string' && /\d['"]|ft|³|×/.test(children) ? speak(children) : undefined;
+  const text = typeof children === 'string' ? children : null;
+  const spoken = text && HAS_MARKS.test(text) ? speak(text) : undefined;
+  const styled = [
+    textStyles[variant],
+    tint !== undefined && { color: tint },
+    centred && styles.centred,
+    style,
+  ];
   return (
-    <Text
-      aria-label={spoken === children ? undefined : spoken}
-      {...rest}
-      style={[textStyles[variant], tint !== undefined && { color: tint }, centred && styles.centred, style]}
-    >
-      {spoken && typeof children === 'string' ? setInches(children, [textStyles[variant], style]) : children}
+    <Text aria-label={spoken === text ? undefined : spoken} {...rest} style={styled}>
+      {text ? setLengths(text, styled) : children}
     </Text>
   );
 }
@@ -71,4 +88,7 @@ export const textStyles = StyleSheet.create({
   },
 });
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  centred: { textAlign: 'center' },
+  whole: { whiteSpace: 'nowrap' } as TextStyle,
+});

@@ -41,7 +41,19 @@ function appendKey(text: string, key: Key): string {
   return text + (/['"]$/.test(text) ? ' ' : '') + (MARKS[key] ?? key);
 }
 
-export const termText = ({ text, keys }: KeyedTerm): string => text ?? keys.reduce(appendKey, '');
+/** A key changes only the last term, so what was worked out for the others is kept. */
+export function oncePerTerm<Rest extends unknown[], Result>(
+  work: (term: KeyedTerm, ...rest: Rest) => Result,
+) {
+  const results = new WeakMap<KeyedTerm, Result>();
+  return (term: KeyedTerm, ...rest: Rest): Result => {
+    const result = results.get(term) ?? work(term, ...rest);
+    results.set(term, result);
+    return result;
+  };
+}
+
+export const termText = oncePerTerm(({ text, keys }) => text ?? keys.reduce(appendKey, ''));
 
 /** The whole expression. Fraction keys add up first, so among other terms they stand in brackets. */
 export const typedText = (keyed: KeyedText): string =>

@@ -7,7 +7,7 @@ import { missingNumber, type Operand, type Term } from '@/lib/measure/sums';
 
 import { measureOf, workedEntry, type Entry } from './entry';
 import type { KeyedField } from './fields';
-import { isTooLong, termText, type KeyedTerm, type KeyedText } from './keyed-text';
+import { isTooLong, oncePerTerm, termText, type KeyedTerm, type KeyedText } from './keyed-text';
 import { readOperand, readSum } from './read-field';
 
 /** Another way to read the digits of one term. `chooseReading` takes it. */
@@ -20,7 +20,7 @@ export type KeyedValue =
   | ({ kind: 'value'; offers: Offer[] } & Entry);
 
 /** Every operand that a term can mean. With `ask`, none is the obvious one. */
-function readTerm(field: KeyedField, term: KeyedTerm): Parsed<{ operands: Operand[]; ask: boolean }> {
+function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operand[]; ask: boolean }> {
   const { keys, text, exact } = term;
   if (exact)
     return {
@@ -46,6 +46,9 @@ function readTerm(field: KeyedField, term: KeyedTerm): Parsed<{ operands: Operan
   };
 }
 
+// A term is typed in one field, and never read for another.
+const readingOf = oncePerTerm(readTerm);
+
 export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
   const last = keyed.at(-1);
   if (!last) return { kind: 'untouched' };
@@ -59,7 +62,7 @@ export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
   const terms: Term[] = [];
   let offers: Offer[] = [];
   for (const [at, term] of typed.entries()) {
-    const reading = readTerm(field, term);
+    const reading = readingOf(term, field);
     if (!reading.value) return { kind: 'error', error: reading.error };
     const { operands, ask } = reading.value;
     const taken = term.chosen ?? (ask ? -1 : 0);
