@@ -1,6 +1,7 @@
 import type { CountField, Fields, Form } from './fields';
 import { itemsAt, textAt, type Changes } from './form';
 import { readKeyed } from './read-field';
+import { withFewestSerials, withSerials } from './serials';
 
 /** A field in another list that holds the number of one of this list's items. */
 type Reference = { list: string; name: string; field: CountField };
@@ -37,7 +38,8 @@ export type Removal = {
 };
 
 /** Removes one item from a filled form's list, along with the items of other lists that belong to it. */
-export function removeItem(fields: Fields, form: Form, list: string, at: number): Removal {
+export function removeItem(fields: Fields, filled: Form, list: string, at: number): Removal {
+  const form = withSerials(fields, filled);
   const items = itemsAt(form, list);
   const references = referencesTo(fields, list);
   const changes: Changes = { [list]: items.filter((_, other) => other !== at) };
@@ -46,7 +48,8 @@ export function removeItem(fields: Fields, form: Form, list: string, at: number)
     changes[reference.list] = renumbered(staying, reference, at, -1);
   }
 
-  function putBack(later: Form): Changes {
+  function putBack(since: Form): Changes {
+    const later = withSerials(fields, since);
     const place = Math.min(at, itemsAt(later, list).length);
     const back: Changes = { [list]: inserted(itemsAt(later, list), place, items[at] ?? {}) };
     for (const reference of references) {
@@ -56,9 +59,9 @@ export function removeItem(fields: Fields, form: Form, list: string, at: number)
         renumbered(itemsAt(later, reference.list), reference, place, 1),
       );
     }
-    return back;
+    return withFewestSerials(fields, back);
   }
-  return { changes, putBack };
+  return { changes: withFewestSerials(fields, changes), putBack };
 }
 
 /** Adds a copy at the end, with copies of what belongs to it, so that no item changes its number. */
