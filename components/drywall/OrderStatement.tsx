@@ -18,6 +18,9 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 
 import { useRoomPlan } from './use-room-plan';
 
+const spareText = (spare: number) =>
+  `Covers the plan, with ${spare ? formatAmount(spare) : 'none'} to spare.`;
+
 function Shortage({ cover: { shortage, shortages, topUp }, stale }: { cover: Cover; stale: boolean }) {
   const { applyResultChoice } = useFormActions();
   useAnnouncement(shortage);
@@ -65,6 +68,7 @@ export function OrderStatement({ calculation, stale, editing }: ResultViewProps)
   const { sentence, sections, figures, materials } = calculation.results;
   const roomPlan = useRoomPlan(calculation);
   const hanging = roomPlan?.calculation === calculation ? roomPlan.hanging : null;
+  const ordered = boardsOrdered(materials);
   const boards = sections.find(({ title }) => title === BOARD_SECTION);
   return (
     <>
@@ -73,15 +77,21 @@ export function OrderStatement({ calculation, stale, editing }: ResultViewProps)
       {hasPlan(calculation) && roomPlan !== null ? (
         <>
           <View style={styles.figures}>
-            <PlanFigure testID="plan-count" label="To hang" value={hanging?.cover.toHang} />
-            <PlanFigure testID="butt-joints" label="Butt joints" value={hanging?.plan.buttJoints} />
+            <PlanFigure testID="plan-count" label={'Sheets the\nplan uses'} value={hanging?.cover.toHang} />
             <PlanFigure
-              testID="board-bought"
-              label="Sq ft board"
-              value={boardBought(boardsOrdered(materials))}
+              testID="butt-joints"
+              label={'Butt joints\nto tape'}
+              value={hanging?.plan.buttJoints}
             />
+            <PlanFigure testID="board-bought" label={'Sq ft on\nthe order'} value={boardBought(ordered)} />
           </View>
-          {hanging?.cover.shortage ? <Shortage cover={hanging.cover} stale={stale} /> : null}
+          {hanging?.cover.shortage ? (
+            <Shortage cover={hanging.cover} stale={stale} />
+          ) : (
+            <AppText testID="plan-cover" variant="small" centred>
+              {hanging ? spareText(totalSheets(ordered) - hanging.cover.toHang) : 'Laying out the sheets…'}
+            </AppText>
+          )}
           <PlanButton editing={editing} />
         </>
       ) : (

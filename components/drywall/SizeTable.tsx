@@ -12,6 +12,7 @@ import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { withUnusedChoices } from '@/lib/calculators/drywall/room-form';
 import { compareSizes, sheetsToCompare, type SizeOption } from '@/lib/calculators/drywall/sizes';
+import { isWide, lengthLabel, readStock } from '@/lib/calculators/drywall/stock';
 import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount } from '@/lib/measure/format';
@@ -21,7 +22,11 @@ import { useSteps } from './use-steps';
 type Column = { heading: string; spoken: string; of: (option: SizeOption) => number | undefined };
 
 const ORDER: Column = { heading: 'Order', spoken: 'to order', of: ({ sheets }) => sheets };
-const TO_HANG: Column = { heading: 'To\nhang', spoken: 'to hang', of: ({ hanging }) => hanging?.sheets };
+const TO_HANG: Column = {
+  heading: 'Plan\nuses',
+  spoken: 'in the plan',
+  of: ({ hanging }) => hanging?.sheets,
+};
 const JOINTS: Column = {
   heading: 'Butt\njoints',
   spoken: 'butt joints',
@@ -35,7 +40,13 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
   const options = useSteps(compareSizes, compared);
   const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
-  const savesSeam = wideBoardSavesSeam(room);
+  const stocked = readStock(compared.stock).sizes.map((size) =>
+    isWide(size) ? SHEETS[size].label : lengthLabel(size),
+  );
+  const tips: Partial<Record<RoomInput['sheet'], string>> = {
+    mixed: `From the yard's ${stocked.join(', ')}`,
+    '54x12': wideBoardSavesSeam(room) ? 'Saves a seam on these walls' : '',
+  };
   // Large text puts each size's name on a line above its figures, and those two to a line.
   const folded = textScale() > 1.3;
   const [name, cell] = folded ? [styles.whole, styles.half] : [styles.name, styles.cell];
@@ -60,7 +71,7 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
           const figures = columns
             .map(({ of }) => option && of(option))
             .map((value) => (value === undefined ? '…' : formatAmount(value)));
-          const tip = savesSeam && sheet === '54x12' ? 'Saves a seam on these walls' : '';
+          const tip = tips[sheet] ?? '';
           const spoken = columns.map((column, at) => `${figures[at]} ${column.spoken}`).join(', ');
           return (
             <Touch
@@ -101,7 +112,7 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
       </View>
       <AppText variant="small">
         {canPlan(room)
-          ? 'Tap a size to order it. Sq ft counts the order or the sheets to hang, whichever is more.'
+          ? 'Tap a size to order it. Sq ft is of the order or the plan, whichever takes more.'
           : 'Tap a size to order it.'}
       </AppText>
     </Card>

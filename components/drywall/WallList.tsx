@@ -7,7 +7,6 @@ import { ItemList, useItemList } from '@/components/form/ItemList';
 import { OutlineEditor } from '@/components/outline/OutlineEditor';
 import { Button } from '@/components/ui/Button';
 import { roomToWalls } from '@/lib/calculators/drywall/edits';
-import { sideLabel } from '@/lib/calculators/drywall/floor';
 import { describeWall } from '@/lib/calculators/drywall/item-text';
 import { openingMarks, vaultRiseIn, vaultsIn, walkIn } from '@/lib/calculators/drywall/room-form';
 import { wallRules } from '@/lib/calculators/drywall/walk';
@@ -64,7 +63,7 @@ export function WallList() {
         list={{ ...list, items: around }}
         rules={wallRules(items.map((wall) => textAt(wall, 'name')))}
         add={{ first: 'Walk the room', next: closed ? 'Add a partition' : 'Add a wall', testID: 'add-wall' }}
-        sideLabel={(_, at) => sideLabel(sides, at)}
+        numbered
         marks={openingMarks(form, sides)}
         onSidePress={(wall, along) => {
           setTapped({ wall, along });

@@ -7,6 +7,7 @@ import { Labelled } from '@/components/ui/Labelled';
 import { gap, size } from '@/constants/tokens';
 import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { canPlan } from '@/lib/calculators/drywall/planning';
 import { isWide, lengthLabel, readStock, stockText } from '@/lib/calculators/drywall/stock';
 import type { Option } from '@/lib/forms/fields';
 import { textAt, type Path } from '@/lib/forms/form';
@@ -48,7 +49,7 @@ export const CeilingShapeChoice = () => (
 );
 
 export const TurnChoice = ({ path }: { path: Path }) => (
-  <GridField path={path} cellWidth={size.target} arrange={(turns) => [turns]} />
+  <GridField path={path} cellWidth={THIRD} arrange={(turns) => inRowsOf(2, turns)} />
 );
 
 /** All the 54" lengths share one cell, and show under the grid once it is chosen. */
@@ -59,6 +60,7 @@ export function SheetChoice() {
   const wide = sheet.startsWith('54x') ? sheet : null;
   const cells = (options: readonly Option[]) =>
     madeIn(textAt(form, 'board'), options).flatMap((option): Cell | [] => {
+      if (option.value === 'mixed' && sheet !== 'mixed' && !canPlan(form)) return [];
       if (option.value !== '54x12') return option.value.startsWith('54x') ? [] : option;
       return {
         value: wide ?? option.value,

@@ -30,6 +30,7 @@ type Props = {
   newSide?: (form: Form) => Form;
   /** The words beside a side in the sketch. The default is its length. */
   sideLabel?: (item: Form, at: number) => string;
+  numbered?: boolean;
   cornerLabel?: (at: number) => string;
   marks?: readonly SideMark[];
   /** A tap on the sketch, `along` inches from the side's start. The default opens that side's row. */
@@ -47,6 +48,7 @@ export function OutlineEditor({
   add,
   newSide = NO_MORE,
   sideLabel,
+  numbered,
   cornerLabel,
   marks,
   onSidePress = list.setOpen,
@@ -89,7 +91,13 @@ export function OutlineEditor({
   }
 
   const closing = closingButton();
-  const fault = measured && sides.length > 2 && (crossingFault(sides, rules) ?? closureFault(sides, rules));
+  // A walk that is still under way is not expected to close yet.
+  const fault =
+    measured &&
+    sides.length > 2 &&
+    (crossingFault(sides, rules) ?? (walking === null && closureFault(sides, rules)));
+  const lengthAt = (at: number) => showField(lengthField, textAt(items[at] ?? {}, 'length'));
+  const last = sides.length - 1;
   // After Calculate the same words may stand beside a side, as an error.
   const standing = fault
     ? !errors.some(({ message }) => message === fault.message) && fault.message
@@ -103,9 +111,9 @@ export function OutlineEditor({
           closed={closed}
           walking={walking !== null}
           selected={walking ?? open}
-          sideLabel={(at) =>
-            sideLabel?.(items[at] ?? {}, at) ?? showField(lengthField, textAt(items[at] ?? {}, 'length'))
-          }
+          lastKeyed={last < 0 ? '' : `${rules.sideName(last, Infinity)} is ${lengthAt(last)}`}
+          sideLabel={(at) => sideLabel?.(items[at] ?? {}, at) ?? lengthAt(at)}
+          numbered={numbered}
           cornerLabel={cornerLabel}
           marks={marks}
           onSidePress={onSidePress}

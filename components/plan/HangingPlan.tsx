@@ -2,6 +2,7 @@ import { useCallback, useMemo } from 'react';
 
 import { StayAwake } from '@/components/right-angle/StayAwake';
 import { Callout } from '@/components/ui/Callout';
+import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
 import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
@@ -18,6 +19,8 @@ type Props = {
   plan: Plan;
   /** The room to show. */
   roomId: string;
+  /** Its measurements, from which a small floor sketch shows where each wall is. */
+  room?: RoomInput | null;
   /** Whose ticks it shows: a saved room's id, or `useTickOwner`. */
   owner: string;
   /** Names the other rooms that share a sheet with this one. */
@@ -25,7 +28,7 @@ type Props = {
 };
 
 /** One room's part of a plan, for a screen's scrolling column. */
-export function HangingPlan({ plan, roomId, owner, roomName }: Props) {
+export function HangingPlan({ plan, roomId, room, owner, roomName }: Props) {
   const surfacePlans = useMemo(
     () => plan.surfacePlans.filter(({ surface, pieces }) => surface.roomId === roomId && pieces.length),
     [plan, roomId],
@@ -62,7 +65,7 @@ export function HangingPlan({ plan, roomId, owner, roomName }: Props) {
         <>
           <StayAwake />
           <Progress surfacePlans={surfacePlans} sheets={sheets.length} done={ticked.size} />
-          <SurfacePlans surfacePlans={surfacePlans} ticked={ticked} onToggle={toggle} />
+          <SurfacePlans surfacePlans={surfacePlans} room={room} ticked={ticked} onToggle={toggle} />
           <CutList
             sheets={sheets}
             roomId={roomId}

@@ -1,12 +1,15 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { SceneView } from '@/components/drawing/SceneView';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { gap } from '@/constants/tokens';
+import type { RoomInput } from '@/lib/calculators/drywall/fields';
+import { locatorScene } from '@/lib/calculators/drywall/floor';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { layerName, surfaceParts } from '@/lib/calculators/drywall/plan/scenes';
 import {
@@ -16,6 +19,7 @@ import {
   sheetText,
   surfaceSize,
 } from '@/lib/calculators/drywall/plan/wording';
+import { textScale } from '@/lib/device/text-scale';
 
 import { PieceRow, type Ticking } from './PieceRow';
 import { SurfaceDrawing } from './SurfaceDrawing';
@@ -42,13 +46,16 @@ function PartPager({ at, count, onChange }: { at: number; count: number; onChang
   );
 }
 
+type Props = Ticking & { surfacePlan: SurfacePlan; room?: RoomInput | null };
+
 /** A surface's drawing, and then its pieces. */
-export function OneSurface({ surfacePlan, ticked, onToggle }: Ticking & { surfacePlan: SurfacePlan }) {
+export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
   const { surface } = surfacePlan;
   const [layer, setLayer] = useState(0);
   const [part, setPart] = useState(0);
   const [enlarged, setEnlarged] = useState(false);
   const parts = useMemo(() => surfaceParts(surfacePlan, layer), [surfacePlan, layer]);
+  const locator = useMemo(() => room && locatorScene(room, surface.id), [room, surface]);
   const shown = parts[part];
   if (!shown) return null;
   const { pieces, marked } = shown;
@@ -85,7 +92,12 @@ export function OneSurface({ surfacePlan, ticked, onToggle }: Ticking & { surfac
       )}
       {parts.length > 1 && <PartPager at={part} count={parts.length} onChange={setPart} />}
       <SurfaceDrawing part={shown} ticked={ticked} enlarged={enlarged} />
-      <AppText variant="small">{framingText(surface)}</AppText>
+      <View style={styles.caption}>
+        {locator && <SceneView scene={locator} testID="plan-locator" />}
+        <AppText variant="small" style={[styles.framing, { flexBasis: 130 * textScale() }]}>
+          {framingText(surface)}
+        </AppText>
+      </View>
       {narrow.length > 0 && (
         <Callout
           testID="plan-narrow"
@@ -122,4 +134,6 @@ export function OneSurface({ surfacePlan, ticked, onToggle }: Ticking & { surfac
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   words: { flex: 1 },
+  caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
+  framing: { flexGrow: 1, flexShrink: 1 },
 });

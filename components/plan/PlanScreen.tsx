@@ -56,7 +56,7 @@ function Planned({ editing, calculation }: { editing: Editing; calculation: Calc
         />
       )}
       {over !== '' && <Callout testID="plan-over" tone="warning" message={over} />}
-      <HangingPlan plan={found.plan} roomId="" owner={owner} />
+      <HangingPlan plan={found.plan} roomId="" room={found.room} owner={owner} />
     </>
   );
 }

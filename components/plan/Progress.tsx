@@ -20,7 +20,7 @@ export function Progress({ surfacePlans, sheets, done }: Props) {
         <AppText
           testID="plan-progress"
           variant="strong"
-        >{`${formatAmount(done)} of ${formatAmount(count)} hung`}</AppText>
+        >{`${formatAmount(done)} of ${formatCount(count, 'piece')} hung`}</AppText>
       </View>
       <View style={styles.track}>
         <View style={{ flex: done, backgroundColor: accent }} />

@@ -7,6 +7,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
 import { gap } from '@/constants/tokens';
+import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { groupOf } from '@/lib/calculators/drywall/plan/ticks';
 
@@ -16,8 +17,9 @@ import type { Ticking } from './PieceRow';
 /** One surface at a time, in hanging order. It opens where the hanging has got to. */
 export function SurfacePlans({
   surfacePlans,
+  room,
   ...ticking
-}: Ticking & { surfacePlans: readonly SurfacePlan[] }) {
+}: Ticking & { surfacePlans: readonly SurfacePlan[]; room?: RoomInput | null }) {
   const isDone = ({ pieces }: SurfacePlan) => pieces.every((piece) => ticking.ticked.has(piece));
   const [chosen, setChosen] = useState(() => surfacePlans.findIndex((each) => !isDone(each)));
   const shown = surfacePlans[chosen] ? chosen : 0;
@@ -73,7 +75,7 @@ export function SurfacePlans({
       )}
       {surfacePlan && (
         <Card>
-          <OneSurface key={groupOf(surfacePlan.surface)} surfacePlan={surfacePlan} {...ticking} />
+          <OneSurface key={groupOf(surfacePlan.surface)} surfacePlan={surfacePlan} room={room} {...ticking} />
           {next && (
             <Button
               testID="next-surface"

@@ -39,5 +39,5 @@ export function useTickedPlan(calculation: Calculation, owner: string) {
     };
   }, [calculation, fresh, owner]);
   if (roomPlan === null || roomPlan?.hanging === null) return null;
-  return found?.fresh === fresh ? found : undefined;
+  return found && found.fresh === fresh ? { ...found, room: roomPlan?.room } : undefined;
 }

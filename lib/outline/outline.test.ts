@@ -116,3 +116,22 @@ it('closes, measures and draws seeded outlines of up to 40 sides', () => {
     { seed: 16, numRuns: 60 },
   );
 });
+
+it("sets a wall's number apart from its length, and keeps short lengths level", () => {
+  const sides = walk('24R 18R 12R 6L 12R 12R');
+  const labelsAt = (height) =>
+    sketchOutline(sides, {
+      width: 256,
+      height,
+      closed: true,
+      numbered: true,
+      sideLabel: (at) => `${sides[at].length / 12}'`,
+    }).scene.shapes.filter(({ kind }) => kind === 'label');
+  expect(
+    labelsAt(230)
+      .map(({ text }) => text)
+      .join(' '),
+  ).toBe("24' 18' 12' 6' 12' 12' 1 2 3 4 5 6");
+  expect(labelsAt(230).filter(({ turned }) => turned)).toEqual([]);
+  expect(labelsAt(60)).toEqual([]);
+});

@@ -1,12 +1,13 @@
-import { boundsOf, placeLabels, type WantedLabel } from '@/lib/drawing/labels';
+import { boundsOf, labelShape } from '@/lib/drawing/labels';
 import { arrow, viewOfSize, type Paint, type Point, type Scene, type Shape } from '@/lib/drawing/scene';
 
-import { directionOf, headingsOf, segmentsOf, turned, windingOf, type Segment, type Side } from './outline';
+import { directionOf, headingsOf, segmentsOf, turned, type Segment, type Side } from './outline';
+import { BADGE_RADIUS, labelSides, partWay, sideMargin } from './side-labels';
 
-const MARGIN = 30;
-const LABEL = { size: 13, offset: 15, mostMoved: 9 };
-const CORNER_RADIUS = 9;
-const NEXT_ARROW = 26;
+const ROOMY = { margin: 30, nextArrow: 26 };
+const BARE = { margin: 10, nextArrow: 16 };
+/** A lower sketch than this has no room for words, and gives all of its height to the shape. */
+export const LEAST_LABELLED = 120;
 
 /** A stretch of a side, such as a door, in inches from where the side starts. */
 export type SideMark = { side: number; from: number; to: number };
@@ -17,6 +18,8 @@ export type SketchOptions = {
   closed: boolean;
   /** The words beside a side. They are left out where they would not fit. */
   sideLabel: (at: number) => string;
+  /** Puts each side's number beside it, inside the outline. */
+  numbered?: boolean;
   /** Letters the corners. Without it, a dot marks the start. */
   cornerLabel?: (at: number) => string;
   /** One past the last side draws an arrow where the next side will go. */
@@ -32,10 +35,6 @@ export type OutlineSketch = {
 };
 
 const lengthOf = ({ from, to }: Segment) => Math.hypot(to.x - from.x, to.y - from.y);
-const partWay = ({ from, to }: Segment, share: number): Point => ({
-  x: from.x + (to.x - from.x) * share,
-  y: from.y + (to.y - from.y) * share,
-});
 
 /** The share of the way along a segment that is nearest to a point. */
 function nearestShare(segment: Segment, { x, y }: Point): number {
@@ -47,13 +46,20 @@ function nearestShare(segment: Segment, { x, y }: Point): number {
 
 /** The outline from above and to scale, with its first side running left to right. */
 export function sketchOutline(sides: readonly Side[], options: SketchOptions): OutlineSketch {
-  const { width, height, closed, sideLabel, cornerLabel, selected, marks = [], words = '' } = options;
+  const { width, height, closed, sideLabel, numbered, selected, marks = [], words = '' } = options;
+  const labelled = height >= LEAST_LABELLED;
+  const cornerLabel = labelled ? options.cornerLabel : undefined;
+  const { margin, nextArrow } = labelled ? ROOMY : BARE;
+  const texts = labelled ? sides.map((_, at) => sideLabel(at)) : [];
   const walked = segmentsOf(sides);
   const extent = boundsOf(
     [{ x: 0, y: 0 }, ...walked.map(({ to }) => to)].map((at) => ({ ...at, width: 0, height: 0 })),
   );
-  const fit = (room: number, inches: number) => (room - 2 * MARGIN) / Math.max(inches, 1);
-  const scale = Math.min(fit(width, extent.width), fit(height, extent.height));
+  const fit = (room: number, inches: number) => room / Math.max(inches, 1);
+  const scale = Math.min(
+    fit(width - 2 * Math.max(margin, sideMargin(sides, texts)), extent.width),
+    fit(height - 2 * margin, extent.height),
+  );
   const drawn = ({ x, y }: Point): Point => ({
     x: width / 2 + (x - extent.x) * scale,
     y: height / 2 - (y - extent.y) * scale,
@@ -64,40 +70,18 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
   const headings = headingsOf(sides);
 
   const corners = [start, ...segments.slice(0, closed ? -1 : undefined).map(({ to }) => to)];
-  const apart = (one: Point, other: Point) => lengthOf({ from: one, to: other }) > 2 * CORNER_RADIUS;
+  const apart = (one: Point, other: Point) => lengthOf({ from: one, to: other }) > 2 * BADGE_RADIUS;
   const lettered = corners.flatMap((at, index) =>
     cornerLabel && corners.slice(0, index).every((earlier) => apart(at, earlier))
       ? { at, text: cornerLabel(index) }
       : [],
   );
 
-  const outward = windingOf(sides) === 'left' ? 6 : 2;
-  const wanted = segments.map((segment, at): WantedLabel & { spot: Point } => {
-    const heading = headings[at] ?? 0;
-    const [middle, way] = [partWay(segment, 0.5), directionOf((heading + outward) % 8)];
-    const offset = LABEL.offset * (heading % 2 ? 2 : 1);
-    const spot = { x: middle.x + way.x * offset, y: middle.y - way.y * offset };
-    return {
-      text: sideLabel(at),
-      tone: at === selected ? 'accent' : 'soft',
-      size: LABEL.size,
-      turned: heading % 4 === 2,
-      spot,
-    };
-  });
-  const obstacles = [
-    { x: width / 2, y: height / 2, width: 0, height: 0 },
-    ...segments
-      .filter((_, at) => (headings[at] ?? 0) % 2 === 0)
-      .map((segment) => boundsOf([segment.from, segment.to].map((at) => ({ ...at, width: 2, height: 2 })))),
-    ...lettered.map(({ at }) => ({ ...at, width: 2 * CORNER_RADIUS, height: 2 * CORNER_RADIUS })),
-  ];
-  const labels = wanted.flatMap((one) => {
-    const [label] = placeLabels([one], obstacles, 2 * width);
-    // A label pushed far from its side would pass for another's.
-    if (!label || lengthOf({ from: label, to: one.spot }) > LABEL.mostMoved) return [];
-    obstacles.push(label);
-    return label;
+  const { lengths, numbers } = labelSides(sides, segments, texts, {
+    frame: viewOfSize(width, height),
+    corners: lettered.map(({ at }) => at),
+    numbered,
+    selected,
   });
 
   const last = sides.at(-1);
@@ -115,7 +99,7 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
     ...segments.map((segment, at) =>
       line(segment, {
         stroke: at === selected ? 'accent' : 'ink',
-        weight: at === selected ? 6 : 3,
+        weight: at === selected ? 6 : labelled ? 3 : 2,
         roundEnds: true,
       }),
     ),
@@ -126,22 +110,36 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
         from: partWay(segment, Math.max(0, from / length)),
         to: partWay(segment, Math.min(1, to / length)),
       };
-      return [line(stretch, { stroke: 'faint', weight: 9 }), line(stretch, { stroke: 'hollow', weight: 6 })];
+      const weight = labelled ? 9 : 6;
+      return [
+        line(stretch, { stroke: 'faint', weight }),
+        line(stretch, { stroke: 'hollow', weight: weight - 3 }),
+      ];
     }),
     ...(selected === sides.length
-      ? arrow(end, { x: end.x + next.x * NEXT_ARROW, y: end.y - next.y * NEXT_ARROW }, 'accent')
+      ? arrow(end, { x: end.x + next.x * nextArrow, y: end.y - next.y * nextArrow }, 'accent')
       : []),
-    ...labels.map(({ x, y, text, size, tone, turned: upright }): Shape => ({
-      kind: 'label',
-      at: { x, y },
-      text,
-      size,
-      tone,
-      turned: upright,
-    })),
-    ...(cornerLabel ? [] : [{ kind: 'circle', at: start, radius: 5, fill: 'accent' } as const]),
+    ...lengths.map(labelShape),
+    ...numbers.flatMap((number): Shape[] => [
+      {
+        kind: 'circle',
+        at: { x: number.x, y: number.y },
+        radius: BADGE_RADIUS,
+        fill: number.side === selected ? 'accent' : 'soft',
+      },
+      {
+        kind: 'label',
+        at: { x: number.x, y: number.y },
+        text: String(number.side + 1),
+        size: 12,
+        tone: 'inverse',
+      },
+    ]),
+    ...(cornerLabel
+      ? []
+      : [{ kind: 'circle', at: start, radius: labelled ? 5 : 3.5, fill: 'accent' } as const]),
     ...lettered.flatMap(({ at, text }): Shape[] => [
-      { kind: 'circle', at, radius: CORNER_RADIUS, fill: 'ink' },
+      { kind: 'circle', at, radius: BADGE_RADIUS, fill: 'ink' },
       { kind: 'label', at, text, size: 12, tone: 'inverse' },
     ]),
   ];

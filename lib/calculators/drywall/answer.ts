@@ -7,6 +7,7 @@ import { exact, roundUp } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, sheetArea } from './boards';
+import { ceilingNotes } from './ceiling-notes';
 import { codeNotes } from './code-notes';
 import { boardOf, coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
@@ -99,6 +100,7 @@ export function answerFor(room: RoomInput, areas: Areas, lines: BoardLine[]): An
   const sheets = totalSheets(lines);
   const supplies = suppliesFor(room, areas);
   const { notes, warnings } = codeNotes(room, areas);
+  const ceiling = ceilingNotes(room);
   if (wideBoardSavesSeam(room)) notes.push('54" board would save a seam along these walls.');
   const listsBoards = lines.length > 1 && !isWallsAndCeiling(room, areas, lines);
   const boards = lines.map((line) => ({
@@ -133,8 +135,8 @@ export function answerFor(room: RoomInput, areas: Areas, lines: BoardLine[]): An
       },
       { title: MATH_SECTION, rows: measured ? theMath(room, areas, lines) : [] },
     ].filter(({ rows }) => rows.length),
-    notes: [...notes, ...finishNote(room)],
-    warnings,
+    notes: [...ceiling.notes, ...notes, ...finishNote(room)],
+    warnings: [...ceiling.warnings, ...warnings],
     materials: [
       ...lines.map(({ board, needed, extra }) => boardMaterial(board, needed.add(extra))),
       ...supplies.map(({ material }) => material),

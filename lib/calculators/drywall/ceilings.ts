@@ -8,10 +8,14 @@ import { areaOf, cornersOf, headingsOf, windingOf, type Segment, type Side } fro
 
 import type { RoomInput } from './fields';
 import { areaInside, depthFrom, distance, edgesOf, piecesOf, rectangleOn, without } from './flat-part';
+import { onSlope, slopeOver, type Slope } from './slope';
 import { closedExactly, TAPE_SLACK, walkOf, wallName } from './walk';
 
-/** Inches, and square feet. One that is not a rectangle has `corners`, seen from above, in a box of this size. */
-export type Flat = { length: Fraction; width: Fraction; area: Fraction; corners?: Point[] };
+/**
+ * A ceiling in one plane, in inches and square feet, measured along its `slope` if it has one. One that is not a
+ * rectangle has `corners`, seen from above, in a box of this size.
+ */
+export type Flat = { length: Fraction; width: Fraction; area: Fraction; corners?: Point[]; slope?: Slope };
 
 /** Inches. The ridge runs the length, `rise` above the walls. */
 export type Vault = {
@@ -114,16 +118,26 @@ export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], nam
   return { flats, vaults, faults, walls, flatEdges };
 }
 
+function overWalls(room: RoomInput): Ceilings {
+  const { sides: walk } = walkOf(room);
+  const slope = room.vaults.length ? undefined : slopeOver(room, walk);
+  if (!slope)
+    return overWalk(
+      walk,
+      room.vaults,
+      room.walls.map(({ name }) => name),
+    );
+  const sides = closedExactly(walk);
+  const corners = wallEdges(sides).map(({ from }) => onSlope(slope, from));
+  const flat = flatOver(squareToJoists(corners, sides), areaOf(sides).mul(slope.stretch));
+  return { flats: [{ ...flat, slope }], vaults: [], faults: [] };
+}
+
 /** The ceilings that have a shape. The walk must close when they follow it. */
 export function ceilingsOf(room: RoomInput): Ceilings {
   const { ceilingShape, ceilingLength, ceilingWidth } = room;
   if (room.ceiling) return rectangle(room.length, room.width, room.rise, [1, 3]);
-  if (ceilingShape === 'outline')
-    return overWalk(
-      walkOf(room).sides,
-      room.vaults,
-      room.walls.map(({ name }) => name),
-    );
+  if (ceilingShape === 'outline') return overWalls(room);
   if (ceilingShape !== 'flat' && ceilingShape !== 'vaulted') return { flats: [], vaults: [], faults: [] };
   return rectangle(ceilingLength, ceilingWidth, ceilingShape === 'vaulted' ? room.ceilingRise : null, []);
 }

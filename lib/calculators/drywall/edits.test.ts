@@ -5,6 +5,8 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { drywall } from '.';
 import { duplicateWall, roomToWalls } from './edits';
 import { centredPosition, measureCounted, OPENING_PRESETS } from './opening-edits';
+import { surfacesOf } from './surfaces';
+import { jobFrom } from './testing/forms';
 
 const filled = (form) => fillForm(drywall.fields, form, INSTALLED_SETTINGS);
 const edited = (form, edit, ...rest) => withChanges(form, edit(filled(form), ...rest));
@@ -55,4 +57,33 @@ it('centres an opening on its own wall', () => {
 it.each(OPENING_PRESETS)("$label fits an 8' wall with no warning", ({ opening }) => {
   const form = { length: '20', width: '20', openings: [{ ...opening, position: '1' }] };
   expect(drywall.run('drywall', form, INSTALLED_SETTINGS).warnings).toEqual([]);
+});
+
+describe('a surface keeps its id, and so its ticks,', () => {
+  const whole = filled({
+    mode: 'walls',
+    walls: ['North', 'East', 'South'].map((name) => ({ name, length: '12' })),
+    extras: [
+      { kind: 'tub', name: 'Tub', length: '5', depth: '30"', wall: '1' },
+      { kind: 'closet', name: 'Linen', length: '3', depth: '2' },
+    ],
+  });
+  const ids = (form) => Object.fromEntries(surfacesOf(jobFrom(form)).map(({ name, id }) => [name, id]));
+  const { changes, putBack } = removeItem(drywall.fields, whole, 'walls', 0);
+  const less = { ...whole, ...changes };
+
+  it('when a wall before it is removed, with its tub', () => {
+    expect(Object.keys(ids(less))).toEqual(expect.arrayContaining(['East', 'South', 'Linen, back']));
+    expect(ids(whole)).toMatchObject(ids(less));
+  });
+
+  it('and shares it with no copy', () => {
+    const copied = ids({ ...less, ...duplicateWall(less, 0) });
+    expect(copied).toMatchObject(ids(less));
+    expect(new Set(Object.values(copied)).size).toBe(Object.keys(ids(less)).length + 1);
+  });
+
+  it('and Undo leaves the room just as it was', () => {
+    expect({ ...less, ...putBack(less) }).toEqual(whole);
+  });
 });

@@ -85,8 +85,8 @@ export const DRYWALL_FIELDS = {
     options: [
       { value: 'none', label: 'None' },
       { value: 'outline', label: 'Follows the walls' },
-      { value: 'flat', label: 'Flat' },
-      { value: 'vaulted', label: 'Vaulted' },
+      { value: 'flat', label: 'Flat, by size' },
+      { value: 'vaulted', label: 'Vault, by size' },
       { value: 'area', label: 'By area' },
     ],
   },

@@ -1,13 +1,15 @@
 import type { Drawing, Point, Scene, Shape } from '@/lib/drawing/scene';
 import { formatExactLength } from '@/lib/measure/format';
 import { windingOf, type Side } from '@/lib/outline/outline';
-import { sketchOutline, type SideMark } from '@/lib/outline/sketch';
+import { sketchOutline, type SideMark, type SketchOptions } from '@/lib/outline/sketch';
 
 import { ceilingsOf, type Vault } from './ceilings';
 import type { RoomInput } from './fields';
-import { walkFault, walkOf, type Walk } from './walk';
+import { panelsOf } from './panels';
+import { hasTurns, walkFault, walkOf, type Walk } from './walk';
 
 const SIZE = { width: 300, height: 210 };
+const LOCATOR = { width: 96, height: 76, words: '' };
 
 /** Walking with the room on your left, you start each wall at the end that is on the right as you face it. */
 export const alongWalk = (sides: readonly Side[], side: number, fromLeft: number): number =>
@@ -19,24 +21,21 @@ export function openingMark(sides: readonly Side[], wall: number, position: numb
   return { side: wall, from: Math.min(...ends), to: Math.max(...ends) };
 }
 
-export const sideLabel = (sides: readonly Side[], at: number): string => {
-  const side = sides[at];
-  return side ? `${at + 1} · ${formatExactLength(side.length)}` : '';
-};
-
 /** The room from above, with each vault tinted and its ridge dashed. */
 export function floorScene(
   { sides, closed }: Walk,
   vaults: readonly Pick<Vault, 'corners'>[],
-  marks: readonly SideMark[] = [],
+  options: Partial<SketchOptions> = {},
 ): Scene {
-  const words = `The floor from above: ${sides.map(({ length }) => formatExactLength(length)).join(', ')}`;
+  const lengths = sides.map(({ length }) => formatExactLength(length));
+  const words = `The floor from above: ${lengths.join(', ')}`;
   const { scene } = sketchOutline(sides, {
     ...SIZE,
     closed,
-    marks,
     words,
-    sideLabel: (at) => sideLabel(sides, at),
+    numbered: true,
+    sideLabel: (at) => lengths[at] ?? '',
+    ...options,
   });
   const [floor, ...rest] = scene.shapes;
   const [start, next] = floor?.kind === 'polygon' ? floor.points : [];
@@ -56,15 +55,30 @@ export function floorScene(
   return { ...scene, shapes: [floor, ...overhead, ...rest] };
 }
 
-/** Nothing for walls that are a plain list, since their order says nothing of the room's shape. */
-export function floorDrawings(room: RoomInput): Drawing[] {
+/** Null for walls that are a plain list, since their order says nothing of the room's shape. */
+function floorOf(room: RoomInput): { walk: Walk; marks: SideMark[] } | null {
   const walk = walkOf(room);
   const { sides, closed } = walk;
-  if (walkFault(room) || !(closed || sides.slice(0, -1).some(({ turn }) => turn !== 'left'))) return [];
+  if (walkFault(room) || !(closed || hasTurns(sides))) return null;
   const marks = room.openings.flatMap(({ wall, position, width }) =>
     position ? openingMark(sides, wall - 1, position.valueOf(), width.valueOf()) : [],
   );
+  return { walk, marks };
+}
+
+export function floorDrawings(room: RoomInput): Drawing[] {
+  const floor = floorOf(room);
+  if (!floor) return [];
   const { vaults } = ceilingsOf(room);
   const notes = vaults.map(({ rise }) => `The vault rises ${formatExactLength(rise)} to its ridge.`);
-  return [{ title: 'Floor', scene: floorScene(walk, vaults, marks), notes }];
+  return [{ title: 'Floor', scene: floorScene(floor.walk, vaults, { marks: floor.marks }), notes }];
+}
+
+/** A small floor with one surface's wall or vault picked out. Null when the floor would not show where it is. */
+export function locatorScene(room: RoomInput, surfaceId: string): Scene | null {
+  const floor = floorOf(room);
+  const { wall, vault } = panelsOf(room).find(({ id }) => id === surfaceId) ?? {};
+  const vaults = ceilingsOf(room).vaults.filter(({ corners }, at) => corners && at === vault);
+  if (!floor || !(vaults.length || (wall !== undefined && wall < floor.walk.sides.length))) return null;
+  return floorScene(floor.walk, vaults, { ...LOCATOR, marks: floor.marks, selected: wall });
 }

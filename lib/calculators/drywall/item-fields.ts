@@ -1,4 +1,5 @@
 import { AREA, type Form, type Option } from '@/lib/forms/fields';
+import { SERIAL_FIELD } from '@/lib/forms/serials';
 import { TURN_FIELD } from '@/lib/outline/form';
 
 import { BOARD_TYPES, SHEETS } from './boards';
@@ -38,6 +39,7 @@ const OWN_BOARD = {
 } as const;
 
 export const WALL_FIELDS = {
+  serial: SERIAL_FIELD,
   name: NAME,
   length: { ...SPAN, label: 'Length', usual: [4, 100 * 12] },
   turn: { ...TURN_FIELD, quiet: true },
@@ -74,6 +76,7 @@ export const WALL_FIELDS = {
 } as const;
 
 export const VAULT_FIELDS = {
+  serial: SERIAL_FIELD,
   wall: { ...IN_WALL, label: 'From wall', initial: '1' },
   rise: { ...RISE, label: 'Rise', initial: "4'", hint: 'From the top of the walls to the ridge' },
   length: { ...SPAN, label: 'Ridge length', optional: true, hint: 'Left empty, it runs as far as it can.' },
@@ -108,6 +111,7 @@ const bySize = (extra: Form) => extra.kind === 'area' && extra.by === 'size';
 const isPlacedTub: When = (extra, whole) => extra.kind === 'tub' && isDrawn(extra, whole);
 
 export const EXTRA_FIELDS = {
+  serial: SERIAL_FIELD,
   name: NAME,
   kind: { kind: 'choice', label: 'Kind', quiet: true, options: optionsOf(EXTRA_KINDS) },
   by: {
@@ -144,7 +148,13 @@ export const EXTRA_FIELDS = {
     usual: [3, 60],
     when: isKind('soffit'),
   },
-  height: { ...HEIGHT, label: 'Height', optional: true, when: isKind('closet') },
+  height: {
+    ...HEIGHT,
+    label: 'Height',
+    hint: "Left empty, it is the room's.",
+    optional: true,
+    when: isKind('closet'),
+  },
   surround: { ...HEIGHT, label: 'Height above tub', initial: "5'", when: isKind('tub') },
   rim: {
     kind: 'length',

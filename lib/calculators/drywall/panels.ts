@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import type { Point } from '@/lib/drawing/scene';
+import { serialsOf } from '@/lib/forms/serials';
 import { squareFeet, sum, ZERO } from '@/lib/measure/exact';
 
 import { ceilingsOf, slopeLength, type Ceilings, type Flat } from './ceilings';
@@ -13,7 +14,7 @@ import { surroundOf } from './tub';
 
 /** One thing to hang, from which both the order and the plan are worked out. Areas are in square feet. */
 export type Panel = {
-  /** Unique in its room. */
+  /** Unique in its room, and the same after another wall, vault or extra is removed. */
   id: string;
   name: string;
   kind: 'wall' | 'ceiling' | 'slope';
@@ -26,6 +27,9 @@ export type Panel = {
   /** The far side of the framing, so that it is seen the other way round. */
   back?: boolean;
   closet?: boolean;
+  /** Where it is in the room: on this wall, or part of this vault, counted from 0. */
+  wall?: number;
+  vault?: number;
   /** Each opening, with the part of its area that falls on this panel. */
   openings?: (Hole & { area: Fraction })[];
   /** The tub surrounds on it, which take its board's place. */
@@ -54,11 +58,12 @@ function ceilingPanels(room: RoomInput, { flats, vaults }: Ceilings): Draft[] {
   const { walls, ceiling } = coveringsOf(room);
   const slopes = vaults.flatMap((vault, at): Draft[] => {
     const { length, width, rise, own } = vault;
-    const id = own ? `vault:${at}` : 'ceiling';
+    const id = own ? `vault:${serialsOf(room.vaults)[at]}` : 'ceiling';
     const vaultName = numbered('Vault', at, vaults.length);
     const named = (side: number) => (vaults.length > 1 ? `${vaultName}, slope ${side}` : `Slope ${side}`);
     const slope = {
       kind: 'slope',
+      vault: at,
       covering: ownCovering(ceiling, own),
       face: levelFace(length, slopeLength(vault)),
     } as const;
@@ -70,6 +75,7 @@ function ceilingPanels(room: RoomInput, { flats, vaults }: Ceilings): Draft[] {
         id: `${id}:end`,
         name: `${vaultName} end`,
         kind: 'wall',
+        vault: at,
         covering: vault.openEnd ? walls : null,
         face: end,
       },
@@ -79,7 +85,7 @@ function ceilingPanels(room: RoomInput, { flats, vaults }: Ceilings): Draft[] {
     ...flats.map((flat, at) => ({
       ...flatShape(flat, room.joists),
       id: at ? `ceiling:${at}` : 'ceiling',
-      name: numbered('Ceiling', at, flats.length),
+      name: flat.slope ? 'Sloped ceiling' : numbered('Ceiling', at, flats.length),
       covering: ceiling,
     })),
     ...slopes,
@@ -98,10 +104,12 @@ function wallPanels(room: RoomInput, walls: Wall[]): Draft[] {
   const sides = room.extras
     .filter(({ kind }) => kind === 'tub')
     .flatMap((tub) => surroundOf(room, tub, walls));
+  const serials = serialsOf(room.walls);
   return walls.flatMap((wall, at) => {
+    const id = `wall:${serials[at] ?? at}`;
     const holes = holesIn(room, at);
     const tubs = sides.filter((side) => side.wall === at).map(({ hole }) => hole);
-    const face = { kind: 'wall', covering: ownCovering(base, wall.own), face: wall } as const;
+    const face = { kind: 'wall', covering: ownCovering(base, wall.own), face: wall, wall: at } as const;
     const whole = (hole: Hole) => ({ ...hole, area: areaOf(hole) });
     const besideTubs = (hole: Hole) => ({
       ...hole,
@@ -110,12 +118,12 @@ function wallPanels(room: RoomInput, walls: Wall[]): Draft[] {
     return [
       {
         ...face,
-        id: `wall:${at}`,
+        id,
         name: wall.name,
         openings: holes.map(besideTubs),
         surrounds: tubs.map(whole),
       },
-      { ...face, id: `wall:${at}:back`, name: `${wall.name}, back`, back: true, openings: holes.map(whole) },
+      { ...face, id: `${id}:back`, name: `${wall.name}, back`, back: true, openings: holes.map(whole) },
     ].slice(0, wall.faces);
   });
 }
@@ -132,7 +140,7 @@ function extraPanels(room: RoomInput, extra: Extra, at: number, walls: Wall[]): 
   const base = coveringsOf(room);
   const [upright, overhead] = [ownCovering(base.walls, extra), ownCovering(base.ceiling, extra)];
   const part = (what: string) => ({
-    id: `${kind}:${at}:${what}`,
+    id: `${kind}:${serialsOf(room.extras)[at]}:${what}`,
     name: `${extraName(room.extras, at)}, ${what}`,
   });
   const wall = (what: string, width: Fraction, height: Fraction, covering = upright): Draft => ({
@@ -161,6 +169,7 @@ function extraPanels(room: RoomInput, extra: Extra, at: number, walls: Wall[]): 
     const backer = ownCovering({ ...base.walls, layers: 1 }, { board, sheet: extra.sheet });
     return surroundOf(room, extra, walls).map(({ side, wall: on, hole: patch }) => ({
       ...wall(side, patch.width, patch.height, backer),
+      wall: on ?? undefined,
       openings: holesIn(room, on).flatMap((hole) => {
         const inside = shared(hole, patch);
         if (!inside?.from) return [];

@@ -78,6 +78,8 @@ describe('an outline', () => {
       walk(L_SHAPE, { vaults: [{ wall: '6' }, { wall: '1' }] }),
       'Wall 1 is under another vault',
     ],
+    ['walls.1.length', walk('12L 12000L 12L 10L'), "at most 1000'"],
+    ['walls', walk(Array(41).fill('4L').join(' ')), 'at most 40'],
     ['walls.0.rise', { mode: 'walls', walls: [{ length: '9', shape: 'gable' }] }, 'Gable rise is needed'],
   ])('is refused at %s', (path, form, words) => {
     expect(run(form).errors).toEqual([{ path, message: expect.stringContaining(words) }]);
@@ -85,6 +87,43 @@ describe('an outline', () => {
 
   it('need not close or keep clear of itself while it is a plain list of walls', () => {
     expect(run(walk('12L 6L 4L 10L 5L', { ceilingShape: 'none', waste: '0' })).results.goldText).toBe('10');
+  });
+});
+
+describe('a ceiling that follows raked walls', () => {
+  const raked = (form, rakes) => ({
+    ...form,
+    walls: form.walls.map((wall, at) => ({
+      ...wall,
+      ...(rakes[at] && { shape: 'raked', rightHeight: rakes[at] }),
+    })),
+  });
+
+  it("is as long as a stairwell's slope", () => {
+    // It rises 9' in 12', so it is 15' long.
+    const stairwell = raked(walk('12L 3L 12L 3L'), { 0: '17', 2: '17' });
+    expect(areas(stairwell).ceiling).toBe(45);
+    expect(surfaces(stairwell)['Sloped ceiling']).toMatchObject({ length: 180 * 16, left: 36 * 16 });
+    expect(run(stairwell).results.notes).toContainEqual(
+      expect.stringContaining('slopes with the top of Wall 1'),
+    );
+  });
+
+  it('covers an L under a shed roof', () => {
+    // 7 1/2' in 18' is a 5-12-13.
+    const shed = raked(walk(L_SHAPE), { 1: `15' 6"` });
+    expect(areas(shed).ceiling).toBe((360 * 13) / 12);
+    expect(surfaces(shed)['Sloped ceiling']).toMatchObject({ length: 288 * 16, left: 234 * 16 });
+    expect(run(shed).warnings).toEqual([]);
+  });
+
+  it('stays flat, and says so, beside a rake that runs only part of the way, or a gable with no vault', () => {
+    const partly = raked(walk(L_SHAPE), { 3: '10' });
+    expect(areas(partly).ceiling).toBe(360);
+    expect(run(partly).warnings).toEqual([expect.stringContaining('Wall 4 is raked')]);
+    const gabled = walk(L_SHAPE);
+    Object.assign(gabled.walls[5], { shape: 'gable', rise: '4' });
+    expect(run(gabled).warnings).toEqual([expect.stringContaining('Wall 6 is a gable')]);
   });
 });
 
@@ -155,7 +194,7 @@ describe('extras', () => {
       'board:backer:3x5': '10/3',
       'backer-screws': '100',
     });
-    const tub = { label: 'Tub surround', y0: 0, y1: 76 * 16 };
+    const tub = { label: 'Tub', y0: 0, y1: 76 * 16 };
     expect(surfaces(form)).toMatchObject({
       'Wall 1': { openings: [{ ...tub, x0: 0, x1: 30 * 16 }] },
       'Wall 2': { openings: [{ ...tub, x0: 0, x1: 60 * 16 }] },

@@ -68,5 +68,5 @@ export const surroundOf = (room: RoomInput, tub: Extra, walls: readonly Wall[]) 
   tubSides(room, tub, walls).map(({ side, wall, from, width }) => ({
     side,
     wall,
-    hole: { label: 'Tub surround', from, width, sill: tub.rim, height: tub.surround },
+    hole: { label: 'Tub', from, width, sill: tub.rim, height: tub.surround },
   }));

@@ -37,7 +37,8 @@ export function walkOf(room: RoomInput): Walk {
 }
 
 /** Walls with nothing but the default turn may be a plain list, in no order. */
-const hasTurns = (walls: readonly Side[]) => walls.slice(0, -1).some(({ turn }) => turn !== 'left');
+export const hasTurns = (walls: readonly Side[]): boolean =>
+  walls.slice(0, -1).some(({ turn }) => turn !== 'left');
 
 export function walkFault(room: RoomInput): OutlineFault | null {
   const underCeiling = room.ceilingShape === 'outline';

@@ -10,7 +10,7 @@ import { boardText, framingText, markText, onTape, piecesAt, sizeOf, surfaceSize
 
 const MARGIN = { x: 8, y: 20 };
 /** Points to an inch. A surface that would fit only below `least` is drawn at `scrolled`, wider than was asked. */
-const SCALE = { least: 1.15, scrolled: 1.5, most: 4 };
+const SCALE = { least: 0.9, scrolled: 1.5, most: 4 };
 const COMFORTABLE_HEIGHT = 460;
 const SHEET_SCALE = 1.2 / INCH;
 const PAPER_WIDTH = 680;

@@ -14,7 +14,7 @@ export const toInches = (sixteenths: number): Fraction => exact(Math.round(sixte
 export type Rectangle = { x0: number; x1: number; y0: number; y1: number };
 export type Corner = { x: number; y: number };
 
-/** Where no board of this surface goes. `label` names it on the drawing: "Door", "Tub surround". */
+/** Where no board of this surface goes. `label` names it on the drawing: "Door", "Tub". */
 export type Opening = Rectangle & { label: string };
 
 /** One flat face, as the hanger looks at it, in sixteenths. Its studs or joists always run up it. */
@@ -42,7 +42,7 @@ export type Surface = {
   /** A gable's height at its middle. */
   peak: number | null;
   /**
-   * A ceiling that is not a rectangle: its corners in order, either way round, with sides that are square or at 45°.
+   * A ceiling that is not a rectangle: its corners in order, either way round.
    * They just fill the box from 0, 0 to `length`, `left`, turned so that the joists run along `y`.
    */
   outline?: readonly Corner[];

@@ -113,6 +113,7 @@ export function cutNotes(piece: Piece): string[] {
 const inFeet = (sixteenths: number) => formatLength(toInches(sixteenths), 16);
 
 export function surfaceSize({ length, left, right, peak, outline }: Surface): string {
+  if (peak !== null && !left) return `${inFeet(length)} wide, ${inFeet(peak)} at the peak`;
   const top = peak !== null ? `, ${inFeet(peak)} at the peak` : left !== right ? ` to ${inFeet(right)}` : '';
   return `${inFeet(length)} × ${inFeet(left)}${outline ? ' overall' : top}`;
 }
