@@ -6,7 +6,7 @@ import { ItemList } from '@/components/form/ItemList';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { gap } from '@/constants/tokens';
-import type { Form } from '@/lib/forms/fields';
+import { showsDecimalFeet, type Form } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
 import { showField, textForValue } from '@/lib/forms/read-field';
 import { ZERO } from '@/lib/measure/exact';
@@ -66,6 +66,8 @@ export function OutlineEditor({
   const closed = measured && isClosed(sides, rules.closesWithin);
 
   function closingButton() {
+    const shown = (text: string) =>
+      showField(lengthField, text, { decimalFeet: showsDecimalFeet(lengthField, list.form) });
     const unmeasured = read.flatMap(({ length }, at) => (length ? [] : at));
     const [at] = unmeasured;
     if (at !== undefined) {
@@ -79,7 +81,7 @@ export function OutlineEditor({
       const text = length && textForValue(lengthField, length);
       return (
         text && {
-          label: `Close it: ${rules.sideName(at, items.length)} is ${text}`,
+          label: `Close it: ${rules.sideName(at, items.length)} is ${shown(text)}`,
           onPress: () => edit({ [`${name}.${at}.length`]: text }),
         }
       );
@@ -87,7 +89,7 @@ export function OutlineEditor({
     const whole = closed ? null : withClosingSides(sides);
     if (!whole || whole.length > field.max) return null;
     const lengths = whole.slice(sides.length).map(({ length }) => textForValue(lengthField, length));
-    return { label: `Close it with ${lengths.join(' and ')}`, onPress: () => extendTo(whole) };
+    return { label: `Close it with ${lengths.map(shown).join(' and ')}`, onPress: () => extendTo(whole) };
   }
 
   const closing = closingButton();

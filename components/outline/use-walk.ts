@@ -1,7 +1,7 @@
 import { useFormActions } from '@/components/form/form-context';
 import type { useItemList } from '@/components/form/ItemList';
 import { useAccent } from '@/components/ui/accent';
-import { isKeyed, type Form } from '@/lib/forms/fields';
+import { isKeyed, showsDecimalFeet, type Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { textForValue } from '@/lib/forms/read-field';
 import { withClosingSides } from '@/lib/outline/closing';
@@ -96,6 +96,7 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
       id: stopPrefix + at,
       label: `${rules.sideName(at, Infinity)}: ${lengthField.label}`,
       field: lengthField,
+      decimalFeet: showsDecimalFeet(lengthField, currentForm()),
       text: textAt(currentForm(), `${name}.${at}.length`),
       commit,
       actions,
