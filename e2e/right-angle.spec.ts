@@ -70,6 +70,7 @@ test('asks for the opposite sides, and loses nothing when Measure again is backe
   const square = [..."46'7", '1/2', '1/4', 'next'];
   await tapKeys(page, [...square, ...square, ...'24', 'next', ...'40', 'next']);
   await expect(page.getByTestId('verdict')).toHaveText('Square');
+  await expect(page.getByTestId('reading')).toHaveCount(3);
   await expect(page.getByTestId('reading').last()).toContainText("BC 40'");
 
   await page.getByTestId('remove-reading').last().click();
