@@ -14,7 +14,14 @@ import { supplied, supplyId } from './supply';
 import { largestBoard, type Surface } from './surfaces';
 import { groupOf, planGroup, tickOf } from './ticks';
 
-const NO_LIMITS: Rules = { hiddenGap: 0, leastWallCourse: 0, leastCeilingCourse: 0, leastCeilingBays: 0 };
+const NO_LIMITS: Rules = {
+  hiddenGap: 0,
+  leastWallCourse: 0,
+  leastCeilingCourse: 0,
+  leastCeilingBays: 0,
+  leastMiddleBays: 0,
+  spareJoints: Infinity,
+};
 
 /** The search alone, without the rules on small pieces, gives release 1's plan. */
 function* firstReleasePlan(all: readonly Surface[]): Steps<Plan> {

@@ -21,6 +21,9 @@ const TOO_SMALL = 6;
 const isPatchy = (run: Run, length: number, height: number) =>
   length <= run.longest && length * height <= PATCH_AREA;
 
+const isFiller = (run: Run, x0: number, x1: number) =>
+  x1 - x0 < run.leastMiddle && x0 > run.x0 && x1 < run.x1;
+
 const isTooSmall = (run: Run, length: number, height: number) =>
   length < run.x1 - run.x0 && (length < run.leastLength || height < run.leastHeight);
 
@@ -29,8 +32,9 @@ export const tooSmallIn = (blanks: readonly Blank[]): number =>
 
 /** What a hanger would mind about one run's pieces. */
 export function pieceTrouble(blanks: readonly Blank[]): number {
-  const patches = blanks.filter(({ run, x1, height }, at) => {
+  const patches = blanks.filter(({ run, x0, x1, height }, at) => {
     const before = blanks[at - 1];
+    if (at > run.mostJoints || isFiller(run, x0, x1)) return true;
     return before && isPatchy(run, x1 - before.x0, Math.max(height, before.height));
   });
   return patches.length * PATCHWORK + tooSmallIn(blanks) * TOO_SMALL;
@@ -90,18 +94,19 @@ export function longestPieces(runs: readonly Run[], start: 'left' | 'right'): Jo
 /** In sheets: for each butt joint, and for each that is crowded by its neighbour. */
 export type JointCosts = { jointCost: number; crowdingCost: number };
 
-/** `height` is that of the piece that ends here. */
-type Stop = { x: number; height: number; cost: number; pile: Pile; before: Stop | null };
+/** `height` is that of the piece that ends here, and `pieces` counts it and those before it. */
+type Stop = { x: number; pieces: number; height: number; cost: number; pile: Pile; before: Stop | null };
 
 /**
  * The cheapest butt joints for one run, given those of its neighbours: a shortest path from stud to stud.
  * Each stop carries the offcuts left on the way to it, so a piece can come from the sheet before it.
  */
 export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, costs: JointCosts) {
-  const stops: Stop[] = [{ x: run.x0, height: 0, cost: 0, pile, before: null }];
+  const stops: Stop[] = [{ x: run.x0, pieces: 0, height: 0, cost: 0, pile, before: null }];
   for (const x of [...run.studs, run.x1]) {
     let best: { before: Stop; cut: Cut; cost: number; height: number } | null = null;
     let [low, high] = run.bays ? [Infinity, -Infinity] : [run.y0, run.y1];
+    const piecesLeft = Math.ceil((run.x1 - x) / run.longest);
     for (let at = stops.length - 1; at >= 0; at--) {
       const before = stops[at];
       if (!before || x - before.x > stock.length) break;
@@ -110,7 +115,10 @@ export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, cos
       if (bay && bay.y1 > high) high = bay.y1;
       const height = high - low;
       const cut = cheapestCut(stock, before.pile, x - before.x, height);
-      const patchy = before.before && isPatchy(run, x - before.before.x, Math.max(height, before.height));
+      const patchy =
+        before.pieces + piecesLeft > run.mostJoints ||
+        isFiller(run, before.x, x) ||
+        (before.before && isPatchy(run, x - before.before.x, Math.max(height, before.height)));
       const cost =
         before.cost +
         cut.loss +
@@ -123,6 +131,7 @@ export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, cos
     const { before, cut, cost, height } = best;
     stops.push({
       x,
+      pieces: before.pieces + 1,
       height,
       cost:
         cost +

@@ -223,6 +223,23 @@ describe('butt joints', () => {
     );
   });
 
+  it('are at most one more than a course needs, with no one-bay filler between two', () => {
+    const side = fc.noBias(fc.integer({ min: 60, max: 260 }));
+    fc.assert(
+      fc.property(side, side, fc.constantFrom(96, 144), (length, width, sheet) => {
+        for (const { surface, pieces } of planOf(boxRoom(length, width, 96, { size: `4x${sheet / 12}` }))
+          .surfacePlans) {
+          for (const y of seams({ pieces })) {
+            const course = pieces.filter(({ y0 }) => y0 / 16 === y).map(({ x0, x1 }) => (x1 - x0) / 16);
+            expect(course.length).toBeLessThanOrEqual(Math.ceil(surface.length / 16 / sheet) + 1);
+            expect(course.slice(1, -1).filter((inches) => inches < 32)).toEqual([]);
+          }
+        }
+      }),
+      { ...RUNS, numRuns: 40 },
+    );
+  });
+
   it.each([130, 170, 200, 210])(
     'are staggered by 4\' on a %d" wall, where that takes no more sheets',
     (length) => {

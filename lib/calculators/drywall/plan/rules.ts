@@ -7,7 +7,7 @@ export const CORNER_CLEARANCE = 4 * INCH;
 /** How far apart the butt joints of neighbouring courses are kept, where that is free. */
 export const STAGGER = 48 * INCH;
 
-/** What is too small to hang, in sixteenths. */
+/** What is too small or too patchy to hang. Sizes are in sixteenths. */
 export type Rules = {
   /** A gap this wide is left bare: the next wall's board or the casing hides it. */
   hiddenGap: number;
@@ -15,6 +15,10 @@ export type Rules = {
   leastCeilingCourse: number;
   /** The least that a ceiling piece spans beside a butt joint. */
   leastCeilingBays: number;
+  /** The least that any piece spans between two butt joints. */
+  leastMiddleBays: number;
+  /** The most butt joints that a run takes to save board, beyond those that its length needs. */
+  spareJoints: number;
 };
 
 export const RULES: Rules = {
@@ -22,4 +26,6 @@ export const RULES: Rules = {
   leastWallCourse: 3 * INCH,
   leastCeilingCourse: NARROW,
   leastCeilingBays: 2,
+  leastMiddleBays: 2,
+  spareJoints: 1,
 };

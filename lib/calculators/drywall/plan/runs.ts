@@ -36,6 +36,9 @@ export type Run = Rectangle & {
   /** A butt joint should leave no piece smaller than these. */
   leastLength: number;
   leastHeight: number;
+  /** More butt joints than this, or a shorter piece between two of them, is patchwork. */
+  mostJoints: number;
+  leastMiddle: number;
   /** The runs whose butt joints must not line up with this one's. */
   beside: Run[];
 };
@@ -181,6 +184,8 @@ export function runsOf(surface: Surface, { width, longest }: Supply, rules = RUL
       bays,
       leastLength,
       leastHeight,
+      mostJoints: leastJoints({ x0, x1, longest }) + rules.spareJoints,
+      leastMiddle: rules.leastMiddleBays * bay,
       beside: [],
     };
   }
@@ -197,4 +202,5 @@ export function runsOf(surface: Surface, { width, longest }: Supply, rules = RUL
 }
 
 /** The fewest butt joints that the board's length allows, whatever the framing. */
-export const leastJoints = ({ x0, x1, longest }: Run): number => Math.ceil((x1 - x0) / longest) - 1;
+export const leastJoints = ({ x0, x1, longest }: Pick<Run, 'x0' | 'x1' | 'longest'>): number =>
+  Math.ceil((x1 - x0) / longest) - 1;
