@@ -36,9 +36,11 @@ export function memoryStorage(initial = []) {
     },
     // Key by key, since AsyncStorage's can stop part-way too.
     async multiSet(pairs) {
+      if (!pairs.length) throw new Error('empty list');
       for (const [key, value] of pairs) await this.setItem(key, value);
     },
     async multiRemove(keys) {
+      if (!keys.length) throw new Error('empty list');
       for (const key of keys) await this.removeItem(key);
     },
   };

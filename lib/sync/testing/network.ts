@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import { ServerError } from '@/lib/account/server-error';
 import { entitlementOf, keepReceipt } from '@/server/src/entitlements';
 import { keepLogo, logoOf } from '@/server/src/logos';
@@ -20,6 +22,7 @@ export function createNetwork(db, uidsByEmail) {
       new Promise((resolve, reject) => {
         const timeOut = () => reject(new ServerError(null, 'Lost'));
         if (signal?.aborted) return timeOut();
+        if (signal) setMaxListeners(Infinity, signal);
         signal?.addEventListener('abort', timeOut);
         const deliver = async () => {
           const reply = sessions.has(token)

@@ -29,6 +29,7 @@ const WEIGHTS = {
   logOut: 1,
   revoke: 1,
   resetClock: 1,
+  backUpOrRestoreServer: 2,
 };
 const HOUR = 3_600_000;
 const byId = (a, b) => a.id.localeCompare(b.id);
@@ -113,6 +114,10 @@ export async function simulate(db, seed, tamper?) {
       await takeMessage().deliver();
   }
 
+  const ownRows = (query) => query.where('uid', 'in', Object.values(uids)).execute();
+  let serverBackup = null;
+  let serverRestored = false;
+
   const actions = {
     deliver: () => deliverSome(1 + below(5)),
     lose: () => takeMessage()?.timeOut(),
@@ -140,6 +145,16 @@ export async function simulate(db, seed, tamper?) {
     logOut: ({ phone }) => phone.account.logOut(),
     revoke: ({ phone }) => sessions.delete(phone.session?.token),
     resetClock: (device) => (device.skew = (below(5) - 2) * HOUR),
+    async backUpOrRestoreServer() {
+      if (!serverBackup) return void (serverBackup = await ownRows(db.selectFrom('records').selectAll()));
+      await ownRows(db.deleteFrom('records'));
+      for (const row of serverBackup) await db.insertInto('records').values(row).execute();
+      await ownRows(db.updateTable('users').set({ epoch: randomUUID() }));
+      [serverBackup, serverRestored] = [null, true];
+      sessions.clear();
+      for (const device of devices.filter(({ owner }) => owner && below(3)))
+        await logIn(device, device.owner === uids.ana ? 'ana' : 'ben');
+    },
   };
   const weighted = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(actions[name]));
 
@@ -165,7 +180,7 @@ export async function simulate(db, seed, tamper?) {
     // Three rounds spread every record and what merging made of it; the last looks at what each device ended with.
     for (const device of [...devices, ...devices, ...devices]) await syncInPeace(device, email);
     const held = await onServer(uid);
-    ledger.assertEnding(uid, held);
+    ledger.assertEnding(uid, held, serverRestored);
     for (const device of devices) {
       await syncInPeace(device, email);
       const { records, logos, status } = device.phone;
