@@ -87,6 +87,12 @@ export const countedOpenings = ({
   windowArea,
 }: Values<typeof OPENING_FIELDS>): Fraction => doorArea.mul(doors).add(windowArea.mul(windows));
 
+/** Only the area mode lets both be 0. */
+export const refuseNoArea = ({ walls, ceiling }: GrossArea): Refusal | null =>
+  walls.add(ceiling).equals(0)
+    ? refuse('wallArea', 'Wall area or ceiling area must be greater than 0')
+    : null;
+
 /** A ceiling holds no doors, so openings are set against the walls alone. */
 export const refuseOpenings = (walls: Fraction, openings: Fraction, path: string): Refusal | null =>
   openings.gt(walls) ? refuse(path, 'Openings exceed wall area') : null;

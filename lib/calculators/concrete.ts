@@ -16,7 +16,7 @@ import { namingMode } from '@/lib/forms/describe';
 import { inMode, type Values } from '@/lib/forms/fields';
 import { unitSlip } from '@/lib/forms/read-field';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatCount } from '@/lib/measure/format';
+import { formatAmount, formatCount, markThousands } from '@/lib/measure/format';
 
 const PI = '3.14159265358979323846';
 
@@ -115,14 +115,14 @@ export const concrete = defineCalculator({
     const cubicFeet = withWaste(cubicInches(pour).div(1728), waste);
     const bags = cubicFeet.div(exact(YIELD[bag]));
     const bagsOf = (count: Fraction) => formatCount(roundUp(count), 'bag');
-    const allowance = `With ${SPILLAGE}% for spillage and grade, order ${yardsToOrder(withWaste(cubicFeet, SPILLAGE)).text} yd³ or ${bagsOf(withWaste(bags, SPILLAGE))}.`;
+    const allowance = `With ${SPILLAGE}% for spillage and grade, order ${markThousands(yardsToOrder(withWaste(cubicFeet, SPILLAGE)).text)} yd³ or ${bagsOf(withWaste(bags, SPILLAGE))}.`;
     const bagged = { id: `concrete:${bag}lb`, name: `Concrete mix, ${bag} lb`, unit: BAGS };
 
     return {
       gold: yardsToOrder(cubicFeet),
       sentence: `Or ${bagsOf(bags)} of ${bag} lb pre-mix, ${wasteWords(waste)}.${waste ? '' : ` ${allowance}`}`,
       figures: [
-        { label: `${bag} lb bags`, value: String(roundUp(bags)) },
+        { label: `${bag} lb bags`, value: formatAmount(roundUp(bags)) },
         { label: 'Cubic feet', value: formatCubicFeet(cubicFeet) },
       ],
       warnings: widthSlips(pour),

@@ -13,7 +13,7 @@ import { formatArea, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import { AREA, inMode, type Form, type Values } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
 import { exact, roundUp, squareFeet, toRatio, withWaste } from '@/lib/measure/exact';
-import { formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
+import { formatAmount, formatCount, formatExactInches, formatExactNumber } from '@/lib/measure/format';
 
 const BOXES = { one: 'box', many: 'boxes' };
 const TILES = { one: 'tile', many: 'tiles' };
@@ -96,7 +96,7 @@ function byTile({ tileLength, tileWidth, perBox, product }: Floor, needed: Fract
   return {
     gold: piecesToOrder(amount, unit),
     sentence: `${formatCount(count, 'tile')} of ${size}${perBox ? `, ${perBox} to a box,` : ''}`,
-    figures: perBox ? [{ label: 'Tiles', value: String(count) }] : [],
+    figures: perBox ? [{ label: 'Tiles', value: formatAmount(count) }] : [],
     materials: [materialLine({ ...goods, pooling: 'counted' }, amount, product)],
   };
 }

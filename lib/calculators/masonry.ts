@@ -4,6 +4,7 @@ import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { namingMode } from '@/lib/forms/describe';
 import { AREA } from '@/lib/forms/fields';
 import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
+import { formatAmount } from '@/lib/measure/format';
 
 const UNITS = {
   block: {
@@ -70,8 +71,8 @@ export const masonry = defineCalculator({
       gold: piecesToOrder(amount, unit),
       sentence: `${name} for ${formatArea(net)}, ${wasteWords(waste)}.`,
       figures: [
-        { label: 'Mortar bags', value: String(roundUp(cement)) },
-        { label: 'Or 80 lb pre-mix', value: String(roundUp(amount.div(perPreMixBag))) },
+        { label: 'Mortar bags', value: formatAmount(roundUp(cement)) },
+        { label: 'Or 80 lb pre-mix', value: formatAmount(roundUp(amount.div(perPreMixBag))) },
         { label: 'Net wall', value: formatArea(net) },
       ],
       notes: [

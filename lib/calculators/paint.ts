@@ -1,10 +1,11 @@
-import { defineCalculator, refuse } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/definition';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import {
   countedOpenings,
   formatArea,
   grossArea,
   OPENING_FIELDS,
+  refuseNoArea,
   refuseOpenings,
   ROOM_FIELDS,
   ROOM_MODES,
@@ -42,12 +43,12 @@ export const paint = defineCalculator({
   },
   compute(room, { paintCoverage }) {
     const { walls, ceiling } = grossArea(room.mode, room);
-    const gross = walls.add(ceiling);
-    if (gross.equals(0)) return refuse('wallArea', 'Wall area or ceiling area must be greater than 0');
     const openings = countedOpenings(room);
-    const refusal = refuseOpenings(walls, openings, room.doors ? 'doors' : 'windows');
+    const refusal =
+      refuseNoArea({ walls, ceiling }) ?? refuseOpenings(walls, openings, room.doors ? 'doors' : 'windows');
     if (refusal) return refusal;
 
+    const gross = walls.add(ceiling);
     const net = gross.sub(openings);
     const amount = withWaste(net.mul(room.coats), room.waste).div(paintCoverage);
     const quarts = roundUp(amount.mul(4));

@@ -273,6 +273,7 @@ describe('refusals and slips', () => {
       { ...TILED, tileLength: `0.${'0'.repeat(17)}1` },
       'tileLength: The tile is too small to count by',
     ],
+    ['drywall', { mode: 'area', wallArea: 0 }, 'wallArea: Wall area or ceiling area must be greater than 0'],
     ['paint', { length: 9, width: 9, coats: 0 }, 'coats: Coats must be a whole number from 1 to 999'],
   ])('%s names the cause', (type, fields, error) => expect(errors(type, fields)).toEqual([error]));
 
@@ -362,8 +363,8 @@ describe('against whole-number arithmetic', () => {
         waste,
         bag: 60,
       });
-      expect(Number(figure(pour, '60 lb bags'))).toBe(
-        up(length * width * depth * (100n + waste), 144n * 45n),
+      expect(figure(pour, '60 lb bags')).toBe(
+        up(length * width * depth * (100n + waste), 144n * 45n).toLocaleString('en-US'),
       );
     }));
 

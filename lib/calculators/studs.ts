@@ -7,7 +7,7 @@ import {
   wasteWords,
 } from '@/lib/calculation/materials';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatLength } from '@/lib/measure/format';
+import { formatAmount, formatLength } from '@/lib/measure/format';
 
 const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
 
@@ -82,15 +82,15 @@ export const studs = defineCalculator({
       gold: piecesToOrder(amount, STUDS.unit),
       sentence: `For ${shown('length')} of wall at ${shown('spacing')} on center, ${wasteWords(waste)}.`,
       figures: [
-        { label: 'Field studs', value: String(field) },
-        { label: 'Before waste', value: String(framed) },
+        { label: 'Field studs', value: formatAmount(field) },
+        { label: 'Before waste', value: formatAmount(framed) },
         { label: 'Plates', value: formatLength(plates, fractionDenom) },
       ],
       sections: extras.length
         ? [
             {
               title: 'Added studs',
-              rows: extras.map(({ label, count }) => ({ label, value: String(count) })),
+              rows: extras.map(({ label, count }) => ({ label, value: formatAmount(count) })),
             },
           ]
         : [],

@@ -5,7 +5,8 @@ import { formatExactLength } from '@/lib/measure/format';
 import { DIGIT_KEYS, FRACTION_KEYS } from '@/lib/measure/keyed-length';
 import { OPERATORS } from '@/lib/measure/sums';
 
-import { previewEntry, textForEntry } from './entry';
+import { measureOf, previewEntry, showEntry, textForEntry } from './entry';
+import { AREA } from './fields';
 import { backspace, chooseReading, pressKey, typeText, UNTOUCHED } from './keyed-text';
 import { readKeyed } from './read-field';
 import { readKeyedText } from './read-keyed-text';
@@ -67,7 +68,7 @@ it('holds a count to whole numbers in range', () => {
   expect(readKeyedText(doors, typeText(UNTOUCHED, '2.5', 'number')).error).toContain('whole number');
 });
 
-it('never throws, and gives the field exactly what the preview shows, for any keys and pastes', () => {
+it('never throws, and gives the field exactly what the preview shows, for any keys and pastes over any old value', () => {
   const key = fc.oneof(
     fc.constantFrom(...DIGIT_KEYS),
     fc.constantFrom(...FRACTION_KEYS, 'ft', 'in', 'slash', 'dot', 'back', ...Object.keys(OPERATORS)),
@@ -84,13 +85,21 @@ it('never throws, and gives the field exactly what the preview shows, for any ke
   fc.assert(
     fc.property(
       fc.array(step, { maxLength: 8 }),
-      fc.constantFrom('ft', 'in'),
-      fc.boolean(),
-      (steps, bare, inchesOnly) => {
-        const field = { ...length(bare), inchesOnly };
+      fc.constantFrom(
+        length('ft'),
+        length('in'),
+        { ...length('in'), inchesOnly: true },
+        { ...AREA, label: 'Area' },
+      ),
+      fc.constantFrom('', '', '57.23', '294 3/4', '100 ÷ 7', '1 ÷ 97'),
+      (steps, field, text) => {
+        const exact = readKeyed(field, text);
+        const old = exact.value && { text: showEntry(field, exact, {}), exact };
         const entry = steps.reduce(
           (before, next) =>
-            next.text === undefined ? press(before, next) : typeText(before, next.text, bare),
+            next.text === undefined
+              ? press(before, next, old)
+              : typeText(before, next.text, measureOf(field), old),
           UNTOUCHED,
         );
         const reading = readKeyedText(field, entry);
@@ -99,7 +108,10 @@ it('never throws, and gives the field exactly what the preview shows, for any ke
         values++;
         const held = readKeyed(field, textForEntry(field, reading));
         expect(held.value.toFraction()).toBe(reading.value.toFraction());
-        const previewed = readKeyed({ ...field, offset: true }, previewEntry(field, reading, {})).value;
+        const previewed = readKeyed(
+          { ...field, offset: true, allowZero: true },
+          previewEntry(field, reading, {}),
+        ).value;
         expect(
           previewed
             .sub(held.value)

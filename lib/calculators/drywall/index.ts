@@ -1,5 +1,5 @@
 import { defineCalculator, type Answer } from '@/lib/calculation/definition';
-import { refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
+import { refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import type { Form } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
 import type { Steps } from '@/lib/steps';
@@ -52,6 +52,7 @@ export const drywall = defineCalculator({
     if (room.mode === 'tally') return answerFor(room, areas, orderByCount(room, tallied(room)));
     const culprit = room.doors ? 'doors' : room.windows ? 'windows' : 'openings';
     return (
+      (room.mode === 'area' ? refuseNoArea(areas) : null) ??
       refuseOpenings(areas.walls, areas.openings, culprit) ??
       (room.sheet === 'mixed' ? orderByPlan(room, areas) : answerFor(room, areas, orderByArea(room, areas)))
     );
