@@ -37,7 +37,7 @@ const PREVIEW_GROWTH = 1.4;
 /** The margins and the Cancel button beside the readout's words. */
 const BESIDE_WORDS = 3 * gap.sm + size.target;
 /** The title bar, the field, the rest of the readout and five rows of keys. The expression has what is left. */
-const BESIDE_EXPRESSION = 488;
+const BESIDE_EXPRESSION = 484;
 
 const TWO_LINES = 44;
 
