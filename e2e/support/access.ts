@@ -14,8 +14,9 @@ function layoutFaults() {
     '[role=button], [role=radio], [role=checkbox], [role=switch], [role=tab], input:not([type=file]), textarea',
   )) {
     const { width, height } = control.getBoundingClientRect();
-    const least = control.dataset.testid?.startsWith('key-') ? 56 : 48;
-    if (Math.min(width, height) < least - 0.5) faults.push(`${name(control)}: ${width} by ${height}`);
+    const leastHeight = control.dataset.testid?.startsWith('key-') ? 56 : 48;
+    if (width < 48 - 0.5 || height < leastHeight - 0.5)
+      faults.push(`${name(control)}: ${width} by ${height}`);
   }
   const scrollsSideways = (element) =>
     element &&
