@@ -63,6 +63,13 @@ it('keeps the bar, Calculate and the keypad inside the safe area', async () => {
 it('shields the spot of a tap on the sheet that it opens, for half a second', async () => {
   const tapAt = async (testID, pageX, pageY) =>
     fireEvent.press(await screen.findByTestId(testID), { nativeEvent: { pageX, pageY } });
+  // Keys take raw touches.
+  async function touchDone() {
+    const touch = { identifier: 0, pageX: 104, pageY: 597 };
+    const nativeEvent = { ...touch, changedTouches: [touch], touches: [touch] };
+    for (const name of ['touchStart', 'touchEnd'])
+      await fireEvent(screen.getByTestId('key-done'), name, { nativeEvent });
+  }
   await openApp('/calc/stairs');
   await tapAt('field-rise', 100, 600);
   const sheet = screen.getByTestId('scrim', { includeHiddenElements: true }).parent.parent;
@@ -71,10 +78,10 @@ it('shields the spot of a tap on the sheet that it opens, for half a second', as
   // A view that only has a layout is otherwise flattened away, and would stop no touch.
   expect(shield()).toHaveProp('collapsable', false);
 
-  await tapAt('key-done', 104, 597);
+  await touchDone();
   expect(screen.getByTestId('keypad')).toBeOnTheScreen();
   await pass(600);
   expect(shield()).toBeNull();
-  await tapAt('key-done', 104, 597);
+  await touchDone();
   expect(screen.queryByTestId('keypad')).toBeNull();
 });
