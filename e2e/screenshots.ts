@@ -1,6 +1,7 @@
 // Redraws docs/screenshots from the web build: npm run build && npm run screenshots
 import { calculate, linkTo, startAsPro, tapKeys, test } from './support/app';
 import { startWithProject } from './support/saved-project';
+import { outline } from '../lib/calculators/right-angle/testing/site';
 
 const BEDROOM = { length: `14' 6"`, width: "12'", height: "8'", ceiling: 'yes', doors: '1', windows: '2' };
 
@@ -24,6 +25,16 @@ test('screenshots', async ({ page }) => {
   await shoot('drywall');
   await calculate(page, 'right-angle', { a: "16'", b: "12'", measured: `20' 0 1/2"` });
   await shoot('right-angle');
+  await calculate(
+    page,
+    'right-angle',
+    outline('48 left 20 right 4 left 22 left 24 left 12 right 28 left 30 left'),
+  );
+  await page.getByTestId('stake-set').click();
+  await shoot('stake-out');
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [..."52'1", 'next', ..."19'11", 'next']);
+  await shoot('stake-check');
   await page.goto(`/projects/${project}`);
   await shoot('project');
 });
