@@ -80,8 +80,7 @@ test('stakes an L-shaped house with a garage bump-out, then saves, copies and pr
   await page.getByTestId('stake-check').click();
   await tapKeys(page, [...'48', 'next']);
   await expect(page.getByTestId('reading')).toHaveCount(2);
-  await page.getByTestId('save-to-project').click();
-  await expect(page.getByTestId('save-done')).toBeVisible();
+  await saveResult(page);
   await page.goto(project);
   await expect(page.getByTestId('calculation-row')).toContainText('Square so far, 2 of 7 stakes checked');
 

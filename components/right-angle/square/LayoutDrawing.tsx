@@ -16,9 +16,9 @@ export const LayoutDrawing = memo(function LayoutDrawing({ layout }: { layout: L
         <>
           <Key paint={STROKES.side} text="Now" />
           <Key paint={STROKES.square} text="Square" />
-          <NotToScale />
         </>
       )}
+      <NotToScale />
       {marks && <Key paint={STROKES.marks} text={marks} />}
     </DrawingWell>
   );

@@ -1,7 +1,7 @@
 import type { Point } from '@/lib/drawing/scene';
 
 import { distance } from '../geometry';
-import { weighPair, type Anchor, type Flaw, type Pair, type Site } from './pairs';
+import { mayBeat, weighPair, type Anchor, type Flaw, type Pair, type Site } from './pairs';
 import type { Stake } from './stakes';
 
 export type Pull = { from: Stake; length: number };
@@ -16,8 +16,8 @@ export type Step = {
   passedOver: { pulls: Pull[]; flaw: Flaw } | null;
 };
 
-/** `weighed` counts the anchors whose pairs have all been tried. */
-type Waiting = { stake: Stake; fromBaseline: Pair; best: Pair; weighed: number };
+/** `weighed` counts the anchors whose pairs have all been tried, and `hopefuls` are those that were worth it. */
+type Waiting = { stake: Stake; fromBaseline: Pair; best: Pair; weighed: number; hopefuls: Anchor[] };
 
 const pullsTo = ({ at }: Stake, from: Stake[]): Pull[] =>
   from.map((stake) => ({ from: stake, length: distance(stake.at, at) }));
@@ -56,17 +56,20 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
   const waitingFor = (stakes: Stake[]): Waiting[] =>
     stakes.flatMap((stake) => {
       const fromBaseline = weighPair(site, stake.at, ...ends);
-      return fromBaseline ? { stake, fromBaseline, best: fromBaseline, weighed: 2 } : [];
+      return fromBaseline ? { stake, fromBaseline, best: fromBaseline, weighed: 2, hopefuls: [...ends] } : [];
     });
 
   function weighUpTo(one: Waiting, count: number): void {
     if (!one.fromBaseline.flaw) return;
     for (const latest of anchors.slice(one.weighed, count)) {
-      for (const earlier of anchors) {
-        if (earlier === latest) break;
-        one.best = weighPair(site, one.stake.at, earlier, latest, one.best.cost) ?? one.best;
-      }
       one.weighed++;
+      if (!mayBeat(site, one.stake.at, latest, one.best.cost)) continue;
+      const before = one.best;
+      for (const earlier of one.hopefuls)
+        one.best = weighPair(site, one.stake.at, earlier, latest, one.best.cost) ?? one.best;
+      one.hopefuls.push(latest);
+      if (one.best !== before)
+        one.hopefuls = one.hopefuls.filter((anchor) => mayBeat(site, one.stake.at, anchor, one.best.cost));
     }
   }
 

@@ -43,6 +43,17 @@ export function crossing(one: Point, other: Point, lengths: [number, number], ne
   return offLine(one, other, x, near < 0 ? -y : y);
 }
 
+/** Whether any pair with this anchor could cost less than `toBeat`. */
+export function mayBeat(
+  { tape, step }: Site,
+  target: Point,
+  { stake, doubt }: Anchor,
+  toBeat: number,
+): boolean {
+  const outOfReach = tape !== null && distance(stake.at, target) > tape + step / 2;
+  return (outOfReach ? COST.tape : 0) + Math.min(doubt, COST.angle / 2) < toBeat;
+}
+
 /** Null when it can't cost less than `toBeat`, which most pairs show before the costly part. */
 export function weighPair(
   site: Site,

@@ -99,7 +99,7 @@ export function moveCaution({ checks }: StakePlan, { verdict, move }: StakeCheck
     return 'That is a long way. Read the tape again before you move it.';
   const severalOut = checks.filter((check) => check.verdict === 'out').length > 1;
   return severalOut && !checks.some(({ stake }) => stake.name === 'B')
-    ? 'More than one stake is out, so check A to B first: the baseline may have moved.'
+    ? 'The baseline may have moved, so check A to B first.'
     : null;
 }
 

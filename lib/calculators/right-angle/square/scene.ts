@@ -48,7 +48,7 @@ export function figureScene(
 export function layoutDrawing(layout: Layout): Drawing {
   const figure = drawLayout(layout);
   const notes = [
-    figure.arrows.length ? 'Not to scale. The dashed lines are square.' : null,
+    figure.arrows.length ? 'Not to scale. The dashed lines are square.' : 'Not to scale.',
     marksWords(layout),
   ];
   return {

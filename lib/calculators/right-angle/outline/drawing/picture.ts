@@ -62,9 +62,10 @@ function tapesFor({ proofs }: Drawable, focus: Focus | null): Line[] {
   return focus ? focus.pulls.map(({ from, length }) => ({ from, to: focus.stake, length })) : [];
 }
 
+/** It stops short of both ends, where the names of A and B go. */
 const hatchingBehind = ({ from, to }: Segment, inward: number): Segment[] =>
-  Array.from({ length: Math.floor((to.x - from.x) / HATCH) }, (_, at) => {
-    const start = shifted(from, HATCH * (at + 1), 0);
+  Array.from({ length: Math.floor((to.x - from.x) / HATCH) - 2 }, (_, at) => {
+    const start = shifted(from, HATCH * (at + 2), 0);
     return { from: start, to: shifted(start, -HATCH, HATCH * inward) };
   });
 

@@ -39,6 +39,19 @@ it('keeps every letter of a house that has offset lines', () => {
   expect(rightAngle.drawingsOf(calculation, 'sketch')).toHaveLength(1);
 });
 
+it.each(['left', 'right'])('names both ends of a house wall that offset lines end on, walking %s', (turn) => {
+  const plan = layoutOf(
+    calculate(
+      'right-angle',
+      outline(`30 ${turn} 23 ${turn} 30 ${turn} 23 ${turn}`, { house: 'yes', offset: 2 }),
+    ),
+  );
+  for (const step of plan.steps)
+    expect(texts(drawPlan(plan, wholeView(plan, ...PHONE), step).scene)).toEqual(
+      expect.arrayContaining(['A', 'B']),
+    );
+});
+
 it('writes both pulls on their tapes, at every corner of a house', () => {
   const plan = layoutOf(calculate('right-angle', outline(HOUSE)));
   for (const step of plan.steps)
