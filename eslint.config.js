@@ -1,6 +1,14 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
+const { LIBRARIES } = require('./scripts/unused-parts');
+
+const leftOut = Object.entries(LIBRARIES).map(([name, { used, unused }]) => ({
+  name,
+  ...(used ? { allowImportNames: used } : { importNames: unused }),
+  allowTypeImports: true,
+  message: 'A release build may leave this out. See scripts/unused-parts.js.',
+}));
 const tests = ['**/*.test.*', '**/testing/**'];
 const above = (...folders) => ({
   group: folders.map((folder) => `@/${folder}/*`),
@@ -50,6 +58,11 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
     },
+  },
+  {
+    files: ['**/*.ts', '**/*.tsx'],
+    ignores: tests,
+    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: leftOut }] },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   forbid(['components/**'], [above('app')]),

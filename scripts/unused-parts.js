@@ -1,0 +1,51 @@
+// Metro bundles all that a library's index names, used or not. A release build leaves these parts out.
+// Each is cut only where an index passes it on, so a library's own use of a file keeps it in.
+// ESLint holds the app to each library's `used` names. To use another, add it there and take its file off `cut`.
+
+const LIBRARIES = {
+  'react-native-reanimated': {
+    used: ['default', 'useAnimatedStyle', 'useReducedMotion', 'useSharedValue', 'withTiming'],
+    cut: {
+      index:
+        /^\.\/(?:layoutReanimation|screenTransition|interpolateColor|jestUtils|PropAdapters|component\/.*)$/,
+      Animated: /^\.\/component\/(?:FlatList|Image|ScrollView|Text)$/,
+      'animation/index': /^\.\/(?:clamp|decay|repeat|spring)$/,
+      'hook/index':
+        /^\.\/use(?:Animated(?:Keyboard|Reaction|ScrollHandler|Sensor)|DerivedValue|FrameCallback|ScrollOffset|Timestamp)$/,
+      // Called only in development.
+      'platform-specific/workletsVersion': /validate-worklets-version$/,
+    },
+  },
+  'react-native-gesture-handler': {
+    used: ['GestureDetector', 'GestureHandlerRootView', 'usePanGesture'],
+    cut: {
+      index: /^\.\/(?:components\/(?!GestureHandlerRootView)|handlers\/(?!gestureHandlerCommon))/,
+      'v3/index': /^\.\/components$/,
+    },
+  },
+  'react-native-svg': {
+    used: ['default', 'Circle', 'ClipPath', 'Defs', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect', 'Text'],
+    cut: {
+      ReactNativeSVG: /^\.\/(?:xml|fabric|deprecated|utils\/fetchData)$/,
+      elements: /^\.\/elements\/(?:filters\/.*|.*Gradient|ForeignObject|Image|Marker|Mask|Pattern|Stop|Symbol|Use)$/,
+    },
+  },
+  'expo-router': {
+    unused: ['Color', 'ExperimentalStack', 'Tabs'],
+    cut: {
+      index: /^\.\/color$/,
+      exports: /^\.\/layouts\/(?:Tabs|experimental-stack)$/,
+      'react-navigation/bottom-tabs/index': /^\.\/(?:navigators|views|TransitionConfigs)\//,
+    },
+  },
+};
+
+const LIBRARY_FILE = /node_modules\/([\w-]+)\/(?:src|build|lib\/module)\/(.+)\.[jt]sx?$/;
+
+/** Whether `request`, as imported by the file at `importer`, is left out. */
+function isUnused(importer, request) {
+  const [, library, file] = LIBRARY_FILE.exec(importer.replaceAll('\\', '/')) ?? [];
+  return LIBRARIES[library]?.cut[file]?.test(request.replace(/(?:\/index)?\.js$/, '')) ?? false;
+}
+
+module.exports = { LIBRARIES, isUnused };
