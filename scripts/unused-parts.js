@@ -24,10 +24,23 @@ const LIBRARIES = {
     },
   },
   'react-native-svg': {
-    used: ['default', 'Circle', 'ClipPath', 'Defs', 'G', 'Line', 'Path', 'Polygon', 'Polyline', 'Rect', 'Text'],
+    used: [
+      'default',
+      'Circle',
+      'ClipPath',
+      'Defs',
+      'G',
+      'Line',
+      'Path',
+      'Polygon',
+      'Polyline',
+      'Rect',
+      'Text',
+    ],
     cut: {
       ReactNativeSVG: /^\.\/(?:xml|fabric|deprecated|utils\/fetchData)$/,
-      elements: /^\.\/elements\/(?:filters\/.*|.*Gradient|ForeignObject|Image|Marker|Mask|Pattern|Stop|Symbol|Use)$/,
+      elements:
+        /^\.\/elements\/(?:filters\/.*|.*Gradient|ForeignObject|Image|Marker|Mask|Pattern|Stop|Symbol|Use)$/,
     },
   },
   'expo-router': {

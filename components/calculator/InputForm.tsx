@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, type ComponentType } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { FieldGrid } from '@/components/form/FieldGrid';
@@ -21,25 +21,35 @@ import { useSettings } from '@/stores/app/settings';
 
 import type { DeepViews } from './views';
 
-const FIRST_FIELDS = 6;
+/** The measurements that a finger goes to. They are drawn first, and the rest while the screen slides in. */
+const FIRST_FIELDS = 3;
 
 type Named = [name: string, field: Field];
 
-function Fields({ fields, editors }: { fields: Named[]; editors: DeepViews['editors'] }) {
-  return (
-    <FieldGrid>
-      {fields.map(([name]) => {
-        const Editor = editors?.[name];
-        return Editor ? (
-          <View key={name} style={styles.whole}>
-            <Editor />
-          </View>
-        ) : (
-          <FieldInput key={name} path={name} />
-        );
-      })}
-    </FieldGrid>
+type FieldsProps = { fields: Named[]; editors: DeepViews['editors'] };
+
+/** Memoised, so that the later fields' arrival does not draw the first ones again. */
+const Control = memo(function Control({ name, Editor }: { name: string; Editor?: ComponentType }) {
+  return Editor ? (
+    <View style={styles.whole}>
+      <Editor />
+    </View>
+  ) : (
+    <FieldInput path={name} />
   );
+});
+
+const Fields = ({ fields, editors }: FieldsProps) => (
+  <FieldGrid>
+    {fields.map(([name]) => (
+      <Control key={name} name={name} Editor={editors?.[name]} />
+    ))}
+  </FieldGrid>
+);
+
+function MainFields({ fields, editors }: FieldsProps) {
+  const drawn = useDeferredValue(Infinity, FIRST_FIELDS);
+  return <Fields fields={fields.slice(0, drawn)} editors={editors} />;
 }
 
 /** A closed fold says what it holds, so that nothing changes the answer unseen. */
@@ -53,6 +63,26 @@ function summarise(fields: Named[], form: Form, settings: CalculationSettings): 
       return value ? `${field.label}: ${value}` : [];
     })
     .join(' · ');
+}
+
+/** The top-level field that a path lies in. */
+const topName = (path: string) => path.split('.')[0] ?? '';
+
+function Folds({ fields, editors }: FieldsProps) {
+  const { form, errors } = useFormState();
+  return [...new Set(fields.flatMap(([, field]) => field.fold ?? []))].map((fold) => {
+    const inside = fields.filter(([, field]) => field.fold === fold);
+    return (
+      <Fold
+        key={fold}
+        title={fold}
+        summary={summarise(inside, form, useSettings.getState())}
+        demandsOpen={errors.some(({ path }) => inside.some(([name]) => name === topName(path)))}
+      >
+        <Fields fields={inside} editors={editors} />
+      </Fold>
+    );
+  });
 }
 
 type PresetProps = { presets: readonly Preset[]; onPreset: (preset: Preset) => void };
@@ -87,11 +117,6 @@ export const InputForm = memo(function InputForm({
   const { fields } = useFormActions();
   const { form, errors, refusals } = useFormState();
   const shown = activeFields(fields, form).filter(([name, field]) => !field.hidden && name !== 'mode');
-  const inFold = (fold: string | undefined) => shown.filter(([, field]) => field.fold === fold);
-  const folds = [...new Set(shown.flatMap(([, field]) => field.fold ?? []))];
-  const fieldOf = (path: string) => fields[path.split('.')[0] ?? ''];
-  // The first screenful is drawn first.
-  const drawn = useDeferredValue(Infinity, FIRST_FIELDS);
   const Mode = views.editors?.mode;
   const offered = presets.filter((preset) => preset.when?.(form) ?? true);
 
@@ -101,25 +126,16 @@ export const InputForm = memo(function InputForm({
       {onPreset && offered.length > 0 && <Presets presets={offered} onPreset={onPreset} />}
       <Card>
         {views.AboveInputs && <views.AboveInputs />}
-        <Fields fields={inFold(undefined).slice(0, drawn)} editors={views.editors} />
+        <MainFields fields={shown.filter(([, field]) => !field.fold)} editors={views.editors} />
         {/* A link can give a bad value to a field that has no control here. */}
         {errors
-          .filter(({ path }) => fieldOf(path)?.hidden)
+          .filter(({ path }) => fields[topName(path)]?.hidden)
           .map(({ path, message }) => (
             <Labelled key={path} error={message} attention={refusals} />
           ))}
       </Card>
       <AfterPaint>
-        {folds.map((fold) => (
-          <Fold
-            key={fold}
-            title={fold}
-            summary={summarise(inFold(fold), form, useSettings.getState())}
-            demandsOpen={errors.some(({ path }) => fieldOf(path)?.fold === fold)}
-          >
-            <Fields fields={inFold(fold)} editors={views.editors} />
-          </Fold>
-        ))}
+        <Folds fields={shown} editors={views.editors} />
       </AfterPaint>
     </>
   );

@@ -19,7 +19,6 @@ import { useRecent } from '@/stores/calculator/recent';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
 
 const FIRST_FEW = 3;
-const NONE: Recent[] = [];
 
 type Props = { item: CatalogueItem; showResult: () => void };
 
@@ -87,13 +86,16 @@ const Results = memo(function Results({ recent, item, showResult }: Props & { re
   );
 });
 
+function DeferredResults(props: Props) {
+  return <Results {...props} recent={useDeferredValue(useRecent(props.item.type))} />;
+}
+
 /** Drawn last, so that it never delays the form or a result. */
 export const RecentList = memo(function RecentList(props: Props) {
-  const recent = useDeferredValue(useRecent(props.item.type), NONE);
   return (
     <AfterPaint>
       <Unfinished item={props.item} />
-      <Results {...props} recent={recent} />
+      <DeferredResults {...props} />
     </AfterPaint>
   );
 });

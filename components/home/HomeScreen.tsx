@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { warmUpCalculators } from '@/components/calculator/warm-up';
@@ -23,12 +23,12 @@ const TILES_ACROSS = 3;
 /** In points at the normal text size: any narrower, and three titles don't fit across. */
 const NARROWEST_GRID = 335;
 
-function CreditBadge() {
+const CreditBadge = memo(function CreditBadge() {
   const label = useBilling((billing) =>
     isPro(billing) ? 'Pro' : `${freeUsesLeft(billing)} of ${FREE_USES} free left`,
   );
   return <Chip testID="credit-badge" label={label} onPress={openPaywall} />;
-}
+});
 
 /** A tile that would be left alone in its row takes the whole row, so the grid has no holes. */
 function shapeOf(at: number, count: number, width: number): TileShape {
@@ -37,7 +37,7 @@ function shapeOf(at: number, count: number, width: number): TileShape {
   return width >= size.tablet ? 'large' : 'small';
 }
 
-export function HomeScreen() {
+function Calculators() {
   const [query, setQuery] = useState('');
   const favourites = useFavourites((state) => state.types);
   const width = useWindowDimensions().width / textScale();
@@ -55,17 +55,15 @@ export function HomeScreen() {
     })),
   ].filter(({ entries }) => entries.length);
 
-  useEffect(() => runWhenIdle(warmUpCalculators()), []);
-
   return (
-    <Frame title="Home" bar={<HomeBar />}>
+    <>
       <View style={styles.top}>
         <View style={[styles.search, { flexBasis: 136 * textScale() }]}>
           <SearchField testID="home-search" label="Search" value={query} onChangeText={setQuery} />
         </View>
         <CreditBadge />
       </View>
-      {!query && <JobsInHand />}
+      <JobsInHand hidden={query !== ''} />
       {groups.map(({ title, tint, entries }) => (
         <View key={title} style={styles.group}>
           <Heading tint={tint}>{title}</Heading>
@@ -90,6 +88,15 @@ export function HomeScreen() {
           action={{ label: 'Show all', onPress: () => setQuery('') }}
         />
       )}
+    </>
+  );
+}
+
+export function HomeScreen() {
+  useEffect(() => runWhenIdle(warmUpCalculators()), []);
+  return (
+    <Frame title="Home" bar={<HomeBar />}>
+      <Calculators />
     </Frame>
   );
 }

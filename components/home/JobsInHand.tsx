@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -8,6 +8,7 @@ import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { openProjects } from '@/lib/projects/search';
+import { runWhenIdle } from '@/stores/app/idle';
 import { goTo } from '@/stores/app/navigation';
 import { openProject } from '@/stores/projects/destination';
 import { useProjects } from '@/stores/projects/library';
@@ -58,12 +59,30 @@ function LatestJobs() {
   ));
 }
 
+const Unread = ({ failed }: { failed?: boolean }) => (
+  <JobCard
+    testID="jobs-unread"
+    icon={failed ? 'alert-circle-outline' : 'folder-outline'}
+    title="Your jobs"
+    detail={failed ? "Couldn't be read. Tap to try again" : 'Loading…'}
+    onPress={() => goTo('/projects')}
+  />
+);
+
+function JobsOnceRead() {
+  const status = useRecords((records) => records.status);
+  return status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />;
+}
+
 /**
  * The projects last worked on. Home never waits for the records, so the row is one card high before and after
  * they arrive, and no tile moves under a finger.
  */
-export function JobsInHand() {
-  const status = useRecords((records) => records.status);
+export function JobsInHand({ hidden }: { hidden: boolean }) {
+  // Even asking after the records runs their modules, which the first paint does not need.
+  const [idle, setIdle] = useState(false);
+  useEffect(() => runWhenIdle([() => setIdle(true)]), []);
+  if (hidden) return null;
   return (
     <View style={styles.jobs}>
       <Heading tint={colour.accent}>Jobs in hand</Heading>
@@ -74,17 +93,7 @@ export function JobsInHand() {
         style={styles.toTheEdges}
         contentContainerStyle={styles.row}
       >
-        {status === 'ready' ? (
-          <LatestJobs />
-        ) : (
-          <JobCard
-            testID="jobs-unread"
-            icon={status === 'failed' ? 'alert-circle-outline' : 'folder-outline'}
-            title="Your jobs"
-            detail={status === 'failed' ? "Couldn't be read. Tap to try again" : 'Loading…'}
-            onPress={() => goTo('/projects')}
-          />
-        )}
+        {idle ? <JobsOnceRead /> : <Unread />}
       </ScrollView>
     </View>
   );

@@ -64,6 +64,11 @@ export function Button({
   ...rest
 }: Props) {
   const tones = useLook(look, disabled);
+  const words = (
+    <AppText variant={large ? 'title' : 'strong'} tint={tones.text} centred style={styles.shrink}>
+      {label}
+    </AppText>
+  );
   return (
     <Touch
       {...rest}
@@ -77,16 +82,16 @@ export function Button({
       ) : (
         icon && <Icon name={icon} size={20} tint={tones.icon} />
       )}
-      <View style={styles.words}>
-        <AppText variant={large ? 'title' : 'strong'} tint={tones.text} centred style={styles.shrink}>
-          {label}
-        </AppText>
-        {caption !== undefined && (
+      {caption === undefined ? (
+        words
+      ) : (
+        <View style={styles.words}>
+          {words}
           <AppText variant="small" tint={tones.text} centred>
             {caption}
           </AppText>
-        )}
-      </View>
+        </View>
+      )}
     </Touch>
   );
 }

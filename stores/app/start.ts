@@ -18,7 +18,8 @@ export function startBackgroundWork(): () => void {
     runWhenIdle([
       checkEntitlement,
       () => stops.push(onWake(() => void checkEntitlement())),
-      preloadRecords,
+      // Merely naming it here would run the record store's modules before the first frame.
+      () => preloadRecords(),
       () => stops.push(startSync()),
     ]),
   ];
