@@ -240,6 +240,15 @@ describe('butt joints', () => {
     );
   });
 
+  it("land on the nearest stud when a 5' sheet reaches none that leaves a whole bay", () => {
+    // Beside the door, 65" is left, with studs 19" and 43" along it.
+    const door = { left: 0, right: 29, bottom: 0, top: 36 };
+    const room = oneWall({ length: 94, height: 36, holes: [door] }, { type: 'backer', size: '3x5', bay: 24 });
+    const [first, second] = planOf(room).surfacePlans[0].pieces;
+    expect([first.x0 / 16, second.x1 / 16]).toEqual([29, 94]);
+    expect([48, 72]).toContain(first.x1 / 16);
+  });
+
   it.each([130, 170, 200, 210])(
     'are staggered by 4\' on a %d" wall, where that takes no more sheets',
     (length) => {

@@ -26,7 +26,7 @@ export type Run = Rectangle & {
   /** 0 is against the framing. */
   layer: number;
   longest: number;
-  /** Where a butt joint may land, `bay` apart, leaving a bay or more to either end. */
+  /** Where a butt joint may land, `bay` apart, leaving a bay or more to either end if any can. */
   studs: number[];
   bay: number;
   /** Those of `studs` that are too close to an opening's corner. */
@@ -162,7 +162,9 @@ export function runsOf(surface: Surface, { width, longest }: Supply, rules = RUL
 
   function runOf(parts: Part[], [y0, y1]: Course, layer: number): Run {
     const { x0, x1 } = around(parts);
-    const studs = face.studsIn(x0 + bay, x1 - bay);
+    const roomy = face.studsIn(x0 + bay, x1 - bay);
+    // A 5' sheet on 24" framing can fall short of a run that has no stud a bay from both ends.
+    const studs = roomy.length || x1 - x0 <= longest ? roomy : face.studsIn(x1 - longest, x0 + longest);
     const jambs = [...face.holes, ...face.notches]
       .filter((hole) => hole.y0 < y1 + CORNER_CLEARANCE && hole.y1 > y0 - CORNER_CLEARANCE)
       .flatMap((hole) => [hole.x0, hole.x1]);

@@ -111,12 +111,12 @@ function* withFewerJoints(
   const spare = (run: Run) => (best.joints.get(run)?.length ?? 0) - leastJoints(run);
   for (const run of runs.filter((each) => spare(each) > 0).sort((a, b) => spare(b) - spare(a))) {
     if (budget < best.placed.length) break;
+    yield 1;
     const { chosen } = jointRun(run, best.joints, stock, EMPTY_PILE, { ...FEWEST_JOINTS, crowdingCost });
     if (chosen.length >= (best.joints.get(run)?.length ?? 0)) continue;
     budget -= best.placed.length;
     const recut = cutUp(runs, new Map(best.joints).set(run, chosen), stock);
     if (byFewestSheets(recut, best) < 0) best = recut;
-    yield 1;
   }
   return best;
 }

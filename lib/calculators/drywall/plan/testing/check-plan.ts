@@ -134,7 +134,10 @@ function* jointFaults(face, boards, marks) {
     const { x, sides } = joint;
     const name = `joint ${sides[0].letter}|${sides[1].letter}`;
     if (!face.standUp && !isOnFraming(face, x)) yield `${name} misses the framing`;
-    if (sides.some((side) => side.right - side.left < bay)) yield `${name} leaves a piece under a bay`;
+    // Only a 5' sheet on 24" framing can be left with no better stud.
+    const isForced = face.sizes.includes('3x5') && bay === 24 && sides[1].right - sides[0].left > 60;
+    if (!isForced && sides.some((side) => side.right - side.left < bay))
+      yield `${name} leaves a piece under a bay`;
     if (isAtCorner(holes, joint) && !marked(joint, 'corner'))
       yield `${name} is at an opening's corner, unmarked`;
   }

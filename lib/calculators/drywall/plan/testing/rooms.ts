@@ -103,8 +103,9 @@ const outline = fc
       maxLength: 5,
     }),
     fc.boolean(),
+    fc.constantFrom(1, 1, 1.25),
   )
-  .map(([length, width, cuts, backwards]) => {
+  .map(([length, width, cuts, backwards, stretch]) => {
     const corners = [
       [0, 0, 1, 1],
       [0, width, 1, -1],
@@ -129,7 +130,10 @@ const outline = fc
     const [middle, deep] = [Math.floor(length / 2), Math.min(high, Math.floor(width / 2))];
     if (kind === 'notch')
       corners.push([middle + 9, 0], [middle + 9, deep], [middle - 9, deep], [middle - 9, 0]);
-    return { length, width, rise: 0, outline: backwards ? corners.reverse() : corners };
+    // A sloped ceiling is its floor stretched one way, so its corners are no longer cut at 45°.
+    const sloped = (x) => Math.round(x * stretch * 16) / 16;
+    const outline = corners.map(([x, y]) => [sloped(x), y]);
+    return { length: sloped(length), width, rise: 0, outline: backwards ? outline.reverse() : outline };
   });
 
 /** Mixed lengths and widths, stood-up walls, and a ceiling that follows an outline. */
