@@ -2,10 +2,10 @@ import { execFileSync } from 'node:child_process';
 
 import cases from '@/fixtures/calculators.json';
 import { numberPages } from '@/lib/report/page-numbers';
-import { withoutPageNumbers } from '@/lib/report/paper';
+import { withoutMarginText } from '@/lib/report/paper';
 
 import { calculate, expect, startAsPro, test } from './support/app';
-import { catchPrinting, printedByShare } from './support/printing';
+import { catchPrinting, sharedPdf } from './support/printing';
 import { startWithProject } from './support/saved-project';
 
 const NAME = '<b>Smith & "Sons"</b>';
@@ -17,25 +17,6 @@ const TWO = [
 const preview = (page) => page.getByTestId('pdf-preview').contentFrame();
 
 test.beforeEach(({ page }) => catchPrinting(page));
-
-/** Taps Share, prints what it offered to a real PDF, and reads each page's text back. */
-async function share(page) {
-  const { html, name } = await printedByShare(page);
-  expect(html).toBe(await page.getByTestId('pdf-preview').getAttribute('srcdoc'));
-
-  const paper = await page.context().newPage();
-  await paper.setContent(html);
-  const path = test.info().outputPath('report.pdf');
-  await paper.pdf({ path, preferCSSPageSize: true });
-  const read = (tool, ...options) => execFileSync(tool, options, { encoding: 'utf8' });
-  expect(read('pdfinfo', path)).toContain('612 x 792 pts');
-  const pages = read('pdftotext', '-layout', path, '-').split('\f').slice(0, -1);
-  return {
-    name,
-    pages: pages.map((text) => text.replace(/\s+/g, ' ')),
-    images: read('pdfimages', '-list', path),
-  };
-}
 
 async function openPreview(page, id) {
   await page.goto(`/projects/${id}`);
@@ -66,7 +47,7 @@ test('acceptance check 9: the PDF shows the company, both calculations and their
   await page.getByTestId('pdf-prices').click();
   await expect(preview(page).locator('body')).toContainText('$107.46');
 
-  const { name, pages, images } = await share(page);
+  const { name, pages, images } = await sharedPdf(page);
   expect(name).toBe(`${NAME} 2027-03-09`);
   expect(images).toMatch(/image +240 +240/);
   for (const text of [
@@ -94,7 +75,7 @@ test('acceptance check 11: a lapsed subscriber views and exports, and saving sho
 
   await openPreview(page, id);
   await expect(preview(page).getByRole('heading', { level: 1 })).toHaveText('Maple Street');
-  expect((await share(page)).pages.join(' ')).toMatch(/27 studs.*1\.23 yd³/);
+  expect((await sharedPdf(page)).pages.join(' ')).toMatch(/27 studs.*1\.23 yd³/);
 
   await calculate(page, 'stairs', { rise: 106 });
   await page.getByTestId('save-to-project').click();
@@ -120,8 +101,8 @@ test('100 calculations print in full, and none is split across pages', async ({ 
   const cards = preview(page).locator('article');
   await expect(cards).toHaveCount(100);
   const shown = await cards.allTextContents();
-  const { pages } = await share(page);
-  expect(pages[0]).toContain(NAME);
+  const { pages } = await sharedPdf(page);
+  expect(pages.filter((text) => !text.includes(NAME))).toEqual([]);
 
   // Columns interleave when read back, so each card is compared by the characters on its own page.
   const ink = (text) =>
@@ -154,15 +135,19 @@ test('an empty or missing project says so', async ({ page }) => {
   await expect(page.getByText("This project isn't here")).toBeVisible();
 });
 
-test("a phone's PDF gets each page's number once, after printing", async ({ page }) => {
+test("a phone's PDF gets each page's name and number once, after printing", async ({ page }) => {
   await openPreview(page, await startWithProject(page, NAME, [...TWO, ...TWO, ...TWO, ...TWO]));
   const paper = await page.context().newPage();
-  await paper.setContent(withoutPageNumbers(await page.getByTestId('pdf-preview').getAttribute('srcdoc')));
-  const input = await numberPages((await paper.pdf({ preferCSSPageSize: true })).toString('base64'));
+  await paper.setContent(withoutMarginText(await page.getByTestId('pdf-preview').getAttribute('srcdoc')));
+  const input = await numberPages(
+    (await paper.pdf({ preferCSSPageSize: true })).toString('base64'),
+    `${NAME} 🏠`,
+  );
 
   const pages = execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).split('\f').slice(0, -1);
   expect(pages.length).toBeGreaterThan(1);
   expect(pages[0]).toContain('North wall');
+  expect(pages.at(-1)).toContain(NAME);
   expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
     pages.map((_, at) => [`Page ${at + 1} of ${pages.length}`]),
   );

@@ -1,40 +1,63 @@
 // Redraws docs/screenshots from the web build: npm run build && npm run screenshots
 import { calculate, linkTo, startAsPro, tapKeys, test } from './support/app';
-import { startWithProject } from './support/saved-project';
+import { startWithHouse } from './support/house';
 import { outline } from '../lib/calculators/right-angle/testing/site';
 
 const BEDROOM = { length: `14' 6"`, width: "12'", height: "8'", ceiling: 'yes', doors: '1', windows: '2' };
 
-test('screenshots', async ({ page }) => {
-  async function shoot(name) {
-    await page.waitForTimeout(800);
-    await page.screenshot({ path: `docs/screenshots/${name}.png` });
-  }
-  await startAsPro(page);
-  const project = await startWithProject(page, '14 Maple Street', [
-    ['Bedroom', 'drywall', BEDROOM],
-    ['Hall', 'drywall', { length: "18'", width: "4'", doors: 4 }],
-    ['Patio', 'concrete', { length: "12'", width: "10'", thickness: '4"' }],
-  ]);
+async function shoot(page, name) {
+  await page.waitForTimeout(800);
+  await page.screenshot({ path: `docs/screenshots/${name}.png` });
+}
 
+test('the calculators', async ({ page }) => {
+  await startAsPro(page);
   await page.goto(linkTo('drywall', BEDROOM));
   await page.getByTestId('field-width').click();
   await tapKeys(page, "11'53/8");
-  await shoot('keypad');
+  await shoot(page, 'keypad');
   await calculate(page, 'drywall', BEDROOM);
-  await shoot('drywall');
+  await shoot(page, 'drywall');
   await calculate(page, 'right-angle', { a: "16'", b: "12'", measured: `20' 0 1/2"` });
-  await shoot('right-angle');
+  await shoot(page, 'right-angle');
   await calculate(
     page,
     'right-angle',
     outline('48 left 20 right 4 left 22 left 24 left 12 right 28 left 30 left'),
   );
   await page.getByTestId('stake-set').click();
-  await shoot('stake-out');
+  await shoot(page, 'stake-out');
   await page.getByTestId('stake-check').click();
   await tapKeys(page, [..."52'1", 'next', ..."19'11", 'next']);
-  await shoot('stake-check');
-  await page.goto(`/projects/${project}`);
-  await shoot('project');
+  await shoot(page, 'stake-check');
+});
+
+test('the whole job', async ({ page }) => {
+  await startAsPro(page);
+  const cents = {
+    'board:regular:4x12': 2140,
+    'board:moisture:4x8': 1895,
+    'drywall-screws:1-1/4': 425,
+    'joint-tape:250': 598,
+    'joint-compound:4.5': 1948,
+  };
+  const rates = { hanging: 550, finishing: 950, markup: 20_000 };
+  const id = await startWithHouse(page, {
+    taxRate: 8000,
+    prices: Object.entries(cents).map(([material, each]) => ({ material, cents: each, at: 1 })),
+    rates: Object.entries(rates).map(([name, thousandths]) => ({ name, thousandths, at: 1 })),
+  });
+  await page.goto(`/projects/${id}/rooms`);
+  await shoot(page, 'rooms');
+  await page.goto(`/projects/${id}`);
+  await page.getByTestId('plan-job').click();
+  await page.getByTestId('job-plan').waitFor();
+  await page.reload();
+  await shoot(page, 'project');
+  for (const fold of ['bid', 'stocking']) {
+    await page.getByTestId(`${fold}-fold`).click();
+    await page.waitForTimeout(400);
+    await page.getByTestId(`${fold}-fold`).evaluate((head) => head.scrollIntoView());
+    await shoot(page, fold);
+  }
 });

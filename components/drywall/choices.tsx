@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceGrid, GridField, inRowsOf, type Cell } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { PickerField } from '@/components/form/PickerField';
-import { Labelled } from '@/components/ui/Labelled';
+import { Labelled, type LabelledProps } from '@/components/ui/Labelled';
 import { gap, size } from '@/constants/tokens';
 import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
@@ -90,20 +90,29 @@ export function SheetChoice() {
 
 export function StockChoice() {
   const { edit } = useFormActions();
-  const { sizes } = readStock(textAt(useFormState().form, 'stock'));
+  const stock = textAt(useFormState().form, 'stock');
+  return (
+    <StockGrid stock={stock} marks={useFieldMarks('stock')} onChange={(next) => edit({ stock: next })} />
+  );
+}
+
+type StockProps = { stock: string; marks?: LabelledProps; onChange: (stock: string) => unknown };
+
+export function StockGrid({ stock, marks, onChange }: StockProps) {
+  const { sizes } = readStock(stock);
   const isTicked = (value: string) => sizes.some((ticked) => ticked === value);
   const ticks = {
     several: true,
     isChosen: isTicked,
     onPress: (value: string) =>
-      edit({ stock: stockText(sizesOf('regular').filter((one) => isTicked(one) !== (one === value))) }),
+      onChange(stockText(sizesOf('regular').filter((one) => isTicked(one) !== (one === value)))),
   };
   const usual = sizesOf('regular')
     .filter((one) => !isWide(one))
     .map(byLength);
   return (
     <View style={styles.stack}>
-      <Labelled {...useFieldMarks('stock')} label="The yard carries, 4' wide">
+      <Labelled {...marks} label="The yard carries, 4' wide">
         <ChoiceGrid
           {...ticks}
           label="4' lengths"

@@ -1,26 +1,27 @@
 import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { RecordsGate } from '@/components/projects/RecordsGate';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
 import { NotFoundView } from '@/components/ui/NotFoundView';
-import { categoryColour, gap } from '@/constants/tokens';
+import { Spinner } from '@/components/ui/Spinner';
+import { categoryColour } from '@/constants/tokens';
 import type { Calculation } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { boardsOrdered } from '@/lib/calculators/drywall/order';
 import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
-import { titleOf } from '@/lib/projects/project';
+import { isReadable, titleOf } from '@/lib/projects/project';
 import { goToCalculator } from '@/stores/app/navigation';
-import { worksheetFor, type Editing } from '@/stores/calculator/editing';
+import { isSavedAs, worksheetFor, type Editing } from '@/stores/calculator/editing';
 import { newWorkFor } from '@/stores/calculator/new-work';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
 import { useTickOwner } from '@/stores/calculator/ticks';
-import { useSavedCalculation } from '@/stores/projects/library';
+import { useProject, useSavedCalculation } from '@/stores/projects/library';
 
 import { HangingPlan } from './HangingPlan';
+import { JobRoomPlan } from './JobRoomPlan';
 import { useTickedPlan } from './use-ticked-plan';
 
 const NoPlan = ({ editing: { item, savedId } }: { editing: Editing }) => (
@@ -36,15 +37,7 @@ function Planned({ editing, calculation }: { editing: Editing; calculation: Calc
   const owner = useTickOwner(editing);
   const found = useTickedPlan(calculation, owner);
   if (found === null) return <NoPlan editing={editing} />;
-  if (!found)
-    return (
-      <ActivityIndicator
-        aria-label="Laying out the sheets"
-        size="large"
-        color={categoryColour[editing.item.category]}
-        style={styles.spinner}
-      />
-    );
+  if (!found) return <Spinner label="Laying out the sheets" />;
   const over = overOrderText(found.plan, found.fresh, boardsOrdered(calculation.results.materials));
   return (
     <>
@@ -66,8 +59,12 @@ function RoomPlanView({ editing }: { editing: Editing }) {
   const drafts = savedId ? savedEditsFor(item).useEdits : newWorkFor(item).useDraft;
   const [read, setRead] = useState(drafts.isLoaded());
   useEffect(() => void drafts.load().then(() => setRead(true)), [drafts]);
-  const { shown } = worksheetFor(editing).useDraft();
+  const { shown, savedId: shownId } = worksheetFor(editing).useDraft();
+  const saved = useSavedCalculation(shownId ?? '');
+  const project = useProject(saved?.projectId);
   if (!read) return null;
+  if (project && saved?.share && isReadable(saved) && isSavedAs(worksheetFor(editing), saved))
+    return <JobRoomPlan project={project} saved={saved} />;
   return shown?.type === item.type ? (
     <Planned editing={editing} calculation={shown} />
   ) : (
@@ -93,5 +90,3 @@ export function PlanScreen() {
     </Frame>
   );
 }
-
-const styles = StyleSheet.create({ spinner: { margin: gap.page } });

@@ -1,9 +1,11 @@
 import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ListRow } from '@/components/ui/ListRow';
-import { categoryColour, colour } from '@/constants/tokens';
+import { Touch } from '@/components/ui/Touch';
+import { categoryColour, colour, corner, gap } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { summaryOf, verdictOf } from '@/lib/calculators/describe';
@@ -27,12 +29,21 @@ function noteLine(note: string): string {
   return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
 }
 
-export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
+type Props = {
+  saved: SavedCalculation;
+  /** What the order has for a room, where that is known: its count, and its board by length. */
+  quantity?: string;
+  board?: string;
+};
+
+export const CalculationRow = memo(function CalculationRow({ saved, board, ...ordered }: Props) {
   const { calculation, excluded, note } = saved;
   const item = findCalculator(calculation?.type ?? '');
   const unsaved = useHasUnsavedChanges(item, saved.id);
   const warnings = calculation?.warnings.length ?? 0;
-  const lines = [
+  const title = titleOf(saved);
+  const quantity = ordered.quantity ?? (calculation && goldQuantity(calculation));
+  const detail = [
     [
       typeTitle(saved),
       calculation && canReopen(saved) && summaryOf(calculation),
@@ -40,31 +51,59 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
     ]
       .filter(Boolean)
       .join(' · '),
+    board,
     calculation && verdictOf(calculation),
     unsaved && 'Has unsaved changes',
     excluded && (LEFT_OUT_BY[saved.leftOutBy ?? ''] ?? 'Left out of the order'),
     !canReopen(saved) && NEEDS_UPDATE,
     noteLine(note),
-  ];
+  ]
+    .filter(Boolean)
+    .join('\n');
+  const tint = item && !excluded ? categoryColour[item.category] : colour.muted;
   return (
-    <ListRow
-      testID="calculation-row"
-      icon={excluded ? 'remove-circle-outline' : (item?.icon ?? 'help-outline')}
-      tint={item && !excluded ? categoryColour[item.category] : colour.muted}
-      title={titleOf(saved)}
-      quantity={calculation ? goldQuantity(calculation) : undefined}
-      detail={lines.filter(Boolean).join('\n')}
-      mark={warnings > 0 && <Icon name="warning-outline" size={20} tint={colour.warning} />}
-      onPress={() => openSaved(saved)}
-      trailing={
-        <IconButton
-          testID="calculation-menu"
-          look="plain"
-          icon="ellipsis-vertical"
-          label={`Actions for ${titleOf(saved)}`}
-          onPress={() => showCalculationMenu(saved)}
-        />
-      }
-    />
+    <View testID="calculation-row" style={[styles.card, { borderLeftColor: tint }]}>
+      <Touch
+        label={[title, quantity, detail].filter(Boolean).join(', ')}
+        onPress={() => openSaved(saved)}
+        style={styles.main}
+      >
+        <View style={styles.head}>
+          <AppText variant="strong" style={styles.title}>
+            {title}
+          </AppText>
+          {warnings > 0 && <Icon name="warning-outline" size={18} tint={colour.warning} />}
+          {quantity && (
+            <AppText variant="strong" tint={excluded ? colour.muted : colour.gold} style={styles.quantity}>
+              {quantity}
+            </AppText>
+          )}
+        </View>
+        <AppText variant="small">{detail}</AppText>
+      </Touch>
+      <IconButton
+        testID="calculation-menu"
+        look="plain"
+        icon="ellipsis-vertical"
+        label={`Actions for ${title}`}
+        onPress={() => showCalculationMenu(saved)}
+      />
+    </View>
   );
+});
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: corner.button,
+    borderWidth: 1,
+    borderLeftWidth: 4,
+    borderColor: colour.edge,
+    backgroundColor: colour.card,
+  },
+  main: { flex: 1, justifyContent: 'center', paddingVertical: gap.sm, paddingLeft: gap.md },
+  head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  quantity: { flexShrink: 1 },
 });

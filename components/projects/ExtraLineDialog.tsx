@@ -3,7 +3,10 @@ import { useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { ChipChoice } from '@/components/ui/Chip';
+import { Labelled } from '@/components/ui/Labelled';
 import { useSubmit } from '@/components/ui/use-submit';
+import { likelyKind, LINE_KINDS, type LineKind } from '@/lib/projects/line-kinds';
 import { plainDollars, readPrice, readQuantity } from '@/lib/projects/money';
 import { TEXT_RULES } from '@/lib/projects/text';
 import type { Extra } from '@/lib/records/bodies';
@@ -34,13 +37,22 @@ function DeleteLine({ projectId, extra }: { projectId: string; extra: Extra }) {
   );
 }
 
-/** Something for the order that no calculator counts: delivery, a lift, a box of blades. */
+const KIND_HINTS: Partial<Record<string, string>> = {
+  material: 'In the order, and taxed.',
+  labor: 'In the bid. It is not taxed, and no supplier sees it.',
+  other: 'In the bid. It is not taxed, and no supplier sees it.',
+};
+
+/** Something that no calculator counts: delivery, a box of blades, a day's demolition. */
 export function ExtraLineDialog() {
-  const params = useLocalSearchParams<{ project: string; line?: string }>();
+  const params = useLocalSearchParams<{ project: string; line?: string; kind?: string }>();
   const [project] = useState(() => library.project(params.project));
+  const [picked, setPicked] = useState<LineKind>();
   if (!project) return <Redirect href="/projects" />;
   const extra = project.extras.find(({ id }) => id === params.line);
   const cents = extra?.cents ?? null;
+  // A line from release 1 keeps having no kind, and so its total, until one is picked.
+  const kindOf = (name: string) => picked ?? (extra ? extra.kind : (params.kind ?? likelyKind(name)));
   return (
     <FormDialog<Pick<Extra, 'name' | 'quantity' | 'unit' | 'cents'>>
       title={extra ? 'Edit the line' : 'Add a line'}
@@ -66,10 +78,30 @@ export function ExtraLineDialog() {
         },
       }}
       save={(line, changed) =>
-        operations.putExtra(project.id, { id: extra?.id ?? stamper.newId(), ...line }, changed)
+        operations.putExtra(
+          project.id,
+          { id: extra?.id ?? stamper.newId(), ...line, kind: kindOf(line.name) },
+          { ...changed, ...(picked && { kind: picked }) },
+        )
       }
     >
-      {extra && <DeleteLine projectId={project.id} extra={extra} />}
+      {(typed) => (
+        <>
+          <Labelled
+            label="Kind"
+            hint={KIND_HINTS[kindOf(typed.name ?? '') ?? ''] ?? 'Taxed, and sent to no supplier.'}
+          >
+            <ChipChoice
+              testID="line-kind"
+              label="Kind"
+              options={LINE_KINDS}
+              value={LINE_KINDS.find(({ value }) => value === kindOf(typed.name ?? ''))?.value ?? null}
+              onChange={setPicked}
+            />
+          </Labelled>
+          {extra && <DeleteLine projectId={project.id} extra={extra} />}
+        </>
+      )}
     </FormDialog>
   );
 }

@@ -23,7 +23,8 @@ type Props<Values> = {
   fields: { [Name in keyof Values]: FormField<Values[Name]> };
   /** `changed` has only the fields that the user changed, so that what has synced in meanwhile stays. */
   save: (values: Values, changed: Partial<Values>) => Promise<unknown>;
-  children?: ReactNode;
+  /** Goes under the fields, given what has been typed in them. */
+  children?: (typed: Partial<Record<string, string>>) => ReactNode;
 };
 
 /** A few typed fields, each with its error beside it. The test id of each is `edit-` and its name. */
@@ -64,7 +65,7 @@ export function FormDialog<Values>({ title, fields, save, children }: Props<Valu
           hint={hint}
         />
       ))}
-      {children}
+      {children?.(typed)}
       {failure && <Callout tone="error" message={failure} />}
     </Dialog>
   );

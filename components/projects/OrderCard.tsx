@@ -1,52 +1,24 @@
-import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { ValueRow } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
-import { Touch } from '@/components/ui/Touch';
-import { colour, gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
-import { formatMoney, formatTaxRate } from '@/lib/projects/money';
-import { orderFor, type Order } from '@/lib/projects/order';
-import { missingFromOrder } from '@/lib/projects/order-export';
-import type { Project } from '@/lib/projects/project';
-import { editExtraLine, editPrices, shareOrder, TAX_STOP } from '@/stores/projects/order';
+import type { Job } from '@/lib/projects/job/job';
+import { formatMoney, formatThousandths } from '@/lib/projects/money';
+import { missingFromOrder, orderNotes } from '@/lib/projects/order-notes';
+import { editExtraLine, editPrices, sendToSupplier, shareCsv, TAX_STOP } from '@/stores/projects/order';
 
+import { MoneyRow, TotalRow } from './MoneyRows';
 import { OrderLineRow } from './OrderLineRow';
 
-function Cost({ cost, onTax }: { cost: NonNullable<Order['cost']>; onTax: () => void }) {
-  const tax = `Tax, ${formatTaxRate(cost.taxRate)}%`;
-  return (
-    <View style={styles.cost}>
-      <Touch
-        testID="order-tax"
-        label={`Subtotal ${formatMoney(cost.subtotal)}. ${tax}, ${formatMoney(cost.tax)}. Change the tax`}
-        onPress={onTax}
-      >
-        <ValueRow label="Subtotal" value={formatMoney(cost.subtotal)} />
-        <ValueRow label={tax} value={formatMoney(cost.tax)} />
-      </Touch>
-      <View style={styles.total}>
-        <AppText variant="title">Total</AppText>
-        <AppText testID="order-total" variant="figure">
-          {formatMoney(cost.total)}
-        </AppText>
-      </View>
-      {cost.unpriced > 0 && (
-        <AppText variant="small">{`Leaves out ${formatCount(cost.unpriced, 'line')} with no price.`}</AppText>
-      )}
-    </View>
-  );
-}
-
-function Lines({ project, order }: { project: Project; order: Order }) {
-  const { lines, cost, leftOut, unreadable } = order;
+function Lines({ job }: { job: Job }) {
+  const { project, order } = job;
+  const { lines, cost, unreadable } = order;
   const editable = project.standing === 'ordinary';
-  const priceFrom = (stop?: string) => () => editable && editPrices(project, order, stop);
+  const priceFrom = (stop?: string) => () => editable && editPrices(job, stop);
 
   return (
     <>
@@ -60,17 +32,30 @@ function Lines({ project, order }: { project: Project; order: Order }) {
               key={line.id}
               line={line}
               onPrice={editable ? priceFrom(line.id) : undefined}
-              onEdit={() => editExtraLine(project.id, line.id)}
+              onEdit={() => editExtraLine(project.id, { line: line.id })}
             />
           ))}
-          {cost && <Cost cost={cost} onTax={priceFrom(TAX_STOP)} />}
+          {cost && (
+            <>
+              <MoneyRow
+                testID="order-tax"
+                label={`Tax, ${formatThousandths(cost.taxRate)}%`}
+                detail={`On a subtotal of ${formatMoney(cost.subtotal)}`}
+                cents={cost.tax}
+                onPress={priceFrom(TAX_STOP)}
+              />
+              <TotalRow testID="order-total" label="Total" cents={cost.total} unpriced={cost.unpriced} />
+            </>
+          )}
         </View>
       ) : (
         <AppText>Nothing to order yet. Materials from saved calculations add up here.</AppText>
       )}
-      {leftOut > 0 && (
-        <AppText variant="small">{`${formatCount(leftOut, 'calculation')} left out of the order.`}</AppText>
-      )}
+      {orderNotes(project, order).map((note) => (
+        <AppText key={note} testID="order-note" variant="small">
+          {note}
+        </AppText>
+      ))}
       <ButtonRow>
         {lines.length > 0 && (
           <>
@@ -79,15 +64,9 @@ function Lines({ project, order }: { project: Project; order: Order }) {
               icon="paper-plane-outline"
               label="Send to supplier"
               grow
-              onPress={() => shareOrder(project, order, 'text')}
+              onPress={() => sendToSupplier(job)}
             />
-            <Button
-              testID="share-csv"
-              icon="grid-outline"
-              label="CSV"
-              grow
-              onPress={() => shareOrder(project, order, 'csv')}
-            />
+            <Button testID="share-csv" icon="grid-outline" label="CSV" grow onPress={() => shareCsv(job)} />
           </>
         )}
         {editable && lines.length > 0 && (
@@ -108,25 +87,14 @@ function Lines({ project, order }: { project: Project; order: Order }) {
 }
 
 /** It folds away, so that a long order needn't be scrolled past to reach the calculations. */
-export const OrderCard = memo(function OrderCard({ project }: { project: Project }) {
-  const order = useMemo(() => orderFor(project), [project]);
-  const summary = [formatCount(order.lines.length, 'line'), order.cost && formatMoney(order.cost.total)];
+export function OrderCard({ job }: { job: Job }) {
+  const { lines, cost } = job.order;
+  const summary = [formatCount(lines.length, 'line'), cost && formatMoney(cost.total)];
   return (
     <View testID="order-list">
       <Fold testID="order-fold" title="Order list" summary={summary.filter(Boolean).join(', ')} startOpen>
-        <Lines project={project} order={order} />
+        <Lines job={job} />
       </Fold>
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  cost: { paddingTop: gap.sm, borderTopWidth: 1, borderTopColor: colour.edge },
-  total: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    justifyContent: 'space-between',
-    columnGap: gap.md,
-  },
-});
+}

@@ -9,31 +9,28 @@ import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
 import { exact } from '@/lib/measure/exact';
 import { formatMoney } from '@/lib/projects/money';
-import { quantityText, shareText, type OrderLine } from '@/lib/projects/order';
+import { quantityText, shareText, type OrderLine, type Source } from '@/lib/projects/order';
+import { additionsText } from '@/lib/projects/order-notes';
 import { openSaved } from '@/stores/calculator/editing';
 
 const SOURCES_AT_ONCE = 40;
 
 function Sources({ line, onPrice }: { line: OrderLine; onPrice?: () => void }) {
   const [count, setCount] = useState(SOURCES_AT_ONCE);
-  const { sources, kind, needed, poolingSaves, quantity, cents } = line;
-  const explanation =
-    kind === 'bulk'
-      ? `${shareText(line, needed)} in all, rounded up once.`
-      : poolingSaves
-        ? `Each is rounded up on its own. If offcuts carry from one to the next, ${shareText(line, quantity.sub(poolingSaves))} would do.`
-        : 'Added up as saved.';
+  const { sources, kind, needed, spares, cents } = line;
+  const shareOf = ({ amount, added }: Source) =>
+    shareText(line, amount) + (added ? `, with ${added} for its plan` : '');
   return (
     <View style={styles.sources}>
-      {sources.slice(0, count).map(({ saved, title, amount }, at) => (
+      {sources.slice(0, count).map((source, at) => (
         <Touch
           key={at}
           testID="order-source"
-          label={`Open ${title}, ${shareText(line, amount)}`}
-          onPress={() => openSaved(saved)}
+          label={`Open ${source.title}, ${shareOf(source)}`}
+          onPress={() => openSaved(source.saved)}
           style={styles.source}
         >
-          <ValueRow label={title} value={shareText(line, amount)} />
+          <ValueRow label={source.title} value={shareOf(source)} />
         </Touch>
       ))}
       {sources.length > count && (
@@ -43,9 +40,12 @@ function Sources({ line, onPrice }: { line: OrderLine; onPrice?: () => void }) {
           onPress={() => setCount(2 * count)}
         />
       )}
-      <AppText variant="small" style={styles.explanation}>
-        {explanation}
-      </AppText>
+      <View style={styles.explanation}>
+        {spares > 0 && <ValueRow label="Spares" value={shareText(line, exact(spares))} />}
+        {kind === 'bulk' && (
+          <AppText variant="small">{`${shareText(line, needed)} in all, rounded up once.`}</AppText>
+        )}
+      </View>
       {onPrice && (
         <Button
           testID="order-price"
@@ -68,12 +68,14 @@ type Props = {
 /** A material opens to the calculations behind it; a typed line opens its editor. */
 export function OrderLineRow({ line, onPrice, onEdit }: Props) {
   const [open, setOpen] = useState(false);
-  const { name, kind, cents, totalCents, poolingSaves } = line;
+  const { name, kind, cents, totalCents, byArea } = line;
   const extra = kind === 'extra';
   const notes = [
-    poolingSaves > 0 && `Pooling would save ${shareText(line, exact(poolingSaves))}`,
-    cents !== null && totalCents !== null && `${formatMoney(totalCents)} at ${formatMoney(cents)} each`,
-  ].filter((note) => note !== false);
+    additionsText(line),
+    cents !== null &&
+      totalCents !== null &&
+      `${formatMoney(totalCents)} at ${formatMoney(cents)} each${byArea ? ', by the sq ft' : ''}`,
+  ].filter((note): note is string => Boolean(note));
   return (
     <View testID="order-line" style={styles.line}>
       <Touch

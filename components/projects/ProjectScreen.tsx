@@ -1,33 +1,39 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect } from 'expo-router';
 import { useEffect } from 'react';
 import { Linking, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { BidCard } from '@/components/job/BidCard';
+import { JobHead } from '@/components/job/JobHead';
+import { ProjectGate, toProjectList } from '@/components/job/ProjectGate';
+import { StockingCard } from '@/components/job/StockingCard';
+import { useJob } from '@/components/job/use-job';
 import { SyncNews } from '@/components/sync/SyncNews';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Heading } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
 import { ListRow } from '@/components/ui/ListRow';
-import { columnStyle, Scroller } from '@/components/ui/Scroller';
-import { gap, size } from '@/constants/tokens';
+import { columnStyle } from '@/components/ui/Scroller';
+import { Spinner } from '@/components/ui/Spinner';
+import { colour, gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
-import { INCOMPLETE } from '@/lib/projects/order-export';
+import { byFloor, floorTitle } from '@/lib/projects/floors';
+import { roomWords, type Job } from '@/lib/projects/job/job';
+import { INCOMPLETE } from '@/lib/projects/order-notes';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
+import { requirePro } from '@/stores/account/billing';
 import { attempt } from '@/stores/app/failures';
 import { goTo } from '@/stores/app/navigation';
 import { endVisit } from '@/stores/projects/destination';
-import { useProject } from '@/stores/projects/library';
-import { addCalculation, editDetails, showProjectMenu } from '@/stores/projects/project-menu';
+import { addCalculation, editDetails, setArchived, showProjectMenu } from '@/stores/projects/project-menu';
 
 import { CalculationRow } from './CalculationRow';
 import { CardList, FIRST_CARDS } from './CardList';
 import { OrderCard } from './OrderCard';
 import { projectSummary } from './ProjectRow';
-import { RecordsGate } from './RecordsGate';
-
-const toList = () => router.dismissTo('/projects');
 
 const STANDING = {
   newer: `${NEEDS_UPDATE} this project's details and prices, which a newer version saved.`,
@@ -54,32 +60,97 @@ function Client({ project: { id, client, address, phone, notes } }: { project: P
   );
 }
 
-const renderRow = ({ item }: { item: SavedCalculation }) => <CalculationRow saved={item} />;
+function Overview({ project, job, always }: { project: Project; job?: Job; always: boolean }) {
+  const { standing, calculations, extras, archived } = project;
+  return (
+    <>
+      {standing !== 'ordinary' && <Callout tone="warning" message={STANDING[standing]} />}
+      {archived && (
+        <Callout testID="project-archived" tone="note" message="This project is archived.">
+          <Button
+            testID="unarchive"
+            label="Take out of the archive"
+            onPress={() => setArchived(project, false)}
+          />
+        </Callout>
+      )}
+      <SyncNews projectId={project.id} />
+      {project.incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
+      {job && <JobHead job={job} />}
+      <Client project={project} />
+      {!job && <Spinner label="Adding up the order" />}
+      {job && (always || calculations.length + extras.length > 0) && (
+        <>
+          <OrderCard job={job} />
+          <BidCard job={job} />
+          <StockingCard stocking={job.stocking} />
+        </>
+      )}
+    </>
+  );
+}
+
+function ListHeading({ project }: { project: Project }) {
+  const { id, standing, calculations } = project;
+  const rooms = calculations.filter(({ calculation }) => calculation?.type === 'drywall');
+  const open = (screen: 'change' | 'arrange') => () => requirePro() && goTo(`/projects/${id}/${screen}`);
+  if (!calculations.length) return null;
+  return (
+    <>
+      <Heading>{projectSummary(project)}</Heading>
+      {standing === 'ordinary' && calculations.length > 1 && (
+        <ButtonRow>
+          {rooms.length > 1 && (
+            <Chip
+              testID="change-rooms"
+              icon="create-outline"
+              label="Change rooms"
+              grow
+              onPress={open('change')}
+            />
+          )}
+          <Chip
+            testID="arrange"
+            icon="swap-vertical-outline"
+            label="Arrange"
+            grow
+            onPress={open('arrange')}
+          />
+        </ButtonRow>
+      )}
+    </>
+  );
+}
+
+/** Each floor's name, where any has one, and then its calculations. */
+function listItems({ calculations }: Project): (string | SavedCalculation)[] {
+  const floors = byFloor(calculations, ({ floor }) => floor);
+  const named = floors.some(({ floor }) => floor);
+  return floors.flatMap(({ floor, items }) => (named ? [floor, ...items] : items));
+}
 
 function Contents({ project }: { project: Project }) {
   const sideBySide = useWindowDimensions().width >= size.tablet * textScale();
-  const { standing, calculations, extras } = project;
-  const overview = (
-    <>
-      {standing !== 'ordinary' && <Callout tone="warning" message={STANDING[standing]} />}
-      {project.incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
-      <SyncNews projectId={project.id} />
-      <Client project={project} />
-      {(sideBySide || calculations.length + extras.length > 0) && <OrderCard project={project} />}
-    </>
-  );
+  const job = useJob(project);
+  const overview = <Overview project={project} job={job} always={sideBySide} />;
   const list = (
     <CardList
-      data={calculations}
-      keyExtractor={({ id }) => id}
-      renderItem={renderRow}
+      data={listItems(project)}
+      keyExtractor={(item) => (typeof item === 'string' ? `floor ${item}` : item.id)}
+      renderItem={({ item }) =>
+        typeof item === 'string' ? (
+          <Heading tint={colour.accent}>{floorTitle(item)}</Heading>
+        ) : (
+          <CalculationRow saved={item} {...(job && roomWords(job, item.id))} />
+        )
+      }
       style={styles.half}
       // On a phone the order list takes most of the first screenful.
       initialNumToRender={sideBySide ? FIRST_CARDS : 2}
       ListHeaderComponent={
         <View style={styles.header}>
           {!sideBySide && overview}
-          {calculations.length > 0 && <Heading>{projectSummary(project)}</Heading>}
+          <ListHeading project={project} />
         </View>
       }
       ListEmptyComponent={
@@ -102,28 +173,7 @@ function Contents({ project }: { project: Project }) {
   );
 }
 
-export function ProjectScreen() {
-  const project = useProject(useLocalSearchParams<{ id: string }>().id);
-  useFocusEffect(endVisit);
-  useEffect(() => endVisit, []);
-
-  if (!project) {
-    return (
-      <Frame title="Project" scroll={false}>
-        <RecordsGate>
-          <Scroller>
-            <EmptyView
-              icon="folder-open-outline"
-              headline="This project isn't here"
-              hint="It was deleted, or it is on another device or account."
-              action={{ label: 'See all projects', onPress: toList }}
-            />
-          </Scroller>
-        </RecordsGate>
-      </Frame>
-    );
-  }
-
+function OpenProject({ project }: { project: Project }) {
   const { id, name, standing, calculations } = project;
   return (
     <Frame
@@ -134,7 +184,7 @@ export function ProjectScreen() {
           testID="project-actions"
           icon="ellipsis-vertical"
           label="Actions for this project"
-          onPress={() => showProjectMenu(project, toList)}
+          onPress={() => showProjectMenu(project, toProjectList)}
         />
       }
       footer={
@@ -163,6 +213,12 @@ export function ProjectScreen() {
       <Contents project={project} />
     </Frame>
   );
+}
+
+export function ProjectScreen() {
+  useFocusEffect(endVisit);
+  useEffect(() => endVisit, []);
+  return <ProjectGate title="Project">{(project) => <OpenProject project={project} />}</ProjectGate>;
 }
 
 const styles = StyleSheet.create({

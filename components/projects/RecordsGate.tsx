@@ -1,24 +1,14 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { EmptyView } from '@/components/ui/EmptyView';
-import { colour, gap } from '@/constants/tokens';
+import { Spinner } from '@/components/ui/Spinner';
 import { loadRecords, useRecords } from '@/stores/projects/records';
 
 /** Holds its children back until the records are read, so that a failed read never looks like "No projects yet". */
 export function RecordsGate({ children }: { children: ReactNode }) {
   const status = useRecords((state) => state.status);
   if (status === 'ready') return children;
-  if (status === 'loading') {
-    return (
-      <ActivityIndicator
-        aria-label="Loading projects"
-        size="large"
-        color={colour.accent}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (status === 'loading') return <Spinner label="Loading projects" />;
   return (
     <EmptyView
       icon="alert-circle-outline"
@@ -28,5 +18,3 @@ export function RecordsGate({ children }: { children: ReactNode }) {
     />
   );
 }
-
-const styles = StyleSheet.create({ spinner: { margin: gap.page } });

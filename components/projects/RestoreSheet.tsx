@@ -117,7 +117,7 @@ function Preview({ backup }: { backup: Backup }) {
         />
       )}
       {branding === 'restored' && (
-        <ListRow inset icon="business-outline" title="Branding" detail="Company name, phone and logo" />
+        <ListRow inset icon="business-outline" title="Branding" detail="Company details and coverage rates" />
       )}
       {notes.map((note) => (
         <AppText key={note} variant="small">

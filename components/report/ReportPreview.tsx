@@ -1,18 +1,26 @@
-import { useMemo, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { useJob, useWorkedOut } from '@/components/job/use-job';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { ChipChoice } from '@/components/ui/Chip';
 import { Frame } from '@/components/ui/Frame';
+import { Spinner } from '@/components/ui/Spinner';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSubmit } from '@/components/ui/use-submit';
 import { corner, gap, size } from '@/constants/tokens';
 import { sharePdf } from '@/lib/device/print';
-import { orderFor } from '@/lib/projects/order';
+import { formatCount } from '@/lib/measure/format';
+import type { Job } from '@/lib/projects/job/job';
+import { drawnRooms } from '@/lib/projects/job/plan-job';
 import type { Project } from '@/lib/projects/project';
-import { reportHtml, reportName } from '@/lib/report/template';
+import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
+import { reportHtml, reportName, type Reader } from '@/lib/report/template';
 import { goTo } from '@/stores/app/navigation';
 import { useBranding, useLogo } from '@/stores/projects/branding';
+import { plansOfRooms } from '@/stores/projects/job';
 
 import { DocumentView } from './DocumentView';
 
@@ -23,26 +31,79 @@ const explain = (failure: unknown) =>
 
 const openSettings = () => goTo('/settings');
 
+const READERS = [
+  { value: 'file', label: 'File' },
+  { value: 'client', label: 'Client' },
+  { value: 'supplier', label: 'Supplier' },
+  { value: 'crew', label: 'Crew' },
+] as const;
+
+/** What the user should know or choose before this reader gets the document. */
+function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader: Reader }) {
+  if (reader.for === 'supplier') {
+    const suppliers = suppliersOf(project, order);
+    const chosen = chosenSupplier(suppliers, reader.supplier);
+    const params = { id: project.id, supplier: chosen.id };
+    return (
+      <Button
+        testID="choose-lines"
+        icon="checkbox-outline"
+        label={chosen.name}
+        caption={`${chosen.lines.length} of ${formatCount(order.lines.length, 'line')}`}
+        onPress={() => goTo({ pathname: '/projects/[id]/suppliers', params })}
+      />
+    );
+  }
+  if (reader.for !== 'client' || (bid.price !== null && !bid.unpriced)) return null;
+  const message =
+    bid.price === null
+      ? 'There is no price yet. Set prices and rates in the project.'
+      : `The price leaves out ${formatCount(bid.unpriced, 'line')} with no price.`;
+  return <Callout testID="pdf-unpriced" tone="warning" message={message} />;
+}
+
+/** Undefined while the crew's plans are being laid out. */
+function useReader(project: Project, withPrices: boolean): Reader | undefined {
+  const params = useLocalSearchParams<{ for?: string; supplier?: string }>();
+  const { supplier } = params;
+  const wanted = READERS.find(({ value }) => value === params.for)?.value ?? 'file';
+  const work = useCallback(
+    (isWanted: () => boolean) => plansOfRooms(project, drawnRooms(project), isWanted),
+    [project],
+  );
+  const plans = useWorkedOut(wanted === 'crew' ? work : null);
+  return useMemo(
+    () => (wanted === 'crew' ? plans && { for: wanted, plans } : { for: wanted, withPrices, supplier }),
+    [wanted, plans, withPrices, supplier],
+  );
+}
+
 export function ReportPreview({ project }: { project: Project }) {
   const { companyName: name, companyPhone: phone, logoHash } = useBranding();
   const logo = useLogo(logoHash);
   const [date] = useState(() => new Date());
-  // Off at every opening, so that prices never reach a supplier by oversight.
+  // Off at every opening, so that costs never leave the office by oversight.
   const [withPrices, setWithPrices] = useState(false);
   const { submit, busy, failure } = useSubmit({ explain });
+  const job = useJob(project);
+  const reader = useReader(project, withPrices);
 
-  const priced = useMemo(() => orderFor(project).cost !== null, [project]);
   const html = useMemo(
-    () => logo !== undefined && reportHtml({ project, company: { name, phone, logo }, date, withPrices }),
-    [project, name, phone, logo, date, withPrices],
+    () =>
+      job &&
+      reader &&
+      logo !== undefined &&
+      reportHtml({ project, company: { name, phone, logo }, date, reader }),
+    [job, project, name, phone, logo, date, reader],
   );
 
-  const share = () => html && submit(() => sharePdf(reportName({ project, date }), html));
+  const share = () => html && reader && submit(() => sharePdf(reportName({ project, date, reader }), html));
 
   const footer = (
     <>
       {failure ? <Callout tone="error" message={failure} testID="pdf-error" /> : null}
-      {priced && (
+      {job && reader && <ForReader job={job} reader={reader} />}
+      {reader?.for === 'file' && job && job.bid.price !== null && (
         <Toggle label="Show prices" value={withPrices} onChange={setWithPrices} testID="pdf-prices" />
       )}
       <Button
@@ -62,8 +123,17 @@ export function ReportPreview({ project }: { project: Project }) {
   return (
     <Frame title={TITLE} action={action} footer={footer} scroll={false}>
       <View style={styles.column}>
+        <ChipChoice
+          testID="pdf-for"
+          label="Who it is for"
+          options={READERS}
+          value={reader?.for ?? 'crew'}
+          onChange={(value) => router.setParams({ for: value })}
+        />
         {!name && !logoHash && <Button icon="add" label="Add your company" onPress={openSettings} />}
-        <View style={styles.sheet}>{html ? <DocumentView html={html} /> : null}</View>
+        <View style={styles.sheet}>
+          {html ? <DocumentView html={html} /> : <Spinner label="Making the document" />}
+        </View>
       </View>
     </Frame>
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { FloorChips } from '@/components/job/FloorChips';
 import { AppText } from '@/components/ui/AppText';
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { Button, ButtonRow } from '@/components/ui/Button';
@@ -193,6 +194,13 @@ export function SaveForm({ saving }: { saving: Saving }) {
             />
           ))}
         </ScrollView>
+      )}
+      {!replaces && quickLabels(type).length > 0 && (
+        <FloorChips
+          project={chosen}
+          floor={choice.floor}
+          onChange={(floor) => useDestination.setState({ floor })}
+        />
       )}
     </BottomSheet>
   );

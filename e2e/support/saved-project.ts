@@ -1,15 +1,21 @@
 import { startDevice } from '@/lib/records/testing/device';
 import { calculate } from '@/testing/calculate';
 
-/** Stores a project of `[label, type, link fields]` entries before the app first starts. Resolves to its id. */
+/** Stores a project of `[label, type, link fields, more]` entries before the app first starts. Resolves to its id. */
 export async function startWithProject(page, name, entries, details = {}) {
   const { records, storage, newId, now } = await startDevice(undefined, { time: Date.now() - 60_000 });
   const id = newId();
   await records.edit((batch) => {
     batch.put('project', id, { name, createdAt: now(), ...details });
-    entries.forEach(([label, type, fields], at) => {
+    entries.forEach(([label, type, fields, more], at) => {
       const calculation = calculate(type, fields);
-      batch.put('calculation', newId(), { projectId: id, label, createdAt: now() + at, calculation });
+      batch.put('calculation', newId(), {
+        projectId: id,
+        label,
+        createdAt: now() + at,
+        calculation,
+        ...more,
+      });
     });
   });
   await page.addInitScript(

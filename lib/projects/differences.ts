@@ -26,6 +26,7 @@ function inWords(stored: StoredRecord, name: string, field: BodyField | undefine
   const value = field.item ?? field.values?.[name];
   const saved = name === 'calculation' && dataOf('calculation', stored);
   if (saved) return goldQuantity(saved.calculation);
+  if (name === 'position') return null;
   const shown = ruleFor(stored.kind, name).show?.(value) ?? value;
   if (typeof shown === 'boolean') return shown ? 'yes' : 'no';
   if (typeof shown === 'number') return String(shown);

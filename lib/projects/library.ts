@@ -4,6 +4,7 @@ import { BODIES } from '@/lib/records/bodies';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
+import { positionOf } from './floors';
 import { RECOVERED_ID, type Project, type SavedCalculation } from './project';
 
 /** A field of a body that this release can't otherwise read. */
@@ -18,6 +19,7 @@ export function savedFrom(stored: StoredRecord): SavedCalculation {
     projectId: peek(stored, 'projectId'),
     label: peek(stored, 'label'),
     note: '',
+    floor: peek(stored, 'floor'),
     excluded: false,
     createdAt: updatedAt,
     calculation: null,
@@ -30,7 +32,7 @@ export function projectFrom(
   members: Iterable<SavedCalculation>,
   incomplete = false,
 ): Project {
-  const calculations = [...members].sort((a, b) => a.createdAt - b.createdAt || (a.id < b.id ? -1 : 1));
+  const calculations = [...members].sort((a, b) => positionOf(a) - positionOf(b) || (a.id < b.id ? -1 : 1));
   const parts = stored ? [stored, ...calculations] : calculations;
   const states = new Set(parts.map((part) => part.syncState));
   const data = stored && dataOf('project', stored);

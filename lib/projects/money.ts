@@ -21,6 +21,8 @@ export const TAX_FIELD: DecimalField = {
   unit: '%',
   written: /%$/,
 };
+export const RATE_FIELD: DecimalField = { ...PRICE_FIELD, label: 'A rate', max: 1000, places: 3 };
+export const MARKUP_FIELD: DecimalField = { ...TAX_FIELD, label: 'Markup', max: 1000 };
 const QUANTITY_FIELD: DecimalField = { kind: 'decimal', label: 'A quantity', max: 1_000_000, places: 3 };
 
 function readScaled<Empty>(
@@ -37,8 +39,12 @@ function readScaled<Empty>(
 /** In cents; null for no price. */
 export const readPrice = (typed: string) => readScaled(PRICE_FIELD, typed, 100, null);
 
-/** In thousandths of a percent. */
-export const readTaxRate = (typed: string) => readScaled(TAX_FIELD, typed, 1000, 0);
+/** A tax, a markup or a labor rate, in thousandths of its unit; 0 for none. */
+export const readRate = (field: DecimalField, typed: string) => readScaled(field, typed, 1000, 0);
+
+/** To the nearest cent. `rate` is in thousandths of a percent. */
+export const percentOf = (cents: number, rate: number): number =>
+  exact(cents).mul(rate).div(100_000).round().valueOf();
 
 export function readQuantity(typed: string): Parsed<string> {
   if (!typed.trim()) return { error: 'Enter a quantity' };
@@ -53,5 +59,9 @@ export const plainDollars = (cents: number): string => formatFixed(exact(cents, 
 export const formatMoney = (cents: number): string =>
   `$${plainDollars(cents).replace(/\B(?=(\d{3})+\.)/g, ',')}`;
 
+/** "+$120.00" or "−$35.50". */
+export const formatMoneyChange = (cents: number): string =>
+  (cents < 0 ? '−' : '+') + formatMoney(Math.abs(cents));
+
 /** "8.25". */
-export const formatTaxRate = (rate: number): string => formatDecimal(exact(rate, 1000), 3);
+export const formatThousandths = (rate: number): string => formatDecimal(exact(rate, 1000), 3);

@@ -130,6 +130,33 @@ test('labels are suggested by counting on', async () => {
   expect(await suggestion('Unit 102', 'Unit 101')).toEqual(['Unit 103', 'Bedroom']);
 });
 
+test('search takes words from anywhere in a project, and a phone number however it is written', async () => {
+  const app = await startApp();
+  const id = await addJob(app, 'Smith', { Den: room(), Hall: room() });
+  await app.editProject(id, { phone: '(406) 555-0123', notes: 'Gate code 77' });
+  await app.editCalculation(app.library.project(id).calculations[1].id, { note: 'Skylight' });
+  const found = (query) => searchProjects(app.library.projects(), query).map(({ labels }) => labels);
+  expect(['gate smith', '4065550123', '555.0123', '406-555'].map(found)).toEqual(Array(4).fill([[]]));
+  expect(['skylight', 'den hall', 'den attic', '555-9999'].map(found)).toEqual([
+    [['Hall']],
+    [['Den', 'Hall']],
+    [],
+    [],
+  ]);
+});
+
+test('rooms keep the order that the user gave them, and a move can be taken back', async () => {
+  const app = await startApp();
+  const id = await addJob(app, 'Smith', { Den: room(), Hall: room(), Bath: room() });
+  const [, hall, bath] = app.library.project(id).calculations;
+  await app.swapCalculations(hall.id, bath.id);
+  await app.save({ projectId: id }, 'Attic', room());
+  const moved = app.library.calculation(bath.id);
+  await app.moveCalculation(bath.id, { newName: 'Jones' });
+  await app.putBack(moved);
+  expect(contents(app)).toEqual({ Smith: ['Den', 'Bath', 'Hall', 'Attic'], Jones: [] });
+});
+
 test('search finds names, clients and labels, whatever the case and accents; names sort by number', async () => {
   const app = await startApp();
   await app.editProject(await addJob(app, 'Lot 10', { Cocina: room() }), { client: 'José O’Neil' });

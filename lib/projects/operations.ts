@@ -1,12 +1,17 @@
 import type { Calculation } from '@/lib/calculation/calculation';
+import { groupBy } from '@/lib/lists';
 import type { Parsed } from '@/lib/measure/parsed';
-import type { Body, Extra, Price } from '@/lib/records/bodies';
+import type { Body, Extra } from '@/lib/records/bodies';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
+import { sameData } from '@/lib/same-data';
 
+import { positionOf } from './floors';
+import type { RoomEdit } from './job/revision';
 import type { Library } from './library';
-import type { Project, SavedCalculation } from './project';
+import { titleOf, type Project, type SavedCalculation } from './project';
+import type { RateName } from './rates';
 import { readText, TEXT_RULES, withSuffix } from './text';
 
 export type Details = Partial<Pick<Project, 'name' | 'client' | 'address' | 'phone' | 'notes'>>;
@@ -29,15 +34,28 @@ const cleaned = <Field extends keyof typeof TEXT_RULES>(texts: Partial<Record<Fi
     ),
   );
 
-/** The price last typed for each material, and the last tax rate, in any project. */
+function latestOfEach<Typed extends { at: number }>(all: Typed[], keyOf: (typed: Typed) => string): Typed[] {
+  return [
+    ...groupBy(
+      all.sort((a, b) => b.at - a.at),
+      keyOf,
+    ).values(),
+  ].map(([latest]) => latest);
+}
+
+/** The price last typed for each material, and the last tax and bid rates, in any project. */
 function lastPrices(projects: readonly Project[]): Partial<Body<'project'>> {
-  const latest = new Map<string, Price>();
-  for (const price of projects.flatMap(({ prices }) => prices).sort((a, b) => b.at - a.at)) {
-    if (!latest.has(price.material)) latest.set(price.material, price);
-  }
+  const prices = latestOfEach(
+    projects.flatMap((project) => project.prices),
+    ({ material }) => material,
+  );
   const [taxed] = [...projects].sort((a, b) => b.taxedAt - a.taxedAt);
   return {
-    prices: [...latest.values()].filter(({ cents }) => cents !== null).slice(0, PRICES_CARRIED),
+    prices: prices.filter(({ cents }) => cents !== null).slice(0, PRICES_CARRIED),
+    rates: latestOfEach(
+      projects.flatMap((project) => project.rates),
+      ({ name }) => name,
+    ),
     taxRate: taxed?.taxRate ?? 0,
     taxedAt: taxed?.taxedAt ?? 0,
   };
@@ -65,12 +83,18 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     return id;
   }
 
-  /** Where a calculation goes: last in its project, whatever the clock says. */
+  /** Where a calculation goes: last in its project, whatever the clock says, and outside that job's plan. */
   function place(batch: WriteBatch, to: Destination) {
-    if ('newName' in to) return { projectId: create(batch, { name: to.newName }), createdAt: now() };
-    const last = projectAt(to.projectId).calculations.at(-1);
-    return { projectId: to.projectId, createdAt: Math.max(now(), (last?.createdAt ?? 0) + 1) };
+    const projectId = 'newName' in to ? create(batch, { name: to.newName }) : projectAt(to.projectId).id;
+    const createdAt = (library.project(projectId)?.calculations ?? []).reduce(
+      (latest, saved) => Math.max(latest, saved.createdAt + 1, Math.floor(positionOf(saved)) + 1),
+      now(),
+    );
+    return { projectId, createdAt, position: undefined, share: undefined };
   }
+
+  const holds = (saved: SavedCalculation | null, values: RoomEdit['changes']) =>
+    Object.entries(values).every(([name, value]) => sameData(saved?.[name as keyof typeof values], value));
 
   const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
     records.edit((batch) => batch.put('project', id, changes(projectAt(id))));
@@ -79,7 +103,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
   const nextPriceTime = () =>
     library
       .projects()
-      .flatMap(({ prices, taxedAt }) => [taxedAt, ...prices.map(({ at }) => at)])
+      .flatMap(({ prices, rates, taxedAt }) => [taxedAt, ...[...prices, ...rates].map(({ at }) => at)])
       .reduce((latest, at) => Math.max(latest, at + 1), now());
 
   return {
@@ -112,11 +136,11 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     undo: (removed: readonly Removed[]) =>
       records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
 
-    save: (to: Destination, label: string, calculation: Calculation) =>
+    save: (to: Destination, label: string, calculation: Calculation, floor?: string) =>
       records.edit((batch) => {
         const id = newId();
         const placed = place(batch, to);
-        batch.put('calculation', id, { ...placed, ...cleaned({ label }), calculation });
+        batch.put('calculation', id, { ...placed, ...cleaned({ label, floor }), calculation });
         return { id, projectId: placed.projectId };
       }),
 
@@ -125,12 +149,13 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       {
         label,
         note,
+        floor,
         ...rest
-      }: Partial<Pick<Body<'calculation'>, 'label' | 'note' | 'excluded' | 'calculation'>>,
+      }: Partial<Pick<Body<'calculation'>, 'label' | 'note' | 'floor' | 'excluded' | 'calculation'>>,
     ) =>
       records.edit((batch) =>
         batch.put('calculation', savedAt(id).id, {
-          ...cleaned({ label, note }),
+          ...cleaned({ label, note, floor }),
           ...rest,
           ...('excluded' in rest && { leftOutBy: undefined }),
         }),
@@ -142,6 +167,42 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         const placed = place(batch, to);
         batch.put('calculation', savedAt(id).id, placed);
         return placed.projectId;
+      }),
+
+    /** Takes a move back. `saved` is the calculation as it was. */
+    putBack: ({ id, projectId, createdAt, position, share }: SavedCalculation) =>
+      records.edit((batch) =>
+        batch.put('calculation', savedAt(id).id, { projectId, createdAt, position, share }),
+      ),
+
+    /** The two change places in the list. */
+    swapCalculations: (earlierId: string, laterId: string) =>
+      records.edit((batch) => {
+        const [earlier, later] = [positionOf(savedAt(earlierId)), positionOf(savedAt(laterId))];
+        batch.put('calculation', earlierId, { position: later });
+        // A merge can leave two at one position.
+        batch.put('calculation', laterId, { position: earlier < later ? earlier : later - 0.5 });
+      }),
+
+    /** All of the edits, or none if a room is no longer as they found it. */
+    editRooms: (edits: readonly RoomEdit[]) =>
+      records.edit((batch) => {
+        for (const { saved, changes } of edits) {
+          const { calculation, projectId } = savedAt(saved.id);
+          if (projectId !== saved.projectId || !sameData(calculation, saved.calculation))
+            throw new RecordError(`${titleOf(saved)} has just changed, so nothing was. Try again.`);
+          batch.put('calculation', saved.id, changes);
+        }
+      }),
+
+    /** A room that has been edited or deleted since stays as it now is. */
+    undoRoomEdits: (edits: readonly RoomEdit[]) =>
+      records.edit((batch) => {
+        for (const { saved, changes } of edits) {
+          const before = Object.keys(changes).map((name) => [name, saved[name as keyof typeof changes]]);
+          if (library.calculation(saved.id) && holds(library.calculation(saved.id), changes))
+            batch.put('calculation', saved.id, Object.fromEntries(before));
+        }
       }),
 
     copyCalculation: (id: string, to: Destination) =>
@@ -168,6 +229,19 @@ export function createOperations(records: RecordStore, library: Library, { now, 
 
     setTaxRate: (id: string, taxRate: number) =>
       changeProject(id, () => ({ taxRate, taxedAt: nextPriceTime() })),
+
+    setRate: (id: string, name: RateName, thousandths: number) =>
+      changeProject(id, ({ rates }) => ({
+        rates: [...rates.filter((rate) => rate.name !== name), { name, thousandths, at: nextPriceTime() }],
+      })),
+
+    setSpares: (id: string, spareEvery: number) => changeProject(id, () => ({ spareEvery })),
+
+    /** An empty `supplier` is nobody. */
+    sendLineTo: (id: string, line: string, supplier: string) =>
+      changeProject(id, ({ sentTo }) => ({
+        sentTo: [...sentTo.filter((other) => other.line !== line), { line, supplier }],
+      })),
 
     /** Adds the line, or makes `changes` to the one with the same id. */
     putExtra: (id: string, extra: Extra, changes: Partial<Extra> = extra) =>

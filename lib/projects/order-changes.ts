@@ -2,18 +2,20 @@ import { projectIdOf } from '@/lib/records/deleted';
 import type { StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
+import { jobOf, type Job } from './job/job';
 import { projectFrom, savedFrom, type Library } from './library';
 import { formatMoney } from './money';
-import { orderFor, quantityText, type Order } from './order';
+import { quantityText } from './order';
 
 export type OrderChange = { name: string; before: string; after: string };
 
-function rowsOf({ lines, cost }: Order): Map<string, { name: string; text: string }> {
+function rowsOf({ order: { lines }, bid: { price } }: Job): Map<string, { name: string; text: string }> {
   const rows = new Map(lines.map((line) => [line.id, { name: line.name, text: quantityText(line) }]));
-  return cost ? rows.set('', { name: 'Total', text: formatMoney(cost.total) }) : rows;
+  return price === null ? rows : rows.set('', { name: 'Total', text: formatMoney(price) });
 }
 
-function compare(before: Order, after: Order): OrderChange[] {
+/** Each quantity that differs, and then the price. */
+export function compareJobs(before: Job, after: Job): OrderChange[] {
   const [old, next] = [rowsOf(before), rowsOf(after)];
   return [...new Map([...next, ...old])]
     .sort(([a], [b]) => Number(a === '') - Number(b === ''))
@@ -46,7 +48,7 @@ export function orderChanges(
       ...edited.map(savedFrom),
     ];
     const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members);
-    const changes = compare(orderFor(project), orderFor(after));
+    const changes = compareJobs(jobOf(project), jobOf(after));
     return changes.length ? { id, name: project.name, changes } : [];
   });
 }

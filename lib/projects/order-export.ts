@@ -1,72 +1,101 @@
 import Papa from 'papaparse';
 
-import { formatCount, formatDecimal } from '@/lib/measure/format';
+import { formatDecimal } from '@/lib/measure/format';
 
-import { formatTaxRate, plainDollars } from './money';
-import { quantityText, type Order } from './order';
-import type { Project } from './project';
+import { addsToOrder } from './bid';
+import type { Job } from './job/job';
+import { boardsIn, boardsText, stockingOf } from './job/stocking';
+import { formatThousandths, plainDollars } from './money';
+import { quantityText, type OrderLine } from './order';
+import { missingFromOrder } from './order-notes';
+import { titleOf } from './project';
 
-export const INCOMPLETE = 'Incomplete: this job has not finished downloading. Sync before ordering.';
-
-/** Empty when the order is whole. */
-export const missingFromOrder = ({
-  unreadable,
-  incomplete,
-}: Pick<Order, 'unreadable' | 'incomplete'>): string =>
-  [
-    incomplete && INCOMPLETE,
-    unreadable &&
-      `Not counted: ${formatCount(unreadable, 'calculation')} saved by a newer version. Update the app before ordering.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-
-/** For a message to a supplier: no prices, and none of the client's details but where to deliver. */
-export function supplierText(project: Project, order: Order, from: readonly string[] = []): string {
-  return [
-    [`Order for ${project.name}`, project.address && `Deliver to: ${project.address}`],
-    order.lines.map((line) => `${quantityText(line)}: ${line.name}`),
-    [missingFromOrder(order)],
-    from,
-  ]
+/** Blocks of lines, with an empty line between them. */
+export const paragraphs = (blocks: readonly (readonly (string | false)[])[]): string =>
+  blocks
     .map((block) => block.filter(Boolean).join('\n'))
     .filter(Boolean)
     .join('\n\n');
+
+function stockingText({ project }: Job, lines: readonly OrderLine[]): string[][] {
+  const { boards, floors, spares } = stockingOf(project, lines);
+  if (floors.flatMap(({ rooms }) => rooms).length < 2) return [];
+  const place = (name: string, sheets: typeof spares) =>
+    `${name}: ${boardsText(boardsIn(boards, sheets)).join('; ')}`;
+  return [
+    ...floors.map(({ floor, rooms }) => [
+      floor ? `Stock on ${floor}` : 'Stock by room',
+      ...rooms.map(({ saved, sheets }) => place(titleOf(saved), sheets)),
+    ]),
+    spares.size ? [place('Spares', spares)] : [],
+  ];
+}
+
+/** A message with one supplier's lines: no prices, and none of the client's details but where to deliver. */
+export function supplierText(job: Job, lines: readonly OrderLine[], from: readonly string[] = []): string {
+  const { name, address } = job.project;
+  return paragraphs([
+    [`Order for ${name}`, address && `Deliver to: ${address}`],
+    lines.map((line) => `${quantityText(line)}: ${line.name}`),
+    [missingFromOrder(job.order)],
+    ...stockingText(job, lines),
+    from,
+  ]);
+}
+
+/** Under a spreadsheet's 32,767 characters, with room for the count of the rest. */
+const LONGEST_CELL = 32_000;
+
+function sourcesCell({ sources }: OrderLine): string {
+  let length = 0;
+  const named = sources.filter(({ title }) => (length += title.length + 2) <= LONGEST_CELL);
+  const rest = sources.length - named.length;
+  return [...named.map(({ title }) => title), ...(rest ? [`and ${rest} more`] : [])].join('; ');
 }
 
 const dollars = (cents: number | null) => (cents === null ? '' : plainDollars(cents));
 
-export function orderCsv(project: Project, order: Order): string {
+/** The user's own copy, with every cost and the bid. */
+export function orderCsv({ project, order, bid }: Job): string {
   const { lines, cost } = order;
-  const footer = (label: string, cents: number | null) => [
-    project.name,
-    label,
-    '',
-    '',
-    '',
-    dollars(cents),
-    '',
-  ];
+  const sumRow = (label: string, cents: number | null) => [label, '', '', '', dollars(cents), ''];
+  const leavesOut = (unpriced: number) => (unpriced ? ' of the priced lines' : '');
   const rows = [
-    ['Project', 'Material', 'Quantity', 'Unit', 'Unit price', 'Total', 'For'],
     ...lines.map((line) => [
-      project.name,
       line.name,
       formatDecimal(line.quantity, 3),
       line.unit,
       dollars(line.cents),
       dollars(line.totalCents),
-      line.sources.map((source) => source.title).join('; '),
+      sourcesCell(line),
     ]),
     ...(cost
       ? [
-          footer('Subtotal', cost.subtotal),
-          footer(`Tax ${formatTaxRate(cost.taxRate)}%`, cost.tax),
-          footer(cost.unpriced ? 'Total of the priced lines' : 'Total', cost.total),
+          sumRow('Subtotal', cost.subtotal),
+          sumRow(`Tax ${formatThousandths(cost.taxRate)}%`, cost.tax),
+          sumRow(`${addsToOrder(bid) ? 'Materials total' : 'Total'}${leavesOut(cost.unpriced)}`, cost.total),
         ]
       : []),
-    ...(missingFromOrder(order) ? [footer(missingFromOrder(order), null)] : []),
+    ...(addsToOrder(bid)
+      ? [
+          ...bid.lines.map(({ name, quantity, unit, each, cents }) => [
+            name,
+            formatDecimal(quantity, 3),
+            unit,
+            each?.replace(/[$,]/g, '') ?? '',
+            dollars(cents),
+            '',
+          ]),
+          sumRow(`Markup ${formatThousandths(bid.markupRate)}%`, bid.markup),
+          sumRow(`Price${leavesOut(bid.unpriced)}`, bid.price),
+        ]
+      : []),
+    ...(missingFromOrder(order) ? [sumRow(missingFromOrder(order), null)] : []),
+  ];
+  const table = [
+    ['Project', 'Material', 'Quantity', 'Unit', 'Unit price', 'Total', 'For'],
+    ...rows.map((row) => [project.name, ...row]),
   ];
   // Without the byte-order mark, Excel reads 4×8 and accented names as Windows-1252.
-  return `\uFEFF${Papa.unparse(rows, { escapeFormulae: /^\s*[=+\-@]/ })}\r\n`;
+  return `\uFEFF${Papa.unparse(table, { escapeFormulae: /^\s*[=+\-@]/ })}\r\n`;
 }

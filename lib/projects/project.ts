@@ -11,11 +11,13 @@ export type SavedCalculation = Omit<Body<'calculation'>, 'calculation'> & {
   calculation: Calculation | null;
 };
 
+export type Readable = SavedCalculation & { calculation: Calculation };
+
 export type Project = Body<'project'> & {
   id: string;
   /** A `newer` project was saved by a later release. `recovered` holds calculations whose project is gone. */
   standing: 'ordinary' | 'newer' | 'recovered';
-  /** In the order that they were saved. */
+  /** In the user's order, or else as they were saved. */
   calculations: SavedCalculation[];
   /** The latest edit of the project or of any of its calculations. */
   editedAt: number;
@@ -32,6 +34,10 @@ export const typeTitle = ({ calculation }: SavedCalculation): string =>
 
 /** A label may be empty. */
 export const titleOf = (saved: SavedCalculation): string => saved.label || typeTitle(saved);
+
+export const isReadable = (saved: SavedCalculation): saved is Readable => saved.calculation !== null;
+
+export const isInOrder = (saved: SavedCalculation): saved is Readable => isReadable(saved) && !saved.excluded;
 
 /** Whether this release has the calculator that made it, at that version. */
 export function canReopen({ calculation }: SavedCalculation): boolean {

@@ -1,6 +1,6 @@
-import { isKind } from '@/lib/records/bodies';
+import { BRANDING_ID, isKind, type Body } from '@/lib/records/bodies';
 import { projectIdOf } from '@/lib/records/deleted';
-import { stampOf, withStamps } from '@/lib/records/field-stamps';
+import { blanksFilled, stampOf, withStamps } from '@/lib/records/field-stamps';
 import { asPlain } from '@/lib/records/fields';
 import { dataOf, portable, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
@@ -39,6 +39,8 @@ export type RestorePlan = {
   projects: ProjectPlan[];
   identical: number;
   branding: Single;
+  /** What the backup has of the branding and coverage rates that are not set here. */
+  blanks: Partial<Body<'branding'>>;
 };
 
 type Find = (id: string) => StoredRecord | undefined;
@@ -68,11 +70,21 @@ function missing(record: StoredRecord): Difference[] {
   ];
 }
 
+function brandingBlanks(own: StoredRecord | undefined, backed: StoredRecord): RestorePlan['blanks'] {
+  const [here, inBackup] = [dataOf('branding', own), dataOf('branding', backed)];
+  if (!here || !inBackup) return {};
+  const rates = inBackup.coverage.filter(({ field }) => !here.coverage.some((set) => set.field === field));
+  return {
+    ...blanksFilled(here, inBackup),
+    ...(rates.length > 0 && { coverage: [...here.coverage, ...rates] }),
+  };
+}
+
 export function planRestore(backup: Backup, find: Find): RestorePlan {
   const live: Find = (id) => (find(id)?.deleted ? undefined : find(id));
   const names = namesIn(backup, live);
   const inBackup = new Set(backup.records.map(({ id }) => id));
-  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none' };
+  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none', blanks: {} };
   const projects = new Map<string, ProjectPlan>();
 
   function projectOf(stored: StoredRecord): ProjectPlan {
@@ -104,7 +116,9 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
     const own = live(stored.id);
     if (stored.kind === 'branding') {
       if (!own) plan.records.push(stored);
-      if (!own || !sameData(own.data, stored.data)) plan.branding = own ? 'kept' : 'restored';
+      plan.blanks = brandingBlanks(own, stored);
+      if (!own || Object.keys(plan.blanks).length) plan.branding = 'restored';
+      else if (!sameData(own.data, stored.data)) plan.branding = 'kept';
     } else if (own) {
       const differences = changed(own, stored);
       if (differences.length) projectOf(stored).differences.push(...differences);
@@ -137,6 +151,7 @@ const leftOut = (record: StoredRecord) => ({
 
 export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: ReadonlySet<string>): void {
   plan.records.forEach((record) => batch.restore(record));
+  if (Object.keys(plan.blanks).length) batch.put('branding', BRANDING_ID, plan.blanks);
   const differences = differencesIn(plan);
   const unordered = new Set(
     differences.flatMap((each) => (each.type === 'order' && !ticked.has(each.key) ? each.needs : [])),

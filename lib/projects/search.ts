@@ -1,5 +1,5 @@
 import { titleOf, type Project } from './project';
-import { folded } from './text';
+import { folded, sortKey } from './text';
 
 export const SORT_NAMES = ['edited', 'name', 'created'] as const;
 export type Sort = (typeof SORT_NAMES)[number];
@@ -8,17 +8,20 @@ export const SORTS: Record<Sort, string> = { edited: 'Last edited', name: 'Name'
 /** `labels` are the calculations that the search matched, when the project's own words didn't. */
 export type Found = { project: Project; labels: string[] };
 
-type Words = { own: string; sortName: string; labels: string[] };
+type Words = { own: string; phone: string; sortName: string; calculations: string[] };
+
+const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 // A project is rebuilt whenever it changes, so its words never go stale.
 const wordsByProject = new WeakMap<Project, Words>();
 
 function wordsOf(project: Project): Words {
+  const { name, client, address, phone, notes, calculations } = project;
   const words = wordsByProject.get(project) ?? {
-    own: folded(`${project.name}\n${project.client}\n${project.address}`),
-    // Padded, so that Lot 9 comes before Lot 10.
-    sortName: folded(project.name).replace(/\d+/g, (digits) => digits.padStart(12, '0')),
-    labels: project.calculations.map((saved) => folded(titleOf(saved))),
+    own: folded([name, client, address, phone, notes].join('\n')),
+    phone: digitsOf(phone),
+    sortName: sortKey(name),
+    calculations: calculations.map((saved) => folded([titleOf(saved), saved.floor, saved.note].join('\n'))),
   };
   wordsByProject.set(project, words);
   return words;
@@ -42,16 +45,22 @@ export const sortProjects = (projects: readonly Project[], sort: Sort): Project[
       (a.id < b.id ? -1 : 1),
   );
 
-/** Every word must be in the project's name, client or address, or in one of its labels. */
+/** Every word must be somewhere in the project or its calculations. A phone number matches however it is written. */
 export function searchProjects(projects: readonly Project[], query: string): Found[] {
-  const wanted = folded(query).split(/\s+/).filter(Boolean);
+  const wanted = folded(query)
+    .split(/[\s,]+/)
+    .filter(Boolean);
   if (!wanted.length) return projects.map((project) => ({ project, labels: [] }));
   return projects.flatMap((project) => {
-    const { own, labels } = wordsOf(project);
-    const rest = wanted.filter((word) => !own.includes(word));
+    const { own, phone, calculations } = wordsOf(project);
+    const isInPhone = (word: string) => /^[+(]?\d[\d().-]*$/.test(word) && phone.includes(digitsOf(word));
+    const rest = wanted.filter((word) => !own.includes(word) && !isInPhone(word));
     if (!rest.length) return [{ project, labels: [] }];
-    const matches = project.calculations.filter((_, at) => rest.every((word) => labels[at]?.includes(word)));
-    return matches.length ? [{ project, labels: matches.map(titleOf) }] : [];
+    if (!rest.every((word) => calculations.some((text) => text.includes(word)))) return [];
+    const having = (test: 'every' | 'some') =>
+      project.calculations.filter((_, at) => rest[test]((word) => calculations[at]?.includes(word)));
+    const whole = having('every');
+    return [{ project, labels: (whole.length ? whole : having('some')).map(titleOf) }];
   });
 }
 

@@ -1,7 +1,9 @@
 import fc from 'fast-check';
 
-import { readPrice, readQuantity, readTaxRate } from './money';
+import { readPrice, readQuantity, readRate, TAX_FIELD } from './money';
 import { clip, readText, safeFileName, TEXT_RULES, withSuffix } from './text';
+
+const readTaxRate = (typed) => readRate(TAX_FIELD, typed);
 
 test.each([
   ['  Smith \t kitchen\n', 'Smith kitchen'],

@@ -35,6 +35,7 @@ export const TEXT_RULES = {
   phone: { label: 'Phone', max: 40 },
   notes: { label: 'Notes', max: 2000, multiline: true },
   label: { label: 'Label', max: MAX_NAME },
+  floor: { label: 'Floor', max: 30 },
   note: { label: 'Note', max: 2000, multiline: true },
   item: { label: 'Item', max: MAX_NAME, required: true },
   unit: { label: 'Unit', max: 20 },
@@ -57,6 +58,10 @@ export const folded = (text: string): string =>
     .replace(/[‘’]/g, "'")
     .toLowerCase()
     .trim();
+
+/** Numbers are padded, so that Lot 9 comes before Lot 10. */
+export const sortKey = (text: string): string =>
+  folded(text).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 
 /** Safe on every system, and still the user's words: "Smith / kitchen" gives "Smith kitchen.csv". */
 export function safeFileName(name: string, extension: string): string {

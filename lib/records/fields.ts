@@ -1,4 +1,5 @@
-import { formatMoney, formatTaxRate } from '@/lib/projects/money';
+import { formatMoney, formatThousandths } from '@/lib/projects/money';
+import { rateText } from '@/lib/projects/rates';
 
 import { isKind, type Body, type Kind } from './bodies';
 
@@ -27,14 +28,17 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
     notes: { label: 'Notes' },
     archived: { label: 'Archived' },
     prices: { label: 'Price', key: 'material', show: ({ cents }) => priceText(cents) },
-    taxRate: { label: 'Sales tax', show: (rate) => `${formatTaxRate(rate)}%` },
+    taxRate: { label: 'Sales tax', show: (rate) => `${formatThousandths(rate)}%` },
     taxedAt: { with: 'taxRate' },
     extras: {
       label: 'Line',
       key: 'id',
-      show: ({ name, quantity, unit, cents }) =>
-        `${name}, ${`${quantity} ${unit}`.trim()}, ${priceText(cents)}`,
+      show: ({ name, kind, quantity, unit, cents }) =>
+        [name, `${quantity} ${unit}`.trim(), priceText(cents), kind].filter(Boolean).join(', '),
     },
+    rates: { label: 'Bid', key: 'name', show: rateText },
+    spareEvery: { label: 'Spares', show: (every) => (every ? `1 in ${every}` : 'none') },
+    sentTo: { label: 'Supplier', key: 'line', show: ({ supplier }) => supplier },
   },
   calculation: {
     projectId: { label: 'Project' },
@@ -43,12 +47,16 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
     note: { label: 'Note' },
     excluded: { label: 'Left out of the order' },
     leftOutBy: { with: 'excluded' },
+    floor: { label: 'Floor' },
+    position: { label: 'Place in the list' },
     calculation: { label: 'Measurements' },
+    share: { label: "The job's plan" },
   },
   branding: {
     companyName: { label: 'Company name' },
     companyPhone: { label: 'Company phone' },
     logoHash: { label: 'Logo' },
+    coverage: { label: 'Coverage', key: 'field', show: ({ text }) => text },
   },
 };
 

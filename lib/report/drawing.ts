@@ -2,6 +2,7 @@ import type { Drawing, Tone } from '@/lib/drawing/scene';
 import { svgNodes, viewBoxOf, type SvgNode } from '@/lib/drawing/svg';
 
 import { html, type Markup } from './markup';
+import { noteList } from './parts';
 
 /** Greys only, so that a drawing reads the same from a black and white printer. */
 const ON_PAPER: Record<Tone, string> = {
@@ -35,6 +36,6 @@ export function drawingFigure({ scene, notes }: Drawing, id: string): Markup {
   const nodes = svgNodes(scene, { colours: ON_PAPER, fontFamily: 'inherit', id });
   return html`<figure>
     <svg role="img" aria-label="${scene.words}" viewBox="${viewBoxOf(scene)}" width="${String(Math.round(scene.view.width))}">${nodes.map(element)}</svg>
-    ${notes.map((note) => html`<p class="note">${note}</p>`)}
+    ${noteList(notes)}
   </figure>`;
 }

@@ -9,6 +9,21 @@ function write(part: Part): string {
   return 'markup' in part ? part.markup : part.map(write).join('');
 }
 
+/** Feet, inches and a fraction, in any mix, or a decimal of either. */
+const LENGTH = /(\d[\d.]*'(?: \d[\d.]*(?: \d+\/\d+)?")?|\d[\d.]*(?: \d+\/\d+|\/\d+)?")/;
+
+/** Text in which no length breaks across lines, where 1 1/16" would read as 1/16". */
+export const words = (text: string): Markup => ({
+  markup: text
+    .split(LENGTH)
+    .map((part, at) => (at % 2 ? `<span class="length">${write(part)}</span>` : write(part)))
+    .join(''),
+});
+
+/** A quoted string for a style sheet, with everything but letters and digits escaped. */
+export const cssString = (text: string): string =>
+  `"${text.replace(/[^a-z\d]/giu, (mark) => `\\${mark.codePointAt(0)?.toString(16).padStart(6, '0')}`)}"`;
+
 /** Every string put into the template is escaped, so users' text can only ever be text. */
 export const html = (literals: TemplateStringsArray, ...parts: Part[]): Markup => ({
   markup: literals.map((literal, at) => literal + write(parts[at] ?? null)).join(''),

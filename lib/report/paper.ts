@@ -1,7 +1,7 @@
 import { colour } from '@/constants/tokens';
 
 import { LOGO_BOX } from './logo-image';
-import type { Markup } from './markup';
+import { cssString, type Markup } from './markup';
 
 /** On every side of a Letter page. */
 export const MARGIN_POINTS = 40;
@@ -9,19 +9,22 @@ export const MARGIN_POINTS = 40;
 const NAVY = colour.page;
 const GREY = '#3F4A5E';
 const RULE = '#C5CCD8';
+const BAND = '#EDF0F5';
 const WARNING = { text: '#6B2400', fill: '#FFF3E6' };
 
-const PAGE_NUMBERS = `@bottom-right { content: "Page " counter(page) " of " counter(pages); font: 9pt Helvetica, Arial, sans-serif; color: ${GREY}; }`;
+const IN_MARGIN = `font: 9pt Helvetica, Arial, sans-serif; color: ${GREY};`;
 
-/** For a phone, which numbers the pages after printing. */
-export const withoutPageNumbers = (html: string): string => html.replace(PAGE_NUMBERS, '');
+/** For a phone, which writes in the margins after printing. */
+export const withoutMarginText = (html: string): string =>
+  html.replace(/^ {2}@top-left \{.*\n {2}@bottom-right \{.*$/m, '');
 
-export const PAPER_STYLE: Markup = {
+export const paperStyle = (projectName: string): Markup => ({
   markup: `
 @page {
   size: letter;
   margin: ${MARGIN_POINTS}pt;
-  ${PAGE_NUMBERS}
+  @top-left { content: ${cssString(projectName)}; ${IN_MARGIN} }
+  @bottom-right { content: "Page " counter(page) " of " counter(pages); ${IN_MARGIN} }
 }
 * { box-sizing: border-box; margin: 0; padding: 0; }
 html { background: white; -webkit-text-size-adjust: 100%; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
@@ -30,6 +33,7 @@ h1 { font-size: 2em; line-height: 1.15; }
 h2 { font-size: 1.3em; margin: 18pt 0 6pt; break-after: avoid; }
 h3 { font-size: 1.2em; }
 h4, thead th { font-size: 0.85em; letter-spacing: 0.05em; text-transform: uppercase; color: ${GREY}; }
+.length { white-space: nowrap; }
 .soft { color: ${GREY}; }
 .across { display: flex; justify-content: space-between; align-items: center; gap: 12pt; }
 .across > * { min-width: 0; }
@@ -64,9 +68,38 @@ td:last-child .gold { white-space: nowrap; }
 tbody th { font-weight: normal; }
 .totals { width: 45%; margin: 4pt 0 0 auto; break-inside: avoid; break-before: avoid; }
 .totals dl > :last-child * { color: inherit; font-size: 1.2em; font-weight: bold; }
+h1 ~ .warning { margin-top: 8pt; }
+table + .note, .totals + .note { margin-top: 6pt; }
+tr.floor > *, tr.total > * { background: ${BAND}; font-weight: bold; }
+tr.floor { break-after: avoid; }
+tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { padding-left: 4pt; }
+.price { margin-top: 16pt; padding: 10pt 12pt; border: 2pt solid ${NAVY}; border-radius: 8pt; font-size: 1.6em; font-weight: bold; break-inside: avoid; break-before: avoid; }
+.stocking { break-inside: avoid; page-break-inside: avoid; }
+.stocking th, .stocking td { padding: 2.5pt 4pt; border: 1px solid ${RULE}; text-align: center; }
+.stocking table { table-layout: fixed; }
+.stocking tr > :first-child { width: 1.6in; text-align: left; }
+.stocking thead th { text-transform: none; letter-spacing: 0; }
+.stocking thead td { border: 0; }
+.stocking tr.room > th { padding-left: 12pt; }
+.stocking.fine { font-size: 0.75em; line-height: 1.1; }
+.stocking.fine th, .stocking.fine td { padding-block: 0.75pt; }
+.for-crew .calculation { margin-top: 10pt; }
+.for-crew .gold { padding: 0; background: none; color: black; }
+.room-head { align-items: flex-start; break-inside: avoid; }
+.room-head h2 { font-size: 1.6em; }
+.room-head figure { flex: none; max-width: 40%; margin-top: 12pt; }
+.room-pages { break-before: page; page-break-before: always; }
+h1 ~ p + .room-pages { break-before: auto; page-break-before: auto; }
+.surface { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 4pt 12pt; margin-top: 8pt; padding-top: 6pt; border-top: 1pt solid ${NAVY}; break-inside: avoid; page-break-inside: avoid; }
+.drawn { max-width: 100%; }
+.drawn figure { text-align: left; }
+.cuts { flex: 1 1 2.4in; width: auto; }
+.cuts th, .cuts td { padding-block: 1.5pt; text-align: left; vertical-align: top; white-space: normal; }
+.cuts tr > :first-child { width: 0.45in; font-weight: bold; white-space: nowrap; }
+.box { display: inline-block; width: 8pt; height: 8pt; border: 1px solid black; }
 /* Small enough for two rooms to a page. */
 @media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
-@media screen { body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
+@media screen { .stocking table { table-layout: auto; } .room-pages { margin-top: 24pt; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
   .across { flex-wrap: wrap; gap: 6pt; }
@@ -76,5 +109,6 @@ tbody th { font-weight: normal; }
   .calculation .gold { max-width: 100%; }
   th, td { padding-left: 6pt; }
   .totals { width: auto; }
+  .room-head figure { max-width: 100%; }
 }`,
-};
+});

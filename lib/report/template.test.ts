@@ -3,17 +3,11 @@ import { orderFor, quantityText } from '@/lib/projects/order';
 import { readCompanyName, readCompanyPhone } from './branding';
 import { fromBase64, logoSize, logoSource, logoType, toBase64 } from './logo-image';
 import { reportHtml, reportName } from './template';
-import { projectOf, reportOf } from './testing/job';
+import { projectOf, reportOf, textOf } from './testing/job';
 
 const WALL = { length: 20, corners: 2, openings: 1 };
 const TILE = { tileLength: 12, tileWidth: 12, perBox: 10 };
 const PIER = { mode: 'column', diameter: 12, height: 4 };
-
-const textOf = (report) =>
-  reportHtml(report)
-    .replace(/<style>[^]*<\/style>|<[^>]*>/g, ' ')
-    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
-    .replace(/\s+/g, ' ');
 
 it('orders studs and boxes as each room counted them, and concrete pooled and rounded once', () => {
   const order = orderFor(
@@ -52,7 +46,7 @@ describe('the report', () => {
 
   it('shows prices only when they are switched on', () => {
     expect(textOf(reportOf(priced))).not.toContain('$');
-    const text = textOf(reportOf(priced, { withPrices: true }));
+    const text = textOf(reportOf(priced, { reader: { for: 'file', withPrices: true } }));
     expect(text).toContain('Studs 27 studs $3.98 $107.46 Plate stock 60 ft – –');
     expect(text).toContain('Tax 8.25% $8.87 Total $116.33 Leaves out 1 line with no price.');
   });
@@ -64,7 +58,7 @@ describe('the report', () => {
       '14 risers',
       `Total rise 8' 10"`,
       `Total run 9' 9"`,
-      'Warning: The tread is under',
+      `Warning: At 9", the tread is under`,
     ])
       expect(text).toContain(part);
   });
@@ -95,12 +89,19 @@ describe('the report', () => {
       name: typed,
       client: typed,
       address: typed,
-      extras: [{ id: 'e', name: typed, quantity: '1', unit: typed, cents: null }],
+      extras: [{ id: 'e', kind: 'material', name: typed, quantity: '1', unit: typed, cents: null }],
     });
     const report = reportOf(project, { company: { name: typed, phone: typed, logo: typed } });
     expect(reportHtml(report)).not.toContain('<u');
     // Title, company, phone, name, client, address, two materials, the extra and its unit, label and input.
     expect(textOf(report).split(typed)).toHaveLength(12 + 1);
+  });
+
+  it('keeps every length on one line', () => {
+    const paper = reportHtml(reportOf(projectOf([['Cellar', 'stairs', { rise: `8' 10 1/2"` }]])));
+    expect(paper).toContain('<span class="length">8&#39; 10 1/2&#34;</span>');
+    const body = paper.slice(paper.indexOf('<main')).replace(/<span class="length">[^<]*/g, '');
+    expect(body).not.toMatch(/\d&#3[49];/);
   });
 
   it('keeps the date in the name of the longest project', () => {

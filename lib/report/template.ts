@@ -1,57 +1,42 @@
 import { format } from 'date-fns/format';
 
-import { goldQuantity, type Row, type Section } from '@/lib/calculation/calculation';
-import { findCalculator } from '@/lib/calculators/catalogue';
-import { describeInputs } from '@/lib/calculators/describe';
 import { formatFileDate } from '@/lib/dates';
-import { formatCount } from '@/lib/measure/format';
-import { formatMoney, formatTaxRate } from '@/lib/projects/money';
-import { orderFor, quantityText, type Order, type OrderLine } from '@/lib/projects/order';
-import { missingFromOrder } from '@/lib/projects/order-export';
-import { titleOf, typeTitle, type Project, type SavedCalculation } from '@/lib/projects/project';
+import { jobOf, type Job } from '@/lib/projects/job/job';
+import type { RoomInPlan } from '@/lib/projects/job/room-plans';
+import { stockingOf } from '@/lib/projects/job/stocking';
+import { missingFromOrder } from '@/lib/projects/order-notes';
+import type { Project } from '@/lib/projects/project';
+import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 import { withSuffix } from '@/lib/projects/text';
 
-import { drawingFigure } from './drawing';
+import { forTheClient } from './for-the-client';
+import { forTheCrew } from './for-the-crew';
+import { forTheFile } from './for-the-file';
 import { html, type Markup } from './markup';
-import { PAPER_STYLE } from './paper';
+import { paperStyle } from './paper';
+import { warningList } from './parts';
+import { orderTable, stockingTable } from './tables';
+
+/** Who a document is for, with what only that document needs. */
+export type Reader =
+  | { for: 'file'; withPrices: boolean }
+  | { for: 'client' }
+  | { for: 'supplier'; supplier?: string }
+  | { for: 'crew'; plans: ReadonlyMap<string, RoomInPlan> };
 
 export type Report = {
   project: Project;
   /** The logo is a data address. */
   company: { name: string; phone: string; logo: string | null };
   date: Date;
-  withPrices: boolean;
+  reader: Reader;
 };
 
-/** The file's name, without its extension. A long project name gives way to the date. */
-export const reportName = ({ project, date }: Pick<Report, 'project' | 'date'>): string =>
-  withSuffix(project.name, formatFileDate(date));
+const KINDS = { file: '', client: 'Bid', supplier: 'Order', crew: 'Plans' };
 
-// Past this many lines in a column, a calculation's rows run on as text, so that it still fits one page.
-const MAX_LINES = 32;
-// Past this many, they need fine print too.
-const MAX_RUN_ON_LINES = 160;
-const CHARACTERS_A_LINE = 44;
-
-const linesOf = (sections: Section[]) =>
-  sections
-    .flatMap(({ title, rows }) => [title, ...rows.map(({ label, value }) => label + value)])
-    .reduce((lines, text) => lines + Math.ceil(text.length / CHARACTERS_A_LINE), 0);
-
-// The markup is laid out by hand: spaces between inline elements show on the page.
-
-// prettier-ignore
-const rowList = (rows: Row[]) => rows.map(({ label, value }) => html`<div><dt>${label}</dt> <dd>${value}</dd> </div>`);
-
-// prettier-ignore
-const column = (sections: Section[]) => html`<div>${sections
-  .filter(({ rows }) => rows.length)
-  .map(({ title, rows }) => html`<h4>${title}</h4><dl>${rowList(rows)}</dl>`)}</div>`;
-
-const warningList = (warnings: string[]) =>
-  warnings.map((warning) => html`<p class="warning"><strong>Warning:</strong> ${warning}</p>`);
-
-const noteList = (notes: string[]) => notes.map((note) => html`<p class="note">${note}</p>`);
+/** The file's name, without its extension. A long project name gives way to the rest. */
+export const reportName = ({ project, date, reader }: Omit<Report, 'company'>): string =>
+  withSuffix(project.name, `${KINDS[reader.for].toLowerCase()} ${formatFileDate(date)}`.trim());
 
 function letterhead({ name, phone, logo }: Report['company']): Markup | null {
   if (!name && !phone && !logo) return null;
@@ -64,81 +49,35 @@ function letterhead({ name, phone, logo }: Report['company']): Markup | null {
   </header>`;
 }
 
-function calculationCard(saved: SavedCalculation, at: number): Markup {
-  const { label, excluded, calculation } = saved;
-  if (!calculation) {
-    return html`<article class="calculation">
-      <h3>${titleOf(saved)}</h3>
-      <p class="soft">Saved by a newer version of the app, which is needed to print it.</p>
-    </article>`;
-  }
-  const { results, warnings } = calculation;
-  const sides = [
-    [{ title: 'Inputs', rows: describeInputs(calculation) }],
-    [{ title: 'Results', rows: results.figures }, ...results.sections],
-  ];
-  const sketches = findCalculator(calculation.type)?.load().drawingsOf(calculation, 'sketch') ?? [];
-  const lines = Math.max(...sides.map(linesOf));
-  const caption = [
-    label && typeTitle(saved),
-    excluded ? 'Alternative, not in the order list' : results.goldLabel,
-  ];
-  return html`<article
-    class="calculation${lines > MAX_LINES && ' long'}${lines > MAX_RUN_ON_LINES && ' fine'}"
-  >
-    <div class="across">
-      <div>
-        <h3>${titleOf(saved)}</h3>
-        <p class="soft">${caption.filter(Boolean).join(' · ')}</p>
-      </div>
-      <p class="gold">${goldQuantity(calculation)}</p>
-    </div>
-    <p>${results.sentence}</p>
-    ${warningList(warnings)}
-    ${sketches.map((sketch, index) => drawingFigure(sketch, `sketch-${at}-${index}`))}
-    <div class="sides">${sides.map(column)}</div>
-    ${noteList(results.notes)}
-  </article>`;
-}
-
-const money = (cents: number | null) => (cents === null ? '–' : formatMoney(cents));
-
-function totals({ subtotal, taxRate, tax, total, unpriced }: NonNullable<Order['cost']>): Markup {
-  const taxed = [
-    { label: 'Subtotal', value: money(subtotal) },
-    { label: `Tax ${formatTaxRate(taxRate)}%`, value: money(tax) },
-  ];
-  return html`<div class="totals">
-    <dl>${rowList([...(taxRate ? taxed : []), { label: 'Total', value: money(total) }])}</dl>
-    ${noteList(unpriced ? [`Leaves out ${formatCount(unpriced, 'line')} with no price.`] : [])}
-  </div>`;
-}
-
-// prettier-ignore
-const orderRow = (line: OrderLine, priced: boolean) => html`<tr>
-  <th scope="row">${line.name}</th>
-  <td><span class="gold">${quantityText(line)}</span></td>
-  ${priced && html`<td>${money(line.cents)}</td><td>${money(line.totalCents)}</td>`}
-</tr>`;
-
-// prettier-ignore
-function orderList(order: Order, withPrices: boolean): Markup | null {
-  const missing = warningList([missingFromOrder(order)].filter(Boolean));
-  if (!order.lines.length) return order.incomplete ? html`${missing}` : null;
-  const cost = withPrices && order.cost;
+/** The lines ticked for one supplier and where they go, with no labor or prices. */
+function forASupplier({ project, order }: Job, id?: string): Markup {
+  const { lines } = chosenSupplier(suppliersOf(project, order), id);
   return html`<h2>Order list</h2>
-    ${missing}
-    <table>
-      <thead><tr><th>Material</th><th>Quantity</th>${cost && html`<th>Each</th><th>Amount</th>`}</tr></thead>
-      <tbody>${order.lines.map((line) => orderRow(line, !!cost))}</tbody>
-    </table>
-    ${cost && totals(cost)}`;
+    ${orderTable(lines, false)} ${stockingTable(stockingOf(project, lines))}`;
 }
 
-/** The one document behind the preview and the PDF. It runs no script and fetches nothing. */
-export function reportHtml({ project, company, date, withPrices }: Report): string {
-  const { client, address, calculations } = project;
-  const details = [client, address, format(date, 'MMMM d, yyyy')].filter(Boolean);
+function bodyFor(reader: Reader, job: Job): Markup {
+  switch (reader.for) {
+    case 'file':
+      return forTheFile(job, reader.withPrices);
+    case 'client':
+      return forTheClient(job);
+    case 'supplier':
+      return forASupplier(job, reader.supplier);
+    case 'crew':
+      return forTheCrew(job, reader.plans);
+  }
+}
+
+/** The one template behind the preview and every PDF. It runs no script and fetches nothing. */
+export function reportHtml({ project, company, date, reader }: Report): string {
+  const job = jobOf(project);
+  const { name, client, address } = project;
+  const details = [
+    (reader.for === 'file' || reader.for === 'client') && client,
+    address && reader.for === 'supplier' ? `Deliver to: ${address}` : address,
+    [KINDS[reader.for], format(date, 'MMMM d, yyyy')].filter(Boolean).join(' · '),
+  ];
   return html`<!doctype html>
     <html lang="en">
       <head>
@@ -149,18 +88,17 @@ export function reportHtml({ project, company, date, withPrices }: Report): stri
           http-equiv="Content-Security-Policy"
           content="default-src 'none'; img-src data:; style-src 'unsafe-inline'"
         />
-        <title>${reportName({ project, date })}</title>
+        <title>${reportName({ project, date, reader })}</title>
         <style>
-          ${PAPER_STYLE}
+          ${paperStyle(name)}
         </style>
       </head>
       <body>
-        <main>
+        <main class="for-${reader.for}">
           ${letterhead(company)}
-          <h1>${project.name}</h1>
-          ${details.map((detail) => html`<p class="soft">${detail}</p>`)}
-          ${orderList(orderFor(project), withPrices)}
-          ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map(calculationCard)}
+          <h1>${name}</h1>
+          ${details.flatMap((detail) => (detail ? html`<p class="soft">${detail}</p>` : []))}
+          ${warningList([missingFromOrder(job.order)])} ${bodyFor(reader, job)}
         </main>
       </body>
     </html>`.markup;

@@ -1,5 +1,6 @@
 import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';
+import { jobOf } from '@/lib/projects/job/job';
 import { orderFor } from '@/lib/projects/order';
 import { orderCsv, supplierText } from '@/lib/projects/order-export';
 import { deletedCalculations } from '@/lib/projects/recently-deleted';
@@ -162,6 +163,7 @@ test('branding typed before a sign-in fills only what the account lacks', async 
       companyName: 'Acme',
       companyPhone: '555 0142',
       logoHash: 'ab',
+      coverage: [],
     });
   }
 });
@@ -193,9 +195,9 @@ test('a download that is cut short marks the job and its exports, through a rest
       project,
       company: { name: '', phone: '', logo: null },
       date: new Date(),
-      withPrices: true,
+      reader: { for: 'client' },
     });
-    const exports = [supplierText(project, orderFor(project)), orderCsv(project, orderFor(project)), paper];
+    const exports = [supplierText(jobOf(project), []), orderCsv(jobOf(project)), paper];
     return [project.syncState, ...exports.map((text) => text.includes('Incomplete'))];
   };
   expect(warnings()).toEqual(['pending', true, true, true]);

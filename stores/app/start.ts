@@ -1,6 +1,7 @@
 import { onWake } from '@/lib/device/network';
 import { checkEntitlement, useBilling, watchTheClock } from '@/stores/account/billing';
 import { startSync } from '@/stores/account/sync';
+import { followCoverage } from '@/stores/calculator/coverage';
 import { preloadRecords } from '@/stores/projects/records';
 
 import { useFavourites } from './favourites';
@@ -21,6 +22,7 @@ export function startBackgroundWork(): () => void {
       // Merely naming it here would run the record store's modules before the first frame.
       () => preloadRecords(),
       () => stops.push(startSync()),
+      () => stops.push(followCoverage()),
     ]),
   ];
   return () => stops.forEach((stop) => stop());

@@ -14,6 +14,11 @@ const CutTicks = v.object({
 /** What release 1 stored. It is only read. */
 const useCutTicks = persisted('cut-ticks', 'cut list ticks', CutTicks);
 
+export async function hasReleasedTicks(): Promise<boolean> {
+  await useCutTicks.load();
+  return useCutTicks.getState().plans.length > 0;
+}
+
 const hasNone = (owner: string) => !Object.keys(ticksOf(owner)).length;
 
 /** Gives a room from release 1 the ticks that it showed then. The plan stays with them, so this happens only once. */

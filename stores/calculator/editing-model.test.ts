@@ -1,5 +1,8 @@
 import fc from 'fast-check';
 
+import { findCalculator } from '@/lib/calculators/catalogue';
+import { finish } from '@/lib/steps';
+
 import { startPhone } from './testing/phone';
 
 // The model knows only what a user would: which screen is open, what they typed there and have not saved, and what
@@ -78,7 +81,7 @@ const saving = command(
     if (meant) expect(id).toBe(meant);
     else expect(model.saved).not.toHaveProperty([id]);
     // A result that was saved already stays as it was, with the settings that it was first made under.
-    if (id !== current) model.saved[id] = shown;
+    if (id !== current) model.saved[id] = finish(findCalculator(shown.type).load().withPlan(shown));
     model.unsaved[screen] = {};
     if (model.savedId) model.savedId = id;
   },

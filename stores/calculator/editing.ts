@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { sameCalculation } from '@/lib/calculation/compare';
 import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
 import { ExplainedError } from '@/lib/failure';
+import { lastSaved } from '@/lib/projects/floors';
 import { suggestLabel } from '@/lib/projects/labels';
 import { canReopen, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { openProjects } from '@/lib/projects/search';
@@ -89,6 +90,7 @@ export type SaveChoice = {
   replaces: SavedCalculation | null;
   project: Project | null;
   newName: string;
+  floor: string;
 };
 
 /** `picked` is the user's own choice between Update and Save as new, if they made one. */
@@ -96,7 +98,7 @@ export function saveChoice(
   { editing, original, alreadySaved, projects }: Saving,
   picked?: SaveMode,
   typed = useTypedLabels.getState(),
-  { projectId, newName, cameFrom } = useDestination.getState(),
+  { projectId, newName, cameFrom, floor } = useDestination.getState(),
 ): SaveChoice {
   const typedLabel = typed[labelKey(editing)];
   // Another label means another room. So do new numbers in new work, which are most often the next room's.
@@ -113,6 +115,7 @@ export function saveChoice(
     replaces,
     project,
     newName,
+    floor: floor ?? (editing.savedId ? original : lastSaved(project, editing.item.type))?.floor ?? '',
     label: typedLabel ?? replaces?.label ?? suggestLabel(project, editing.item.type),
   };
 }
@@ -128,7 +131,7 @@ const describe = (id: string) => {
 /** Resolves, once it is stored, to the saved calculation's id. */
 export async function save(
   { editing, calculation: shown, alreadySaved }: Saving,
-  { replaces, project, newName, label }: SaveChoice,
+  { replaces, project, newName, label, floor }: SaveChoice,
   then?: 'next',
 ): Promise<string> {
   const worksheet = worksheetFor(editing);
@@ -139,7 +142,8 @@ export async function save(
   const calculation = await runSteps(worksheet.calculator.withPlan(shown));
 
   if (replaces && !changesNothing) await operations.editCalculation(replaces.id, { label, calculation });
-  const { id, projectId } = replaces ?? (await operations.save(to, label, calculation));
+  const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor));
+  useDestination.setState({ floor: null });
   typeLabel(editing, undefined);
   // The sheet can be closed during the write, and what was keyed since is not saved.
   const untouched = worksheet.draft().form === form;

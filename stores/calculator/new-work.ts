@@ -9,10 +9,12 @@ import type { Field, Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
 import { StoredForm } from '@/lib/forms/stored';
 import { sameData } from '@/lib/same-data';
+import { attempt } from '@/stores/app/failures';
 import { persisted } from '@/stores/app/persisted';
 import { library } from '@/stores/projects/library';
 import { offerUndo } from '@/stores/projects/undo';
 
+import { recordCoverage } from './coverage-record';
 import { moveTicks } from './stored-ticks';
 import { createWorksheet, FormDraft } from './worksheet';
 
@@ -60,6 +62,7 @@ function createNewWork(item: CatalogueItem) {
     draft,
     update(changes, typed) {
       const habits = typed && keepFields(fields, typed, (field) => field.remember);
+      if (habits && item.type === 'drywall') void attempt(() => recordCoverage(habits));
       // What is keyed over a saved result is taken for the next room, as the save sheet takes it.
       const startsNext = typed && !changes.shown && showsSavedTicks();
       void useDraft.update({

@@ -11,10 +11,16 @@ import { records, useRecords } from './records';
 
 export type Branding = Body<'branding'>;
 
-const UNBRANDED: Branding = { companyName: '', companyPhone: '', logoHash: null };
+const UNBRANDED: Branding = { companyName: '', companyPhone: '', logoHash: null, coverage: [] };
 
 export const useBranding = (): Branding =>
   useRecords(() => records.read('branding', BRANDING_ID) ?? UNBRANDED);
+
+/** The company's name and phone, to sign a message with. */
+export function signature(): string[] {
+  const { companyName, companyPhone } = records.read('branding', BRANDING_ID) ?? UNBRANDED;
+  return [companyName, companyPhone];
+}
 
 /** Rejects with a message for the user. */
 export const saveBranding = (changes: Partial<Branding>): Promise<void> =>

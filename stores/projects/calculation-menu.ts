@@ -1,6 +1,8 @@
-import { titleOf, type SavedCalculation } from '@/lib/projects/project';
+import { canPlan } from '@/lib/calculators/drywall/planning';
+import { canReopen, titleOf, type SavedCalculation } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { showMenu } from '@/stores/app/menu';
+import { goTo } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
 import { askText } from '@/stores/app/prompts';
 
@@ -8,17 +10,18 @@ import { askForProject, openProject } from './destination';
 import { library, operations } from './library';
 import { offerUndo } from './undo';
 
-function sendTo(verb: 'Move' | 'Copy', saved: SavedCalculation) {
-  const send = verb === 'Move' ? operations.moveCalculation : operations.copyCalculation;
+function sendTo(verb: 'Move' | 'Copy', { id, projectId: from }: SavedCalculation) {
   askForProject({
     title: `${verb} to`,
-    exceptId: saved.projectId,
+    exceptId: from,
     async choose(projectId) {
-      await send(saved.id, { projectId });
-      notify({
-        message: `${verb === 'Move' ? 'Moved' : 'Copied'} ${titleOf(saved)} to ${library.project(projectId)?.name}`,
-        action: { label: 'Open', run: () => openProject(projectId) },
-      });
+      const saved = library.calculation(id);
+      await (verb === 'Move' ? operations.moveCalculation : operations.copyCalculation)(id, { projectId });
+      if (!saved) return;
+      const where = `${titleOf(saved)} to ${library.project(projectId)?.name}`;
+      if (verb === 'Move') offerUndo(`Moved ${where}`, () => operations.putBack(saved));
+      else
+        notify({ message: `Copied ${where}`, action: { label: 'Open', run: () => openProject(projectId) } });
     },
   });
 }
@@ -39,6 +42,15 @@ export function showCalculationMenu(saved: SavedCalculation): Promise<void> {
   const noteTitle = saved.note ? 'Edit the note' : 'Add a note';
 
   return showMenu(titleOf(saved), [
+    calculation?.type === 'drywall' &&
+      canPlan(calculation.inputs) &&
+      canReopen(saved) && {
+        value: 'plan',
+        label: 'Hanging plan',
+        icon: 'grid-outline',
+        free: true,
+        run: () => goTo({ pathname: '/plan', params: { saved: id } }),
+      },
     editable && { value: 'rename', label: 'Rename', icon: 'create-outline', run: edit('label', 'Rename') },
     editable && { value: 'note', label: noteTitle, icon: 'chatbox-outline', run: edit('note', noteTitle) },
     editable &&

@@ -8,17 +8,24 @@ type Destination = {
   projectId: string | null;
   /** A new project's name as typed in the save sheet, kept in case the sheet is closed by accident. */
   newName: string;
+  /** The floor as chosen in the save sheet. Until one is, it is that of the project's last room. */
+  floor: string | null;
   /** The project whose screen is under the open calculator. */
   cameFrom: string | null;
 };
 
-export const useDestination = create<Destination>(() => ({ projectId: null, newName: '', cameFrom: null }));
+export const useDestination = create<Destination>(() => ({
+  projectId: null,
+  newName: '',
+  floor: null,
+  cameFrom: null,
+}));
 
 export const chooseForSaving = (projectId: string): void =>
   useDestination.setState({ projectId, newName: '' });
 
 export const startVisit = (projectId: string): void =>
-  useDestination.setState({ projectId, newName: '', cameFrom: projectId });
+  useDestination.setState({ projectId, newName: '', floor: null, cameFrom: projectId });
 
 export const endVisit = (): void => useDestination.setState({ cameFrom: null });
 

@@ -46,9 +46,27 @@ export async function createProject(): Promise<void> {
 
 export async function addCalculation(projectId: string): Promise<void> {
   if (!requirePro()) return;
-  const options = CATALOGUE.map(({ type, title, icon }) => ({ value: type, label: title, icon }));
-  const item = findCalculator((await pick({ title: 'Add a calculation', options })) ?? '');
+  const options = [
+    {
+      value: 'rooms',
+      label: 'Drywall, room after room',
+      detail: 'Just a length and a width for each',
+      icon: 'albums-outline',
+    } as const,
+    ...CATALOGUE.map(({ type, title, icon }) => ({ value: type, label: title, icon })),
+  ];
+  const picked = await pick({ title: 'Add a calculation', options });
+  const item = findCalculator(picked ?? '');
   if (item) await addCalculationTo(projectId, item);
+  else if (picked) goTo(`/projects/${projectId}/rooms`);
+}
+
+export async function setArchived({ id, name }: Project, archived: boolean): Promise<void> {
+  if (!requirePro()) return;
+  await operations.setArchived(id, archived);
+  offerUndo(`${name} is ${archived ? 'archived' : 'active again'}`, () =>
+    operations.setArchived(id, !archived),
+  );
 }
 
 export const editDetails = (id: string): void =>
@@ -101,12 +119,7 @@ export function showProjectMenu(project: Project, onDeleted?: () => void): Promi
       value: 'archive',
       label: archived ? 'Take out of the archive' : 'Archive',
       icon: 'archive-outline',
-      async run() {
-        await operations.setArchived(id, !archived);
-        offerUndo(`${name} is ${archived ? 'active again' : 'archived'}`, () =>
-          operations.setArchived(id, archived),
-        );
-      },
+      run: () => setArchived(project, !archived),
     },
     recentlyDeletedItem(id),
     {

@@ -47,7 +47,7 @@ const distinct = (lines: readonly { board: Board }[]): Board[] => [
 ];
 
 const TYPES = Object.keys(BOARD_TYPES);
-const longestFirst = (a: Board, b: Board) =>
+export const longestFirst = (a: Board, b: Board): number =>
   TYPES.indexOf(a.type) - TYPES.indexOf(b.type) || SHEETS[b.size].length - SHEETS[a.size].length;
 
 /** One line for each board, by type and then from the longest. */

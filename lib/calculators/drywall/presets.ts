@@ -16,7 +16,7 @@ const HOUSE_FIELDS = [
 ];
 
 /** Lightweight board is a hanger's habit. Type X and moisture-resistant board are for particular rooms. */
-const houseChoices = (form: Form): Form =>
+export const houseChoices = (form: Form): Form =>
   Object.fromEntries(
     Object.entries(form).filter(
       ([name, text]) =>

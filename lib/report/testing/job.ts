@@ -1,20 +1,19 @@
+import * as v from 'valibot';
+
+import { BODIES } from '@/lib/records/bodies';
 import { calculate } from '@/testing/calculate';
+
+import { reportHtml } from '../template';
 
 /** A project of `[label, type, link fields, more]` entries, without a store behind it. */
 export const projectOf = (entries, details = {}) => ({
+  ...v.parse(BODIES.project, { name: 'Maple Street', createdAt: 0 }),
   id: 'job',
-  name: 'Maple Street',
-  client: '',
-  address: '',
-  phone: '',
-  notes: '',
-  prices: [],
-  taxRate: 0,
-  extras: [],
   calculations: entries.map(([label, type, fields, more], at) => ({
     id: String(at),
     label,
     note: '',
+    floor: '',
     excluded: false,
     calculation: calculate(type, fields),
     ...more,
@@ -26,6 +25,14 @@ export const reportOf = (project, options = {}) => ({
   project,
   company: { name: 'Ridgeline Builders', phone: '(406) 555-0123', logo: null },
   date: new Date(2027, 0, 6),
-  withPrices: false,
+  reader: { for: 'file', withPrices: false },
   ...options,
 });
+
+/** What a reader sees. */
+export const textOf = (report) =>
+  reportHtml(report)
+    .replace(/<\/?span[^>]*>/g, '')
+    .replace(/<style>[^]*<\/style>|<[^>]*>/g, ' ')
+    .replace(/&#(\d+);/g, (_, code) => String.fromCharCode(code))
+    .replace(/\s+/g, ' ');

@@ -43,6 +43,8 @@ async function launch() {
       '@/stores/app/notice',
       '@/stores/app/profile-storage',
       '@/stores/app/settings',
+      '@/stores/calculator/coverage',
+      '@/stores/calculator/coverage-record',
       '@/stores/calculator/defaults',
       '@/stores/calculator/editing',
       '@/stores/calculator/new-work',
@@ -54,6 +56,7 @@ async function launch() {
   );
   stores.watchProfile();
   await Promise.all([stores.useSettings.load(), stores.useBilling.load(), stores.loadRecords()]);
+  stores.followCoverage();
   const fromStore = { isPro: true, plan: 'yearly', expiresAt: Date.now() + 1e10, lastCheckedAt: Date.now() };
   await stores.useBilling.update({ fromStore });
   return stores;
@@ -115,10 +118,11 @@ export async function startPhone(stored = {}) {
     changeSettings: (changes) => app.changeDefaults(changes),
 
     /** Opens the save sheet, does what is given, and presses its main button. Null when there is nothing to save. */
-    async save({ label, pick, newProject, then } = {}) {
+    async save({ label, floor, pick, newProject, then } = {}) {
       const saving = app.startSaving(editing);
       if (!saving) return null;
       if (label) app.typeLabel(editing, label);
+      if (floor) app.useDestination.setState({ floor });
       if (newProject || !saving.projects.length)
         app.useDestination.setState({ newName: newProject ?? 'Job' });
       const id = await app.save(saving, app.saveChoice(saving, pick), then);
@@ -126,6 +130,15 @@ export async function startPhone(stored = {}) {
       return id;
     },
     archive: (projectId) => app.operations.setArchived(projectId, true),
+    async recordedCoverage() {
+      await settle();
+      return app.coverageInRecords();
+    },
+    /** As a sync or a restore would. */
+    async receiveCoverage(rates) {
+      await app.recordCoverage(rates);
+      await settle();
+    },
     deleteSaved: (id) => app.operations.deleteCalculation(id),
 
     async signIn(uid) {

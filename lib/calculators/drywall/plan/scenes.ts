@@ -161,7 +161,7 @@ const surfaceCaption = (surface: Surface): string =>
   `${surfaceSize(surface)}. ${framingText(surface)} Board: ${boardText(surface)}.`;
 
 /** Every surface of a plan, in hanging order, at the width of a page. */
-export const planDrawings = ({ surfacePlans }: Plan): Drawing[] =>
+export const planDrawings = ({ surfacePlans }: Plan, width = PAPER_WIDTH): Drawing[] =>
   surfacePlans.flatMap((surfacePlan) => {
     const { surface, pieces } = surfacePlan;
     return Array.from({ length: surface.layers }, (_, layer) =>
@@ -169,7 +169,7 @@ export const planDrawings = ({ surfacePlans }: Plan): Drawing[] =>
         title: [surface.name, surface.layers > 1 && layerName(layer), !part.whole && `Part ${at + 1}`]
           .filter(Boolean)
           .join(' · '),
-        scene: surfaceScene(part, PAPER_WIDTH),
+        scene: surfaceScene(part, width),
         notes: [surfaceCaption(surface), ...part.marked.map((mark) => markText(mark, pieces))],
       })),
     ).flat();

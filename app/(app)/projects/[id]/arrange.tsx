@@ -1,0 +1,1 @@
+export { ArrangeScreen as default } from '@/components/job/ArrangeScreen';

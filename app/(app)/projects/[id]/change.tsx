@@ -1,0 +1,1 @@
+export { ChangeRoomsScreen as default } from '@/components/job/ChangeRoomsScreen';

@@ -1,0 +1,1 @@
+export { QuickRoomsScreen as default } from '@/components/job/QuickRoomsScreen';

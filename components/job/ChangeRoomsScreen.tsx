@@ -1,0 +1,173 @@
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Callout } from '@/components/ui/Callout';
+import { Card, ValueRow } from '@/components/ui/Card';
+import { Fold } from '@/components/ui/Fold';
+import { Frame } from '@/components/ui/Frame';
+import { ShowMore } from '@/components/ui/ShowMore';
+import { Toggle } from '@/components/ui/Toggle';
+import { useSubmit } from '@/components/ui/use-submit';
+import { summaryOf } from '@/lib/calculators/describe';
+import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { formatCount } from '@/lib/measure/format';
+import { byFloor } from '@/lib/projects/floors';
+import {
+  changeableRooms,
+  changeOrderText,
+  differencesOf,
+  suitsJobPlan,
+  type Revision,
+} from '@/lib/projects/job/revision';
+import { plannedRooms } from '@/lib/projects/job/shares';
+import { formatMoneyChange } from '@/lib/projects/money';
+import { compareJobs } from '@/lib/projects/order-changes';
+import { titleOf, type Project } from '@/lib/projects/project';
+import { requirePro } from '@/stores/account/billing';
+import { signature } from '@/stores/projects/branding';
+import { applyRevision, workOutRevision } from '@/stores/projects/job';
+import { shareMessage } from '@/stores/projects/order';
+
+import { ChangeChoices } from './ChangeChoices';
+import { ProjectGate } from './ProjectGate';
+import { TickRow } from './TickRow';
+import { useWorkedOut } from './use-job';
+
+const TITLE = 'Change rooms';
+
+function Difference({ revision }: { revision: Revision }) {
+  const { before, after } = revision;
+  const leaving = before.order.planned.size - after.order.planned.size;
+  return (
+    <Card testID="difference" title="The difference">
+      {differencesOf(revision).map(({ label, change, from, to }) => (
+        <View key={label}>
+          <ValueRow label={label} value={change} />
+          <AppText variant="small">{`From ${from} to ${to}`}</AppText>
+        </View>
+      ))}
+      {after.bid.price !== null && after.bid.unpriced > 0 && (
+        <Callout
+          tone="warning"
+          message={`The new price leaves out ${formatCount(after.bid.unpriced, 'line')} with no price.`}
+        />
+      )}
+      {leaving > 0 && (
+        <Callout
+          tone="note"
+          message={`${formatCount(leaving, 'room leaves', 'rooms leave')} the job's plan until you plan again.`}
+        />
+      )}
+      <Fold inset testID="difference-lines" title="Line by line">
+        {compareJobs(before, after).map((line) => (
+          <ValueRow key={line.name} label={line.name} value={`${line.before} to ${line.after}`} />
+        ))}
+      </Fold>
+      <Button
+        testID="share-change"
+        icon="share-outline"
+        label="Share as a change order"
+        onPress={() => shareMessage(changeOrderText(revision, signature()), 'The change order is copied.')}
+      />
+    </Card>
+  );
+}
+
+function shortDifference({ before, after, ...revision }: Revision): string {
+  const [sheets] = differencesOf({ before, after, ...revision });
+  const [from, to] = [before.bid.price, after.bid.price];
+  return [`${sheets?.change} sheets`, from !== null && to !== null && formatMoneyChange(to - from)]
+    .filter(Boolean)
+    .join(', ');
+}
+
+function ChangeRooms({ project }: { project: Project }) {
+  const rooms = byFloor(changeableRooms(project), ({ floor }) => floor).flatMap(({ items }) => items);
+  const [ids, setIds] = useState(() => new Set(rooms.flatMap(({ id, excluded }) => (excluded ? [] : id))));
+  const [changes, setChanges] = useState<RoomChanges>({});
+  const [wantsPlan, setWantsPlan] = useState(true);
+  const { submit, busy, failure } = useSubmit({ closes: true });
+
+  const canPlanAgain = suitsJobPlan(changes) && plannedRooms(project).some(({ id }) => ids.has(id));
+  const planAgain = canPlanAgain && wantsPlan;
+  const work = useCallback(
+    (wanted: () => boolean) => workOutRevision({ project, ids, changes, planAgain }, wanted),
+    [project, ids, changes, planAgain],
+  );
+  const isAsked = ids.size > 0 && Object.values(changes).some(Boolean);
+  const revision = useWorkedOut(isAsked && !busy ? work : null);
+  const [refused] = revision?.refused ?? [];
+  const ready = revision?.changed.length && !refused ? revision : null;
+
+  const toggle = (id: string) =>
+    setIds(
+      (before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id]),
+    );
+  const hasAll = rooms.every(({ id }) => ids.has(id));
+  const waiting = !isAsked ? 'Choose a change' : revision ? 'Nothing to change' : 'Working it out';
+  const footer = (
+    <>
+      {failure && <Callout tone="error" message={failure} />}
+      {refused && (
+        <Callout
+          testID="change-refused"
+          tone="error"
+          message={`${titleOf(refused.saved)}: ${refused.message}. Uncheck it to go on.`}
+        />
+      )}
+      <Button
+        testID="apply-change"
+        look="filled"
+        large
+        label={ready ? `Change ${formatCount(ready.changed.length, 'room')}` : waiting}
+        caption={ready ? shortDifference(ready) : undefined}
+        disabled={!ready}
+        busy={busy || (isAsked && !revision)}
+        onPress={() => ready && requirePro() && submit(() => applyRevision(ready))}
+      />
+    </>
+  );
+  return (
+    <Frame title={TITLE} footer={footer}>
+      <ChangeChoices changes={changes} onChange={setChanges} />
+      <Card>
+        <View>
+          <TickRow
+            testID="change-all"
+            title="All rooms"
+            detail={`${ids.size} of ${rooms.length} checked`}
+            ticked={hasAll}
+            onPress={() => setIds(new Set(hasAll ? [] : rooms.map(({ id }) => id)))}
+          />
+          <ShowMore items={rooms} step={20} noun="rooms">
+            {(saved) => (
+              <TickRow
+                key={saved.id}
+                testID="change-row"
+                title={titleOf(saved)}
+                detail={[saved.floor, summaryOf(saved.calculation)].filter(Boolean).join(' · ')}
+                ticked={ids.has(saved.id)}
+                onPress={() => toggle(saved.id)}
+              />
+            )}
+          </ShowMore>
+        </View>
+        {canPlanAgain && (
+          <Toggle
+            testID="change-plan-again"
+            label="Plan these rooms again"
+            value={wantsPlan}
+            onChange={setWantsPlan}
+          />
+        )}
+      </Card>
+      {ready && <Difference revision={ready} />}
+    </Frame>
+  );
+}
+
+export const ChangeRoomsScreen = () => (
+  <ProjectGate title={TITLE}>{(project) => <ChangeRooms project={project} />}</ProjectGate>
+);

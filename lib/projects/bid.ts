@@ -1,0 +1,118 @@
+import type Fraction from 'fraction.js';
+
+import type { RoomInput } from '@/lib/calculators/drywall/fields';
+import { boardBought } from '@/lib/calculators/drywall/order';
+import { topOf, wallsOf } from '@/lib/calculators/drywall/room';
+import { total } from '@/lib/lists';
+import { exact } from '@/lib/measure/exact';
+
+import { factsOf } from './job/room-facts';
+import { boardsIn, type Stocking } from './job/stocking';
+import { formatMoney, percentOf } from './money';
+import { isBought, typedLine, type Order } from './order';
+import type { Project } from './project';
+import { rateOf, RATES, rateText, type RateName } from './rates';
+
+/** In inches. From here up, the top course is out of reach from a bench or stilts. */
+export const HIGH_WORK = 120;
+
+export type BidLine = {
+  /** A rate's name, or a typed line's id. */
+  id: string;
+  typed: boolean;
+  name: string;
+  quantity: Fraction;
+  unit: string;
+  /** Null for a line with no rate or price, as is `cents`. */
+  each: string | null;
+  cents: number | null;
+};
+
+export type Bid = {
+  /** Labor and other lines. The materials and their tax are the order's. */
+  lines: BidLine[];
+  /** All in cents. */
+  cost: number;
+  markupRate: number;
+  markup: number;
+  /** Null until something has a price. */
+  price: number | null;
+  /** Materials and typed lines that the price leaves out. */
+  unpriced: number;
+};
+
+const highRooms = new WeakMap<RoomInput, boolean>();
+
+function isHigh(room: RoomInput): boolean {
+  const tops = () => (room.mode === 'perimeter' ? [room.height.valueOf()] : wallsOf(room).map(topOf));
+  const high = highRooms.get(room) ?? tops().some((top) => top >= HIGH_WORK);
+  highRooms.set(room, high);
+  return high;
+}
+
+/** Square feet of the board ordered that each rate is paid on. */
+function laborAreas({ boards, floors, sheets }: Stocking): [RateName, number][] {
+  const rooms = floors.flatMap((floor) => floor.rooms);
+  const areaIn = (counts: (room: RoomInput) => boolean) =>
+    total(rooms, ({ saved: { calculation }, sheets: own }) => {
+      const room = calculation && factsOf(calculation).room;
+      return room && counts(room) ? boardBought(boardsIn(boards, own)) : 0;
+    });
+  const all = boardBought(boardsIn(boards, sheets));
+  return [
+    ['hanging', all],
+    ['finishing', all - areaIn(({ finish }) => finish === '0')],
+    ['high work', areaIn(isHigh)],
+  ];
+}
+
+export function bidFor({ rates, extras }: Project, order: Order, stocking: Stocking): Bid {
+  const labor = laborAreas(stocking).flatMap(([name, area]): BidLine | [] => {
+    const thousandths = rateOf(rates, name);
+    if (!area) return [];
+    return {
+      id: name,
+      typed: false,
+      name: RATES[name].label,
+      quantity: exact(area),
+      unit: 'sq ft',
+      each: thousandths ? rateText({ name, thousandths }) : null,
+      cents: thousandths
+        ? exact(area * thousandths, 10)
+            .round()
+            .valueOf()
+        : null,
+    };
+  });
+  const typed = extras
+    .filter((extra) => !isBought(extra))
+    .map(typedLine)
+    .map((line): BidLine => ({
+      id: line.id,
+      typed: true,
+      name: line.name,
+      quantity: line.quantity,
+      unit: line.unit,
+      each: line.cents === null ? null : formatMoney(line.cents),
+      cents: line.totalCents,
+    }));
+  const lines = [...labor, ...typed];
+  const amounts = [order.cost?.total ?? null, ...lines.map(({ cents }) => cents)].filter(
+    (each) => each !== null,
+  );
+  const cost = total(amounts, Number);
+  const markupRate = rateOf(rates, 'markup');
+  const markup = percentOf(cost, markupRate);
+  return {
+    lines,
+    cost,
+    markupRate,
+    markup,
+    price: amounts.length ? cost + markup : null,
+    unpriced: [...order.lines, ...typed].filter(({ cents }) => cents === null).length,
+  };
+}
+
+/** Whether the price is more than the materials and their tax. */
+export const addsToOrder = ({ lines, markup }: Bid): boolean =>
+  markup > 0 || lines.some(({ typed, cents }) => typed || cents !== null);

@@ -1,0 +1,38 @@
+import { groupBy } from '@/lib/lists';
+
+import type { Project, SavedCalculation } from './project';
+import { folded, sortKey } from './text';
+
+const USUAL_FLOORS = ['Basement', '1st floor', '2nd floor'];
+
+/** No floor comes first, then the basement, and then the rest by name. */
+const heightOf = (floor: string) => (/^basement|^cellar/.test(folded(floor)) ? '!' : '') + sortKey(floor);
+
+const lowestFirst = (a: string, b: string) => (heightOf(a) < heightOf(b) ? -1 : 1);
+
+/** The items of each floor, in the order given. "Upstairs" and "upstairs" are one floor. */
+export function byFloor<Item>(
+  items: readonly Item[],
+  floorOf: (item: Item) => string,
+): { floor: string; items: Item[] }[] {
+  return [...groupBy(items, (item) => folded(floorOf(item))).values()]
+    .map((own) => ({ floor: floorOf(own[0]), items: own }))
+    .sort((a, b) => lowestFirst(a.floor, b.floor));
+}
+
+/** The project's own floors and the usual ones, and any `other` that has just been typed. */
+export const floorsToOffer = (project: Project | null, other = ''): string[] =>
+  byFloor([other, ...(project?.calculations ?? []).map(({ floor }) => floor), ...USUAL_FLOORS], String)
+    .map(({ floor }) => floor)
+    .filter(Boolean);
+
+export const floorTitle = (floor: string): string => floor || 'No floor';
+
+export const positionOf = ({ position, createdAt }: SavedCalculation): number => position ?? createdAt;
+
+/** The calculation of this type that was saved last, whose floor and choices the next one starts from. */
+export const lastSaved = (project: Project | null, type: string): SavedCalculation | undefined =>
+  project?.calculations
+    .filter(({ calculation }) => calculation?.type === type)
+    .sort((a, b) => a.createdAt - b.createdAt)
+    .at(-1);

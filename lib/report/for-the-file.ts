@@ -1,0 +1,59 @@
+import type { Row } from '@/lib/calculation/calculation';
+import { formatCount } from '@/lib/measure/format';
+import { addsToOrder, type Bid } from '@/lib/projects/bid';
+import type { Job } from '@/lib/projects/job/job';
+import { formatThousandths } from '@/lib/projects/money';
+import { quantityText, type Order } from '@/lib/projects/order';
+
+import { calculationCard } from './calculation-card';
+import { html, words, type Markup } from './markup';
+import { noteList, rowList } from './parts';
+import { money, orderTable, stockingTable } from './tables';
+
+const totals = (rows: Row[], unpriced: number) =>
+  html`<div class="totals">
+    <dl>${rowList(rows)}</dl>
+    ${noteList(unpriced ? [`Leaves out ${formatCount(unpriced, 'line')} with no price.`] : [])}
+  </div>`;
+
+function orderTotals({ subtotal, taxRate, tax, total, unpriced }: NonNullable<Order['cost']>): Markup {
+  const taxed = [
+    { label: 'Subtotal', value: money(subtotal) },
+    { label: `Tax ${formatThousandths(taxRate)}%`, value: money(tax) },
+  ];
+  return totals([...(taxRate ? taxed : []), { label: 'Total', value: money(total) }], unpriced);
+}
+
+// prettier-ignore
+const bidTable = ({ lines, cost, markupRate, markup, price, unpriced }: Bid, materials: number | null) => html`<section>
+  <h2>Bid</h2>
+  <table>
+    <thead><tr><th>Item</th><th>Quantity</th><th>Each</th><th>Amount</th></tr></thead>
+    <tbody>
+      <tr><th scope="row">Materials and tax</th><td></td><td></td><td>${money(materials)}</td></tr>
+      ${lines.filter(({ typed, cents }) => typed || cents !== null).map((line) => html`<tr>
+        <th scope="row">${words(line.name)}</th><td>${quantityText(line)}</td><td>${line.each ?? '–'}</td><td>${money(line.cents)}</td>
+      </tr>`)}
+    </tbody>
+  </table>
+  ${totals([
+    { label: 'Cost', value: money(cost) },
+    { label: `Markup ${formatThousandths(markupRate)}%`, value: money(markup) },
+    { label: 'Price', value: money(price) },
+  ], unpriced)}
+</section>`;
+
+/** The user's own record: the order, and every calculation's inputs and results. */
+// prettier-ignore
+export function forTheFile({ project, order, bid, stocking }: Job, withPrices: boolean): Markup {
+  const { calculations, extras } = project;
+  const cost = withPrices && order.cost;
+  // A line typed in release 1 may be "Markup 20%", whose very name is a price.
+  const lines = order.lines.filter((line) => withPrices || !extras.some(({ id, kind }) => id === line.id && !kind));
+  return html`${lines.length > 0 && html`<h2>Order list</h2>
+    ${orderTable(lines, !!cost)}
+    ${cost && orderTotals(cost)}`}
+    ${withPrices && addsToOrder(bid) && bidTable(bid, order.cost?.total ?? null)}
+    ${order.planned.size > 0 && stockingTable(stocking)}
+    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map(calculationCard)}`;
+}

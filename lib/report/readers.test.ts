@@ -1,0 +1,98 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
+
+import { orderCsv, supplierText } from '@/lib/projects/order-export';
+import { suppliersOf } from '@/lib/projects/suppliers';
+import { anyRoom, boxRoom, startJob } from '@/lib/projects/testing/houses';
+import { startApp } from '@/lib/projects/testing/jobs';
+import { calculate } from '@/testing/calculate';
+
+import { reportHtml } from './template';
+import { reportOf, textOf } from './testing/job';
+
+const dollars = (cents) => (cents / 100).toLocaleString('en-US', { style: 'currency', currency: 'USD' });
+const halfUp = (numerator, denominator) => Math.floor((2 * numerator + denominator) / (2 * denominator));
+const TYPED = { Zblades: 'material', Zdemo: 'labor', Zpermit: 'other', Zmarkup: undefined };
+
+const cents = fc.integer({ min: 1, max: 9999 });
+const anyBid = fc.record({
+  rooms: fc.array(anyRoom, { minLength: 1, maxLength: 3 }),
+  planned: fc.boolean(),
+  prices: fc.array(cents, { minLength: 30, maxLength: 30 }),
+  hanging: cents,
+  tax: cents,
+  markup: fc.integer({ min: 1, max: 50_000 }),
+});
+
+test('the screen, the CSV and the PDFs agree to the cent, and no cost reaches a client, a supplier or the crew', async () => {
+  await fc.assert(
+    fc.asyncProperty(anyBid, async ({ rooms, planned, prices, hanging, tax, markup }) => {
+      const app = await startApp();
+      const house = await startJob(app);
+      const { id } = house;
+      for (const { fields, floor } of rooms) await house.add('Room', calculate('drywall', fields), floor);
+      await house.add('Slab', calculate('concrete', { length: 10, width: 10, thickness: 4 }));
+      if (planned) await house.plan();
+      await app.editProject(id, { client: 'Zclient', notes: 'Znotes' });
+      const { lines } = house.job().order;
+      for (const [at, line] of lines.entries()) await app.setPrice(id, line.id, prices[at]);
+      for (const [name, kind] of Object.entries(TYPED))
+        await app.putExtra(id, { id: name, name, kind, quantity: '1', unit: '', cents: 1000 });
+      await Promise.all([
+        app.setTaxRate(id, tax),
+        app.setRate(id, 'hanging', hanging),
+        app.setRate(id, 'markup', markup),
+      ]);
+
+      const bought = lines.reduce(
+        (sum, { quantity }, at) => sum + halfUp(quantity.valueOf() * 4 * prices[at], 4),
+        2000,
+      );
+      const area = Object.entries(house.ordered()).reduce((sum, [board, sheets]) => {
+        const [width, length] = board.split(':')[2].split('x').map(Number);
+        return sum + sheets * length * (width === 54 ? 4.5 : width);
+      }, 0);
+      const cost = bought + halfUp(bought * tax, 100_000) + halfUp(area * hanging, 10) + 2000;
+      const price = cost + halfUp(cost * markup, 100_000);
+
+      const job = house.job();
+      const read = (reader) => textOf(reportOf(job.project, { reader }));
+      expect(job.bid.price).toBe(price);
+      expect(Papa.parse(orderCsv(job), { skipEmptyLines: true }).data.at(-1)[5]).toBe(
+        (price / 100).toFixed(2),
+      );
+      expect(read({ for: 'file', withPrices: true })).toContain(`Price ${dollars(price)}`);
+
+      const client = read({ for: 'client' });
+      expect(client.match(/\$[\d,.]+/g)).toEqual([dollars(price)]);
+      expect(client).not.toMatch(/Z(?!client)|markup|tax|hanging/i);
+      const [yard] = suppliersOf(job.project, job.order);
+      for (const text of [read({ for: 'supplier', supplier: 'drywall' }), supplierText(job, yard.lines)]) {
+        expect(text).toContain('Zblades');
+        expect(text).not.toMatch(/\$|Z(?!blades)|Ready-mix|[Mm]arkup|Hanging/);
+      }
+      expect(read({ for: 'crew', plans: house.plans() })).not.toMatch(/\$|Z[a-z]{4}|[Mm]arkup/);
+      expect(read({ for: 'file', withPrices: false })).not.toMatch(/\$|Z(?!blades|client)|[Mm]arkup/);
+    }),
+    { seed: 17, numRuns: 12 },
+  );
+});
+
+test("the crew gets every piece of every room, and a layout's drawing and pulls", async () => {
+  const house = await startJob(await startApp());
+  await house.add('Den', boxRoom(8, 8));
+  await house.add('Slab', calculate('right-angle', { a: 16, b: 12 }));
+  const report = reportOf(house.project(), { reader: { for: 'crew', plans: house.plans() } });
+  // An 8' cube with no floor is ten whole sheets.
+  expect(textOf(report).match(/[A-Z] 96" × 48" Sheet \d+/g)).toHaveLength(10);
+  expect(textOf(report)).toMatch(/Slab.*BD 20'/);
+  // The floor, five surfaces and the layout.
+  expect(reportHtml(report).match(/<svg/g)).toHaveLength(7);
+});
+
+test("a project's name stays text in the rule that heads each page", async () => {
+  const house = await startJob(await startApp(), '"; } </style> 🏠');
+  expect(reportHtml(reportOf(house.project()))).toContain(
+    String.raw`content: "\000022\00003b\000020\00007d\000020\00003c\00002fstyle\00003e\000020\01f3e0";`,
+  );
+});
