@@ -52,7 +52,7 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
 
   await waitFor(() => expect(system.shared).toHaveLength(1));
   expect(Print.printToFileAsync).toHaveBeenLastCalledWith({
-    html: shownHtml().replace(/@bottom-right {.*}/, ''),
+    html: shownHtml().replace(/ +@top-left {.*}\s+@bottom-right {.*}/, ''),
     base64: true,
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
     textZoom: 100,

@@ -18,6 +18,9 @@ const sides = (model, one, other) =>
   model.type === 'drywall' ? { length: one, width: other } : { length: one, height: other };
 const pickSaved = (model, at) => Object.keys(model.saved)[at % Object.keys(model.saved).length];
 
+/** Saving adds what a room's plan takes to its material lines. */
+const asStored = (shown) => finish(findCalculator(shown.type).load().withPlan(shown));
+
 function checkPromises(model, phone) {
   expect(phone.form()).toMatchObject(unsavedOn(model));
   expect(Object.fromEntries(phone.allSaved().map(({ id, calculation }) => [id, calculation]))).toEqual(
@@ -26,7 +29,7 @@ function checkPromises(model, phone) {
 
   const claimed = phone.savedAs()?.calculation;
   if (!claimed) return;
-  expect(claimed.results).toEqual(phone.shown().results);
+  expect(claimed.results).toEqual(asStored(phone.shown()).results);
   expect(claimed.inputs).toEqual(phone.shown().inputs);
   expect(`${claimed.inputs.length.totalInches / 12}'`).toBe(phone.form().length);
 }
@@ -81,7 +84,7 @@ const saving = command(
     if (meant) expect(id).toBe(meant);
     else expect(model.saved).not.toHaveProperty([id]);
     // A result that was saved already stays as it was, with the settings that it was first made under.
-    if (id !== current) model.saved[id] = finish(findCalculator(shown.type).load().withPlan(shown));
+    if (id !== current) model.saved[id] = asStored(shown);
     model.unsaved[screen] = {};
     if (model.savedId) model.savedId = id;
   },
