@@ -134,6 +134,20 @@ test('an L-shaped room with a vault is walked in 17 taps', async ({ page }) => {
   await expect(page.getByTestId('calculate')).toContainText('14 free left');
 });
 
+test('a tap on the sketch puts a window at that spot', async ({ page }) => {
+  await page.goto(linkTo('drywall', { mode: 'walls' }));
+  await tap(page, 'add-wall', 'key-2', 'key-0', 'turn-right', 'key-8', 'turn-right', 'turn-close');
+  await expect(page.getByTestId('keypad')).toHaveCount(0);
+  await page.getByTestId('floor-sketch').click({ trial: true });
+  const { x, y, width } = await page.getByTestId('floor-sketch').locator('polygon').first().boundingBox();
+  await page.mouse.click(x + width / 4, y);
+  await press(page, 'Door or window here');
+  await page.getByText(`3'×4' window`, { exact: true }).click();
+
+  // Its middle is 5' along a 20' wall.
+  await expect(page.getByTestId('item-openings.0')).toContainText(/Wall 1, 3' [567]" from the left/);
+});
+
 test('on a small phone, the walk stays in sight above the keypad, and is not faulted until it ends', async ({
   page,
 }) => {

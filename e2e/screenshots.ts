@@ -18,6 +18,17 @@ test('the calculators', async ({ page }) => {
   await shoot(page, 'keypad');
   await calculate(page, 'drywall', BEDROOM);
   await shoot(page, 'drywall');
+  await page.goto(linkTo('drywall', { mode: 'walls', sheet: 'mixed', stock: '8,10,12,14,16' }));
+  await page.getByRole('button', { name: 'Dismiss' }).click();
+  // prettier-ignore
+  for (const id of ['add-wall', 'key-2', 'key-4', 'turn-right', 'key-1', 'key-8', 'turn-right', 'key-1', 'key-2', 'turn-right', 'key-6', 'turn-left'])
+    await page.getByTestId(id).click();
+  await shoot(page, 'drywall-walk');
+  for (const id of ['turn-close', 'field-ceilingShape-outline', 'add-vault', 'calculate'])
+    await page.getByTestId(id).click();
+  await shoot(page, 'drywall-order');
+  for (const id of ['hanging-plan', 'plan-surface-9']) await page.getByTestId(id).click();
+  await shoot(page, 'drywall-plan');
   await calculate(page, 'right-angle', { a: "16'", b: "12'", measured: `20' 0 1/2"` });
   await shoot(page, 'right-angle');
   await calculate(

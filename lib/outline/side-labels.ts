@@ -6,6 +6,8 @@ import { directionOf, headingsOf, windingOf, type Segment, type Side } from './o
 export const BADGE_RADIUS = 9;
 const SIZE = 13;
 const GAP = 5;
+/** How far a label keeps from the other sides, so that it can't pass for theirs. */
+const CLEAR = { words: 8, number: 15 };
 /** A longer label is turned to read upward, since it would take too much of the sketch's width. */
 const WIDEST_LEVEL = 56;
 /** Where along its side a label may stand, best first. */
@@ -59,17 +61,17 @@ export function labelSides(
   }
 
   const lengths = texts.flatMap((text, side): Label | [] => {
-    const level = place(side, outward, labelBox(text, SIZE), GAP, GAP);
+    const level = place(side, outward, labelBox(text, SIZE), GAP, CLEAR.words);
     const isUpright = (headings[side] ?? 0) % 4 === 2;
-    const box = level ?? (isUpright && place(side, outward, labelBox(text, SIZE, true), GAP, GAP));
+    const box = level ?? (isUpright && place(side, outward, labelBox(text, SIZE, true), GAP, CLEAR.words));
     return box
       ? { ...box, text, size: SIZE, tone: side === selected ? 'accent' : 'ink', turned: !level }
       : [];
   });
   const numbers = (numbered ? texts : []).flatMap((_, side) => {
-    // In a narrow place it would pass for the facing side's, so it overlaps its own line.
+    // In a narrow place it overlaps its own line.
     const box =
-      place(side, 8 - outward, badge, GAP, 3 * GAP) ?? place(side, 8 - outward, badge, 0.5 - GAP, 1);
+      place(side, 8 - outward, badge, GAP, CLEAR.number) ?? place(side, 8 - outward, badge, 0.5 - GAP, 1);
     return box ? { ...box, side } : [];
   });
   return { lengths, numbers };

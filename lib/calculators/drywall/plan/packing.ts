@@ -48,6 +48,8 @@ function bestSheet(blanks: readonly Blank[], { width, lengths }: Supply): Packed
     const spare = length * width - fill(0, 0, length, width, blanks, placed);
     if (spare / length < best.spare / best.length) best = { length, placed, spare, opened: null };
   }
+  // Without this, packing would open sheets for ever.
+  if (!best.placed.length) throw new Error('A piece of the plan fits no sheet');
   return best;
 }
 
