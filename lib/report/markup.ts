@@ -1,3 +1,5 @@
+import { splitAtLengths } from '@/lib/measure/typeset';
+
 /** HTML that `html` made, and so is safe to put into more of it. */
 export type Markup = { readonly markup: string };
 
@@ -9,13 +11,9 @@ function write(part: Part): string {
   return 'markup' in part ? part.markup : part.map(write).join('');
 }
 
-/** Feet, inches and a fraction, in any mix, or a decimal of either. */
-const LENGTH = /(\d[\d.]*'(?: \d[\d.]*(?: \d+\/\d+)?")?|\d[\d.]*(?: \d+\/\d+|\/\d+)?")/;
-
 /** Text in which no length breaks across lines, where 1 1/16" would read as 1/16". */
 export const words = (text: string): Markup => ({
-  markup: text
-    .split(LENGTH)
+  markup: splitAtLengths(text)
     .map((part, at) => (at % 2 ? `<span class="length">${write(part)}</span>` : write(part)))
     .join(''),
 });
