@@ -15,21 +15,21 @@ import { ReadingsCard } from './square/ReadingsCard';
 import { TripleCard } from './square/TripleCard';
 import { StayAwake } from './StayAwake';
 
-function UnderGold(props: ResultViewProps) {
+function Answer(props: ResultViewProps) {
   const solved = layoutOf(props.calculation);
   if (!solved) return <Summary calculation={props.calculation} />;
+  if (solved.mode === 'outline') return <StakeOutcome {...props} plan={solved} />;
+  if (solved.mode === 'walls') return <RoomOutcome room={solved} stale={props.stale} />;
+  return <Outcome {...props} layout={solved} />;
+}
+
+function UnderGold(props: ResultViewProps) {
+  const answer = <Answer {...props} />;
   return (
     <>
       <StayAwake />
-      {solved.mode === 'outline' ? (
-        <AfterPaint>
-          <StakeOutcome {...props} plan={solved} />
-        </AfterPaint>
-      ) : solved.mode === 'walls' ? (
-        <RoomOutcome room={solved} stale={props.stale} />
-      ) : (
-        <Outcome {...props} layout={solved} />
-      )}
+      {/* An outline's plan takes long enough to hold up the gold number. */}
+      {props.calculation.inputs.mode === 'outline' ? <AfterPaint>{answer}</AfterPaint> : answer}
     </>
   );
 }
