@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { startTransition, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -64,12 +64,20 @@ function Step({
 
 type LiveProps = { field: Rules; display: Display; shown: string; placeholder: string };
 
-/** What the field would hold if the keypad closed now. A key draws this again, and not the whole field. */
+/** What the field would hold if the keypad closed now. It is drawn after the sheet, so that it never delays a key. */
 function LiveValue({ field, display, shown, placeholder }: LiveProps) {
-  const live = useKeypad(({ reading }) => {
-    if (reading.kind === 'value') return withUnit(field, showEntry(field, reading, display));
-    return reading.kind === 'empty' ? '' : shown;
-  });
+  const [reading, setReading] = useState(() => useKeypad.getState().reading);
+  useEffect(() => {
+    const follow = () => startTransition(() => setReading(useKeypad.getState().reading));
+    follow();
+    return useKeypad.subscribe(follow);
+  }, []);
+  const live =
+    reading.kind === 'value'
+      ? withUnit(field, showEntry(field, reading, display))
+      : reading.kind === 'empty'
+        ? ''
+        : shown;
   return <FieldValue shown={live} placeholder={placeholder} />;
 }
 
