@@ -8,6 +8,7 @@ test('Home has all eleven calculators in their four categories', async ({ page }
   await page.goto('/');
   await expect(page.getByTestId(/^tile-/)).toHaveCount(11);
   await expect(page.getByRole('heading', { level: 2 })).toHaveText([
+    'Jobs in hand',
     'Finishes',
     'Layout and Math',
     'Framing',
