@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { createHash } from 'node:crypto';
 import { PDFDocument } from 'pdf-lib';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { readLogo, writeLogo } from '@/lib/device/logo';
 import { operations } from '@/stores/projects/library';
@@ -52,7 +52,11 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
 
   await waitFor(() => expect(system.shared).toHaveLength(1));
   expect(Print.printToFileAsync).toHaveBeenLastCalledWith({
-    html: shownHtml().replace(/ +@top-left {.*}\s+@bottom-right {.*}/, ''),
+    // Android's own printing sets the margin text.
+    html:
+      Platform.OS === 'android'
+        ? shownHtml()
+        : shownHtml().replace(/ *@top-left {.*\n *@bottom-right {.*}/, ''),
     base64: true,
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
     textZoom: 100,

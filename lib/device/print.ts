@@ -1,14 +1,14 @@
 import { printToFileAsync } from 'expo-print';
 
-import { numberPages } from '@/lib/report/page-numbers';
-import { MARGIN_POINTS, withoutMarginText } from '@/lib/report/paper';
+import { MARGIN_POINTS } from '@/lib/report/paper';
 
 import { shareAsFile } from './files';
+import { marginText } from './margin-text';
 
 /** Prints the document to a Letter PDF, and opens the share sheet with it. */
 export async function sharePdf(name: string, html: string): Promise<void> {
   const { base64 = '' } = await printToFileAsync({
-    html: withoutMarginText(html),
+    html: marginText.beforePrinting(html),
     // The printed file itself lies where Expo Go on Android may not read.
     base64: true,
     // iOS takes its margins from here, and Android from the document.
@@ -16,5 +16,5 @@ export async function sharePdf(name: string, html: string): Promise<void> {
     // Android would otherwise print at the phone's text size, and push calculations off their pages.
     textZoom: 100,
   });
-  await shareAsFile(name, 'pdf', await numberPages(base64, name));
+  await shareAsFile(name, 'pdf', await marginText.afterPrinting(base64, name));
 }

@@ -4,7 +4,7 @@ import { MARGIN_POINTS } from './paper';
 
 const SIZE = 9;
 
-/** Writes the heading over each page and "Page 1 of 3" under it. The document's own rule needs Chromium 131, and iOS ignores it. */
+/** Writes the heading over each page and "Page 1 of 3" under it. iOS ignores the document's own rule. */
 export async function numberPages(base64: string, heading: string): Promise<Uint8Array> {
   const pdf = await PDFDocument.load(base64, { parseSpeed: ParseSpeeds.Fastest, updateMetadata: false });
   const font = pdf.embedStandardFont(StandardFonts.Helvetica);

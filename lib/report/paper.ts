@@ -14,7 +14,7 @@ const WARNING = { text: '#6B2400', fill: '#FFF3E6' };
 
 const IN_MARGIN = `font: 9pt Helvetica, Arial, sans-serif; color: ${GREY};`;
 
-/** For a phone, which writes in the margins after printing. */
+/** For iOS, where the app writes in the margins after printing. */
 export const withoutMarginText = (html: string): string =>
   html.replace(/^ {2}@top-left \{.*\n {2}@bottom-right \{.*$/m, '');
 
