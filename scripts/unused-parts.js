@@ -7,7 +7,7 @@ const LIBRARIES = {
     used: ['default', 'useAnimatedStyle', 'useReducedMotion', 'useSharedValue', 'withTiming'],
     cut: {
       index:
-        /^\.\/(?:layoutReanimation|screenTransition|interpolateColor|jestUtils|PropAdapters|component\/.*)$/,
+        /^\.\/(?:layoutReanimation|screenTransition|interpolateColor|interpolation|jestUtils|PropAdapters|component\/.*)$/,
       Animated: /^\.\/component\/(?:FlatList|Image|ScrollView|Text)$/,
       'animation/index': /^\.\/(?:clamp|decay|repeat|spring)$/,
       'hook/index':
@@ -21,6 +21,10 @@ const LIBRARIES = {
     cut: {
       index: /^\.\/(?:components\/(?!GestureHandlerRootView)|handlers\/(?!gestureHandlerCommon))/,
       'v3/index': /^\.\/components$/,
+      'v3/hooks/gestures/index': /\/use(?!Pan)\w+Gesture$/,
+      'v3/detectors/index': /^\.\/VirtualDetector\//,
+      // Drawn only for a gesture made with the old Gesture object.
+      'v3/detectors/GestureDetector': /gestures\/GestureDetector$/,
     },
   },
   'react-native-svg': {
@@ -43,11 +47,13 @@ const LIBRARIES = {
         /^\.\/elements\/(?:filters\/.*|.*Gradient|ForeignObject|Image|Marker|Mask|Pattern|Stop|Symbol|Use)$/,
     },
   },
+  'react-native-screens': { used: [], cut: { index: /^\.\/components\/tabs$/ } },
   'expo-router': {
-    unused: ['Color', 'ExperimentalStack', 'Tabs'],
+    unused: ['Color', 'DrawerRouter', 'ExperimentalStack', 'TabRouter', 'Tabs'],
     cut: {
       index: /^\.\/color$/,
       exports: /^\.\/layouts\/(?:Tabs|experimental-stack)$/,
+      'react-navigation/routers/index': /^\.\/(?:Drawer|Tab)Router$/,
       'react-navigation/bottom-tabs/index': /^\.\/(?:navigators|views|TransitionConfigs)\//,
     },
   },
