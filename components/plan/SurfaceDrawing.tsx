@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SceneView } from '@/components/drawing/SceneView';
 import { AppText } from '@/components/ui/AppText';
-import { gap } from '@/constants/tokens';
+import { gap, size } from '@/constants/tokens';
 import type { Piece } from '@/lib/calculators/drywall/plan';
 import { surfaceScene, type SurfacePart } from '@/lib/calculators/drywall/plan/scenes';
 import { textScale } from '@/lib/device/text-scale';
@@ -12,7 +12,9 @@ type Props = { part: SurfacePart; ticked: ReadonlySet<Piece>; enlarged: boolean 
 
 /** A surface as wide as the card, or wider and scrolling where its labels need that. */
 export function SurfaceDrawing({ part, ticked, enlarged }: Props) {
-  const [width, setWidth] = useState(340);
+  // The card's width, so that a surface is drawn once and not again when it has been measured.
+  const expected = Math.min(useWindowDimensions().width, size.content) - 2 * (gap.lg + 1);
+  const [width, setWidth] = useState(expected);
   // The picture grows with the text, so that its labels do.
   const zoom = Math.min(Math.max(textScale(), enlarged || width > 600 ? 1.4 : 1), 1.5);
   const scene = surfaceScene(part, (enlarged ? 2 * width : width) / zoom, ticked);
