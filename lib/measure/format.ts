@@ -102,6 +102,9 @@ export function formatExactLength(inches: Fraction): string {
 export const formatLength = (inches: Fraction, precision: number): string =>
   formatExactLength(roundLength(inches, precision));
 
+/** A measured length in a sentence: exact where a tape has that mark, and else to the sixteenth, never 5 1/7". */
+export const formatMeasured = (inches: Fraction): string => formatLength(inches, isOnATape(inches) ? 64 : 16);
+
 /** A worked-out length as it is read off a tape when cutting: 92 5/8". */
 export const formatInches = (inches: Fraction, precision: number): string =>
   formatExactInches(roundLength(inches, precision));

@@ -1,6 +1,6 @@
 import type { FieldError } from '@/lib/forms/read-form';
 import { ZERO } from '@/lib/measure/exact';
-import { formatExactLength, formatLength } from '@/lib/measure/format';
+import { formatMeasured, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, SHEETS, sizesOf, type BoardType, type SheetSize } from './boards';
 import { ceilingsOf, type Ceilings } from './ceilings';
@@ -25,13 +25,13 @@ function tallestPlace(wall: Wall, { width }: MeasuredOpening) {
 function misfit(opening: MeasuredOpening, wall: Wall | undefined): Misfit | null {
   if (!wall) return ['wall', `Wall: there is no wall ${opening.wall}`];
   const { width, height, sill } = opening;
-  const whole = `${wall.name}, which is ${formatExactLength(wall.length)} long`;
+  const whole = `${wall.name}, which is ${formatMeasured(wall.length)} long`;
   if (width.gt(wall.length)) return ['width', `Width is more than ${whole}`];
 
   const position = opening.position ?? tallestPlace(wall, opening);
   const far = position.add(width);
   if (far.gt(wall.length)) {
-    return ['position', `From left puts the far side at ${formatExactLength(far)}, past the end of ${whole}`];
+    return ['position', `From left puts the far side at ${formatMeasured(far)}, past the end of ${whole}`];
   }
 
   const clear = headroom(wall, position, far);
@@ -39,7 +39,7 @@ function misfit(opening: MeasuredOpening, wall: Wall | undefined): Misfit | null
   if (height.gt(clear)) return ['height', `Height is more than ${top}`];
   const head = sill.add(height);
   return head.gt(clear)
-    ? ['sill', `Sill height puts the top at ${formatExactLength(head)}, above ${top}`]
+    ? ['sill', `Sill height puts the top at ${formatMeasured(head)}, above ${top}`]
     : null;
 }
 
@@ -67,7 +67,7 @@ function tubMisfit(room: RoomInput, tub: Extra, walls: Wall[]): [field: keyof Ex
   if (!back) return ['wall', `Wall: there is no wall ${tub.wall ?? 'for the tub'}`];
   const far = tub.length.add(tub.position ?? ZERO);
   if (far.gt(back.length.add(TAPE_SLACK)) || tub.position?.gte(back.length)) {
-    const message = `The tub ends at ${formatExactLength(far)}, past the end of ${back.name}, which is ${formatExactLength(back.length)} long`;
+    const message = `The tub ends at ${formatMeasured(far)}, past the end of ${back.name}, which is ${formatMeasured(back.length)} long`;
     return [tub.position ? 'position' : 'length', message];
   }
   const sides = surroundOf(room, tub, walls);
@@ -87,7 +87,7 @@ function tubMisfit(room: RoomInput, tub: Extra, walls: Wall[]): [field: keyof Ex
     return wall && top.gt(headroom(wall, from, from.add(width))) ? wall : [];
   });
   return low
-    ? ['surround', `The surround reaches ${formatExactLength(top)}, above the top of ${low.name}`]
+    ? ['surround', `The surround reaches ${formatMeasured(top)}, above the top of ${low.name}`]
     : null;
 }
 
@@ -103,7 +103,7 @@ const gableFaults = (room: RoomInput, ceilings: Ceilings): FieldError[] =>
     if (peak?.lte(plate))
       return {
         path: `walls.${at}.peak`,
-        message: `Peak height must be above the wall's ${formatExactLength(plate)}`,
+        message: `Peak height must be above the wall's ${formatMeasured(plate)}`,
       };
     return shape === 'gable' && !peak && !rise && !vaultRiseAt(ceilings, at, true)
       ? { path: `walls.${at}.rise`, message: 'Gable rise is needed, as no vault ends on this wall' }

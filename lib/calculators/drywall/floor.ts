@@ -1,5 +1,5 @@
 import type { Drawing, Point, Scene, Shape } from '@/lib/drawing/scene';
-import { formatExactLength } from '@/lib/measure/format';
+import { formatMeasured } from '@/lib/measure/format';
 import { windingOf, type Side } from '@/lib/outline/outline';
 import { sketchOutline, type SideMark, type SketchOptions } from '@/lib/outline/sketch';
 
@@ -27,7 +27,7 @@ export function floorScene(
   vaults: readonly Pick<Vault, 'corners'>[],
   options: Partial<SketchOptions> = {},
 ): Scene {
-  const lengths = sides.map(({ length }) => formatExactLength(length));
+  const lengths = sides.map(({ length }) => formatMeasured(length));
   const words = `The floor from above: ${lengths.join(', ')}`;
   const { scene } = sketchOutline(sides, {
     ...SIZE,
@@ -70,7 +70,7 @@ export function floorDrawings(room: RoomInput): Drawing[] {
   const floor = floorOf(room);
   if (!floor) return [];
   const { vaults } = ceilingsOf(room);
-  const notes = vaults.map(({ rise }) => `The vault rises ${formatExactLength(rise)} to its ridge.`);
+  const notes = vaults.map(({ rise }) => `The vault rises ${formatMeasured(rise)} to its ridge.`);
   return [{ title: 'Floor', scene: floorScene(floor.walk, vaults, { marks: floor.marks }), notes }];
 }
 

@@ -1,7 +1,7 @@
 import type { Fields, Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
-import { formatCount, formatExactLength } from '@/lib/measure/format';
+import { formatCount, formatMeasured } from '@/lib/measure/format';
 
 import { DRYWALL_FIELDS } from './fields';
 import { extraName } from './panels';
@@ -35,7 +35,7 @@ export function describeWall(form: Form, wall: Form, at: number, vaultRise: stri
   ];
   const above = wall.shape === 'raked' ? undefined : valueAt({ rise }, 'rise', fields.rise);
   const top = above && valueAt({ height }, 'height', fields.height)?.add(above);
-  const peak = (wall.shape === 'gable' && wall.peak) || (top ? formatExactLength(top) : '');
+  const peak = (wall.shape === 'gable' && wall.peak) || (top ? formatMeasured(top) : '');
   const show = reader(fields, { ...wall, height, peak });
   const openings = itemsAt(form, 'openings').filter((opening) => opening.wall === String(at + 1)).length;
   return {

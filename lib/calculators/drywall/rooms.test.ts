@@ -304,3 +304,14 @@ it.each([
 it('says so when a garage under rooms has no ceiling in its order', () => {
   expect(run({ ...BATH, use: 'garageUnder' }).warnings).toEqual([expect.stringContaining('has no ceiling')]);
 });
+
+it('names a length that a sum left uneven as a tape reads it', () => {
+  const wall = { mode: 'walls', 'walls.0.length': "10' ÷ 7" };
+  const door = {
+    'openings.0.wall': 1,
+    'openings.0.width': 1,
+    'openings.0.height': 2,
+    'openings.0.position': 1,
+  };
+  expect(calculate('drywall', { ...wall, ...door }).errors[0].message).toContain(`1' 5 1/8" long`);
+});
