@@ -28,6 +28,12 @@ export type RoomChanges = {
   finish?: RoomInput['finish'];
 };
 
+/** Those of the changes that this room can take, as its fields. */
+export const changesFor = (form: Form, changes: RoomChanges): Form =>
+  Object.fromEntries(
+    Object.entries(changes).filter(([, text]) => text !== undefined && (text !== 'mixed' || canPlan(form))),
+  );
+
 /**
  * The room worked again under its own settings, with its plan. Gables follow a new height. A surface with its own
  * height or board keeps it, and a change that means nothing to the room, such as a tally's height, is left out.
@@ -38,8 +44,5 @@ export function changeRoom(calculation: Calculation, changes: RoomChanges): Step
     followingTheRoom(drywall.formOf(calculation)),
     (field) => !field.oneResult,
   );
-  const wanted = Object.entries(changes).filter(
-    ([, text]) => text !== undefined && (text !== 'mixed' || canPlan(form)),
-  );
-  return workRoom({ ...form, ...Object.fromEntries(wanted) }, calculation.settings);
+  return workRoom({ ...form, ...changesFor(form, changes) }, calculation.settings);
 }
