@@ -118,3 +118,18 @@ test('a restore changes no order until it is ticked to, and deleted rooms can be
   await expect(page.getByTestId('order-quantity').first()).toHaveText('11 sheets');
   await expect(page.getByTestId('calculation-row').first()).toContainText('Restored · Left out of the order');
 });
+
+test('a backup that adds only coverage rates to the branding here can be restored', async ({ page }) => {
+  await startAsPro(page);
+  await page.goto('/projects');
+  const backup = JSON.parse(readFileSync('fixtures/backup-v1.json', 'utf8'));
+  await offerBackup(page, JSON.stringify(backup));
+  await page.getByTestId('restore-confirm').click();
+  await expect(page.getByTestId('restore-done')).toBeVisible();
+
+  backup.records.find(({ kind }) => kind === 'branding').body.coverage = [{ field: 'stock', text: '12,16' }];
+  await offerBackup(page, JSON.stringify(backup));
+  await page.getByTestId('restore-confirm').click();
+  await page.getByTestId('project-row').filter({ hasText: 'Alder' }).click();
+  await expect(page.getByTestId('plan-options')).toContainText("12', 16'");
+});

@@ -54,7 +54,7 @@ function Preview({ backup }: { backup: Backup }) {
   // Those with choices to make come first.
   const projects = [...plan.projects].sort((a, b) => Number(a.isNew) - Number(b.isNew));
   const hasChoices = projects.some(({ differences }) => differences.length > 0);
-  const adds = plan.records.length > 0 || settings === 'restored';
+  const adds = plan.records.length > 0 || settings === 'restored' || branding === 'restored';
   const changes = adds || hasChoices;
   const notes = [
     identical && `${formatCount(identical, 'item')} already here will be skipped.`,

@@ -22,7 +22,7 @@ export type FieldDifference = {
 export type Names = (id: string) => string | undefined;
 
 function inWords(stored: StoredRecord, name: string, field: BodyField | undefined, names: Names) {
-  if (!field) return 'none';
+  if (!field) return ruleFor(stored.kind, name).unset ?? 'none';
   const value = field.item ?? field.values?.[name];
   const saved = name === 'calculation' && dataOf('calculation', stored);
   if (saved) return goldQuantity(saved.calculation);

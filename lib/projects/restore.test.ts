@@ -2,6 +2,7 @@ import { orderFor } from './order';
 import { orderChanges } from './order-changes';
 import { deletedCalculations, deletedProjects } from './recently-deleted';
 import { applyRestore, planRestore, restoreRecords } from './restore';
+import { boxRoom, startJob } from './testing/houses';
 import { addJob, backupOf, contents, ordering, startApp } from './testing/jobs';
 
 const sheets = (count) => ordering(['board', String(count)]);
@@ -112,4 +113,36 @@ test('a deleted project is brought back with the rooms that it then had', async 
   await app.deleteProject(smith);
   await app.undo(deletedProjects(app.records, app.now())[0].removed);
   expect(contents(app)).toEqual({ Smith: ['Hall'] });
+});
+
+test("the job's plan and the list's order are each one difference, and a supplier is named", async () => {
+  const job = await startJob(app, 'Jones');
+  for (const label of ['Den', 'Hall', 'Loft']) await job.add(label, boxRoom(12, 10));
+  await job.plan();
+  const [planned, backup] = [job.ordered(), backupOf(app)];
+  await later(() => job.plan({ stock: '8' }));
+  await app.swapCalculations(job.room('Den').id, job.room('Hall').id);
+  await app.sendLineTo(job.id, 'board:regular:4x12', '');
+  expect(offered(backup).map(({ title, here, inBackup }) => [title, here, inBackup])).toEqual([
+    ['Supplier: 1/2" regular 4×12', 'nobody', 'the usual one'],
+    ["The job's plan, for 3 rooms", null, null],
+    ['The order of the list, for 2 rooms', null, 'none'],
+  ]);
+  await restoreRecords(app.records, backup, everything(backup));
+  expect([job.ordered(), contents(app).Jones, offered(backup)]).toEqual([
+    planned,
+    ['Den', 'Hall', 'Loft'],
+    [],
+  ]);
+});
+
+test("a room that stays in another project takes no share of this one's plan", async () => {
+  const job = await startJob(app, 'Jones');
+  for (const label of ['Den', 'Loft']) await job.add(label, boxRoom(12, 10));
+  await job.plan();
+  const [backup, loft] = [backupOf(app), job.room('Loft').id];
+  await later(() => app.moveCalculation(loft, { projectId: smith }));
+  const ticked = offered(backup).flatMap(({ key, path }) => (path === 'share' ? key : []));
+  await restoreRecords(app.records, backup, new Set(ticked));
+  expect([ticked.length, app.library.calculation(loft).share]).toEqual([1, undefined]);
 });

@@ -1,3 +1,6 @@
+import { boardName } from '@/lib/calculators/drywall/boards';
+import { boardFromId } from '@/lib/calculators/drywall/order';
+import { formatCount } from '@/lib/measure/format';
 import { BRANDING_ID, isKind, type Body } from '@/lib/records/bodies';
 import { projectIdOf } from '@/lib/records/deleted';
 import { blanksFilled, stampOf, withStamps } from '@/lib/records/field-stamps';
@@ -21,7 +24,8 @@ export type Difference = { key: string; title: string; record: StoredRecord } & 
   | { type: 'missing' }
   /** Counts a missing calculation in the order, once `needs` is ticked too. */
   | { type: 'order'; needs: string }
-  | ({ type: 'field' } & FieldDifference)
+  /** `others` are the further rooms of something that is taken for a whole project at once. */
+  | ({ type: 'field'; others?: StoredRecord[] } & FieldDifference)
 );
 
 export type ProjectPlan = {
@@ -51,11 +55,44 @@ function namesIn(backup: Backup, live: Find) {
     const project = dataOf('project', stored);
     if (project) names.set(stored.id, project.name);
     for (const copy of [stored, live(stored.id)]) {
+      for (const { id, name } of dataOf('project', copy)?.extras ?? []) names.set(id, name);
       for (const { id, name } of dataOf('calculation', copy)?.calculation.results.materials ?? [])
         names.set(id, name);
     }
   }
-  return (id: string) => dataOf('project', live(id))?.name ?? names.get(id);
+  return (id: string) => {
+    // A job's plan orders lengths that no room's own result names.
+    const board = boardFromId(id);
+    return dataOf('project', live(id))?.name ?? names.get(id) ?? (board ? boardName(board) : undefined);
+  };
+}
+
+/** Each room holds a part of these, and a part means nothing by itself. */
+const OF_THE_PROJECT = ['share', 'position'];
+
+function foldRooms({ id, differences }: ProjectPlan): Difference[] {
+  const fields = differences.filter((each) => each.type === 'field');
+  const folded = OF_THE_PROJECT.flatMap((path): Difference | [] => {
+    const parts = fields.filter((each) => each.path === path);
+    const [first, ...others] = parts;
+    if (!first) return [];
+    const rooms = formatCount(parts.length, 'room');
+    const words = (side: 'here' | 'inBackup') =>
+      parts.every((part) => part[side] === 'none') ? 'none' : null;
+    return {
+      ...first,
+      key: `${id} ${path} of its rooms`,
+      title: `${first.label}, for ${rooms}`,
+      here: words('here'),
+      inBackup: words('inBackup'),
+      others: others.map(({ record }) => record),
+    };
+  });
+  // They come last, so that a room is back in its project before it takes its part.
+  return [
+    ...differences.filter((each) => each.type !== 'field' || !OF_THE_PROJECT.includes(each.path)),
+    ...folded,
+  ];
 }
 
 function missing(record: StoredRecord): Difference[] {
@@ -130,7 +167,10 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
       if (isKind(stored.kind)) projectOf(stored).added += Number(stored.kind === 'calculation');
     }
   }
-  return { ...plan, projects: [...projects.values()] };
+  return {
+    ...plan,
+    projects: [...projects.values()].map((project) => ({ ...project, differences: foldRooms(project) })),
+  };
 }
 
 const differencesIn = ({ projects }: RestorePlan) => projects.flatMap(({ differences }) => differences);
@@ -158,10 +198,13 @@ export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: Reado
   );
   for (const difference of differences.filter(({ key }) => ticked.has(key))) {
     const { record } = difference;
-    const own = batch.get(record.id);
     if (difference.type === 'missing') batch.restore(unordered.has(record.id) ? leftOut(record) : record);
-    if (difference.type === 'field' && own && isKind(own.kind)) {
-      batch.put(own.kind, own.id, takingField(own, record, difference.path));
+    if (difference.type !== 'field') continue;
+    const { path, others } = difference;
+    for (const backed of [record, ...(others ?? [])]) {
+      const own = batch.get(backed.id);
+      if (!own || !isKind(own.kind) || (others && projectIdOf(own) !== projectIdOf(backed))) continue;
+      batch.put(own.kind, own.id, takingField(own, backed, path));
     }
   }
 }

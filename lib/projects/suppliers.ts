@@ -1,5 +1,3 @@
-import { findCalculator } from '@/lib/calculators/catalogue';
-
 import type { Order, OrderLine } from './order';
 import type { Project } from './project';
 
@@ -13,6 +11,8 @@ const NAMES: Partial<Record<string, string>> = {
   flooring: 'Flooring store',
   'area-volume': 'Stone and soil',
 };
+
+export const supplierName = (id: string): string => NAMES[id] ?? 'Supplier';
 
 /** For a job with typed lines alone. */
 const ANY_SUPPLIER = 'supplier';
@@ -34,7 +34,7 @@ export function suppliersOf({ extras, sentTo }: Project, { lines }: Order): [Sup
   const supplierOf = ({ id, trade }: OrderLine) => chosen.get(id) ?? (unsorted.has(id) ? '' : trade || first);
   const supplier = (id: string): Supplier => ({
     id,
-    name: NAMES[id] ?? findCalculator(id)?.title ?? 'Supplier',
+    name: supplierName(id),
     lines: lines.filter((line) => supplierOf(line) === id),
   });
   return [supplier(first), ...others.map(supplier)];

@@ -1,5 +1,6 @@
 import { formatMoney, formatThousandths } from '@/lib/projects/money';
 import { rateText } from '@/lib/projects/rates';
+import { supplierName } from '@/lib/projects/suppliers';
 
 import { isKind, type Body, type Kind } from './bodies';
 
@@ -11,6 +12,8 @@ type Rule<Value> =
       label: string;
       /** For a list: the property that names an item. Each item is then a field of its own. */
       key?: string;
+      /** What its absence means, where that is not "none". */
+      unset?: string;
       /** The value, or a list's item, in a few words. */
       show?(value: Value extends readonly (infer Item)[] ? Item : Value): string;
     };
@@ -38,7 +41,12 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
     },
     rates: { label: 'Bid', key: 'name', show: rateText },
     spareEvery: { label: 'Spares', show: (every) => (every ? `1 in ${every}` : 'none') },
-    sentTo: { label: 'Supplier', key: 'line', show: ({ supplier }) => supplier },
+    sentTo: {
+      label: 'Supplier',
+      key: 'line',
+      unset: 'the usual one',
+      show: ({ supplier }) => (supplier ? supplierName(supplier) : 'nobody'),
+    },
   },
   calculation: {
     projectId: { label: 'Project' },
@@ -48,7 +56,7 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
     excluded: { label: 'Left out of the order' },
     leftOutBy: { with: 'excluded' },
     floor: { label: 'Floor' },
-    position: { label: 'Place in the list' },
+    position: { label: 'The order of the list' },
     calculation: { label: 'Measurements' },
     share: { label: "The job's plan" },
   },
@@ -60,7 +68,7 @@ const RULES: { [K in Kind]: { [Name in keyof Body<K>]-?: Rule<NonNullable<Body<K
   },
 };
 
-type AnyRule = { with?: string; label?: string; key?: string; show?(value: unknown): string };
+type AnyRule = { with?: string; label?: string; key?: string; unset?: string; show?(value: unknown): string };
 
 export function ruleFor(kind: string, name: string): AnyRule {
   const rules: Record<string, AnyRule> = isKind(kind) ? RULES[kind] : {};
