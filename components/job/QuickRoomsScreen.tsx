@@ -44,7 +44,7 @@ function QuickRooms({ project }: { project: Project }) {
         </Labelled>
         <HeightChips
           height={textAt(house, 'height') || DRYWALL_FIELDS.height.initial}
-          onChange={(height) => setHouse((others) => ({ ...others, height }))}
+          onChange={(height) => height && setHouse((others) => ({ ...others, height }))}
         />
         <Labelled label="Next room">
           <ButtonRow>

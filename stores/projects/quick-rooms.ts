@@ -2,14 +2,15 @@ import { colour } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
 import { workRoom } from '@/lib/calculators/drywall/change-room';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
-import { ExplainedError } from '@/lib/failure';
 import type { Form } from '@/lib/forms/fields';
 import { quickRoomForm } from '@/lib/projects/job/quick-room';
 import { freeLabel } from '@/lib/projects/labels';
 import { requirePro } from '@/stores/account/billing';
 import { attempt } from '@/stores/app/failures';
-import { openKeypad } from '@/stores/app/keypad';
+import { openKeypad, useKeypad } from '@/stores/app/keypad';
+import { notify } from '@/stores/app/notice';
 import { useSettings } from '@/stores/app/settings';
+import { vibrate } from '@/stores/app/vibrate';
 import { ownCoverage } from '@/stores/calculator/coverage';
 import { runSteps } from '@/stores/calculator/run-steps';
 
@@ -18,32 +19,53 @@ import { offerUndo } from './undo';
 
 type NextRoom = { projectId: string; kind: string; floor: string; house: Form };
 
-async function saveRoom({ projectId, kind, floor, house }: NextRoom, size: Form): Promise<void> {
+type Size = { length: string; width: string };
+
+async function saveRoom(room: NextRoom, size: Size): Promise<void> {
+  const { projectId, kind, floor, house } = room;
   const form = { ...(await ownCoverage()), ...quickRoomForm(kind, house), ...size };
   const outcome = await runSteps(workRoom(form, useSettings.getState()));
-  if ('errors' in outcome) throw new ExplainedError(`${kind} was not saved. ${outcome.errors[0]?.message}.`);
+  if ('errors' in outcome) {
+    vibrate('error');
+    const cause = outcome.errors[0]?.message ?? '';
+    const action = { label: 'Fix', run: () => keyInRoom(room, size) };
+    return notify({
+      tone: 'problem',
+      testID: 'room-refused',
+      message: `${kind} was not saved. ${cause}.`,
+      action,
+    });
+  }
   const label = freeLabel(library.project(projectId), 'drywall', kind);
   const { id } = await operations.save({ projectId }, label, outcome, floor);
-  offerUndo(`Saved ${label}: ${goldQuantity(outcome)}`, () => operations.deleteCalculation(id), 'save-done');
+  // No result is on show here, so a likely unit slip has to be said in the notice.
+  const [warning] = outcome.warnings;
+  if (warning) vibrate('error');
+  const saved = `Saved ${label}: ${goldQuantity(outcome)}`;
+  const undo = () => operations.deleteCalculation(id);
+  offerUndo(warning ? `${saved}. ${warning}` : saved, undo, 'save-done', warning ? 'problem' : undefined);
 }
 
-/** Asks for a room's length and width. The room is saved as soon as it has its width, however the keypad closes. */
-export function keyInRoom(room: NextRoom): void {
+/** Asks for a room's length and width, and saves it however the keypad closes. `keyed` is an earlier try to go on from. */
+export function keyInRoom(room: NextRoom, keyed: Size = { length: '', width: '' }): void {
   if (!requirePro()) return;
-  let length = '';
-  const stop = (name: 'length' | 'width', commit: (text: string) => void) => ({
+  const size = { ...keyed };
+  const stop = (name: keyof Size) => ({
     id: `next-room-${name}`,
     label: `${room.kind} ${name}`,
     field: DRYWALL_FIELDS[name],
-    text: '',
-    commit,
+    text: size[name],
+    commit: (text: string) => void (size[name] = text),
   });
-  openKeypad({
+  const run = {
     accent: colour.accent,
-    stops: [
-      stop('length', (text) => (length = text)),
-      stop('width', (width) => void attempt(() => saveRoom(room, { length, width }))),
-    ],
+    stops: [stop('length'), stop('width')],
     finish: { label: 'Save', run: () => undefined },
+  };
+  openKeypad(run, size.length && !size.width ? 1 : 0);
+  const stopWatching = useKeypad.subscribe((keypad) => {
+    if (keypad.run === run) return;
+    stopWatching();
+    if (size.length || size.width) void attempt(() => saveRoom(room, size));
   });
 }
