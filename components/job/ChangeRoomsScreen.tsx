@@ -11,7 +11,9 @@ import { ShowMore } from '@/components/ui/ShowMore';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSubmit } from '@/components/ui/use-submit';
 import { summaryOf } from '@/lib/calculators/describe';
+import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { causeOf } from '@/lib/failure';
 import { formatCount } from '@/lib/measure/format';
 import { byFloor } from '@/lib/projects/floors';
 import {
@@ -21,11 +23,13 @@ import {
   suitsJobPlan,
   type Revision,
 } from '@/lib/projects/job/revision';
+import { roomOf } from '@/lib/projects/job/room-facts';
 import { plannedRooms } from '@/lib/projects/job/shares';
 import { formatMoneyChange } from '@/lib/projects/money';
 import { compareJobs } from '@/lib/projects/order-changes';
-import { titleOf, type Project } from '@/lib/projects/project';
+import { titleOf, type Project, type Readable } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
+import { reportUnexplained } from '@/stores/app/failures';
 import { signature } from '@/stores/projects/branding';
 import { applyRevision, workOutRevision } from '@/stores/projects/job';
 import { shareMessage } from '@/stores/projects/order';
@@ -83,6 +87,13 @@ function shortDifference({ before, after, ...revision }: Revision): string {
     .join(', ');
 }
 
+/** With its board, so that a bath or a garage is not given the house's by oversight. */
+function detailOf({ floor, calculation }: Readable): string {
+  const room = roomOf(calculation);
+  const board = room && room.mode !== 'tally' && room.board !== 'regular' && BOARD_TYPES[room.board].label;
+  return [floor, summaryOf(calculation), board].filter(Boolean).join(' · ');
+}
+
 function ChangeRooms({ project }: { project: Project }) {
   const rooms = byFloor(changeableRooms(project), ({ floor }) => floor).flatMap(({ items }) => items);
   const [ids, setIds] = useState(() => new Set(rooms.flatMap(({ id, excluded }) => (excluded ? [] : id))));
@@ -93,11 +104,16 @@ function ChangeRooms({ project }: { project: Project }) {
   const canPlanAgain = suitsJobPlan(changes) && plannedRooms(project).some(({ id }) => ids.has(id));
   const planAgain = canPlanAgain && wantsPlan;
   const work = useCallback(
-    (wanted: () => boolean) => workOutRevision({ project, ids, changes, planAgain }, wanted),
+    (wanted: () => boolean) =>
+      workOutRevision({ project, ids, changes, planAgain }, wanted).catch((cause: unknown) => {
+        reportUnexplained(cause);
+        return causeOf(cause);
+      }),
     [project, ids, changes, planAgain],
   );
   const isAsked = ids.size > 0 && Object.values(changes).some(Boolean);
-  const revision = useWorkedOut(isAsked && !busy ? work : null);
+  const found = useWorkedOut(isAsked && !busy ? work : null);
+  const [revision, problem] = typeof found === 'string' ? [undefined, found] : [found, failure];
   const [refused] = revision?.refused ?? [];
   const ready = revision?.changed.length && !refused ? revision : null;
 
@@ -106,10 +122,24 @@ function ChangeRooms({ project }: { project: Project }) {
       (before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id]),
     );
   const hasAll = rooms.every(({ id }) => ids.has(id));
-  const waiting = !isAsked ? 'Choose a change' : revision ? 'Nothing to change' : 'Working it out';
+  const [warned] = ready?.warned ?? [];
+  const waiting = !isAsked
+    ? 'Choose a change'
+    : !found
+      ? 'Working it out'
+      : revision && !refused
+        ? 'Nothing to change'
+        : "Can't be changed";
   const footer = (
     <>
-      {failure && <Callout tone="error" message={failure} />}
+      {problem && <Callout testID="change-failed" tone="error" message={problem} />}
+      {warned && (
+        <Callout
+          testID="change-warning"
+          tone="warning"
+          message={`${titleOf(warned.saved)}: ${warned.message}`}
+        />
+      )}
       {refused && (
         <Callout
           testID="change-refused"
@@ -124,7 +154,7 @@ function ChangeRooms({ project }: { project: Project }) {
         label={ready ? `Change ${formatCount(ready.changed.length, 'room')}` : waiting}
         caption={ready ? shortDifference(ready) : undefined}
         disabled={!ready}
-        busy={busy || (isAsked && !revision)}
+        busy={busy || (isAsked && !found)}
         onPress={() => ready && requirePro() && submit(() => applyRevision(ready))}
       />
     </>
@@ -147,7 +177,7 @@ function ChangeRooms({ project }: { project: Project }) {
                 key={saved.id}
                 testID="change-row"
                 title={titleOf(saved)}
-                detail={[saved.floor, summaryOf(saved.calculation)].filter(Boolean).join(' · ')}
+                detail={detailOf(saved)}
                 ticked={ids.has(saved.id)}
                 onPress={() => toggle(saved.id)}
               />

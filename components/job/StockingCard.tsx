@@ -63,24 +63,27 @@ function Table({ stocking, boards }: { stocking: Stocking; boards: [Board, ...Bo
   const width = (headings.some((heading) => heading.length > 3) ? 60 : 38) * textScale();
   const spoken = ({ title, cells }: StockingRow) =>
     [title, ...cells.flatMap((cell, at) => (cell ? `${cell} of ${headings[at]}` : []))].join(', ');
+  const rows = stockingRows(stocking, boards);
+  const drawRow = (row: StockingRow) => (
+    <Row
+      key={row.key}
+      kind={row.kind}
+      title={row.title}
+      cells={row.cells.map((cell) => (cell ? String(cell) : ''))}
+      width={width}
+      spoken={spoken(row)}
+    />
+  );
   return (
     <View>
       <Heading>{BOARD_TYPES[boards[0].type].label}</Heading>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
         <View style={[styles.fill, { width: 96 * textScale() + boards.length * width + 2 * gap.xs }]}>
           <Row kind="head" title="Room" cells={headings} width={width} />
-          <ShowMore items={stockingRows(stocking, boards)} step={ROWS_AT_ONCE} noun="rooms">
-            {(row) => (
-              <Row
-                key={row.key}
-                kind={row.kind}
-                title={row.title}
-                cells={row.cells.map((cell) => (cell ? String(cell) : ''))}
-                width={width}
-                spoken={spoken(row)}
-              />
-            )}
+          <ShowMore items={rows.slice(0, -1)} step={ROWS_AT_ONCE} noun="rooms">
+            {drawRow}
           </ShowMore>
+          {rows.slice(-1).map(drawRow)}
         </View>
       </ScrollView>
     </View>

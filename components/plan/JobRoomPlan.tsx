@@ -5,7 +5,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Spinner';
 import { boardsOrdered } from '@/lib/calculators/drywall/order';
 import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
-import { factsOf } from '@/lib/projects/job/room-facts';
+import { roomOf } from '@/lib/projects/job/room-facts';
 import { titleOf, type Project, type Readable } from '@/lib/projects/project';
 import { plansOfRooms } from '@/stores/projects/job';
 
@@ -36,7 +36,7 @@ export function JobRoomPlan({ project, saved }: { project: Project; saved: Reada
       <HangingPlan
         plan={plan}
         roomId={roomId}
-        room={factsOf(saved.calculation).room}
+        room={roomOf(saved.calculation)}
         owner={saved.id}
         roomName={roomName}
       />

@@ -13,12 +13,14 @@ import { useSubmit } from '@/components/ui/use-submit';
 import { corner, gap, size } from '@/constants/tokens';
 import { sharePdf } from '@/lib/device/print';
 import { formatCount } from '@/lib/measure/format';
+import { missingFromBid } from '@/lib/projects/bid';
 import type { Job } from '@/lib/projects/job/job';
 import { drawnRooms } from '@/lib/projects/job/plan-job';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
-import { reportHtml, reportName, type Reader } from '@/lib/report/template';
+import { reportHtml, reportInSteps, reportName, type Reader, type Report } from '@/lib/report/template';
 import { goTo } from '@/stores/app/navigation';
+import { runSteps } from '@/stores/calculator/run-steps';
 import { useBranding, useLogo } from '@/stores/projects/branding';
 import { plansOfRooms } from '@/stores/projects/job';
 
@@ -54,12 +56,8 @@ function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader:
       />
     );
   }
-  if (reader.for !== 'client' || (bid.price !== null && !bid.unpriced)) return null;
-  const message =
-    bid.price === null
-      ? 'There is no price yet. Set prices and rates in the project.'
-      : `The price leaves out ${formatCount(bid.unpriced, 'line')} with no price.`;
-  return <Callout testID="pdf-unpriced" tone="warning" message={message} />;
+  const missing = reader.for === 'client' && missingFromBid(bid);
+  return missing ? <Callout testID="pdf-unpriced" tone="warning" message={missing} /> : null;
 }
 
 /** Undefined while the crew's plans are being laid out. */
@@ -78,6 +76,17 @@ function useReader(project: Project, withPrices: boolean): Reader | undefined {
   );
 }
 
+/** The crew's document draws every wall, so it is made between taps. The others are there at once. */
+function useHtml(report: Report | null): string | undefined {
+  const isLong = report?.reader.for === 'crew';
+  const work = useCallback(
+    (wanted: () => boolean) => report && runSteps(reportInSteps(report), wanted),
+    [report],
+  );
+  const long = useWorkedOut(isLong ? work : null);
+  return useMemo(() => (report && !isLong ? reportHtml(report) : long), [report, isLong, long]);
+}
+
 export function ReportPreview({ project }: { project: Project }) {
   const { companyName: name, companyPhone: phone, logoHash } = useBranding();
   const logo = useLogo(logoHash);
@@ -88,14 +97,11 @@ export function ReportPreview({ project }: { project: Project }) {
   const job = useJob(project);
   const reader = useReader(project, withPrices);
 
-  const html = useMemo(
-    () =>
-      job &&
-      reader &&
-      logo !== undefined &&
-      reportHtml({ project, company: { name, phone, logo }, date, reader }),
+  const report = useMemo(
+    () => job && reader && logo !== undefined && { project, company: { name, phone, logo }, date, reader },
     [job, project, name, phone, logo, date, reader],
   );
+  const html = useHtml(report || null);
 
   const share = () => html && reader && submit(() => sharePdf(reportName({ project, date, reader }), html));
 

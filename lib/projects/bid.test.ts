@@ -1,5 +1,6 @@
 import { calculate } from '@/testing/calculate';
 
+import { missingFromBid } from './bid';
 import { likelyKind } from './line-kinds';
 import { suppliersOf } from './suppliers';
 import { boxRoom, jobOn, startJob } from './testing/houses';
@@ -86,4 +87,43 @@ test('a typed line is offered the kind that its name suggests', () => {
     'material',
     'material',
   ]);
+});
+
+test("a trade's name alone is labor, and its tools are not", () => {
+  expect(['Hanging', 'Taping & finishing', 'Hanging wire', 'Sanding sponges'].map(likelyKind)).toEqual([
+    'labor',
+    'labor',
+    'material',
+    'material',
+  ]);
+});
+
+test('a hang-only job pays no finishing on its spares', async () => {
+  const job = await startJob(await startApp());
+  for (const label of ['Den', 'Hall']) await job.add(label, boxRoom(12, 10, { finish: 0 }));
+  await job.plan();
+  expect(job.job().stocking.spares.size).toBe(1);
+  expect(job.job().bid.lines.map(({ id }) => id)).toEqual(['hanging']);
+});
+
+test('a vault with no gable under it is high work', async () => {
+  const job = await startJob(await startApp());
+  const vault = { ceilingShape: 'vaulted', ceilingLength: 12, ceilingWidth: 12, ceilingRise: 4 };
+  await job.add('Den', calculate('drywall', { mode: 'walls', height: 8, 'walls.0.length': 12, ...vault }));
+  expect(job.job().bid.lines.map(({ id }) => id)).toContain('high work');
+});
+
+test('before a bid goes out, it says what its price lacks', async () => {
+  const app = await startApp();
+  const job = await startJob(app);
+  const missing = () => missingFromBid(job.job().bid);
+  await job.add('House', tally(10));
+  for (const { id } of job.job().order.lines) await app.setPrice(job.id, id, 1000);
+  expect(missing()).toBe(
+    'This is your own cost, with no labor or markup. The price leaves out hanging and finishing.',
+  );
+  await app.setRate(job.id, 'hanging', 550);
+  expect(missing()).toBe('The price leaves out finishing.');
+  await app.putExtra(job.id, line('Taping', 'labor', 50_000));
+  expect(missing()).toBe('');
 });

@@ -1,12 +1,14 @@
 import type Fraction from 'fraction.js';
 
+import { ceilingsOf } from '@/lib/calculators/drywall/ceilings';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { boardBought } from '@/lib/calculators/drywall/order';
 import { topOf, wallsOf } from '@/lib/calculators/drywall/room';
 import { total } from '@/lib/lists';
 import { exact } from '@/lib/measure/exact';
+import { formatCount } from '@/lib/measure/format';
 
-import { factsOf } from './job/room-facts';
+import { roomOf } from './job/room-facts';
 import { boardsIn, type Stocking } from './job/stocking';
 import { formatMoney, percentOf } from './money';
 import { isBought, typedLine, type Order } from './order';
@@ -43,25 +45,35 @@ export type Bid = {
 
 const highRooms = new WeakMap<RoomInput, boolean>();
 
+/** In inches: each wall's top, and each ridge, which may have no gable under it. */
+function topsOf(room: RoomInput): number[] {
+  if (room.mode === 'perimeter') return [room.height.valueOf()];
+  const ceilings = ceilingsOf(room);
+  const walls = wallsOf(room, ceilings);
+  const plate = Math.max(...walls.map(({ left }) => left.valueOf()));
+  return [...walls.map(topOf), ...ceilings.vaults.map(({ rise }) => plate + rise.valueOf())];
+}
+
 function isHigh(room: RoomInput): boolean {
-  const tops = () => (room.mode === 'perimeter' ? [room.height.valueOf()] : wallsOf(room).map(topOf));
-  const high = highRooms.get(room) ?? tops().some((top) => top >= HIGH_WORK);
+  const high = highRooms.get(room) ?? topsOf(room).some((top) => top >= HIGH_WORK);
   highRooms.set(room, high);
   return high;
 }
 
 /** Square feet of the board ordered that each rate is paid on. */
-function laborAreas({ boards, floors, sheets }: Stocking): [RateName, number][] {
+function laborAreas({ boards, floors, sheets, spares }: Stocking): [RateName, number][] {
   const rooms = floors.flatMap((floor) => floor.rooms);
   const areaIn = (counts: (room: RoomInput) => boolean) =>
     total(rooms, ({ saved: { calculation }, sheets: own }) => {
-      const room = calculation && factsOf(calculation).room;
+      const room = roomOf(calculation);
       return room && counts(room) ? boardBought(boardsIn(boards, own)) : 0;
     });
   const all = boardBought(boardsIn(boards, sheets));
+  const untaped = areaIn(({ finish }) => finish === '0');
   return [
     ['hanging', all],
-    ['finishing', all - areaIn(({ finish }) => finish === '0')],
+    // Spares belong to no room, and are finished only if some room is.
+    ['finishing', untaped + boardBought(boardsIn(boards, spares)) < all ? all - untaped : 0],
     ['high work', areaIn(isHigh)],
   ];
 }
@@ -116,3 +128,23 @@ export function bidFor({ rates, extras }: Project, order: Order, stocking: Stock
 /** Whether the price is more than the materials and their tax. */
 export const addsToOrder = ({ lines, markup }: Bid): boolean =>
   markup > 0 || lines.some(({ typed, cents }) => typed || cents !== null);
+
+/** What to know before the price goes to a client. Empty when nothing is missing from it. */
+export function missingFromBid({ lines, price, markup, unpriced }: Bid): string {
+  if (price === null) return 'There is no price yet. Set prices and rates in the project.';
+  const priced = lines.filter(({ cents }) => cents !== null);
+  // Typed lines may be the labor, in place of rates.
+  const unrated = priced.some(({ typed }) => typed)
+    ? []
+    : lines.filter(({ id, cents }) => cents === null && (id === 'hanging' || id === 'finishing'));
+  const left = [
+    ...unrated.map(({ id }) => id),
+    ...(unpriced ? [`${formatCount(unpriced, 'line')} with no price`] : []),
+  ];
+  return [
+    !priced.length && !markup && 'This is your own cost, with no labor or markup.',
+    left.length > 0 && `The price leaves out ${left.join(left.length > 2 ? ', ' : ' and ')}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}

@@ -8,7 +8,7 @@ import { exact, ONE, sum, ZERO } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
 import type { Extra, Price } from '@/lib/records/bodies';
 
-import { factsOf } from './job/room-facts';
+import { ownMaterials } from './job/room-facts';
 import { plannedRooms, sheetsByRoom, sparesFor, type SheetCounts } from './job/shares';
 import { percentOf } from './money';
 import { titleOf, type Project, type SavedCalculation } from './project';
@@ -75,7 +75,7 @@ const priced = (quantity: Fraction, cents: number | null) => ({
 
 /** In the job's plan, a room's board is what is stocked there. Its supplies stay its own. */
 function materialsOf(calculation: Calculation, stocked: SheetCounts | undefined): readonly MaterialLine[] {
-  if (!stocked) return factsOf(calculation).materials;
+  if (!stocked) return ownMaterials(calculation);
   const boards = [...stocked].flatMap(([id, sheets]) => {
     const board = boardFromId(id);
     return board ? boardMaterial(board, exact(sheets)) : [];

@@ -23,8 +23,8 @@ const column = (sections: Section[]) => html`<div>${sections
   .filter(({ rows }) => rows.length)
   .map(({ title, rows }) => html`<h4>${title}</h4><dl>${rowList(rows)}</dl>`)}</div>`;
 
-/** One calculation in full. `at` must be unique in the document. */
-export function calculationCard(saved: SavedCalculation, at: number): Markup {
+/** One calculation in full. `at` must be unique in the document. `ordered` is for a room whose order is not its gold quantity. */
+export function calculationCard(saved: SavedCalculation, at: number, ordered = ''): Markup {
   const { label, excluded, calculation } = saved;
   if (!calculation) {
     return html`<article class="calculation">
@@ -57,7 +57,7 @@ export function calculationCard(saved: SavedCalculation, at: number): Markup {
       </div>
       <p class="gold">${words(goldQuantity(calculation))}</p>
     </div>
-    <p>${words(results.sentence)}</p>
+    <p>${words(results.sentence)} ${ordered && html`<strong>${words(ordered)}</strong>`}</p>
     ${warningList(warnings)}
     ${sketches.map((sketch, index) => drawingFigure(sketch, `sketch-${at}-${index}`))}
     <div class="sides">${sides.map(column)}</div>

@@ -1,8 +1,8 @@
 import { goldQuantity } from '@/lib/calculation/calculation';
 import { summaryOf } from '@/lib/calculators/describe';
-import { byFloor, floorTitle } from '@/lib/projects/floors';
+import { byFloor } from '@/lib/projects/floors';
 import type { Job } from '@/lib/projects/job/job';
-import { factsOf } from '@/lib/projects/job/room-facts';
+import { roomOf } from '@/lib/projects/job/room-facts';
 import { formatMoney } from '@/lib/projects/money';
 import { canReopen, isInOrder, titleOf, typeTitle, type Readable } from '@/lib/projects/project';
 
@@ -11,7 +11,7 @@ import { gold } from './parts';
 
 function scopeRow(saved: Readable): Markup {
   const { label, calculation } = saved;
-  const finish = factsOf(calculation).room?.finish;
+  const finish = roomOf(calculation)?.finish;
   const work = [
     label && typeTitle(saved),
     canReopen(saved) && summaryOf(calculation),
@@ -28,10 +28,9 @@ function scopeRow(saved: Readable): Markup {
 // prettier-ignore
 export function forTheClient({ project, bid: { price } }: Job): Markup {
   const floors = byFloor(project.calculations.filter(isInOrder), ({ floor }) => floor);
-  const named = floors.some(({ floor }) => floor);
   return html`${floors.length > 0 && html`<h2>Scope of work</h2>
     <table><tbody>${floors.map(({ floor, items }) => html`
-      ${named && html`<tr class="floor"><th colspan="2">${floorTitle(floor)}</th></tr>`}
+      ${floor && html`<tr class="floor"><th colspan="2">${floor}</th></tr>`}
       ${items.map(scopeRow)}`)}
     </tbody></table>`}
     ${price !== null && html`<p class="price across"><span>Price</span> <span>${formatMoney(price)}</span></p>`}`;

@@ -9,6 +9,7 @@ import type { Job } from '@/lib/projects/job/job';
 import type { RoomInPlan } from '@/lib/projects/job/room-plans';
 import { boardsIn, boardsText } from '@/lib/projects/job/stocking';
 import { isInOrder, titleOf, type Readable } from '@/lib/projects/project';
+import type { Steps } from '@/lib/steps';
 
 import { calculationCard } from './calculation-card';
 import { drawingFigure } from './drawing';
@@ -76,16 +77,19 @@ function roomPages(job: Job, saved: Readable, { plan, roomId }: RoomInPlan, room
 }
 
 /** What to hang and stake from, with no money in it. `plans` has the drawn rooms' plans, by calculation id. */
-export function forTheCrew(job: Job, plans: ReadonlyMap<string, RoomInPlan>): Markup {
+export function* forTheCrew(job: Job, plans: ReadonlyMap<string, RoomInPlan>): Steps<Markup> {
   const work = byFloor(job.project.calculations.filter(isInOrder), ({ floor }) => floor).flatMap(
     ({ items }) => items,
   );
   const titles = new Map(work.map((saved) => [saved.id, titleOf(saved)]));
   const roomName = (id: string) => titles.get(id) ?? 'another room';
-  const cards = work.flatMap((saved, at) => (plans.has(saved.id) ? [] : calculationCard(saved, at)));
-  const rooms = work.flatMap((saved, at) => {
+  const cards: Markup[] = [];
+  const rooms: Markup[] = [];
+  for (const [at, saved] of work.entries()) {
     const plan = plans.get(saved.id);
-    return plan ? roomPages(job, saved, plan, roomName, at) : [];
-  });
+    if (plan) rooms.push(roomPages(job, saved, plan, roomName, at));
+    else cards.push(calculationCard(saved, at));
+    yield;
+  }
   return html`${stockingTable(job.stocking)} ${cards} ${rooms}`;
 }

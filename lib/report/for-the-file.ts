@@ -1,7 +1,7 @@
 import type { Row } from '@/lib/calculation/calculation';
 import { formatCount } from '@/lib/measure/format';
 import { addsToOrder, type Bid } from '@/lib/projects/bid';
-import type { Job } from '@/lib/projects/job/job';
+import { roomWords, type Job } from '@/lib/projects/job/job';
 import { formatThousandths } from '@/lib/projects/money';
 import { quantityText, type Order } from '@/lib/projects/order';
 
@@ -43,9 +43,17 @@ const bidTable = ({ lines, cost, markupRate, markup, price, unpriced }: Bid, mat
   ], unpriced)}
 </section>`;
 
+/** Why the order list has another count for a room than its formula gave. Empty when it hasn't. */
+function orderedFor(job: Job, id: string): string {
+  const { quantity } = roomWords(job, id);
+  if (job.order.planned.has(id)) return `The job's plan orders ${quantity} in their place.`;
+  return job.stocked.get(id)?.added ? `The order has ${quantity}, to cover its plan.` : '';
+}
+
 /** The user's own record: the order, and every calculation's inputs and results. */
 // prettier-ignore
-export function forTheFile({ project, order, bid, stocking }: Job, withPrices: boolean): Markup {
+export function forTheFile(job: Job, withPrices: boolean): Markup {
+  const { project, order, bid, stocking } = job;
   const { calculations, extras } = project;
   const cost = withPrices && order.cost;
   // A line typed in release 1 may be "Markup 20%", whose very name is a price.
@@ -55,5 +63,5 @@ export function forTheFile({ project, order, bid, stocking }: Job, withPrices: b
     ${cost && orderTotals(cost)}`}
     ${withPrices && addsToOrder(bid) && bidTable(bid, order.cost?.total ?? null)}
     ${order.planned.size > 0 && stockingTable(stocking)}
-    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map(calculationCard)}`;
+    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, orderedFor(job, saved.id)))}`;
 }

@@ -76,13 +76,14 @@ tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { 
 .price { margin-top: 16pt; padding: 10pt 12pt; border: 2pt solid ${NAVY}; border-radius: 8pt; font-size: 1.6em; font-weight: bold; break-inside: avoid; break-before: avoid; }
 .stocking { break-inside: avoid; page-break-inside: avoid; }
 .stocking th, .stocking td { padding: 2.5pt 4pt; border: 1px solid ${RULE}; text-align: center; }
-.stocking table { table-layout: fixed; }
-.stocking tr > :first-child { width: 1.6in; text-align: left; }
+.stocking tr > :first-child { text-align: left; }
+.stocking .wide + .wide { margin-top: 8pt; }
 .stocking thead th { text-transform: none; letter-spacing: 0; }
 .stocking thead td { border: 0; }
 .stocking tr.room > th { padding-left: 12pt; }
 .stocking.fine { font-size: 0.75em; line-height: 1.1; }
-.stocking.fine th, .stocking.fine td { padding-block: 0.75pt; }
+.stocking.fine th, .stocking.fine td { padding: 0.6pt 2pt; }
+.stocking.fine tr.room > th { padding-left: 8pt; }
 .for-crew .calculation { margin-top: 10pt; }
 .for-crew .gold { padding: 0; background: none; color: black; }
 .room-head { align-items: flex-start; break-inside: avoid; }
@@ -99,7 +100,7 @@ h1 ~ p + .room-pages { break-before: auto; page-break-before: auto; }
 .box { display: inline-block; width: 8pt; height: 8pt; border: 1px solid black; }
 /* Small enough for two rooms to a page. */
 @media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
-@media screen { .stocking table { table-layout: auto; } .room-pages { margin-top: 24pt; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
+@media screen { .room-pages { margin-top: 24pt; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
   .across { flex-wrap: wrap; gap: 6pt; }

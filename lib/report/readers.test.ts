@@ -96,3 +96,32 @@ test("a project's name stays text in the rule that heads each page", async () =>
     String.raw`content: "\000022\00003b\000020\00007d\000020\00003c\00002fstyle\00003e\000020\01f3e0";`,
   );
 });
+
+test("the file's copy says what the order has for a room, where that is not its gold quantity", async () => {
+  const house = await startJob(await startApp());
+  // 64' of wall is 16 sheets of 4×8 or 8 of 4×16.
+  await house.add('Den', boxRoom(16, 16, { ceiling: 'no', waste: 0 }));
+  expect(textOf(reportOf(house.project()))).not.toMatch(/The order has|plan orders/);
+  await house.plan({ stock: '16' });
+  expect(textOf(reportOf(house.project()))).toMatch(
+    /16 sheets.*The job's plan orders 8 sheets in their place/s,
+  );
+});
+
+test('a stocking list with more boards than a page is wide is split between types', async () => {
+  const house = await startJob(await startApp());
+  for (const board of ['regular', 'moisture', 'typeX', 'ceiling'])
+    for (const sheet of ['4x8', '4x9', '4x10', '4x12', '4x14'])
+      await house.add(
+        'Room',
+        calculate('drywall', {
+          mode: 'tally',
+          'tally.0.board': board,
+          'tally.0.sheet': sheet,
+          'tally.0.count': 1,
+        }),
+      );
+  const paper = reportHtml(reportOf(house.project(), { reader: { for: 'supplier' } }));
+  const totals = [...paper.matchAll(/<tr class="total">.*?<td>(\d+)<\/td>\s*<\/tr>/gs)];
+  expect(totals.map(([, sheets]) => sheets)).toEqual(['15', '5']);
+});

@@ -1,6 +1,6 @@
-import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
-import { groupBy } from '@/lib/lists';
-import { sizeHeading, stockingRows, type Stocking } from '@/lib/projects/job/stocking';
+import { BOARD_TYPES, type Board } from '@/lib/calculators/drywall/boards';
+import { groupBy, total } from '@/lib/lists';
+import { sizeHeading, stockingRows, type Stocking, type StockingRow } from '@/lib/projects/job/stocking';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, type OrderLine } from '@/lib/projects/order';
 import { additionsText } from '@/lib/projects/order-notes';
@@ -23,27 +23,45 @@ export const orderTable = (lines: readonly OrderLine[], priced: boolean): Markup
   <tbody>${lines.map((line) => orderRow(line, priced))}</tbody>
 </table>`;
 
-/** Past this many rows, the stocking list needs fine print to stay on its page. */
-const ROOMY_ROWS = 36;
+/** Past this many rows or columns, the stocking list needs fine print to stay on its page. */
+const [ROOMY_ROWS, ROOMY_COLUMNS] = [32, 10];
+
+/** More would run off the side of the page. One type of board has at most 12 sizes. */
+const MOST_COLUMNS = 18;
+
+/** The boards of each table. A type's sizes stay together. */
+function inTables(boards: readonly Board[]): Board[][] {
+  const tables: Board[][] = [];
+  for (const own of groupBy(boards, ({ type }) => type).values()) {
+    const last = tables.at(-1);
+    if (last && last.length + own.length <= MOST_COLUMNS) last.push(...own);
+    else tables.push(own);
+  }
+  return tables;
+}
+
+// prettier-ignore
+function roomsAgainst(boards: readonly Board[], rows: readonly StockingRow[]): Markup {
+  const types = [...groupBy(boards, ({ type }) => type)];
+  return html`<div class="wide"><table>
+    <thead>
+      <tr><td></td>${types.map(([type, own]) => html`<th colspan="${String(own.length)}">${words(BOARD_TYPES[type].label)}</th>`)}<td></td></tr>
+      <tr><th>Room</th>${boards.map((board) => html`<th>${words(sizeHeading(board).replace('"×', '" ×'))}</th>`)}<th>Sheets</th></tr>
+    </thead>
+    <tbody>${rows.map(({ kind, title, cells }) => html`<tr class="${kind}">
+      <th scope="row">${words(title)}</th>${cells.map((cell) => html`<td>${cell ? String(cell) : ''}</td>`)}<td>${String(total(cells, Number))}</td>
+    </tr>`)}</tbody>
+  </table></div>`;
+}
 
 /** Rooms against board and length. Null for a single room, where it would only repeat the order. */
 // prettier-ignore
 export function stockingTable(stocking: Stocking): Markup | null {
-  const { boards, floors } = stocking;
-  if (floors.flatMap(({ rooms }) => rooms).length < 2) return null;
-  const rows = stockingRows(stocking, boards);
-  const types = [...groupBy(boards, ({ type }) => type)];
-  const count = (cells: number[]) => String(cells.reduce((sum, cell) => sum + cell));
-  return html`<section class="stocking${rows.length > ROOMY_ROWS && ' fine'}">
+  if (stocking.floors.flatMap(({ rooms }) => rooms).length < 2) return null;
+  const tables = inTables(stocking.boards).map((boards) => ({ boards, rows: stockingRows(stocking, boards) }));
+  const isFine = total(tables, ({ rows }) => rows.length) > ROOMY_ROWS || stocking.boards.length > ROOMY_COLUMNS;
+  return html`<section class="stocking${isFine && ' fine'}">
     <h2>Stocking list</h2>
-    <div class="wide"><table>
-      <thead>
-        <tr><td></td>${types.map(([type, own]) => html`<th colspan="${String(own.length)}">${words(BOARD_TYPES[type].label)}</th>`)}<td></td></tr>
-        <tr><th>Room</th>${boards.map((board) => html`<th class="length">${sizeHeading(board)}</th>`)}<th>Sheets</th></tr>
-      </thead>
-      <tbody>${rows.map(({ kind, title, cells }) => html`<tr class="${kind}">
-        <th scope="row">${words(title)}</th>${cells.map((cell) => html`<td>${cell ? String(cell) : ''}</td>`)}<td>${count(cells)}</td>
-      </tr>`)}</tbody>
-    </table></div>
+    ${tables.map(({ boards, rows }) => roomsAgainst(boards, rows))}
   </section>`;
 }

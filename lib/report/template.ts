@@ -8,6 +8,7 @@ import { missingFromOrder } from '@/lib/projects/order-notes';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 import { withSuffix } from '@/lib/projects/text';
+import { finish, type Steps } from '@/lib/steps';
 
 import { forTheClient } from './for-the-client';
 import { forTheCrew } from './for-the-crew';
@@ -56,7 +57,7 @@ function forASupplier({ project, order }: Job, id?: string): Markup {
     ${orderTable(lines, false)} ${stockingTable(stockingOf(project, lines))}`;
 }
 
-function bodyFor(reader: Reader, job: Job): Markup {
+function* bodyFor(reader: Reader, job: Job): Steps<Markup> {
   switch (reader.for) {
     case 'file':
       return forTheFile(job, reader.withPrices);
@@ -65,13 +66,14 @@ function bodyFor(reader: Reader, job: Job): Markup {
     case 'supplier':
       return forASupplier(job, reader.supplier);
     case 'crew':
-      return forTheCrew(job, reader.plans);
+      return yield* forTheCrew(job, reader.plans);
   }
 }
 
 /** The one template behind the preview and every PDF. It runs no script and fetches nothing. */
-export function reportHtml({ project, company, date, reader }: Report): string {
+export function* reportInSteps({ project, company, date, reader }: Report): Steps<string> {
   const job = jobOf(project);
+  const body = yield* bodyFor(reader, job);
   const { name, client, address } = project;
   const details = [
     (reader.for === 'file' || reader.for === 'client') && client,
@@ -98,8 +100,10 @@ export function reportHtml({ project, company, date, reader }: Report): string {
           ${letterhead(company)}
           <h1>${name}</h1>
           ${details.flatMap((detail) => (detail ? html`<p class="soft">${detail}</p>` : []))}
-          ${warningList([missingFromOrder(job.order)])} ${bodyFor(reader, job)}
+          ${warningList([missingFromOrder(job.order)])} ${body}
         </main>
       </body>
     </html>`.markup;
 }
+
+export const reportHtml = (report: Report): string => finish(reportInSteps(report));

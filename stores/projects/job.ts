@@ -9,7 +9,7 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 import { jobInSteps } from '@/lib/projects/job/job';
 import { drawnRooms, planJob, type PlanOptions } from '@/lib/projects/job/plan-job';
 import { reviseRooms, type Revision, type RoomEdit } from '@/lib/projects/job/revision';
-import { factsOf } from '@/lib/projects/job/room-facts';
+import { roomOf } from '@/lib/projects/job/room-facts';
 import { roomInPlan, type RoomInPlan } from '@/lib/projects/job/room-plans';
 import type { Project, Readable } from '@/lib/projects/project';
 import type { Steps } from '@/lib/steps';
@@ -22,6 +22,7 @@ import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
 import { library, operations } from './library';
 import { stamper } from './records';
 import { offerUndo } from './undo';
+import { changeUnsavedRooms } from './unsaved-rooms';
 
 /** How far the planning of each project has got, from 0 to 1, while it runs. */
 export const usePlanning = create<Partial<Record<string, number>>>(() => ({}));
@@ -43,7 +44,7 @@ async function loadTicks(rooms: readonly Readable[]): Promise<void> {
   await useStoredTicks.load();
   if (!(await hasReleasedTicks())) return;
   for (const { id, calculation } of rooms.filter((saved) => saved.calculation.inputVersion === 1)) {
-    const { room } = factsOf(calculation);
+    const room = roomOf(calculation);
     if (room) await adoptReleasedTicks(id, surfacesOf(room));
   }
 }
@@ -70,6 +71,8 @@ export async function planWholeJob(project: Project): Promise<void> {
     const edits = project.calculations.flatMap((saved) =>
       shares.has(saved.id) ? { saved, changes: { share: shares.get(saved.id) } } : [],
     );
+    if (!edits.length)
+      throw new ExplainedError('These rooms are too large to share a plan, or have no board.');
     await editWithUndo(edits, async () => {
       const before = await runSteps(jobInSteps(project));
       const after = await runSteps(jobInSteps(library.project(id) ?? project));
@@ -108,8 +111,15 @@ export async function workOutRevision(
   return runSteps(reviseRooms(project, ids, inStock, planAgain ? options : undefined), wanted);
 }
 
-export const applyRevision = ({ edits, changed }: Revision): Promise<void> =>
-  editWithUndo(edits, () => `Changed ${formatCount(changed.length, 'room')}`);
+export async function applyRevision({ edits, changed, changes }: Revision): Promise<void> {
+  await operations.editRooms(edits);
+  const undoUnsaved = await changeUnsavedRooms(
+    changed.map(({ id }) => id),
+    changes,
+  );
+  const undo = () => operations.undoRoomEdits(edits).then(undoUnsaved);
+  offerUndo(`Changed ${formatCount(changed.length, 'room')}`, undo, 'rooms-changed');
+}
 
 /** The plan that each of these rooms is hung from, by id. Null once it is no longer `wanted`. */
 export async function plansOfRooms(

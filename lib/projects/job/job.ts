@@ -9,8 +9,8 @@ import type { Steps } from '@/lib/steps';
 import { bidFor, type Bid } from '../bid';
 import { orderFor, type Order } from '../order';
 import type { Project, SavedCalculation } from '../project';
-import { drawnRooms } from './plan-job';
-import { factsOf, readRooms } from './room-facts';
+import { canJoinPlan, drawnRooms } from './plan-job';
+import { readRooms, roomOf } from './room-facts';
 import { boardsIn, boardsText, stockingOf, type StockedRoom, type Stocking } from './stocking';
 
 /** Everything that follows from a project's records. The screen, the CSV and the documents all read this. */
@@ -30,7 +30,7 @@ export type Job = {
 function weightOf({ boards, spares }: Stocking, rooms: readonly StockedRoom[], { planned }: Order): number {
   const first = rooms.find(({ saved }) => planned.has(saved.id));
   const weights = [...rooms, ...(first ? [{ ...first, sheets: spares }] : [])].map(({ saved, sheets }) => {
-    const room = saved.calculation && factsOf(saved.calculation).room;
+    const room = roomOf(saved.calculation);
     return room ? boardWeight(room, boardsIn(boards, sheets)) : ZERO;
   });
   return roundUp(sum(weights));
@@ -41,7 +41,7 @@ function planStatus(project: Project, { planned }: Order): Job['plan'] {
   if (!rooms.some(({ share }) => share)) return null;
   return {
     buttJoints: total(rooms, ({ id, share }) => (planned.has(id) && share?.buttJoints) || 0),
-    outside: rooms.filter(({ id }) => !planned.has(id)),
+    outside: rooms.filter((saved) => !planned.has(saved.id) && canJoinPlan(saved)),
   };
 }
 

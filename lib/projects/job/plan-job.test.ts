@@ -6,6 +6,7 @@ import { finish } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
 import { MAX_JOB_ROOMS, planJob } from './plan-job';
+import { isQuickToRead } from './room-facts';
 import { sparesFor } from './shares';
 import { stockingRows } from './stocking';
 import { anyRoom, boxRoom, jobOn, startJob } from '../testing/houses';
@@ -221,4 +222,21 @@ test('past its limits a job is refused before any planning', async () => {
   // 100 rooms of 12,000 sq ft each are over 25,000 sheets of 4×12.
   const huge = copies(100, boxRoom(90, 90, { height: 12 }));
   expect(() => finish(planJob(huge, job.options({ stock: '12' })))).toThrow('20,000 sheets');
+});
+
+test('a room too large to share a plan is not said to be waiting for one', async () => {
+  const job = await startJob(await startApp());
+  await job.add('Den', boxRoom(12, 10));
+  // 14,000 sq ft is 438 sheets.
+  await job.add('Warehouse', boxRoom(100, 100, { height: 10 }));
+  await job.plan();
+  expect([job.job().order.planned.size, job.job().plan.outside]).toEqual([1, []]);
+});
+
+test("a room from release 1 is not planned on its own while the job's plan orders it", async () => {
+  const job = await startJob(await startApp());
+  await job.add('Den', boxRoom(`12' 1/16"`, 10));
+  expect(isQuickToRead(job.project())).toBe(false);
+  await job.plan();
+  expect(isQuickToRead(job.project())).toBe(true);
 });

@@ -18,7 +18,7 @@ import { byFloor } from '../floors';
 import { isInOrder, type Project, type Readable, type SavedCalculation } from '../project';
 import { folded } from '../text';
 import { asShared, joinShares, splitPlan } from './pieces';
-import { factsOf } from './room-facts';
+import { roomOf } from './room-facts';
 import { measurementsHash, plannedRooms } from './shares';
 
 export const MAX_JOB_ROOMS = 500;
@@ -41,6 +41,20 @@ export const drawnRooms = ({ calculations }: Pick<Project, 'calculations'>): Rea
   calculations
     .filter(isInOrder)
     .filter(({ calculation: { type, inputs } }) => type === 'drywall' && canPlan(inputs));
+
+const fitsAShare = (surfaces: readonly Surface[]) =>
+  surfaces.length > 0 && total(surfaces, sheetsByArea) <= MAX_SHARED_SHEETS;
+
+const joinable = new WeakMap<RoomInput, boolean>();
+
+/** Whether planning the job would take this room in. */
+export function canJoinPlan({ calculation }: Readable): boolean {
+  const room = roomOf(calculation);
+  if (!room) return false;
+  const joins = joinable.get(room) ?? fitsAShare(surfacesOf(room));
+  joinable.set(room, joins);
+  return joins;
+}
 
 const isCloset = (label: string, { mode, length, width }: RoomInput) =>
   /closet|pantry|linen|\bwic\b/.test(folded(label)) ||
@@ -84,9 +98,10 @@ function looseSheets(room: RoomInput, tooLarge: Plan['tooLarge'], used: Plan['sh
 
 function prepare(saved: Readable, { stock, ticksOf }: PlanOptions, stays: boolean) {
   const { id, label, calculation, share } = saved;
-  const { room } = factsOf(calculation);
+  const room = roomOf(calculation);
   if (!room) return null;
   const own = surfacesOf(room, id);
+  if (!fitsAShare(own)) return null;
   const closet = isCloset(label, room);
   const surfaces = inYardLengths(room, own, stock).map((surface, at) => {
     const alone = own[at] ?? surface;
@@ -133,7 +148,10 @@ function refuse(limit: string): never {
 }
 
 /** Every room's share of one new plan for each floor, by room id. Between steps it yields how far it has got. */
-export function* planJob(project: Project, options: PlanOptions): Steps<Map<string, PlanShare>> {
+export function* planJob(
+  project: Pick<Project, 'calculations'>,
+  options: PlanOptions,
+): Steps<Map<string, PlanShare>> {
   const drawn = drawnRooms(project);
   if (drawn.length > MAX_JOB_ROOMS) refuse(`${MAX_JOB_ROOMS} rooms`);
   const staying = new Set(options.onlyChanged ? plannedRooms(project).map(({ id }) => id) : []);
@@ -141,7 +159,7 @@ export function* planJob(project: Project, options: PlanOptions): Steps<Map<stri
   let sheets = 0;
   for (const saved of drawn) {
     const room = prepare(saved, options, staying.has(saved.id));
-    if (room?.surfaces.length && room.sheets <= MAX_SHARED_SHEETS) {
+    if (room) {
       rooms.push(room);
       sheets += room.sheets;
     }

@@ -1,3 +1,4 @@
+import released from '@/fixtures/rooms-v1.json';
 import { finish } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
@@ -90,4 +91,39 @@ test("the next room takes the house's choices from the last one, and its own fro
   expect(kitchen).toMatchObject({ height: "9'", sheet: '4x12', ceiling: 'yes' });
   expect([kitchen.board, kitchen.doors]).toEqual([undefined, undefined]);
   expect(quickRoomForm('Bath', houseForm(null))).toMatchObject({ board: 'moisture', doors: '1', length: '' });
+});
+
+test("a room outside the job's plan, or on another floor, is left out of a change and its difference", async () => {
+  const { app, job, revise } = await start();
+  await job.add('Loft', boxRoom(13, 11), 'Attic');
+  await job.plan();
+  await job.add('Porch', boxRoom(13, 9));
+  const { edits } = revise(['Den'], { height: "9'" }, job.options());
+  expect(edits.map(({ saved }) => saved.label)).toEqual(['Den', 'Hall', 'Garage']);
+  await app.editRooms(edits);
+  expect(job.job().plan.outside.map(({ label }) => label)).toEqual(['Porch']);
+});
+
+test('a room from release 1 is not changed to what it already has, and a finish level leaves it in the plan', async () => {
+  const job = await startJob(await startApp());
+  for (const { calculation } of released) await job.add('Old', calculation);
+  await job.plan();
+  const rooms = job.project().calculations;
+  const revise = (changes) => finish(reviseRooms(job.project(), new Set(rooms.map(({ id }) => id)), changes));
+  expect(revise({ finish: '4' }).changed).toEqual(
+    rooms.filter(({ calculation }) => (calculation.inputs.finish ?? '4') !== '4'),
+  );
+
+  const regular = rooms
+    .filter(({ calculation }) => calculation.inputs.board === 'regular')
+    .map(({ id }) => id);
+  const { after } = revise({ finish: '5', board: 'regular' });
+  expect(regular.length).toBeGreaterThan(0);
+  expect(after.plan.outside.filter(({ id }) => regular.includes(id))).toEqual([]);
+});
+
+test('a height keyed in the wrong unit is warned of', async () => {
+  const { revise } = await start();
+  expect(revise(['Den'], { height: "9'" }).warned).toEqual([]);
+  expect(revise(['Den'], { height: "108'" }).warned[0].message).toMatch(/108"/);
 });

@@ -1,18 +1,23 @@
-import { sameCalculation } from '@/lib/calculation/compare';
+import type { Calculation } from '@/lib/calculation/calculation';
 import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_TYPES, SHEETS } from '@/lib/calculators/drywall/boards';
-import { changeRoom, type RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { changeRoom, changesFor, type RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { followingTheRoom } from '@/lib/calculators/drywall/migrate';
+import type { Form } from '@/lib/forms/fields';
+import { readForm } from '@/lib/forms/read-form';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
+import { sameData } from '@/lib/same-data';
 import type { Steps } from '@/lib/steps';
 
+import { byFloor } from '../floors';
 import { formatMoney, formatMoneyChange } from '../money';
 import { paragraphs } from '../order-export';
 import { missingFromOrder } from '../order-notes';
 import { canReopen, titleOf, type Project, type Readable, type SavedCalculation } from '../project';
 import { jobInSteps, type Job } from './job';
 import { planJob, type PlanOptions } from './plan-job';
-import { measurementsHash, plannedRooms } from './shares';
+import { measurementsHash, plannedRooms, type PlannedRoom } from './shares';
 
 /** What one action changes in one room, and what it had there before. */
 export type RoomEdit = {
@@ -20,11 +25,15 @@ export type RoomEdit = {
   changes: Partial<Pick<Body<'calculation'>, 'calculation' | 'share'>>;
 };
 
+type RoomMessage = { saved: SavedCalculation; message: string };
+
 /** A change to many rooms, worked out and not yet stored. */
 export type Revision = {
   changes: RoomChanges;
   changed: SavedCalculation[];
-  refused: { saved: SavedCalculation; message: string }[];
+  refused: RoomMessage[];
+  /** Warnings that the change brings, such as of a height keyed in the wrong unit. */
+  warned: RoomMessage[];
   edits: RoomEdit[];
   before: Job;
   after: Job;
@@ -44,7 +53,20 @@ const withEdits = (project: Project, edits: ReadonlyMap<string, RoomEdit['change
   calculations: project.calculations.map((saved) => ({ ...saved, ...edits.get(saved.id) })),
 });
 
-/** With `planAgain`, the changed rooms go back into the job's plan, and the others stay as they are. */
+/** Working a room from release 1 again rewords it, so its result can't tell whether anything changed. */
+function alreadyHas(calculation: Calculation, changes: RoomChanges): boolean {
+  const form = followingTheRoom(drywall.formOf(calculation));
+  const inputs = (from: Form) => readForm(drywall.fields, from, calculation.settings).stored;
+  return sameData(inputs(form), inputs({ ...form, ...changesFor(form, changes) }));
+}
+
+/** The planned rooms on each floor where one has moved. Any other room would put its own saving in the difference. */
+function toPlanAgain(planned: readonly PlannedRoom[], moved: ReadonlySet<string>): Set<string> {
+  const floors = byFloor(planned, ({ floor }) => floor).map(({ items }) => items.map(({ id }) => id));
+  return new Set(floors.filter((ids) => ids.some((id) => moved.has(id))).flat());
+}
+
+/** With `planAgain`, the changed rooms that were in the job's plan go back into it, and the others stay as they are. */
 export function* reviseRooms(
   project: Project,
   ids: ReadonlySet<string>,
@@ -53,33 +75,41 @@ export function* reviseRooms(
 ): Steps<Revision> {
   const edits = new Map<string, RoomEdit['changes']>();
   const refused: Revision['refused'] = [];
-  const { height, board, sheet, waste } = changes;
-  // A finish level moves no board, though working a room again can reword its inputs.
-  const staying = new Map(
-    (height ?? board ?? sheet ?? waste) ? [] : plannedRooms(project).map(({ id, share }) => [id, share]),
-  );
+  const warned: Revision['warned'] = [];
+  const planned = plannedRooms(project);
+  const shares = new Map(planned.map(({ id, share }) => [id, share]));
+  const moved = new Set<string>();
   for (const saved of changeableRooms(project).filter(({ id }) => ids.has(id))) {
-    const was = saved.calculation;
-    const now = yield* changeRoom(was, changes);
-    if ('errors' in now) refused.push({ saved, message: now.errors[0]?.message ?? '' });
-    else if (!sameCalculation(drywall, now, was)) {
-      const share = staying.get(saved.id);
-      edits.set(saved.id, {
-        calculation: now,
-        ...(share && { share: { ...share, measured: measurementsHash(now) } }),
-      });
-    }
     yield;
+    const { id, calculation: was } = saved;
+    if (alreadyHas(was, changes)) continue;
+    const now = yield* changeRoom(was, changes);
+    if ('errors' in now) {
+      refused.push({ saved, message: now.errors[0]?.message ?? '' });
+      continue;
+    }
+    const warning = now.warnings.find((each) => !was.warnings.includes(each));
+    if (warning) warned.push({ saved, message: warning });
+    // A finish level moves no board.
+    const share = alreadyHas(was, { ...changes, finish: undefined }) && shares.get(id);
+    if (!share) moved.add(id);
+    edits.set(id, {
+      calculation: now,
+      ...(share && { share: { ...share, measured: measurementsHash(now) } }),
+    });
   }
   const changed = project.calculations.filter(({ id }) => edits.has(id));
-  if (planAgain && changed.length) {
-    const shares = yield* planJob(withEdits(project, edits), { ...planAgain, onlyChanged: true });
-    shares.forEach((share, id) => edits.set(id, { ...edits.get(id), share }));
+  if (planAgain && !refused.length) {
+    const again = toPlanAgain(planned, moved);
+    const calculations = withEdits(project, edits).calculations.filter(({ id }) => again.has(id));
+    const next = yield* planJob({ calculations }, { ...planAgain, onlyChanged: true });
+    next.forEach((share, id) => edits.set(id, { ...edits.get(id), share }));
   }
   return {
     changes,
     changed,
     refused,
+    warned,
     edits: project.calculations.flatMap((saved) => {
       const own = edits.get(saved.id);
       return own ? { saved, changes: own } : [];

@@ -6,15 +6,22 @@ import { hashOf } from '@/lib/calculators/drywall/plan/stored';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { finish, type Steps } from '@/lib/steps';
 
-import type { Project } from '../project';
-
-/** `materials` carry what the room's own plan takes. `room` is null for anything but a readable drywall room. */
-export type RoomFacts = { materials: readonly MaterialLine[]; room: RoomInput | null };
+import { isInOrder, type Project } from '../project';
+import { plannedRooms } from './shares';
 
 /** About as many rooms as a phone reads in a frame or two. */
 const READ_AT_ONCE = 30;
 
-const known = new WeakMap<Calculation, RoomFacts>();
+const rooms = new WeakMap<Calculation, RoomInput | null>();
+
+/** Null for anything but a readable drywall room. */
+export function roomOf(calculation: Calculation | null): RoomInput | null {
+  if (calculation?.type !== 'drywall') return null;
+  if (!rooms.has(calculation)) rooms.set(calculation, drywall.inputOf(calculation));
+  return rooms.get(calculation) ?? null;
+}
+
+const withPlans = new WeakMap<Calculation, readonly MaterialLine[]>();
 
 /**
  * Release 1 did not store what a room's plan takes. That is worked out on reading and never written back, since the
@@ -25,40 +32,48 @@ const plannedSinceStart = new Map<string, readonly MaterialLine[]>();
 const contentOf = ({ inputs, results }: Calculation) => hashOf(JSON.stringify([inputs, results.materials]));
 
 /** Undefined while the room's plan has still to be worked out. */
-function plannedMaterials(calculation: Calculation): readonly MaterialLine[] | undefined {
+function knownMaterials(calculation: Calculation): readonly MaterialLine[] | undefined {
   const { type, inputs, results } = calculation;
   const lacksPlan = results.materials.some(({ id, planned }) => planned === undefined && boardFromId(id));
-  return type === 'drywall' && canPlan(inputs) && lacksPlan
-    ? plannedSinceStart.get(contentOf(calculation))
-    : results.materials;
+  if (type !== 'drywall' || !canPlan(inputs) || !lacksPlan) return results.materials;
+  const materials = withPlans.get(calculation) ?? plannedSinceStart.get(contentOf(calculation));
+  if (materials) withPlans.set(calculation, materials);
+  return materials;
 }
 
-function* factsInSteps(calculation: Calculation): Steps<RoomFacts> {
-  let materials = plannedMaterials(calculation);
-  if (!materials) {
-    materials = (yield* drywall.withPlan(calculation)).results.materials;
-    plannedSinceStart.set(contentOf(calculation), materials);
-  }
-  const facts = { materials, room: calculation.type === 'drywall' ? drywall.inputOf(calculation) : null };
-  known.set(calculation, facts);
-  return facts;
+function* planMaterials(calculation: Calculation): Steps<readonly MaterialLine[]> {
+  const { materials } = (yield* drywall.withPlan(calculation)).results;
+  plannedSinceStart.set(contentOf(calculation), materials);
+  return materials;
 }
 
-export const factsOf = (calculation: Calculation): RoomFacts =>
-  known.get(calculation) ?? finish(factsInSteps(calculation));
+/** What a calculation orders outside the job's plan. A room's lines carry what its own plan takes. */
+export const ownMaterials = (calculation: Calculation): readonly MaterialLine[] =>
+  knownMaterials(calculation) ?? finish(planMaterials(calculation));
 
 const unread = ({ calculations }: Project): Calculation[] =>
-  calculations.flatMap(({ calculation }) =>
-    calculation?.type === 'drywall' && !known.has(calculation) ? calculation : [],
-  );
+  calculations
+    .filter(isInOrder)
+    .flatMap(({ calculation }) =>
+      calculation.type === 'drywall' && !rooms.has(calculation) ? calculation : [],
+    );
 
-/** Whether the project's order can be added up with no pause for taps. */
-export function isQuickToRead(project: Project): boolean {
-  const rooms = unread(project);
-  return rooms.length <= READ_AT_ONCE && rooms.every(plannedMaterials);
+/** A room in the job's plan has no use for a plan of its own. */
+function orderedAlone(project: Project): Calculation[] {
+  const planned = new Set(plannedRooms(project).map(({ id }) => id));
+  return project.calculations
+    .filter(isInOrder)
+    .flatMap(({ id, calculation }) => (planned.has(id) ? [] : calculation));
 }
 
-/** Does the slow part of `factsOf` for every room. */
+/** Whether the project's order can be added up with no pause for taps. */
+export const isQuickToRead = (project: Project): boolean =>
+  unread(project).length <= READ_AT_ONCE && orderedAlone(project).every(knownMaterials);
+
+/** Does the slow part of `roomOf` and `ownMaterials` for every room in the order. */
 export function* readRooms(project: Project): Steps<void> {
-  for (const calculation of unread(project)) yield yield* factsInSteps(calculation);
+  for (const calculation of unread(project)) yield roomOf(calculation);
+  for (const calculation of orderedAlone(project)) {
+    if (!knownMaterials(calculation)) yield yield* planMaterials(calculation);
+  }
 }

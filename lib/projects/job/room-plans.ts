@@ -10,7 +10,7 @@ import type { Steps } from '@/lib/steps';
 import type { Project, Readable } from '../project';
 import { asShared, joinShares } from './pieces';
 import { asTicked, keptFromShares } from './plan-job';
-import { factsOf } from './room-facts';
+import { roomOf } from './room-facts';
 import { plannedRooms, type PlannedRoom } from './shares';
 
 /** `roomId` picks the room's surfaces out of the plan. A room outside the job's plan also has its `own`, unticked. */
@@ -19,7 +19,7 @@ export type RoomInPlan = { plan: Plan; roomId: string; own: Plan | null };
 function* rebuilt(rooms: PlannedRoom[]): Steps<Plan | null> {
   const surfaces: Surface[] = [];
   for (const { id, calculation, share } of rooms.sort((a, b) => a.share.place - b.share.place)) {
-    const { room } = factsOf(calculation);
+    const room = roomOf(calculation);
     yield surfaces.push(...(room ? surfacesOf(room, id) : []).map((surface) => asShared(surface, share)));
   }
   return rebuildPlan(joinShares(rooms), surfaces);
@@ -48,7 +48,7 @@ export function* roomInPlan(project: Project, saved: Readable, ticks: Ticks): St
   if (floor) floor.plan ??= yield* rebuilt(floor.rooms);
   if (floor?.plan) return { plan: floor.plan, roomId: id, own: null };
 
-  const { room } = factsOf(calculation);
+  const room = roomOf(calculation);
   if (!room) return null;
   const own = yield* planOf(room);
   const surfaces = share
