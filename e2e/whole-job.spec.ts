@@ -104,6 +104,7 @@ test('the plan stands through a restart and a double tap, and a changed room is 
   const planned = await shownOrder(page);
   await page.reload();
   await expect.poll(() => shownOrder(page)).toEqual(planned);
+  await expect(page.getByTestId('calculation-row')).toHaveCount(12);
 
   await fromMenu(page, 'calculation', 'Kitchen', 'plan');
   await expect(page.getByTestId('plan-of-job')).toBeVisible();

@@ -13,8 +13,7 @@ import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { textScale } from '@/lib/device/text-scale';
 import { textAt } from '@/lib/forms/form';
 import { formatCount } from '@/lib/measure/format';
-import { lastSaved } from '@/lib/projects/floors';
-import { houseForm } from '@/lib/projects/job/quick-room';
+import { houseForm, lastMeasured, roomsLatestFirst } from '@/lib/projects/job/quick-room';
 import type { Project } from '@/lib/projects/project';
 import { goBack } from '@/stores/app/navigation';
 import { keyInRoom } from '@/stores/projects/quick-rooms';
@@ -27,12 +26,10 @@ const TITLE = 'Room after room';
 const [OTHER, ...NAMED] = ROOM_LABELS.names;
 
 function QuickRooms({ project }: { project: Project }) {
-  const last = lastSaved(project, 'drywall');
+  const last = lastMeasured(project);
   const [house, setHouse] = useState(() => houseForm(last?.calculation));
   const [floor, setFloor] = useState(last?.floor ?? '');
-  const latestFirst = project.calculations
-    .filter(({ calculation }) => calculation?.type === 'drywall')
-    .sort((a, b) => b.createdAt - a.createdAt);
+  const latestFirst = roomsLatestFirst(project);
   return (
     <Frame
       title={TITLE}

@@ -147,6 +147,8 @@ function Contents({ project }: { project: Project }) {
       style={styles.half}
       // On a phone the order list takes most of the first screenful.
       initialNumToRender={sideBySide ? FIRST_CARDS : 2}
+      // A whole job's order is several screens long, and the rooms under it must be there for a flick.
+      onEndReachedThreshold={5}
       ListHeaderComponent={
         <View style={styles.header}>
           {!sideBySide && overview}

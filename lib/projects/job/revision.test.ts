@@ -2,7 +2,7 @@ import released from '@/fixtures/rooms-v1.json';
 import { finish } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
-import { houseForm, quickRoomForm } from './quick-room';
+import { houseForm, lastMeasured, quickRoomForm } from './quick-room';
 import { changeOrderText, reviseRooms } from './revision';
 import { boxRoom, startJob } from '../testing/houses';
 import { startApp } from '../testing/jobs';
@@ -126,4 +126,10 @@ test('a height keyed in the wrong unit is warned of', async () => {
   const { revise } = await start();
   expect(revise(['Den'], { height: "9'" }).warned).toEqual([]);
   expect(revise(['Den'], { height: "108'" }).warned[0].message).toMatch(/108"/);
+});
+
+test('the next room follows the last one measured, and not a tally saved since', async () => {
+  const { job } = await start();
+  await job.add('Patches', calculate('drywall', { mode: 'tally', 'tally.0.count': 2 }));
+  expect(lastMeasured(job.project()).label).toBe('Garage');
 });
