@@ -5,16 +5,16 @@ import { RecordsGate } from '@/components/projects/RecordsGate';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
-import { NotFoundView } from '@/components/ui/NotFoundView';
 import { Spinner } from '@/components/ui/Spinner';
 import { categoryColour } from '@/constants/tokens';
 import type { Calculation } from '@/lib/calculation/calculation';
-import { findCalculator } from '@/lib/calculators/catalogue';
+import { sameCalculation } from '@/lib/calculation/compare';
+import { catalogueItem } from '@/lib/calculators/catalogue';
 import { boardsOrdered } from '@/lib/calculators/drywall/order';
 import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
 import { isReadable, titleOf } from '@/lib/projects/project';
 import { goToCalculator } from '@/stores/app/navigation';
-import { isSavedAs, worksheetFor, type Editing } from '@/stores/calculator/editing';
+import { worksheetFor, type Editing } from '@/stores/calculator/editing';
 import { newWorkFor } from '@/stores/calculator/new-work';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
 import { useTickOwner } from '@/stores/calculator/ticks';
@@ -41,13 +41,6 @@ function Planned({ editing, calculation }: { editing: Editing; calculation: Calc
   const over = overOrderText(found.plan, found.fresh, boardsOrdered(calculation.results.materials));
   return (
     <>
-      {worksheetFor(editing).isOutOfDate() && (
-        <Callout
-          testID="plan-stale"
-          tone="warning"
-          message="Out of date: go back and press Calculate before you cut."
-        />
-      )}
       {over !== '' && <Callout testID="plan-over" tone="warning" message={over} />}
       <HangingPlan plan={found.plan} roomId="" room={found.room} owner={owner} />
     </>
@@ -63,12 +56,27 @@ function RoomPlanView({ editing }: { editing: Editing }) {
   const saved = useSavedCalculation(shownId ?? '');
   const project = useProject(saved?.projectId);
   if (!read) return null;
-  if (project && saved?.share && isReadable(saved) && isSavedAs(worksheetFor(editing), saved))
-    return <JobRoomPlan project={project} saved={saved} />;
-  return shown?.type === item.type ? (
-    <Planned editing={editing} calculation={shown} />
-  ) : (
-    <NoPlan editing={editing} />
+  if (shown?.type !== item.type) return <NoPlan editing={editing} />;
+  const shared = project && saved?.share && isReadable(saved) && { project, saved };
+  const isAsSaved = shared && sameCalculation(item.load(), shown, shared.saved.calculation);
+  return (
+    <>
+      {worksheetFor(editing).isOutOfDate() && (
+        <Callout
+          testID="plan-stale"
+          tone="warning"
+          message="Out of date: go back and press Calculate before you cut."
+        />
+      )}
+      {shared && savedId && !isAsSaved && (
+        <Callout
+          testID="plan-unsaved"
+          tone="warning"
+          message="This is the plan of your unsaved changes, and not the job's."
+        />
+      )}
+      {isAsSaved ? <JobRoomPlan {...shared} /> : <Planned editing={editing} calculation={shown} />}
+    </>
   );
 }
 
@@ -77,8 +85,7 @@ export function PlanScreen() {
   const params = useLocalSearchParams();
   const savedId = typeof params.saved === 'string' ? params.saved : undefined;
   const saved = useSavedCalculation(savedId ?? '');
-  const item = findCalculator('drywall');
-  if (!item) return <NotFoundView />;
+  const item = catalogueItem('drywall');
   const view = <RoomPlanView key={savedId} editing={{ item, savedId }} />;
   return (
     <Frame

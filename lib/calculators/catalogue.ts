@@ -49,6 +49,9 @@ export type CatalogueItem = Listing & { type: CalculatorType; icon: (typeof CATA
 export const findCalculator = (type: string): CatalogueItem | undefined =>
   CATALOGUE.find((item) => item.type === type);
 
+/** For a type that is named in the code, and so can't be missing. */
+export const catalogueItem = (type: CalculatorType): CatalogueItem => findCalculator(type) as CatalogueItem;
+
 /** Words that fit every calculator, and "calculator" as far as it has been typed. */
 const FILLER = /^(?:a|an|the|for|of|to|and|my|how|many|much|estimat\w*|cal|calc\w*)$/;
 

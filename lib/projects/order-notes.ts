@@ -1,4 +1,4 @@
-import { findCalculator } from '@/lib/calculators/catalogue';
+import { catalogueItem } from '@/lib/calculators/catalogue';
 import { total } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
@@ -39,7 +39,7 @@ export function additionsText({ sources, spares }: OrderLine): string {
 }
 
 const hasNoAllowance = ({ calculation }: SavedCalculation) =>
-  calculation?.type === 'concrete' && findCalculator('concrete')?.load().formOf(calculation).waste === '0';
+  calculation?.type === 'concrete' && catalogueItem('concrete').load().formOf(calculation).waste === '0';
 
 /** What a reader might take to be in the order, and is not. */
 export function orderNotes({ calculations }: Project, { leftOut }: Order): string[] {

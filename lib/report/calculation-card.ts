@@ -23,8 +23,19 @@ const column = (sections: Section[]) => html`<div>${sections
   .filter(({ rows }) => rows.length)
   .map(({ title, rows }) => html`<h4>${title}</h4><dl>${rowList(rows)}</dl>`)}</div>`;
 
-/** One calculation in full. `at` must be unique in the document. `ordered` is for a room whose order is not its gold quantity. */
-export function calculationCard(saved: SavedCalculation, at: number, ordered = ''): Markup {
+type Options = {
+  /** For a room whose order is not its gold quantity. */
+  ordered?: string;
+  /** The results come first, with a line for each, however many pages that takes. */
+  toWorkFrom?: boolean;
+};
+
+/** One calculation in full. `at` must be unique in the document. */
+export function calculationCard(
+  saved: SavedCalculation,
+  at: number,
+  { ordered = '', toWorkFrom }: Options = {},
+): Markup {
   const { label, excluded, calculation } = saved;
   if (!calculation) {
     return html`<article class="calculation">
@@ -42,14 +53,13 @@ export function calculationCard(saved: SavedCalculation, at: number, ordered = '
   const sketches =
     (!isBox && findCalculator(calculation.type)?.load().drawingsOf(calculation, 'sketch')) || [];
   const lines = Math.max(...sides.map(linesOf));
+  const overflow = toWorkFrom ? ' tall' : lines > MAX_RUN_ON_LINES ? ' long fine' : ' long';
   const caption = [
     label && typeTitle(saved),
     saved.floor,
     excluded ? 'Alternative, not in the order list' : results.goldLabel,
   ];
-  return html`<article
-    class="calculation${lines > MAX_LINES && ' long'}${lines > MAX_RUN_ON_LINES && ' fine'}"
-  >
+  return html`<article class="calculation${lines > MAX_LINES && overflow}">
     <div class="across">
       <div>
         <h3>${words(titleOf(saved))}</h3>
@@ -60,7 +70,7 @@ export function calculationCard(saved: SavedCalculation, at: number, ordered = '
     <p>${words(results.sentence)} ${ordered && html`<strong>${words(ordered)}</strong>`}</p>
     ${warningList(warnings)}
     ${sketches.map((sketch, index) => drawingFigure(sketch, `sketch-${at}-${index}`))}
-    <div class="sides">${sides.map(column)}</div>
+    <div class="sides">${(toWorkFrom ? sides.reverse() : sides).map(column)}</div>
     ${noteList([...results.notes, results.materials.length ? '' : 'It adds nothing to the order.'])}
   </article>`;
 }

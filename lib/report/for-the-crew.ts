@@ -88,7 +88,7 @@ export function* forTheCrew(job: Job, plans: ReadonlyMap<string, RoomInPlan>): S
   for (const [at, saved] of work.entries()) {
     const plan = plans.get(saved.id);
     if (plan) rooms.push(roomPages(job, saved, plan, roomName, at));
-    else cards.push(calculationCard(saved, at));
+    else cards.push(calculationCard(saved, at, { toWorkFrom: true }));
     yield;
   }
   return html`${stockingTable(job.stocking)} ${cards} ${rooms}`;

@@ -63,5 +63,5 @@ export function forTheFile(job: Job, withPrices: boolean): Markup {
     ${cost && orderTotals(cost)}`}
     ${withPrices && addsToOrder(bid) && bidTable(bid, order.cost?.total ?? null)}
     ${order.planned.size > 0 && stockingTable(stocking)}
-    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, orderedFor(job, saved.id)))}`;
+    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, { ordered: orderedFor(job, saved.id) }))}`;
 }

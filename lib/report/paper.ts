@@ -54,7 +54,10 @@ dd { text-align: right; }
 .note { font-size: 0.9em; color: ${GREY}; }
 figure { text-align: center; break-inside: avoid; page-break-inside: avoid; }
 svg { max-width: 100%; height: auto; font-weight: bold; }
-.long .sides { display: block; }
+.tall { break-inside: auto; page-break-inside: auto; }
+.tall dl > div { break-inside: avoid; font-size: 1.1em; }
+.tall .sides > * + * { margin-top: 8pt; }
+.long .sides, .tall .sides { display: block; }
 .long dl { margin-bottom: 6pt; font-size: 0.8em; line-height: 1.25; }
 .long dl > div, .long dt, .long dd { display: inline; border: 0; }
 .long dt { font-weight: bold; }

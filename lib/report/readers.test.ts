@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { outline } from '@/lib/calculators/right-angle/testing/site';
 import { orderCsv, supplierText } from '@/lib/projects/order-export';
 import { suppliersOf } from '@/lib/projects/suppliers';
 import { anyRoom, boxRoom, startJob } from '@/lib/projects/testing/houses';
@@ -124,4 +125,27 @@ test('a stocking list with more boards than a page is wide is split between type
   const paper = reportHtml(reportOf(house.project(), { reader: { for: 'supplier' } }));
   const totals = [...paper.matchAll(/<tr class="total">.*?<td>(\d+)<\/td>\s*<\/tr>/gs)];
   expect(totals.map(([, sheets]) => sheets)).toEqual(['15', '5']);
+});
+
+test("the client's rooms add up to the planned order, less its spare", async () => {
+  const house = await startJob(await startApp());
+  await house.add('Den', boxRoom(16, 16));
+  await house.add('Hall', boxRoom(16, 8));
+  await house.plan({ stock: '16' });
+  // In 16s, 768 and 512 sq ft with no waste.
+  expect(textOf(reportOf(house.project(), { reader: { for: 'client' } })).match(/\d+ sheets/g)).toEqual([
+    '12 sheets',
+    '8 sheets',
+  ]);
+});
+
+test("the crew's copy of a long layout keeps a line for each pull", async () => {
+  const house = await startJob(await startApp());
+  await house.add(
+    'House',
+    calculate('right-angle', outline('48 left 20 right 4 left 22 left 24 left 12 right 28 left 30 left')),
+  );
+  const classOf = (reader) =>
+    /<article class="([^"]*)"/.exec(reportHtml(reportOf(house.project(), { reader })))[1];
+  expect(classOf({ for: 'crew', plans: new Map() })).not.toContain('long');
 });

@@ -1,4 +1,4 @@
-import { findCalculator } from '@/lib/calculators/catalogue';
+import { catalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { attempt } from '@/stores/app/failures';
@@ -7,11 +7,7 @@ import { records } from '@/stores/projects/records';
 import { coverageInRecords, recordCoverage } from './coverage-record';
 import { newWorkFor } from './new-work';
 
-function drywallWork() {
-  const item = findCalculator('drywall');
-  if (!item) throw new Error('The catalogue has no drywall calculator');
-  return newWorkFor(item);
-}
+const drywallWork = () => newWorkFor(catalogueItem('drywall'));
 
 /** The user's own coverage rates and the yard's lengths, as a form. */
 export async function ownCoverage(): Promise<Form> {

@@ -1,4 +1,4 @@
-import { findCalculator } from '@/lib/calculators/catalogue';
+import { catalogueItem } from '@/lib/calculators/catalogue';
 import { changesFor, type RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { followingTheRoom } from '@/lib/calculators/drywall/migrate';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
@@ -8,9 +8,7 @@ import { savedEditsFor } from '@/stores/calculator/saved-edits';
  * put the old height back. Resolves to how to undo that.
  */
 export async function changeUnsavedRooms(ids: readonly string[], changes: RoomChanges): Promise<() => void> {
-  const item = findCalculator('drywall');
-  if (!item) throw new Error('The catalogue has no drywall calculator');
-  const { useEdits, worksheetFor } = savedEditsFor(item);
+  const { useEdits, worksheetFor } = savedEditsFor(catalogueItem('drywall'));
   await useEdits.load();
   const before = useEdits.getState().byId;
   for (const id of ids.filter((each) => each in before)) {
