@@ -71,6 +71,6 @@ export function calculationCard(
     ${warningList(warnings)}
     ${sketches.map((sketch, index) => drawingFigure(sketch, `sketch-${at}-${index}`))}
     <div class="sides">${(toWorkFrom ? sides.reverse() : sides).map(column)}</div>
-    ${noteList([...results.notes, results.materials.length ? '' : 'It adds nothing to the order.'])}
+    ${noteList([...results.notes, results.materials.length || toWorkFrom ? '' : 'It adds nothing to the order.'])}
   </article>`;
 }

@@ -55,7 +55,10 @@ dd { text-align: right; }
 figure { text-align: center; break-inside: avoid; page-break-inside: avoid; }
 svg { max-width: 100%; height: auto; font-weight: bold; }
 .tall { break-inside: auto; page-break-inside: auto; }
-.tall dl > div { break-inside: avoid; font-size: 1.1em; }
+.tall h4 { break-after: avoid; }
+.tall dl > div { justify-content: flex-start; break-inside: avoid; font-size: 1.1em; }
+.tall dt { width: 30%; }
+.tall dd { text-align: left; }
 .tall .sides > * + * { margin-top: 8pt; }
 .long .sides, .tall .sides { display: block; }
 .long dl { margin-bottom: 6pt; font-size: 0.8em; line-height: 1.25; }
