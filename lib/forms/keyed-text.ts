@@ -129,8 +129,9 @@ export const chooseReading = (keyed: KeyedText, term: number, chosen: number): K
 /** Adds a paste, or a character from a hardware keyboard, which acts as its key where it has one. */
 export function typeText(before: KeyedText, added: string, measure: Measure, old?: OldValue): KeyedText {
   const key = KEY_FOR_CHARACTER.get(added);
-  if (key) return pressKey(before, key);
   const sofar = termText(lastTerm(before));
+  // The x of 2 x 12' becomes an operator only once the unit arrives.
+  if (key && !/x/i.test(sofar)) return pressKey(before, key);
   if (isTooLong(before) || !(sofar + added).trim()) return before;
 
   const [first, ...rest] = splitSum(sofar + added.slice(0, MAX_TEXT_LENGTH + 1), measure);

@@ -2,9 +2,9 @@ import type Fraction from 'fraction.js';
 
 import { tidy } from '@/lib/measure/amount';
 import { formatAmount, formatExactInches, formatExactLength, formatInches } from '@/lib/measure/format';
-import { decimalStyleOf, markOf, parseLength, parseNumber } from '@/lib/measure/parse';
+import { DASH_FOR_MINUS, decimalStyleOf, markOf, parseLength, parseNumber } from '@/lib/measure/parse';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from '@/lib/measure/parsed';
-import { missingNumber, splitSum, workSum, type Operand, type Term } from '@/lib/measure/sums';
+import { isLength, missingNumber, splitSum, workSum, type Operand, type Term } from '@/lib/measure/sums';
 
 import { measureOf, showEntry, withUnit, workedEntry, type Display, type Entry } from './entry';
 import { isKeyed, type ChoiceField, type KeyedField, type LengthField, type SingleField } from './fields';
@@ -51,14 +51,13 @@ export function readOperand(field: KeyedField, text: string): Parsed<Operand> {
   const mark = measure === 'number' ? 'none' : unit?.test(tidy(text)) ? 'area' : markOf(text);
   // Read as inches, a number with no unit keeps the amount that was written.
   const amount =
-    field.kind === 'length' || mark === 'length' ? parseLength(text, 'in') : parseNumber(text, unit);
+    field.kind === 'length' || isLength({ mark }) ? parseLength(text, 'in') : parseNumber(text, unit);
   return amount.value ? { value: { amount: amount.value, mark } } : amount;
 }
 
 /** Works a sum, of one term or many. Only its final value is held to the field's range. */
 export function readSum(field: KeyedField, terms: readonly Term[]): Parsed<Fraction> {
-  if (terms.length > 1 && terms.some(({ amount }) => amount.s < 0n))
-    return { error: "A dash doesn't subtract: use the keypad's − key" };
+  if (terms.length > 1 && terms.some(({ amount }) => amount.s < 0n)) return { error: DASH_FOR_MINUS };
   const total = workSum(terms, measureOf(field));
   const error = total.value && rangeError(field, total.value);
   return error ? { error } : total;

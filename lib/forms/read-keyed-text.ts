@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { isFractionKey, readKeyedLength } from '@/lib/measure/keyed-length';
+import { hasFraction, readKeyedLength, type Key } from '@/lib/measure/keyed-length';
 import { decimalStyleOf } from '@/lib/measure/parse';
 import { TOO_LONG, type Parsed } from '@/lib/measure/parsed';
 import { missingNumber, type Operand, type Term } from '@/lib/measure/sums';
@@ -19,13 +19,19 @@ export type KeyedValue =
   | { kind: 'ask'; offers: Offer[] }
   | ({ kind: 'value'; offers: Offer[] } & Entry);
 
+function markOfKeys(keys: readonly Key[]): Operand['mark'] {
+  if (keys.includes('ft')) return 'feet';
+  if (keys.includes('in')) return 'inches';
+  return hasFraction(keys) ? 'fraction' : 'none';
+}
+
 /** Every operand that a term can mean. With `ask`, none is the obvious one. */
 function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operand[]; ask: boolean }> {
   const { keys, text, exact } = term;
   if (exact)
     return {
       value: {
-        operands: [{ amount: exact.value, mark: field.kind === 'length' ? 'length' : 'none' }],
+        operands: [{ amount: exact.value, mark: field.kind === 'length' ? 'feet' : 'none' }],
         ask: false,
       },
     };
@@ -36,11 +42,7 @@ function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operan
   // Read as inches, a number with no unit keeps the amount that was typed.
   const reading = readKeyedLength(keys, 'in');
   if (!reading.value) return reading;
-  const mark = keys.some((key) => key === 'ft' || key === 'in')
-    ? 'length'
-    : keys.some((key) => key === 'slash' || isFractionKey(key))
-      ? 'fraction'
-      : 'none';
+  const mark = markOfKeys(keys);
   return {
     value: { operands: reading.value.lengths.map((amount) => ({ amount, mark })), ask: reading.value.ask },
   };

@@ -42,6 +42,11 @@ const MORE = [
   { bare: 'area', keys: '1 2 ft times 1 0 minus 2 0', preview: '100 sq ft' },
   { bare: 'area', keys: '1 2 ft times 4 1/2', preview: '4.5 sq ft' },
   { bare: 'area', keys: '3 0 in times 8 ft times 2', preview: '40 sq ft' },
+  { bare: 'area', keys: '1/2 times 2 0 ft times 6', preview: '60 sq ft' },
+  { bare: 'area', keys: '2 0 ft times 6 times 1/2', preview: '60 sq ft' },
+  { bare: 'area', keys: '2 times 1 2 ft times 4 1/2', preview: '9 sq ft' },
+  { bare: 'area', keys: '3 6 in times 8 0 in', preview: '20 sq ft' },
+  { bare: 'area', keys: '3 6 in times 8 0', error: 'both lengths a unit' },
   { bare: 'area', keys: '1 0 0 divide 3', preview: '33.33 sq ft' },
   { bare: 'area', keys: '1 2 ft', error: 'That is a length' },
   { bare: 'area', keys: '2 ft times 2 ft times 2 ft', error: 'two lengths' },
@@ -64,6 +69,31 @@ it.each([
 ])('reads %s as an area, linked or pasted', (text, squareFeet) => {
   expect(readKeyed(FIELDS.area, text).value.valueOf()).toBe(squareFeet);
   expect(readKeyedText(FIELDS.area, typeText(UNTOUCHED, text, 'area')).value.valueOf()).toBe(squareFeet);
+});
+
+it.each([
+  ['ft', '120 ft²', 'an area'],
+  ['ft', '120 sq ft', 'an area'],
+  ['ft', '1 000', 'under 12'],
+  ['ft', `10' - 18"`, "doesn't subtract"],
+  ['ft', "20' - 3'", "doesn't subtract"],
+  ['ft', `12'6" - 3"`, "doesn't subtract"],
+  ['in', '96" - 1/2"', "doesn't subtract"],
+  ['area', "12' x 10' - 20", "doesn't subtract"],
+  ['area', '36 x 80"', 'both lengths a unit'],
+])('refuses to guess in a field of %s at %s', (field, text, cause) => {
+  expect(readKeyed(FIELDS[field], text).error).toContain(cause);
+});
+
+it.each([
+  ["2 x 12'", 288],
+  ['12-6 x 2', 300],
+  [`6'³⁄₄"`, 72.75],
+])('reads %s the same pasted or typed on a hardware keyboard', (text, inches) => {
+  for (const pieces of [[text], [...text]]) {
+    const typed = pieces.reduce((sofar, piece) => typeText(sofar, piece, 'ft'), UNTOUCHED);
+    expect(readKeyedText(length(), typed).value.valueOf()).toBe(inches);
+  }
 });
 
 it('waits for the choice in an earlier term', () => {

@@ -84,7 +84,8 @@ function readAmountKeys(keys: readonly Key[], place: Place): Parsed<Meanings> {
   return adjust(readDigits(digits, place), (length) => length.add(extra));
 }
 
-const hasFraction = (keys: readonly Key[]) => keys.some((key) => key === 'slash' || isFractionKey(key));
+export const hasFraction = (keys: readonly Key[]): boolean =>
+  keys.some((key) => key === 'slash' || isFractionKey(key));
 
 function readInchKeys(keys: readonly Key[], place: Place): Parsed<Meanings> {
   const mark = keys.indexOf('in');

@@ -11,8 +11,15 @@ export type BareUnit = 'ft' | 'in';
 
 export const INCHES_AFTER_PART_FEET = 'Inches can only follow whole feet';
 
+export const DASH_FOR_MINUS = "A dash doesn't subtract: use the keypad's − key";
+
 const NOT_A_LENGTH: Parsed<Fraction> = { error: `Not a length: write feet and inches, as in 10' 3 5/8"` };
 const OTHER_UNIT = /\d ?(?:[mck]?m|(?:milli|centi)?met(?:er|re)s?|yds?|yards?)\b/;
+
+/** Tidying turns ft² into ft2, which would read as 2 inches. */
+const SQUARED = /(?:ft|in|feet|['"’”])\.? ?(?:[²³](?![⁰¹²³⁴-⁹]*[⁄/])|\^)|\d ?(?:sq|s\.?f\b)/i;
+/** A dash that joins no feet to their inches, and no inches to their fraction: 20' - 3', 96" - 1/2". */
+const TAKES_AWAY = /" - \d|" ?- ?[\d.]+(?:['"]|$)|' ?- ?[\d.]+ ?'/;
 
 /** Checks the size, tidies and takes off a sign, so that the caller's range check can name a negative. */
 function readSigned(text: string, read: (tidied: string) => Parsed<Fraction>): Parsed<Fraction> {
@@ -41,13 +48,16 @@ const UNMARKED = /^(\d+)(?: ?- ?| )(\d+(?:\.\d+)?(?:(?: ?- ?| )\d+\/\d+)?) ?['"]
 function readUnmarked(feet: string, written: string): Parsed<Fraction> {
   const inches = readInches(written);
   if (!inches.value) return inches;
-  if (inches.value.gte(12)) return { error: 'Written as in 12-6, the inches must be under 12' };
+  // Three digits after a space are thousands, as in 1 000.
+  if (inches.value.gte(12) || /^\d{3}/.test(written))
+    return { error: 'Written as in 12-6, the inches must be under 12' };
   return { value: inches.value.add(BigInt(feet) * 12n) };
 }
 
 function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
   if (OTHER_UNIT.test(tidied)) return { error: 'Only feet and inches are understood here' };
   const text = withMarks(tidied);
+  if (TAKES_AWAY.test(text)) return { error: DASH_FOR_MINUS };
   const [, unmarkedFeet, unmarkedInches] = UNMARKED.exec(text) ?? [];
   if (unmarkedFeet && unmarkedInches) return readUnmarked(unmarkedFeet, unmarkedInches);
 
@@ -61,6 +71,7 @@ function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
     ? readInches(after.replace(/^(?:[-+&]|,? ?and|, ) ?/, ''))
     : { value: ZERO };
   if (!inches.value) return inches;
+  if (after?.startsWith('-') && inches.value.gte(12)) return { error: DASH_FOR_MINUS };
   if (after && /[./]/.test(before)) {
     return {
       error: before.includes('.') && after.includes('/') ? DECIMAL_WITH_FRACTION : INCHES_AFTER_PART_FEET,
@@ -71,12 +82,15 @@ function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
 
 /** A length in inches, from pasted, linked or stored text. Its separators are real, so digits are never split. */
 export const parseLength = (text: string, bare: BareUnit): Parsed<Fraction> =>
-  readSigned(text, (tidied) => readLength(tidied, bare));
+  readSigned(text, (tidied) =>
+    SQUARED.test(text) ? { error: 'That is an area, not a length' } : readLength(tidied, bare),
+  );
 
 /** Whether one written number says that it is a length, by a unit or as 12-6, or only holds a fraction. */
 export function markOf(written: string): Operand['mark'] {
   const text = withMarks(tidy(written));
-  return /['"]/.test(text) || UNMARKED.test(text) ? 'length' : text.includes('/') ? 'fraction' : 'none';
+  if (text.includes("'") || UNMARKED.test(text)) return 'feet';
+  return text.includes('"') ? 'inches' : text.includes('/') ? 'fraction' : 'none';
 }
 
 /** How one length that holds a decimal was written. */

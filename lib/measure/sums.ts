@@ -10,8 +10,10 @@ export type Operator = keyof typeof OPERATORS;
 /** What a field takes: a length whose bare numbers are feet or inches, square feet, or a plain number. */
 export type Measure = 'ft' | 'in' | 'area' | 'number';
 
-/** One number of a sum. With a `length` mark the amount is in inches; with any other it is as written. */
-export type Operand = { amount: Fraction; mark: 'length' | 'area' | 'fraction' | 'none' };
+/** One number of a sum. Marked `feet` or `inches` it is a length, and its amount is in inches. Any other is as written. */
+export type Operand = { amount: Fraction; mark: 'feet' | 'inches' | 'area' | 'fraction' | 'none' };
+
+export const isLength = ({ mark }: Pick<Operand, 'mark'>): boolean => mark === 'feet' || mark === 'inches';
 
 /** An operand with the operator before it, which for the first is `plus`. */
 export type Term = Operand & { operator: Operator };
@@ -27,19 +29,26 @@ const marked = (factors: readonly Operand[], mark: Operand['mark']) =>
 
 /** What the product of the factors' amounts is multiplied by to give inches. */
 function lengthScale(factors: readonly Operand[], bare: 'ft' | 'in'): Parsed<Fraction> {
-  const lengths = marked(factors, 'length');
+  const lengths = factors.filter(isLength).length;
   if (lengths > 1) return { error: 'A length times a length is an area. Multiply by a plain number' };
   return { value: bare === 'ft' && !lengths && !marked(factors, 'fraction') ? ONE.mul(12) : ONE };
 }
 
-/** The same, to give square feet. Beside one length, a fraction is inches and a bare number is feet. */
+/** The same, to give square feet. Beside one length, a fraction is inches, and beside feet a bare number is feet. */
 function areaScale(factors: readonly Operand[]): Parsed<Fraction> {
-  const lengths = marked(factors, 'length');
+  const lengths = factors.filter(isLength).length;
   if (lengths + 2 * marked(factors, 'area') > 2)
     return { error: 'An area is two lengths multiplied, no more' };
   if (!lengths) return { value: ONE };
   if (factors.length === 1) return { error: `That is a length. Multiply it by another, as in 12' × 10'` };
-  return { value: ONE.div(lengths === 2 || marked(factors, 'fraction') ? 144 : 12) };
+  // The 1/2 in a gable's 1/2 × 20' × 6 halves it, and is not its second length.
+  const isInches = ({ mark, amount }: Operand) =>
+    mark === 'fraction' && (amount.gte(1) || !marked(factors, 'none'));
+  if (lengths === 2 || factors.some(isInches)) return { value: ONE.div(144) };
+  // 36" × 80 is a door, but 54" × 12 is a sheet.
+  return marked(factors, 'inches')
+    ? { error: `Give both lengths a unit, as in 36" × 80" or 54" × 12'` }
+    : { value: ONE.div(12) };
 }
 
 function multiply(terms: readonly Term[], measure: Measure): Parsed<Fraction> {
@@ -54,7 +63,8 @@ function multiply(terms: readonly Term[], measure: Measure): Parsed<Fraction> {
   let product = scale.value;
   for (const { operator, amount, mark } of terms) {
     if (operator !== 'divide') product = product.mul(operator === 'minus' ? amount.neg() : amount);
-    else if (mark === 'length' || mark === 'area') return { error: 'Divide by a plain number, with no unit' };
+    else if (isLength({ mark }) || mark === 'area')
+      return { error: 'Divide by a plain number, with no unit' };
     else if (amount.n === 0n) return { error: "Can't divide by zero" };
     else product = product.div(amount);
   }
@@ -90,7 +100,7 @@ const WRITTEN = new Map<string, Operator>([
 /** Cuts written text at its operators. A dash is none of them, since 12-6 is 12' 6". */
 export function splitSum(text: string, measure: Measure): { operator: Operator; text: string }[] {
   // In a length field, a bare 12 x 10 is more likely a room or a board than 120'.
-  const takesX = measure === 'area' || measure === 'number' || /['"’”′″/]|f(?:ee|oo)?t|in/i.test(text);
+  const takesX = measure === 'area' || measure === 'number' || /['"’”′″/]|f(?:ee|oo)?t|in|\d-\d/i.test(text);
   const pieces = text.replace(/^\s*\+(?=\s*[\d.])/, '').split(takesX ? /([+×*÷]|x(?![a-z]))/i : /([+×*÷])/);
   return pieces.flatMap((piece, at) =>
     at % 2 ? [] : { operator: WRITTEN.get(pieces[at - 1]?.toLowerCase() ?? '') ?? 'plus', text: piece },
