@@ -33,6 +33,32 @@ it('says by how much an outline misses, and along which sides', () => {
   ).toContain("0.50'");
 });
 
+it('never gives a gap of 0.00 feet', () => {
+  const [{ message }] = solve(
+    outline('40 left 24 left 40.004 left 24.004 left', { units: 'decimal' }),
+  ).errors;
+  expect(message).toContain("0.01' along AB and CD, and by 0.01' along BC and DA");
+});
+
+it('gives no turn for the last side, whichever was entered', () => {
+  expect(lines(outline('16 right 12 right 16 right 12 left'), 'Sides').slice(2)).toEqual([
+    "Side CD: 16', then right",
+    "Side DA: 12', back to A",
+  ]);
+});
+
+it('stakes and mends a clockwise outline with a 45° corner, in decimal feet', () => {
+  // C is at (30, −10) and D at (22, −18). The readings put C at (30.10, −10.10).
+  const fields = outline('30 right 10 right45 11.3137 right45 22 right 18 right', {
+    units: 'decimal',
+    'checks.0.stake': 'C',
+    'checks.0.first': '31.75',
+    'checks.0.second': '10.1',
+  });
+  expect(lines(fields, 'Stake-out')[2]).toBe("3. Corner D: 28.43' from A, 19.70' from B");
+  expect(lines(fields, 'Check')[2]).toContain("0.10' toward A's end, parallel to AB, and 0.10' toward AB");
+});
+
 it('copies the sides by their letters, after the pulls', () => {
   const text = copyText(solve(outline(ELL, { 'rows.0.side': '2' })));
   expect(text).toMatch(/Corner F: 22' from A[^]*Side DE: 8', then right/);

@@ -96,10 +96,12 @@ function sectionsOf(plan: StakePlan): Section[] {
     checkRows && { title: 'Check', rows: checkRows },
     {
       title: 'Sides',
-      rows: walk.map(({ length, turn }, at) => ({
-        label: `Side ${sideName(at, walk.length)}`,
-        value: sideWords(ruler.write(ruler.roundFinest(length)), turn),
-      })),
+      rows: walk.map(({ length, turn }, at) => {
+        const written = ruler.write(ruler.roundFinest(length));
+        // The turn entered for the last side shapes nothing, so it may be any.
+        const value = at === walk.length - 1 ? `${written}, back to A` : sideWords(written, turn);
+        return { label: `Side ${sideName(at, walk.length)}`, value };
+      }),
     },
   ].filter((section) => section !== null);
 }

@@ -29,7 +29,8 @@ export const lineName = (one: Stake, other: Stake): string => `${one.name} to ${
 export const outlineRules = (ruler: Ruler): OutlineRules => ({
   closesWithin: CLOSES_WITHIN,
   sideName,
-  formatGap: ruler.units === 'decimal' ? ruler.read : undefined,
+  // A gap of half a mark would be written 0.00'.
+  formatGap: ruler.units === 'decimal' ? (inches) => ruler.read(Math.max(inches, ruler.step)) : undefined,
 });
 
 /** A closed outline. `inward` is 1 when its inside is on the left of each side, and -1 on the right. */

@@ -76,7 +76,12 @@ export function instructions(layout: Layout, check: Check): string[] {
   const ways = moves.map((move) => shiftWords(ruler, move, LETTERING[held]));
   const sentences =
     ways[0] === ways[1]
-      ? [`Move ${moves.map(({ stake }) => stake).join(' and ')} by ${ways[0]}.`]
+      ? [
+          `Move ${moves
+            .map(({ stake }) => stake)
+            .sort()
+            .join(' and ')} by ${ways[0]}.`,
+        ]
       : moves.map(({ stake }, at) => `Move ${stake} by ${ways[at]}.`);
   if (!batterMove || !batter) return sentences;
   const board = `the batter board ${ruler.write(batter)} past ${LETTERING[held].overA}`;
