@@ -1,3 +1,4 @@
+import { outline } from '../lib/calculators/right-angle/testing/site';
 import { inFront } from './support/account';
 import { expect, linkTo, startAsPro, startWith, test } from './support/app';
 import { doubleTap, stateOf } from './support/double-tap';
@@ -7,6 +8,7 @@ import { startWithProject } from './support/saved-project';
 // A step is a test id or a button's name. `=` marks a key that is meant to be tapped again, and so is tapped once.
 
 const ROOM = { length: 12, width: 10, height: 8 };
+const OUTLINE = linkTo('right-angle', { mode: 'outline' });
 const noCredits = (page) => startWith(page, 'billing', { freeUsed: 15 });
 const withProject = async (page) => {
   await startAsPro(page);
@@ -26,6 +28,13 @@ const WALKS = [
   ['a project', withProject, '/projects', ['project-row', 'edit-prices', 'key-done', 'add-line', /^Cancel$/, 'export-pdf', 'back', 'add-calculation', 'pick-stairs', 'back', 'order-fold', 'calculation-row', 'back']],
   ['menus', withProject, '/projects', ['project-menu', 'pick-rename', 'prompt-confirm', 'project-menu', 'pick-details', 'form-save', 'project-menu', 'pick-duplicate', 'project-menu', 'pick-delete', 'prompt-confirm', 'notice-action', 'project-sort', 'pick-name', 'create-project', 'prompt-cancel', 'backup-menu', 'sheet-close']],
   ['Home', null, '/', [/^Settings$/, 'back', /^Account$/, 'back', /^Projects$/, 'back', 'credit-badge', 'paywall-close']],
+  ['jobs in hand', withProject, '/', ['job-in-hand', 'calculation-row', 'hanging-plan', 'back', 'back', 'back']],
+  ['a first job', startAsPro, '/', ['start-project', 'prompt-cancel']],
+  ['the hanging plan', null, linkTo('drywall', ROOM), ['calculate', 'hanging-plan', 'plan-zoom', 'plan-zoom', 'surface-piece-A', 'next-surface', 'plan-surface-0', 'back']],
+  ['a walk ended by Close', null, OUTLINE, ['add-side', '=key-9', 'turn-left', '=key-7', 'turn-close', 'item-sides.1', 'remove-side']],
+  ['a walk ended by its last turn', null, OUTLINE, ['add-side', '=key-9', 'turn-left', '=key-7', 'key-next', '=key-9', 'turn-left', '=key-7', 'turn-left']],
+  ['a walk ended by Next', null, OUTLINE, ['add-side', '=key-9', 'key-next', '=key-7', 'key-next', '=key-9', 'key-next', '=key-7', 'key-next']],
+  ['a stake-out', null, linkTo('right-angle', outline('40 left 30 left 40 left 30 left')), [/^Piers and posts/, 'add-row', 'remove-row', 'calculate', 'stake-set', 'stake-check', '=key-9', 'key-next', 'keypad-cancel', 'step-back', 'stake-check', '=key-4', '=key-1', 'key-next', 'check-again', 'key-done', 'tick-C', 'stake-D', 'clear-ticks']],
 ];
 
 const controlFor = (page, step) =>
@@ -44,9 +53,21 @@ async function seenOn(page) {
   };
 }
 
-for (const gapMs of [100, 400]) {
+test.use({ hasTouch: true });
+
+// A glove can stay down until after the shield's time is up.
+const TAPS = [
+  { by: 'touch', gapMs: 100 },
+  { by: 'touch', gapMs: 400, heldMs: 300 },
+  { by: 'mouse', gapMs: 400 },
+];
+
+for (const taps of TAPS) {
   for (const [name, prepare, link, steps] of WALKS) {
-    test(`taps ${gapMs} ms apart are one press: ${name}`, async ({ page, secondDevice: once }) => {
+    test(`${taps.by} taps ${taps.gapMs} ms apart are one press: ${name}`, async ({
+      page,
+      secondDevice: once,
+    }) => {
       for (const device of [once, page]) {
         await prepare?.(device);
         await device.goto(link);
@@ -54,7 +75,7 @@ for (const gapMs of [100, 400]) {
       for (const step of steps) {
         await controlFor(once, step).click();
         if (String(step).startsWith('=')) await controlFor(page, step).click();
-        else await doubleTap(page, controlFor(page, step), gapMs);
+        else await doubleTap(page, controlFor(page, step), taps);
         await expect(page.getByTestId('tap-shield')).toHaveCount(0);
         const difference = async () => {
           const [single, double] = await Promise.all([seenOn(once), seenOn(page)]);
@@ -83,7 +104,7 @@ test("a fast typist's digits all land, repeated ones and those straight after Ne
     ['done', 0.5],
   ]) {
     const { x, y, width, height } = boxes[key];
-    await page.mouse.click(x + width * share, y + height / 2);
+    await page.touchscreen.tap(x + width * share, y + height / 2);
   }
   await expect(page.getByTestId(/^field-(length|width)$/)).toHaveText(["11'", "33'"]);
 });

@@ -110,7 +110,7 @@ test('two saved bedrooms of one size keep their own ticks', async ({ page }) => 
   }
   await openPlan('Back bedroom');
   await expect(hung(page)).toHaveText(/^0 of/);
-  await doubleTap(page, page.getByTestId('surface-piece-A'), 80);
+  await doubleTap(page, page.getByTestId('surface-piece-A'), { by: 'mouse', gapMs: 80 });
   await expect(hung(page)).toHaveText(/^1 of/);
   await tap(page, 'cut-list', 'clear-ticks');
   await expect(hung(page)).toHaveText(/^0 of/);

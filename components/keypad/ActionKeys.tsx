@@ -17,7 +17,7 @@ const ROW = 'actions';
 export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
   const accent = useAccent();
   // The whole row is shielded, since a tap can change which button is where.
-  const shielded = useTapShield(({ key }) => key === ROW);
+  const shielded = useTapShield(({ key }) => key?.name === ROW);
   return (
     <View {...keepFocus} style={[styles.row, shielded && styles.shielded]}>
       {actions.map(({ label, spokenLabel = label, icon, testID, run }) => (

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { BottomSheet } from '@/components/ui/BottomSheet';
 import { measureOf } from '@/lib/forms/entry';
-import { isOnLastStop, leaveKeypad, useKeypad } from '@/stores/app/keypad';
+import { leaveKeypad, useKeypad } from '@/stores/app/keypad';
 
 import { ActionKeys } from './ActionKeys';
 import { Keys } from './Keys';
@@ -20,7 +20,7 @@ export function KeypadSheet() {
   const stop = run?.stops[at];
   // A reload in a browser lands here with no field to edit.
   if (!run || !stop) return <Redirect href="/" />;
-  const last = isOnLastStop({ run, at });
+  const last = at === run.stops.length - 1 && !stop.next;
   return (
     <BottomSheet
       tight

@@ -1,8 +1,10 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
 import { splitAtLengths } from '@/lib/measure/typeset';
 import { openApp, tap } from '@/testing/screens';
+
+import { pressCap } from './fingers';
 
 jest.mock('@/lib/measure/typeset', () => {
   const actual = jest.requireActual('@/lib/measure/typeset');
@@ -91,6 +93,14 @@ it('draws three texts again for a key, however long the sum', async () => {
     `16' 1"`,
   ]);
   expect(screen.getByTestId('keypad-preview').children.join('')).toBe(`16'\u00A01"`);
+});
+
+it('takes a double tap on Next as one, though the key has become Calculate', async () => {
+  await openApp('/calc/right-angle?mode=side');
+  await tap('field-a');
+  // On a busy phone the second touch reaches the key before the key is drawn as shielded.
+  await act(() => [0, 1].forEach(() => pressCap('next', { x: 266, y: 700 })));
+  expect(screen.getByTestId('key-next')).toHaveTextContent('Calculate', { exact: false });
 });
 
 it("takes a screen reader's tap", async () => {

@@ -53,7 +53,7 @@ function KeyBody({
 }: KeyProps & { onPress: () => void; children: ReactNode }) {
   const accent = useAccent();
   const pressed = useFingers(({ down }) => down.some((finger) => finger.cap === cap));
-  const shielded = useTapShield(({ key }) => key === cap);
+  const shielded = useTapShield(({ key }) => key?.name === cap);
   const width = { flexGrow: columns, flexBasis: columns * (size.target + KEY_GAP) - KEY_GAP };
   return (
     <View

@@ -4,7 +4,7 @@ import type { Point } from '@/lib/drawing/scene';
 import { backspace, CLEARED, pressKey, pressOperator } from '@/lib/forms/keyed-text';
 import { OPERATORS, type Operator } from '@/lib/measure/sums';
 import { attempt } from '@/stores/app/failures';
-import { changeKeyed, confirmKeyed, isOnLastStop, useKeypad } from '@/stores/app/keypad';
+import { changeKeyed, confirmKeyed, useKeypad } from '@/stores/app/keypad';
 import { acceptTap } from '@/stores/app/tap-shield';
 
 import type { Cap } from './pads';
@@ -20,12 +20,14 @@ const SLID_OFF = 48;
 
 export const isOperator = (cap: Cap): cap is Operator => cap in OPERATORS;
 
+const confirms = (cap: Cap) => cap === 'next' || cap === 'done';
+
 /** `at` is null for a keyboard or a screen reader. */
 export function pressCap(cap: Cap, at: Point | null): void {
-  const closes = cap === 'done' || (cap === 'next' && isOnLastStop(useKeypad.getState()));
-  if (!acceptTap(at, closes ? 'spot' : cap === 'next' ? { key: cap } : 'nothing')) return;
+  // A key on a sheet that is closing would only lower the shield.
+  if (!useKeypad.getState().run || !acceptTap(at, confirms(cap) ? { key: cap } : 'nothing')) return;
   void attempt(() => {
-    if (cap === 'next' || cap === 'done') confirmKeyed(cap);
+    if (confirms(cap)) confirmKeyed(cap);
     else if (cap === 'back') changeKeyed(backspace);
     else if (cap === 'clear') changeKeyed(() => CLEARED);
     else if (isOperator(cap)) changeKeyed((keyed, old) => pressOperator(keyed, cap, old));
@@ -35,7 +37,7 @@ export function pressCap(cap: Cap, at: Point | null): void {
 
 export function fingerDown(id: number, cap: Cap, at: Point): void {
   const others = useFingers.getState().down.filter((finger) => finger.id !== id);
-  const waiting = cap === 'next' || cap === 'done';
+  const waiting = confirms(cap);
   useFingers.setState({
     down: [...others.map((finger) => ({ ...finger, waiting: false })), { id, cap, at, waiting }],
   });

@@ -10,6 +10,7 @@ import { readKeyedText, type KeyedValue } from '@/lib/forms/read-keyed-text';
 import { attempt } from './failures';
 import { goBack, goTo } from './navigation';
 import { useSettings } from './settings';
+import { shieldUnderKey } from './tap-shield';
 import { vibrate } from './vibrate';
 
 /** Something to do once the keyed value is in its field, with the sheet still open. */
@@ -62,10 +63,6 @@ const CLOSED = { ...NOTHING_KEYED, run: null, height: 0, display: {} };
 export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, held: '' }));
 
 export const activeStop = ({ run, at }: Keypad): KeypadStop | undefined => run?.stops[at];
-
-/** Whether Next would close the sheet. */
-export const isOnLastStop = ({ run, at }: Pick<Keypad, 'run' | 'at'>): boolean =>
-  run !== null && at === run.stops.length - 1 && !run.stops[at]?.next;
 
 export const displayOf = (keypad: Keypad): Display => ({
   precision: keypad.display.precision ?? useSettings.getState().fractionDenom,
@@ -120,6 +117,7 @@ export function leaveKeypad(run: KeypadSequence): void {
 /** Drops whatever has been keyed and not yet given to its field. */
 export function closeKeypad(): void {
   useKeypad.setState(CLOSED);
+  shieldUnderKey();
   goBack();
 }
 

@@ -15,7 +15,7 @@ const SHIELD_MS = 500;
  */
 export type Cover = 'spot' | 'nothing' | { key: string };
 
-type Shield = { spot: Point | null; key: string | null };
+type Shield = { spot: Point | null; key: { name: string; at: Point } | null };
 
 const LOWERED: Shield = { spot: null, key: null };
 
@@ -29,6 +29,12 @@ export function holdShield(): void {
   lowering = setTimeout(() => useTapShield.setState(LOWERED, true), SHIELD_MS);
 }
 
+/** For when a key takes its own sheet away: the second tap would land beneath it, so its spot is shielded instead. */
+export function shieldUnderKey(): void {
+  const { key } = useTapShield.getState();
+  if (key) useTapShield.setState({ spot: key.at, key: null }, true);
+}
+
 /** False for the second of a double tap. `at` is null for a keyboard or a screen reader, which never bounce. */
 export function acceptTap(at: Point | null, cover: Cover): boolean {
   if (!at) return true;
@@ -36,12 +42,15 @@ export function acceptTap(at: Point | null, cover: Cover): boolean {
   // A phone picks a tap's target before the shield is drawn, so the spot is checked here too.
   if (spot && Math.abs(at.x - spot.x) <= SHIELD_REACH && Math.abs(at.y - spot.y) <= SHIELD_REACH)
     return false;
-  if (typeof cover === 'object' && cover.key === key) return false;
+  if (typeof cover === 'object' && cover.key === key?.name) return false;
 
   if (cover === 'nothing') {
     useTapShield.setState(LOWERED, true);
   } else {
-    useTapShield.setState(cover === 'spot' ? { spot: at, key: null } : { spot: null, key: cover.key }, true);
+    useTapShield.setState(
+      cover === 'spot' ? { spot: at, key: null } : { spot: null, key: { name: cover.key, at } },
+      true,
+    );
     holdShield();
   }
   return true;
