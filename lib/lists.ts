@@ -14,3 +14,7 @@ export function groupBy<Item, Key>(
 
 export const total = <Item>(items: readonly Item[], sizeOf: (item: Item) => number): number =>
   items.reduce((sum, item) => sum + sizeOf(item), 0);
+
+/** "A, B and C". */
+export const joinWithAnd = (parts: readonly string[]): string =>
+  parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');

@@ -10,7 +10,7 @@ import { Touch, type ViewHandle } from '@/components/ui/Touch';
 import { colour, gap, size, tintedFill } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import { showEntry, withUnit, type Display } from '@/lib/forms/entry';
-import type { CountField, KeyedField as Rules } from '@/lib/forms/fields';
+import type { CountField, KeyedField as FieldRules } from '@/lib/forms/fields';
 import { countRange, readKeyed, showField } from '@/lib/forms/read-field';
 import { activeStop, openKeypad, useKeypad } from '@/stores/app/keypad';
 import { useSettings } from '@/stores/app/settings';
@@ -21,7 +21,7 @@ import { FieldValue } from './FieldValue';
 type Props = Omit<LabelledProps, 'label' | 'hint'> & {
   /** Unique on the screen. The test id is `field-` and this. */
   id: string;
-  field: Rules;
+  field: FieldRules;
   /** In full, for the keypad and screen readers: "Wall 2: Height". */
   fullLabel?: string;
   hideLabel?: boolean;
@@ -62,7 +62,7 @@ function Step({
   );
 }
 
-type LiveProps = { field: Rules; display: Display; shown: string; placeholder: string };
+type LiveProps = { field: FieldRules; display: Display; shown: string; placeholder: string };
 
 /** What the field would hold if the keypad closed now. It is drawn after the sheet, so that it never delays a key. */
 function LiveValue({ field, display, shown, placeholder }: LiveProps) {

@@ -48,10 +48,10 @@ const hasOffers = (reading: KeyedValue): reading is Extract<KeyedValue, { offers
 
 function Preview({ stop: { field }, room }: Props & { room: number }) {
   const preview = useKeypad((keypad) => {
-    const { reading, held } = keypad;
+    const { reading, fieldText } = keypad;
     if (reading.kind === 'error' || reading.kind === 'ask') return null;
     const { value, style } =
-      reading.kind === 'value' ? reading : readKeyed(field, reading.kind === 'empty' ? '' : held);
+      reading.kind === 'value' ? reading : readKeyed(field, reading.kind === 'empty' ? '' : fieldText);
     return value ? previewEntry(field, { value, style }, displayOf(keypad)) : '';
   });
   const touched = useKeypad(({ keyed }) => keyed.length > 0);

@@ -25,7 +25,7 @@ const confirms = (cap: Cap) => cap === 'next' || cap === 'done';
 /** `at` is null for a keyboard or a screen reader. */
 export function pressCap(cap: Cap, at: Point | null): void {
   // A key on a sheet that is closing would only lower the shield.
-  if (!useKeypad.getState().run || !acceptTap(at, confirms(cap) ? { key: cap } : 'nothing')) return;
+  if (!useKeypad.getState().sequence || !acceptTap(at, confirms(cap) ? { key: cap } : 'nothing')) return;
   void attempt(() => {
     if (confirms(cap)) confirmKeyed(cap);
     else if (cap === 'back') changeKeyed(backspace);

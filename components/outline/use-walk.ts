@@ -1,9 +1,9 @@
 import { useFormActions } from '@/components/form/form-context';
 import type { useItemList } from '@/components/form/ItemList';
 import { useAccent } from '@/components/ui/accent';
+import { textForValue } from '@/lib/forms/entry';
 import { isKeyed, showsDecimalFeet, type Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
-import { textForValue } from '@/lib/forms/read-field';
 import { withClosingSides } from '@/lib/outline/closing';
 import { isClosed, type OutlineRules } from '@/lib/outline/faults';
 import { measuredSides, readSides } from '@/lib/outline/form';

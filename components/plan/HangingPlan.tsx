@@ -1,7 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
-import { StayAwake } from '@/components/right-angle/StayAwake';
 import { Callout } from '@/components/ui/Callout';
+import { StayAwake } from '@/components/ui/StayAwake';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';

@@ -12,7 +12,7 @@ const SAMPLE = [
 ];
 
 /** What one kind of line means. */
-export function Key({ paint, text }: { paint: Paint; text: string }) {
+export function LegendLine({ paint, text }: { paint: Paint; text: string }) {
   return (
     <View style={styles.key}>
       <SceneView

@@ -6,7 +6,7 @@ import { roomDrawing } from '@/lib/calculators/right-angle/room/drawing';
 import type { Room } from '@/lib/calculators/right-angle/room/room';
 import { STROKES } from '@/lib/calculators/right-angle/square/scene';
 
-import { DrawingWell, Key, NotToScale } from './DrawingWell';
+import { DrawingWell, LegendLine, NotToScale } from './DrawingWell';
 import { Steps } from './Steps';
 import { VerdictPanel } from './Verdict';
 
@@ -24,8 +24,8 @@ export const RoomOutcome = memo(function RoomOutcome({ room, stale }: { room: Ro
         {!misread && wallRows(room).map((row) => <ValueRow key={row.label} {...row} />)}
       </VerdictPanel>
       <DrawingWell scene={roomDrawing(room).scene}>
-        <Key paint={STROKES.chalk} text="Chalk line" />
-        <Key paint={STROKES.square} text="Square" />
+        <LegendLine paint={STROKES.chalk} text="Chalk line" />
+        <LegendLine paint={STROKES.square} text="Square" />
         <NotToScale />
       </DrawingWell>
       <Heading>Snap two square lines</Heading>

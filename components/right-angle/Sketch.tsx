@@ -3,13 +3,13 @@ import { useMemo } from 'react';
 import { SceneView } from '@/components/drawing/SceneView';
 import { useFormState } from '@/components/form/form-context';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
-import type { Line } from '@/lib/calculators/right-angle/square/check';
+import type { LineName } from '@/lib/calculators/right-angle/square/check';
 import { sketch } from '@/lib/calculators/right-angle/square/figure';
 import { figureScene } from '@/lib/calculators/right-angle/square/scene';
 import { sketchWords } from '@/lib/calculators/right-angle/square/wording';
 import { activeStop, useKeypad } from '@/stores/app/keypad';
 
-const LINE_OF_FIELD: Partial<Record<string, Line>> = {
+const LINE_OF_FIELD: Partial<Record<string, LineName>> = {
   a: 'AB',
   b: 'AD',
   a2: 'DC',

@@ -1,6 +1,7 @@
 import { Summary } from '@/components/calculator/Summary';
 import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 import { AfterPaint } from '@/components/ui/AfterPaint';
+import { StayAwake } from '@/components/ui/StayAwake';
 import { layoutOf } from '@/lib/calculators/right-angle';
 
 import { UnitsChoice } from './Choices';
@@ -13,7 +14,6 @@ import { Sketch } from './Sketch';
 import { Outcome } from './square/Outcome';
 import { ReadingsCard } from './square/ReadingsCard';
 import { TripleCard } from './square/TripleCard';
-import { StayAwake } from './StayAwake';
 
 function Answer(props: ResultViewProps) {
   const solved = layoutOf(props.calculation);

@@ -15,12 +15,12 @@ export const Entitlement = v.object({
 });
 export type Entitlement = v.InferOutput<typeof Entitlement>;
 
-export type Term = { plan: PlanId; expiresAt: number };
+export type PaidTerm = { plan: PlanId; expiresAt: number };
 
 export const NO_ENTITLEMENT: Entitlement = { isPro: false, plan: null, expiresAt: null, lastCheckedAt: 0 };
 
 /** What a check that succeeded at `now` says. */
-export const checked = (term: Term | null, now: number): Entitlement => ({
+export const checked = (term: PaidTerm | null, now: number): Entitlement => ({
   isPro: term !== null && now < term.expiresAt,
   plan: term?.plan ?? null,
   expiresAt: term?.expiresAt ?? null,

@@ -9,8 +9,6 @@ import { isLength, missingNumber, splitSum, workSum, type Operand, type Term } f
 import { measureOf, showEntry, withUnit, workedEntry, type Display, type Entry } from './entry';
 import { isKeyed, type ChoiceField, type KeyedField, type LengthField, type SingleField } from './fields';
 
-export { textForValue } from './entry';
-
 const MAX_FEET = 1000;
 const MAX_COUNT = 999;
 
@@ -124,10 +122,10 @@ export function readToggle(label: string, text: string): Parsed<boolean> {
     : { error: `${label} must be yes or no` };
 }
 
-export type FieldValue = Fraction | number | string | boolean | null;
+type ReadValue = Fraction | number | string | boolean | null;
 
 /** The one rule for a field's text, whether it was keyed, pasted, linked or stored. */
-export function readField(field: SingleField, text: string): Parsed<FieldValue> {
+export function readField(field: SingleField, text: string): Parsed<ReadValue> {
   if (isKeyed(field)) {
     if (text.length > MAX_TEXT_LENGTH) return { error: TOO_LONG };
     if (!text.trim()) return field.optional ? { value: null } : { error: `${field.label} is needed` };

@@ -1,4 +1,5 @@
 import type { Point } from '@/lib/drawing/scene';
+import { joinWithAnd } from '@/lib/lists';
 import { fromFloat } from '@/lib/measure/exact';
 import { formatLength } from '@/lib/measure/format';
 
@@ -65,7 +66,7 @@ const MOST_NAMED = 4;
 
 function listed(names: string[]): string {
   if (names.length > MOST_NAMED) return `${names[0]} and the sides parallel to it`;
-  return names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names.at(-1)}` : names.join('');
+  return joinWithAnd(names);
 }
 
 /** By how much the walk misses A, and which sides run that way, since one of those holds the mistake. */

@@ -1,6 +1,6 @@
 import { isNewer } from '@calc/contract';
 
-import type { Changes } from '@/lib/storage/write-together';
+import type { KeyWrites } from '@/lib/storage/write-together';
 
 import { BRANDING_ID } from './bodies';
 import { blanksFilled } from './field-stamps';
@@ -28,7 +28,7 @@ export function createOwnership({ options, state, find, everything, show, loaded
   const { storage, newId } = options;
 
   /** The cursor names the owner too, for when the list of profiles is lost. */
-  const startChanges = (next: Profiles, incomplete: Iterable<string> = []): Changes => [
+  const startChanges = (next: Profiles, incomplete: Iterable<string> = []): KeyWrites => [
     profilesChange(next),
     [cursorKey(next[0].id), cursorText(next[0], '', incomplete)],
   ];

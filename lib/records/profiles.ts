@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { KeyValue } from '@/lib/storage/key-value';
-import type { Changes } from '@/lib/storage/write-together';
+import type { KeyWrites } from '@/lib/storage/write-together';
 
 import { parseJson } from './record';
 
@@ -35,11 +35,7 @@ const Cursor = v.object({
   incomplete: v.optional(v.array(v.string()), () => []),
 });
 
-export async function readJson<Schema extends v.GenericSchema>(
-  storage: KeyValue,
-  key: string,
-  schema: Schema,
-) {
+async function readJson<Schema extends v.GenericSchema>(storage: KeyValue, key: string, schema: Schema) {
   const read = v.safeParse(schema, parseJson((await storage.getItem(key)) ?? ''));
   return read.success ? read.output : null;
 }
@@ -50,7 +46,7 @@ export const cursorText = ({ uid, round }: Profile, cursor: string, incomplete: 
 export const readCursor = (storage: KeyValue, profile: string) =>
   readJson(storage, cursorKey(profile), Cursor);
 
-export const profilesChange = (profiles: Profiles): Changes[number] => [
+export const profilesChange = (profiles: Profiles): KeyWrites[number] => [
   PROFILES_KEY,
   JSON.stringify({ v: 1, profiles }),
 ];

@@ -1,7 +1,7 @@
 import { isNewer } from '@calc/contract';
 
 import type { KeyValue } from '@/lib/storage/key-value';
-import { writeMany, type Changes } from '@/lib/storage/write-together';
+import { writeMany, type KeyWrites } from '@/lib/storage/write-together';
 
 import { aged } from './deleted';
 import {
@@ -76,7 +76,7 @@ export async function readProfile({ storage, now, yieldToUi }: Reader, profile: 
     // The cursor goes first, so that the next pull brings back the server's copy whatever happens after.
     if (damaged.length && cursor)
       await storage.setItem(cursorKey(profile.id), cursorText(profile, '', incomplete));
-    const setAside = damaged.flatMap(([key, text]): Changes => [
+    const setAside = damaged.flatMap(([key, text]): KeyWrites => [
       [setAsideKey(key, now()), text],
       [key, null],
     ]);

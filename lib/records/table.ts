@@ -1,5 +1,5 @@
 import { createQueue } from '@/lib/storage/queue';
-import { createJournal, writeMany, type Changes } from '@/lib/storage/write-together';
+import { createJournal, writeMany, type KeyWrites } from '@/lib/storage/write-together';
 
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import type { News } from './news';
@@ -86,10 +86,10 @@ export function createTable(options: RecordStoreOptions) {
   async function commit(
     [profile]: Profiles,
     records: readonly StoredRecord[],
-    { together, ...change }: Omit<Change, 'ids'> & { together?: Changes },
+    { together, ...change }: Omit<Change, 'ids'> & { together?: KeyWrites },
   ): Promise<void> {
     const stamped = records.map((stored) => ({ ...stored, round: profile.round }));
-    const changes = stamped.flatMap((stored): Changes => {
+    const changes = stamped.flatMap((stored): KeyWrites => {
       const key = keyFor(profile.id, stored);
       const oldKey = keyFor(profile.id, find(stored.id) ?? stored);
       return [[key, recordText(stored)], ...(oldKey === key ? [] : [[oldKey, null] as const])];

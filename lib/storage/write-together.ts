@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { KeyValue } from './key-value';
 
 /** Null removes the key. */
-export type Changes = readonly (readonly [key: string, text: string | null])[];
+export type KeyWrites = readonly (readonly [key: string, text: string | null])[];
 
 const JOURNAL = 'unfinished';
 /** Android can't read back a value of more than 2 MB. */
@@ -18,15 +18,15 @@ const Part = v.pipe(
 const partKeys = (count: number) => Array.from({ length: count }, (_, index) => `${JOURNAL}/${index}`);
 
 /** In two calls however many keys there are. It can stop part-way; a moved value is written before it is removed. */
-export async function writeMany(storage: KeyValue, changes: Changes): Promise<void> {
+export async function writeMany(storage: KeyValue, changes: KeyWrites): Promise<void> {
   const set = changes.flatMap(([key, text]): [string, string][] => (text === null ? [] : [[key, text]]));
   const removed = changes.flatMap(([key, text]) => (text === null ? [key] : []));
   if (set.length) await storage.multiSet(set);
   if (removed.length) await storage.multiRemove(removed);
 }
 
-function inParts(changes: Changes): Changes[] {
-  const parts: Changes[number][][] = [];
+function inParts(changes: KeyWrites): KeyWrites[] {
+  const parts: KeyWrites[number][][] = [];
   let size = Infinity;
   for (const change of changes) {
     if (size > PART_CHARACTERS) {
@@ -68,12 +68,12 @@ export function createJournal(storage: KeyValue) {
   }
 
   /** Notes what the keys held, changes them, and drops the note. Dropping it is the one write that commits. */
-  async function writeTogether(changes: Changes): Promise<void> {
+  async function writeTogether(changes: KeyWrites): Promise<void> {
     await recover();
     if (changes.length < 2) return writeMany(storage, changes);
     const [first, ...others] = inParts(await storage.multiGet(changes.map(([key]) => key)));
     const keys = partKeys(others.length);
-    const partText = (before?: Changes) => JSON.stringify({ v: 1, moreParts: others.length, before });
+    const partText = (before?: KeyWrites) => JSON.stringify({ v: 1, moreParts: others.length, before });
     try {
       clean = false;
       await writeMany(

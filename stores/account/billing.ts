@@ -10,7 +10,7 @@ import {
   laterOf,
   NO_ENTITLEMENT,
   type PlanId,
-  type Term,
+  type PaidTerm,
 } from '@/lib/billing/entitlement';
 import { localBilling, Sandbox } from '@/lib/billing/local-billing';
 import type { BillingService, Purchase } from '@/lib/billing/service';
@@ -73,7 +73,7 @@ const keepReceipt = (receipt: Receipt | null) =>
   useBilling.update({ receipt, fromStore: checked(receipt, Date.now()) });
 
 /** What the server has just said of the signed-in account; null when it has none, or on signing out. */
-export const setAccountTerm = (term: Term | null) =>
+export const setAccountTerm = (term: PaidTerm | null) =>
   useBilling.update({ fromAccount: checked(term, Date.now()) });
 
 export const forgetRefusedReceipt = () => useBilling.update({ refusedReceipt: null });

@@ -45,10 +45,9 @@ export type KeypadSequence = {
 };
 
 type Keypad = {
-  run: KeypadSequence | null;
+  sequence: KeypadSequence | null;
   at: number;
-  /** The text that the field holds now. */
-  held: string;
+  fieldText: string;
   keyed: KeyedText;
   /** What `keyed` means, read once for the sheet and the field behind it. */
   reading: KeyedValue;
@@ -58,30 +57,30 @@ type Keypad = {
 };
 
 const NOTHING_KEYED = { keyed: UNTOUCHED, reading: { kind: 'untouched' } } as const;
-const CLOSED = { ...NOTHING_KEYED, run: null, height: 0, display: {} };
+const CLOSED = { ...NOTHING_KEYED, sequence: null, height: 0, display: {} };
 
-export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, held: '' }));
+export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, fieldText: '' }));
 
-export const activeStop = ({ run, at }: Keypad): KeypadStop | undefined => run?.stops[at];
+export const activeStop = ({ sequence, at }: Keypad): KeypadStop | undefined => sequence?.stops[at];
 
 export const displayOf = (keypad: Keypad): Display => ({
   precision: keypad.display.precision ?? useSettings.getState().fractionDenom,
   decimalFeet: activeStop(keypad)?.decimalFeet ?? keypad.display.decimalFeet,
 });
 
-const goToStop = (run: KeypadSequence, at: number) =>
-  useKeypad.setState({ ...NOTHING_KEYED, run, at, held: run.stops[at]?.text ?? '' });
+const goToStop = (sequence: KeypadSequence, at: number) =>
+  useKeypad.setState({ ...NOTHING_KEYED, sequence, at, fieldText: sequence.stops[at]?.text ?? '' });
 
-export function openKeypad(run: KeypadSequence, at = 0): void {
-  goToStop(run, at);
+export function openKeypad(sequence: KeypadSequence, at = 0): void {
+  goToStop(sequence, at);
   goTo('/keypad');
 }
 
 function oldValue(keypad: Keypad, field: KeyedField): OldValue {
-  const { value, style } = readKeyed(field, keypad.held);
+  const { value, style } = readKeyed(field, keypad.fieldText);
   return value
     ? { text: showEntry(field, { value, style }, displayOf(keypad)), exact: { value, style } }
-    : { text: keypad.held };
+    : { text: keypad.fieldText };
 }
 
 /** `old` is given until something has been keyed, for the keys that mend a value or continue from it. */
@@ -101,15 +100,15 @@ function commitKeyed(): boolean {
   const stop = activeStop(keypad);
   if (!stop || reading.kind === 'error' || reading.kind === 'ask') return false;
   if (reading.kind === 'untouched') return true;
-  const held = reading.kind === 'value' ? textForEntry(stop.field, reading) : '';
-  stop.commit(held);
-  useKeypad.setState({ ...NOTHING_KEYED, held });
+  const fieldText = reading.kind === 'value' ? textForEntry(stop.field, reading) : '';
+  stop.commit(fieldText);
+  useKeypad.setState({ ...NOTHING_KEYED, fieldText });
   return true;
 }
 
 /** However the sheet goes away, a valid value is kept, and an invalid one leaves the field as it was. */
-export function leaveKeypad(run: KeypadSequence): void {
-  if (useKeypad.getState().run !== run) return;
+export function leaveKeypad(sequence: KeypadSequence): void {
+  if (useKeypad.getState().sequence !== sequence) return;
   void attempt(commitKeyed);
   useKeypad.setState(CLOSED);
 }
@@ -129,14 +128,14 @@ export function commitThen(action: () => void): void {
 }
 
 export function confirmKeyed(key: 'done' | 'next'): void {
-  const { run, at } = useKeypad.getState();
-  if (!run) return;
+  const { sequence, at } = useKeypad.getState();
+  if (!sequence) return;
   commitThen(() => {
-    const own = run.stops[at]?.next;
+    const own = sequence.stops[at]?.next;
     if (key === 'done') return closeKeypad();
     if (own) return own.run();
-    if (at + 1 < run.stops.length) return goToStop(run, at + 1);
+    if (at + 1 < sequence.stops.length) return goToStop(sequence, at + 1);
     closeKeypad();
-    run.finish?.run();
+    sequence.finish?.run();
   });
 }

@@ -30,7 +30,7 @@ export const FormDraft = v.object({
 export type FormDraft = v.InferOutput<typeof FormDraft>;
 
 /** Where a worksheet's draft is kept. */
-type Keeper = {
+type DraftStore = {
   draft: () => FormDraft;
   /** `typed` is what the user changed in the form, when that is the cause. */
   update: (changes: Partial<FormDraft>, typed?: Changes) => void;
@@ -42,7 +42,7 @@ export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
 const REPEATED_PRESS_MS = 600;
 
 /** What can be done to any draft, whether it is new work or an edit of a saved calculation. */
-export function createWorksheet(item: CatalogueItem, { draft, update }: Keeper) {
+export function createWorksheet(item: CatalogueItem, { draft, update }: DraftStore) {
   const { type } = item;
   const calculator = item.load();
   const { fields } = calculator;

@@ -74,9 +74,9 @@ const Sides = memo(function Sides() {
 export function SideList() {
   const state = useFormState();
   const { sides, rows, units, a, b } = state.form;
-  const concerns = JSON.stringify([sides, rows, units, a, b, state.errors, state.refusals]);
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- `concerns` is all that the list reads of the state
-  const settled = useMemo(() => state, [concerns]);
+  const shownParts = JSON.stringify([sides, rows, units, a, b, state.errors, state.refusals]);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- `shownParts` is all that the list reads of the state
+  const settled = useMemo(() => state, [shownParts]);
   return (
     <FormStateContext value={settled}>
       <Sides />

@@ -5,7 +5,7 @@ import type { Layout } from '@/lib/calculators/right-angle/square/layout';
 import { figureScene, STROKES } from '@/lib/calculators/right-angle/square/scene';
 import { drawingWords, marksWords } from '@/lib/calculators/right-angle/square/wording';
 
-import { DrawingWell, Key, NotToScale } from '../DrawingWell';
+import { DrawingWell, LegendLine, NotToScale } from '../DrawingWell';
 
 export const LayoutDrawing = memo(function LayoutDrawing({ layout }: { layout: Layout }) {
   const drawing = drawLayout(layout);
@@ -14,12 +14,12 @@ export const LayoutDrawing = memo(function LayoutDrawing({ layout }: { layout: L
     <DrawingWell scene={figureScene(drawing, drawingWords(layout))}>
       {drawing.arrows.length > 0 && (
         <>
-          <Key paint={STROKES.side} text="Now" />
-          <Key paint={STROKES.square} text="Square" />
+          <LegendLine paint={STROKES.side} text="Now" />
+          <LegendLine paint={STROKES.square} text="Square" />
         </>
       )}
       <NotToScale />
-      {marks && <Key paint={STROKES.marks} text={marks} />}
+      {marks && <LegendLine paint={STROKES.marks} text={marks} />}
     </DrawingWell>
   );
 });

@@ -4,18 +4,18 @@ import { useFormActions, useFormState } from '@/components/form/form-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
-import { listed } from '@/lib/calculators/right-angle/judging';
 import { LETTERING } from '@/lib/calculators/right-angle/square/check';
 import type { Layout } from '@/lib/calculators/right-angle/square/layout';
 import { nextReading } from '@/lib/calculators/right-angle/square/run';
 import { finding, instructions, verdictWords } from '@/lib/calculators/right-angle/square/wording';
+import { joinWithAnd } from '@/lib/lists';
 
 import { useReadings } from '../use-readings';
 import { VerdictPanel } from '../Verdict';
 import { LayoutDrawing } from './LayoutDrawing';
 
 function measureLabel({ mode, check, run }: Layout): string {
-  if (check?.verdict === 'unproven') return `Add ${listed(check.unmeasured)}`;
+  if (check?.verdict === 'unproven') return `Add ${joinWithAnd(check.unmeasured)}`;
   if (run.length || mode === 'side') return 'Measure again';
   return mode === 'corner' ? 'Measure BD' : 'Measure AC and BD';
 }

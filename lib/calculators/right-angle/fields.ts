@@ -2,7 +2,7 @@ import { inMode, type Form, type Values } from '@/lib/forms/fields';
 import { TURN_FIELD } from '@/lib/outline/form';
 
 export const MAX_READINGS = 30;
-export const MAX_SIDES = 40;
+const MAX_SIDES = 40;
 export const MAX_PIERS = 100;
 
 const LENGTH = {
@@ -251,7 +251,7 @@ export type PierRowInput = Values<typeof ROW_FIELDS>;
 export type CheckInput = Values<typeof CHECK_FIELDS>;
 export type Held = RightAngleInput['held'];
 /** The modes that square one corner or rectangle. */
-export type Mode = Exclude<RightAngleInput['mode'], 'outline' | 'walls'>;
+export type SquareMode = Exclude<RightAngleInput['mode'], 'outline' | 'walls'>;
 
 /** In inches, or null for a tape of any length. */
 export const tapeLength = ({ tape }: RightAngleInput): number | null =>

@@ -31,9 +31,6 @@ export const errorIn = (ruler: Ruler, wanted: Fraction, reading: Fraction): Frac
 export const offWords = (ruler: Ruler, off: Fraction): string =>
   off.equals(0) ? 'true' : `${ruler.write(off)} ${off.gt(0) ? 'long' : 'short'}`;
 
-export const listed = (parts: string[]): string =>
-  parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts.join('');
-
 /** `along` is positive away from A's end of the fixed side, and `across` away from that side. */
 export type Shift = { along: Fraction; across: Fraction };
 

@@ -1,8 +1,8 @@
 import type { Row, Section } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
+import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
-import { listed } from '../judging';
 import type { Step } from './order';
 import type { StakePlan } from './plan';
 import { diagonalsOf, sidesOf, type Line } from './proofs';
@@ -128,7 +128,7 @@ export function outlineAnswer(plan: StakePlan): Answer {
     },
     sentence: [
       verdict && `${verdict.title}. ${verdict.detail}`,
-      `The outline lies on your ${inward > 0 ? 'left' : 'right'} facing from A to B, with ${listed(counts.filter((count) => typeof count === 'string'))}.`,
+      `The outline lies on your ${inward > 0 ? 'left' : 'right'} facing from A to B, with ${joinWithAnd(counts.filter((count) => typeof count === 'string'))}.`,
     ]
       .filter(Boolean)
       .join(' '),

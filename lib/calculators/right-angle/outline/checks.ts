@@ -27,7 +27,7 @@ export type StakeCheck = {
 const spotsOf = (stakes: Stake[]) => stakes.map(spotOf).join(' ');
 
 /** Where the readings put the stake, or null when two tapes of those lengths can't meet. */
-function standing({ at }: Stake, [first, second]: StakeCheck['readings']) {
+function placeByReadings({ at }: Stake, [first, second]: StakeCheck['readings']) {
   if (!first) return null;
   if (!second)
     return { x: first.from.at.x + Math.sign(at.x - first.from.at.x) * first.reading.valueOf(), y: 0 };
@@ -44,7 +44,7 @@ function judge(
   tolerance: Fraction,
 ): Pick<StakeCheck, 'verdict' | 'move'> {
   if (readings.every(({ off }) => off.equals(0))) return { verdict: 'square', move: null };
-  const now = standing(stake, readings);
+  const now = placeByReadings(stake, readings);
   if (!now) return { verdict: 'conflict', move: null };
   const [move] = [ruler.round, ruler.roundFinest]
     .map((round) => ({

@@ -1,9 +1,10 @@
 import { showField } from '@/lib/forms/read-field';
+import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 import { TURN_FIELD } from '@/lib/outline/form';
 
 import { leftOf } from '../geometry';
-import { listed, offWords, shiftWords, VERDICT_WORDS } from '../judging';
+import { offWords, shiftWords, VERDICT_WORDS } from '../judging';
 import { worstOf, type StakeCheck } from './checks';
 import type { Pull, Step } from './order';
 import type { Flaw } from './pairs';
@@ -71,7 +72,7 @@ export function flawWarnings(plan: StakePlan): string[] {
 }
 
 export const fewOf = (names: string[]) =>
-  listed(names.length > 5 ? [...names.slice(0, 4), `${names.length - 4} more`] : names);
+  joinWithAnd(names.length > 5 ? [...names.slice(0, 4), `${names.length - 4} more`] : names);
 
 export const readingWords = ({ ruler }: StakePlan, { readings }: StakeCheck): string =>
   `${readings.map(({ from, reading, off }) => `From ${from.name} ${ruler.write(reading)}, ${offWords(ruler, off)}`).join('. ')}.`;

@@ -1,9 +1,10 @@
 import type { Row } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
+import { joinWithAnd } from '@/lib/lists';
 import { fromFloat } from '@/lib/measure/exact';
 
 import { distance } from '../geometry';
-import { listed, VERDICT_WORDS, type Verdict } from '../judging';
+import { VERDICT_WORDS, type Verdict } from '../judging';
 import { roundToShow } from '../ruler';
 import type { Room } from './room';
 import { marksOf } from '../square/triples';
@@ -62,7 +63,7 @@ export function roomAnswer(room: Room): Answer {
   return {
     gold: { label: 'True diagonal', text: ruler.read(diagonal), quantity: diagonal },
     sentence: off.length
-      ? `Working from wall AB, ${listed(off.map(({ name, words }) => `${name} runs ${words}`))}.`
+      ? `Working from wall AB, ${joinWithAnd(off.map(({ name, words }) => `${name} runs ${words}`))}.`
       : 'The room is square.',
     verdict: title,
     sections: [

@@ -3,13 +3,14 @@ import type Fraction from 'fraction.js';
 import type { Point } from '@/lib/drawing/scene';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
-import type { Held, Mode, Reading } from '../fields';
-import { degrees, surveyParallelogram, surveyQuadrilateral, triangulate } from '../geometry';
+import type { Held, SquareMode, Reading } from '../fields';
+import { degrees, triangulate } from '../geometry';
 import { errorIn, readsTrue, type Shift, type Verdict } from '../judging';
 import { roundToShow, type Ruler } from '../ruler';
+import { surveyParallelogram, surveyQuadrilateral } from './survey';
 
-export type Stake = 'A' | 'B' | 'C' | 'D';
-export type Line = 'AB' | 'AD' | 'DC' | 'BC' | 'AC' | 'BD';
+export type Letter = 'A' | 'B' | 'C' | 'D';
+export type LineName = 'AB' | 'AD' | 'DC' | 'BC' | 'AC' | 'BD';
 
 /** The letters as they stand to the held side, which runs from A to `end`. C is always over `end`. */
 export const LETTERING = {
@@ -19,7 +20,7 @@ export const LETTERING = {
 
 /** The square layout that readings are checked against. Lengths are in inches. */
 export type Target = {
-  mode: Mode;
+  mode: SquareMode;
   AB: Fraction;
   AD: Fraction;
   diagonal: Fraction;
@@ -33,9 +34,9 @@ export type Target = {
 };
 
 /** `off` is positive when the line reads long, and is rounded as it is shown. */
-export type TapedLine = { line: Line; length: Fraction; off: Fraction };
+export type TapedLine = { line: LineName; length: Fraction; off: Fraction };
 
-export type Move = Shift & { stake: Stake };
+export type Move = Shift & { stake: Letter };
 
 export type Check = {
   verdict: Verdict;
@@ -43,7 +44,7 @@ export type Check = {
   /** Those that were measured. */
   oppositeSides: TapedLine[];
   /** Those that were not, and are taken to match. */
-  unmeasured: Line[];
+  unmeasured: LineName[];
   /** AC less BD; 0 for a corner. */
   difference: Fraction;
   /** At A, in degrees. */
@@ -56,7 +57,7 @@ export type Check = {
 /** Every side of a rectangle, where one that was not measured is taken to match its opposite. */
 export const sidesOf = ({ AB, AD }: Target, { a2, b2 }: Reading) => ({ AB, AD, DC: a2 ?? AB, BC: b2 ?? AD });
 
-const tapedDiagonal = (target: Target, line: Line, length: Fraction): TapedLine => ({
+const tapedDiagonal = (target: Target, line: LineName, length: Fraction): TapedLine => ({
   line,
   length,
   off: errorIn(target.ruler, target.diagonal, length),
@@ -69,7 +70,7 @@ function verdictOn(target: Target, diagonals: TapedLine[], otherErrors: Fraction
   return errors.every((error) => error.abs().lte(target.tolerance)) ? 'within' : 'out';
 }
 
-function movesHome({ ruler }: Target, stakes: { stake: Stake; now: Point; home: Point }[]): Move[] {
+function movesHome({ ruler }: Target, stakes: { stake: Letter; now: Point; home: Point }[]): Move[] {
   const rounded = (round: Ruler['round']) =>
     stakes
       .map(({ stake, now, home }) => ({
@@ -121,7 +122,7 @@ function checkRectangle(target: Target, reading: Reading): Check | null {
     fromEnd: d2.valueOf(),
   });
 
-  const opposite = (line: Line, length: Fraction | null, wanted: Fraction): TapedLine[] =>
+  const opposite = (line: LineName, length: Fraction | null, wanted: Fraction): TapedLine[] =>
     length ? [{ line, length, off: target.ruler.roundFinest(length.sub(wanted)) }] : [];
   const oppositeSides = [...opposite('DC', a2, target.AB), ...opposite('BC', b2, target.AD)];
   const diagonals = [tapedDiagonal(target, 'AC', d1), tapedDiagonal(target, 'BD', d2)];

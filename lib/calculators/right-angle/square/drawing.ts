@@ -4,7 +4,7 @@ import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Point } from '@/lib/drawing/scene';
 
 import { between, shifted } from '../geometry';
-import { LETTERING, type Line, type Move } from './check';
+import { LETTERING, type LineName, type Move } from './check';
 import {
   awayFromA,
   finishFigure,
@@ -42,7 +42,7 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
   const letters = LETTERING[held];
   const away = awayFromA(held);
   const taped = check ? [...check.diagonals, ...check.oppositeSides] : [];
-  const reading = (line: Line) => taped.find((one) => one.line === line)?.length;
+  const reading = (line: LineName) => taped.find((one) => one.line === line)?.length;
   const sideText = (line: 'AB' | 'AD') =>
     mode === 'side' && line === 'AD' ? ruler.read(layout.AD) : dimension(layout[line]);
 
@@ -50,7 +50,7 @@ function dimensions(layout: Layout, square: Corners, now: Corners): Part {
     const x = outward * (Math.max(...ends.map((end) => end.x * outward)) + 16);
     return { x, y: square.overA.y / 2 + 6 };
   };
-  const measured = (line: Line, spot: WantedLabel['spot'], turned = false): WantedLabel[] => {
+  const measured = (line: LineName, spot: WantedLabel['spot'], turned = false): WantedLabel[] => {
     const length = reading(line);
     return length
       ? [{ text: `${turned ? '' : `${line} `}${dimension(length)}`, tone: 'accent', turned, spot }]

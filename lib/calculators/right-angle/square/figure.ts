@@ -2,8 +2,8 @@ import { boundsOf, placeLabels, type Label, type WantedLabel } from '@/lib/drawi
 import type { Bounds, Point, Segment } from '@/lib/drawing/scene';
 
 import { between, shifted } from '../geometry';
-import { LETTERING, type Line, type Stake } from './check';
-import type { Held, Mode } from '../fields';
+import { LETTERING, type LineName, type Letter } from './check';
+import type { Held, SquareMode } from '../fields';
 
 export const STAKE_RADIUS = 12;
 // Any wider, and text would shrink below 12 px on a 320 px phone.
@@ -18,7 +18,7 @@ export type Stroke =
 export type Figure = {
   view: Bounds;
   lines: (Segment & { stroke: Stroke })[];
-  stakes: { letter: Stake; at: Point; moves: boolean }[];
+  stakes: { letter: Letter; at: Point; moves: boolean }[];
   /** Where the stakes that move should end up. */
   homes: Point[];
   /** The 3-4-5 marks. */
@@ -39,10 +39,10 @@ export function squareCorners(held: Held, width: number, height: number): Corner
 
 /** The lines and stakes of a corner or a rectangle. */
 export function sidesAndStakes(
-  mode: Mode,
+  mode: SquareMode,
   held: Held,
   { A, end, overA, overEnd }: Corners,
-  moving: Stake[] = [],
+  moving: Letter[] = [],
 ) {
   const letters = LETTERING[held];
   const lines: Figure['lines'] = [
@@ -50,7 +50,7 @@ export function sidesAndStakes(
     { from: A, to: overA, stroke: 'side' },
     { from: A, to: end, stroke: mode === 'side' ? 'side' : 'held' },
   ];
-  const stakes: [Stake, Point][] = [
+  const stakes: [Letter, Point][] = [
     ['A', A],
     [letters.end, end],
     [letters.overA, overA],
@@ -92,7 +92,7 @@ export function finishFigure(
 }
 
 /** The letters alone, for beside the inputs, with the line that is being asked for picked out. */
-export function sketch(mode: Mode, held: Held, asked?: Line): Figure {
+export function sketch(mode: SquareMode, held: Held, asked?: LineName): Figure {
   const corners = squareCorners(held, 200, 80);
   const { A, end, overA, overEnd } = corners;
   const { lines, stakes } = sidesAndStakes(mode, held, corners);

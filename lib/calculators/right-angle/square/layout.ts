@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { refuse, type Refusal } from '@/lib/calculation/definition';
 import { exact, hypotenuse, squareRoot } from '@/lib/measure/exact';
 
-import { tapeLength, type Mode, type RightAngleInput } from '../fields';
+import { tapeLength, type SquareMode, type RightAngleInput } from '../fields';
 import { toleranceFor, triangleFault, type NamedLength } from '../judging';
 import type { Ruler } from '../ruler';
 import { checkReading, sidesOf, type Check, type Target } from './check';
@@ -47,7 +47,7 @@ function readingRefusal(target: Target, reading: RightAngleInput): Refusal | nul
 
 export function solveLayout(
   input: RightAngleInput,
-  mode: Mode,
+  mode: SquareMode,
   ruler: Ruler,
   asksForSides: boolean,
 ): Layout | Refusal {

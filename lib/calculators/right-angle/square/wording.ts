@@ -1,14 +1,15 @@
+import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
-import type { Held, Mode } from '../fields';
+import type { Held, SquareMode } from '../fields';
 import { degrees } from '../geometry';
-import { listed, offWords, shiftWords, VERDICT_WORDS } from '../judging';
+import { offWords, shiftWords, VERDICT_WORDS } from '../judging';
 import { LETTERING, placesStakes, type Check, type TapedLine } from './check';
 import type { Layout } from './layout';
 import { marksOf } from './triples';
 
 export const verdictWords = ({ verdict, unmeasured }: Check): string =>
-  verdict === 'unproven' ? `Measure ${listed(unmeasured)}` : VERDICT_WORDS[verdict];
+  verdict === 'unproven' ? `Measure ${joinWithAnd(unmeasured)}` : VERDICT_WORDS[verdict];
 
 /** "Square after 3 readings". */
 export const verdictAfter = (verdict: string, readings: number): string =>
@@ -29,7 +30,7 @@ export function finding(layout: Layout, check: Check): string {
   const { verdict, diagonals, oppositeSides, difference } = check;
   const { ruler } = layout;
   const isOff = (taped: TapedLine) => `${taped.line} reads ${offWords(ruler, taped.off)}`;
-  const errorsIn = (lines: TapedLine[]) => listed(lines.filter(({ off }) => !off.equals(0)).map(isOff));
+  const errorsIn = (lines: TapedLine[]) => joinWithAnd(lines.filter(({ off }) => !off.equals(0)).map(isOff));
   if (verdict === 'unproven') {
     const errors = errorsIn([...diagonals, ...oppositeSides]);
     return `${errors && `${errors}. `}Unless a tape was misread, the opposite sides don't match.`;
@@ -38,7 +39,7 @@ export function finding(layout: Layout, check: Check): string {
     const errors = errorsIn([...diagonals, ...oppositeSides]);
     return `They can't all be true: no layout with these sides has both diagonals.${errors && ` ${errors}.`}`;
   }
-  if (layout.mode === 'corner') return `${listed(diagonals.map(isOff))}.`;
+  if (layout.mode === 'corner') return `${joinWithAnd(diagonals.map(isOff))}.`;
 
   const compared = difference.equals(0)
     ? 'The diagonals are equal'
@@ -65,7 +66,7 @@ function measureAgainWords(layout: Layout, { diagonals, oppositeSides }: Check):
 export function instructions(layout: Layout, check: Check): string[] {
   const { verdict, moves, batterMove } = check;
   const { ruler, held, batter } = layout;
-  if (verdict === 'unproven') return [`Add ${listed(check.unmeasured)} to see which stakes to move.`];
+  if (verdict === 'unproven') return [`Add ${joinWithAnd(check.unmeasured)} to see which stakes to move.`];
   if (verdict === 'conflict') return [measureAgainWords(layout, check)];
   if (verdict === 'square') return ['Leave the stakes where they are.'];
   if (!moves.length)
@@ -128,7 +129,7 @@ export function marksWords({ triples: { largest, fourOn }, ruler }: Layout): str
 }
 
 /** The lettering, for a screen reader. */
-export function sketchWords(mode: Mode, held: Held): string {
+export function sketchWords(mode: SquareMode, held: Held): string {
   const { end, overA } = LETTERING[held];
   const [near, far] = held === 'a' ? ['left', 'right'] : ['right', 'left'];
   const corners = `A is near ${near}, ${end} near ${far}, ${overA} far ${near}`;
