@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { keepFocus } from '@/components/ui/TapShield';
+import { absorbTouches, keepFocus } from '@/components/ui/TapShield';
 import { Touch } from '@/components/ui/Touch';
 import { corner, tintedFill } from '@/constants/tokens';
 import { commitThen, type KeypadAction } from '@/stores/app/keypad';
@@ -19,7 +19,7 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
   // The whole row is shielded, since a tap can change which button is where.
   const shielded = useTapShield(({ key }) => key?.name === ROW);
   return (
-    <View {...keepFocus} style={[styles.row, shielded && styles.shielded]}>
+    <View ref={absorbTouches} {...keepFocus} style={[styles.row, shielded && styles.shielded]}>
       {actions.map(({ label, spokenLabel = label, icon, testID, run }) => (
         <Touch
           key={spokenLabel}
@@ -41,7 +41,7 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: KEY_GAP, marginHorizontal: PAD_MARGIN, marginBottom: KEY_GAP },
-  shielded: { pointerEvents: 'none' },
+  shielded: { pointerEvents: 'box-only' },
   action: {
     flex: 1,
     alignItems: 'center',

@@ -3,7 +3,7 @@ import { StyleSheet, Text, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
 import { Icon } from '@/components/ui/Icon';
-import { keepFocus } from '@/components/ui/TapShield';
+import { absorbTouches, keepFocus } from '@/components/ui/TapShield';
 import { colour, corner, size, tintedEdge, tintedFill, typeface } from '@/constants/tokens';
 import { OPERATORS } from '@/lib/measure/sums';
 import { useTapShield } from '@/stores/app/tap-shield';
@@ -104,7 +104,7 @@ export const Keys = memo(function Keys({ pad, nextLabel }: { pad: Pad; nextLabel
       }}
     >
       {PADS[pad].map((caps) => (
-        <View key={caps[0]} style={styles.row}>
+        <View key={caps[0]} ref={absorbTouches} style={styles.row}>
           {[...new Set(caps)].map((cap) => (
             <KeyCap
               key={cap}

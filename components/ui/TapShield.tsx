@@ -20,6 +20,17 @@ export function handleTap(
 export const keepFocus =
   Platform.OS === 'web' ? { onMouseDown: (event: Event) => event.preventDefault() } : null;
 
+/**
+ * A ref for a view that stops taps. A browser aims a touch's click only as it lifts, when the view may have
+ * given way. The listener is never removed, since the touch still ends on a view that has left the page.
+ */
+export function absorbTouches(view: unknown): void {
+  if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return;
+  view.addEventListener('touchend', (event) => {
+    if (event.target === view && event.cancelable) event.preventDefault();
+  });
+}
+
 /** Absorbs the second of a double tap. Every screen, sheet and dialog has one on top. */
 export function TapShield() {
   const spot = useTapShield((shield) => shield.spot);
@@ -30,6 +41,7 @@ export function TapShield() {
   return (
     <View style={clippedCover}>
       <View
+        ref={absorbTouches}
         aria-hidden
         collapsable={false}
         testID="tap-shield"
