@@ -1,8 +1,8 @@
-import { outline } from '../lib/calculators/right-angle/testing/site';
 import { inFront } from './support/account';
 import { expect, linkTo, startAsPro, startWith, test } from './support/app';
 import { doubleTap, stateOf } from './support/double-tap';
 import { startWithProject } from './support/saved-project';
+import { outline } from '../lib/calculators/right-angle/testing/site';
 
 // Two devices go through the same steps, one with single taps and one with double taps, and must never differ.
 // A step is a test id or a button's name. `=` marks a key that is meant to be tapped again, and so is tapped once.

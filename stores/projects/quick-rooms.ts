@@ -64,7 +64,7 @@ export function keyInRoom(room: NextRoom, keyed: Size = { length: '', width: '' 
   };
   openKeypad(run, size.length && !size.width ? 1 : 0);
   const stopWatching = useKeypad.subscribe((keypad) => {
-    if (keypad.run === run) return;
+    if (keypad.sequence === run) return;
     stopWatching();
     if (size.length || size.width) void attempt(() => saveRoom(room, size));
   });
