@@ -39,10 +39,15 @@ async function tour(page, check) {
   }
   await startAsPro(page);
   const prices = [{ material: 'stud', cents: 398, at: 1 }];
-  await startWithProject(page, PROJECT, JOB, { client: 'Dana Alder', phone: '406 555 0199', prices });
+  const details = { client: 'Dana Alder', phone: '406 555 0199', prices };
+  const projectId = await startWithProject(page, PROJECT, JOB, details);
 
+  for (const screen of ['rooms', 'change', 'arrange', 'suppliers']) {
+    await page.goto(`/projects/${projectId}/${screen}`, { waitUntil: 'networkidle' });
+    await visit('back');
+  }
   await page.goto('/');
-  await visit('credit-badge');
+  await visit('job-in-hand');
   await press(page, 'Projects');
   await visit('project-row');
   await visit('create-project', 'new-project-name');
@@ -79,7 +84,8 @@ async function tour(page, check) {
     await row.click();
     await expect(page).toHaveURL(new RegExp(`/calc/${type}\\?saved=`));
     if (type === 'drywall') {
-      await visit('add-opening', 'prompt');
+      await visit('hanging-plan', 'plan-drawing');
+      await visit('back', 'add-opening', 'prompt');
       await visit('sheet-close', 'save-to-project', 'save-as-new', 'new-project-name');
       await visit('sheet-close', 'field-length', 'keypad');
       await tap(page, 'key-done', 'item-openings.0');
@@ -111,6 +117,7 @@ async function tour(page, check) {
 }
 
 test('every screen is accessible at 320 px with 200% text', async ({ page }) => {
+  test.slow();
   await page.setViewportSize({ width: 320, height: 568 });
   await enlargeText(page);
   await tour(page, () => expectAccessible(page));

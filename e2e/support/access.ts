@@ -50,6 +50,8 @@ export async function expectAccessible(page) {
     const results = await window.axe.run({
       iframes: false,
       resultTypes: ['violations'],
+      // No icon here is a ligature, and axe's guess at them now and then drops real words from a label.
+      checks: { 'label-content-name-mismatch': { options: { occurrenceThreshold: 0 } } },
       rules: { 'color-contrast-enhanced': { enabled: true } },
     });
     return results.violations.flatMap(({ id, nodes }) =>
