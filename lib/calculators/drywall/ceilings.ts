@@ -1,5 +1,6 @@
 import type Fraction from 'fraction.js';
 
+import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 import type { FieldError } from '@/lib/forms/read-form';
 import { fromFloat, hypotenuse, squareFeet } from '@/lib/measure/exact';
@@ -7,7 +8,7 @@ import { formatLength, roundLength } from '@/lib/measure/format';
 import { areaOf, cornersOf, headingsOf, windingOf, type Segment, type Side } from '@/lib/outline/outline';
 
 import type { RoomInput } from './fields';
-import { areaInside, depthFrom, distance, edgesOf, piecesOf, rectangleOn, without } from './flat-part';
+import { areaInside, depthFrom, edgesOf, piecesOf, rectangleOn, without } from './flat-part';
 import { onSlope, slopeOver, type Slope } from './slope';
 import { closedExactly, TAPE_SLACK, walkOf, wallName } from './walk';
 

@@ -1,3 +1,4 @@
+import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 import type { Segment } from '@/lib/outline/outline';
 
@@ -6,7 +7,6 @@ import type { Segment } from '@/lib/outline/outline';
 /** In inches. Anything smaller is rounding in the arithmetic. */
 const NOTHING = 1e-3;
 
-export const distance = (a: Point, b: Point): number => Math.hypot(a.x - b.x, a.y - b.y);
 const meets = (a: Point, b: Point) => distance(a, b) < NOTHING;
 
 /** How far a point is along an edge from its start, as `x`, and how far to its left, as `y`. */

@@ -1,11 +1,11 @@
 import type Fraction from 'fraction.js';
 
+import { distance, leftOf } from '@/lib/drawing/geometry';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, type Changes } from '@/lib/forms/form';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
 import type { CheckInput } from '../fields';
-import { distance, leftOf } from '../geometry';
 import { errorIn, type Shift, type Verdict } from '../judging';
 import type { Ruler } from '../ruler';
 import type { Step } from './order';

@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
 import { refuse, type Refusal } from '@/lib/calculation/definition';
+import { between, distance, leftOf, offLine } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 
-import { between, distance, leftOf, offLine } from '../geometry';
 import type { Ruler } from '../ruler';
 import { aroundLoop, distanceToSide, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
 

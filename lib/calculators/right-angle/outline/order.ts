@@ -1,6 +1,6 @@
+import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import { distance } from '../geometry';
 import { mayBeat, weighPair, type Anchor, type Flaw, type Pair, type Site } from './pairs';
 import type { Stake } from './stakes';
 

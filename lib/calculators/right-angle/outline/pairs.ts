@@ -1,6 +1,6 @@
+import { distance, leftOf, offLine, triangulate } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import { distance, leftOf, offLine, triangulate } from '../geometry';
 import type { Stake } from './stakes';
 
 /** What decides whether two pulls will do. Lengths are in inches. */

@@ -1,11 +1,11 @@
 import type Fraction from 'fraction.js';
 
 import { refuse, type Refusal } from '@/lib/calculation/definition';
+import { distance, offLine } from '@/lib/drawing/geometry';
 import { ZERO } from '@/lib/measure/exact';
 import type { Side } from '@/lib/outline/outline';
 
 import { MAX_PIERS, type PierRowInput } from '../fields';
-import { distance, offLine } from '../geometry';
 import type { Ruler } from '../ruler';
 import { isInside, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
 

@@ -1,4 +1,5 @@
-import { distance } from '../geometry';
+import { distance } from '@/lib/drawing/geometry';
+
 import type { Step } from './order';
 import { aroundLoop, type Stake } from './stakes';
 

@@ -1,8 +1,8 @@
+import { alongLine, between, distance, leftOf } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 import type { OutlineRules } from '@/lib/outline/faults';
 import { cornerName } from '@/lib/outline/outline';
 
-import { alongLine, between, distance, leftOf } from '../geometry';
 import type { Ruler } from '../ruler';
 
 // Points are in inches, from A at (0, 0), with B along x and y to the left of AB.

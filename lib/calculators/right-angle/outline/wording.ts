@@ -1,9 +1,9 @@
+import { leftOf } from '@/lib/drawing/geometry';
 import { showField } from '@/lib/forms/read-field';
 import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 import { TURN_FIELD } from '@/lib/outline/form';
 
-import { leftOf } from '../geometry';
 import { offWords, shiftWords, VERDICT_WORDS } from '../judging';
 import { worstOf, type StakeCheck } from './checks';
 import type { Pull, Step } from './order';

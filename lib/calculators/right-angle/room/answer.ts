@@ -1,9 +1,9 @@
 import type { Row } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
+import { distance } from '@/lib/drawing/geometry';
 import { joinWithAnd } from '@/lib/lists';
 import { fromFloat } from '@/lib/measure/exact';
 
-import { distance } from '../geometry';
 import { VERDICT_WORDS, type Verdict } from '../judging';
 import { roundToShow } from '../ruler';
 import type { Room } from './room';

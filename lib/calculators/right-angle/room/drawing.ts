@@ -1,7 +1,7 @@
+import { between, shifted } from '@/lib/drawing/geometry';
 import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Drawing, Point } from '@/lib/drawing/scene';
 
-import { between, shifted } from '../geometry';
 import { runOuts, snappingSteps } from './answer';
 import type { Room } from './room';
 import { finishFigure, sidesAndStakes, squareCorners, type Figure } from '../square/figure';

@@ -1,9 +1,9 @@
 import { refuse, type Refusal } from '@/lib/calculation/definition';
+import { distance, offLine, triangulate } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 import { fromFloat, hypotenuse } from '@/lib/measure/exact';
 
 import type { RightAngleInput } from '../fields';
-import { distance, offLine, triangulate } from '../geometry';
 import { triangleFault, type NamedLength } from '../judging';
 import type { Ruler } from '../ruler';
 import { findTriples, type Triple, type Triples } from '../square/triples';

@@ -1,10 +1,10 @@
 import type Fraction from 'fraction.js';
 
+import { degrees, triangulate } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
 import type { Held, SquareMode, Reading } from '../fields';
-import { degrees, triangulate } from '../geometry';
 import { errorIn, readsTrue, type Shift, type Verdict } from '../judging';
 import { roundToShow, type Ruler } from '../ruler';
 import { surveyParallelogram, surveyQuadrilateral } from './survey';

@@ -1,9 +1,9 @@
 import type Fraction from 'fraction.js';
 
+import { between, shifted } from '@/lib/drawing/geometry';
 import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Point } from '@/lib/drawing/scene';
 
-import { between, shifted } from '../geometry';
 import { LETTERING, type LineName, type Move } from './check';
 import {
   awayFromA,

@@ -1,7 +1,7 @@
+import { between, shifted } from '@/lib/drawing/geometry';
 import { boundsOf, placeLabels, type Label, type WantedLabel } from '@/lib/drawing/labels';
 import type { Bounds, Point, Segment } from '@/lib/drawing/scene';
 
-import { between, shifted } from '../geometry';
 import { LETTERING, type LineName, type Letter } from './check';
 import type { Held, SquareMode } from '../fields';
 

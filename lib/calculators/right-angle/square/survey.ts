@@ -1,6 +1,5 @@
+import { leg, triangulate } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
-
-import { leg, triangulate } from '../geometry';
 
 // Points are in inches. The held side runs from A at (0, 0) to (base, 0), and the layout lies on the
 // positive side of it. A square layout has its free stakes at (0, side) and (base, side).

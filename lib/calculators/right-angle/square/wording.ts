@@ -1,8 +1,8 @@
+import { degrees } from '@/lib/drawing/geometry';
 import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
 import type { Held, SquareMode } from '../fields';
-import { degrees } from '../geometry';
 import { offWords, shiftWords, VERDICT_WORDS } from '../judging';
 import { LETTERING, placesStakes, type Check, type TapedLine } from './check';
 import type { Layout } from './layout';

@@ -1,7 +1,7 @@
+import { alongLine, degrees, distance, leftOf, offLine } from '@/lib/drawing/geometry';
 import { crosses, isClear, labelBox } from '@/lib/drawing/labels';
 import type { Bounds, Point, Segment, Shape, Tone } from '@/lib/drawing/scene';
 
-import { alongLine, degrees, distance, leftOf, offLine } from '../../geometry';
 import { aroundLoop } from '../stakes';
 import type { Size } from './spots';
 

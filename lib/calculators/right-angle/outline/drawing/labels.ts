@@ -1,6 +1,6 @@
+import { between, distance, leftOf, shifted } from '@/lib/drawing/geometry';
 import type { Bounds, Point, Shape } from '@/lib/drawing/scene';
 
-import { between, distance, leftOf, shifted } from '../../geometry';
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
 import type { Plot } from '../plan';

@@ -1,6 +1,6 @@
+import { offLine, shifted } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 
-import { offLine, shifted } from '../../geometry';
 import type { Shift } from '../../judging';
 import type { Step } from '../order';
 import type { Plot, StakePlan } from '../plan';

@@ -1,6 +1,5 @@
+import { between, shifted } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
-
-import { between, shifted } from '../../geometry';
 
 export type Size = { width: number; height: number };
 

@@ -1,6 +1,6 @@
+import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import { distance } from '../../geometry';
 import type { Plot } from '../plan';
 import type { Stake } from '../stakes';
 

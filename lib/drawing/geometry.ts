@@ -1,4 +1,4 @@
-import type { Point } from '@/lib/drawing/scene';
+import type { Point } from './scene';
 
 export const degrees = (radians: number): number => (radians * 180) / Math.PI;
 
