@@ -2,6 +2,7 @@ import { memo, useEffect, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { warmUpCalculators } from '@/components/calculator/warm-up';
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Heading } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
@@ -19,6 +20,8 @@ import { HomeBar } from './HomeBar';
 import { JobsInHand } from './JobsInHand';
 import { Tile, type TileShape } from './Tile';
 
+/** These are drawn first, and the rest a moment later. */
+const FIRST_GROUPS = 2;
 const TILES_ACROSS = 3;
 /** In points at the normal text size: any narrower, and three titles don't fit across. */
 const NARROWEST_GRID = 335;
@@ -54,6 +57,22 @@ function Calculators() {
       entries: found.filter(({ type, category }) => category === title && !favourites.includes(type)),
     })),
   ].filter(({ entries }) => entries.length);
+  const sections = groups.map(({ title, tint, entries }) => (
+    <View key={title} style={styles.group}>
+      <Heading tint={tint}>{title}</Heading>
+      <View style={styles.grid}>
+        {entries.map((item, at) => (
+          <Tile
+            key={item.type}
+            item={item}
+            favourite={favourites.includes(item.type)}
+            shape={shapeOf(at, entries.length, width)}
+            roomForIcon={width >= 240}
+          />
+        ))}
+      </View>
+    </View>
+  ));
 
   return (
     <>
@@ -64,22 +83,8 @@ function Calculators() {
         <CreditBadge />
       </View>
       <JobsInHand hidden={query !== ''} />
-      {groups.map(({ title, tint, entries }) => (
-        <View key={title} style={styles.group}>
-          <Heading tint={tint}>{title}</Heading>
-          <View style={styles.grid}>
-            {entries.map((item, at) => (
-              <Tile
-                key={item.type}
-                item={item}
-                favourite={favourites.includes(item.type)}
-                shape={shapeOf(at, entries.length, width)}
-                roomForIcon={width >= 240}
-              />
-            ))}
-          </View>
-        </View>
-      ))}
+      {sections.slice(0, FIRST_GROUPS)}
+      <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
       {!groups.length && (
         <EmptyView
           icon="search-outline"

@@ -71,7 +71,17 @@ const Unread = ({ failed }: { failed?: boolean }) => (
 
 function JobsOnceRead() {
   const status = useRecords((records) => records.status);
-  return status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.toTheEdges}
+      contentContainerStyle={styles.row}
+    >
+      {status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />}
+    </ScrollView>
+  );
 }
 
 /**
@@ -86,15 +96,7 @@ export function JobsInHand({ hidden }: { hidden: boolean }) {
   return (
     <View style={styles.jobs}>
       <Heading tint={colour.accent}>Jobs in hand</Heading>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.toTheEdges}
-        contentContainerStyle={styles.row}
-      >
-        {idle ? <JobsOnceRead /> : <Unread />}
-      </ScrollView>
+      {idle ? <JobsOnceRead /> : <Unread />}
     </View>
   );
 }

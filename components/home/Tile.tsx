@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AfterPaint } from '@/components/ui/AfterPaint';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, IconSquare } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
@@ -15,13 +16,29 @@ export type TileShape = 'small' | 'large' | 'bar';
 
 type Props = { item: CatalogueItem; favourite: boolean; shape: TileShape; roomForIcon: boolean };
 
-export const Tile = memo(function Tile({ item, favourite, shape, roomForIcon }: Props) {
-  const { type, title, blurb, icon, category } = item;
+function Star({ item: { type, title, category }, favourite }: Pick<Props, 'item' | 'favourite'>) {
   const tint = categoryColour[category];
   function star() {
     vibrate('choice');
     toggleFavourite(type);
   }
+  return (
+    <Touch
+      testID={`favourite-${type}`}
+      role="checkbox"
+      aria-checked={favourite}
+      label={`Favorite: ${title}`}
+      onPress={star}
+      style={styles.star}
+    >
+      <Icon name={favourite ? 'star' : 'star-outline'} size={18} tint={favourite ? tint : colour.muted} />
+    </Touch>
+  );
+}
+
+export const Tile = memo(function Tile({ item, favourite, shape, roomForIcon }: Props) {
+  const { type, title, blurb, icon, category } = item;
+  const tint = categoryColour[category];
   return (
     <View style={shape === 'bar' ? styles.wholeRow : styles.thirdOfRow}>
       <Touch
@@ -40,16 +57,9 @@ export const Tile = memo(function Tile({ item, favourite, shape, roomForIcon }: 
           </View>
         )}
       </Touch>
-      <Touch
-        testID={`favourite-${type}`}
-        role="checkbox"
-        aria-checked={favourite}
-        label={`Favorite: ${title}`}
-        onPress={star}
-        style={styles.star}
-      >
-        <Icon name={favourite ? 'star' : 'star-outline'} size={18} tint={favourite ? tint : colour.muted} />
-      </Touch>
+      <AfterPaint>
+        <Star item={item} favourite={favourite} />
+      </AfterPaint>
     </View>
   );
 });

@@ -88,7 +88,7 @@ export function TextField({
 type SearchProps = { label: string; value: string; onChangeText: (text: string) => void; testID?: string };
 
 export function SearchField(props: SearchProps) {
-  const clear = (
+  const clear = props.value !== '' && (
     <IconButton
       look="plain"
       icon="close-circle-outline"
@@ -104,7 +104,7 @@ export function SearchField(props: SearchProps) {
       placeholder={props.label}
       autoCorrect={false}
       returnKeyType="search"
-      trailing={props.value ? clear : null}
+      trailing={clear}
     />
   );
 }
