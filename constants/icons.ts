@@ -17,7 +17,6 @@ export const GLYPHS = {
   'arrow-redo-outline': '\uf13d',
   'arrow-undo-outline': '\uf143',
   'arrow-up': '\uf145',
-  'at': '\uf14b',
   'backspace-outline': '\uf155',
   'bag': '\uf157',
   'barcode-outline': '\uf176',
