@@ -74,7 +74,7 @@ export function OrderLineRow({ line, onPrice, onEdit }: Props) {
     additionsText(line),
     cents !== null &&
       totalCents !== null &&
-      `${formatMoney(totalCents)} at ${formatMoney(cents)} each${byArea ? ', by the sq ft' : ''}`,
+      `${formatMoney(totalCents)} at ${formatMoney(cents)} ${byArea ? 'by area' : 'each'}`,
   ].filter((note): note is string => Boolean(note));
   return (
     <View testID="order-line" style={styles.line}>
