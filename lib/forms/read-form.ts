@@ -50,7 +50,10 @@ export function readForm<F extends Fields>(
       } else if (field.kind === 'list') {
         const items = itemsAt(own, name);
         const tooMany = items.length > field.max;
-        if (tooMany) errors.push({ path, message: `${field.label}: at most ${field.max} are allowed` });
+        if (tooMany) {
+          const first = `${field.itemLabel} ${field.max + 1}`;
+          errors.push({ path, message: `${first} is one too many: at most ${field.max} are allowed` });
+        }
         const read = tooMany ? [] : items.map((item, at) => readGroup(field.fields, item, `${path}.${at}.`));
         input[name] = read.map((item) => item.input);
         stored[name] = read.map((item) => item.stored);

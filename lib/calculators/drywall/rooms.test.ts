@@ -79,7 +79,7 @@ describe('an outline', () => {
       'Wall 1 is under another vault',
     ],
     ['walls.1.length', walk('12L 12000L 12L 10L'), "at most 1000'"],
-    ['walls', walk(Array(41).fill('4L').join(' ')), 'at most 40'],
+    ['walls', walk(Array(41).fill('4L').join(' ')), 'Wall 41 is one too many: at most 40'],
     ['walls.0.rise', { mode: 'walls', walls: [{ length: '9', shape: 'gable' }] }, 'Gable rise is needed'],
   ])('is refused at %s', (path, form, words) => {
     expect(run(form).errors).toEqual([{ path, message: expect.stringContaining(words) }]);
