@@ -24,7 +24,9 @@ export const keyEvents = (cap: Cap, _findKey: unknown, activate: () => void): Vi
   onPointerUp: lift,
   onPointerCancel: cancel,
   onPointerLeave: cancel,
-  onClick({ timeStamp }) {
-    if (timeStamp - liftedAt > CLICK_LAG_MS) activate();
+  onClick({ timeStamp, nativeEvent }) {
+    // Enter and Space count no clicks, and can come straight after a finger's.
+    if (('detail' in nativeEvent && nativeEvent.detail === 0) || timeStamp - liftedAt > CLICK_LAG_MS)
+      activate();
   },
 });
