@@ -70,6 +70,7 @@ test('stakes an L-shaped house with a garage bump-out, then saves, copies and pr
   await saveResult(page, { project: 'Lot 7', label: 'Foundation' });
   await page.goto('/projects');
   await page.getByTestId('project-row').click();
+  await page.waitForURL('/projects/*');
   const project = page.url();
   await page.getByTestId('calculation-row').getByRole('button').first().click();
   await expect(page.getByTestId('tick-B')).toBeChecked();

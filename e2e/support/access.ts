@@ -49,13 +49,26 @@ export async function expectAccessible(page) {
     await document.fonts.ready;
     const results = await window.axe.run({
       iframes: false,
+      elementRef: true,
       resultTypes: ['violations'],
-      // No icon here is a ligature, and axe's guess at them now and then drops real words from a label.
+      // No icon here is a ligature, so axe need not guess at them and leave words out.
       checks: { 'label-content-name-mismatch': { options: { occurrenceThreshold: 0 } } },
       rules: { 'color-contrast-enhanced': { enabled: true } },
     });
+    // Where a list's edge cuts across a row, axe compares its label with only the words that are in sight.
+    function isCutAcross(element) {
+      const { top, bottom } = element.getBoundingClientRect();
+      for (let list = element.parentElement; list; list = list.parentElement) {
+        const edges = list.getBoundingClientRect();
+        if (getComputedStyle(list).overflowY === 'auto' && (top < edges.top || bottom > edges.bottom))
+          return true;
+      }
+      return false;
+    }
     return results.violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
+      nodes
+        .filter(({ element }) => id !== 'label-content-name-mismatch' || !isCutAcross(element))
+        .map((node) => `${id}: ${node.html.slice(0, 160)} ${node.failureSummary}`),
     );
   });
   expect([...violations, ...(await page.evaluate(layoutFaults))]).toEqual([]);
