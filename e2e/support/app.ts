@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { keepOnLoopback } from './browser';
+import { navigateOnlyAtRest } from './navigation';
 
 export { expect };
 
@@ -8,6 +9,7 @@ export { expect };
 async function watch(context) {
   const problems = await keepOnLoopback(context);
   context.on('weberror', (error) => problems.push(error.error().stack));
+  await navigateOnlyAtRest(context);
   return problems;
 }
 
