@@ -89,6 +89,7 @@ test('an edit keeps the ticks of the walls that it leaves alone', async ({ page 
   await expectHung(page, 2);
 
   await tap(page, 'item-walls.0', 'remove-wall', 'calculate', 'hanging-plan');
+  await page.waitForURL(/\/plan/);
   await page.reload();
   await expect(hung(page)).toHaveText(/^2 of/);
   await expect(planScreen(page).getByRole('checkbox', { checked: true })).toHaveCount(1);

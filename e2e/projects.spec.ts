@@ -67,6 +67,7 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
   await expect(page.getByTestId('project-row')).toContainText('15 calculations');
   await expect(page.getByTestId('sync-pending')).toBeVisible();
   await page.getByTestId('project-row').click();
+  await page.waitForURL('/projects/*');
   await page.reload();
 
   const areas = (rooms) => rooms.map(([length, width]) => 2 * (length + width) * 9);
