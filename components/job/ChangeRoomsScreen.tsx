@@ -10,6 +10,7 @@ import { Frame } from '@/components/ui/Frame';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSubmit } from '@/components/ui/use-submit';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { summaryOf } from '@/lib/calculators/describe';
 import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
@@ -37,7 +38,6 @@ import { shareMessage } from '@/stores/projects/order';
 import { ChangeChoices } from './ChangeChoices';
 import { ProjectGate } from './ProjectGate';
 import { TickRow } from './TickRow';
-import { useWorkedOut } from './use-job';
 
 const TITLE = 'Change rooms';
 

@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
 
-import { useWorkedOut } from '@/components/job/use-job';
 import { Callout } from '@/components/ui/Callout';
 import { Spinner } from '@/components/ui/Spinner';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { boardsOrdered } from '@/lib/calculators/drywall/order';
 import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
 import { roomOf } from '@/lib/projects/job/room-facts';

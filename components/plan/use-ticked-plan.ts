@@ -1,10 +1,10 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import { useRoomPlan } from '@/components/drywall/use-room-plan';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Plan } from '@/lib/calculators/drywall/plan';
 import { planAsTicked } from '@/lib/calculators/drywall/plan/ticks';
-import { attempt } from '@/stores/app/failures';
 import { adoptReleasedTicks } from '@/stores/calculator/cut-ticks';
 import { runSteps } from '@/stores/calculator/run-steps';
 import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
@@ -25,19 +25,15 @@ export async function loadTicks(owner: string, calculation: Calculation, plan: P
 export function useTickedPlan(calculation: Calculation, owner: string) {
   const roomPlan = useRoomPlan(calculation);
   const fresh = roomPlan?.calculation === calculation ? roomPlan.hanging?.plan : undefined;
-  const [found, setFound] = useState<{ plan: Plan; fresh: Plan }>();
-  useEffect(() => {
-    if (!fresh) return;
-    let wanted = true;
-    void attempt(async () => {
+  const work = useCallback(
+    async (wanted: () => boolean) => {
+      if (!fresh) return null;
       await loadTicks(owner, calculation, fresh);
-      const plan = await runSteps(planAsTicked(fresh, ticksOf(owner)), () => wanted);
-      if (wanted && plan) setFound({ plan, fresh });
-    });
-    return () => {
-      wanted = false;
-    };
-  }, [calculation, fresh, owner]);
+      return runSteps(planAsTicked(fresh, ticksOf(owner)), wanted);
+    },
+    [calculation, fresh, owner],
+  );
+  const plan = useWorkedOut(work);
   if (roomPlan === null || roomPlan?.hanging === null) return null;
-  return found && found.fresh === fresh ? { ...found, room: roomPlan?.room } : undefined;
+  return plan && fresh && { plan, fresh, room: roomPlan?.room };
 }

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useJob, useWorkedOut } from '@/components/job/use-job';
+import { useJob } from '@/components/job/use-job';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -10,6 +10,7 @@ import { Frame } from '@/components/ui/Frame';
 import { Spinner } from '@/components/ui/Spinner';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSubmit } from '@/components/ui/use-submit';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { corner, gap, size } from '@/constants/tokens';
 import { sharePdf } from '@/lib/device/print';
 import { formatCount } from '@/lib/measure/format';
