@@ -1,6 +1,6 @@
 import { expectSync, register, signIn } from './support/account';
-import { expect, startAsPro, tapKeys, test } from './support/app';
-import { downloadedBy, fromBackupMenu, fromMenu, offerBackup } from './support/projects';
+import { expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { downloadedBy, fromBackupMenu, fromMenu, offerBackup, saveResult } from './support/projects';
 import { startWithProject } from './support/saved-project';
 
 // 640 and 320 sq ft with 10% waste are 22 and 11 sheets.
@@ -19,8 +19,8 @@ async function startSynced(page, rooms = ROOMS) {
 }
 
 /** Both have the job open, and can't sync until `sync` is called. */
-async function startApart(a, b) {
-  const { email, job } = await startSynced(a);
+async function startApart(a, b, rooms) {
+  const { email, job } = await startSynced(a, rooms);
   await signIn(b, email);
   await expectSync(b, 'Everything is synced');
   for (const device of [a, b]) {
@@ -88,6 +88,35 @@ test('a client that syncs in under an open dialog is kept', async ({ page: a, se
   await expect(b.getByTestId('project-client')).toContainText('Ortiz');
   await submit(b, { notes: 'Dog' });
   await expect(b.getByTestId('project-client')).toContainText(/Ortiz.*Dog/);
+});
+
+test('an Update keeps what synced in under its unsaved changes, and asks where both changed one field', async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  const job = await startApart(a, b, [['Den', 'drywall', { length: 12, width: 10 }]]);
+  async function openDen(device) {
+    await device.goto(job);
+    await device.getByTestId('calculation-row').click();
+  }
+  for (const device of [a, b]) await openDen(device);
+  await keyIn(a, 'length', '20');
+  await a.getByTestId('calculate').click();
+  await keyIn(b, 'length', '14');
+  await keyIn(b, 'height', '9');
+  await b.getByTestId('calculate').click();
+  await saveResult(b);
+  for (const device of [b, a]) await sync(device);
+
+  await openDen(a);
+  await expect(a.getByTestId('clashes')).toContainText("Length: yours 20', saved 14'");
+  await expect(a.getByTestId('save-to-project')).toHaveCount(0);
+  await a.getByTestId('keep-mine').dblclick();
+  await a.getByTestId('calculate').click();
+  await saveResult(a);
+  for (const device of [a, b]) await sync(device);
+  await b.goto(job);
+  await expect(b.getByTestId('calculation-row')).toContainText("20' × 10' × 9'");
 });
 
 test('a deleted project that was edited later returns whole, with a notice', async ({

@@ -15,6 +15,7 @@ type Props = { savedId: string; worksheet: Worksheet };
 export function SavedAs({ savedId, worksheet }: Props) {
   const saved = useSavedCalculation(savedId);
   const project = useProject(saved?.projectId);
+  const merged = worksheet.useDraft().clashes !== undefined;
   if (!saved?.calculation || !project) return null;
   const current = isSavedAs(worksheet, saved);
   const inPlan = current && plannedRooms(project).some(({ id }) => id === savedId);
@@ -26,7 +27,7 @@ export function SavedAs({ savedId, worksheet }: Props) {
         tint={current ? colour.good : colour.warning}
       />
       <AppText testID="saved-as" variant="small" tint={colour.second} style={styles.words}>
-        {`${current ? 'Saved' : 'Changed since it was saved'} as ${titleOf(saved)} in ${project.name}${inPlan ? ". The job's plan orders its board." : ''}`}
+        {`${current ? 'Saved' : 'Changed since it was saved'} as ${titleOf(saved)} in ${project.name}${inPlan ? ". The job's plan orders its board." : ''}${merged && !current ? '. What has changed there since you began is included.' : ''}`}
       </AppText>
     </View>
   );

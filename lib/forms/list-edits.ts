@@ -6,7 +6,7 @@ import { withFewestSerials, withSerials } from './serials';
 /** A field in another list that holds the number of one of this list's items. */
 type Reference = { list: string; name: string; field: CountField };
 
-const referencesTo = (fields: Fields, target: string): Reference[] =>
+export const referencesTo = (fields: Fields, target: string): Reference[] =>
   Object.entries(fields).flatMap(([list, outer]) =>
     Object.entries(outer.kind === 'list' ? outer.fields : {}).flatMap(([name, field]) =>
       field.kind === 'count' && field.itemOf === target ? { list, name, field } : [],

@@ -190,8 +190,10 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         for (const { saved, changes } of edits) {
           const { calculation, projectId } = savedAt(saved.id);
           if (projectId !== saved.projectId || !sameData(calculation, saved.calculation))
-            throw new RecordError(`${titleOf(saved)} has just changed, so nothing was. Try again.`);
-          batch.put('calculation', saved.id, changes);
+            throw new RecordError(
+              `${titleOf(saved)} has just changed, so nothing was saved. Check it, and try again.`,
+            );
+          batch.put('calculation', saved.id, { ...changes, ...cleaned({ label: changes.label }) });
         }
       }),
 

@@ -4,10 +4,13 @@ import { sameCalculation } from '@/lib/calculation/compare';
 import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
 import { ExplainedError } from '@/lib/failure';
 import { lastSaved } from '@/lib/projects/floors';
+import type { RoomEdit } from '@/lib/projects/job/revision';
 import { suggestLabel } from '@/lib/projects/labels';
 import { canReopen, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { openProjects } from '@/lib/projects/search';
+import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
+import { sameData } from '@/lib/same-data';
 import { goToCalculator } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
 import { chooseForSaving, openProject, startVisit, useDestination } from '@/stores/projects/destination';
@@ -69,13 +72,17 @@ export function isSavedAs(worksheet: Worksheet, saved: SavedCalculation | null):
 /** What the save sheet opens on. It is read once, so that nothing shifts under a thumb when a sync arrives. */
 export function startSaving(editing: Editing) {
   const worksheet = worksheetFor(editing);
-  const { shown, savedId } = worksheet.draft();
+  const { shown, savedId, base } = worksheet.draft();
   if (!shown || worksheet.isOutOfDate()) return null;
-  const original = savedId ? library.calculation(savedId) : null;
+  const found = library.calculation(savedId ?? '');
+  const original = found && canReopen(found) ? found : null;
   return {
     editing,
     calculation: shown,
     original,
+    /** It has changed in a way that this form has not taken in. */
+    overtaken:
+      !!base && !!original?.calculation && !sameData(base, worksheet.calculator.formOf(original.calculation)),
     alreadySaved: isSavedAs(worksheet, original),
     projects: openProjects(library.projects()),
   };
@@ -130,18 +137,27 @@ const describe = (id: string) => {
 
 /** Resolves, once it is stored, to the saved calculation's id. */
 export async function save(
-  { editing, calculation: shown, alreadySaved }: Saving,
+  { editing, calculation: shown, alreadySaved, overtaken }: Saving,
   { replaces, project, newName, label, floor }: SaveChoice,
   then?: 'next',
 ): Promise<string> {
   const worksheet = worksheetFor(editing);
   const { form } = worksheet.draft();
   const to = project ? { projectId: project.id } : { newName };
-  const changesNothing = replaces !== null && alreadySaved && label.trim() === replaces.label;
+  if (replaces && overtaken && !alreadySaved) {
+    throw new ExplainedError(
+      `${titleOf(replaces)} has changed since these inputs were saved. Open it from its project to update it, or save this as new.`,
+    );
+  }
 
   const calculation = await runSteps(worksheet.calculator.withPlan(shown));
 
-  if (replaces && !changesNothing) await operations.editCalculation(replaces.id, { label, calculation });
+  // Only what the user changed is written, so that a name that has just arrived stays.
+  const edits: RoomEdit[] = [];
+  if (replaces && !alreadySaved) edits.push({ saved: replaces, changes: { calculation } });
+  const name = readText(TEXT_RULES.label, label).value ?? label;
+  if (replaces && name !== replaces.label) edits.push({ saved: replaces, changes: { label: name } });
+  if (replaces) await operations.editRooms(edits);
   const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor));
   useDestination.setState({ floor: null });
   typeLabel(editing, undefined);
@@ -151,14 +167,8 @@ export async function save(
   if (untouched && then === 'next') newWorkFor(editing.item).startNext();
 
   const { title, projectName } = describe(id);
-  if (replaces && !changesNothing) {
-    const undo = async () => {
-      await operations.editCalculation(id, {
-        label: replaces.label,
-        calculation: replaces.calculation ?? calculation,
-      });
-      markUnsaved?.();
-    };
+  if (edits.length) {
+    const undo = () => operations.undoRoomEdits(edits).then(markUnsaved);
     offerUndo(`Updated ${title}`, undo, 'save-done');
   } else {
     chooseForSaving(projectId);

@@ -81,6 +81,7 @@ function createNewWork(item: CatalogueItem) {
     form: { ...draft().remembered, ...form },
     shown: null,
     savedId: null,
+    base: null,
     refused: false,
     projectId: null,
     tickOwner: rest?.savedId ?? randomUUID(),
@@ -122,6 +123,11 @@ function createNewWork(item: CatalogueItem) {
       .flatMap((project) => project.calculations)
       .find((saved) => saved.calculation && sameCalculation(calculator, calculation, saved.calculation));
 
+  function savedAs(savedId: string | null) {
+    const calculation = savedId && library.calculation(savedId)?.calculation;
+    return { savedId, base: calculation ? calculator.formOf(calculation) : null };
+  }
+
   return {
     ...worksheet,
     useDraft,
@@ -137,7 +143,7 @@ function createNewWork(item: CatalogueItem) {
     /** Shows a result from Recent with its inputs, at no cost. One that was saved says where. */
     restore: (shown: Calculation) =>
       replace(
-        workOn(calculator.formOf(shown), 'filled', { shown, savedId: savedCopyOf(shown)?.id ?? null }),
+        workOn(calculator.formOf(shown), 'filled', { shown, ...savedAs(savedCopyOf(shown)?.id ?? null) }),
         'Recent replaced your inputs',
       ),
 
@@ -160,9 +166,10 @@ function createNewWork(item: CatalogueItem) {
     },
 
     markSaved(savedId: string, projectId: string) {
+      const { base } = draft();
       if (!showsSavedTicks()) void moveTicks(draft().tickOwner ?? item.type, savedId);
-      void useDraft.update({ savedId, projectId, source: 'saved', tickOwner: savedId });
-      return () => void (draft().savedId === savedId && useDraft.update({ source: 'typed' }));
+      void useDraft.update({ ...savedAs(savedId), projectId, source: 'saved', tickOwner: savedId });
+      return () => void (draft().savedId === savedId && useDraft.update({ source: 'typed', base }));
     },
 
     /** A stored result that breaks its screen would break it at every visit. The inputs stay, and Recent has the result. */

@@ -2,9 +2,14 @@ import { useEffect } from 'react';
 import * as v from 'valibot';
 import { create, useStore } from 'zustand';
 
-import { sameCalculation } from '@/lib/calculation/compare';
+import type { Calculation } from '@/lib/calculation/calculation';
+import { hasInputsOf, sameCalculation } from '@/lib/calculation/compare';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
-import { titleOf, type SavedCalculation } from '@/lib/projects/project';
+import type { Form } from '@/lib/forms/fields';
+import { fillForm, keepFields, withChanges } from '@/lib/forms/form';
+import { mergeForms, sideOf, type Clash } from '@/lib/forms/merge';
+import { canReopen, titleOf, type SavedCalculation } from '@/lib/projects/project';
+import { sameData } from '@/lib/same-data';
 import { persisted } from '@/stores/app/persisted';
 import { library, useSavedCalculation } from '@/stores/projects/library';
 import { offerUndo } from '@/stores/projects/undo';
@@ -21,6 +26,8 @@ type Edit = v.InferOutput<typeof Edit>;
 
 const Edits = v.object({ byId: v.optional(v.record(v.string(), Edit), {}) });
 
+type MergedDraft = FormDraft & { clashes?: Clash[] };
+
 const NOTHING: FormDraft = v.parse(FormDraft, {});
 
 function createSavedEdits(item: CatalogueItem) {
@@ -28,6 +35,7 @@ function createSavedEdits(item: CatalogueItem) {
   const upToDate = (edit: Edit): Edit => ({
     ...edit,
     form: calculator.migrateForm(edit.form, edit.version),
+    base: edit.base && calculator.migrateForm(edit.base, edit.version),
     version: Math.max(calculator.version, edit.version),
   });
   const migrated = v.transform(({ byId }: v.InferOutput<typeof Edits>) => ({
@@ -49,26 +57,64 @@ function createSavedEdits(item: CatalogueItem) {
   const untouched = new WeakMap<SavedCalculation, FormDraft>();
   function asSaved(saved: SavedCalculation | null): FormDraft {
     if (!saved?.calculation) return NOTHING;
-    const draft = untouched.get(saved) ?? {
-      form: calculator.formOf(saved.calculation),
-      shown: saved.calculation,
-      savedId: saved.id,
-      refused: false,
-    };
+    const known = untouched.get(saved);
+    if (known) return known;
+    const form = calculator.formOf(saved.calculation);
+    const draft = { form, base: form, shown: saved.calculation, savedId: saved.id, refused: false };
     untouched.set(saved, draft);
     return draft;
   }
 
+  /** The edit, with whatever its record has gained since in the fields that it left alone. */
+  function mergedWith(edit: Edit, saved: Calculation): MergedDraft {
+    const { fields } = calculator;
+    const now = calculator.formOf(saved);
+    if (sameData(edit.base, now)) return edit;
+    const lasting = (form: Form) =>
+      fillForm(
+        fields,
+        keepFields(fields, form, (field) => !field.oneResult),
+        saved.settings,
+      );
+    const mine = lasting(edit.form);
+    const { form, clashes } = mergeForms(fields, {
+      base: lasting(edit.base ?? {}),
+      mine,
+      theirs: lasting(now),
+    });
+    return {
+      ...edit,
+      form: sameData(form, mine) ? edit.form : form,
+      shown: hasInputsOf(calculator, saved, form, saved.settings) ? saved : edit.shown,
+      // A clash keeps its old base, so that it is still one after more keying or a restart.
+      base: withChanges(now, sideOf(clashes, 'base')),
+      clashes,
+    };
+  }
+
+  // Work under way is dropped when the form is another object, so a merge is kept until its record really changes.
+  const merges = new WeakMap<Edit, { from: Calculation; draft: MergedDraft }>();
+  function draftOf(edit: Edit | undefined, saved: SavedCalculation | null): MergedDraft {
+    if (!edit) return asSaved(saved);
+    if (!saved?.calculation || !canReopen(saved)) return edit;
+    const from = saved.calculation;
+    const last = merges.get(edit);
+    const draft = last && sameData(last.from, from) ? last.draft : mergedWith(edit, from);
+    merges.set(edit, { from, draft });
+    return draft;
+  }
+
   function createEdit(id: string) {
-    const draft = () => editOf(id) ?? asSaved(library.calculation(id));
-    function update(changes: Partial<FormDraft>): void {
+    const draft = () => draftOf(editOf(id), library.calculation(id));
+    function edited(changes: Partial<FormDraft>): Edit {
       const saved = library.calculation(id);
-      keep(id, {
-        ...draft(),
+      const { clashes: _clashes, ...now } = draft();
+      return {
+        ...now,
         ...changes,
         version: calculator.version,
         title: saved ? titleOf(saved) : (editOf(id)?.title ?? item.title),
-      });
+      };
     }
 
     /** Puts an earlier edit back. A later one in its place can then be had back in the same way. */
@@ -78,12 +124,23 @@ function createSavedEdits(item: CatalogueItem) {
       if (before) offerUndo(message, () => swapFor(before, 'Your earlier changes are back'));
     }
 
-    const worksheet = createWorksheet(item, { draft, update });
+    const worksheet = createWorksheet(item, { draft, update: (changes) => keep(id, edited(changes)) });
     return {
       ...worksheet,
-      useDraft(): FormDraft {
-        const saved = useSavedCalculation(id);
-        return useEdits(({ byId }) => byId[id]) ?? asSaved(saved);
+      useDraft: () =>
+        draftOf(
+          useEdits(({ byId }) => byId[id]),
+          useSavedCalculation(id),
+        ),
+      /** Answers every clash with the user's own value, or with the record's. */
+      settle(side: 'mine' | 'theirs'): void {
+        const saved = asSaved(library.calculation(id));
+        const { form: mine, clashes = [] } = draft();
+        const form = withChanges(mine, sideOf(clashes, side));
+        const isSaved = !worksheet.isOutOfDate({ form, shown: saved.shown });
+        const settled = isSaved ? undefined : edited({ form, base: saved.base });
+        if (side === 'mine') keep(id, settled);
+        else swapFor(settled, 'Took the saved values');
       },
       clear: () => swapFor(undefined, 'Changes discarded'),
       markSaved() {
@@ -93,11 +150,11 @@ function createSavedEdits(item: CatalogueItem) {
       },
       /** Forgets an edit that has come back to what is saved. */
       dropIfUnchanged(): void {
-        const [shown, saved] = [editOf(id)?.shown, library.calculation(id)?.calculation];
+        const [shown, saved] = [editOf(id) && draft().shown, library.calculation(id)?.calculation];
         if (shown && saved && !worksheet.isOutOfDate() && sameCalculation(calculator, shown, saved))
           keep(id, undefined);
       },
-    } satisfies Worksheet & { dropIfUnchanged: unknown };
+    } satisfies Worksheet & { dropIfUnchanged: unknown; settle: unknown };
   }
 
   const worksheets = new Map<string, ReturnType<typeof createEdit>>();

@@ -6,6 +6,7 @@ import type { Refusal } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
 import { fillForm, itemsAt, keepFields, textAt, withChanges, type Changes } from '@/lib/forms/form';
+import type { Clash } from '@/lib/forms/merge';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { StoredForm } from '@/lib/forms/stored';
 import type { CalculationSettings } from '@/lib/settings';
@@ -24,6 +25,8 @@ export const FormDraft = v.object({
   shown: v.optional(v.nullable(Calculation), null),
   /** The saved calculation that the form was opened from or last saved as. */
   savedId: v.optional(v.nullable(v.string()), null),
+  /** What that calculation's form then held, so that a change to it since is not written over. */
+  base: v.optional(v.nullable(StoredForm), null),
   /** Calculate was refused, so every error shows until it succeeds. */
   refused: v.optional(v.boolean(), false),
 });
@@ -143,7 +146,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
 }
 
 export type Worksheet = ReturnType<typeof createWorksheet> & {
-  useDraft: () => FormDraft;
+  useDraft: () => FormDraft & { clashes?: Clash[] };
   /** Tells it that its result is now this saved calculation. Returns how to take that back. */
   markSaved: (id: string, projectId: string) => () => void;
   /** Empties new work, or discards the changes to a saved calculation. Either can be undone. */

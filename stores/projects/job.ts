@@ -22,7 +22,6 @@ import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
 import { library, operations } from './library';
 import { stamper } from './records';
 import { offerUndo } from './undo';
-import { changeUnsavedRooms } from './unsaved-rooms';
 
 /** How far the planning of each project has got, from 0 to 1, while it runs. */
 export const usePlanning = create<Partial<Record<string, number>>>(() => ({}));
@@ -111,15 +110,8 @@ export async function workOutRevision(
   return runSteps(reviseRooms(project, ids, inStock, planAgain ? options : undefined), wanted);
 }
 
-export async function applyRevision({ edits, changed, changes }: Revision): Promise<void> {
-  await operations.editRooms(edits);
-  const undoUnsaved = await changeUnsavedRooms(
-    changed.map(({ id }) => id),
-    changes,
-  );
-  const undo = () => operations.undoRoomEdits(edits).then(undoUnsaved);
-  offerUndo(`Changed ${formatCount(changed.length, 'room')}`, undo, 'rooms-changed');
-}
+export const applyRevision = ({ edits, changed }: Revision): Promise<void> =>
+  editWithUndo(edits, () => `Changed ${formatCount(changed.length, 'room')}`);
 
 /** The plan that each of these rooms is hung from, by id. Null once it is no longer `wanted`. */
 export async function plansOfRooms(

@@ -22,7 +22,7 @@ import { measurementsHash, plannedRooms, type PlannedRoom } from './shares';
 /** What one action changes in one room, and what it had there before. */
 export type RoomEdit = {
   saved: SavedCalculation;
-  changes: Partial<Pick<Body<'calculation'>, 'calculation' | 'share'>>;
+  changes: Partial<Pick<Body<'calculation'>, 'calculation' | 'share' | 'label'>>;
 };
 
 type RoomMessage = { saved: SavedCalculation; message: string };

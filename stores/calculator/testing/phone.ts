@@ -118,9 +118,10 @@ export async function startPhone(stored = {}) {
     changeSettings: (changes) => app.changeDefaults(changes),
 
     /** Opens the save sheet, does what is given, and presses its main button. Null when there is nothing to save. */
-    async save({ label, floor, pick, newProject, then } = {}) {
+    async save({ label, floor, pick, newProject, then, meanwhile } = {}) {
       const saving = app.startSaving(editing);
       if (!saving) return null;
+      await meanwhile?.();
       if (label) app.typeLabel(editing, label);
       if (floor) app.useDestination.setState({ floor });
       if (newProject || !saving.projects.length)
@@ -139,6 +140,20 @@ export async function startPhone(stored = {}) {
       await app.recordCoverage(rates);
       await settle();
     },
+    /** Changes a saved calculation's record behind the screen, as a sync or a restore does. */
+    async receive(id, changes) {
+      const { calculation: was } = app.library.calculation(id);
+      const calculator = app.findCalculator(was.type).load();
+      const calculation = calculator.run(was.type, { ...calculator.formOf(was), ...changes }, was.settings);
+      await app.operations.editCalculation(id, { calculation });
+    },
+    rename: (id, label) => app.operations.editCalculation(id, { label }),
+    clashes: () =>
+      worksheet()
+        .draft()
+        .clashes?.map(({ path }) => path) ?? [],
+    settle: (side) => worksheet().settle(side),
+    bringBackSaved: (removed) => app.operations.undo(removed),
     deleteSaved: (id) => app.operations.deleteCalculation(id),
 
     async signIn(uid) {
