@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ChoiceGrid, GridField, inRowsOf, type Cell } from '@/components/form/ChoiceGrid';
@@ -30,7 +31,9 @@ const byLength = (sheet: SheetSize): Cell => ({
 });
 const wideLengths = () => sizesOf('regular').filter(isWide).map(byLength);
 
-export const ModeChoice = () => <GridField path="mode" arrange={(modes) => [modes]} />;
+const inOneRow = (options: readonly Option[]) => [options];
+
+export const ModeChoice = () => <GridField path="mode" arrange={inOneRow} />;
 
 export const FinishChoice = () => (
   <GridField path="finish" cellWidth={THIRD} arrange={(levels) => inRowsOf(3, levels)} />
@@ -52,15 +55,20 @@ export const TurnChoice = ({ path }: { path: Path }) => (
   <GridField path={path} cellWidth={THIRD} arrange={(turns) => inRowsOf(2, turns)} />
 );
 
-/** All the 54" lengths share one cell, and show under the grid once it is chosen. */
 export function SheetChoice() {
-  const { edit } = useFormActions();
   const { form } = useFormState();
-  const sheet = textAt(form, 'sheet');
+  return <SheetGrid sheet={textAt(form, 'sheet')} board={textAt(form, 'board')} mixes={canPlan(form)} />;
+}
+
+type SheetProps = { sheet: string; board: string; mixes: boolean };
+
+/** All the 54" lengths share one cell, and show under the grid once it is chosen. */
+const SheetGrid = memo(function SheetGrid({ sheet, board, mixes }: SheetProps) {
+  const { edit } = useFormActions();
   const wide = sheet.startsWith('54x') ? sheet : null;
   const cells = (options: readonly Option[]) =>
-    madeIn(textAt(form, 'board'), options).flatMap((option): Cell | [] => {
-      if (option.value === 'mixed' && sheet !== 'mixed' && !canPlan(form)) return [];
+    madeIn(board, options).flatMap((option): Cell | [] => {
+      if (option.value === 'mixed' && sheet !== 'mixed' && !mixes) return [];
       if (option.value !== '54x12') return option.value.startsWith('54x') ? [] : option;
       return {
         value: wide ?? option.value,
@@ -86,7 +94,7 @@ export function SheetChoice() {
       )}
     </View>
   );
-}
+});
 
 export function StockChoice() {
   const { edit } = useFormActions();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
@@ -75,11 +76,20 @@ type FieldProps = Pick<Props, 'cellWidth'> & {
   onChange?: (value: string) => void;
 };
 
-/** A choice field as a grid, with its label and error. */
-export function GridField({ path, arrange, onChange, cellWidth }: FieldProps) {
+/** A choice field as a grid, with its label and error. With a steady `arrange`, no other field's edit redraws it. */
+export const GridField = (props: FieldProps) => (
+  <ChosenGrid {...props} {...useFieldMarks(props.path)} chosen={textAt(useFormState().form, props.path)} />
+);
+
+const ChosenGrid = memo(function ChosenGrid({
+  path,
+  arrange,
+  onChange,
+  cellWidth,
+  chosen,
+  ...marks
+}: FieldProps & ReturnType<typeof useFieldMarks> & { chosen: string }) {
   const { fields, edit } = useFormActions();
-  const chosen = textAt(useFormState().form, path);
-  const marks = useFieldMarks(path);
   const field = fieldAt(fields, path);
   if (field?.kind !== 'choice') return null;
   return (
@@ -99,7 +109,7 @@ export function GridField({ path, arrange, onChange, cellWidth }: FieldProps) {
       />
     </Labelled>
   );
-}
+});
 
 /** Five targets then fit across a card on a 320 px screen. */
 const GAP = gap.xs - 1;
