@@ -9,7 +9,15 @@ import { isClosed, type OutlineRules } from '@/lib/outline/faults';
 import { measuredSides, readSides } from '@/lib/outline/form';
 import { headingsOf, turnBetween, windingOf, type Side, type Turn } from '@/lib/outline/outline';
 import { showError } from '@/stores/app/failures';
-import { activeStop, closeKeypad, openKeypad, useKeypad, type KeypadAction } from '@/stores/app/keypad';
+import {
+  activeStop,
+  closeKeypad,
+  goToStop,
+  openKeypad,
+  useKeypad,
+  type KeypadAction,
+  type KeypadSequence,
+} from '@/stores/app/keypad';
 
 export type SideList = ReturnType<typeof useItemList>;
 
@@ -29,16 +37,18 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
   const stopPrefix = `walk-${name}-`;
 
   const items = () => itemsAt(currentForm(), name);
-  const sides = () => measuredSides(readSides(items(), lengthField));
+  const sides = (all = items()) => measuredSides(readSides(all, lengthField));
 
   /** Keeps what each side already holds besides its turn, and adds the new ones. */
-  const extendTo = (whole: Side[]) =>
+  const extendTo = (whole: Side[]) => {
+    const before = items();
     edit({
       [name]: whole.map(({ length, turn }, at) => ({
-        ...(items()[at] ?? { ...newSide(currentForm()), length: textForValue(lengthField, length) }),
+        ...(before[at] ?? { ...newSide(currentForm()), length: textForValue(lengthField, length) }),
         turn,
       })),
     });
+  };
 
   function closingOffer(): Side[] | null {
     const whole = sides().length === items().length ? withClosingSides(sides()) : null;
@@ -60,26 +70,21 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
     if (!whole) showError("Two more sides can't close it yet. Add the next side, or check the turns.");
   }
 
-  const walkFrom = (at: number): void => {
-    const keyed = () => at < items().length;
-
+  const walkFrom = (at: number): KeypadSequence => {
     function commit(length: string) {
-      if (keyed()) edit({ [`${name}.${at}.length`]: length });
-      else if (length)
-        edit({
-          [name]: [
-            ...items(),
-            { ...newSide(currentForm()), length, turn: windingOf([...sides(), { turn: 'left' }]) },
-          ],
-        });
+      const before = items();
+      const turn = windingOf([...sides(before), { turn: 'left' }]);
+      if (at < before.length) edit({ [`${name}.${at}.length`]: length });
+      else if (length) edit({ [name]: [...before, { ...newSide(currentForm()), length, turn }] });
     }
 
     function goOn(turn?: Turn) {
       // With no length keyed, a turn mends the one before, and Next ends the walk.
-      if (!keyed()) return turn ? void (at > 0 && edit({ [`${name}.${at - 1}.turn`]: turn })) : endWalk();
+      if (at >= items().length)
+        return turn ? void (at > 0 && edit({ [`${name}.${at - 1}.turn`]: turn })) : endWalk();
       if (turn) edit({ [`${name}.${at}.turn`]: turn });
       if (at + 1 >= field.max || isClosed(sides(), rules.closesWithin)) endWalk();
-      else walkFrom(at + 1);
+      else goToStop(walkFrom(at + 1), 0);
     }
 
     const actions: KeypadAction[] = [
@@ -92,17 +97,18 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
         run: closeOutline,
       },
     ];
+    const form = currentForm();
     const stop = {
       id: stopPrefix + at,
       label: `${rules.sideName(at, Infinity)}: ${lengthField.label}`,
       field: lengthField,
-      decimalFeet: showsDecimalFeet(lengthField, currentForm()),
-      text: textAt(currentForm(), `${name}.${at}.length`),
+      decimalFeet: showsDecimalFeet(lengthField, form),
+      text: textAt(form, `${name}.${at}.length`),
       commit,
       actions,
       next: { label: 'Next', run: () => goOn() },
     };
-    openKeypad({ accent, stops: [stop] });
+    return { accent, stops: [stop] };
   };
 
   const stopId = useKeypad((keypad) => activeStop(keypad)?.id);
@@ -110,7 +116,7 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
     lengthField,
     /** The side being keyed, or null while no walk is under way. */
     walking: stopId?.startsWith(stopPrefix) ? Number(stopId.slice(stopPrefix.length)) : null,
-    start: () => walkFrom(items().length),
+    start: () => openKeypad(walkFrom(items().length)),
     extendTo,
   };
 }

@@ -68,7 +68,8 @@ export const displayOf = (keypad: Keypad): Display => ({
   decimalFeet: activeStop(keypad)?.decimalFeet ?? keypad.display.decimalFeet,
 });
 
-const goToStop = (sequence: KeypadSequence, at: number) =>
+/** For a sheet that is open already. */
+export const goToStop = (sequence: KeypadSequence, at: number) =>
   useKeypad.setState({ ...NOTHING_KEYED, sequence, at, fieldText: sequence.stops[at]?.text ?? '' });
 
 export function openKeypad(sequence: KeypadSequence, at = 0): void {
