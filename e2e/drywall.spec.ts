@@ -139,7 +139,7 @@ test('a tap on the sketch puts a window at that spot', async ({ page }) => {
   await tap(page, 'add-wall', 'key-2', 'key-0', 'turn-right', 'key-8', 'turn-right', 'turn-close');
   await expect(page.getByTestId('keypad')).toHaveCount(0);
   await page.getByTestId('floor-sketch').click({ trial: true });
-  const { x, y, width } = await page.getByTestId('floor-sketch').locator('polygon').first().boundingBox();
+  const { x, y, width } = await page.getByTestId('floor-sketch').locator('path').first().boundingBox();
   await page.mouse.click(x + width / 4, y);
   await press(page, 'Door or window here');
   await page.getByText(`3'×4' window`, { exact: true }).click();

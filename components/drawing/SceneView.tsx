@@ -1,6 +1,6 @@
 import { createElement, memo, useId, type ElementType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, ClipPath, G, Polygon, Polyline, Rect, Text } from 'react-native-svg';
+import Svg, { ClipPath, G, Path, Text } from 'react-native-svg';
 
 import { useAccent } from '@/components/ui/accent';
 import { colour, tintedEdge, typeface } from '@/constants/tokens';
@@ -11,10 +11,7 @@ import { speak } from '@/lib/measure/speak';
 const ELEMENTS: Record<SvgTag, ElementType> = {
   g: G,
   clipPath: ClipPath,
-  polyline: Polyline,
-  polygon: Polygon,
-  rect: Rect,
-  circle: Circle,
+  path: Path,
   text: Text,
 };
 

@@ -34,10 +34,12 @@ const overlap = (one: Bounds, other: Bounds) =>
 
 /** Whether any part of a line lies in the box. */
 export function crosses({ from, to }: Segment, { x, y, width, height }: Bounds): boolean {
-  const [dx, dy] = [to.x - from.x, to.y - from.y];
-  const [offX, offY] = [x - from.x - dx / 2, y - from.y - dy / 2];
+  const dx = to.x - from.x;
+  const offX = x - from.x - dx / 2;
+  if (Math.abs(offX) >= (width + Math.abs(dx)) / 2) return false;
+  const dy = to.y - from.y;
+  const offY = y - from.y - dy / 2;
   return (
-    Math.abs(offX) < (width + Math.abs(dx)) / 2 &&
     Math.abs(offY) < (height + Math.abs(dy)) / 2 &&
     Math.abs(offX * dy - offY * dx) < (width * Math.abs(dy) + height * Math.abs(dx)) / 2
   );

@@ -38,7 +38,7 @@ export type Paint = {
 
 export type Shape =
   | (Paint & { kind: 'line' | 'polygon'; points: readonly Point[] })
-  | (Paint & { kind: 'rect'; bounds: Bounds; radius?: number })
+  | (Paint & { kind: 'rect'; bounds: Bounds })
   | (Paint & { kind: 'circle'; at: Point; radius: number })
   /** Centred on `at`. A turned label reads upward, and `slant` tilts one clockwise by so many degrees. */
   | { kind: 'label'; at: Point; text: string; size: number; tone: Tone; turned?: boolean; slant?: number }
@@ -63,6 +63,12 @@ export const viewOfSize = (width: number, height: number): Bounds => ({
   width,
   height,
 });
+
+/** Brings the backings of labels that don't overlap together, where they are drawn as one. */
+export const wordsLast = (shapes: readonly Shape[]): Shape[] => [
+  ...shapes.filter(({ kind }) => kind !== 'label'),
+  ...shapes.filter(({ kind }) => kind === 'label'),
+];
 
 const ARROW_HEAD = { length: 12, halfWidth: 7 };
 

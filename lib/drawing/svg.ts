@@ -1,6 +1,6 @@
 import type { Paint, Point, Scene, Shape, Tone } from './scene';
 
-export type SvgTag = 'g' | 'clipPath' | 'polyline' | 'polygon' | 'rect' | 'circle' | 'text';
+export type SvgTag = 'g' | 'clipPath' | 'path' | 'text';
 
 /** Attributes are named as in React, and are undefined where SVG's default will do. */
 export type SvgNode = {
@@ -16,9 +16,33 @@ export type SvgStyle = {
   id: string;
 };
 
+type Painted = Exclude<Shape, { kind: 'label' | 'group' }>;
+
+const PAINT = ['fill', 'stroke', 'weight', 'dash', 'roundEnds'] as const;
+
 const tenths = (value: number) => Math.round(value * 10) / 10;
-const pointList = (points: readonly Point[]) =>
-  points.map(({ x, y }) => `${tenths(x)},${tenths(y)}`).join(' ');
+const through = (points: readonly Point[]) =>
+  `M${points.map(({ x, y }) => `${tenths(x)},${tenths(y)}`).join('L')}`;
+
+function pathOf(shape: Painted): string {
+  if (shape.kind === 'rect') {
+    const { x, y, width, height } = shape.bounds;
+    return `${through([{ x: x - width / 2, y: y - height / 2 }])}h${tenths(width)}v${tenths(height)}h${-tenths(width)}z`;
+  }
+  if (shape.kind === 'circle') {
+    const { at, radius } = shape;
+    const half = `a${radius},${radius} 0 0 1 `;
+    return `${through([{ x: at.x - radius, y: at.y }])}${half}${2 * radius},0${half}${-2 * radius},0z`;
+  }
+  return through(shape.points) + (shape.kind === 'polygon' ? 'z' : '');
+}
+
+/** Whether one path would draw both the same. Fills with edges overlap in turn, and polygons may cancel. */
+const joins = (before: Shape | undefined, shape: Painted) =>
+  before?.kind === shape.kind &&
+  shape.kind !== 'polygon' &&
+  !(shape.fill && shape.stroke) &&
+  PAINT.every((name) => String((before as Paint)[name]) === String(shape[name]));
 
 export const viewBoxOf = ({ view: { x, y, width, height } }: Scene): string =>
   [x - width / 2, y - height / 2, width, height].map(tenths).join(' ');
@@ -27,36 +51,20 @@ export const viewBoxOf = ({ view: { x, y, width, height } }: Scene): string =>
 export function svgNodes(scene: Scene, { colours, fontFamily, id }: SvgStyle): SvgNode[] {
   let clips = 0;
 
-  const painted = ({ fill, stroke, weight, dash, roundEnds }: Paint) => ({
-    fill: fill ? colours[fill] : 'none',
-    stroke: stroke && colours[stroke],
-    strokeWidth: weight,
-    strokeDasharray: dash?.join(' '),
-    strokeLinecap: roundEnds ? 'round' : undefined,
-  });
+  // Each node is a native view on a phone, so a run of shapes in one paint becomes one path.
+  function nodesFor(shapes: readonly Shape[]): SvgNode[] {
+    const nodes: SvgNode[] = [];
+    shapes.forEach((shape, at) => {
+      const last = nodes.at(-1);
+      if (last && shape.kind !== 'label' && shape.kind !== 'group' && joins(shapes[at - 1], shape))
+        last.attributes.d += pathOf(shape);
+      else nodes.push(nodeFor(shape));
+    });
+    return nodes;
+  }
 
   function nodeFor(shape: Shape): SvgNode {
     switch (shape.kind) {
-      case 'line':
-      case 'polygon': {
-        const attributes = { points: pointList(shape.points), strokeLinejoin: 'round', ...painted(shape) };
-        return { tag: shape.kind === 'line' ? 'polyline' : 'polygon', attributes };
-      }
-      case 'rect': {
-        const { x, y, width, height } = shape.bounds;
-        const place = {
-          x: tenths(x - width / 2),
-          y: tenths(y - height / 2),
-          width: tenths(width),
-          height: tenths(height),
-        };
-        return { tag: 'rect', attributes: { ...place, rx: shape.radius, ...painted(shape) } };
-      }
-      case 'circle':
-        return {
-          tag: 'circle',
-          attributes: { cx: tenths(shape.at.x), cy: tenths(shape.at.y), r: shape.radius, ...painted(shape) },
-        };
       case 'label': {
         const { at, text, size, tone, turned, slant = turned ? -90 : 0 } = shape;
         const attributes = {
@@ -75,19 +83,32 @@ export function svgNodes(scene: Scene, { colours, fontFamily, id }: SvgStyle): S
       }
       case 'group': {
         const { clip, shapes, testID } = shape;
-        if (!clip) return { tag: 'g', attributes: { testID }, children: shapes.map(nodeFor) };
+        if (!clip) return { tag: 'g', attributes: { testID }, children: nodesFor(shapes) };
         const clipId = `${id}-${++clips}`;
         const children: SvgNode[] = [
           {
             tag: 'clipPath',
             attributes: { id: clipId },
-            children: [{ tag: 'polygon', attributes: { points: pointList(clip) } }],
+            children: [{ tag: 'path', attributes: { d: `${through(clip)}z` } }],
           },
-          { tag: 'g', attributes: { clipPath: `url(#${clipId})` }, children: shapes.map(nodeFor) },
+          { tag: 'g', attributes: { clipPath: `url(#${clipId})` }, children: nodesFor(shapes) },
         ];
         return { tag: 'g', attributes: { testID }, children };
       }
+      default: {
+        const { kind, fill, stroke, weight, dash, roundEnds } = shape;
+        const attributes = {
+          d: pathOf(shape),
+          fill: fill ? colours[fill] : 'none',
+          stroke: stroke && colours[stroke],
+          strokeWidth: weight,
+          strokeDasharray: dash?.join(' '),
+          strokeLinecap: roundEnds ? 'round' : undefined,
+          strokeLinejoin: kind === 'rect' ? undefined : 'round',
+        };
+        return { tag: 'path', attributes };
+      }
     }
   }
-  return scene.shapes.map(nodeFor);
+  return nodesFor(scene.shapes);
 }

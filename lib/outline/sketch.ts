@@ -1,5 +1,13 @@
 import { boundsOf, labelShape } from '@/lib/drawing/labels';
-import { arrow, viewOfSize, type Paint, type Point, type Scene, type Shape } from '@/lib/drawing/scene';
+import {
+  arrow,
+  viewOfSize,
+  wordsLast,
+  type Paint,
+  type Point,
+  type Scene,
+  type Shape,
+} from '@/lib/drawing/scene';
 
 import { directionOf, headingsOf, segmentsOf, turned, type Segment, type Side } from './outline';
 import { BADGE_RADIUS, labelSides, partWay, sideMargin } from './side-labels';
@@ -120,28 +128,32 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
       ? arrow(end, { x: end.x + next.x * nextArrow, y: end.y - next.y * nextArrow }, 'accent')
       : []),
     ...lengths.map(labelShape),
-    ...numbers.flatMap((number): Shape[] => [
-      {
-        kind: 'circle',
-        at: { x: number.x, y: number.y },
-        radius: BADGE_RADIUS,
-        fill: number.side === selected ? 'accent' : 'soft',
-      },
-      {
-        kind: 'label',
-        at: { x: number.x, y: number.y },
-        text: String(number.side + 1),
-        size: 12,
-        tone: 'inverse',
-      },
-    ]),
+    ...wordsLast(
+      numbers.flatMap((number): Shape[] => [
+        {
+          kind: 'circle',
+          at: { x: number.x, y: number.y },
+          radius: BADGE_RADIUS,
+          fill: number.side === selected ? 'accent' : 'soft',
+        },
+        {
+          kind: 'label',
+          at: { x: number.x, y: number.y },
+          text: String(number.side + 1),
+          size: 12,
+          tone: 'inverse',
+        },
+      ]),
+    ),
     ...(cornerLabel
       ? []
       : [{ kind: 'circle', at: start, radius: labelled ? 5 : 3.5, fill: 'accent' } as const]),
-    ...lettered.flatMap(({ at, text }): Shape[] => [
-      { kind: 'circle', at, radius: BADGE_RADIUS, fill: 'ink' },
-      { kind: 'label', at, text, size: 12, tone: 'inverse' },
-    ]),
+    ...wordsLast(
+      lettered.flatMap(({ at, text }): Shape[] => [
+        { kind: 'circle', at, radius: BADGE_RADIUS, fill: 'ink' },
+        { kind: 'label', at, text, size: 12, tone: 'inverse' },
+      ]),
+    ),
   ];
 
   function sideNear(point: Point) {

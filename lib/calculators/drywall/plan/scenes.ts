@@ -1,4 +1,4 @@
-import { viewOfSize, type Drawing, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
+import { viewOfSize, wordsLast, type Drawing, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
 
 import { SHEETS } from '../boards';
 import { placeInSheet, type MarkedJoint, type Piece, type Plan, type Sheet } from './assemble';
@@ -99,6 +99,12 @@ export function surfaceScene(
       weight: 2,
     })),
   ];
+  const labels = pieces.flatMap((piece) => {
+    const label = labelPiece(piece, scale);
+    const fill = fillOf(piece);
+    if (label.outside) return labelShapes(label, to, piece.narrow ? 'warning' : 'ink');
+    return labelShapes(label, to, fill === 'solid' ? 'ink' : 'inverse', fill);
+  });
   const shapes: Shape[] = [
     { kind: 'group', clip: to.outline(surface), shapes: board },
     { kind: 'polygon', points: to.outline(surface), stroke: 'ink', weight: 2 },
@@ -112,12 +118,7 @@ export function surfaceScene(
       weight: 6,
       dash: [8, 3],
     })),
-    ...pieces.flatMap((piece) => {
-      const label = labelPiece(piece, scale);
-      const fill = fillOf(piece);
-      if (label.outside) return labelShapes(label, to, piece.narrow ? 'warning' : 'ink');
-      return labelShapes(label, to, fill === 'solid' ? 'ink' : 'inverse', fill);
-    }),
+    ...wordsLast(labels),
   ];
   const corner = to.point(view.x1, view.y0);
   return {
