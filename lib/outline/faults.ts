@@ -33,15 +33,16 @@ const turnOf = (a: Point, b: Point, c: Point) => {
   return Math.abs(offLine) < NOTHING ? 0 : Math.sign(offLine);
 };
 
+const isBefore = (axis: 'x' | 'y', a: Segment, b: Segment) =>
+  Math.max(a.from[axis], a.to[axis]) + NOTHING < Math.min(b.from[axis], b.to[axis]);
+
+const straddles = (a: Segment, b: Segment) => turnOf(a.from, a.to, b.from) * turnOf(a.from, a.to, b.to) <= 0;
+
 /** Touching counts, since it pinches the outline in two. */
-function meet(one: Segment, other: Segment): boolean {
-  const apart = (axis: 'x' | 'y', a: Segment, b: Segment) =>
-    Math.max(a.from[axis], a.to[axis]) + NOTHING < Math.min(b.from[axis], b.to[axis]);
-  const straddles = (a: Segment, b: Segment) =>
-    turnOf(a.from, a.to, b.from) * turnOf(a.from, a.to, b.to) <= 0;
-  const separate = (['x', 'y'] as const).some((axis) => apart(axis, one, other) || apart(axis, other, one));
-  return !separate && straddles(one, other) && straddles(other, one);
-}
+const meet = (a: Segment, b: Segment): boolean =>
+  !(isBefore('x', a, b) || isBefore('x', b, a) || isBefore('y', a, b) || isBefore('y', b, a)) &&
+  straddles(a, b) &&
+  straddles(b, a);
 
 /** The first side that runs into an earlier one, and that one. The last side may meet the first, as it does at A. */
 export function firstCrossing(sides: readonly Side[]): [later: number, earlier: number] | null {

@@ -45,12 +45,16 @@ export type ExactPoint = { x: Fraction; y: Fraction };
 /** Where each side ends. It is exact where the sides are square, and good to a billionth past a 45° one. */
 export function exactEndsOf(sides: readonly Side[]): ExactPoint[] {
   const headings = headingsOf(sides);
-  const step = (length: Fraction, share: number) =>
-    Number.isInteger(share) ? length.mul(share) : fromFloat(length.valueOf() * share);
+  const step = (from: Fraction, length: Fraction, share: number) =>
+    share === 0
+      ? from
+      : share === -1
+        ? from.sub(length)
+        : from.add(share === 1 ? length : fromFloat(length.valueOf() * share));
   let at = { x: ZERO, y: ZERO };
   return sides.map(({ length }, index) => {
     const { x, y } = directionOf(headings[index] ?? 0);
-    at = { x: at.x.add(step(length, x)), y: at.y.add(step(length, y)) };
+    at = { x: step(at.x, length, x), y: step(at.y, length, y) };
     return at;
   });
 }

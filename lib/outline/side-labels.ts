@@ -1,4 +1,4 @@
-import { isClear, labelBox, type Label } from '@/lib/drawing/labels';
+import { crosses, isClear, labelBox, type Label } from '@/lib/drawing/labels';
 import type { Bounds, Point } from '@/lib/drawing/scene';
 
 import { directionOf, headingsOf, windingOf, type Segment, type Side } from './outline';
@@ -42,22 +42,26 @@ export function labelSides(
     Math.abs(x - frame.x) <= (frame.width - width) / 2 &&
     Math.abs(y - frame.y) <= (frame.height - height) / 2;
 
+  // Among many short sides, what blocks one place mostly blocks the next, so it is tried first.
+  let lastInTheWay: Segment | undefined;
+
   /** The first place along a side, `gap` from it toward `turn`, that is `clear` of the other sides. */
   function place(side: number, turn: number, { width, height }: typeof badge, gap: number, clear: number) {
     const [segment, way] = [segments[side], directionOf(((headings[side] ?? 0) + turn) % 8)];
     if (!segment) return undefined;
     const away = gap + (Math.abs(way.x) * width + Math.abs(way.y) * height) / 2;
-    const others = segments.filter((other) => other !== segment);
-    const found = PLACES.map((share) => partWay(segment, share))
-      .map(({ x, y }): Bounds => ({ x: x + way.x * away, y: y - way.y * away, width, height }))
-      .find(
-        (box) =>
-          isInFrame(box) &&
-          isClear(box, taken, []) &&
-          isClear({ ...box, width: width + 2 * clear, height: height + 2 * clear }, [], others),
-      );
-    if (found) taken.push(found);
-    return found;
+    for (const share of PLACES) {
+      const { x, y } = partWay(segment, share);
+      const box = { x: x + way.x * away, y: y - way.y * away, width, height };
+      const wider = { x: box.x, y: box.y, width: width + 2 * clear, height: height + 2 * clear };
+      const isInTheWay = (other?: Segment) => other && other !== segment && crosses(other, wider);
+      if (!isInFrame(box) || isInTheWay(lastInTheWay) || !isClear(box, taken, [])) continue;
+      lastInTheWay = segments.find(isInTheWay);
+      if (lastInTheWay) continue;
+      taken.push(box);
+      return box;
+    }
+    return undefined;
   }
 
   const lengths = texts.flatMap((text, side): Label | [] => {

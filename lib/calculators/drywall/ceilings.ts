@@ -5,6 +5,7 @@ import type { Point } from '@/lib/drawing/scene';
 import type { FieldError } from '@/lib/forms/read-form';
 import { fromFloat, hypotenuse, squareFeet } from '@/lib/measure/exact';
 import { formatLength, roundLength } from '@/lib/measure/format';
+import { onceEach } from '@/lib/once-each';
 import { areaOf, cornersOf, headingsOf, windingOf, type Segment, type Side } from '@/lib/outline/outline';
 
 import type { RoomInput } from './fields';
@@ -119,7 +120,7 @@ export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], nam
   return { flats, vaults, faults, walls, flatEdges };
 }
 
-function overWalls(room: RoomInput): Ceilings {
+const overWalls = onceEach((room: RoomInput): Ceilings => {
   const { sides: walk } = walkOf(room);
   const slope = room.vaults.length ? undefined : slopeOver(room, walk);
   if (!slope)
@@ -132,7 +133,7 @@ function overWalls(room: RoomInput): Ceilings {
   const corners = wallEdges(sides).map(({ from }) => onSlope(slope, from));
   const flat = flatOver(squareToJoists(corners, sides), areaOf(sides).mul(slope.stretch));
   return { flats: [{ ...flat, slope }], vaults: [], faults: [] };
-}
+});
 
 /** The ceilings that have a shape. The walk must close when they follow it. */
 export function ceilingsOf(room: RoomInput): Ceilings {

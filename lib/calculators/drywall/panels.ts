@@ -3,6 +3,7 @@ import type Fraction from 'fraction.js';
 import type { Point } from '@/lib/drawing/scene';
 import { serialsOf } from '@/lib/forms/serials';
 import { squareFeet, sum, ZERO } from '@/lib/measure/exact';
+import { onceEach } from '@/lib/once-each';
 
 import { ceilingsOf, slopeLength, type Ceilings, type Flat } from './ceilings';
 import { coveringsOf, ownCovering, type Covering } from './coverings';
@@ -204,7 +205,7 @@ function wallTotal(room: RoomInput): Draft {
 }
 
 /** Everything in the room that takes board, in hanging order: ceilings, walls, and then the extras. */
-export function panelsOf(room: RoomInput): Panel[] {
+export const panelsOf = onceEach((room: RoomInput): readonly Panel[] => {
   const ceilings = ceilingsOf(room);
   const walls = wallsOf(room, ceilings);
   return hung([
@@ -212,4 +213,4 @@ export function panelsOf(room: RoomInput): Panel[] {
     ...(room.mode === 'area' || room.mode === 'perimeter' ? [wallTotal(room)] : wallPanels(room, walls)),
     ...room.extras.flatMap((extra, at) => extraPanels(room, extra, at, walls)),
   ]);
-}
+});

@@ -16,6 +16,8 @@ export const hasPlan = ({ inputs }: Calculation): boolean => canPlan(inputs);
 
 const planned = new WeakMap<Calculation, RoomPlan>();
 
+export const knownRoomPlan = (calculation: Calculation): RoomPlan | undefined => planned.get(calculation);
+
 /** Planned once for each calculation. Null when its inputs can't be read. */
 export function* roomPlanInSteps(calculation: Calculation): Steps<RoomPlan | null> {
   const known = planned.get(calculation);

@@ -1,4 +1,5 @@
 import { fromFloat } from '@/lib/measure/exact';
+import { onceEach } from '@/lib/once-each';
 import {
   crossingFault,
   closureFault,
@@ -30,23 +31,23 @@ export function walkAlong(walls: readonly Side[]): Walk {
   return { sides: walls.slice(0, last < 0 ? undefined : last + 1), closed: last >= 0 };
 }
 
-export function walkOf(room: RoomInput): Walk {
+export const walkOf = onceEach((room: RoomInput): Walk => {
   if (room.mode !== 'room') return walkAlong(room.walls);
   const lengths = [room.length, room.width, room.length, room.width];
   return { sides: lengths.map((length) => ({ length, turn: 'left' })), closed: true };
-}
+});
 
 /** Walls with nothing but the default turn may be a plain list, in no order. */
 export const hasTurns = (walls: readonly Side[]): boolean =>
   walls.slice(0, -1).some(({ turn }) => turn !== 'left');
 
-export function walkFault(room: RoomInput): OutlineFault | null {
+export const walkFault = onceEach((room: RoomInput): OutlineFault | null => {
   const underCeiling = room.ceilingShape === 'outline';
   if (!underCeiling && !hasTurns(room.walls)) return null;
   const { sides } = walkOf(room);
   const rules = wallRules(room.walls.map(({ name }) => name));
   return crossingFault(sides, rules) ?? (underCeiling ? closureFault(sides, rules) : null);
-}
+});
 
 export function outsideCornersOf(room: RoomInput): number {
   if (!hasTurns(room.walls)) return room.corners;

@@ -42,15 +42,16 @@ function moveJoint(run: Run, all: Joints, random: Random): Move | null {
   const at = random(was.length);
   const from = was[at];
   if (from === undefined) return null;
-  const [left, right] = [was[at - 1] ?? run.x0, was[at + 1] ?? run.x1];
-  const reached = run.studs.filter(
-    (x) => x > left && x < right && x !== from && Math.max(x - left, right - x) <= run.longest,
-  );
+  const left = was[at - 1] ?? run.x0;
+  const right = was[at + 1] ?? run.x1;
+  const first = Math.max(left + 1, right - run.longest);
+  const last = Math.min(right - 1, left + run.longest);
+  const reached = run.studs.filter((x) => x >= first && x <= last && x !== from);
   const canGo = right - left <= run.longest;
   const to = canGo && random(2) ? undefined : reached[random(reached.length)];
   if (to === undefined ? !canGo : faultAt(run, to, all) > faultAt(run, from, all)) return null;
 
-  const joints = was.flatMap((x) => (x === from ? (to ?? []) : x));
+  const joints = to === undefined ? was.filter((x) => x !== from) : was.map((x) => (x === from ? to : x));
   const blanks = blanksOf(run, joints);
   const trouble = pieceTrouble(blanks);
   if (trouble && trouble > pieceTrouble(blanksOf(run, was))) return null;
@@ -81,6 +82,11 @@ export function* improve(
       ? [...start.sheets, ...(pack([], supply, opened) ?? [])]
       : afresh;
   const jointed = runs.filter((run) => joints.get(run)?.length);
+  // The sheets that each jointed run is cut from, in the order of `sheets`.
+  const holding = new Map(jointed.map((run) => [run, new Set<Packed>()]));
+  const note = (how: 'add' | 'delete', some: readonly Packed[]) =>
+    some.forEach((sheet) => sheet.placed.forEach(({ blank }) => holding.get(blank.run)?.[how](sheet)));
+  note('add', sheets);
 
   let seed = 1;
   const random: Random = (below) => (seed = (seed * 48_271) % 2_147_483_647) % below;
@@ -88,23 +94,30 @@ export function* improve(
 
   /** Cuts the moved runs' sheets again, with a few wasteful others. True when that is kept. */
   function recut(moves: readonly Move[]): boolean {
-    const moved = moves.map(({ run }) => run);
-    const taken = moves.length
-      ? sheets.filter(({ placed }) => placed.some(({ blank }) => moved.includes(blank.run)))
-      : [];
+    const moved: Run[] = [];
+    const taken: Packed[] = [];
+    const blanks: Blank[] = [];
+    moves.forEach((move) => {
+      moved.push(move.run);
+      blanks.push(...move.blanks);
+      holding.get(move.run)?.forEach((sheet) => taken.includes(sheet) || taken.push(sheet));
+    });
+    if (moved.length > 1) taken.sort((a, b) => sheets.indexOf(a) - sheets.indexOf(b));
     for (let more = moves.length ? 1 + random(2) : 2 + random(3); more > 0; more--) {
-      const [a, b] = [anySheet(), anySheet()];
+      const a = anySheet();
+      const b = anySheet();
       const wasteful = a && b && a.spare > b.spare ? a : b;
       if (wasteful && !taken.includes(wasteful)) taken.push(wasteful);
     }
 
-    const blanks = moves.flatMap((move) => move.blanks);
-    for (const { placed } of taken)
-      for (const { blank } of placed) if (!moved.includes(blank.run)) blanks.push(blank);
+    let before = 0;
+    taken.forEach(({ length, placed }) => {
+      before += length;
+      placed.forEach(({ blank }) => moved.includes(blank.run) || blanks.push(blank));
+    });
     blanks.sort(largestFirst);
     // Starting from another piece than the largest finds other pairings.
     if (blanks.length && random(2)) blanks.unshift(...blanks.splice(random(blanks.length), 1));
-    const before = lengthOf(taken);
     const cut = pack(
       blanks,
       supply,
@@ -118,7 +131,9 @@ export function* improve(
       total(moves, ({ crowding }) => crowding) ||
       gathered(taken) - gathered(cut);
     if (worse > 0) return false;
-    for (const sheet of taken) sheets.splice(sheets.indexOf(sheet), 1);
+    taken.forEach((sheet) => sheets.splice(sheets.indexOf(sheet), 1));
+    note('delete', taken);
+    note('add', cut);
     sheets.push(...cut);
     return true;
   }

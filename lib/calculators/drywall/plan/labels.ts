@@ -1,8 +1,9 @@
 import { groupBy } from '@/lib/lists';
+import { onceEach } from '@/lib/once-each';
 
 import type { Piece } from './assemble';
 import { ascending, heightOn, outlineOf, slicesOf } from './shape';
-import { INCH, type Rectangle } from './surfaces';
+import { INCH, type Rectangle, type Surface } from './surfaces';
 import { onTape, sizeOf } from './wording';
 
 /** In points: the labels' type size, their line height, and a character's width at its widest. */
@@ -39,11 +40,13 @@ export function fitLabel(
   return null;
 }
 
+const slicesIn = onceEach((surface: Surface) => slicesOf(outlineOf(surface)));
+
 /** Rectangles of a piece that lie inside its surface's outline. */
 function boxesInside({ surface, x0, x1, y0, y1 }: Piece): Rectangle[] {
   if (!surface.outline && surface.peak === null && surface.left === surface.right)
     return [{ x0, x1, y0, y1 }];
-  const slices = slicesOf(outlineOf(surface));
+  const slices = slicesIn(surface).filter((slice) => slice.x1 > x0 && slice.x0 < x1);
   const eighths = Array.from({ length: 9 }, (_, at) => x0 + ((x1 - x0) * at) / 8);
   const cuts = ascending([...eighths, ...slices.map((slice) => slice.x0).filter((x) => x > x0 && x < x1)]);
   const found: Rectangle[] = [];
@@ -67,7 +70,7 @@ function boxesInside({ surface, x0, x1, y0, y1 }: Piece): Rectangle[] {
 }
 
 /** Rectangles of a piece that are left after its rakes and openings are cut, largest first. */
-function clearBoxes(piece: Piece): Rectangle[] {
+const clearBoxes = onceEach((piece: Piece): readonly Rectangle[] => {
   const largest = (boxes: Rectangle[]) =>
     boxes
       .filter((box) => box.x1 > box.x0 && box.y1 > box.y0)
@@ -89,7 +92,7 @@ function clearBoxes(piece: Piece): Rectangle[] {
       ),
     largest(boxesInside(piece)),
   );
-}
+});
 
 /** As much of a piece's letter and size as fits on it. A strip too thin for that is labelled just outside. */
 export function labelPiece(piece: Piece, scale: number): PieceLabel & { outside: boolean } {

@@ -51,8 +51,9 @@ export type Cut = { from: Offcut | null; loss: number };
 export function cheapestCut(stock: Stock, { offcuts }: Pile, length: number, height: number): Cut {
   let from = null;
   let loss = 1 - worthLeft(stock, stock, length, height);
-  for (const offcut of offcuts) {
-    if (offcut.length < length || offcut.height < height) continue;
+  for (let at = 0; at < offcuts.length; at++) {
+    const offcut = offcuts[at];
+    if (!offcut || offcut.length < length || offcut.height < height) continue;
     const its = offcut.worth - worthLeft(stock, offcut, length, height);
     if (its < loss) {
       from = offcut;
