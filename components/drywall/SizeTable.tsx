@@ -17,7 +17,7 @@ import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount } from '@/lib/measure/format';
 
-import { useSteps } from './use-steps';
+import { useStepsInFront } from './use-steps';
 
 type Column = { heading: string; spoken: string; of: (option: SizeOption) => number | undefined };
 
@@ -38,7 +38,7 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const { applyResultChoice, currentForm } = useFormActions();
   const accent = useAccent();
   const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
-  const options = useSteps(compareSizes, compared);
+  const options = useStepsInFront(compareSizes, compared);
   const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
   const stocked = readStock(compared.stock).sizes.map((size) =>
     isWide(size) ? SHEETS[size].label : lengthLabel(size),

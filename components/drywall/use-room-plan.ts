@@ -1,5 +1,5 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { roomPlanInSteps, type RoomPlan } from '@/lib/calculators/drywall/room-plan';
+import { knownRoomPlan, roomPlanInSteps, type RoomPlan } from '@/lib/calculators/drywall/room-plan';
 
 import { useSteps } from './use-steps';
 
@@ -8,4 +8,4 @@ import { useSteps } from './use-steps';
  * Null means that the inputs can't be read.
  */
 export const useRoomPlan = (calculation: Calculation): RoomPlan | null | undefined =>
-  useSteps(roomPlanInSteps, calculation);
+  useSteps(roomPlanInSteps, calculation, knownRoomPlan(calculation));

@@ -6,6 +6,7 @@ import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
 import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
+import { onceEach } from '@/lib/once-each';
 import { vibrate } from '@/stores/app/vibrate';
 import { changeTicks } from '@/stores/calculator/stored-ticks';
 import { clearTicks, toggled, useTickGroups } from '@/stores/calculator/ticks';
@@ -13,6 +14,8 @@ import { clearTicks, toggled, useTickGroups } from '@/stores/calculator/ticks';
 import { CutList } from './CutList';
 import { Progress } from './Progress';
 import { SurfacePlans } from './SurfacePlans';
+
+const storedWith = onceEach(planGroup);
 
 type Props = {
   /** A room's own plan, or a whole job's. */
@@ -37,7 +40,6 @@ export function HangingPlan({ plan, roomId, room, owner, roomName }: Props) {
     () => plan.sheets.filter(({ pieces }) => pieces.some(({ surface }) => surface.roomId === roomId)),
     [plan, roomId],
   );
-  const withPlan = useMemo(() => planGroup(plan), [plan]);
   const groups = useTickGroups(owner);
   const ticked = useMemo(() => tickedPieces(surfacePlans, groups), [surfacePlans, groups]);
   const toggle = useCallback(
@@ -46,11 +48,11 @@ export function HangingPlan({ plan, roomId, room, owner, roomName }: Props) {
       vibrate('choice');
       void changeTicks(owner, (all) => ({
         ...all,
-        ...withPlan,
+        ...storedWith(plan),
         [group]: toggled(all[group], tickOf(piece)),
       }));
     },
-    [owner, withPlan],
+    [owner, plan],
   );
   const notes = tooLargeText(plan.tooLarge.filter(({ surface }) => surface.roomId === roomId));
   if (!notes.length && !sheets.length)

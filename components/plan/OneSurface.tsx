@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SceneView } from '@/components/drawing/SceneView';
@@ -11,7 +11,7 @@ import { gap } from '@/constants/tokens';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { locatorScene } from '@/lib/calculators/drywall/floor';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
-import { layerName, surfaceParts } from '@/lib/calculators/drywall/plan/scenes';
+import { layerName, surfaceParts, type SurfacePart } from '@/lib/calculators/drywall/plan/scenes';
 import {
   boardText,
   framingText,
@@ -25,6 +25,29 @@ import { PieceRow, type Ticking } from './PieceRow';
 import { SurfaceDrawing } from './SurfaceDrawing';
 
 const LAYERS = [0, 1].map((value) => ({ value, label: layerName(value) }));
+
+/** The rows that can show under a drawing are drawn with it, and the rest just after. */
+const FIRST_ROWS = 3;
+
+function PieceRows({ pieces, ticked, onToggle }: Ticking & Pick<SurfacePart, 'pieces'>) {
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
+  return (
+    <View>
+      <ShowMore items={pieces.slice(0, drawn)} step={16} noun="pieces">
+        {(piece) => (
+          <PieceRow
+            key={piece.letter}
+            piece={piece}
+            onToggle={onToggle}
+            ticked={ticked.has(piece)}
+            by="surface"
+            place={sheetText(piece)}
+          />
+        )}
+      </ShowMore>
+    </View>
+  );
+}
 
 function PartPager({ at, count, onChange }: { at: number; count: number; onChange: (at: number) => void }) {
   return (
@@ -113,20 +136,7 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
           message={markText(mark, surfacePlan.pieces)}
         />
       ))}
-      <View>
-        <ShowMore key={`${layer} ${part}`} items={pieces} step={16} noun="pieces">
-          {(piece) => (
-            <PieceRow
-              key={piece.letter}
-              piece={piece}
-              onToggle={onToggle}
-              ticked={ticked.has(piece)}
-              by="surface"
-              place={sheetText(piece)}
-            />
-          )}
-        </ShowMore>
-      </View>
+      <PieceRows key={`${layer} ${part}`} pieces={pieces} ticked={ticked} onToggle={onToggle} />
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SceneView } from '@/components/drawing/SceneView';
@@ -11,7 +11,7 @@ import { textScale } from '@/lib/device/text-scale';
 type Props = { part: SurfacePart; ticked: ReadonlySet<Piece>; enlarged: boolean };
 
 /** A surface as wide as the card, or wider and scrolling where its labels need that. */
-export function SurfaceDrawing({ part, ticked, enlarged }: Props) {
+export const SurfaceDrawing = memo(function SurfaceDrawing({ part, ticked, enlarged }: Props) {
   // The card's width, so that a surface is drawn once and not again when it has been measured.
   const expected = Math.min(useWindowDimensions().width, size.content) - 2 * (gap.lg + 1);
   const [width, setWidth] = useState(expected);
@@ -35,7 +35,7 @@ export function SurfaceDrawing({ part, ticked, enlarged }: Props) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // Out to the card's edges: every point of width makes the labels fit better.
