@@ -10,3 +10,11 @@ export function finish<Result>(steps: Steps<Result>): Result {
     if (step.done) return step.value;
   }
 }
+
+/** Runs work that can't say how far it has got, as one part of work that is `done` of the way. */
+export function* standingAt<Result>(done: number, steps: Steps<Result>): Generator<number, Result> {
+  for (let step = steps.next(); ; step = steps.next()) {
+    if (step.done) return step.value;
+    yield done;
+  }
+}

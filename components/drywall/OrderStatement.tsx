@@ -1,20 +1,30 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figures } from '@/components/calculator/Summary';
 import type { ResultViewProps } from '@/components/calculator/views';
 import { useFormActions } from '@/components/form/form-context';
+import { useJob } from '@/components/job/use-job';
 import { PlanButton } from '@/components/plan/PlanButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { colour, corner, gap } from '@/constants/tokens';
 import type { Row } from '@/lib/calculation/calculation';
+import { sameCalculation } from '@/lib/calculation/compare';
+import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_SECTION } from '@/lib/calculators/drywall/answer';
 import type { Cover } from '@/lib/calculators/drywall/cover';
 import { boardBought, boardsOrdered, totalSheets } from '@/lib/calculators/drywall/order';
-import { hasPlan } from '@/lib/calculators/drywall/room-plan';
+import { hasPlan, type Hanging } from '@/lib/calculators/drywall/room-plan';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount, formatCount } from '@/lib/measure/format';
+import { bearingOn, roomWords } from '@/lib/projects/job/job';
+import { boardsCounted } from '@/lib/projects/job/shares';
+import { isReadable, type Project, type Readable } from '@/lib/projects/project';
+import { worksheetFor } from '@/stores/calculator/editing';
+import { useProject, useSavedCalculation } from '@/stores/projects/library';
+import { useRecords } from '@/stores/projects/records';
 
 import { useRoomPlan } from './use-room-plan';
 
@@ -63,12 +73,104 @@ const PlanFigure = ({ label, value, testID }: { label: string; value?: number; t
   </View>
 );
 
+type PlanFacts = { sheets?: number; buttJoints?: number; bought?: number; sheetsLabel?: string };
+
+const PlanFigures = ({ sheets, buttJoints, bought, sheetsLabel = 'Sheets the\nplan uses' }: PlanFacts) => (
+  <View style={styles.figures}>
+    <PlanFigure testID="plan-count" label={sheetsLabel} value={sheets} />
+    <PlanFigure testID="butt-joints" label={'Butt joints\nto tape'} value={buttJoints} />
+    <PlanFigure testID="board-bought" label={'Sq ft on\nthe order'} value={bought} />
+  </View>
+);
+
+const Covered = ({ text = 'Laying out the sheets…' }: { text?: string }) => (
+  <AppText testID="plan-cover" variant="small" centred>
+    {text}
+  </AppText>
+);
+
+type Standing = ResultViewProps & { hanging?: Hanging | null };
+
+/** A project adds what a plan lacks by itself, so a room `inProject` is offered no more sheets. */
+function OnItsOwn({ calculation, stale, hanging, inProject }: Standing & { inProject?: boolean }) {
+  const ordered = boardsOrdered(calculation.results.materials);
+  const cover = hanging?.cover;
+  return (
+    <>
+      <PlanFigures
+        sheets={cover?.toHang}
+        buttJoints={hanging?.plan.buttJoints}
+        bought={boardBought(ordered)}
+      />
+      {!cover?.shortage ? (
+        <Covered text={cover && spareText(totalSheets(ordered) - cover.toHang)} />
+      ) : inProject ? (
+        <Covered
+          text={`A project adds ${formatCount(totalSheets(cover.shortages), 'sheet')} to this, to cover the plan.`}
+        />
+      ) : (
+        <Shortage cover={cover} stale={stale} />
+      )}
+    </>
+  );
+}
+
+/** The project's own figures for the room. */
+function AsOrdered({
+  project,
+  saved,
+  hanging,
+}: {
+  project: Project;
+  saved: Readable;
+  hanging?: Hanging | null;
+}) {
+  const { id, share } = saved;
+  const job = useJob(useMemo(() => bearingOn(project, saved), [project, saved]));
+  if (!job) return <PlanFigures />;
+  const boards = boardsCounted(job.stocked.get(id)?.sheets ?? []);
+  const [sheets, toHang] = [totalSheets(boards), hanging?.cover.toHang];
+  const shared = job.order.planned.has(id) && share;
+  const { quantity, board } = roomWords(job, id);
+  return (
+    <>
+      <PlanFigures
+        bought={boardBought(boards)}
+        {...(shared
+          ? { sheets, buttJoints: shared.buttJoints, sheetsLabel: 'Sheets to\nstock here' }
+          : { sheets: toHang, buttJoints: hanging?.plan.buttJoints })}
+      />
+      {shared || job.stocked.get(id)?.added ? (
+        <Callout
+          testID="room-ordered"
+          tone="done"
+          message={`${project.name} orders ${quantity} for this room, in place of the count above.\n${board}`}
+        />
+      ) : (
+        <Covered text={toHang === undefined ? undefined : spareText(sheets - toHang)} />
+      )}
+    </>
+  );
+}
+
+function OnceSaved({ savedId, ...standing }: Standing & { savedId: string }) {
+  const { calculation, editing, hanging } = standing;
+  const saved = useSavedCalculation(savedId);
+  const project = useProject(saved?.projectId);
+  const loading = useRecords(({ status }) => status === 'loading');
+  const same = saved && isReadable(saved) && sameCalculation(drywall, calculation, saved.calculation);
+  if (same && project && !saved.excluded)
+    return <AsOrdered project={project} saved={saved} hanging={hanging} />;
+  return <OnItsOwn {...standing} inProject={same || loading || editing.savedId !== undefined} />;
+}
+
 /** Under the gold number: how many of which board, and how that stands against the hanging plan. */
-export function OrderStatement({ calculation, stale, editing }: ResultViewProps) {
-  const { sentence, sections, figures, materials } = calculation.results;
+export function OrderStatement(props: ResultViewProps) {
+  const { calculation, stale, editing } = props;
+  const { sentence, sections, figures } = calculation.results;
+  const { savedId } = worksheetFor(editing).useDraft();
   const roomPlan = useRoomPlan(calculation);
-  const hanging = roomPlan?.calculation === calculation ? roomPlan.hanging : null;
-  const ordered = boardsOrdered(materials);
+  const standing = { ...props, hanging: roomPlan?.calculation === calculation ? roomPlan.hanging : null };
   const boards = sections.find(({ title }) => title === BOARD_SECTION);
   return (
     <>
@@ -76,22 +178,7 @@ export function OrderStatement({ calculation, stale, editing }: ResultViewProps)
       {boards && <Boards rows={boards.rows} stale={stale} />}
       {hasPlan(calculation) && roomPlan !== null ? (
         <>
-          <View style={styles.figures}>
-            <PlanFigure testID="plan-count" label={'Sheets the\nplan uses'} value={hanging?.cover.toHang} />
-            <PlanFigure
-              testID="butt-joints"
-              label={'Butt joints\nto tape'}
-              value={hanging?.plan.buttJoints}
-            />
-            <PlanFigure testID="board-bought" label={'Sq ft on\nthe order'} value={boardBought(ordered)} />
-          </View>
-          {hanging?.cover.shortage ? (
-            <Shortage cover={hanging.cover} stale={stale} />
-          ) : (
-            <AppText testID="plan-cover" variant="small" centred>
-              {hanging ? spareText(totalSheets(ordered) - hanging.cover.toHang) : 'Laying out the sheets…'}
-            </AppText>
-          )}
+          {savedId ? <OnceSaved savedId={savedId} {...standing} /> : <OnItsOwn {...standing} />}
           <PlanButton editing={editing} />
         </>
       ) : (

@@ -99,16 +99,21 @@ function ChangeRooms({ project }: { project: Project }) {
   const [ids, setIds] = useState(() => new Set(rooms.flatMap(({ id, excluded }) => (excluded ? [] : id))));
   const [changes, setChanges] = useState<RoomChanges>({});
   const [wantsPlan, setWantsPlan] = useState(true);
+  const [done, setDone] = useState(0);
   const { submit, busy, failure } = useSubmit({ closes: true });
 
   const canPlanAgain = suitsJobPlan(changes) && plannedRooms(project).some(({ id }) => ids.has(id));
   const planAgain = canPlanAgain && wantsPlan;
   const work = useCallback(
-    (wanted: () => boolean) =>
-      workOutRevision({ project, ids, changes, planAgain }, wanted).catch((cause: unknown) => {
-        reportUnexplained(cause);
-        return causeOf(cause);
-      }),
+    (wanted: () => boolean) => {
+      setDone(0);
+      return workOutRevision({ project, ids, changes, planAgain }, wanted, setDone).catch(
+        (cause: unknown) => {
+          reportUnexplained(cause);
+          return causeOf(cause);
+        },
+      );
+    },
     [project, ids, changes, planAgain],
   );
   const isAsked = ids.size > 0 && Object.values(changes).some(Boolean);
@@ -121,6 +126,7 @@ function ChangeRooms({ project }: { project: Project }) {
     setIds(
       (before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id]),
     );
+  const working = isAsked && !found && !busy;
   const hasAll = rooms.every(({ id }) => ids.has(id));
   const [warned] = ready?.warned ?? [];
   const waiting = !isAsked
@@ -152,9 +158,9 @@ function ChangeRooms({ project }: { project: Project }) {
         look="filled"
         large
         label={ready ? `Change ${formatCount(ready.changed.length, 'room')}` : waiting}
-        caption={ready ? shortDifference(ready) : undefined}
+        caption={ready ? shortDifference(ready) : working ? `${Math.round(done * 100)}%` : undefined}
         disabled={!ready}
-        busy={busy || (isAsked && !found)}
+        busy={busy || working}
         onPress={() => ready && requirePro() && submit(() => applyRevision(ready))}
       />
     </>

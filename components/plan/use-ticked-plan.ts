@@ -3,20 +3,10 @@ import { useCallback } from 'react';
 import { useRoomPlan } from '@/components/drywall/use-room-plan';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import type { Calculation } from '@/lib/calculation/calculation';
-import type { Plan } from '@/lib/calculators/drywall/plan';
 import { planAsTicked } from '@/lib/calculators/drywall/plan/ticks';
-import { adoptReleasedTicks } from '@/stores/calculator/cut-ticks';
+import { loadTicks } from '@/stores/calculator/cut-ticks';
 import { runSteps } from '@/stores/calculator/run-steps';
-import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
-
-export async function loadTicks(owner: string, calculation: Calculation, plan: Plan): Promise<void> {
-  await useStoredTicks.load();
-  if (calculation.inputVersion === 1)
-    await adoptReleasedTicks(
-      owner,
-      plan.surfacePlans.map(({ surface }) => surface),
-    );
-}
+import { ticksOf } from '@/stores/calculator/stored-ticks';
 
 /**
  * A room's plan with its ticked pieces where they were hung, beside the plan that its order rests on. It is settled
@@ -28,7 +18,7 @@ export function useTickedPlan(calculation: Calculation, owner: string) {
   const work = useCallback(
     async (wanted: () => boolean) => {
       if (!fresh) return null;
-      await loadTicks(owner, calculation, fresh);
+      await loadTicks([{ id: owner, calculation }]);
       return runSteps(planAsTicked(fresh, ticksOf(owner)), wanted);
     },
     [calculation, fresh, owner],

@@ -14,11 +14,10 @@ import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
 import type { Backup } from '@/lib/projects/backup-file';
 import type { orderChanges } from '@/lib/projects/order-changes';
-import { defaultTicks, planRestore, planSettings } from '@/lib/projects/restore';
+import { defaultTicks, planSettings, type RestorePlan } from '@/lib/projects/restore';
 import { goBack } from '@/stores/app/navigation';
 import { useSettings } from '@/stores/app/settings';
 import { orderChangesOf, restore, useRestoring } from '@/stores/projects/backup';
-import { records } from '@/stores/projects/records';
 
 import { RestoreDifferences } from './RestoreDifferences';
 
@@ -36,9 +35,8 @@ function OrderChanges({ changed }: { changed: ReturnType<typeof orderChanges> })
   ));
 }
 
-function Preview({ backup }: { backup: Backup }) {
+function Preview({ backup, plan }: { backup: Backup; plan: RestorePlan }) {
   const { submit, busy, failure } = useSubmit({ closes: true });
-  const [plan] = useState(() => planRestore(backup, records.get));
   const [settings] = useState(() => planSettings(backup, useSettings.getState()).outcome);
   const [ticked, setTicked] = useState(() => defaultTicks(plan));
   const [listed, setListed] = useState(PROJECTS_LISTED);
@@ -129,10 +127,10 @@ function Preview({ backup }: { backup: Backup }) {
 }
 
 export function RestoreSheet() {
-  const [backup] = useState(() => useRestoring.getState().backup);
+  const [file] = useState(() => useRestoring.getState().file);
   // The file can be 25 MB, so only this sheet holds on to it.
-  useEffect(() => useRestoring.setState({ backup: null }), []);
-  return backup ? <Preview backup={backup} /> : <Redirect href="/projects" />;
+  useEffect(() => useRestoring.setState({ file: null }), []);
+  return file ? <Preview {...file} /> : <Redirect href="/projects" />;
 }
 
 const styles = StyleSheet.create({ order: { gap: gap.xs } });

@@ -9,7 +9,7 @@ import { formatAmount } from '@/lib/measure/format';
 import type { Extra, Price } from '@/lib/records/bodies';
 
 import { ownMaterials } from './job/room-facts';
-import { plannedRooms, sheetsByRoom, sparesFor, type SheetCounts } from './job/shares';
+import { boardsCounted, plannedRooms, sheetsByRoom, sparesFor, type SheetCounts } from './job/shares';
 import { percentOf } from './money';
 import { titleOf, type Project, type SavedCalculation } from './project';
 
@@ -76,10 +76,7 @@ const priced = (quantity: Fraction, cents: number | null) => ({
 /** In the job's plan, a room's board is what is stocked there. Its supplies stay its own. */
 function materialsOf(calculation: Calculation, stocked: SheetCounts | undefined): readonly MaterialLine[] {
   if (!stocked) return ownMaterials(calculation);
-  const boards = [...stocked].flatMap(([id, sheets]) => {
-    const board = boardFromId(id);
-    return board ? boardMaterial(board, exact(sheets)) : [];
-  });
+  const boards = boardsCounted(stocked).map(({ board, sheets }) => boardMaterial(board, exact(sheets)));
   return [...boards, ...calculation.results.materials.filter(({ id }) => !boardFromId(id))];
 }
 

@@ -1,7 +1,9 @@
 import * as v from 'valibot';
 
+import type { Calculation } from '@/lib/calculation/calculation';
 import { firstReleaseTicks } from '@/lib/calculators/drywall/plan/first-release';
-import type { Surface } from '@/lib/calculators/drywall/plan/surfaces';
+import { surfacesOf } from '@/lib/calculators/drywall/surfaces';
+import { roomOf } from '@/lib/projects/job/room-facts';
 import { persisted } from '@/stores/app/persisted';
 
 import { runSteps } from './run-steps';
@@ -14,18 +16,18 @@ const CutTicks = v.object({
 /** What release 1 stored. It is only read. */
 const useCutTicks = persisted('cut-ticks', 'cut list ticks', CutTicks);
 
-export async function hasReleasedTicks(): Promise<boolean> {
-  await useCutTicks.load();
-  return useCutTicks.getState().plans.length > 0;
-}
-
 const hasNone = (owner: string) => !Object.keys(ticksOf(owner)).length;
 
-/** Gives a room from release 1 the ticks that it showed then. The plan stays with them, so this happens only once. */
-export async function adoptReleasedTicks(owner: string, surfaces: readonly Surface[]): Promise<void> {
+/**
+ * What is hung must stay where it is, so no plan is made or shown before this. It also gives a room from release 1
+ * the ticks that it showed then. The plan stays with them, so that happens only once.
+ */
+export async function loadTicks(rooms: readonly { id: string; calculation: Calculation }[]): Promise<void> {
   await Promise.all([useCutTicks.load(), useStoredTicks.load()]);
   const { plans } = useCutTicks.getState();
-  if (!plans.length || !hasNone(owner)) return;
-  const found = await runSteps(firstReleaseTicks(surfaces, plans));
-  if (found && hasNone(owner)) await changeTicks(owner, () => found);
+  for (const { id, calculation } of plans.length ? rooms : []) {
+    const room = calculation.inputVersion === 1 && hasNone(id) && roomOf(calculation);
+    const found = room && (await runSteps(firstReleaseTicks(surfacesOf(room), plans)));
+    if (found && hasNone(id)) await changeTicks(id, () => found);
+  }
 }

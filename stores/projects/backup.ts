@@ -11,9 +11,16 @@ import {
   type Backup,
   type BackupContents,
 } from '@/lib/projects/backup-file';
+import { readRooms } from '@/lib/projects/job/room-facts';
 import { orderChanges } from '@/lib/projects/order-changes';
 import type { Project } from '@/lib/projects/project';
-import { applyRestore, planSettings, restoreRecords, type RestorePlan } from '@/lib/projects/restore';
+import {
+  applyRestore,
+  planRestore,
+  planSettings,
+  restoreRecords,
+  type RestorePlan,
+} from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
 import { attempt, showError } from '@/stores/app/failures';
@@ -23,6 +30,7 @@ import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
 
 import { library } from './library';
+import { runJobSteps } from './plan-counts';
 import { records } from './records';
 
 function backUp(name: string, gather: () => BackupContents | Promise<BackupContents>): Promise<void> {
@@ -50,7 +58,9 @@ export const backUpProject = ({ id, name, calculations }: Project): Promise<void
   }));
 
 /** The file whose preview is open. */
-export const useRestoring = create<{ backup: Backup | null }>(() => ({ backup: null }));
+export const useRestoring = create<{ file: { backup: Backup; plan: RestorePlan } | null }>(() => ({
+  file: null,
+}));
 
 /** Picks a file and opens its preview. Nothing changes until that is confirmed. */
 export const restoreFromFile = (): Promise<void> =>
@@ -61,8 +71,14 @@ export const restoreFromFile = (): Promise<void> =>
       file.size > MAX_BACKUP_BYTES ? { error: TOO_LARGE } : readBackup(await file.text());
     if (!value) return showError(`${error} Nothing was changed.`);
     await records.load();
+    const plan = planRestore(value, records.get);
+    // The preview adds up these orders in one go, so their slow part is done first, between taps.
+    for (const { id, differences } of plan.projects) {
+      const project = differences.length > 0 && library.project(id);
+      if (project) await runJobSteps(readRooms(project));
+    }
     dismissNotice();
-    useRestoring.setState({ backup: value });
+    useRestoring.setState({ file: { backup: value, plan } });
     goTo('/restore');
   }, "That file couldn't be read. Nothing was changed.");
 

@@ -3,23 +3,22 @@ import { create } from 'zustand';
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
 import type { Steps as MeasuredSteps } from '@/lib/calculators/drywall/plan/steps';
 import { readStock } from '@/lib/calculators/drywall/stock';
-import { surfacesOf } from '@/lib/calculators/drywall/surfaces';
 import { ExplainedError } from '@/lib/failure';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import { jobInSteps } from '@/lib/projects/job/job';
 import { drawnRooms, planJob, type PlanOptions } from '@/lib/projects/job/plan-job';
 import { reviseRooms, type Revision, type RoomEdit } from '@/lib/projects/job/revision';
-import { roomOf } from '@/lib/projects/job/room-facts';
 import { roomInPlan, type RoomInPlan } from '@/lib/projects/job/room-plans';
 import type { Project, Readable } from '@/lib/projects/project';
 import type { Steps } from '@/lib/steps';
 import { requirePro } from '@/stores/account/billing';
 import { yardStock } from '@/stores/calculator/coverage-record';
-import { adoptReleasedTicks, hasReleasedTicks } from '@/stores/calculator/cut-ticks';
+import { loadTicks } from '@/stores/calculator/cut-ticks';
 import { runSteps } from '@/stores/calculator/run-steps';
-import { ticksOf, useStoredTicks } from '@/stores/calculator/stored-ticks';
+import { ticksOf } from '@/stores/calculator/stored-ticks';
 
 import { library, operations } from './library';
+import { runJobSteps } from './plan-counts';
 import { stamper } from './records';
 import { offerUndo } from './undo';
 
@@ -29,22 +28,12 @@ export const usePlanning = create<Partial<Record<string, number>>>(() => ({}));
 /** Progress is drawn in steps of this size, so that drawing it doesn't slow the planning. */
 const PROGRESS_STEP = 0.05;
 
-function* showingProgress<Result>(projectId: string, steps: MeasuredSteps<Result>): Steps<Result> {
+function* showingProgress<Result>(steps: MeasuredSteps<Result>, show: (done: number) => void): Steps<Result> {
   let shown = 0;
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
-    if (step.value >= shown + PROGRESS_STEP) usePlanning.setState({ [projectId]: (shown = step.value) });
+    if (step.value >= shown + PROGRESS_STEP) show((shown = step.value));
     yield;
-  }
-}
-
-/** What is hung must stay where it is, so no plan is made or shown before the ticks are read. */
-async function loadTicks(rooms: readonly Readable[]): Promise<void> {
-  await useStoredTicks.load();
-  if (!(await hasReleasedTicks())) return;
-  for (const { id, calculation } of rooms.filter((saved) => saved.calculation.inputVersion === 1)) {
-    const room = roomOf(calculation);
-    if (room) await adoptReleasedTicks(id, surfacesOf(room));
   }
 }
 
@@ -66,7 +55,8 @@ export async function planWholeJob(project: Project): Promise<void> {
   if (usePlanning.getState()[id] !== undefined || !requirePro()) return;
   usePlanning.setState({ [id]: 0 });
   try {
-    const shares = await runSteps(showingProgress(id, planJob(project, await planOptions(project))));
+    const steps = planJob(project, await planOptions(project));
+    const shares = await runSteps(showingProgress(steps, (done) => usePlanning.setState({ [id]: done })));
     const edits = project.calculations.flatMap((saved) =>
       shares.has(saved.id) ? { saved, changes: { share: shares.get(saved.id) } } : [],
     );
@@ -104,10 +94,12 @@ export type RevisionRequest = {
 export async function workOutRevision(
   { project, ids, changes, planAgain }: RevisionRequest,
   wanted: () => boolean,
+  showProgress: (done: number) => void,
 ): Promise<Revision | null> {
   const options = planAgain || changes.sheet === 'mixed' ? await planOptions(project) : undefined;
   const inStock = changes.sheet === 'mixed' ? { ...changes, stock: options?.stock } : changes;
-  return runSteps(reviseRooms(project, ids, inStock, planAgain ? options : undefined), wanted);
+  const steps = reviseRooms(project, ids, inStock, planAgain ? options : undefined);
+  return runJobSteps(showingProgress(steps, showProgress), wanted);
 }
 
 export const applyRevision = ({ edits, changed }: Revision): Promise<void> =>

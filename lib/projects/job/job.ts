@@ -1,10 +1,10 @@
 import { boardName } from '@/lib/calculators/drywall/boards';
 import { boardBought, totalSheets } from '@/lib/calculators/drywall/order';
+import type { Steps } from '@/lib/calculators/drywall/plan/steps';
 import { boardWeight } from '@/lib/calculators/drywall/supplies';
 import { total } from '@/lib/lists';
 import { roundUp, sum, ZERO } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
-import type { Steps } from '@/lib/steps';
 
 import { bidFor, type Bid } from '../bid';
 import { orderFor, type Order } from '../order';
@@ -71,6 +71,14 @@ export function jobOf(project: Project): Job {
   jobs.set(project, job);
   return job;
 }
+
+/** The project with just those rooms that settle what it orders for this one, so that a large job costs no more. */
+export const bearingOn = (project: Project, { id, share }: SavedCalculation): Project => ({
+  ...project,
+  calculations: project.calculations.filter(
+    (saved) => saved.id === id || (share && saved.share?.planId === share.planId),
+  ),
+});
 
 /** What the order has for one room, in words. Empty for anything that orders no board. */
 export function roomWords(

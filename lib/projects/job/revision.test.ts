@@ -45,6 +45,22 @@ test('the difference is known before anything is stored, and one Undo takes it a
   expect(job.job().bid.price).toBe(111600);
 });
 
+test.each([false, true])(
+  'a change says how far it has got, and never goes back (planned: %s)',
+  async (planned) => {
+    const { job } = await start();
+    if (planned) await job.plan();
+    const ids = new Set(job.project().calculations.map(({ id }) => id));
+    const shares = [
+      ...reviseRooms(job.project(), ids, { height: "12'" }, planned ? job.options() : undefined),
+    ];
+    expect(shares[0]).toBe(0);
+    expect(shares.at(-1)).toBeCloseTo(1, 1);
+    expect(shares).toEqual([...shares].sort((a, b) => a - b));
+    expect(new Set(shares).size).toBeGreaterThan(ids.size);
+  },
+);
+
 test('Undo leaves a room that was measured again since', async () => {
   const { app, job, revise } = await start();
   const { edits } = revise(['Den', 'Hall'], { height: "12'" });

@@ -3,12 +3,13 @@ import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_TYPES, SHEETS } from '@/lib/calculators/drywall/boards';
 import { changeRoom, changesFor, type RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { followingTheRoom } from '@/lib/calculators/drywall/migrate';
+import { share as partOf, type Steps } from '@/lib/calculators/drywall/plan/steps';
 import type { Form } from '@/lib/forms/fields';
 import { readForm } from '@/lib/forms/read-form';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
-import type { Steps } from '@/lib/steps';
+import { standingAt } from '@/lib/steps';
 
 import { byFloor } from '../floors';
 import { formatMoney, formatMoneyChange } from '../money';
@@ -17,6 +18,7 @@ import { missingFromOrder } from '../order-notes';
 import { canReopen, titleOf, type Project, type Readable, type SavedCalculation } from '../project';
 import { jobInSteps, type Job } from './job';
 import { planJob, type PlanOptions } from './plan-job';
+import { isQuickToRead } from './room-facts';
 import { measurementsHash, plannedRooms, type PlannedRoom } from './shares';
 
 /** What one action changes in one room, and what it had there before. */
@@ -79,11 +81,17 @@ export function* reviseRooms(
   const planned = plannedRooms(project);
   const shares = new Map(planned.map(({ id, share }) => [id, share]));
   const moved = new Set<string>();
-  for (const saved of changeableRooms(project).filter(({ id }) => ids.has(id))) {
-    yield;
+  // Reading release 1's rooms, changing rooms and planning again each plan every room about once.
+  const reading = Number(!isQuickToRead(project));
+  const stages = reading + (planAgain ? 2 : 1);
+  const before = yield* partOf(jobInSteps(project), 0, reading / stages);
+  const rooms = changeableRooms(project).filter(({ id }) => ids.has(id));
+  for (const [at, saved] of rooms.entries()) {
+    const done = (reading + at / rooms.length) / stages;
+    yield done;
     const { id, calculation: was } = saved;
     if (alreadyHas(was, changes)) continue;
-    const now = yield* changeRoom(was, changes);
+    const now = yield* standingAt(done, changeRoom(was, changes));
     if ('errors' in now) {
       refused.push({ saved, message: now.errors[0]?.message ?? '' });
       continue;
@@ -102,7 +110,11 @@ export function* reviseRooms(
   if (planAgain && !refused.length) {
     const again = toPlanAgain(planned, moved);
     const calculations = withEdits(project, edits).calculations.filter(({ id }) => again.has(id));
-    const next = yield* planJob({ calculations }, { ...planAgain, onlyChanged: true });
+    const next = yield* partOf(
+      planJob({ calculations }, { ...planAgain, onlyChanged: true }),
+      1 - 1 / stages,
+      1,
+    );
     next.forEach((share, id) => edits.set(id, { ...edits.get(id), share }));
   }
   return {
@@ -114,8 +126,8 @@ export function* reviseRooms(
       const own = edits.get(saved.id);
       return own ? { saved, changes: own } : [];
     }),
-    before: yield* jobInSteps(project),
-    after: yield* jobInSteps(withEdits(project, edits)),
+    before,
+    after: yield* standingAt(1, jobInSteps(withEdits(project, edits))),
   };
 }
 

@@ -1,13 +1,14 @@
 import type { Calculation, MaterialLine } from '@/lib/calculation/calculation';
 import { drywall } from '@/lib/calculators/drywall';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import { boardFromId } from '@/lib/calculators/drywall/order';
+import { boardFromId, withPlanned } from '@/lib/calculators/drywall/order';
+import type { Steps as MeasuredSteps } from '@/lib/calculators/drywall/plan/steps';
 import { hashOf } from '@/lib/calculators/drywall/plan/stored';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { finish, type Steps } from '@/lib/steps';
+import { finish, standingAt, type Steps } from '@/lib/steps';
 
 import { isInOrder, type Project } from '../project';
-import { plannedRooms } from './shares';
+import { boardsCounted, plannedRooms } from './shares';
 
 /** About as many rooms as a phone reads in a frame or two. */
 const READ_AT_ONCE = 30;
@@ -25,25 +26,27 @@ const withPlans = new WeakMap<Calculation, readonly MaterialLine[]>();
 
 /**
  * Release 1 did not store what a room's plan takes. That is worked out on reading and never written back, since the
- * write could beat a real edit on another device. It goes by content, so renaming a room doesn't plan it again.
+ * write could beat a real edit on another device. These are its sheets by board id, under a hash of the room's inputs.
  */
-const plannedSinceStart = new Map<string, readonly MaterialLine[]>();
+export const planCounts = new Map<string, Record<string, number>>();
 
-const contentOf = ({ inputs, results }: Calculation) => hashOf(JSON.stringify([inputs, results.materials]));
+const contentOf = ({ inputVersion, inputs }: Calculation) => hashOf(JSON.stringify([inputVersion, inputs]));
 
 /** Undefined while the room's plan has still to be worked out. */
 function knownMaterials(calculation: Calculation): readonly MaterialLine[] | undefined {
   const { type, inputs, results } = calculation;
   const lacksPlan = results.materials.some(({ id, planned }) => planned === undefined && boardFromId(id));
   if (type !== 'drywall' || !canPlan(inputs) || !lacksPlan) return results.materials;
-  const materials = withPlans.get(calculation) ?? plannedSinceStart.get(contentOf(calculation));
-  if (materials) withPlans.set(calculation, materials);
-  return materials;
+  const counts = !withPlans.has(calculation) && planCounts.get(contentOf(calculation));
+  if (counts)
+    withPlans.set(calculation, withPlanned(results.materials, boardsCounted(Object.entries(counts))));
+  return withPlans.get(calculation);
 }
 
 function* planMaterials(calculation: Calculation): Steps<readonly MaterialLine[]> {
   const { materials } = (yield* drywall.withPlan(calculation)).results;
-  plannedSinceStart.set(contentOf(calculation), materials);
+  const counts = materials.flatMap(({ id, planned }) => (planned ? [[id, planned] as const] : []));
+  planCounts.set(contentOf(calculation), Object.fromEntries(counts));
   return materials;
 }
 
@@ -71,9 +74,14 @@ export const isQuickToRead = (project: Project): boolean =>
   unread(project).length <= READ_AT_ONCE && orderedAlone(project).every(knownMaterials);
 
 /** Does the slow part of `roomOf` and `ownMaterials` for every room in the order. */
-export function* readRooms(project: Project): Steps<void> {
-  for (const calculation of unread(project)) yield roomOf(calculation);
-  for (const calculation of orderedAlone(project)) {
-    if (!knownMaterials(calculation)) yield yield* planMaterials(calculation);
+export function* readRooms(project: Project): MeasuredSteps<void> {
+  for (const calculation of unread(project)) {
+    roomOf(calculation);
+    yield 0;
+  }
+  const alone = orderedAlone(project);
+  for (const [at, calculation] of alone.entries()) {
+    if (!knownMaterials(calculation)) yield* standingAt(at / alone.length, planMaterials(calculation));
+    yield (at + 1) / alone.length;
   }
 }

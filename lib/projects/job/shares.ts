@@ -1,5 +1,6 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { COVERAGE_FIELDS } from '@/lib/calculators/drywall/coverage-fields';
+import { boardFromId, type BoardCount } from '@/lib/calculators/drywall/order';
 import { hashOf } from '@/lib/calculators/drywall/plan/stored';
 import { groupBy, total } from '@/lib/lists';
 import type { PlanShare } from '@/lib/records/bodies';
@@ -8,6 +9,12 @@ import type { Project, Readable } from '../project';
 
 /** Sheets by board id. */
 export type SheetCounts = Map<string, number>;
+
+export const boardsCounted = (counts: Iterable<[string, number]>): BoardCount[] =>
+  [...counts].flatMap(([id, sheets]) => {
+    const board = boardFromId(id);
+    return board ? { board, sheets } : [];
+  });
 
 export type PlannedRoom = Readable & { share: PlanShare };
 

@@ -8,6 +8,7 @@ jest.mock('expo-router', () => {
   const go = (href) => mockRoutes.push(href);
   return { router: { navigate: go, dismissTo: go } };
 });
+jest.mock('expo-constants', () => ({ expoConfig: { version: '2.0.0' } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('@/lib/device/network', () => ({}));
 jest.mock('@/lib/device/touch', () => ({}));
