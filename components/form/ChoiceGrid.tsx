@@ -27,6 +27,7 @@ type Props = {
   onPress: (value: string) => void;
   /** Any number may be ticked. */
   several?: boolean;
+  disabled?: boolean;
   /** The cells of a row are equal, and at least this wide at the usual text size. Left out, each fits its words. */
   cellWidth?: number;
   /** Each cell takes this, a hyphen and its value. */
@@ -34,7 +35,7 @@ type Props = {
 };
 
 /** Choices in set rows that each fill the width, for when chips would wrap raggedly. */
-export function ChoiceGrid({ label, rows, isChosen, onPress, several, cellWidth, testID }: Props) {
+export function ChoiceGrid({ label, rows, isChosen, onPress, several, disabled, cellWidth, testID }: Props) {
   const accent = useAccent();
   const width = cellWidth ? { flexBasis: cellWidth * textScale() } : null;
   return (
@@ -48,6 +49,7 @@ export function ChoiceGrid({ label, rows, isChosen, onPress, several, cellWidth,
                 key={value}
                 role={several ? 'checkbox' : 'radio'}
                 aria-checked={chosen}
+                disabled={disabled}
                 label={spokenLabel}
                 testID={ownID ?? `${testID}-${value}`}
                 onPress={() => {
@@ -56,7 +58,11 @@ export function ChoiceGrid({ label, rows, isChosen, onPress, several, cellWidth,
                 }}
                 style={[styles.cell, width, chosen && { backgroundColor: accent, borderColor: accent }]}
               >
-                <AppText variant="strong" tint={chosen ? colour.ink : colour.text} centred>
+                <AppText
+                  variant="strong"
+                  tint={chosen ? colour.ink : disabled ? colour.muted : colour.text}
+                  centred
+                >
                   {words}
                 </AppText>
               </Touch>
