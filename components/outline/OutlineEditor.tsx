@@ -104,7 +104,7 @@ export function OutlineEditor({
   // After Calculate the same words may stand beside a side, as an error.
   const standing = fault
     ? !errors.some(({ message }) => message === fault.message) && fault.message
-    : closed && 'The outline closes. Tap a side to change it.';
+    : closed && 'The outline closes. Tap a side to edit.';
 
   return (
     <View style={styles.stack}>

@@ -1,3 +1,4 @@
+import { distance, offLine } from '@/lib/drawing/geometry';
 import { boundsOf, labelShape } from '@/lib/drawing/labels';
 import {
   arrow,
@@ -78,12 +79,16 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
   const headings = headingsOf(sides);
 
   const corners = [start, ...segments.slice(0, closed ? -1 : undefined).map(({ to }) => to)];
-  const apart = (one: Point, other: Point) => lengthOf({ from: one, to: other }) > 2 * BADGE_RADIUS;
-  const lettered = corners.flatMap((at, index) =>
-    cornerLabel && corners.slice(0, index).every((earlier) => apart(at, earlier))
-      ? { at, text: cornerLabel(index) }
-      : [],
-  );
+  const lettered: { at: Point; text: string }[] = [];
+  const inTheWay = (spot: Point) => lettered.find(({ at }) => distance(at, spot) <= 2 * BADGE_RADIUS)?.at;
+  for (const [index, corner] of corners.entries()) {
+    if (!cornerLabel) break;
+    // Past a short jog, the letter moves over to stand beside the one before.
+    const near = inTheWay(corner);
+    const at = near && distance(near, corner) > 0 ? offLine(near, corner, 2 * BADGE_RADIUS + 0.5, 0) : corner;
+    if (!inTheWay(at) && (!near || corners.every((other) => distance(other, at) >= distance(corner, at))))
+      lettered.push({ at, text: cornerLabel(index) });
+  }
 
   const { lengths, numbers } = labelSides(sides, segments, texts, {
     frame: viewOfSize(width, height),

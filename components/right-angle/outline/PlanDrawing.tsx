@@ -31,7 +31,9 @@ export const PlanDrawing = memo(function PlanDrawing({ plan, focus, done }: Prop
     return { view, ...drawPlan(plan, view, focus, done) };
   }, [done, focus, height, plan, width]);
   const crowded = stake !== null && needsCloseView(plan, whole.view, stake, whole.unnamed);
-  const close = stake && (chosen?.focus === focus ? chosen.close : crowded);
+  // The work opens on the whole plan, since a close-up of B alone would not say where anything is.
+  const isOverview = focus === plan.steps[0] && !whole.hasArrows;
+  const close = stake && (chosen?.focus === focus ? chosen.close : crowded && !isOverview);
   const { scene, hasArrows } = close
     ? drawPlan(plan, closeView(plan, whole.view, stake), focus, done)
     : whole;

@@ -100,8 +100,14 @@ describe('a better pair', () => {
     expect(calculation.warnings).toEqual([]);
   });
 
+  it('still proves a layout square when the tape reaches no diagonal', () => {
+    const calculation = solve(outline('80 left 60 left 80 left 60 left', { tape: '50' }));
+    expect(calculation.warnings).toEqual([]);
+    expect(shownText(calculation)).toContain("Diagonal A to C: 100'");
+  });
+
   it('is not made up when the tape reaches nothing', () => {
-    expect(solve(outline('48 left 30 left 48 left 30 left', { tape: '25' })).warnings[0]).toMatch(
+    expect(solve(outline('100 left 100 left 100 left 100 left', { tape: '25' })).warnings[0]).toMatch(
       /^Your 25' tape can't reach/,
     );
   });

@@ -62,7 +62,9 @@ export function offsetSection(plan: StakePlan): Section | null {
 
 /** Where the stake lies. Empty for one that is pulled from A and B toward the inside, as most are. */
 export const unusualPlace = (plan: StakePlan, step: Step): string =>
-  !step.passedOver && step.stake.at.y * plan.inward > 1 ? '' : placeWords(plan, step);
+  !step.passedOver && step.stake.kind !== 'extra' && step.stake.at.y * plan.inward > 1
+    ? ''
+    : placeWords(plan, step);
 
 function stepRow(plan: StakePlan, step: Step, at: number): Row {
   const remarks = [unusualPlace(plan, step), ...passedOverParts(plan, step)].join(' ').trim();
@@ -118,7 +120,8 @@ export function outlineAnswer(plan: StakePlan): Answer {
   ];
   const baseline = sides[0]?.to.x ?? 0;
   const runsFar = stakes.some(
-    ({ kind, at }) => kind === 'line' && Math.max(at.x, baseline - at.x) > FAR_PAST_BASELINE * baseline,
+    ({ kind, at }) =>
+      kind === 'extra' && at.y === 0 && Math.max(at.x, baseline - at.x) > FAR_PAST_BASELINE * baseline,
   );
   return {
     gold: {

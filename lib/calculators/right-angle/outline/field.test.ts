@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { calculate } from '@/testing/calculate';
 
-import { distance, followList, footprints, inchesIn, letter, rowsOf } from '../testing/site';
+import { distance, followList, footprints, inchesIn, letter, outline, rowsOf } from '../testing/site';
 
 const solve = (fields) => calculate('right-angle', fields);
 const toSixteenth = (inches) => `${Math.round(inches * 16) / 16}"`;
@@ -46,6 +46,21 @@ it.each(['any', '50', '35'])('lands piers and offset stakes too, or warns, with 
   });
   fc.assert(lands, { seed: 345, numRuns: 30 });
   expect(followed).toBeGreaterThan(10);
+});
+
+it.each([
+  [60, 40, '35'],
+  [40, 60, '35'],
+  [100, 60, '35'],
+  [40, 60, '50'],
+  [20, 80, '50'],
+  [100, 100, '50'],
+])("stakes %d' × %d' with a %s' tape, from extra stakes", (width, depth, tape) => {
+  const calculation = solve(outline(`${width} left ${depth} left ${width} left ${depth} left`, { tape }));
+  expect(calculation.warnings).toEqual([]);
+  const { C, D } = followList(calculation);
+  expect(distance(C, { x: width * 12, y: depth * 12 })).toBeLessThanOrEqual(1 / 8);
+  expect(distance(D, { x: 0, y: depth * 12 })).toBeLessThanOrEqual(1 / 8);
 });
 
 it('never asks for a pull past the tape without saying so', () => {

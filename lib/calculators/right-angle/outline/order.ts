@@ -1,12 +1,24 @@
 import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import { mayBeat, weighPair, type Anchor, type Flaw, type Pair, type Site } from './pairs';
+import { bridgeTo } from './bridge';
+import {
+  extraAt,
+  hasDrifted,
+  isNearerB,
+  mayBeat,
+  onString,
+  weighPair,
+  type Anchor,
+  type Flaw,
+  type Pair,
+  type Site,
+} from './pairs';
 import type { Stake } from './stakes';
 
 export type Pull = { from: Stake; length: number };
 
-/** One stake to set. B and a line stake take one pull, along the string; every other stake takes two. */
+/** One stake to set. B and an extra stake on the string take one pull, along it; every other stake takes two. */
 export type Step = {
   stake: Stake;
   pulls: Pull[];
@@ -24,8 +36,8 @@ const pullsTo = ({ at }: Stake, from: Stake[]): Pull[] =>
 
 // In marks of the tape. Past this, errors have built up over too many stakes, as they do from a short baseline.
 const MOST_DOUBT = 3;
-/** In inches. */
-const MOST_DRIFT = 1 / 4;
+// Work is bounded by count: a tape that is far too short fails for most stakes.
+const MOST_FAILED_BRIDGES = 3;
 
 /** Whole feet along the baseline from which a pull to this point is in reach, and well off square to it. */
 function lineSpots({ tape, baseline }: Site, { x, y }: Point): number[] {
@@ -42,12 +54,7 @@ function lineSpots({ tape, baseline }: Site, { x, y }: Point): number[] {
  * so that errors build up least. `later` stakes follow the corners, and keep their own order where they can.
  */
 export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], later: Stake[]): Step[] {
-  const onString = (stake: Stake): Anchor => ({
-    stake,
-    doubt: stake === A ? 0 : site.step / 2,
-    lands: { x: Math.round(stake.at.x / site.step) * site.step, y: 0 },
-  });
-  const ends = [onString(A), onString(B)] as const;
+  const ends = [onString(site, A), onString(site, B)] as const;
   const anchors: Anchor[] = [...ends];
   const steps: Step[] = [{ stake: B, pulls: pullsTo(B, [A]), flaw: null, passedOver: null }];
 
@@ -84,17 +91,24 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
         stake,
         best.from.map((anchor) => anchor.stake),
       ),
-      flaw: best.flaw ?? (distance(best.lands, stake.at) > MOST_DRIFT ? 'drift' : null),
+      flaw: best.flaw ?? (hasDrifted(best, stake.at) ? 'drift' : null),
       passedOver,
     });
     anchors.push({ stake, doubt: best.doubt, lands: best.lands });
   }
 
+  let extras = 0;
+  function addExtra(anchor: Anchor, from?: Pair['from']): void {
+    const { stake } = anchor;
+    stake.name = `T${++extras}`;
+    const hooks = from?.map((one) => one.stake) ?? [isNearerB(site, stake.at.x) ? B : A];
+    steps.push({ stake, pulls: pullsTo(stake, hooks), flaw: null, passedOver: null });
+    anchors.push(anchor);
+  }
+
   /** Adds one or two stakes on the baseline's string, if that gives this stake a good pair. */
   function addLineStakes({ stake }: Waiting): boolean {
-    const onLine = anchors.filter((anchor) => anchor.stake.kind === 'line').length;
-    const lineStake = (x: number, at: number) =>
-      onString({ name: `T${onLine + at + 1}`, kind: 'line', at: { x, y: 0 } });
+    const lineStake = (x: number) => onString(site, extraAt({ x, y: 0 }));
     const spots = lineSpots(site, stake.at).filter((x) =>
       anchors.every((anchor) => distance(anchor.stake.at, { x, y: 0 }) >= 12),
     );
@@ -105,17 +119,22 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
           [...anchors, ...extra].some((other) => isSure(weighPair(site, stake.at, other, one))),
         ),
       );
-    for (const anchor of added ?? []) {
-      const nearer = anchor.stake.at.x > site.baseline / 2 ? B : A;
-      steps.push({
-        stake: anchor.stake,
-        pulls: pullsTo(anchor.stake, [nearer]),
-        flaw: null,
-        passedOver: null,
-      });
-      anchors.push(anchor);
-    }
+    for (const anchor of added ?? []) addExtra(anchor);
     return added !== undefined;
+  }
+
+  let failedBridges = 0;
+  function addBridge({ stake, best }: Waiting): boolean {
+    if (failedBridges >= MOST_FAILED_BRIDGES || !(best.flaw || hasDrifted(best, stake.at))) return false;
+    const bridge = bridgeTo(
+      site,
+      stake.at,
+      anchors,
+      [A, B, ...corners, ...later].map(({ at }) => at),
+    );
+    if (!bridge) failedBridges++;
+    for (const { anchor, from } of bridge ?? []) addExtra(anchor, from);
+    return bridge !== undefined;
   }
 
   function surest(waiting: Waiting[]): Waiting {
@@ -129,7 +148,8 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
     const farthestFirst = [...waiting].sort(
       (one, other) => distance(other.stake.at, A.at) - distance(one.stake.at, A.at),
     );
-    return farthestFirst.some(addLineStakes) ? cheapest() : next;
+    const best = farthestFirst.some(addLineStakes) ? cheapest() : next;
+    return addBridge(best) ? cheapest() : best;
   }
 
   function setAll(stakes: Stake[], ready: (one: Waiting) => boolean): void {

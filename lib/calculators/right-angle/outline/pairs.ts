@@ -28,6 +28,26 @@ const GOOD_SINE = 0.5 - 1e-9;
 const USELESS_SINE = 0.17;
 const COST = { angle: 100, tape: 1e4, useless: 1e6, house: 1e8 };
 
+const toMark = ({ step }: Site, length: number) => Math.round(length / step) * step;
+
+/** A stake on the baseline's string is taped from the nearer end. */
+export const isNearerB = ({ baseline }: Site, x: number): boolean => x > baseline / 2;
+
+export function onString(site: Site, stake: Stake): Anchor {
+  const { x } = stake.at;
+  const hook = isNearerB(site, x) ? site.baseline : 0;
+  const lands = { x: toMark(site, hook) + toMark(site, x - hook), y: 0 };
+  return { stake, doubt: x === 0 ? 0 : site.step / 2, lands };
+}
+
+/** It takes its name when it joins the list. */
+export const extraAt = (at: Point): Stake => ({ name: '', kind: 'extra', at });
+
+/** In inches. */
+const MOST_DRIFT = 1 / 4;
+
+export const hasDrifted = ({ lands }: Pair, target: Point): boolean => distance(lands, target) > MOST_DRIFT;
+
 /** The house is taken to be as wide as its wall, and to run straight back from it. */
 function throughHouse({ houseSide, baseline }: Site, from: Point, to: Point): boolean {
   const [fromDepth, toDepth] = [from.y * houseSide - 1, to.y * houseSide - 1];
@@ -74,8 +94,12 @@ export function weighPair(
   if (cost >= toBeat) return null;
 
   const blocked = site.houseSide !== 0 && (throughHouse(site, p, target) || throughHouse(site, q, target));
-  const rounded = (length: number) => Math.round(length / site.step) * site.step;
-  const lands = crossing(one.lands, other.lands, [rounded(first), rounded(second)], leftOf(p, q, target));
+  const lands = crossing(
+    one.lands,
+    other.lands,
+    [toMark(site, first), toMark(site, second)],
+    leftOf(p, q, target),
+  );
   cost += Math.min(distance(lands, target), COST.angle / 4) + (blocked ? COST.house : 0);
   const flaw = blocked ? 'house' : over > 0 ? 'tape' : sine < GOOD_SINE ? 'angle' : null;
   return cost < toBeat ? { from: [one, other], doubt, lands, flaw, cost } : null;

@@ -31,8 +31,10 @@ export function findProofs(corners: Stake[], diagonals: Line[], steps: Step[], t
     [line.from, line.to].every((end) => end !== longest?.from && end !== longest?.to);
   // The trade's own check comes first, whether or not its lines were pulled: the two great diagonals.
   const great = [longest, diagonals.find(apart)].filter((line) => line !== undefined);
+  const taped = [...new Set([...great, ...diagonals.filter(unused)])].filter(inReach);
   return {
-    diagonals: [...new Set([...great, ...diagonals.filter(unused)])].filter(inReach).slice(0, MOST_DIAGONALS),
+    // Sides alone prove nothing square, so the great ones stand even when no diagonal is in reach.
+    diagonals: taped.length ? taped.slice(0, MOST_DIAGONALS) : great,
     sides: sidesOf(corners).filter(unused),
   };
 }

@@ -7,8 +7,8 @@ import type { Ruler } from '../ruler';
 
 // Points are in inches, from A at (0, 0), with B along x and y to the left of AB.
 
-/** A `line` stake stands on the string through A and B, only to be pulled from. */
-export type Stake = { name: string; kind: 'corner' | 'pier' | 'offset' | 'line'; at: Point };
+/** An `extra` stake is there only to be pulled from. */
+export type Stake = { name: string; kind: 'corner' | 'pier' | 'offset' | 'extra'; at: Point };
 
 export const CLOSES_WITHIN = 1 / 16;
 

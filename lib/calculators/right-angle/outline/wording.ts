@@ -18,7 +18,7 @@ const LIKELY_KNOCK = 9;
 
 export function stakeTitle({ name, kind }: Stake, { house }: Plot): string {
   if (name === 'B') return house ? 'Marks A and B' : 'Stakes A and B';
-  return `${{ corner: 'Corner', pier: 'Pier', offset: 'Offset', line: 'Extra stake' }[kind]} ${name}`;
+  return `${{ corner: 'Corner', pier: 'Pier', offset: 'Offset', extra: 'Extra stake' }[kind]} ${name}`;
 }
 
 export const pullWords = ({ ruler }: Plot, pulls: Pull[]): string =>
@@ -139,8 +139,12 @@ export function layoutVerdict({ checks, steps }: StakePlan) {
   };
 }
 
-export const proofWords = ({ ruler, tolerance }: StakePlan): string =>
-  `Tape each of these. If one is off by more than ${ruler.write(tolerance)}, check the stakes at its ends.`;
+export const proofWords = ({ ruler, tolerance, proofs, choices }: StakePlan): string =>
+  `Tape each of these${
+    proofs.diagonals.some(({ length }) => length > Number(choices.tape) * 12)
+      ? ', along a string where your tape is short'
+      : ''
+  }. If one is off by more than ${ruler.write(tolerance)}, check the stakes at its ends.`;
 
 /** `48', then left`. */
 export const sideWords = (length: string, turn: string): string =>

@@ -3,11 +3,12 @@ import { crosses, isClear, labelBox } from '@/lib/drawing/labels';
 import type { Bounds, Point, Segment, Shape, Tone } from '@/lib/drawing/scene';
 
 import { aroundLoop } from '../stakes';
-import type { Size } from './spots';
+import { spotsAround, type Size } from './spots';
 
 const SMALL = 13;
 /** Between a line and the box of its label. */
 const CLEARANCE = 2;
+const LEADER_REACHES = [12, 20, 30, 42, 56, 72, 90, 110];
 
 /** A level label may have several lines, parted by line breaks. */
 type Wanted = { text: string; tone: Tone; size?: number };
@@ -21,12 +22,13 @@ const cornersOf = ({ x, y, width, height }: Bounds): Point[] => [
 
 const edgesOf = (corners: Point[]): Segment[] => aroundLoop(corners).map(([from, to]) => ({ from, to }));
 
-/** Takes labels one at a time, the most needed first. A label with no clear spot is left out, never moved far. */
+/** Takes labels one at a time, the most needed first. A label with no clear spot is left out. */
 export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
   const taken = [...marks];
   // A slanted label is no upright box, so it stands here by its edges.
   const lines = [...drawn];
   const labels: Shape[] = [];
+  const leaders: Segment[] = [];
   const inFrame = ({ x, y }: Point) => Math.min(x, y, frame.width - x, frame.height - y) >= 0;
 
   function claim(spots: Point[], size: Size, suits?: (box: Bounds) => boolean): Point | undefined {
@@ -76,6 +78,20 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
     return true;
   }
 
+  /** At the nearest clear spot that a line from `at` reaches without crossing a label or any of `avoided`. */
+  function placeLed(wanted: Wanted, at: Point, toward: Point, avoided: Bounds[]): void {
+    const inTheWay = [...avoided, ...taken.slice(marks.length)];
+    placeLevel(wanted, spotsAround(at, LEADER_REACHES, toward), ({ x, y, width, height }) => {
+      const nearest = (value: number, centre: number, extent: number) =>
+        Math.min(centre + extent / 2, Math.max(centre - extent / 2, value));
+      const leader = { from: at, to: { x: nearest(at.x, x, width), y: nearest(at.y, y, height) } };
+      if (inTheWay.some((box) => crosses(leader, box))) return false;
+      lines.push(leader);
+      leaders.push(leader);
+      return true;
+    });
+  }
+
   /** Beside a line and parallel to it, at the first of these shares of its length and sides of it that is free. */
   function placeAlong(
     { text, tone, size = SMALL }: Wanted,
@@ -101,5 +117,5 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
     return at !== undefined;
   }
 
-  return { labels, placeLevel, placeAlong };
+  return { labels, leaders, placeLevel, placeLed, placeAlong };
 }

@@ -1,5 +1,5 @@
 import { between, distance, leftOf, shifted } from '@/lib/drawing/geometry';
-import type { Bounds, Point, Shape } from '@/lib/drawing/scene';
+import type { Bounds, Point, Segment, Shape } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
@@ -17,6 +17,9 @@ const ALONG_A_SIDE = [0.5, 0.35, 0.65];
 const MOVE_REACHES = [4, 12, 22, 34, 48, 64];
 /** A length is left off a line that is much shorter than its text, or it would pass for a neighbour's. */
 const ROOM_PER_CHARACTER = 6;
+const DOT = 6;
+
+const isCorner = ({ stake }: Mark) => stake.kind === 'corner';
 
 const away = (from: Point, to: Point): Point => shifted(to, -from.x, -from.y);
 
@@ -31,23 +34,25 @@ const gapTo = ({ x, y, width, height }: Bounds, at: Point) =>
 
 /**
  * Labels in order of need, each clear of every line and of the rest.
- * `unnamed` are the stakes whose names or moves found no room.
+ * `unnamed` are the stakes whose names or moves found no room beside them. A corner's then stands off, on a leader.
  */
 export function labelPicture(
   { ruler, inward, house }: Plot,
   view: View,
   { marks, sides, tapes, strings, hatching, arrows }: Picture,
-): { labels: Shape[]; unnamed: Stake[] } {
+): { labels: Shape[]; leaders: Segment[]; unnamed: Stake[] } {
   const taken = [...marks, ...arrows.map(({ to }) => ({ at: to, radius: 9 }))];
-  const { labels, placeLevel, placeAlong } = createLabeller(
+  const { labels, leaders, placeLevel, placeLed, placeAlong } = createLabeller(
     view,
     taken.map(({ at, radius }) => ({ ...at, width: 2 * radius, height: 2 * radius })),
     [...sides, ...tapes, ...strings, ...hatching, ...arrows],
   );
   const middle = { x: view.width / 2, y: view.height / 2 };
-  const unnamed = new Set<Stake>();
+  const moveLeftOut: Stake[] = [];
+  const nameless: Mark[] = [];
 
-  function name({ stake, at, radius, lettered, inHand }: Mark): void {
+  function name(mark: Mark): void {
+    const { stake, at, radius, lettered, inHand } = mark;
     const tone = inHand ? 'accent' : stake.kind === 'corner' ? 'ink' : 'soft';
     // Only the stake in hand, which its colour picks out, can have its name set off from it.
     const reaches = inHand ? [radius + 1, radius + 8] : [radius + 1];
@@ -56,7 +61,7 @@ export function labelPicture(
     const tape = tapes.find(({ line }) => line.from === stake);
     const toward = stake.kind === 'pier' ? { x: -0.1, y: -1 } : away(tape?.to ?? middle, at);
     if (!lettered && !placeLevel({ text: stake.name, tone }, spotsAround(at, reaches, toward), nearestItsOwn))
-      unnamed.add(stake);
+      nameless.push(mark);
   }
 
   const hasRoom = ({ from, to }: Stretch, text: string) =>
@@ -96,10 +101,17 @@ export function labelPicture(
     const spots = MOVE_REACHES.flatMap((reach) =>
       [from, to].map((end) => spotsAround(end, [reach], away(to, from))),
     );
-    if (!placeLevel(wanted, (box) => spots.flatMap((around) => around(box)))) unnamed.add(stake);
+    if (!placeLevel(wanted, (box) => spots.flatMap((around) => around(box)))) moveLeftOut.push(stake);
   }
   // A length can slide along its tape, and a name can't leave its stake.
-  rest.forEach(name);
+  rest.filter(isCorner).forEach(name);
+  const dots = marks.filter(isCorner).map(({ at }) => ({ ...at, width: DOT, height: DOT }));
+  for (const { stake, at, inHand } of nameless.filter(isCorner)) {
+    // A leader through another corner would pass for that one's.
+    const others = dots.filter((dot) => gapTo(dot, at) > 0);
+    placeLed({ text: stake.name, tone: inHand ? 'accent' : 'ink' }, at, away(middle, at), others);
+  }
+  rest.filter((mark) => !isCorner(mark)).forEach(name);
   tapes.forEach(measureTape);
 
   const wall = house && sides.find(isBaseline);
@@ -112,5 +124,5 @@ export function labelPicture(
     const text = ruler.read(side.line.length);
     if (hasRoom(side, text)) placeAlong({ text, tone: 'faint' }, side, ALONG_A_SIDE, [inward, -inward]);
   }
-  return { labels, unnamed: [...unnamed] };
+  return { labels, leaders, unnamed: [...new Set([...nameless.map(({ stake }) => stake), ...moveLeftOut])] };
 }

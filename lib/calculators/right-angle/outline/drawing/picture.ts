@@ -82,7 +82,9 @@ export function pictureOf(plan: Drawable, view: View, focus: Focus | null): Pict
   const marks = marksIn(plan, view, inHand);
   const sides = inView(sidesOf(corners));
   const wall = house && sides.find(isBaseline);
-  const runOn = steps.flatMap((step) => (step.stake.kind === 'line' ? tapesFor(plan, step) : []));
+  const runOn = steps.flatMap((step) =>
+    step.stake.kind === 'extra' && step.pulls.length === 1 ? tapesFor(plan, step) : [],
+  );
   return {
     marks,
     sides,

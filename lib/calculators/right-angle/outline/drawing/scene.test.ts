@@ -34,9 +34,24 @@ it('keeps every letter of a house that has offset lines', () => {
   const calculation = calculate('right-angle', outline(HOUSE, { offset: 4 }));
   const plan = layoutOf(calculation);
   expect(texts(drawPlan(plan, wholeView(plan, ...PHONE), plan.steps[0]).scene)).toEqual(
-    expect.arrayContaining([...'ABCEFGH']),
+    expect.arrayContaining([...'ABCDEFGH']),
   );
   expect(rightAngle.drawingsOf(calculation, 'sketch')).toHaveLength(1);
+});
+
+it('keeps every letter of a house whose corners are crowded by piers, on a 320 px phone', () => {
+  const rows = [0, 1, 2, 3].flatMap((row) =>
+    Object.entries({ side: row + 1, count: 4, setback: '6"', inset: '6"' }).map(([name, value]) => [
+      `rows.${row}.${name}`,
+      value,
+    ]),
+  );
+  const plan = layoutOf(calculate('right-angle', outline(HOUSE, { ...Object.fromEntries(rows), offset: 1 })));
+  for (const focus of [...plan.steps, 'proofs']) {
+    const { scene } = drawPlan(plan, wholeView(plan, 286, 227), focus);
+    expect(texts(scene)).toEqual(expect.arrayContaining([...'ABCDEFGH']));
+    expect(collisions(scene)).toEqual([]);
+  }
 });
 
 it.each(['left', 'right'])('names both ends of a house wall that offset lines end on, walking %s', (turn) => {

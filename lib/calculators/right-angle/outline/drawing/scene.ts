@@ -57,7 +57,7 @@ export function drawPlan(
 ): PlanScene {
   const picture = pictureOf(plan, view, focus);
   const { marks, sides, tapes, strings, hatching, arrows } = picture;
-  const { labels, unnamed } = labelPicture(plan, view, picture);
+  const { labels, leaders, unnamed } = labelPicture(plan, view, picture);
   const out = new Set(plan.checks?.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
   const toneOf = ({ stake, inHand }: Mark): Tone =>
     out.has(stake) ? 'warning' : done?.has(stake) ? 'good' : inHand ? 'accent' : 'ink';
@@ -72,6 +72,7 @@ export function drawPlan(
       testID: 'tape-line',
       shapes: [stroked(tape, { stroke: 'accent', weight: focus === 'proofs' ? 1 : 3 })],
     })),
+    ...leaders.map((line) => stroked(line, { stroke: 'faint', weight: 0.75 })),
     ...marks.flatMap((mark) => stakeShapes(mark, toneOf(mark))),
     ...arrows.map(({ from, to }): Shape => ({
       kind: 'group',
