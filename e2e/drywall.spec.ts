@@ -74,16 +74,17 @@ test("a garage with a 16' door under a bedroom", async ({ page }) => {
   await tap(page, 'field-openings.0.wall-2', 'center-opening');
   await press(page, 'Board, framing and finish');
   await tap(page, 'field-use-garageUnder', 'calculate');
-  await expect(page.getByTestId('result-warning')).toContainText('must be 5/8" Type X');
 
   // Walls: 828 less 112 sq ft is 16.4 sheets with waste. Ceiling: 528 is 12.1.
-  await tap(page, 'field-ceilingBoard-typeX', 'calculate');
   await expect(gold(page)).toHaveText('30 sheets');
   await expect(page.getByTestId('result-warning')).toHaveCount(0);
   await expect(page.getByTestId('result-panel')).toContainText(
     '13 sheets of 5/8" Type X 4×12 for the ceiling',
   );
   await expect(page.getByTestId('result-panel')).toContainText('1,040 screws');
+
+  await tap(page, 'field-ceilingBoard-same', 'calculate');
+  await expect(page.getByTestId('result-warning')).toContainText('must be 5/8" Type X');
 });
 
 test('an order short of its plan is covered in one tap, at no cost', async ({ page, context }) => {

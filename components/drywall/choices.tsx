@@ -7,6 +7,7 @@ import { PickerField } from '@/components/form/PickerField';
 import { Labelled, type LabelledProps } from '@/components/ui/Labelled';
 import { gap, size } from '@/constants/tokens';
 import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
+import { withCeilingShape, withUse } from '@/lib/calculators/drywall/edits';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { isWide, lengthLabel, readStock, stockText } from '@/lib/calculators/drywall/stock';
@@ -39,17 +40,29 @@ export const FinishChoice = () => (
   <GridField path="finish" cellWidth={THIRD} arrange={(levels) => inRowsOf(3, levels)} />
 );
 
-export const UseChoice = () => (
-  <GridField path="use" cellWidth={HALF} arrange={(uses) => inRowsOf(2, uses)} />
-);
+export function UseChoice() {
+  const { edit } = useFormActions();
+  return (
+    <GridField
+      path="use"
+      cellWidth={HALF}
+      arrange={(uses) => inRowsOf(2, uses)}
+      onChange={(use) => edit(withUse(use))}
+    />
+  );
+}
 
-export const CeilingShapeChoice = () => (
-  <GridField
-    path="ceilingShape"
-    cellWidth={THIRD}
-    arrange={(shapes) => [shapes.slice(0, 2), shapes.slice(2)]}
-  />
-);
+export function CeilingShapeChoice() {
+  const { edit, currentForm } = useFormActions();
+  return (
+    <GridField
+      path="ceilingShape"
+      cellWidth={THIRD}
+      arrange={(shapes) => [shapes.slice(0, 2), shapes.slice(2)]}
+      onChange={(shape) => edit(withCeilingShape(currentForm(), shape))}
+    />
+  );
+}
 
 export const TurnChoice = ({ path }: { path: Path }) => (
   <GridField path={path} cellWidth={THIRD} arrange={(turns) => inRowsOf(2, turns)} />

@@ -3,7 +3,7 @@ import { removeItem } from '@/lib/forms/list-edits';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
-import { duplicateWall, roomToWalls } from './edits';
+import { duplicateWall, roomToWalls, withCeilingShape } from './edits';
 import { centredPosition, measureCounted, OPENING_PRESETS } from './opening-edits';
 import { surfacesOf } from './surfaces';
 import { jobFrom } from './testing/forms';
@@ -86,4 +86,17 @@ describe('a surface keeps its id, and so its ticks,', () => {
   it('and Undo leaves the room just as it was', () => {
     expect({ ...less, ...putBack(less) }).toEqual(whole);
   });
+});
+
+it('vaults a ceiling that follows a gable', () => {
+  const walls = [
+    { length: '20' },
+    { length: '16', shape: 'gable', rise: '6' },
+    { length: '20' },
+    { length: '16' },
+  ];
+  const room = edited({ mode: 'walls', walls }, withCeilingShape, 'outline');
+  // Each slope is 20' by √(8² + 6²), where a flat ceiling would be 320 sq ft.
+  expect(results(room).sections.at(-1).rows).toContainEqual({ label: 'Ceiling', value: '400 sq ft' });
+  expect(edited({ ...room, vaults: [] }, withCeilingShape, 'outline').vaults).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import type { Form } from '@/lib/forms/fields';
-import { textAt, type Changes } from '@/lib/forms/form';
+import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
 import { duplicateItem } from '@/lib/forms/list-edits';
 import { exact } from '@/lib/measure/exact';
 import { measuredSides, readSides } from '@/lib/outline/form';
@@ -14,12 +14,32 @@ import { wallForTub } from './tub';
 
 const WALL = DRYWALL_FIELDS.walls.fields;
 
+/** A vault behind the first gable, with its rise. Null when the room has no gable, or has a vault already. */
+function vaultBehindGable(form: Form): Form | null {
+  const walls = itemsAt(form, 'walls').slice(0, roomIn(form)?.sides.length ?? 0);
+  const at = walls.findIndex(({ shape }) => shape === 'gable');
+  const rise = textAt(form, `walls.${at}.rise`);
+  return at < 0 || itemsAt(form, 'vaults').length ? null : { wall: String(at + 1), ...(rise && { rise }) };
+}
+
 /** Null while the walls don't close, or when nothing flat is left. */
 export function newVault(form: Form): Form | null {
   const room = roomIn(form);
   const wall = room ? wallForVault(room.sides, room.vaults) : -1;
-  return wall < 0 ? null : { wall: String(wall + 1) };
+  return wall < 0 ? null : (vaultBehindGable(form) ?? { wall: String(wall + 1) });
 }
+
+/** A ceiling that follows the walls rises with their gable. */
+export function withCeilingShape(form: Form, ceilingShape: string): Changes {
+  const vault = ceilingShape === 'outline' && form.ceilingShape !== 'outline' && vaultBehindGable(form);
+  return { ceilingShape, ...(vault && { vaults: [vault] }) };
+}
+
+/** A garage under rooms takes the ceiling that the code asks for. */
+export const withUse = (use: string): Changes => ({
+  use,
+  ...(use === 'garageUnder' && { ceilingBoard: 'typeX' }),
+});
 
 /** The same room, and the same answer, with each wall open to change. */
 export function roomToWalls(form: Form): Changes {
