@@ -1,5 +1,5 @@
 import { useDeferredValue, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SceneView } from '@/components/drawing/SceneView';
 import { AppText } from '@/components/ui/AppText';
@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
 import { ShowMore } from '@/components/ui/ShowMore';
-import { gap } from '@/constants/tokens';
+import { gap, size } from '@/constants/tokens';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { locatorScene } from '@/lib/calculators/drywall/floor';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
@@ -28,24 +28,23 @@ const LAYERS = [0, 1].map((value) => ({ value, label: layerName(value) }));
 
 /** The rows that can show under a drawing are drawn with it, and the rest just after. */
 const FIRST_ROWS = 3;
+const DRAWING_SHARE = 0.6;
 
 function PieceRows({ pieces, ticked, onToggle }: Ticking & Pick<SurfacePart, 'pieces'>) {
   const drawn = useDeferredValue(Infinity, FIRST_ROWS);
   return (
-    <View>
-      <ShowMore items={pieces.slice(0, drawn)} step={16} noun="pieces">
-        {(piece) => (
-          <PieceRow
-            key={piece.letter}
-            piece={piece}
-            onToggle={onToggle}
-            ticked={ticked.has(piece)}
-            by="surface"
-            place={sheetText(piece)}
-          />
-        )}
-      </ShowMore>
-    </View>
+    <ShowMore items={pieces.slice(0, drawn)} step={16} noun="pieces">
+      {(piece) => (
+        <PieceRow
+          key={piece.letter}
+          piece={piece}
+          onToggle={onToggle}
+          ticked={ticked.has(piece)}
+          by="surface"
+          place={sheetText(piece)}
+        />
+      )}
+    </ShowMore>
   );
 }
 
@@ -79,6 +78,11 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
   const [enlarged, setEnlarged] = useState(false);
   const parts = useMemo(() => surfaceParts(surfacePlan, layer), [surfacePlan, layer]);
   const locator = useMemo(() => room && locatorScene(room, surface.id), [room, surface]);
+  const screenWidth = useWindowDimensions().width;
+  const cardWidth = Math.min(screenWidth, size.content) - 2 * (gap.lg + 1);
+  // On a tablet the pieces stand beside the drawing, so that both are in sight.
+  const beside = !enlarged && screenWidth >= size.tablet * textScale();
+  const width = beside ? Math.round(cardWidth * DRAWING_SHARE) : cardWidth;
   const shown = parts[part];
   if (!shown) return null;
   const { pieces, marked } = shown;
@@ -114,29 +118,35 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
         />
       )}
       {parts.length > 1 && <PartPager at={part} count={parts.length} onChange={setPart} />}
-      <SurfaceDrawing part={shown} ticked={ticked} enlarged={enlarged} />
-      <View style={styles.caption}>
-        {locator && <SceneView scene={locator} testID="plan-locator" />}
-        <AppText variant="small" style={[styles.framing, { flexBasis: 130 * textScale() }]}>
-          {framingText(surface)}
-        </AppText>
+      <View style={beside ? styles.columns : styles.stack}>
+        <View style={[styles.stack, beside && { width: width - 2 * gap.lg }]}>
+          <SurfaceDrawing key={width} part={shown} ticked={ticked} enlarged={enlarged} expected={width} />
+          <View style={styles.caption}>
+            {locator && <SceneView scene={locator} testID="plan-locator" />}
+            <AppText variant="small" style={[styles.framing, { flexBasis: 130 * textScale() }]}>
+              {framingText(surface)}
+            </AppText>
+          </View>
+          {narrow.length > 0 && (
+            <Callout
+              testID="plan-narrow"
+              tone="warning"
+              message={`Under 6" wide, and easy to break: ${narrow.join(', ')}.`}
+            />
+          )}
+          {marked.map((mark) => (
+            <Callout
+              key={`${mark.x0} ${mark.y0} ${mark.fault}`}
+              testID="plan-mark"
+              tone="warning"
+              message={markText(mark, surfacePlan.pieces)}
+            />
+          ))}
+        </View>
+        <View style={beside && styles.words}>
+          <PieceRows key={`${layer} ${part}`} pieces={pieces} ticked={ticked} onToggle={onToggle} />
+        </View>
       </View>
-      {narrow.length > 0 && (
-        <Callout
-          testID="plan-narrow"
-          tone="warning"
-          message={`Under 6" wide, and easy to break: ${narrow.join(', ')}.`}
-        />
-      )}
-      {marked.map((mark) => (
-        <Callout
-          key={`${mark.x0} ${mark.y0} ${mark.fault}`}
-          testID="plan-mark"
-          tone="warning"
-          message={markText(mark, surfacePlan.pieces)}
-        />
-      ))}
-      <PieceRows key={`${layer} ${part}`} pieces={pieces} ticked={ticked} onToggle={onToggle} />
     </>
   );
 }
@@ -144,6 +154,8 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
 const styles = StyleSheet.create({
   pager: { flexDirection: 'row', alignItems: 'center', gap: gap.sm },
   words: { flex: 1 },
+  stack: { gap: gap.md },
+  columns: { flexDirection: 'row', gap: gap.xl },
   caption: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   framing: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,11 +1,18 @@
+import { ChoiceGrid, GridField, inRowsOf } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
+import { gap, size } from '@/constants/tokens';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
 import { toleranceFor } from '@/lib/calculators/right-angle/judging';
 import type { Ruler } from '@/lib/calculators/right-angle/ruler';
+import type { Option } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
 import { exact } from '@/lib/measure/exact';
+
+const inThrees = (options: readonly Option[]) => inRowsOf(3, options);
+
+export const ModeChoice = () => <GridField path="mode" arrange={inThrees} />;
 
 type Props = { value: string; stale: boolean };
 
@@ -13,13 +20,14 @@ export function TapeChoice({ value, stale }: Props) {
   const { applyResultChoice } = useFormActions();
   return (
     <Labelled label="Your tape">
-      <ChipChoice
+      <ChoiceGrid
         testID="field-tape"
         label="Your tape"
-        options={FIELDS.tape.options}
-        value={value}
+        rows={[FIELDS.tape.options]}
+        cellWidth={size.target - gap.xs}
+        isChosen={(tape) => tape === value}
         disabled={stale}
-        onChange={(tape) => applyResultChoice({ tape })}
+        onPress={(tape) => applyResultChoice({ tape })}
       />
     </Labelled>
   );

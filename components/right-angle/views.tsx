@@ -4,7 +4,7 @@ import { AfterPaint } from '@/components/ui/AfterPaint';
 import { StayAwake } from '@/components/ui/StayAwake';
 import { layoutOf } from '@/lib/calculators/right-angle';
 
-import { UnitsChoice } from './Choices';
+import { ModeChoice, UnitsChoice } from './Choices';
 import { PierRows } from './outline/PierRows';
 import { SideList } from './outline/SideList';
 import { StakeDetails } from './outline/StakeDetails';
@@ -49,7 +49,7 @@ function Details(props: ResultViewProps) {
 
 export const rightAngleViews: DeepViews = {
   AboveInputs: Sketch,
-  editors: { sides: SideList, rows: PierRows, units: UnitsChoice },
+  editors: { mode: ModeChoice, sides: SideList, rows: PierRows, units: UnitsChoice },
   UnderGold,
   Details,
   drawsSections: true,
