@@ -7,7 +7,7 @@ Promise.withResolvers ??= () => {
 
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { isUnused } = require('./scripts/unused-parts');
+const { isUnused, VALIBOT_USED } = require('./scripts/unused-parts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -17,6 +17,10 @@ config.transformer.getTransformOptions = async (...request) => {
   const options = await getTransformOptions(...request);
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
+
+config.transformerPath = require.resolve('./scripts/metro-transformer');
+// Metro caches what it transforms, and can't see that this list changes the outcome.
+config.cacheVersion = VALIBOT_USED.join();
 
 config.resolver.resolveRequest = (context, request, platform) =>
   !context.dev && isUnused(context.originModulePath, request)

@@ -1,6 +1,7 @@
 // Metro bundles all that a library's index names, used or not. A release build leaves these parts out.
 // Each is cut only where an index passes it on, so a library's own use of a file keeps it in.
 // ESLint holds the app to each library's `used` names. To use another, add it there and take its file off `cut`.
+const { Buffer } = require('node:buffer');
 
 const LIBRARIES = {
   'react-native-reanimated': {
@@ -67,4 +68,15 @@ function isUnused(importer, request) {
   return LIBRARIES[library]?.cut[file]?.test(request.replace(/(?:\/index)?\.js$/, '')) ?? false;
 }
 
-module.exports = { LIBRARIES, isUnused };
+/** What the app calls as `v.name`. Valibot is one file, so its other exports are dropped, and the compiler drops their code. */
+const VALIBOT_USED = `array boolean check custom decimal digits fallback finite flatten getDotPath integer intersect is
+  lazy length literal looseObject maxLength maxValue minLength minValue nonEmpty normalize nullable nullish number object
+  optional parse parseJson picklist pipe record regex safeInteger safeParse string toLowerCase transform trim tuple
+  tupleWithRest union unknown`.split(/\s+/);
+
+const withoutUnusedExports = (file, source) =>
+  /valibot.dist.index\.mjs$/.test(file)
+    ? Buffer.from(String(source).replace(/^export \{.*\};$/m, `export { ${VALIBOT_USED} };`))
+    : source;
+
+module.exports = { LIBRARIES, VALIBOT_USED, isUnused, withoutUnusedExports };
