@@ -6,8 +6,9 @@ Promise.withResolvers ??= () => {
 };
 
 const { getDefaultConfig } = require('expo/metro-config');
+const { readFileSync } = require('node:fs');
 
-const { isUnused, VALIBOT_USED } = require('./scripts/unused-parts');
+const { isUnused } = require('./scripts/unused-parts');
 
 const config = getDefaultConfig(__dirname);
 
@@ -19,8 +20,10 @@ config.transformer.getTransformOptions = async (...request) => {
 };
 
 config.transformerPath = require.resolve('./scripts/metro-transformer');
-// Metro caches what it transforms, and can't see that this list changes the outcome.
-config.cacheVersion = VALIBOT_USED.join();
+// Metro caches what it transforms, and can't see that these two files change the outcome.
+config.cacheVersion = [config.transformerPath, require.resolve('./scripts/unused-parts')]
+  .map((file) => readFileSync(file, 'utf8'))
+  .join();
 
 config.resolver.resolveRequest = (context, request, platform) =>
   !context.dev && isUnused(context.originModulePath, request)

@@ -1,6 +1,3 @@
-import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
-import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
-import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { loadAsync } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
@@ -19,9 +16,9 @@ void preventAutoHideAsync();
 
 function prepare(): Promise<unknown> {
   const fonts = loadAsync({
-    SpaceGrotesk_400Regular,
-    SpaceGrotesk_600SemiBold,
-    SpaceGrotesk_700Bold,
+    [typeface.regular]: require('../assets/fonts/SpaceGrotesk_400Regular.ttf'),
+    [typeface.strong]: require('../assets/fonts/SpaceGrotesk_600SemiBold.ttf'),
+    [typeface.bold]: require('../assets/fonts/SpaceGrotesk_700Bold.ttf'),
     [typeface.icons]: require('../assets/icons.ttf'),
   });
   const settled = Promise.allSettled([fonts, setBackgroundColorAsync(colour.page)]);

@@ -5,17 +5,17 @@ const { withoutUnusedExports } = require('./unused-parts');
 
 const expo = require(unstable_transformerPath);
 
-// Expo wraps each export in a getter, for the sake of import cycles and `export let`. ESLint allows the app neither.
-const withPlainExports = (options) => ({
-  ...options,
-  customTransformOptions: { ...options.customTransformOptions, liveBindings: 'false' },
-});
+// Expo wraps each export in a getter and each default import in a helper, for the sake of import cycles and
+// `export let`. ESLint allows the app neither. React Native needs neither, which `npm run check:bundles` tries.
+const NEEDS_GETTERS = /node_modules.(?!react-native.(?:Libraries|src)\b)/;
 
 function transform(config, projectRoot, file, source, options) {
   if (options.dev) return expo.transform(config, projectRoot, file, source, options);
-  return file.includes('node_modules')
-    ? expo.transform(config, projectRoot, file, withoutUnusedExports(file, source), options)
-    : expo.transform(config, projectRoot, file, source, withPlainExports(options));
+  const plainExports = !NEEDS_GETTERS.test(file) && { liveBindings: 'false' };
+  return expo.transform(config, projectRoot, file, withoutUnusedExports(file, source), {
+    ...options,
+    customTransformOptions: { ...options.customTransformOptions, ...plainExports },
+  });
 }
 
 module.exports = { ...expo, transform };

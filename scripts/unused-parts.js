@@ -4,6 +4,15 @@
 const { Buffer } = require('node:buffer');
 
 const LIBRARIES = {
+  'react-native': {
+    unused:
+      `ActionSheetIOS DrawerLayoutAndroid Modal PermissionsAndroid PushNotificationIOS Switch ToastAndroid
+      TouchableHighlight TouchableWithoutFeedback Vibration`.split(/\s+/),
+    cut: {
+      index:
+        /\/(?:ActionSheetIOS|DrawerLayoutAndroid|Modal|PermissionsAndroid|PushNotificationIOS|Switch|ToastAndroid|TouchableHighlight|TouchableWithoutFeedback|Vibration)$|\/virtualcollection\//,
+    },
+  },
   'react-native-reanimated': {
     used: ['default', 'useAnimatedStyle', 'useReducedMotion', 'useSharedValue', 'withTiming'],
     cut: {
@@ -60,7 +69,7 @@ const LIBRARIES = {
   },
 };
 
-const LIBRARY_FILE = /node_modules\/([\w-]+)\/(?:src|build|lib\/module)\/(.+)\.[jt]sx?$/;
+const LIBRARY_FILE = /node_modules\/([\w-]+)\/(?:(?:src|build|lib\/module)\/)?(.+)\.[jt]sx?$/;
 
 /** Whether `request`, as imported by the file at `importer`, is left out. */
 function isUnused(importer, request) {
@@ -69,7 +78,8 @@ function isUnused(importer, request) {
 }
 
 /** What the app calls as `v.name`. Valibot is one file, so its other exports are dropped, and the compiler drops their code. */
-const VALIBOT_USED = `array boolean check custom decimal digits fallback finite flatten getDotPath integer intersect is
+const VALIBOT_USED =
+  `array boolean check custom decimal digits fallback finite flatten getDotPath integer intersect is
   lazy length literal looseObject maxLength maxValue minLength minValue nonEmpty normalize nullable nullish number object
   optional parse parseJson picklist pipe record regex safeInteger safeParse string toLowerCase transform trim tuple
   tupleWithRest union unknown`.split(/\s+/);

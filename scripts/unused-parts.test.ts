@@ -1,12 +1,13 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
-import { isUnused, LIBRARIES } from './unused-parts';
+import { isUnused, LIBRARIES, VALIBOT_USED, withoutUnusedExports } from './unused-parts';
 
 const sourcesOf = (library) => {
-  const root = `node_modules/${library}/${library === 'expo-router' ? 'build' : 'src'}`;
-  return readdirSync(root, { recursive: true })
+  const folder = { 'expo-router': '/build', 'react-native': '' }[library] ?? '/src';
+  const root = `node_modules/${library}${folder}`;
+  return readdirSync(root, { recursive: folder !== '' })
     .filter((file) => /(?<!\.d)\.[jt]sx?$/.test(file))
-    .map((file) => ({ path: `${root}/${file}`, text: readFileSync(`${root}/${file}`, 'utf8') }));
+    .map((file) => ({ file, path: `${root}/${file}`, text: readFileSync(`${root}/${file}`, 'utf8') }));
 };
 
 /** The names that a library passes on from the parts that are cut. */
@@ -23,7 +24,7 @@ it.each(Object.keys(LIBRARIES))('every cut from %s still finds its part, and non
     .filter(({ path, text }) =>
       [...text.matchAll(/(?:from |require\()['"]([^'"]+)/g)].some(([, request]) => isUnused(path, request)),
     )
-    .map(({ path }) => path.replace(/^(?:[^/]+\/){3}|\.\w+$/g, ''));
+    .map(({ file }) => file.replace(/\.\w+$/, ''));
   expect(cutIn.sort()).toEqual(Object.keys(cut).sort());
   expect(namesCutFrom(library).filter((name) => used.includes(name))).toEqual([]);
 });
@@ -36,4 +37,12 @@ it('leaves Gesture Handler all that it takes from Reanimated', () => {
   expect(taken).toContain('setGestureState');
   expect(cut).toContain('FadeIn');
   expect(cut.filter((name) => taken.includes(name))).toEqual([]);
+});
+
+it("keeps only Valibot's used exports, each under the name that Valibot gives it", () => {
+  const file = 'node_modules/valibot/dist/index.mjs';
+  const exportsOf = (source) => /^export \{ (.*) \};$/m.exec(String(source))[1].split(/, ?/);
+  const whole = readFileSync(file);
+  expect(exportsOf(whole)).toEqual(expect.arrayContaining([...VALIBOT_USED, 'email']));
+  expect(exportsOf(withoutUnusedExports(file, whole))).toEqual(VALIBOT_USED);
 });
