@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/access';
-import { enlargeText, expect, startAsPro, startWith, test } from './support/app';
+import { enlargeText, expect, holdIdleTime, startAsPro, startWith, test } from './support/app';
 import { startWithProject } from './support/saved-project';
 
 const tiles = (page) => page.getByTestId(/^tile-/);
@@ -86,16 +86,12 @@ test('an archived project is not in hand', async ({ page }) => {
 test('Home does not wait for the records, and no tile moves when they arrive', async ({ page }) => {
   await startWithProject(page, 'Alder St', [HALL]);
   // The records are read in idle time, which is held back here.
-  await page.addInitScript(() => {
-    const whenIdle = window.requestIdleCallback;
-    const released = new Promise((release) => (window.releaseIdleTime = release));
-    window.requestIdleCallback = (...request) => void released.then(() => whenIdle(...request));
-  });
+  const releaseIdleTime = await holdIdleTime(page);
   await page.goto('/', { waitUntil: 'networkidle' });
   await page.getByTestId('jobs-unread').waitFor();
   const before = await boxesOf(tiles(page));
   expect(before).toHaveLength(11);
-  await page.evaluate(() => window.releaseIdleTime());
+  await releaseIdleTime();
   await expect(page.getByTestId('job-in-hand')).toContainText('1 calculation');
   expect(await boxesOf(tiles(page))).toEqual(before);
 });

@@ -1,39 +1,32 @@
-import Svg from 'react-native-svg';
-
-import { SceneView } from '@/components/drawing/SceneView';
-import { ChoiceGrid } from '@/components/form/ChoiceGrid';
-import { FieldGrid } from '@/components/form/FieldGrid';
-import { FieldInput } from '@/components/form/FieldInput';
-import { FieldValue } from '@/components/keypad/FieldValue';
-import { KeyedField } from '@/components/keypad/KeyedField';
-import { Button } from '@/components/ui/Button';
-import { CATALOGUE } from '@/lib/calculators/catalogue';
-import { sketch } from '@/lib/calculators/right-angle/square/figure';
-import { figureScene } from '@/lib/calculators/right-angle/square/scene';
-import { sketchWords } from '@/lib/calculators/right-angle/square/wording';
-import { svgNodes } from '@/lib/drawing/svg';
-import { isKeyed } from '@/lib/forms/fields';
-import { showField } from '@/lib/forms/read-field';
-import { useSettings } from '@/stores/app/settings';
+import { warmUpKeypad } from '@/components/keypad/warm-up';
+import { CATALOGUE, type CatalogueItem } from '@/lib/calculators/catalogue';
+import { useFavourites } from '@/stores/app/favourites';
+import { runWhenIdle } from '@/stores/app/idle';
+import { drawAhead } from '@/stores/app/navigation';
 import { newWorkFor } from '@/stores/calculator/new-work';
 
-import { CalculatorScreen } from './CalculatorScreen';
-import { viewsFor } from './deep-views';
-import { InputForm } from './InputForm';
-import { NewWorkView } from './NewWorkView';
-import { RecentList } from './RecentList';
-import { WorksheetView } from './WorksheetView';
+const MOST_DRAWN_AHEAD = 2;
+const AFTER_FAVOURITES = ['drywall', 'right-angle'];
 
-/** Loads the calculators while Home is idle, so that a tap on a tile only has to draw. */
-export const warmUpCalculators = (): (() => unknown)[] => [
-  // With inline requires, naming an import loads it.
-  () => [CalculatorScreen, NewWorkView, WorksheetView, InputForm, RecentList],
-  () => [FieldGrid, FieldInput, ChoiceGrid, KeyedField, FieldValue, Button, showField, isKeyed],
-  () => [Svg, SceneView, svgNodes, figureScene, sketch, sketchWords],
-  ...CATALOGUE.map((item) => async () => {
-    const { useDraft, errorsIn } = newWorkFor(item);
-    viewsFor(item.type);
-    await useDraft.load();
-    errorsIn(useDraft.getState().form, false, useSettings.getState());
-  }),
-];
+const readDraft = (item: CatalogueItem) => newWorkFor(item).useDraft.load();
+
+/** While Home is idle, draws the calculators most likely to be opened, and reads the others' drafts. Returns how to stop. */
+export function warmUpCalculators(): () => void {
+  const likely = [...new Set([...useFavourites.getState().types, ...AFTER_FAVOURITES])]
+    .flatMap((type) => CATALOGUE.filter((item) => item.type === type))
+    .slice(0, MOST_DRAWN_AHEAD);
+  let stopped = false;
+  const stopSteps = runWhenIdle([
+    async () => {
+      await Promise.all(likely.map(readDraft));
+      if (!stopped) drawAhead(likely.map(({ type }) => type));
+    },
+    ...CATALOGUE.map((item) => () => readDraft(item)),
+    ...warmUpKeypad(),
+  ]);
+  return () => {
+    stopped = true;
+    stopSteps();
+    drawAhead([]);
+  };
+}

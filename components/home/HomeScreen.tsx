@@ -1,4 +1,5 @@
-import { memo, useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { warmUpCalculators } from '@/components/calculator/warm-up';
@@ -14,7 +15,6 @@ import { CATEGORIES, searchCalculators } from '@/lib/calculators/catalogue';
 import { textScale } from '@/lib/device/text-scale';
 import { freeUsesLeft, isPro, openPaywall, useBilling } from '@/stores/account/billing';
 import { useFavourites } from '@/stores/app/favourites';
-import { runWhenIdle } from '@/stores/app/idle';
 
 import { HomeBar } from './HomeBar';
 import { JobsInHand } from './JobsInHand';
@@ -98,7 +98,7 @@ function Calculators() {
 }
 
 export function HomeScreen() {
-  useEffect(() => runWhenIdle(warmUpCalculators()), []);
+  useFocusEffect(warmUpCalculators);
   return (
     <Frame title="Home" bar={<HomeBar />}>
       <Calculators />

@@ -72,3 +72,13 @@ export async function enlargeText(page, scale = 2) {
   await session.send('Page.enable');
   await session.send('Page.setFontSizes', { fontSizes: { standard: 16 * scale } });
 }
+
+/** Holds back what the app does while idle. Call it before the page opens; it resolves to how to let go. */
+export async function holdIdleTime(page) {
+  await page.addInitScript(() => {
+    const whenIdle = window.requestIdleCallback;
+    const released = new Promise((release) => (window.releaseIdleTime = release));
+    window.requestIdleCallback = (...request) => void released.then(() => whenIdle(...request));
+  });
+  return () => page.evaluate(() => window.releaseIdleTime());
+}

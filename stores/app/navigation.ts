@@ -1,9 +1,27 @@
 import { router, type Href } from 'expo-router';
+import { create } from 'zustand';
 
 import type { CalculatorType } from '@/lib/calculators/catalogue';
 
+/** The calculators that wait out of sight while Home is in front, so that their tiles only have to show them. */
+export const useDrawnAhead = create<CalculatorType[]>(() => []);
+
+export function drawAhead(types: CalculatorType[]): void {
+  if (types[0]) router.prefetch(`/calc/${types[0]}`);
+  useDrawnAhead.setState(types, true);
+}
+
 /** Going to the screen that is already on top does nothing. */
-export const goTo = (href: Href): void => router.navigate(href);
+export function goTo(href: Href): void {
+  drawAhead([]);
+  router.navigate(href);
+}
+
+/** For Home, where no other copy of the calculator is in the stack. It takes over the route that waits. */
+export function goFromTile(type: CalculatorType): void {
+  useDrawnAhead.setState((ahead) => ahead.filter((other) => other === type), true);
+  router.navigate(`/calc/${type}`);
+}
 
 /** Opens a calculator on its new work, or on a saved calculation. A copy of it further down the stack is dropped. */
 export const goToCalculator = (type: CalculatorType, saved?: string): void =>
