@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
@@ -31,9 +32,10 @@ export function absorbTouches(view: unknown): void {
   });
 }
 
-/** Absorbs the second of a double tap. Every screen, sheet and dialog has one on top. */
+/** Absorbs the second of a double tap. It is drawn on top of the screen, sheet or dialog that is in front. */
 export function TapShield() {
-  const spot = useTapShield((shield) => shield.spot);
+  const inFront = useIsFocused();
+  const spot = useTapShield((shield) => inFront && shield.spot);
   useEffect(() => {
     if (spot) holdShield();
   }, [spot]);
