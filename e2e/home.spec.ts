@@ -76,6 +76,13 @@ test('the jobs in hand are one tap away, the latest first', async ({ page }) => 
   await expect(page).toHaveURL('/');
 });
 
+test('at 320 px and 2× text, "Start a project" fits the screen', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await enlargeText(page);
+  await page.goto('/');
+  await expect(page.getByTestId('start-project')).toBeInViewport({ ratio: 0.99 });
+});
+
 test('an archived project is not in hand', async ({ page }) => {
   await startWithProject(page, 'Done and paid', [HALL], { archived: true });
   await page.goto('/');

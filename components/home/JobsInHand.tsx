@@ -23,7 +23,7 @@ function JobCard({ icon, title, detail, onPress, testID }: CardProps) {
   return (
     <Touch testID={testID} label={`${title}, ${detail}`} onPress={onPress} style={styles.card}>
       <Icon name={icon} tint={colour.accent} />
-      <View>
+      <View style={styles.words}>
         <AppText variant="strong">{title}</AppText>
         <AppText variant="small" tint={colour.second}>
           {detail}
@@ -42,21 +42,31 @@ function LatestJobs() {
         testID="start-project"
         icon="add"
         title="Start a project"
-        detail="Its rooms and pours add up to one order"
+        detail="One order for the whole job"
         onPress={() => createProject()}
       />
     );
   }
-  return jobs.map(({ id, name, calculations }) => (
-    <JobCard
-      key={id}
-      testID="job-in-hand"
-      icon="folder-outline"
-      title={name}
-      detail={formatCount(calculations.length, 'calculation')}
-      onPress={() => openProject(id)}
-    />
-  ));
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.toTheEdges}
+      contentContainerStyle={styles.row}
+    >
+      {jobs.map(({ id, name, calculations }) => (
+        <JobCard
+          key={id}
+          testID="job-in-hand"
+          icon="folder-outline"
+          title={name}
+          detail={formatCount(calculations.length, 'calculation')}
+          onPress={() => openProject(id)}
+        />
+      ))}
+    </ScrollView>
+  );
 }
 
 const Unread = ({ failed }: { failed?: boolean }) => (
@@ -71,17 +81,7 @@ const Unread = ({ failed }: { failed?: boolean }) => (
 
 function JobsOnceRead() {
   const status = useRecords((records) => records.status);
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.toTheEdges}
-      contentContainerStyle={styles.row}
-    >
-      {status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />}
-    </ScrollView>
-  );
+  return status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />;
 }
 
 /**
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
   jobs: { gap: gap.xs + 2 },
   toTheEdges: { marginHorizontal: -gap.lg },
   row: { flexGrow: 1, gap: gap.sm, paddingHorizontal: gap.lg },
+  words: { flexShrink: 1 },
   card: {
     flexGrow: 1,
     flexDirection: 'row',
