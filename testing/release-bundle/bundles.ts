@@ -1,0 +1,30 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+export type Platform = 'android' | 'ios';
+type Metadata = { fileMetadata: Record<Platform, { bundle: string }> };
+
+/** Exports a project for release, and returns the JavaScript that each platform's bytecode is compiled from. */
+export function exportBundles<P extends Platform>(project: string, ...platforms: P[]): [P, string][] {
+  const folder = mkdtempSync(join(tmpdir(), 'release-bundle-'));
+  const read = (path: string) => readFileSync(join(folder, path), 'utf8');
+  const options = [...platforms.flatMap((platform) => ['--platform', platform]), '--output-dir', folder];
+  try {
+    execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', ...options], {
+      cwd: project,
+      stdio: ['ignore', 'ignore', 'inherit'],
+      env: {
+        ...process.env,
+        EXPO_OFFLINE: '1',
+        EXPO_NO_TELEMETRY: '1',
+        REACT_NATIVE_OVERRIDE_HERMES_DIR: join(__dirname, 'keep-source'),
+      },
+    });
+    const { fileMetadata } = JSON.parse(read('metadata.json')) as Metadata;
+    return platforms.map((platform) => [platform, read(fileMetadata[platform].bundle)]);
+  } finally {
+    rmSync(folder, { recursive: true, force: true });
+  }
+}

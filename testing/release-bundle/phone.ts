@@ -1,0 +1,99 @@
+import { constants, createContext, runInContext, type Script } from 'node:vm';
+
+import type { Platform } from './bundles';
+import { createEventLoop } from './event-loop';
+import { lenient, nativeModules } from './native-modules';
+import { createViews, textOf, within, type View } from './views';
+
+type App = {
+  RN$AppRegistry: { runApplication(name: string, surface: object): void };
+};
+type DeviceEvents = { emit(name: string, event: object): void };
+
+const ERROR_LEVEL = 3;
+const LONGEST_WAIT_MS = 30_000;
+
+/** A bare JavaScript engine, with no DOM and no network, and the native side that a release bundle expects. */
+export function createPhone(platform: Platform, config: object, stored = new Map<string, string>()) {
+  const faults: unknown[] = [];
+  const fail = (why: unknown) => faults.push(why) > 0;
+  const loop = createEventLoop();
+  const { root, counts, manager, send } = createViews(loop);
+  const callable: Record<string, () => unknown> = {};
+
+  const engine = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
+    ...loop.globals,
+    ...nativeModules({ platform, config, stored, loop }),
+    nativeFabricUIManager: lenient(manager),
+    nativeLoggingHook: (message: string, level: number) => level >= ERROR_LEVEL && fail(new Error(message)),
+    RN$Bridgeless: true,
+    RN$handleException: fail,
+    RN$registerCallableModule: (name: string, load: () => unknown) => (callable[name] = load),
+    __nativeComponentRegistry__hasComponent: () => true,
+    HermesInternal: { hasPromise: () => true },
+    TextEncoder,
+    TextDecoder,
+    atob,
+    btoa,
+  });
+  (runInContext('Date', engine) as DateConstructor).now = () => Math.round(Date.now() + loop.skipped());
+
+  /** The last one, which is on the screen in front. */
+  const find = (wanted: string | ((view: View) => unknown)) =>
+    within(root).findLast(typeof wanted === 'string' ? ({ props }) => props.testID === wanted : wanted);
+
+  const screenText = () => textOf(find(({ name }) => /^RNS(?:Modal)?Screen$/.test(name)) ?? root);
+
+  async function run(done: () => unknown, ms: number) {
+    const finished = await loop.runUntil(() => faults.length || done(), ms);
+    if (faults.length) throw faults.splice(0)[0];
+    return finished;
+  }
+
+  function touch(view: View, type: 'topTouchStart' | 'topTouchEnd') {
+    const finger = {
+      identifier: 0,
+      target: view.tag,
+      timestamp: loop.now(),
+      pageX: 9,
+      pageY: 9,
+      locationX: 9,
+      locationY: 9,
+    };
+    send(view, type, {
+      ...finger,
+      changedTouches: [finger],
+      touches: type === 'topTouchEnd' ? [] : [finger],
+    });
+  }
+
+  return {
+    root,
+    counts,
+    stored,
+    find,
+    screenText,
+    touch,
+    launch(bundle: Script) {
+      bundle.runInContext(engine);
+      (engine as unknown as App).RN$AppRegistry.runApplication('main', {
+        rootTag: 1,
+        initialProps: {},
+        fabric: true,
+      });
+    },
+    // Expo's structuredClone can load only through its global.
+    runModules: (ids: number[]) => runInContext(`structuredClone; [${ids}].forEach((id) => __r(id))`, engine),
+    wait: (ms: number) => run(() => false, ms),
+    async waitFor(wanted: Parameters<typeof find>[0]): Promise<View> {
+      await run(() => find(wanted), LONGEST_WAIT_MS);
+      const view = find(wanted);
+      if (!view) throw new Error(`Nothing showed for ${wanted}. The screen says: ${screenText()}`);
+      return view;
+    },
+    type: (view: View, text: string) => send(view, 'topChange', { text, eventCount: Date.now() }),
+    openLink: (url: string) => (callable.RCTDeviceEventEmitter?.() as DeviceEvents).emit('url', { url }),
+  };
+}
+
+export type Phone = ReturnType<typeof createPhone>;

@@ -1,0 +1,68 @@
+import type { EventLoop } from './event-loop';
+
+type Props = Record<string, unknown>;
+export type View = { tag: number; name: string; props: Props; fiber: unknown; children: View[] };
+
+/** Nothing is laid out: every view is told that it fills the screen. */
+export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
+
+export const within = (view: View): View[] => [view, ...view.children.flatMap(within)];
+export const textOf = (view: View): string =>
+  view.name === 'RCTRawText' ? String(view.props.text) : view.children.map(textOf).join('');
+
+/** Fabric's side of React: it keeps the tree of views that React commits, and sends them events. */
+export function createViews(loop: EventLoop) {
+  const counts = { views: 0, commits: 0 };
+  const root: View = { tag: 1, name: 'Root', props: {}, fiber: null, children: [] };
+  let awaitingLayout: View[] = [];
+  let dispatch: (fiber: unknown, type: string, event: object) => void;
+  let priority = 0;
+
+  function send({ fiber, tag }: View, type: string, event: object) {
+    priority = type === 'topLayout' ? 0 : 1;
+    dispatch(fiber, type, { target: tag, ...event });
+    priority = 0;
+  }
+
+  const clone = (view: View, props: Props, children: View[]) => ({
+    ...view,
+    props: { ...view.props, ...props },
+    children,
+  });
+
+  const manager = {
+    createNode(tag: number, name: string, _root: number, props: Props | null, fiber: unknown) {
+      const view = { tag, name, props: props ?? {}, fiber, children: [] };
+      if (name !== 'RCTRawText') counts.views++;
+      if (props?.onLayout || name === 'RNCSafeAreaProvider') awaitingLayout.push(view);
+      return view;
+    },
+    cloneNodeWithNewProps: (view: View, props: Props) => clone(view, props, view.children),
+    cloneNodeWithNewChildren: (view: View) => clone(view, {}, []),
+    cloneNodeWithNewChildrenAndProps: (view: View, props: Props) => clone(view, props, []),
+    appendChild: (parent: View, child: View) => parent.children.push(child),
+    createChildSet: () => [],
+    appendChildToSet: (set: View[], child: View) => set.push(child),
+    completeRoot(_root: number, children: View[]) {
+      root.children = children;
+      counts.commits++;
+      const fresh = awaitingLayout;
+      awaitingLayout = [];
+      if (fresh.length) loop.post(() => fresh.forEach(layOut));
+    },
+    registerEventHandler: (handler: typeof dispatch) => (dispatch = handler),
+    findShadowNodeByTag_DEPRECATED: (tag: number) => within(root).find((view) => view.tag === tag),
+    unstable_DefaultEventPriority: 0,
+    unstable_DiscreteEventPriority: 1,
+    unstable_ContinuousEventPriority: 2,
+    unstable_IdleEventPriority: 3,
+    unstable_getCurrentEventPriority: () => priority,
+  };
+
+  function layOut(view: View) {
+    if (view.props.onLayout) send(view, 'topLayout', { layout: SCREEN });
+    else send(view, 'topInsetsChange', { frame: SCREEN, insets: { top: 47, right: 0, bottom: 34, left: 0 } });
+  }
+
+  return { root, counts, manager, send };
+}
