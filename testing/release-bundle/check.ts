@@ -17,7 +17,7 @@ async function check(platform: Platform, source: string) {
 
     // A module runs only when it is first used, so this finds a bad cut in one that the walk does not reach.
     moves.push('run every module');
-    const ids = [...source.matchAll(/\},(\d+),\[[\d,]*\]\);$/gm)].map(([, id]) => Number(id));
+    const ids = [...source.matchAll(/\},(\d+),\[[\w,]*\]\);$/gm)].map(([, id]) => Number(id));
     assert.equal(ids.length, source.match(/^__d\(/gm)?.length, 'Not every module was found.');
     phone.runModules(ids);
     await phone.wait(0);
