@@ -7,26 +7,28 @@ import { Identifier, Instant } from './values';
 export const RECORD_KINDS = ['project', 'calculation', 'branding'] as const;
 
 /** `kind` is open here, so that this release can hold what a later one wrote. */
-export const WireRecord = v.pipe(
-  v.object({
-    id: Identifier,
-    kind: Identifier,
-    v: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1_000_000)),
-    updatedAt: Instant,
-    editId: Identifier,
-    deleted: v.boolean(),
-    /** JSON text that the server never reads; null when deleted. */
-    body: v.nullable(v.string()),
-  }),
-  v.check((record) => record.deleted || record.body !== null, 'A live record needs a body.'),
-);
+const Fields = v.object({
+  id: Identifier,
+  kind: Identifier,
+  v: v.pipe(v.number(), v.integer(), v.minValue(1), v.maxValue(1_000_000)),
+  updatedAt: Instant,
+  editId: Identifier,
+  deleted: v.boolean(),
+  /** JSON text that the server never reads; null when deleted. */
+  body: v.nullable(v.string()),
+});
+
+const hasBody = <Record extends v.InferOutput<typeof Fields>>() =>
+  v.check((record: Record) => record.deleted || record.body !== null, 'A live record needs a body.');
+
+export const WireRecord = v.pipe(Fields, hasBody());
 export type WireRecord = v.InferOutput<typeof WireRecord>;
 
 /**
  * `base` is the edit that the sender last had from the server, or null for none. If the server holds another,
  * it writes nothing and answers with that. Without `base`, the newer record wins whole.
  */
-export const PushedRecord = v.intersect([WireRecord, v.object({ base: v.nullish(Identifier) })]);
+export const PushedRecord = v.pipe(v.object({ ...Fields.entries, base: v.nullish(Identifier) }), hasBody());
 export type PushedRecord = v.InferOutput<typeof PushedRecord>;
 
 type Stamp = { updatedAt: number; editId: string };

@@ -15,7 +15,11 @@ export async function noteUpload(
   now: number,
 ): Promise<void> {
   const own = trx.deleteFrom('unfinished_uploads').where('uid', '=', uid);
-  const ended = unfinished ? [...arrived, unfinished.nextId] : arrived;
+  const awaited = trx.selectFrom('unfinished_uploads').select('next_id').where('uid', '=', uid);
+  // There is seldom one, and asking costs less than a statement that names every record of the push.
+  const ended = (await awaited.execute())
+    .map(({ next_id }) => next_id)
+    .filter((id) => id === unfinished?.nextId || arrived.includes(id));
   if (ended.length > 0) await own.where('next_id', 'in', ended).execute();
   if (!unfinished) return;
 
@@ -23,11 +27,6 @@ export async function noteUpload(
     .insertInto('unfinished_uploads')
     .values({ uid, next_id: unfinished.nextId, project_id: unfinished.projectId, stopped_at: now })
     .execute();
-  const kept = trx
-    .selectFrom('unfinished_uploads')
-    .select('next_id')
-    .where('uid', '=', uid)
-    .orderBy('stopped_at', 'desc')
-    .limit(KEPT_PER_ACCOUNT);
+  const kept = awaited.orderBy('stopped_at', 'desc').limit(KEPT_PER_ACCOUNT);
   await own.where('next_id', 'not in', kept).execute();
 }
