@@ -2,6 +2,7 @@ import type { Credentials, SignedIn } from '@calc/contract';
 import { hash, verify } from '@node-rs/argon2';
 import { randomBytes, randomUUID } from 'node:crypto';
 
+import { noteChange } from './account-changes';
 import { scrubDeletedRows } from './database/open';
 import type { Database, UserRow } from './database/schema';
 import { withUserLocked } from './database/user-lock';
@@ -86,7 +87,12 @@ export async function logOut(db: Database, token: string): Promise<void> {
 }
 
 /** Returns the address that the account had. */
-export async function deleteAccount(db: Database, uid: string, password: string): Promise<string> {
+export async function deleteAccount(
+  db: Database,
+  uid: string,
+  password: string,
+  now: number,
+): Promise<string> {
   const user = await db
     .selectFrom('users')
     .selectAll()
@@ -95,7 +101,10 @@ export async function deleteAccount(db: Database, uid: string, password: string)
   if (!(await verify(user.password_hash, password))) {
     throw new Refusal(403, 'wrong_password', 'That password is wrong.');
   }
-  await db.deleteFrom('users').where('uid', '=', uid).execute();
+  await withUserLocked(db, uid, async (trx) => {
+    await trx.deleteFrom('users').where('uid', '=', uid).execute();
+    await noteChange(trx, uid, null, now);
+  });
   await scrubDeletedRows(db);
   return user.email;
 }

@@ -87,6 +87,43 @@ test('a backup taken while serving restores under a new epoch, and a stop is cle
   expect((await server.as(again.body.token).pullAll()).records).toEqual([early]);
 });
 
+test('a restore keeps deleted accounts deleted and reset passwords reset, and so does the next', async () => {
+  server = await start();
+  const [gone, forgetful, other] = [
+    await server.register(),
+    await server.register(),
+    await server.register(),
+  ];
+  await gone.push(wireRecord({ body: '{"name":"Harbour Lane"}' }));
+  const backup = join(folder, 'backup.sqlite');
+  await runMain(env, 'backup', backup).ended;
+  await gone.call('DELETE /account', { json: { password: PASSWORD } });
+  const { email } = forgetful;
+  await server.call('POST /auth/reset', { json: { email } });
+  const [, code] = /Your code is (\d+)/.exec(everyByte());
+  await server.call('POST /auth/reset/confirm', { json: { email, code, password: 'a new password' } });
+  await server.stop('SIGKILL');
+
+  for (let time = 0; time < 2; time++)
+    expect((await restoreSqlite(env.DATA_DIR, backup)).knewChanges).toBe(true);
+  expect(everyByte()).not.toContain('Harbour Lane');
+  server = await start();
+  const logIn = async ({ email }, password = PASSWORD) =>
+    (await server.call('POST /auth/login', { json: { email, password } })).status;
+  expect([
+    await logIn(gone),
+    await logIn(forgetful),
+    await logIn(forgetful, 'a new password'),
+    await logIn(other),
+  ]).toEqual([401, 401, 200, 200]);
+  await server.stop();
+
+  writeFileSync(sqliteFile(env.DATA_DIR), 'not a database');
+  expect((await restoreSqlite(env.DATA_DIR, backup)).knewChanges).toBe(false);
+  server = await start();
+  expect(await logIn(other)).toBe(200);
+});
+
 test('while the database is locked, writes and /health answer 503 and reads go on', async () => {
   server = await start();
   const user = await server.register();

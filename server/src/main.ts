@@ -40,8 +40,15 @@ async function run([command, file]: string[]): Promise<string> {
     await backUpSqlite(config.DATA_DIR, file);
     return `Backed up to ${file}`;
   }
-  const kept = await restoreSqlite(config.DATA_DIR, file);
-  return `Restored ${file}${kept ? `. The database that it replaced is ${kept}` : ''}`;
+  const { kept, knewChanges } = await restoreSqlite(config.DATA_DIR, file);
+  return [
+    `Restored ${file}`,
+    kept && `The database that it replaced is ${kept}`,
+    !knewChanges &&
+      'No later list of password resets and deleted accounts could be read, so they are as in the backup.',
+  ]
+    .filter(Boolean)
+    .join('. ');
 }
 
 run(process.argv.slice(2)).then(console.log, (error: Error) => {

@@ -2,6 +2,7 @@ import { RESET_CODE_DIGITS, RESET_CODE_MINUTES, type ResetConfirmRequest } from 
 import { hash, verify } from '@node-rs/argon2';
 import { randomInt } from 'node:crypto';
 
+import { noteChange } from './account-changes';
 import { findUser } from './accounts';
 import type { Database } from './database/schema';
 import { withUserLocked } from './database/user-lock';
@@ -62,6 +63,7 @@ export async function resetPassword(
       .returning('uid')
       .executeTakeFirstOrThrow(wrongCode);
     await trx.updateTable('users').set({ password_hash }).where('uid', '=', uid).execute();
+    await noteChange(trx, uid, password_hash, now);
     await trx.deleteFrom('sessions').where('uid', '=', uid).execute();
   });
 }

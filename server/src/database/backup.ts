@@ -3,14 +3,18 @@ import { randomUUID } from 'node:crypto';
 import { chmodSync, existsSync, mkdirSync, renameSync, rmSync } from 'node:fs';
 
 import { openSqlite, sqliteFile } from './open';
-import type { Database } from './schema';
+import type { AccountChange, Database } from './schema';
+import { keepChange, repeatChanges } from '../account-changes';
 
 /**
  * Voids every cursor, so that each device sends again what a restored database lacks.
  * Sign-ins and reset codes end too, since the backup holds some that had been ended since.
+ * Password resets and deleted accounts stand: those that the database knows of, and those made `since` it.
  */
-export async function startNewEpoch(db: Database): Promise<void> {
+export async function startNewEpoch(db: Database, since: readonly AccountChange[] = []): Promise<void> {
   await db.transaction().execute(async (trx) => {
+    for (const change of since) await keepChange(trx, change);
+    await repeatChanges(trx);
     await trx.updateTable('users').set({ epoch: randomUUID() }).execute();
     await trx.deleteFrom('sessions').execute();
     await trx.deleteFrom('reset_codes').execute();
@@ -38,8 +42,21 @@ export async function backUpSqlite(dataFolder: string, file: string): Promise<vo
   await copy(sqliteFile(dataFolder), file);
 }
 
-/** Returns where the replaced database was kept, if there was one. */
-export async function restoreSqlite(dataFolder: string, file: string): Promise<string | null> {
+/** Null when the database is gone or too damaged to tell. */
+function accountChangesIn(file: string): AccountChange[] | null {
+  let source: Sqlite.Database | undefined;
+  try {
+    source = new Sqlite(file, { readonly: true });
+    return source.prepare<[], AccountChange>('select * from account_changes').all();
+  } catch {
+    return null;
+  } finally {
+    source?.close();
+  }
+}
+
+/** `kept` is where the replaced database went, if there was one, and `knewChanges` whether it could be read. */
+export async function restoreSqlite(dataFolder: string, file: string) {
   mkdirSync(dataFolder, { recursive: true, mode: 0o700 });
   const live = sqliteFile(dataFolder);
   // The epoch changes in a copy, so the live file never holds old records under the old epoch.
@@ -47,14 +64,15 @@ export async function restoreSqlite(dataFolder: string, file: string): Promise<s
   try {
     await copy(file, staged);
     const db = await openSqlite(staged);
-    await startNewEpoch(db).finally(() => db.destroy());
+    const changes = accountChangesIn(live);
+    await startNewEpoch(db, changes ?? []).finally(() => db.destroy());
     const kept = existsSync(live) ? `${live}.replaced-${Date.now()}` : null;
     // Moved, not copied: the file being replaced may be too damaged to open.
     for (const suffix of ['', '-wal', '-shm']) {
       if (kept && existsSync(live + suffix)) renameSync(live + suffix, kept + suffix);
     }
     renameSync(staged, live);
-    return kept;
+    return { kept, knewChanges: changes !== null };
   } finally {
     rmSync(staged, { force: true });
   }

@@ -81,9 +81,20 @@ async function unfinishedUploads({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function accountChanges({ schema }: Kysely<unknown>): Promise<void> {
+  await schema
+    .createTable('account_changes')
+    .ifNotExists()
+    .addColumn('uid_hash', 'text', key)
+    .addColumn('password_hash', 'text')
+    .addColumn('changed_at', 'bigint', required)
+    .execute();
+}
+
 /** Applied in name order at start. Add new ones; never edit one that has shipped. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': { up: accountsAndRecords },
   '002-health-check': { up: healthCheck },
   '003-unfinished-uploads': { up: unfinishedUploads },
+  '004-account-changes': { up: accountChanges },
 };

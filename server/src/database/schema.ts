@@ -26,6 +26,9 @@ export type RecordRow = {
   bytes: number;
 };
 
+/** An account's last password reset, or with a null `password_hash` its deletion. It names nobody. */
+export type AccountChange = { uid_hash: string; password_hash: string | null; changed_at: number };
+
 export type Tables = {
   users: UserRow;
   records: RecordRow;
@@ -34,6 +37,7 @@ export type Tables = {
   receipts: { id: string; uid: string; plan: Receipt['plan']; expires_at: number };
   logos: { uid: string; hash: string; media_type: string; base64: string };
   unfinished_uploads: { uid: string; next_id: string; project_id: string; stopped_at: number };
+  account_changes: AccountChange;
   /** One row, which `/health` writes. */
   health: { id: number; checked_at: number };
 };

@@ -133,7 +133,7 @@ describe.each(DATABASES)('account routes on %s', (_, open) => {
     });
     await user.call('PUT /media/logo', { body: pngOf('logo') });
     await mailedCode(user.email);
-    const { health: _nobodys, ...owned } = await everyRow();
+    const { health: _nobodys, account_changes: _nameless, ...owned } = await everyRow();
     for (const rows of Object.values(owned)) expect(rows).toContain(user.uid);
 
     const remove = (password) => user.call('DELETE /account', { json: { password } });
@@ -142,7 +142,14 @@ describe.each(DATABASES)('account routes on %s', (_, open) => {
 
     const sorted = (tables) =>
       Object.values(tables).map((rows) => JSON.parse(rows).map(JSON.stringify).sort());
-    expect(sorted(await everyRow())).toEqual(sorted(before));
+    const after = await everyRow();
+    const deletion = {
+      uid_hash: expect.stringMatching(/^[\da-f]{64}$/),
+      password_hash: null,
+      changed_at: expect.any(Number),
+    };
+    expect(JSON.parse(after.account_changes)).toEqual([...JSON.parse(before.account_changes), deletion]);
+    expect(sorted({ ...after, account_changes: before.account_changes })).toEqual(sorted(before));
     expect((await user.pull()).status).toBe(401);
 
     const { body: reborn } = await server.call('POST /auth/register', {

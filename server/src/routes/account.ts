@@ -62,7 +62,7 @@ export function accountRoutes(app: FastifyInstance, context: RouteContext): void
   app.delete('/account', { onRequest: signedIn(context) }, async ({ uid, body }, reply) => {
     const { password } = read(DeleteAccountRequest, body);
     await spend('passwordTries', reply, uid);
-    await mailer.forget(await deleteAccount(db, uid, password));
+    await mailer.forget(await deleteAccount(db, uid, password, now()));
     return reply.code(204).send();
   });
 }
