@@ -141,13 +141,13 @@ test("a phone's PDF gets each page's name and number once, after printing", asyn
   await paper.setContent(withoutMarginText(await page.getByTestId('pdf-preview').getAttribute('srcdoc')));
   const input = await numberPages(
     (await paper.pdf({ preferCSSPageSize: true })).toString('base64'),
-    `${NAME} 🏠`,
+    `${NAME} for Nguyễn 🏠`,
   );
 
   const pages = execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).split('\f').slice(0, -1);
   expect(pages.length).toBeGreaterThan(1);
   expect(pages[0]).toContain('North wall');
-  expect(pages.at(-1)).toContain(NAME);
+  expect(pages.at(-1)).toContain(`${NAME} for Nguyen`);
   expect(pages.map((text) => text.match(/Page \d+ of \d+/g))).toEqual(
     pages.map((_, at) => [`Page ${at + 1} of ${pages.length}`]),
   );

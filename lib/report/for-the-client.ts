@@ -21,7 +21,7 @@ function scopeRow(job: Job, saved: Readable): Markup {
   const work = [
     label && typeTitle(saved),
     canReopen(saved) && summaryOf(calculation),
-    finish && `Finish level ${finish}`,
+    finish && `Finish\u00a0level\u00a0${finish}`,
   ];
   // prettier-ignore
   return html`<tr>

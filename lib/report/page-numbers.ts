@@ -10,7 +10,11 @@ export async function numberPages(base64: string, heading: string): Promise<Uint
   const font = pdf.embedStandardFont(StandardFonts.Helvetica);
   // A standard font has only Western letters, and throws on any other.
   const letters = new Set(font.getCharacterSet());
-  const name = [...heading].filter((letter) => letters.has(letter.codePointAt(0) ?? 0)).join('');
+  const isKnown = (letter: string) => letters.has(letter.codePointAt(0) ?? 0);
+  // Nguyễn loses its marks, and not its vowel.
+  const name = [...heading]
+    .flatMap((letter) => (isKnown(letter) ? letter : [...letter.normalize('NFD')].filter(isKnown)))
+    .join('');
   const look = { size: SIZE, font, color: grayscale(0.28) };
   pdf.getPages().forEach((page, at, pages) => {
     const text = `Page ${at + 1} of ${pages.length}`;
