@@ -4,8 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
+import { summariseForm } from '@/lib/forms/describe';
 import type { Form } from '@/lib/forms/fields';
-import { fieldAt, labelAt } from '@/lib/forms/form';
+import { fieldAt, itemsAt, labelAt } from '@/lib/forms/form';
 import type { Clash } from '@/lib/forms/merge';
 import { showField } from '@/lib/forms/read-field';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
@@ -21,8 +22,13 @@ export function Clashes({ item, savedId, clashes }: Props) {
   useAnnouncement(MESSAGE);
   function inWords(path: string, content: Form[string]) {
     const field = fieldAt(fields, path);
-    if (typeof content !== 'string') return `${content.length} listed`;
-    return (field && field.kind !== 'list' && showField(field, content)) || 'empty';
+    const words =
+      field?.kind === 'list'
+        ? itemsAt({ content }, 'content')
+            .map((one) => summariseForm(field.fields, one))
+            .join('; ')
+        : field && showField(field, String(content));
+    return words || 'none';
   }
   return (
     <View style={{ width: '100%' }}>
