@@ -9,8 +9,7 @@ import { gap } from '@/constants/tokens';
 import { boardName } from '@/lib/calculators/drywall/boards';
 import type { Sheet } from '@/lib/calculators/drywall/plan';
 import { sheetScene } from '@/lib/calculators/drywall/plan/scenes';
-import { placeText, sizeOf } from '@/lib/calculators/drywall/plan/wording';
-import { formatCount } from '@/lib/measure/format';
+import { placeText, sheetsText, sizeOf } from '@/lib/calculators/drywall/plan/wording';
 
 import { PieceRow, type Ticking } from './PieceRow';
 
@@ -28,7 +27,7 @@ type Props = Ticking & {
 
 export function CutList({ sheets, roomId, roomName, ticked, onToggle, onClear }: Props) {
   return (
-    <Fold testID="cut-list" title="Cut list by sheet" summary={formatCount(sheets.length, 'sheet')}>
+    <Fold testID="cut-list" title="Cut list by sheet" summary={sheetsText(sheets, roomId)}>
       <AppText variant="small">Pencil the letters on each offcut that you keep.</AppText>
       {ticked.size > 0 && (
         <Button testID="clear-ticks" icon="refresh-outline" label="Clear the check marks" onPress={onClear} />

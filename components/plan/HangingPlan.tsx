@@ -5,7 +5,7 @@ import { StayAwake } from '@/components/ui/StayAwake';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
-import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
+import { sheetsText, tooLargeText } from '@/lib/calculators/drywall/plan/wording';
 import { onceEach } from '@/lib/once-each';
 import { vibrate } from '@/stores/app/vibrate';
 import { changeTicks } from '@/stores/calculator/stored-ticks';
@@ -66,7 +66,7 @@ export function HangingPlan({ plan, roomId, room, owner, roomName }: Props) {
       {sheets.length > 0 && (
         <>
           <StayAwake />
-          <Progress surfacePlans={surfacePlans} sheets={sheets.length} done={ticked.size} />
+          <Progress surfacePlans={surfacePlans} sheets={sheetsText(sheets, roomId)} done={ticked.size} />
           <SurfacePlans surfacePlans={surfacePlans} room={room} ticked={ticked} onToggle={toggle} />
           <CutList
             sheets={sheets}

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { planFaults } from '@/lib/calculators/drywall/plan/testing/check-plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
+import { sheetsText } from '@/lib/calculators/drywall/plan/wording';
 import { finish } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
@@ -239,4 +240,25 @@ test("a room from release 1 is not planned on its own while the job's plan order
   expect(isQuickToRead(job.project())).toBe(false);
   await job.plan();
   expect(isQuickToRead(job.project())).toBe(true);
+});
+
+test("a room's plan is headed by the sheets stocked there, and not by those whose offcuts it takes", async () => {
+  const job = await startJob(await startApp());
+  for (const [length, width] of [
+    [13, 11],
+    [10, 9],
+    [14, 5],
+    [3, 2],
+  ])
+    await job.add('Room', boxRoom(length, width));
+  await job.plan();
+  const headings = [...job.plans()].map(([id, { plan, roomId }]) => {
+    const cutFrom = plan.sheets.filter(({ pieces }) =>
+      pieces.some(({ surface }) => surface.roomId === roomId),
+    );
+    const heading = sheetsText(cutFrom, roomId);
+    expect(parseInt(heading) || 0).toBe(add([...(job.job().stocked.get(id)?.sheets.values() ?? [])]));
+    return heading;
+  });
+  expect(headings).toContainEqual(expect.stringMatching(/ sheets and offcuts$/));
 });
