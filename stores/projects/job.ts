@@ -1,7 +1,6 @@
 import { create } from 'zustand';
 
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
-import type { Steps as MeasuredSteps } from '@/lib/calculators/drywall/plan/steps';
 import { readStock } from '@/lib/calculators/drywall/stock';
 import { ExplainedError } from '@/lib/failure';
 import { formatAmount, formatCount } from '@/lib/measure/format';
@@ -10,7 +9,7 @@ import { drawnRooms, planJob, type PlanOptions } from '@/lib/projects/job/plan-j
 import { reviseRooms, type Revision, type RoomEdit } from '@/lib/projects/job/revision';
 import { roomInPlan, type RoomInPlan } from '@/lib/projects/job/room-plans';
 import type { Project, Readable } from '@/lib/projects/project';
-import type { Steps } from '@/lib/steps';
+import type { MeasuredSteps, Steps } from '@/lib/steps';
 import { requirePro } from '@/stores/account/billing';
 import { yardStock } from '@/stores/calculator/coverage-record';
 import { loadTicks } from '@/stores/calculator/cut-ticks';

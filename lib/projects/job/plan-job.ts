@@ -2,7 +2,6 @@ import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { orderByCount, undrawnBoards } from '@/lib/calculators/drywall/order';
 import { planInSteps, type Keep, type Plan } from '@/lib/calculators/drywall/plan';
 import { MAX_JOB_SHEETS } from '@/lib/calculators/drywall/plan/limits';
-import { share as partOf, type Steps } from '@/lib/calculators/drywall/plan/steps';
 import { sheetsByArea, type Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { hasTicks, keptByTicks, type Ticks } from '@/lib/calculators/drywall/plan/ticks';
 import { canPlan } from '@/lib/calculators/drywall/planning';
@@ -13,6 +12,7 @@ import { groupBy, total } from '@/lib/lists';
 import { squareFeet } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
 import type { PlanShare } from '@/lib/records/bodies';
+import { partOf, type MeasuredSteps } from '@/lib/steps';
 
 import { byFloor } from '../floors';
 import { isInOrder, type Project, type Readable, type SavedCalculation } from '../project';
@@ -151,7 +151,7 @@ function refuse(limit: string): never {
 export function* planJob(
   project: Pick<Project, 'calculations'>,
   options: PlanOptions,
-): Steps<Map<string, PlanShare>> {
+): MeasuredSteps<Map<string, PlanShare>> {
   const drawn = drawnRooms(project);
   if (drawn.length > MAX_JOB_ROOMS) refuse(`${MAX_JOB_ROOMS} rooms`);
   const staying = new Set(options.onlyChanged ? plannedRooms(project).map(({ id }) => id) : []);

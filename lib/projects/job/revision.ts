@@ -3,13 +3,12 @@ import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_TYPES, SHEETS } from '@/lib/calculators/drywall/boards';
 import { changeRoom, changesFor, type RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { followingTheRoom } from '@/lib/calculators/drywall/migrate';
-import { share as partOf, type Steps } from '@/lib/calculators/drywall/plan/steps';
 import type { Form } from '@/lib/forms/fields';
 import { readForm } from '@/lib/forms/read-form';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
-import { standingAt } from '@/lib/steps';
+import { partOf, standingAt, type MeasuredSteps } from '@/lib/steps';
 
 import { byFloor } from '../floors';
 import { formatMoney, formatMoneyChange } from '../money';
@@ -74,7 +73,7 @@ export function* reviseRooms(
   ids: ReadonlySet<string>,
   changes: RoomChanges,
   planAgain?: PlanOptions,
-): Steps<Revision> {
+): MeasuredSteps<Revision> {
   const edits = new Map<string, RoomEdit['changes']>();
   const refused: Revision['refused'] = [];
   const warned: Revision['warned'] = [];

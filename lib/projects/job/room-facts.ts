@@ -2,10 +2,9 @@ import type { Calculation, MaterialLine } from '@/lib/calculation/calculation';
 import { drywall } from '@/lib/calculators/drywall';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { boardFromId, withPlanned } from '@/lib/calculators/drywall/order';
-import type { Steps as MeasuredSteps } from '@/lib/calculators/drywall/plan/steps';
 import { hashOf } from '@/lib/calculators/drywall/plan/stored';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { finish, standingAt, type Steps } from '@/lib/steps';
+import { finish, standingAt, type MeasuredSteps, type Steps } from '@/lib/steps';
 
 import { isInOrder, type Project } from '../project';
 import { boardsCounted, plannedRooms } from './shares';

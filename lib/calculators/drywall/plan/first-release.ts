@@ -1,6 +1,7 @@
 // Release 1 kept ticks as letters under a fingerprint of the whole plan. Only that plan says which pieces they were.
 
 import { groupBy } from '@/lib/lists';
+import type { MeasuredSteps } from '@/lib/steps';
 
 import { boardId } from '../boards';
 import { assemble, type Plan } from './assemble';
@@ -8,7 +9,6 @@ import { hang } from './hang';
 import { withinLimits } from './limits';
 import type { Rules } from './rules';
 import { search } from './search';
-import type { Steps } from './steps';
 import { hashOf } from './stored';
 import { supplied, supplyId } from './supply';
 import { largestBoard, type Surface } from './surfaces';
@@ -24,7 +24,7 @@ const NO_LIMITS: Rules = {
 };
 
 /** The search alone, without the rules on small pieces, gives release 1's plan. */
-function* firstReleasePlan(all: readonly Surface[]): Steps<Plan> {
+function* firstReleasePlan(all: readonly Surface[]): MeasuredSteps<Plan> {
   const { surfaces, tooLarge } = withinLimits(all);
   const hung = [];
   for (const group of groupBy(
@@ -57,7 +57,7 @@ export type LetteredTicks = { fingerprint: string; letters: readonly string[] };
 export function* firstReleaseTicks(
   surfaces: readonly Surface[],
   stored: readonly LetteredTicks[],
-): Steps<Record<string, string[]> | null> {
+): MeasuredSteps<Record<string, string[]> | null> {
   const plan = yield* firstReleasePlan(surfaces);
   const own = fingerprint(plan);
   const letters = stored.find((each) => each.fingerprint === own)?.letters;

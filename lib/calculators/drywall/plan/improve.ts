@@ -1,9 +1,9 @@
 import { total } from '@/lib/lists';
+import type { MeasuredSteps } from '@/lib/steps';
 
 import { crowdingAt, faultAt, pieceTrouble, type Joints } from './joints';
 import { pack, type Opened, type Packed } from './packing';
 import { blanksOf, type Blank, type Run, type Supply } from './runs';
-import type { Steps } from './steps';
 
 /** The butt joints of some runs, and the sheets that their pieces come out of. */
 export type Cutting = { joints: Joints; sheets: Packed[] };
@@ -21,7 +21,11 @@ const gathered = (sheets: readonly Packed[]) => total(sheets, ({ spare }) => spa
 const largestFirst = (a: Blank, b: Blank) => b.length * b.height - a.length * a.height;
 
 /** Cuts every piece afresh, a batch at a time so that the cost stays in step with the job. */
-function* packAll(blanks: readonly Blank[], supply: Supply, opened: readonly Opened[]): Steps<Packed[]> {
+function* packAll(
+  blanks: readonly Blank[],
+  supply: Supply,
+  opened: readonly Opened[],
+): MeasuredSteps<Packed[]> {
   const sheets: Packed[] = [];
   for (let at = 0; at < blanks.length; at += PACKED_AT_ONCE) {
     const batch = blanks.slice(at, at + PACKED_AT_ONCE).sort(largestFirst);
@@ -73,7 +77,7 @@ export function* improve(
   start: Cutting,
   supply: Supply,
   opened: readonly Opened[],
-): Steps<Cutting> {
+): MeasuredSteps<Cutting> {
   const joints = new Map(start.joints);
   const all = runs.flatMap((run) => blanksOf(run, joints.get(run)));
   const afresh = yield* packAll(all, supply, opened);

@@ -1,5 +1,5 @@
 import { groupBy, total } from '@/lib/lists';
-import { finish } from '@/lib/steps';
+import { finish, partOf, type MeasuredSteps } from '@/lib/steps';
 
 import { SHEETS } from '../boards';
 import { assemble, placeInSheet, type Cut, type Hung, type Plan } from './assemble';
@@ -9,7 +9,6 @@ import { withinLimits } from './limits';
 import type { Opened } from './packing';
 import { search } from './search';
 import { around } from './shape';
-import { share, type Steps } from './steps';
 import { hungIn, type StoredPlan } from './stored';
 import { supplied, supplyId, type Supplied } from './supply';
 import { INCH, sheetsByArea, type Surface } from './surfaces';
@@ -58,13 +57,13 @@ function* hangGroup(
   kept: readonly Cut['from'][],
 ) {
   const [{ supply }] = group;
-  const found = yield* share(search(group), 0, 0.5);
+  const found = yield* partOf(search(group), 0, 0.5);
   const runs = group.flatMap((each) => each.runs);
-  return hang(group, yield* share(improve(runs, found, supply, opened), 0.5, 1), kept);
+  return hang(group, yield* partOf(improve(runs, found, supply, opened), 0.5, 1), kept);
 }
 
 /** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
-export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []): Steps<Plan> {
+export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []): MeasuredSteps<Plan> {
   const { surfaces, tooLarge } = withinLimits(all);
   const hung = new Map<Surface, Hung>();
   for (const { from, surfaces: isKept } of keep)
@@ -94,7 +93,7 @@ export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []
           rooms.has(roomId) && board.type === type && sizes.includes(board.size),
       );
       own.forEach((sheet) => unused.delete(sheet));
-      const steps = share(hangGroup(group, own, keptSheets), done / work, (done + group.length) / work);
+      const steps = partOf(hangGroup(group, own, keptSheets), done / work, (done + group.length) / work);
       for (const each of yield* steps) hung.set(each.surface, each);
       done += group.length;
     }

@@ -1,4 +1,5 @@
 import { groupBy, total } from '@/lib/lists';
+import { partOf, type MeasuredSteps } from '@/lib/steps';
 
 import type { Cutting } from './improve';
 import { faultsIn, jointRun, tooSmallIn, type JointCosts, type Joints } from './joints';
@@ -6,7 +7,6 @@ import { cheapestCut, EMPTY_PILE, takeCut, type Pile, type Stock, type OffcutVal
 import type { Placed } from './packing';
 import { blanksOf, leastJoints, type Blank, type Run } from './runs';
 import { safestJoints } from './safest-joints';
-import { share, type Steps } from './steps';
 import type { Supplied } from './supply';
 
 /** `sheet` counts from 0. */
@@ -105,7 +105,7 @@ function* withFewerJoints(
   arrangement: Arrangement,
   stock: Stock,
   crowdingCost: number,
-): Steps<Arrangement> {
+): MeasuredSteps<Arrangement> {
   let best = arrangement;
   let budget = RECUT_BUDGET;
   const spare = (run: Run) => (best.joints.get(run)?.length ?? 0) - leastJoints(run);
@@ -138,7 +138,7 @@ function cuttingOf({ joints, placed }: Arrangement, { length, height }: Stock): 
 export function* search(
   surfaces: readonly [Supplied, ...Supplied[]],
   crowdingCost = CROWDING_COST,
-): Steps<Cutting> {
+): MeasuredSteps<Cutting> {
   const groups = surfaces.map((surface) => surface.runs);
   const runs = groups.flat();
   const { longest: length, width: height, lengths } = surfaces[0].supply;
@@ -167,7 +167,7 @@ export function* search(
       let jointed = yield* jointSurface(group, new Map(), stock, pile, costs, done);
       if (jointed.faults) {
         const safe =
-          safest.get(group) ?? (yield* share(safestJoints(group, jointed.joints, maxCases), done, done));
+          safest.get(group) ?? (yield* partOf(safestJoints(group, jointed.joints, maxCases), done, done));
         safest.set(group, safe);
         // Rejointing a run among settled neighbours can only keep or lessen the faults.
         if (faultsIn(group, safe) < jointed.faults)

@@ -1,8 +1,9 @@
 import * as v from 'valibot';
 
+import type { MeasuredSteps } from '@/lib/steps';
+
 import { planInSteps, type Keep } from '.';
 import type { Piece, Plan } from './assemble';
-import type { Steps } from './steps';
 import { rebuildPlan, shapeOf, StoredPlan, storePlan } from './stored';
 import type { Surface } from './surfaces';
 
@@ -45,7 +46,7 @@ export function keptByTicks(ticks: Ticks, roomId: string): Keep | null {
 }
 
 /** A room's plan with every ticked piece still in it. That is `fresh`, unless an edit has moved some. */
-export function* planAsTicked(fresh: Plan, ticks: Ticks): Steps<Plan> {
+export function* planAsTicked(fresh: Plan, ticks: Ticks): MeasuredSteps<Plan> {
   const surfaces = fresh.surfacePlans.map(({ surface }) => surface);
   const keep = keptByTicks(ticks, surfaces[0]?.roomId ?? '');
   if (!keep || !surfaces.some(keep.surfaces)) return fresh;
