@@ -68,3 +68,28 @@ test('drawing ahead takes no focus from the search, and leaves nothing behind ot
   await expect(page).toHaveURL('/settings');
   await expect(calculators(page)).toHaveCount(0);
 });
+
+test('a tap at any moment of drawing ahead opens its screen once, and Back closes it once', async ({
+  page,
+}) => {
+  test.slow();
+  await holdIdleTime(page);
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  for (const delay of [0, 20, 40, 80, 120, 160, 240, 320]) {
+    await page.goto('/', { waitUntil: 'networkidle' });
+    await page.getByTestId('open-settings').evaluate((button, delay) => {
+      window.moves = [];
+      for (const name of ['pushState', 'go']) {
+        const move = history[name].bind(history);
+        history[name] = (...given) => (window.moves.push(name), move(...given));
+      }
+      window.releaseIdleTime();
+      setTimeout(() => button.click(), delay);
+    }, delay);
+    await page.getByTestId('back').filter({ visible: true }).click();
+    await expect(page).toHaveURL('/');
+    await waitingTitles(page);
+    expect(await page.evaluate(() => window.moves)).toEqual(['pushState', 'go']);
+  }
+});

@@ -7,7 +7,8 @@ import type { CalculatorType } from '@/lib/calculators/catalogue';
 export const useDrawnAhead = create<CalculatorType[]>(() => []);
 
 export function drawAhead(types: CalculatorType[]): void {
-  if (types[0]) router.prefetch(`/calc/${types[0]}`);
+  // If a tap overtook a transition, the router would repeat every move made since.
+  if (types[0]) router.prefetch(`/calc/${types[0]}`, { inTransition: false });
   useDrawnAhead.setState(types, true);
 }
 
