@@ -142,7 +142,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     width: 44,
     height: 5,
-    marginTop: gap.sm,
+    marginVertical: gap.xs,
     borderRadius: corner.pill,
     backgroundColor: colour.inputEdge,
   },
