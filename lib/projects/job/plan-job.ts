@@ -1,6 +1,7 @@
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { orderByCount, undrawnBoards } from '@/lib/calculators/drywall/order';
 import { planInSteps, type Keep, type Plan } from '@/lib/calculators/drywall/plan';
+import { stockedIn } from '@/lib/calculators/drywall/plan/assemble';
 import { MAX_JOB_SHEETS } from '@/lib/calculators/drywall/plan/limits';
 import { sheetsByArea, type Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { hasTicks, keptByTicks, type Ticks } from '@/lib/calculators/drywall/plan/ticks';
@@ -126,7 +127,7 @@ function* planFloor(rooms: readonly Prepared[], staying: ReadonlySet<string>, op
     rooms.flatMap(({ surfaces }) => surfaces),
     keep,
   );
-  const sheetsIn = groupBy(plan.sheets, ({ pieces }) => pieces[0]?.surface.roomId);
+  const sheetsIn = groupBy(plan.sheets, stockedIn);
   return splitPlan(
     plan,
     newId(),

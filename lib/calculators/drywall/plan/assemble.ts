@@ -26,6 +26,9 @@ export type MarkedJoint = Rectangle & { layer: number; fault: 'stagger' | 'corne
 export type SurfacePlan = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[]; buttJoints: number };
 export type Sheet = { number: number; board: Board; pieces: Piece[] };
 
+/** The id of the room that cuts a sheet first, which is where it is stocked and counted. */
+export const stockedIn = ({ pieces }: Sheet): string | undefined => pieces[0]?.surface.roomId;
+
 export type Plan = {
   /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
   surfacePlans: SurfacePlan[];

@@ -2,7 +2,7 @@ import { groupBy, total } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
-import type { MarkedJoint, Piece, Plan, Sheet } from './assemble';
+import { stockedIn, type MarkedJoint, type Piece, type Plan, type Sheet } from './assemble';
 import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
 import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
@@ -132,9 +132,9 @@ export function framingText({ kind, bay, reversed }: Surface): string {
 export const sheetText = ({ sheet, board, fromOffcut }: Piece): string =>
   fromOffcut ? `Offcut of sheet ${sheet}` : `Sheet ${sheet} · ${SHEETS[board.size].label}`;
 
-/** The sheets that a room cuts from. One that another room cuts first is stocked there, and is not counted here. */
+/** The sheets that a room cuts from. One that is stocked in another room is not counted. */
 export function sheetsText(sheets: readonly Sheet[], roomId: string): string {
-  const own = sheets.filter(({ pieces }) => pieces[0]?.surface.roomId === roomId).length;
+  const own = sheets.filter((sheet) => stockedIn(sheet) === roomId).length;
   if (!own) return 'From offcuts';
   return formatCount(own, 'sheet') + (own < sheets.length ? ' and offcuts' : '');
 }
