@@ -1,4 +1,4 @@
-import type { MeasuredSteps } from '@/lib/steps';
+import type { Steps } from '@/lib/steps';
 
 import { AT_CORNER, faultsIn, LINED_UP, longestPieces, type Joints } from './joints';
 import type { Run } from './runs';
@@ -11,7 +11,7 @@ type Case = { last: number[]; faults: number; trail: Trail | null };
  * Sweeps all of a surface's runs together, stud by stud, for joints with fewer faults than `toBeat`.
  * It misses none while the cases number at most `maxCases`.
  */
-function* sweep(runs: readonly Run[], toBeat: number, maxCases: number): MeasuredSteps<Joints | null> {
+function* sweep(runs: readonly Run[], toBeat: number, maxCases: number): Steps<Joints | null> {
   const steps = runs
     .flatMap((run, at) => run.studs.map((x, stud) => ({ run, at, x, next: run.studs[stud + 1] ?? run.x1 })))
     .sort((a, b) => a.x - b.x);
@@ -41,7 +41,7 @@ function* sweep(runs: readonly Run[], toBeat: number, maxCases: number): Measure
     }
     cases = [...kept.values()].sort((a, b) => a.faults - b.faults).slice(0, maxCases);
     if (!cases.length) return null;
-    if (cases.length > 32) yield 0;
+    if (cases.length > 32) yield;
   }
 
   const joints = new Map(runs.map((run): [Run, number[]] => [run, []]));
@@ -53,7 +53,7 @@ function* sweep(runs: readonly Run[], toBeat: number, maxCases: number): Measure
  * The joints that break the fewest rules on one surface, whatever they cost in board. Saving board one run at a
  * time can box the next run in.
  */
-export function* safestJoints(runs: readonly Run[], found: Joints, maxCases: number): MeasuredSteps<Joints> {
+export function* safestJoints(runs: readonly Run[], found: Joints, maxCases: number): Steps<Joints> {
   // The end where the framing runs out has the fewest studs to choose from, so it gets first choice.
   const regular = longestPieces(runs, runs[0]?.surface.reversed ? 'left' : 'right');
   const best = faultsIn(runs, regular) < faultsIn(runs, found) ? regular : found;

@@ -1,5 +1,5 @@
 import { groupBy, total } from '@/lib/lists';
-import { partOf, type MeasuredSteps } from '@/lib/steps';
+import { standingAt, type MeasuredSteps } from '@/lib/steps';
 
 import type { Cutting } from './improve';
 import { faultsIn, jointRun, tooSmallIn, type JointCosts, type Joints } from './joints';
@@ -167,7 +167,7 @@ export function* search(
       let jointed = yield* jointSurface(group, new Map(), stock, pile, costs, done);
       if (jointed.faults) {
         const safe =
-          safest.get(group) ?? (yield* partOf(safestJoints(group, jointed.joints, maxCases), done, done));
+          safest.get(group) ?? (yield* standingAt(done, safestJoints(group, jointed.joints, maxCases)));
         safest.set(group, safe);
         // Rejointing a run among settled neighbours can only keep or lessen the faults.
         if (faultsIn(group, safe) < jointed.faults)
