@@ -3,15 +3,14 @@
 // ESLint holds the app to each library's `used` names. To use another, add it there and take its file off `cut`.
 const { Buffer } = require('node:buffer');
 
+const REACT_NATIVE_UNUSED =
+  `ActionSheetIOS DrawerLayoutAndroid Modal PermissionsAndroid PushNotificationIOS Switch ToastAndroid
+  TouchableHighlight TouchableWithoutFeedback Vibration`.split(/\s+/);
+
 const LIBRARIES = {
   'react-native': {
-    unused:
-      `ActionSheetIOS DrawerLayoutAndroid Modal PermissionsAndroid PushNotificationIOS Switch ToastAndroid
-      TouchableHighlight TouchableWithoutFeedback Vibration`.split(/\s+/),
-    cut: {
-      index:
-        /\/(?:ActionSheetIOS|DrawerLayoutAndroid|Modal|PermissionsAndroid|PushNotificationIOS|Switch|ToastAndroid|TouchableHighlight|TouchableWithoutFeedback|Vibration)$|\/virtualcollection\//,
-    },
+    unused: REACT_NATIVE_UNUSED,
+    cut: { index: new RegExp(`/(?:${REACT_NATIVE_UNUSED.join('|')})$|/virtualcollection/`) },
   },
   'react-native-reanimated': {
     used: ['default', 'useAnimatedStyle', 'useReducedMotion', 'useSharedValue', 'withTiming'],
