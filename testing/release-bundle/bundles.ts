@@ -6,21 +6,15 @@ import { join } from 'node:path';
 export type Platform = 'android' | 'ios';
 type Metadata = { fileMetadata: Record<Platform, { bundle: string }> };
 
-/** Exports a project for release, and returns the JavaScript that each platform's bytecode is compiled from. */
-export function exportBundles<P extends Platform>(project: string, ...platforms: P[]): [P, string][] {
+/** Exports the app for release, and returns the JavaScript that each platform's bytecode is compiled from. */
+export function exportBundles(...platforms: Platform[]): [Platform, string][] {
   const folder = mkdtempSync(join(tmpdir(), 'release-bundle-'));
   const read = (path: string) => readFileSync(join(folder, path), 'utf8');
   const options = [...platforms.flatMap((platform) => ['--platform', platform]), '--output-dir', folder];
   try {
-    execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'export', ...options], {
-      cwd: project,
+    execFileSync(process.execPath, ['scripts/expo.mjs', 'export', ...options], {
       stdio: ['ignore', 'ignore', 'inherit'],
-      env: {
-        ...process.env,
-        EXPO_OFFLINE: '1',
-        EXPO_NO_TELEMETRY: '1',
-        REACT_NATIVE_OVERRIDE_HERMES_DIR: join(__dirname, 'keep-source'),
-      },
+      env: { ...process.env, REACT_NATIVE_OVERRIDE_HERMES_DIR: join(__dirname, 'keep-source') },
     });
     const { fileMetadata } = JSON.parse(read('metadata.json')) as Metadata;
     return platforms.map((platform) => [platform, read(fileMetadata[platform].bundle)]);

@@ -32,7 +32,7 @@ async function check(platform: Platform, source: string) {
 }
 
 async function main() {
-  for (const [platform, source] of exportBundles('.', 'android', 'ios')) await check(platform, source);
+  for (const [platform, source] of exportBundles('android', 'ios')) await check(platform, source);
 }
 
 void main();

@@ -14,11 +14,12 @@ const ERROR_LEVEL = 3;
 const LONGEST_WAIT_MS = 30_000;
 
 /** A bare JavaScript engine, with no DOM and no network, and the native side that a release bundle expects. */
-export function createPhone(platform: Platform, config: object, stored = new Map<string, string>()) {
+export function createPhone(platform: Platform, config: object) {
+  const stored = new Map<string, string>();
   const faults: unknown[] = [];
   const fail = (why: unknown) => faults.push(why) > 0;
   const loop = createEventLoop();
-  const { root, counts, manager, send } = createViews(loop);
+  const { root, manager, send } = createViews(loop);
   const callable: Record<string, () => unknown> = {};
 
   const engine = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
@@ -68,8 +69,6 @@ export function createPhone(platform: Platform, config: object, stored = new Map
   }
 
   return {
-    root,
-    counts,
     stored,
     find,
     screenText,

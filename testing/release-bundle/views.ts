@@ -12,7 +12,6 @@ export const textOf = (view: View): string =>
 
 /** Fabric's side of React: it keeps the tree of views that React commits, and sends them events. */
 export function createViews(loop: EventLoop) {
-  const counts = { views: 0, commits: 0 };
   const root: View = { tag: 1, name: 'Root', props: {}, fiber: null, children: [] };
   let awaitingLayout: View[] = [];
   let dispatch: (fiber: unknown, type: string, event: object) => void;
@@ -33,7 +32,6 @@ export function createViews(loop: EventLoop) {
   const manager = {
     createNode(tag: number, name: string, _root: number, props: Props | null, fiber: unknown) {
       const view = { tag, name, props: props ?? {}, fiber, children: [] };
-      if (name !== 'RCTRawText') counts.views++;
       if (props?.onLayout || name === 'RNCSafeAreaProvider') awaitingLayout.push(view);
       return view;
     },
@@ -45,7 +43,6 @@ export function createViews(loop: EventLoop) {
     appendChildToSet: (set: View[], child: View) => set.push(child),
     completeRoot(_root: number, children: View[]) {
       root.children = children;
-      counts.commits++;
       const fresh = awaitingLayout;
       awaitingLayout = [];
       if (fresh.length) loop.post(() => fresh.forEach(layOut));
@@ -64,5 +61,5 @@ export function createViews(loop: EventLoop) {
     else send(view, 'topInsetsChange', { frame: SCREEN, insets: { top: 47, right: 0, bottom: 34, left: 0 } });
   }
 
-  return { root, counts, manager, send };
+  return { root, manager, send };
 }
