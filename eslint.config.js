@@ -1,15 +1,6 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-const { LIBRARIES, VALIBOT_USED } = require('./scripts/unused-parts');
-
-const MAY_BE_LEFT_OUT = 'A release build may leave this out. See scripts/unused-parts.js.';
-const leftOut = Object.entries(LIBRARIES).map(([name, { used, unused }]) => ({
-  name,
-  ...(used ? { allowImportNames: used } : { importNames: unused }),
-  allowTypeImports: true,
-  message: MAY_BE_LEFT_OUT,
-}));
 const tests = ['**/*.test.*', '**/testing/**'];
 const above = (...folders) => ({
   group: folders.map((folder) => `@/${folder}/*`),
@@ -54,26 +45,10 @@ module.exports = defineConfig([
         },
       ],
       'import/no-cycle': ['error', { ignoreExternal: true }],
-      'import/no-mutable-exports': 'error',
       // tsc checks these, and much faster.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
-    },
-  },
-  {
-    files: ['**/*.ts', '**/*.tsx'],
-    ignores: tests,
-    rules: { '@typescript-eslint/no-restricted-imports': ['error', { paths: leftOut }] },
-  },
-  {
-    files: ['**/*.ts', '**/*.tsx'],
-    ignores: [...tests, 'server/**'],
-    rules: {
-      'no-restricted-properties': [
-        'error',
-        { object: 'v', allowProperties: VALIBOT_USED, message: MAY_BE_LEFT_OUT },
-      ],
     },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },

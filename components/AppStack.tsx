@@ -1,3 +1,6 @@
+import { SpaceGrotesk_400Regular } from '@expo-google-fonts/space-grotesk/400Regular';
+import { SpaceGrotesk_600SemiBold } from '@expo-google-fonts/space-grotesk/600SemiBold';
+import { SpaceGrotesk_700Bold } from '@expo-google-fonts/space-grotesk/700Bold';
 import { loadAsync } from 'expo-font';
 import { DarkTheme, Stack, ThemeProvider } from 'expo-router';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
@@ -16,9 +19,9 @@ void preventAutoHideAsync();
 
 function prepare(): Promise<unknown> {
   const fonts = loadAsync({
-    [typeface.regular]: require('../assets/fonts/SpaceGrotesk_400Regular.ttf'),
-    [typeface.strong]: require('../assets/fonts/SpaceGrotesk_600SemiBold.ttf'),
-    [typeface.bold]: require('../assets/fonts/SpaceGrotesk_700Bold.ttf'),
+    [typeface.regular]: SpaceGrotesk_400Regular,
+    [typeface.strong]: SpaceGrotesk_600SemiBold,
+    [typeface.bold]: SpaceGrotesk_700Bold,
     [typeface.icons]: require('../assets/icons.ttf'),
   });
   const settled = Promise.allSettled([fonts, setBackgroundColorAsync(colour.page)]);
