@@ -1,12 +1,12 @@
 /** Long work that pauses often, so that whoever runs it can let a tap in between. */
 export type Steps<Result> = Generator<unknown, Result>;
 /** Steps that yield how much of the work is done, from 0 to 1. */
-export type MeasuredSteps<Result> = Generator<number, Result>;
+export type StepsWithProgress<Result> = Generator<number, Result>;
 
 export const isSteps = <Result>(value: object | Steps<Result>): value is Steps<Result> => 'next' in value;
 
 /** Runs to the end without a pause. */
-export function finish<Result>(steps: Steps<Result>): Result {
+export function runToEnd<Result>(steps: Steps<Result>): Result {
   for (;;) {
     const step = steps.next();
     if (step.done) return step.value;
@@ -14,7 +14,7 @@ export function finish<Result>(steps: Steps<Result>): Result {
 }
 
 /** Runs work that can't say how far it has got, as one part of work that is `done` of the way. */
-export function* standingAt<Result>(done: number, steps: Steps<Result>): MeasuredSteps<Result> {
+export function* reportProgress<Result>(done: number, steps: Steps<Result>): StepsWithProgress<Result> {
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     yield done;
@@ -22,11 +22,11 @@ export function* standingAt<Result>(done: number, steps: Steps<Result>): Measure
 }
 
 /** Runs the part that takes the whole work from `from` to `to`. */
-export function* partOf<Result>(
-  steps: MeasuredSteps<Result>,
+export function* scaleProgress<Result>(
+  steps: StepsWithProgress<Result>,
   from: number,
   to: number,
-): MeasuredSteps<Result> {
+): StepsWithProgress<Result> {
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;
     yield from + (to - from) * step.value;

@@ -9,7 +9,7 @@ import { roomOf } from '@/lib/projects/job/room-facts';
 import { titleOf, type Project, type Readable } from '@/lib/projects/project';
 import { plansOfRooms } from '@/stores/projects/job';
 
-import { HangingPlan } from './HangingPlan';
+import { HangingPlanCard } from './HangingPlanCard';
 
 /** The plan of a saved room that is, or once was, in its job's plan. */
 export function JobRoomPlan({ project, saved }: { project: Project; saved: Readable }) {
@@ -33,7 +33,7 @@ export function JobRoomPlan({ project, saved }: { project: Project; saved: Reada
         />
       )}
       {over ? <Callout testID="plan-over" tone="warning" message={over} /> : null}
-      <HangingPlan
+      <HangingPlanCard
         plan={plan}
         roomId={roomId}
         room={roomOf(saved.calculation)}

@@ -20,7 +20,7 @@ import { savedEditsFor } from '@/stores/calculator/saved-edits';
 import { useTickOwner } from '@/stores/calculator/ticks';
 import { useProject, useSavedCalculation } from '@/stores/projects/library';
 
-import { HangingPlan } from './HangingPlan';
+import { HangingPlanCard } from './HangingPlanCard';
 import { JobRoomPlan } from './JobRoomPlan';
 import { useTickedPlan } from './use-ticked-plan';
 
@@ -42,7 +42,7 @@ function Planned({ editing, calculation }: { editing: Editing; calculation: Calc
   return (
     <>
       {over !== '' && <Callout testID="plan-over" tone="warning" message={over} />}
-      <HangingPlan plan={found.plan} roomId="" room={found.room} owner={owner} />
+      <HangingPlanCard plan={found.plan} roomId="" room={found.room} owner={owner} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import type { Changes, Path } from '@/lib/forms/form';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { restoreForm } from '@/lib/forms/stored';
 import { CalculationSettings } from '@/lib/settings';
-import { finish, isSteps, type Steps } from '@/lib/steps';
+import { runToEnd, isSteps, type Steps } from '@/lib/steps';
 
 import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
 
@@ -168,7 +168,7 @@ export function defineCalculator<const F extends Fields>({
     start,
     run(type, form, settings) {
       const started = start(type, form, settings);
-      return isSteps(started) ? finish(started) : started;
+      return isSteps(started) ? runToEnd(started) : started;
     },
     withPlan,
     migrateForm,

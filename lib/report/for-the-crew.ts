@@ -1,6 +1,6 @@
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { summaryOf } from '@/lib/calculators/describe';
-import type { Piece, Plan, SurfacePlan } from '@/lib/calculators/drywall/plan';
+import type { Piece, HangingPlan, SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { planDrawings } from '@/lib/calculators/drywall/plan/scenes';
 import { INCH } from '@/lib/calculators/drywall/plan/surfaces';
 import { cutNotes, sheetText, sizeOf, tooLargeText } from '@/lib/calculators/drywall/plan/wording';
@@ -23,7 +23,7 @@ const [LEAST_WIDTH, CAPTION_WIDTH, PAGE_WIDTH, PIXELS_AN_INCH] = [70, 300, 680, 
 type RoomName = (roomId: string) => string;
 
 /** Where a piece's board comes from, and who is waiting for the rest of it. */
-function sourceOf(piece: Piece, plan: Plan, roomName: RoomName): string {
+function sourceOf(piece: Piece, plan: HangingPlan, roomName: RoomName): string {
   const pieces = plan.sheets[piece.sheet - 1]?.pieces ?? [];
   const at = pieces.indexOf(piece);
   const elsewhere = (other?: Piece) =>
@@ -38,7 +38,7 @@ function sourceOf(piece: Piece, plan: Plan, roomName: RoomName): string {
 }
 
 // prettier-ignore
-function surfaceBlock(surfacePlan: SurfacePlan, plan: Plan, roomName: RoomName, title: string, id: string): Markup {
+function surfaceBlock(surfacePlan: SurfacePlan, plan: HangingPlan, roomName: RoomName, title: string, id: string): Markup {
   const width = Math.min(PAGE_WIDTH, Math.max(LEAST_WIDTH, (surfacePlan.surface.length / INCH) * PIXELS_AN_INCH));
   const drawings = planDrawings({ ...plan, surfacePlans: [surfacePlan] }, width);
   const notesOf = (piece: Piece) => [piece.narrow ? 'Narrow piece' : '', ...cutNotes(piece)];

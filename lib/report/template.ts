@@ -8,7 +8,7 @@ import { missingFromOrder } from '@/lib/projects/order-notes';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 import { withSuffix } from '@/lib/projects/text';
-import { finish, type Steps } from '@/lib/steps';
+import { runToEnd, type Steps } from '@/lib/steps';
 
 import { forTheClient } from './for-the-client';
 import { forTheCrew } from './for-the-crew';
@@ -106,4 +106,4 @@ export function* reportInSteps({ project, company, date, reader }: Report): Step
     </html>`.markup;
 }
 
-export const reportHtml = (report: Report): string => finish(reportInSteps(report));
+export const reportHtml = (report: Report): string => runToEnd(reportInSteps(report));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { findCalculator } from '@/lib/calculators/catalogue';
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 
 import { startPhone } from './testing/phone';
 
@@ -19,7 +19,7 @@ const sides = (model, one, other) =>
 const pickSaved = (model, at) => Object.keys(model.saved)[at % Object.keys(model.saved).length];
 
 /** Saving adds what a room's plan takes to its material lines. */
-const asStored = (shown) => finish(findCalculator(shown.type).load().withPlan(shown));
+const asStored = (shown) => runToEnd(findCalculator(shown.type).load().withPlan(shown));
 
 function checkPromises(model, phone) {
   expect(phone.form()).toMatchObject(unsavedOn(model));

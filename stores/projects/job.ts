@@ -9,7 +9,7 @@ import { drawnRooms, planJob, type PlanOptions } from '@/lib/projects/job/plan-j
 import { reviseRooms, type Revision, type RoomEdit } from '@/lib/projects/job/revision';
 import { roomInPlan, type RoomInPlan } from '@/lib/projects/job/room-plans';
 import type { Project, Readable } from '@/lib/projects/project';
-import type { MeasuredSteps, Steps } from '@/lib/steps';
+import type { StepsWithProgress, Steps } from '@/lib/steps';
 import { requirePro } from '@/stores/account/billing';
 import { yardStock } from '@/stores/calculator/coverage-record';
 import { loadTicks } from '@/stores/calculator/cut-ticks';
@@ -27,7 +27,10 @@ export const usePlanning = create<Partial<Record<string, number>>>(() => ({}));
 /** Progress is drawn in steps of this size, so that drawing it doesn't slow the planning. */
 const PROGRESS_STEP = 0.05;
 
-function* showingProgress<Result>(steps: MeasuredSteps<Result>, show: (done: number) => void): Steps<Result> {
+function* showingProgress<Result>(
+  steps: StepsWithProgress<Result>,
+  show: (done: number) => void,
+): Steps<Result> {
   let shown = 0;
   for (let step = steps.next(); ; step = steps.next()) {
     if (step.done) return step.value;

@@ -1,14 +1,14 @@
 import { sameCalculation } from '@/lib/calculation/compare';
 import { readForm } from '@/lib/forms/read-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 
 import { drywall } from '.';
 import { changeRoom } from './change-room';
 import { surfacesOf } from './surfaces';
 import { areaHung, measureRoom } from './takeoff';
 
-const withPlannedSheets = (calculation) => finish(drywall.withPlan(calculation));
+const withPlannedSheets = (calculation) => runToEnd(drywall.withPlan(calculation));
 const hung = (calculation) => areaHung(measureRoom(drywall.inputOf(calculation))).valueOf();
 
 const run = (form) => drywall.run('drywall', form, INSTALLED_SETTINGS);
@@ -33,7 +33,7 @@ it("raises a release 1 room's gables with its walls, and leaves its knee wall", 
   const saved = savedByRelease1();
   // 108' of wall, two gables of 60 sq ft, two slopes of 30' × 13', and the knee wall's 30.
   expect(hung(saved)).toBe(108 * 8 + 120 + 780 + 30);
-  const raised = finish(changeRoom(saved, { height: "9'" }));
+  const raised = runToEnd(changeRoom(saved, { height: "9'" }));
   expect(hung(raised)).toBe(108 * 9 + 120 + 780 + 30);
   expect(surfacesOf(drywall.inputOf(raised), 'den').find(({ name }) => name === 'Wall 2')).toMatchObject({
     roomId: 'den',
@@ -59,6 +59,8 @@ it('keeps a line for board that only the plan takes', () => {
 });
 
 it('leaves a room with no shape in its own sheet when the rest go to mixed lengths', () => {
-  const changed = finish(changeRoom(run({ mode: 'area', wallArea: '320' }), { sheet: 'mixed', waste: '0' }));
+  const changed = runToEnd(
+    changeRoom(run({ mode: 'area', wallArea: '320' }), { sheet: 'mixed', waste: '0' }),
+  );
   expect(changed.results.materials[0]).toMatchObject({ id: 'board:regular:4x8', amount: '10' });
 });

@@ -16,7 +16,7 @@ import {
   withPlanned,
   type BoardCount,
 } from './order';
-import type { Plan } from './plan';
+import type { HangingPlan } from './plan';
 
 /** How the order stands against the plan. */
 export type Cover = {
@@ -67,7 +67,7 @@ function topUpFor(room: RoomInput, shortages: BoardCount[]): Changes {
   };
 }
 
-export function coverPlan(room: RoomInput, plan: Plan, materials: readonly MaterialLine[]): Cover {
+export function coverPlan(room: RoomInput, plan: HangingPlan, materials: readonly MaterialLine[]): Cover {
   const boards = boardsToHang(room, plan);
   const lines = withPlanned(materials, boards);
   const shortages = shortagesIn(lines);

@@ -1,6 +1,6 @@
 // The fixture is what release 1's own code gave for seeded rooms: each result, and a few ticks on its plan.
 import released from '@/fixtures/rooms-v1.json';
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 
 import { drywall } from '.';
 import { firstReleaseTicks } from './plan/first-release';
@@ -18,13 +18,13 @@ describe.each(released)("release 1's room %#", ({ calculation, ticked }) => {
   if (!ticked.length) return;
   it('has the same pieces ticked', () => {
     const fresh = roomPlanOf(calculation).hanging.plan;
-    const ticks = finish(
+    const ticks = runToEnd(
       firstReleaseTicks(
         fresh.surfacePlans.map(({ surface }) => surface),
         allTicks,
       ),
     );
-    const pieces = tickedPieces(finish(planAsTicked(fresh, ticks)).surfacePlans, ticks);
+    const pieces = tickedPieces(runToEnd(planAsTicked(fresh, ticks)).surfacePlans, ticks);
     expect([...pieces].map((piece) => `${piece.surface.name}: ${tickOf(piece)}`)).toEqual(ticked);
   });
 });

@@ -16,7 +16,7 @@ import {
 import { boardOf, coveringsOf, type Covering } from './coverings';
 import type { RoomInput } from './fields';
 import { panelsOf } from './panels';
-import type { Plan } from './plan';
+import type { HangingPlan } from './plan';
 import type { Areas } from './takeoff';
 
 export const SHEET = { one: 'sheet', many: 'sheets' };
@@ -105,7 +105,7 @@ export function orderByCount(room: RoomInput, counts: readonly BoardCount[]): Bo
 export const tallied = (room: RoomInput): BoardCount[] => merged(countsIn(room.tally));
 
 /** Whole sheets by area for what has no shape or is too large to plan, in the size that buys the least board. */
-export function undrawnBoards(room: RoomInput, tooLarge: Plan['tooLarge'] = []): BoardCount[] {
+export function undrawnBoards(room: RoomInput, tooLarge: HangingPlan['tooLarge'] = []): BoardCount[] {
   const parts = [
     ...panelsOf(room).flatMap(({ face, covering, area }) => (face ? [] : { ...covering, area })),
     ...tooLarge.map(({ surface: { board, layers, area } }) => ({ ...board, layers, area })),
@@ -121,7 +121,7 @@ export function undrawnBoards(room: RoomInput, tooLarge: Plan['tooLarge'] = []):
 }
 
 /** What it takes to hang the room: the plan's sheets, and those that no drawing shows. */
-export const boardsToHang = (room: RoomInput, plan: Plan): BoardCount[] =>
+export const boardsToHang = (room: RoomInput, plan: HangingPlan): BoardCount[] =>
   merged([...plan.sheets.map(({ board }) => ({ board, sheets: 1 })), ...undrawnBoards(room, plan.tooLarge)]);
 
 export const boardMaterial = (board: Board, amount: Fraction): MaterialLine => ({

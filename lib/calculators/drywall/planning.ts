@@ -1,18 +1,18 @@
 import type { Steps } from '@/lib/steps';
 
 import type { RoomInput } from './fields';
-import { planInSteps, type Plan } from './plan';
+import { planInSteps, type HangingPlan } from './plan';
 import { surfacesOf } from './surfaces';
 
 /** Enough for one room in every size, so that the result, the size table, Save and Copy plan each only once. */
 const KEPT_PLANS = 16;
 
-const jobs = new Map<string, { steps: Steps<Plan>; plan?: Plan }>();
+const jobs = new Map<string, { steps: Steps<HangingPlan>; plan?: HangingPlan }>();
 
 export const canPlan = ({ mode }: { mode?: unknown }): boolean => mode === 'room' || mode === 'walls';
 
 /** The room's plan. Whoever asks while it is under way shares the work. */
-export function* planOf(room: RoomInput): Steps<Plan> {
+export function* planOf(room: RoomInput): Steps<HangingPlan> {
   const surfaces = surfacesOf(room);
   const key = JSON.stringify(surfaces.map((surface) => ({ ...surface, area: surface.area.valueOf() })));
   const job = jobs.get(key) ?? { steps: planInSteps(surfaces) };

@@ -1,13 +1,13 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { finish, type Steps } from '@/lib/steps';
+import { runToEnd, type Steps } from '@/lib/steps';
 
 import { drywall } from '.';
 import { coverPlan, type Cover } from './cover';
 import type { RoomInput } from './fields';
-import type { Plan } from './plan';
+import type { HangingPlan } from './plan';
 import { canPlan, planOf } from './planning';
 
-export type Hanging = { plan: Plan; cover: Cover };
+export type Hanging = { plan: HangingPlan; cover: Cover };
 
 /** What is worked out afresh from a drywall result, and never stored with it. */
 export type RoomPlan = { calculation: Calculation; room: RoomInput; hanging: Hanging | null };
@@ -31,4 +31,5 @@ export function* roomPlanInSteps(calculation: Calculation): Steps<RoomPlan | nul
   return roomPlan;
 }
 
-export const roomPlanOf = (calculation: Calculation): RoomPlan | null => finish(roomPlanInSteps(calculation));
+export const roomPlanOf = (calculation: Calculation): RoomPlan | null =>
+  runToEnd(roomPlanInSteps(calculation));

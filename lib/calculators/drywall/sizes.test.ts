@@ -1,9 +1,9 @@
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 
 import { compareSizes } from './sizes';
 import { jobFrom } from './testing/forms';
 
-const option = (form, wanted) => finish(compareSizes(jobFrom(form))).find(({ sheet }) => sheet === wanted);
+const option = (form, wanted) => runToEnd(compareSizes(jobFrom(form))).find(({ sheet }) => sheet === wanted);
 
 it('sets what each size orders beside what it takes to hang', () => {
   // Two 12' walls 8' high, less two doors: 150 sq ft, or 165 with waste. Hung solid they are four 4×12s.

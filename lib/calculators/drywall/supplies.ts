@@ -8,7 +8,7 @@ import { FLOOR_GAP, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import type { BoardCount } from './order';
 import { wallsOf } from './room';
-import type { Areas, Hung } from './takeoff';
+import type { Areas, CoveredArea } from './takeoff';
 import { outsideCornersOf } from './walk';
 
 export type Supply = { row: Row; material: MaterialLine };
@@ -30,7 +30,7 @@ const PER_BACKER_SHEET = { screws: 30, tapeFeet: 8 };
 
 const unitOf = (one: string) => ({ one, many: `${one}s` });
 
-function screws(room: RoomInput, parts: Hung[]): Supply[] {
+function screws(room: RoomInput, parts: CoveredArea[]): Supply[] {
   const above = room.use === 'garageUnder' ? 'garage' : 'ceiling';
   const fastened = parts.map(({ covering, overhead, area }) => ({
     ...covering,
@@ -112,10 +112,10 @@ function cornerBead(room: RoomInput): Supply {
   };
 }
 
-const areaOf = (parts: Hung[]) => sum(parts.map(({ area }) => area));
+const areaOf = (parts: CoveredArea[]) => sum(parts.map(({ area }) => area));
 
 /** Backer takes its own screws and tape, and thinset in place of compound. */
-function backerSupplies(parts: Hung[]): Supply[] {
+function backerSupplies(parts: CoveredArea[]): Supply[] {
   const sheets = areaOf(parts).div(sheetArea('3x5'));
   const count = sheets.mul(PER_BACKER_SHEET.screws);
   const name = 'Backer board screws';

@@ -2,7 +2,7 @@ import { FLOOR_GAP, SHEETS } from './boards';
 import type { RoomInput } from './fields';
 import type { Hole } from './holes';
 import { panelsOf, type Panel } from './panels';
-import { planSurfaces, type Plan } from './plan';
+import { planSurfaces, type HangingPlan } from './plan';
 import { heightOf, INCH, toSixteenths, type Opening, type Surface } from './plan/surfaces';
 import { topOf } from './room';
 
@@ -84,4 +84,4 @@ export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
   });
 }
 
-export const planRoom = (room: RoomInput): Plan => planSurfaces(surfacesOf(room));
+export const planRoom = (room: RoomInput): HangingPlan => planSurfaces(surfacesOf(room));

@@ -12,7 +12,7 @@ import { panelsOf, type Panel } from './panels';
 const LARGE_OPENING = 32;
 
 /** A panel with its openings taken off. */
-export type Hung = { covering: Covering; overhead: boolean; drawn: boolean; area: Fraction };
+export type CoveredArea = { covering: Covering; overhead: boolean; drawn: boolean; area: Fraction };
 
 /** All in square feet, for one layer. Extras count as wall or ceiling. */
 export type Areas = {
@@ -21,7 +21,7 @@ export type Areas = {
   openings: Fraction;
   deducted: Fraction;
   net: Fraction;
-  parts: Hung[];
+  parts: CoveredArea[];
 };
 
 const totalArea = (some: readonly { area: Fraction }[] = []) => sum(some.map(({ area }) => area));
@@ -33,7 +33,7 @@ export const areaHung = ({ parts }: Areas): Fraction =>
   sum(parts.map(({ area, covering }) => area.mul(covering.layers)));
 
 function measureTally({ tally, framing }: RoomInput): Areas {
-  const parts = tally.map(({ board: type, sheet, count }): Hung => ({
+  const parts = tally.map(({ board: type, sheet, count }): CoveredArea => ({
     covering: { type, sizes: [sheet], layers: 1, spacing: framing },
     overhead: type === 'ceiling',
     drawn: false,
@@ -65,7 +65,7 @@ export function measureRoom(room: RoomInput): Areas {
   }));
   // Openings that have no wall, or more area than theirs, come off the room's own board first.
   const upright = parts.filter(({ overhead }) => !overhead);
-  const isOwn = ({ covering }: Hung) => Number(covering.type === room.board);
+  const isOwn = ({ covering }: CoveredArea) => Number(covering.type === room.board);
   let loose = counted.sub(totalArea(upright.filter(({ area }) => area.lt(0))));
   for (const part of upright.sort((a, b) => isOwn(b) - isOwn(a))) {
     const left = atLeastZero(part.area);

@@ -4,7 +4,7 @@ import { boardWeight } from '@/lib/calculators/drywall/supplies';
 import { total } from '@/lib/lists';
 import { roundUp, sum, ZERO } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
-import type { MeasuredSteps } from '@/lib/steps';
+import type { StepsWithProgress } from '@/lib/steps';
 
 import { bidFor, type Bid } from '../bid';
 import { orderFor, type Order } from '../order';
@@ -97,7 +97,7 @@ export function roomWords(
 }
 
 /** `jobOf`, with pauses for taps while it reads many rooms or plans release 1's. */
-export function* jobInSteps(project: Project): MeasuredSteps<Job> {
+export function* jobInSteps(project: Project): StepsWithProgress<Job> {
   yield* readRooms(project);
   return jobOf(project);
 }

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { boardId, SHEETS, type Board, type SheetSize } from '@/lib/calculators/drywall/boards';
 import { boardFromId, type BoardCount } from '@/lib/calculators/drywall/order';
-import type { Plan } from '@/lib/calculators/drywall/plan';
+import type { HangingPlan } from '@/lib/calculators/drywall/plan';
 import { StoredPlan, storePlan } from '@/lib/calculators/drywall/plan/stored';
 import type { Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { groupBy, total } from '@/lib/lists';
@@ -32,7 +32,11 @@ function piecesOf(share: PlanShare): Pieces {
 export type RoomToShare = { id: string; measured: string; closet: boolean; loose: readonly BoardCount[] };
 
 /** Each room's share of the plan, by room id. */
-export function splitPlan(plan: Plan, planId: string, rooms: readonly RoomToShare[]): [string, PlanShare][] {
+export function splitPlan(
+  plan: HangingPlan,
+  planId: string,
+  rooms: readonly RoomToShare[],
+): [string, PlanShare][] {
   const stored = storePlan(plan);
   const byRoom = groupBy(plan.surfacePlans, ({ surface }) => surface.roomId);
   return rooms.map(({ id, measured, closet, loose }, place) => {

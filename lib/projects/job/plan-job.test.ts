@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { planFaults } from '@/lib/calculators/drywall/plan/testing/check-plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
 import { sheetsText } from '@/lib/calculators/drywall/plan/wording';
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
 import { MAX_JOB_ROOMS, planJob } from './plan-job';
@@ -222,7 +222,7 @@ test('past its limits a job is refused before any planning', async () => {
   expect(() => planJob(copies(MAX_JOB_ROOMS + 1, boxRoom(9, 9)), job.options()).next()).toThrow('500 rooms');
   // 100 rooms of 12,000 sq ft each are over 25,000 sheets of 4×12.
   const huge = copies(100, boxRoom(90, 90, { height: 12 }));
-  expect(() => finish(planJob(huge, job.options({ stock: '12' })))).toThrow('20,000 sheets');
+  expect(() => runToEnd(planJob(huge, job.options({ stock: '12' })))).toThrow('20,000 sheets');
 });
 
 test('a room too large to share a plan is not said to be waiting for one', async () => {

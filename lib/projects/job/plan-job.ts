@@ -1,6 +1,6 @@
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { orderByCount, undrawnBoards } from '@/lib/calculators/drywall/order';
-import { planInSteps, type Keep, type Plan } from '@/lib/calculators/drywall/plan';
+import { planInSteps, type Keep, type HangingPlan } from '@/lib/calculators/drywall/plan';
 import { stockedIn } from '@/lib/calculators/drywall/plan/assemble';
 import { MAX_JOB_SHEETS } from '@/lib/calculators/drywall/plan/limits';
 import { sheetsByArea, type Surface } from '@/lib/calculators/drywall/plan/surfaces';
@@ -13,7 +13,7 @@ import { groupBy, total } from '@/lib/lists';
 import { squareFeet } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
 import type { PlanShare } from '@/lib/records/bodies';
-import { partOf, type MeasuredSteps } from '@/lib/steps';
+import { scaleProgress, type StepsWithProgress } from '@/lib/steps';
 
 import { byFloor } from '../floors';
 import { isInOrder, type Project, type Readable, type SavedCalculation } from '../project';
@@ -88,7 +88,7 @@ export function keptFromShares(rooms: readonly SavedCalculation[], isKept: Keep[
 }
 
 /** Sheets by area for what is not drawn, and the extras that the user asked for. */
-function looseSheets(room: RoomInput, tooLarge: Plan['tooLarge'], used: Plan['sheets']) {
+function looseSheets(room: RoomInput, tooLarge: HangingPlan['tooLarge'], used: HangingPlan['sheets']) {
   const ownChoices = { ...room, planSheets: 0, planCeilingSheets: 0, planOthers: [] };
   const extras = orderByCount(
     ownChoices,
@@ -152,7 +152,7 @@ function refuse(limit: string): never {
 export function* planJob(
   project: Pick<Project, 'calculations'>,
   options: PlanOptions,
-): MeasuredSteps<Map<string, PlanShare>> {
+): StepsWithProgress<Map<string, PlanShare>> {
   const drawn = drawnRooms(project);
   if (drawn.length > MAX_JOB_ROOMS) refuse(`${MAX_JOB_ROOMS} rooms`);
   const staying = new Set(options.onlyChanged ? plannedRooms(project).map(({ id }) => id) : []);
@@ -171,7 +171,7 @@ export function* planJob(
   const shares = new Map<string, PlanShare>();
   for (const { items } of byFloor(rooms, ({ saved }) => saved.floor)) {
     const [from, to] = [shares.size / rooms.length, (shares.size + items.length) / rooms.length];
-    for (const [id, share] of yield* partOf(planFloor(items, staying, options), from, to))
+    for (const [id, share] of yield* scaleProgress(planFloor(items, staying, options), from, to))
       shares.set(id, share);
   }
   return shares;

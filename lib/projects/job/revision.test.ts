@@ -1,5 +1,5 @@
 import released from '@/fixtures/rooms-v1.json';
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
 import { houseForm, lastMeasured, quickRoomForm } from './quick-room';
@@ -17,7 +17,7 @@ async function start() {
   await job.add('Hall', boxRoom(16, 16, WALLS_ONLY));
   await job.add('Garage', boxRoom(8, 8, WALLS_ONLY));
   const revise = (labels, changes, planAgain) =>
-    finish(
+    runToEnd(
       reviseRooms(job.project(), new Set(labels.map((label) => job.room(label).id)), changes, planAgain),
     );
   return { app, job, revise };
@@ -125,7 +125,8 @@ test('a room from release 1 is not changed to what it already has, and a finish 
   for (const { calculation } of released) await job.add('Old', calculation);
   await job.plan();
   const rooms = job.project().calculations;
-  const revise = (changes) => finish(reviseRooms(job.project(), new Set(rooms.map(({ id }) => id)), changes));
+  const revise = (changes) =>
+    runToEnd(reviseRooms(job.project(), new Set(rooms.map(({ id }) => id)), changes));
   expect(revise({ finish: '4' }).changed).toEqual(
     rooms.filter(({ calculation }) => (calculation.inputs.finish ?? '4') !== '4'),
   );

@@ -8,7 +8,7 @@ import { readForm } from '@/lib/forms/read-form';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
-import { partOf, standingAt, type MeasuredSteps } from '@/lib/steps';
+import { scaleProgress, reportProgress, type StepsWithProgress } from '@/lib/steps';
 
 import { byFloor } from '../floors';
 import { formatMoney, formatMoneyChange } from '../money';
@@ -73,7 +73,7 @@ export function* reviseRooms(
   ids: ReadonlySet<string>,
   changes: RoomChanges,
   planAgain?: PlanOptions,
-): MeasuredSteps<Revision> {
+): StepsWithProgress<Revision> {
   const edits = new Map<string, RoomEdit['changes']>();
   const refused: Revision['refused'] = [];
   const warned: Revision['warned'] = [];
@@ -83,14 +83,14 @@ export function* reviseRooms(
   // Reading release 1's rooms, changing rooms and planning again each plan every room about once.
   const reading = Number(!isQuickToRead(project));
   const stages = reading + (planAgain ? 2 : 1);
-  const before = yield* partOf(jobInSteps(project), 0, reading / stages);
+  const before = yield* scaleProgress(jobInSteps(project), 0, reading / stages);
   const rooms = changeableRooms(project).filter(({ id }) => ids.has(id));
   for (const [at, saved] of rooms.entries()) {
     const done = (reading + at / rooms.length) / stages;
     yield done;
     const { id, calculation: was } = saved;
     if (alreadyHas(was, changes)) continue;
-    const now = yield* standingAt(done, changeRoom(was, changes));
+    const now = yield* reportProgress(done, changeRoom(was, changes));
     if ('errors' in now) {
       refused.push({ saved, message: now.errors[0]?.message ?? '' });
       continue;
@@ -109,7 +109,7 @@ export function* reviseRooms(
   if (planAgain && !refused.length) {
     const again = toPlanAgain(planned, moved);
     const calculations = withEdits(project, edits).calculations.filter(({ id }) => again.has(id));
-    const next = yield* partOf(
+    const next = yield* scaleProgress(
       planJob({ calculations }, { ...planAgain, onlyChanged: true }),
       1 - 1 / stages,
       1,
@@ -126,7 +126,7 @@ export function* reviseRooms(
       return own ? { saved, changes: own } : [];
     }),
     before,
-    after: yield* standingAt(1, jobInSteps(withEdits(project, edits))),
+    after: yield* reportProgress(1, jobInSteps(withEdits(project, edits))),
   };
 }
 

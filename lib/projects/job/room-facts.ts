@@ -4,7 +4,7 @@ import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { boardFromId, withPlanned } from '@/lib/calculators/drywall/order';
 import { hashOf } from '@/lib/calculators/drywall/plan/stored';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { finish, standingAt, type MeasuredSteps, type Steps } from '@/lib/steps';
+import { runToEnd, reportProgress, type StepsWithProgress, type Steps } from '@/lib/steps';
 
 import { isInOrder, type Project } from '../project';
 import { boardsCounted, plannedRooms } from './shares';
@@ -51,7 +51,7 @@ function* planMaterials(calculation: Calculation): Steps<readonly MaterialLine[]
 
 /** What a calculation orders outside the job's plan. A room's lines carry what its own plan takes. */
 export const ownMaterials = (calculation: Calculation): readonly MaterialLine[] =>
-  knownMaterials(calculation) ?? finish(planMaterials(calculation));
+  knownMaterials(calculation) ?? runToEnd(planMaterials(calculation));
 
 const unread = ({ calculations }: Project): Calculation[] =>
   calculations
@@ -73,14 +73,14 @@ export const isQuickToRead = (project: Project): boolean =>
   unread(project).length <= READ_AT_ONCE && orderedAlone(project).every(knownMaterials);
 
 /** Does the slow part of `roomOf` and `ownMaterials` for every room in the order. */
-export function* readRooms(project: Project): MeasuredSteps<void> {
+export function* readRooms(project: Project): StepsWithProgress<void> {
   for (const calculation of unread(project)) {
     roomOf(calculation);
     yield 0;
   }
   const alone = orderedAlone(project);
   for (const [at, calculation] of alone.entries()) {
-    if (!knownMaterials(calculation)) yield* standingAt(at / alone.length, planMaterials(calculation));
+    if (!knownMaterials(calculation)) yield* reportProgress(at / alone.length, planMaterials(calculation));
     yield (at + 1) / alone.length;
   }
 }

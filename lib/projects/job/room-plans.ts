@@ -1,4 +1,4 @@
-import { planInSteps, type Plan } from '@/lib/calculators/drywall/plan';
+import { planInSteps, type HangingPlan } from '@/lib/calculators/drywall/plan';
 import { rebuildPlan } from '@/lib/calculators/drywall/plan/stored';
 import type { Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { hasTicks, keptByTicks, planAsTicked, type Ticks } from '@/lib/calculators/drywall/plan/ticks';
@@ -14,9 +14,9 @@ import { roomOf } from './room-facts';
 import { plannedRooms, type PlannedRoom } from './shares';
 
 /** `roomId` picks the room's surfaces out of the plan. A room outside the job's plan also has its `own`, unticked. */
-export type RoomInPlan = { plan: Plan; roomId: string; own: Plan | null };
+export type RoomInPlan = { plan: HangingPlan; roomId: string; own: HangingPlan | null };
 
-function* rebuilt(rooms: PlannedRoom[]): Steps<Plan | null> {
+function* rebuilt(rooms: PlannedRoom[]): Steps<HangingPlan | null> {
   const surfaces: Surface[] = [];
   for (const { id, calculation, share } of rooms.sort((a, b) => a.share.place - b.share.place)) {
     const room = roomOf(calculation);
@@ -25,7 +25,7 @@ function* rebuilt(rooms: PlannedRoom[]): Steps<Plan | null> {
   return rebuildPlan(joinShares(rooms), surfaces);
 }
 
-type FloorPlan = { rooms: PlannedRoom[]; plan?: Plan | null };
+type FloorPlan = { rooms: PlannedRoom[]; plan?: HangingPlan | null };
 const floorPlans = new WeakMap<Project, Map<string, FloorPlan>>();
 
 /** By room id. The rooms of one plan share one entry, so it is rebuilt once. */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 import { calculate } from '@/testing/calculate';
 
 import { jobOf } from '../job/job';
@@ -54,7 +54,7 @@ export function jobOn(app, id) {
     room: (label) => project().calculations.find((saved) => saved.label === label),
     add: (label, calculation, floor) => app.save({ projectId: id }, label, calculation, floor),
     async plan(more) {
-      const shares = finish(planJob(project(), options(more)));
+      const shares = runToEnd(planJob(project(), options(more)));
       const edits = [...shares].map(([room, share]) => ({
         saved: app.library.calculation(room),
         changes: { share },
@@ -67,7 +67,7 @@ export function jobOn(app, id) {
       new Map(
         drawnRooms(project()).map((saved) => [
           saved.id,
-          finish(roomInPlan(project(), saved, ticksOf(saved.id))),
+          runToEnd(roomInPlan(project(), saved, ticksOf(saved.id))),
         ]),
       ),
     /** Sheets by board id. */

@@ -29,7 +29,7 @@ export type Sheet = { number: number; board: Board; pieces: Piece[] };
 /** The id of the room that cuts a sheet first, which is where it is stocked and counted. */
 export const stockedIn = ({ pieces }: Sheet): string | undefined => pieces[0]?.surface.roomId;
 
-export type Plan = {
+export type HangingPlan = {
   /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
   surfacePlans: SurfacePlan[];
   sheets: Sheet[];
@@ -39,8 +39,8 @@ export type Plan = {
 };
 
 /** A piece before it is lettered. Those from one sheet share the object `from`. */
-export type Cut = Rectangle & { layer: number; from: { board: Board }; cutAt: Piece['cutAt'] };
-export type Hung = Omit<SurfacePlan, 'pieces'> & { cuts: Cut[] };
+export type CutPiece = Rectangle & { layer: number; from: { board: Board }; cutAt: Piece['cutAt'] };
+export type HungSurface = Omit<SurfacePlan, 'pieces'> & { cuts: CutPiece[] };
 
 // I and O read as digits on a pencilled offcut.
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -62,8 +62,8 @@ export function placeInSheet({
 }
 
 /** Puts closets last, then letters the pieces and numbers their sheets. */
-export function assemble(hung: readonly Hung[], tooLarge: Plan['tooLarge']): Plan {
-  const sheets = new Map<Cut['from'], Sheet>();
+export function assemble(hung: readonly HungSurface[], tooLarge: HangingPlan['tooLarge']): HangingPlan {
+  const sheets = new Map<CutPiece['from'], Sheet>();
   const lettered = new Map<string, number>();
   const ordered = [
     ...hung.filter(({ surface }) => !surface.closet),

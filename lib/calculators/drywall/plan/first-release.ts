@@ -1,10 +1,10 @@
 // Release 1 kept ticks as letters under a fingerprint of the whole plan. Only that plan says which pieces they were.
 
 import { groupBy } from '@/lib/lists';
-import type { MeasuredSteps } from '@/lib/steps';
+import type { StepsWithProgress } from '@/lib/steps';
 
 import { boardId } from '../boards';
-import { assemble, type Plan } from './assemble';
+import { assemble, type HangingPlan } from './assemble';
 import { hang } from './hang';
 import { withinLimits } from './limits';
 import type { Rules } from './rules';
@@ -24,7 +24,7 @@ const NO_LIMITS: Rules = {
 };
 
 /** The search alone, without the rules on small pieces, gives release 1's plan. */
-function* firstReleasePlan(all: readonly Surface[]): MeasuredSteps<Plan> {
+function* firstReleasePlan(all: readonly Surface[]): StepsWithProgress<HangingPlan> {
   const { surfaces, tooLarge } = withinLimits(all);
   const hung = [];
   for (const group of groupBy(
@@ -38,7 +38,7 @@ function* firstReleasePlan(all: readonly Surface[]): MeasuredSteps<Plan> {
   );
 }
 
-const fingerprint = ({ surfacePlans }: Plan): string =>
+const fingerprint = ({ surfacePlans }: HangingPlan): string =>
   hashOf(
     surfacePlans
       .map(({ surface, pieces }) =>
@@ -57,7 +57,7 @@ export type LetteredTicks = { fingerprint: string; letters: readonly string[] };
 export function* firstReleaseTicks(
   surfaces: readonly Surface[],
   stored: readonly LetteredTicks[],
-): MeasuredSteps<Record<string, string[]> | null> {
+): StepsWithProgress<Record<string, string[]> | null> {
   const plan = yield* firstReleasePlan(surfaces);
   const own = fingerprint(plan);
   const letters = stored.find((each) => each.fingerprint === own)?.letters;

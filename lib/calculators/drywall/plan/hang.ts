@@ -1,7 +1,7 @@
 import { groupBy, total } from '@/lib/lists';
 
 import { SHEETS, type Board, type BoardType } from '../boards';
-import type { Cut, Hung, MarkedJoint } from './assemble';
+import type { CutPiece, HungSurface, MarkedJoint } from './assemble';
 import { isAtJamb } from './courses';
 import type { Cutting } from './improve';
 import type { Joints } from './joints';
@@ -48,8 +48,8 @@ const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
 export function hang(
   group: readonly [Supplied, ...Supplied[]],
   { joints, sheets }: Cutting,
-  kept: readonly Cut['from'][] = [],
-): Hung[] {
+  kept: readonly CutPiece['from'][] = [],
+): HungSurface[] {
   const [
     {
       surface: { board },

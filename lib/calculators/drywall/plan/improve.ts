@@ -1,5 +1,5 @@
 import { total } from '@/lib/lists';
-import type { MeasuredSteps } from '@/lib/steps';
+import type { StepsWithProgress } from '@/lib/steps';
 
 import { crowdingAt, faultAt, pieceTrouble, type Joints } from './joints';
 import { pack, type Opened, type Packed } from './packing';
@@ -25,7 +25,7 @@ function* packAll(
   blanks: readonly Blank[],
   supply: Supply,
   opened: readonly Opened[],
-): MeasuredSteps<Packed[]> {
+): StepsWithProgress<Packed[]> {
   const sheets: Packed[] = [];
   for (let at = 0; at < blanks.length; at += PACKED_AT_ONCE) {
     const batch = blanks.slice(at, at + PACKED_AT_ONCE).sort(largestFirst);
@@ -77,7 +77,7 @@ export function* improve(
   start: Cutting,
   supply: Supply,
   opened: readonly Opened[],
-): MeasuredSteps<Cutting> {
+): StepsWithProgress<Cutting> {
   const joints = new Map(start.joints);
   const all = runs.flatMap((run) => blanksOf(run, joints.get(run)));
   const afresh = yield* packAll(all, supply, opened);

@@ -1,8 +1,8 @@
 import { groupBy, total } from '@/lib/lists';
-import { finish, partOf, type MeasuredSteps } from '@/lib/steps';
+import { runToEnd, scaleProgress, type StepsWithProgress } from '@/lib/steps';
 
 import { SHEETS } from '../boards';
-import { assemble, placeInSheet, type Cut, type Hung, type Plan } from './assemble';
+import { assemble, placeInSheet, type CutPiece, type HungSurface, type HangingPlan } from './assemble';
 import { hang } from './hang';
 import { improve } from './improve';
 import { withinLimits } from './limits';
@@ -13,7 +13,7 @@ import { hungIn, type StoredPlan } from './stored';
 import { supplied, supplyId, type Supplied } from './supply';
 import { INCH, sheetsByArea, type Surface } from './surfaces';
 
-export type { MarkedJoint, Piece, Plan, Sheet, SurfacePlan } from './assemble';
+export type { MarkedJoint, Piece, HangingPlan, Sheet, SurfacePlan } from './assemble';
 
 /** Surfaces to hang exactly as an earlier plan does, from the same places in the same sheets, unless they have changed. Of several, the first that holds a surface counts. */
 export type Keep = { from: StoredPlan; surfaces: (surface: Surface) => boolean };
@@ -36,7 +36,7 @@ function batchesOf(surfaces: readonly Surface[]): Surface[][] {
 }
 
 /** What is left of each sheet around the pieces that are kept. */
-function openedBy(kept: readonly Hung[]) {
+function openedBy(kept: readonly HungSurface[]) {
   const pieces = kept.flatMap(({ surface, cuts }) => cuts.map((cut) => ({ ...cut, surface })));
   return [...groupBy(pieces, ({ from }) => from)].map(([from, own], number) => {
     const { x0, x1, y0, y1 } = around(own.map(placeInSheet));
@@ -54,18 +54,21 @@ function openedBy(kept: readonly Hung[]) {
 function* hangGroup(
   group: [Supplied, ...Supplied[]],
   opened: readonly Opened[],
-  kept: readonly Cut['from'][],
+  kept: readonly CutPiece['from'][],
 ) {
   const [{ supply }] = group;
-  const found = yield* partOf(search(group), 0, 0.5);
+  const found = yield* scaleProgress(search(group), 0, 0.5);
   const runs = group.flatMap((each) => each.runs);
-  return hang(group, yield* partOf(improve(runs, found, supply, opened), 0.5, 1), kept);
+  return hang(group, yield* scaleProgress(improve(runs, found, supply, opened), 0.5, 1), kept);
 }
 
 /** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
-export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []): MeasuredSteps<Plan> {
+export function* planInSteps(
+  all: readonly Surface[],
+  keep: readonly Keep[] = [],
+): StepsWithProgress<HangingPlan> {
   const { surfaces, tooLarge } = withinLimits(all);
-  const hung = new Map<Surface, Hung>();
+  const hung = new Map<Surface, HungSurface>();
   for (const { from, surfaces: isKept } of keep)
     for (const each of hungIn(
       from,
@@ -93,7 +96,11 @@ export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []
           rooms.has(roomId) && board.type === type && sizes.includes(board.size),
       );
       own.forEach((sheet) => unused.delete(sheet));
-      const steps = partOf(hangGroup(group, own, keptSheets), done / work, (done + group.length) / work);
+      const steps = scaleProgress(
+        hangGroup(group, own, keptSheets),
+        done / work,
+        (done + group.length) / work,
+      );
       for (const each of yield* steps) hung.set(each.surface, each);
       done += group.length;
     }
@@ -105,5 +112,5 @@ export function* planInSteps(all: readonly Surface[], keep: readonly Keep[] = []
 }
 
 /** Plans the surfaces in the order given, closets last. Offcuts pass between all that take the same board, whatever their room. */
-export const planSurfaces = (surfaces: readonly Surface[], keep: readonly Keep[] = []): Plan =>
-  finish(planInSteps(surfaces, keep));
+export const planSurfaces = (surfaces: readonly Surface[], keep: readonly Keep[] = []): HangingPlan =>
+  runToEnd(planInSteps(surfaces, keep));

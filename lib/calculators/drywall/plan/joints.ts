@@ -1,4 +1,4 @@
-import { cheapestCut, takeCut, type Cut, type Pile, type Stock } from './offcuts';
+import { cheapestCut, takeCut, type PieceSource, type Pile, type Stock } from './offcuts';
 import { STAGGER } from './rules';
 import type { Blank, Run } from './runs';
 import { INCH } from './surfaces';
@@ -104,7 +104,7 @@ type Stop = { x: number; pieces: number; height: number; cost: number; pile: Pil
 export function jointRun(run: Run, joints: Joints, stock: Stock, pile: Pile, costs: JointCosts) {
   const stops: Stop[] = [{ x: run.x0, pieces: 0, height: 0, cost: 0, pile, before: null }];
   for (const x of [...run.studs, run.x1]) {
-    let best: { before: Stop; cut: Cut; cost: number; height: number } | null = null;
+    let best: { before: Stop; cut: PieceSource; cost: number; height: number } | null = null;
     let [low, high] = run.bays ? [Infinity, -Infinity] : [run.y0, run.y1];
     const piecesLeft = Math.ceil((run.x1 - x) / run.longest);
     for (let at = stops.length - 1; at >= 0; at--) {

@@ -1,5 +1,5 @@
 import { SHEETS } from '../boards';
-import type { Plan } from './assemble';
+import type { HangingPlan } from './assemble';
 import { heightOf, INCH, largestBoard, sheetsByArea, type Surface } from './surfaces';
 
 export const MAX_SURFACE_SHEETS = 400;
@@ -7,8 +7,11 @@ export const MAX_ROOM_SHEETS = 2000;
 export const MAX_JOB_SHEETS = 20_000;
 
 /** Sets aside the surfaces that are too large to plan, or that come after a room or the job has reached its limit. */
-export function withinLimits(all: readonly Surface[]): { surfaces: Surface[]; tooLarge: Plan['tooLarge'] } {
-  const tooLarge: Plan['tooLarge'] = [];
+export function withinLimits(all: readonly Surface[]): {
+  surfaces: Surface[];
+  tooLarge: HangingPlan['tooLarge'];
+} {
+  const tooLarge: HangingPlan['tooLarge'] = [];
   const inRoom = new Map<string, number>();
   let inJob = 0;
   const surfaces = all.filter((surface) => {

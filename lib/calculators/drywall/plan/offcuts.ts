@@ -46,9 +46,9 @@ const worthLeft = (stock: Stock, from: Size, length: number, height: number) =>
     : Math.max(afterRip(stock, from, length, height), afterCrosscut(stock, from, length, height));
 
 /** `from` is null for a new sheet. `loss` is in sheets. */
-export type Cut = { from: Offcut | null; loss: number };
+export type PieceSource = { from: Offcut | null; loss: number };
 
-export function cheapestCut(stock: Stock, { offcuts }: Pile, length: number, height: number): Cut {
+export function cheapestCut(stock: Stock, { offcuts }: Pile, length: number, height: number): PieceSource {
   let from = null;
   let loss = 1 - worthLeft(stock, stock, length, height);
   for (let at = 0; at < offcuts.length; at++) {
@@ -76,7 +76,7 @@ function offcutAt(
   return worth ? { sheet: from.sheet, x: from.x + x, y: from.y + y, length, height, worth } : null;
 }
 
-export function takeCut(stock: Stock, pile: Pile, cut: Cut, length: number, height: number): Pile {
+export function takeCut(stock: Stock, pile: Pile, cut: PieceSource, length: number, height: number): Pile {
   const from = cut.from ?? { sheet: pile.sheets, x: 0, y: 0, length: stock.length, height: stock.height };
   const ripFirst = afterRip(stock, from, length, height) > afterCrosscut(stock, from, length, height);
   const offcuts = pile.offcuts.filter((offcut) => offcut !== cut.from);

@@ -1,7 +1,7 @@
 import { viewOfSize, wordsLast, type Drawing, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
 
 import { SHEETS } from '../boards';
-import { placeInSheet, type MarkedJoint, type Piece, type Plan, type Sheet } from './assemble';
+import { placeInSheet, type MarkedJoint, type Piece, type HangingPlan, type Sheet } from './assemble';
 import { fitLabel, LABEL, labelPiece, labelWidth, partsOf, type PieceLabel } from './labels';
 import { projection, wholeOf, type Projection } from './projection';
 import { around } from './shape';
@@ -58,7 +58,7 @@ export type SurfacePart = {
 };
 
 export function surfaceParts(
-  { surface, pieces, marked }: Plan['surfacePlans'][number],
+  { surface, pieces, marked }: HangingPlan['surfacePlans'][number],
   layer: number,
 ): SurfacePart[] {
   const parts = partsOf(pieces.filter((piece) => piece.layer === layer));
@@ -162,7 +162,7 @@ const surfaceCaption = (surface: Surface): string =>
   `${surfaceSize(surface)}. ${framingText(surface)} Board: ${boardText(surface)}.`;
 
 /** Every surface of a plan, in hanging order, at the width of a page. */
-export const planDrawings = ({ surfacePlans }: Plan, width = PAPER_WIDTH): Drawing[] =>
+export const planDrawings = ({ surfacePlans }: HangingPlan, width = PAPER_WIDTH): Drawing[] =>
   surfacePlans.flatMap((surfacePlan) => {
     const { surface, pieces } = surfacePlan;
     return Array.from({ length: surface.layers }, (_, layer) =>

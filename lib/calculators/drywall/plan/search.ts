@@ -1,5 +1,5 @@
 import { groupBy, total } from '@/lib/lists';
-import { standingAt, type MeasuredSteps } from '@/lib/steps';
+import { reportProgress, type StepsWithProgress } from '@/lib/steps';
 
 import type { Cutting } from './improve';
 import { faultsIn, jointRun, tooSmallIn, type JointCosts, type Joints } from './joints';
@@ -105,7 +105,7 @@ function* withFewerJoints(
   arrangement: Arrangement,
   stock: Stock,
   crowdingCost: number,
-): MeasuredSteps<Arrangement> {
+): StepsWithProgress<Arrangement> {
   let best = arrangement;
   let budget = RECUT_BUDGET;
   const spare = (run: Run) => (best.joints.get(run)?.length ?? 0) - leastJoints(run);
@@ -138,7 +138,7 @@ function cuttingOf({ joints, placed }: Arrangement, { length, height }: Stock): 
 export function* search(
   surfaces: readonly [Supplied, ...Supplied[]],
   crowdingCost = CROWDING_COST,
-): MeasuredSteps<Cutting> {
+): StepsWithProgress<Cutting> {
   const groups = surfaces.map((surface) => surface.runs);
   const runs = groups.flat();
   const { longest: length, width: height, lengths } = surfaces[0].supply;
@@ -167,7 +167,7 @@ export function* search(
       let jointed = yield* jointSurface(group, new Map(), stock, pile, costs, done);
       if (jointed.faults) {
         const safe =
-          safest.get(group) ?? (yield* standingAt(done, safestJoints(group, jointed.joints, maxCases)));
+          safest.get(group) ?? (yield* reportProgress(done, safestJoints(group, jointed.joints, maxCases)));
         safest.set(group, safe);
         // Rejointing a run among settled neighbours can only keep or lessen the faults.
         if (faultsIn(group, safe) < jointed.faults)

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { groupBy } from '@/lib/lists';
 
 import { BOARD_TYPES, SHEETS, type BoardType, type SheetSize } from '../boards';
-import { assemble, type Cut, type Hung, type Plan } from './assemble';
+import { assemble, type CutPiece, type HungSurface, type HangingPlan } from './assemble';
 import { withinLimits } from './limits';
 import type { Surface } from './surfaces';
 
@@ -57,7 +57,7 @@ function withoutTrailingZeros(numbers: number[]): number[] {
   return numbers;
 }
 
-export function storePlan({ surfacePlans, sheets }: Plan): StoredPlan {
+export function storePlan({ surfacePlans, sheets }: HangingPlan): StoredPlan {
   const boards = [...new Map(sheets.map(({ board }) => [board.type + board.size, board])).values()];
   const rooms = [...groupBy(surfacePlans, ({ surface }) => surface.roomId)].map(([roomId, own]) => [
     roomId,
@@ -92,16 +92,16 @@ export function storePlan({ surfacePlans, sheets }: Plan): StoredPlan {
 }
 
 /** Those of the surfaces that the stored plan holds, unchanged, as it hangs them. */
-export function hungIn(stored: StoredPlan, surfaces: readonly Surface[]): Hung[] {
+export function hungIn(stored: StoredPlan, surfaces: readonly Surface[]): HungSurface[] {
   const sheets = stored.sheets.map((at) => {
     const board = stored.boards[at];
     return board && { board };
   });
-  return surfaces.flatMap((surface): Hung | [] => {
+  return surfaces.flatMap((surface): HungSurface | [] => {
     const [shape, buttJoints = 0, pieces = [], marks = []] = stored.rooms[surface.roomId]?.[surface.id] ?? [];
     if (shape !== shapeOf(surface)) return [];
     const cuts = pieces.flatMap(
-      ([sheet = 0, width = 0, height = 0, x0 = 0, y0 = 0, x = 0, y = 0, layer = 0]): Cut | [] => {
+      ([sheet = 0, width = 0, height = 0, x0 = 0, y0 = 0, x = 0, y = 0, layer = 0]): CutPiece | [] => {
         const from = sheets[sheet];
         return from ? { x0, x1: x0 + width, y0, y1: y0 + height, layer, from, cutAt: { x, y } } : [];
       },
@@ -122,7 +122,7 @@ export function hungIn(stored: StoredPlan, surfaces: readonly Surface[]): Hung[]
  * The stored plan for these surfaces, without searching. Null when one of them is new or has changed.
  * Given only some of its rooms, it holds the sheets that those are cut from.
  */
-export function rebuildPlan(stored: StoredPlan, all: readonly Surface[]): Plan | null {
+export function rebuildPlan(stored: StoredPlan, all: readonly Surface[]): HangingPlan | null {
   const { surfaces, tooLarge } = withinLimits(all);
   const hung = hungIn(stored, surfaces);
   return hung.length === surfaces.length ? assemble(hung, tooLarge) : null;

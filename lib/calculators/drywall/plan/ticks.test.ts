@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { finish } from '@/lib/steps';
+import { runToEnd } from '@/lib/steps';
 
 import { planFaults } from './testing/check-plan';
 import { boxRoom, planOf, YARD } from './testing/surfaces';
@@ -26,7 +26,7 @@ it('keeps every tick but those of the wall that was measured again', () => {
         const before = planOf(room);
         const ticks = allTicked(before);
         room.walls[0].length += more;
-        const after = finish(planAsTicked(planOf(room), ticks));
+        const after = runToEnd(planAsTicked(planOf(room), ticks));
         const ticked = tickedPieces(after.surfacePlans, ticks);
         expect(
           after.surfacePlans.map(({ pieces }) => pieces.filter((piece) => ticked.has(piece)).length),
@@ -41,7 +41,7 @@ it('keeps every tick but those of the wall that was measured again', () => {
 it('keeps them all through a rename', () => {
   const ticks = allTicked(planOf(boxRoom(150, 130, 96)));
   const renamed = planOf(boxRoom(150, 130, 96, { name: 'North' }));
-  const { surfacePlans } = finish(planAsTicked(renamed, ticks));
+  const { surfacePlans } = runToEnd(planAsTicked(renamed, ticks));
   expect(surfacePlans).toEqual(renamed.surfacePlans);
   expect([...tickedPieces(surfacePlans, ticks)]).toEqual(surfacePlans.flatMap(({ pieces }) => pieces));
 });

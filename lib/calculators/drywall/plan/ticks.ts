@@ -1,9 +1,9 @@
 import * as v from 'valibot';
 
-import type { MeasuredSteps } from '@/lib/steps';
+import type { StepsWithProgress } from '@/lib/steps';
 
 import { planInSteps, type Keep } from '.';
-import type { Piece, Plan } from './assemble';
+import type { Piece, HangingPlan } from './assemble';
 import { rebuildPlan, shapeOf, StoredPlan, storePlan } from './stored';
 import type { Surface } from './surfaces';
 
@@ -20,7 +20,7 @@ export const tickOf = ({ layer, x0, x1, y0, y1 }: Piece): string => [layer, x0, 
 
 export const hasTicks = (ticks: Ticks, surface: Surface): boolean => groupOf(surface) in ticks;
 
-export const tickedPieces = (surfacePlans: Plan['surfacePlans'], ticks: Ticks): Set<Piece> =>
+export const tickedPieces = (surfacePlans: HangingPlan['surfacePlans'], ticks: Ticks): Set<Piece> =>
   new Set(
     surfacePlans.flatMap(({ surface, pieces }) => {
       const own = new Set(ticks[groupOf(surface)]);
@@ -29,7 +29,7 @@ export const tickedPieces = (surfacePlans: Plan['surfacePlans'], ticks: Ticks): 
   );
 
 /** What to store with the ticks of a room's own plan. A job's plan is stored with the job. */
-export function planGroup(plan: Plan): Record<string, string[]> {
+export function planGroup(plan: HangingPlan): Record<string, string[]> {
   const stored = storePlan(plan);
   return Object.keys(stored.rooms).length === 1 ? { [PLAN_GROUP]: [JSON.stringify(stored)] } : {};
 }
@@ -46,7 +46,7 @@ export function keptByTicks(ticks: Ticks, roomId: string): Keep | null {
 }
 
 /** A room's plan with every ticked piece still in it. That is `fresh`, unless an edit has moved some. */
-export function* planAsTicked(fresh: Plan, ticks: Ticks): MeasuredSteps<Plan> {
+export function* planAsTicked(fresh: HangingPlan, ticks: Ticks): StepsWithProgress<HangingPlan> {
   const surfaces = fresh.surfacePlans.map(({ surface }) => surface);
   const keep = keptByTicks(ticks, surfaces[0]?.roomId ?? '');
   if (!keep || !surfaces.some(keep.surfaces)) return fresh;

@@ -2,7 +2,7 @@ import { groupBy, total } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
-import { stockedIn, type MarkedJoint, type Piece, type Plan, type Sheet } from './assemble';
+import { stockedIn, type MarkedJoint, type Piece, type HangingPlan, type Sheet } from './assemble';
 import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
 import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
@@ -167,7 +167,7 @@ export function markText(mark: MarkedJoint, pieces: readonly Piece[]): string {
     : `${joint} lines up with the joint next to it or under it, as no layout was found that staggers both.`;
 }
 
-export function tooLargeText(tooLarge: Plan['tooLarge']): string[] {
+export function tooLargeText(tooLarge: HangingPlan['tooLarge']): string[] {
   const names = (limit: string) =>
     tooLarge.flatMap((left) => (left.limit === limit ? left.surface.name : [])).join('; ');
   return [
@@ -180,8 +180,8 @@ export function tooLargeText(tooLarge: Plan['tooLarge']): string[] {
 
 /** What a plan that keeps its ticked surfaces takes beyond both the order and the fresh plan. Empty when nothing. */
 export function overOrderText(
-  kept: Plan,
-  fresh: Plan,
+  kept: HangingPlan,
+  fresh: HangingPlan,
   ordered: readonly { board: Board; sheets: number }[],
 ): string {
   const more = [...groupBy(kept.sheets, ({ board }) => boardName(board))].flatMap(([name, sheets]) => {

@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { Callout } from '@/components/ui/Callout';
 import { StayAwake } from '@/components/ui/StayAwake';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import type { Piece, Plan } from '@/lib/calculators/drywall/plan';
+import type { Piece, HangingPlan } from '@/lib/calculators/drywall/plan';
 import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
 import { sheetsText, tooLargeText } from '@/lib/calculators/drywall/plan/wording';
 import { onceEach } from '@/lib/once-each';
@@ -19,7 +19,7 @@ const storedWith = onceEach(planGroup);
 
 type Props = {
   /** A room's own plan, or a whole job's. */
-  plan: Plan;
+  plan: HangingPlan;
   /** The room to show. */
   roomId: string;
   /** Its measurements, from which a small floor sketch shows where each wall is. */
@@ -31,7 +31,7 @@ type Props = {
 };
 
 /** One room's part of a plan, for a screen's scrolling column. */
-export function HangingPlan({ plan, roomId, room, owner, roomName }: Props) {
+export function HangingPlanCard({ plan, roomId, room, owner, roomName }: Props) {
   const surfacePlans = useMemo(
     () => plan.surfacePlans.filter(({ surface, pieces }) => surface.roomId === roomId && pieces.length),
     [plan, roomId],
