@@ -9,17 +9,17 @@ import { PierRows } from './outline/PierRows';
 import { SideList } from './outline/SideList';
 import { StakeDetails } from './outline/StakeDetails';
 import { StakeOutcome } from './outline/StakeOutcome';
-import { RoomOutcome } from './RoomOutcome';
 import { Sketch } from './Sketch';
 import { Outcome } from './square/Outcome';
 import { ReadingsCard } from './square/ReadingsCard';
 import { TripleCard } from './square/TripleCard';
+import { WallsOutcome } from './WallsOutcome';
 
 function Answer(props: ResultViewProps) {
   const solved = layoutOf(props.calculation);
   if (!solved) return <Summary calculation={props.calculation} />;
   if (solved.mode === 'outline') return <StakeOutcome {...props} plan={solved} />;
-  if (solved.mode === 'walls') return <RoomOutcome room={solved} stale={props.stale} />;
+  if (solved.mode === 'walls') return <WallsOutcome walls={solved} stale={props.stale} />;
   return <Outcome {...props} layout={solved} />;
 }
 

@@ -1,4 +1,4 @@
-import type { Point } from './scene';
+import type { Point, Segment, Size } from './scene';
 
 export const degrees = (radians: number): number => (radians * 180) / Math.PI;
 
@@ -35,4 +35,26 @@ export function offLine(from: Point, to: Point, along: number, left: number): Po
   const length = distance(from, to);
   const [dx, dy] = [(to.x - from.x) / length, (to.y - from.y) / length];
   return shifted(from, along * dx - left * dy, along * dy + left * dx);
+}
+
+/** Each corner to the next, and the last to the first. */
+export const edgesOf = <Corner>(corners: readonly Corner[]): { from: Corner; to: Corner }[] =>
+  corners.map((from, at) => ({ from, to: corners[(at + 1) % corners.length] ?? from }));
+
+/** The point of a line that is nearest to this one. */
+export const nearestOn = ({ from, to }: Segment, point: Point): Point =>
+  between(from, to, Math.min(1, Math.max(0, alongLine(from, to, point) / distance(from, to) || 0)));
+
+/** The part of a line that is inside the frame, or null. */
+export function partInFrame({ from, to }: Segment, frame: Size): Segment | null {
+  let [enters, leaves] = [0, 1];
+  for (const [start, end, extent] of [
+    [from.x, to.x, frame.width],
+    [from.y, to.y, frame.height],
+  ] as const) {
+    const [one, other] = [-start / (end - start), (extent - start) / (end - start)];
+    enters = Math.max(enters, Math.min(one, other));
+    leaves = Math.min(leaves, Math.max(one, other));
+  }
+  return enters < leaves ? { from: between(from, to, enters), to: between(from, to, leaves) } : null;
 }

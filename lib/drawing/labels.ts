@@ -1,32 +1,15 @@
-import type { Bounds, Point, Segment, Shape, Tone } from './scene';
+import { widthInEms } from '@/lib/measure/typeset';
 
-/** `turned` text reads upward, and its box is turned with it. */
-export type Label = Bounds & { text: string; size: number; tone: Tone; turned: boolean };
+import { shifted } from './geometry';
+import type { Bounds, Point, Segment, Size } from './scene';
 
-export type WantedLabel = {
-  text: string;
-  tone: Tone;
-  size?: number;
-  turned?: boolean;
-  /** The best place for its centre, which may depend on its width. */
-  spot: Point | ((width: number) => Point);
-};
-
-export const LABEL_SIZE = 15;
 const PADDING = 3;
-const SEARCH_STEP = 4;
-// Up and down come first, since a drawing can grow taller but has little width to spare.
-// prettier-ignore
-const SEARCH_WAYS = [[0, -1], [0, 1], [-0.5, 0], [0.5, 0]] as const;
+/** In ems. A wider space keeps 1 1/16" from passing for 11/16". */
+export const WORD_SPACING = 0.12;
 
-const NARROW = " '.l/°";
-const WIDE = '←↑→↓';
-
-/** From Space Grotesk Bold's advances, erring wide. Nothing can measure SVG text before it is drawn. */
-function textWidth(text: string, size: number): number {
-  const ems = (mark: string) => (NARROW.includes(mark) ? 0.36 : WIDE.includes(mark) ? 0.8 : 0.65);
-  return size * [...text].reduce((total, mark) => total + ems(mark), 0);
-}
+/** An estimate that errs wide, since nothing can measure SVG text before it is drawn. */
+export const textWidth = (text: string, size: number): number =>
+  size * (widthInEms(text) + WORD_SPACING * (text.split(' ').length - 1));
 
 const overlap = (one: Bounds, other: Bounds) =>
   Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
@@ -49,19 +32,10 @@ export const isClear = (box: Bounds, obstacles: readonly Bounds[], lines: readon
   !obstacles.some((other) => overlap(box, other)) && !lines.some((line) => crosses(line, box));
 
 /** The room that a label takes, with its margin. */
-export function labelBox(text: string, size: number, turned = false): { width: number; height: number } {
+export function labelBox(text: string, size: number, turned = false): Size {
   const [length, depth] = [textWidth(text, size) + 2 * PADDING, size + 2 * PADDING];
   return turned ? { width: depth, height: length } : { width: length, height: depth };
 }
-
-export const labelShape = ({ x, y, text, size, tone, turned }: Label): Shape => ({
-  kind: 'label',
-  at: { x, y },
-  text,
-  size,
-  tone,
-  turned,
-});
 
 export function boundsOf(boxes: Bounds[]): Bounds {
   const span = (centre: 'x' | 'y', extent: 'width' | 'height') => {
@@ -73,29 +47,16 @@ export function boundsOf(boxes: Bounds[]): Bounds {
   return { x, y, width, height };
 }
 
-/** Gives each label in turn its best spot, or else the nearest free place, all within `maxWidth`. */
-export function placeLabels(
-  wanted: WantedLabel[],
-  obstacles: Bounds[],
-  maxWidth: number,
-  lines: readonly Segment[] = [],
-): Label[] {
-  const taken = [...obstacles];
-  const middle = boundsOf(obstacles).x;
-  return wanted.map(({ text, tone, size = LABEL_SIZE, turned = false, spot }) => {
-    const { width, height } = labelBox(text, size, turned);
-    const best = typeof spot === 'function' ? spot(width) : spot;
-    const play = (maxWidth - width) / 2;
-    for (let reach = 0; ; reach += SEARCH_STEP) {
-      const free = SEARCH_WAYS.map(([dx, dy]) => ({
-        x: Math.min(middle + play, Math.max(middle - play, best.x + dx * reach)),
-        y: best.y + dy * reach,
-        width,
-        height,
-      })).find((box) => isClear(box, taken, lines));
-      if (!free) continue;
-      taken.push(free);
-      return { ...free, text, size, tone, turned };
-    }
-  });
-}
+const AROUND = [-1, 0, 1].flatMap((x) => [-1, 0, 1].flatMap((y) => (x || y ? { x, y } : [])));
+
+/** Spots at each reach from a point, starting from the way that faces `toward`. Those on a slant stand farther off, so they come last. */
+export const spotsAround =
+  (at: Point, reaches: number[], toward: Point) =>
+  (box: Size): Point[] => {
+    const facing = ({ x, y }: Point) => x * toward.x + y * toward.y;
+    const slants = ({ x, y }: Point) => Math.abs(x * y);
+    const ways = [...AROUND].sort((one, other) => slants(one) - slants(other) || facing(other) - facing(one));
+    return reaches.flatMap((reach) =>
+      ways.map(({ x, y }) => shifted(at, x * (reach + box.width / 2), y * (reach + box.height / 2))),
+    );
+  };

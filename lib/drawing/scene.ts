@@ -5,8 +5,10 @@ export type Point = { x: number; y: number };
 
 export type Segment = { from: Point; to: Point };
 
+export type Size = { width: number; height: number };
+
 /** A rectangle, by its centre. */
-export type Bounds = Point & { width: number; height: number };
+export type Bounds = Point & Size;
 
 /** A colour by its job, so that a dark screen and white paper can each choose their own. */
 export type Tone =
@@ -45,6 +47,8 @@ export type Shape =
   /** `clip` is a polygon outside which its shapes are not drawn. */
   | { kind: 'group'; shapes: readonly Shape[]; clip?: readonly Point[]; testID?: string };
 
+export type Label = Extract<Shape, { kind: 'label' }>;
+
 export type Scene = {
   view: Bounds;
   /** From back to front. */
@@ -69,6 +73,12 @@ export const wordsLast = (shapes: readonly Shape[]): Shape[] => [
   ...shapes.filter(({ kind }) => kind !== 'label'),
   ...shapes.filter(({ kind }) => kind === 'label'),
 ];
+
+export const line = ({ from, to }: Segment, paint: Paint): Shape => ({
+  kind: 'line',
+  points: [from, to],
+  ...paint,
+});
 
 const ARROW_HEAD = { length: 12, halfWidth: 7 };
 

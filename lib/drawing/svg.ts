@@ -1,3 +1,4 @@
+import { WORD_SPACING } from './labels';
 import type { Paint, Point, Scene, Shape, Tone } from './scene';
 
 export type SvgTag = 'g' | 'clipPath' | 'path' | 'text';
@@ -75,8 +76,7 @@ export function svgNodes(scene: Scene, { colours, fontFamily, id }: SvgStyle): S
           fontFamily,
           fontSize: size,
           textAnchor: 'middle',
-          // A wider space keeps 1 1/16" from passing for 11/16".
-          wordSpacing: tenths(size * 0.12),
+          wordSpacing: tenths(size * WORD_SPACING),
           transform: slant ? `rotate(${tenths(slant)} ${tenths(at.x)} ${tenths(at.y)})` : undefined,
         };
         return { tag: 'text', attributes, children: text };

@@ -1,6 +1,7 @@
 import { DIGIT_KEYS, isFractionKey, type Key } from '@/lib/measure/keyed-length';
 import { MAX_TEXT_LENGTH } from '@/lib/measure/parsed';
 import { OPERATORS, splitSum, type Measure, type Operator } from '@/lib/measure/sums';
+import { onceEach } from '@/lib/once-each';
 
 import type { Entry } from './entry';
 
@@ -42,18 +43,7 @@ function appendKey(text: string, key: Key): string {
 }
 
 /** A key changes only the last term, so what was worked out for the others is kept. */
-export function oncePerTerm<Rest extends unknown[], Result>(
-  work: (term: KeyedTerm, ...rest: Rest) => Result,
-) {
-  const results = new WeakMap<KeyedTerm, Result>();
-  return (term: KeyedTerm, ...rest: Rest): Result => {
-    const result = results.get(term) ?? work(term, ...rest);
-    results.set(term, result);
-    return result;
-  };
-}
-
-export const termText = oncePerTerm(({ text, keys }) => text ?? keys.reduce(appendKey, ''));
+export const termText = onceEach(({ text, keys }: KeyedTerm) => text ?? keys.reduce(appendKey, ''));
 
 /** The whole expression. Fraction keys add up first, so among other terms they stand in brackets. */
 export const typedText = (keyed: KeyedText): string =>

@@ -5,6 +5,7 @@ import { formatAmount, formatExactInches, formatExactLength, formatInches } from
 import { DASH_FOR_MINUS, decimalStyleOf, markOf, parseLength, parseNumber } from '@/lib/measure/parse';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from '@/lib/measure/parsed';
 import { isLength, missingNumber, splitSum, workSum, type Operand, type Term } from '@/lib/measure/sums';
+import { onceEach } from '@/lib/once-each';
 
 import { measureOf, showEntry, withUnit, workedEntry, type Display, type Entry } from './entry';
 import { isKeyed, type ChoiceField, type KeyedField, type LengthField, type SingleField } from './fields';
@@ -82,13 +83,13 @@ function parseKeyed(field: KeyedField, text: string): Reading {
 
 // A job of 40 walls has hundreds of entries, and every edit reads them all again.
 const KEPT_READINGS = 500;
-const readings = new WeakMap<KeyedField, Map<string, Reading>>();
+const readingsOf = onceEach((_field: KeyedField) => new Map<string, Reading>());
 
 export function readKeyed(field: KeyedField, text: string): Reading {
-  const kept = readings.get(field) ?? new Map<string, Reading>();
+  const kept = readingsOf(field);
   if (kept.size > KEPT_READINGS) kept.clear();
   const reading = kept.get(text) ?? parseKeyed(field, text);
-  readings.set(field, kept.set(text, reading));
+  kept.set(text, reading);
   return reading;
 }
 

@@ -4,10 +4,11 @@ import { hasFraction, readKeyedLength, type Key } from '@/lib/measure/keyed-leng
 import { decimalStyleOf } from '@/lib/measure/parse';
 import { TOO_LONG, type Parsed } from '@/lib/measure/parsed';
 import { missingNumber, type Operand, type Term } from '@/lib/measure/sums';
+import { onceEach } from '@/lib/once-each';
 
 import { measureOf, workedEntry, type Entry } from './entry';
 import type { KeyedField } from './fields';
-import { isTooLong, oncePerTerm, termText, type KeyedTerm, type KeyedText } from './keyed-text';
+import { isTooLong, termText, type KeyedTerm, type KeyedText } from './keyed-text';
 import { readOperand, readSum } from './read-field';
 
 /** Another way to read the digits of one term. `chooseReading` takes it. */
@@ -48,8 +49,7 @@ function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operan
   };
 }
 
-// A term is typed in one field, and never read for another.
-const readingOf = oncePerTerm(readTerm);
+const termReaderFor = onceEach((field: KeyedField) => onceEach((term: KeyedTerm) => readTerm(term, field)));
 
 export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
   const last = keyed.at(-1);
@@ -64,7 +64,7 @@ export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
   const terms: Term[] = [];
   let offers: Offer[] = [];
   for (const [at, term] of typed.entries()) {
-    const reading = readingOf(term, field);
+    const reading = termReaderFor(field)(term);
     if (!reading.value) return { kind: 'error', error: reading.error };
     const { operands, ask } = reading.value;
     const taken = term.chosen ?? (ask ? -1 : 0);

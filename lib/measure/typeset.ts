@@ -19,7 +19,7 @@ export function splitAtFraction(length: string): [whole: string, fraction: strin
 }
 
 /** In ems, in the typeface's bold. No other digit or letter of a figure is wider than `WIDEST`. */
-const NARROW: Record<string, number> = {
+const WIDTHS: Record<string, number> = {
   1: 0.46,
   ' ': 0.26,
   "'": 0.3,
@@ -27,11 +27,15 @@ const NARROW: Record<string, number> = {
   ',': 0.3,
   '/': 0.39,
   '"': 0.52,
+  '←': 0.8,
+  '↑': 0.8,
+  '→': 0.8,
+  '↓': 0.8,
 };
 const WIDEST = 0.65;
 
 /** At most how wide a figure is, in ems. `fractionScale` is the size of a fraction that is set smaller. */
 export function widthInEms(text: string, fractionScale = 1): number {
-  const width = (part: string) => [...part].reduce((ems, glyph) => ems + (NARROW[glyph] ?? WIDEST), 0);
+  const width = (part: string) => [...part].reduce((ems, glyph) => ems + (WIDTHS[glyph] ?? WIDEST), 0);
   return width(text) - (1 - fractionScale) * width(splitAtFraction(text)?.[1] ?? '');
 }

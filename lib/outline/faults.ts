@@ -1,9 +1,10 @@
-import type { Point } from '@/lib/drawing/scene';
+import { leftOf } from '@/lib/drawing/geometry';
+import type { Point, Segment } from '@/lib/drawing/scene';
 import { joinWithAnd } from '@/lib/lists';
 import { fromFloat } from '@/lib/measure/exact';
 import { formatLength } from '@/lib/measure/format';
 
-import { directionOf, headingsOf, segmentsOf, type Segment, type Side } from './outline';
+import { directionOf, headingsOf, segmentsOf, type Side } from './outline';
 
 /** In inches. Anything smaller is rounding in the arithmetic. */
 const NOTHING = 1e-6;
@@ -29,7 +30,7 @@ export function isClosed(sides: readonly Side[], within: number): boolean {
 }
 
 const turnOf = (a: Point, b: Point, c: Point) => {
-  const offLine = ((b.x - a.x) * (c.y - a.y) - (b.y - a.y) * (c.x - a.x)) / Math.hypot(b.x - a.x, b.y - a.y);
+  const offLine = leftOf(a, b, c);
   return Math.abs(offLine) < NOTHING ? 0 : Math.sign(offLine);
 };
 

@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
-import type { Point } from '@/lib/drawing/scene';
+import { edgesOf } from '@/lib/drawing/geometry';
+import type { Point, Segment } from '@/lib/drawing/scene';
 import { fromFloat, sum, ZERO } from '@/lib/measure/exact';
 
 // An outline is a walk seen from above. It starts at corner A, (0, 0), heading along x, with y to the walker's left.
@@ -59,8 +60,6 @@ export function exactEndsOf(sides: readonly Side[]): ExactPoint[] {
   });
 }
 
-export type Segment = { from: Point; to: Point };
-
 /** Each side's two ends, in inches. */
 export function segmentsOf(sides: readonly Side[]): Segment[] {
   let from = { x: 0, y: 0 };
@@ -78,15 +77,18 @@ export const cornersOf = (sides: readonly Side[]): Point[] => segmentsOf(sides).
 export const cornerName = (at: number): string =>
   String.fromCharCode(65 + (at % 26)) + (at < 26 ? '' : Math.floor(at / 26) + 1);
 
-/** In square inches. A walk that ends a little off A is taken to end on it. */
-export function areaOf(sides: readonly Side[]): Fraction {
-  const corners = exactEndsOf(sides).slice(0, -1);
-  const doubled = corners.map((one, at) => {
-    const next = corners[at + 1];
-    return next ? one.x.mul(next.y).sub(next.x.mul(one.y)) : ZERO;
-  });
-  return sum(doubled).abs().div(2);
-}
+/** The shoelace formula, in square inches. */
+const areaWithin = (corners: readonly ExactPoint[]): Fraction =>
+  sum(edgesOf(corners).map(({ from, to }) => from.x.mul(to.y).sub(to.x.mul(from.y))))
+    .abs()
+    .div(2);
+
+export const areaInside = (corners: readonly Point[]): Fraction =>
+  areaWithin(corners.map(({ x, y }) => ({ x: fromFloat(x), y: fromFloat(y) })));
+
+/** A walk that ends a little off A is taken to end on it. */
+export const areaOf = (sides: readonly Side[]): Fraction =>
+  areaWithin([{ x: ZERO, y: ZERO }, ...exactEndsOf(sides).slice(0, -1)]);
 
 /** Which way the walk goes round. With left turns, the inside is on the walker's left. */
 export const windingOf = (sides: readonly Pick<Side, 'turn'>[]): 'left' | 'right' =>

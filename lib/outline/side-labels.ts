@@ -1,7 +1,9 @@
-import { crosses, isClear, labelBox, type Label } from '@/lib/drawing/labels';
-import type { Bounds, Point } from '@/lib/drawing/scene';
+import { between, shifted } from '@/lib/drawing/geometry';
+import { createLabelPlacer } from '@/lib/drawing/label-placer';
+import { crosses, labelBox } from '@/lib/drawing/labels';
+import type { Bounds, Point, Segment, Size } from '@/lib/drawing/scene';
 
-import { directionOf, headingsOf, windingOf, type Segment, type Side } from './outline';
+import { directionOf, headingsOf, windingOf, type Side } from './outline';
 
 export const BADGE_RADIUS = 9;
 const SIZE = 13;
@@ -13,11 +15,6 @@ const WIDEST_LEVEL = 56;
 /** Where along its side a label may stand, best first. */
 const PLACES = [0.5, 0.35, 0.65, 0.2, 0.8];
 
-export const partWay = ({ from, to }: Segment, share: number): Point => ({
-  x: from.x + (to.x - from.x) * share,
-  y: from.y + (to.y - from.y) * share,
-});
-
 /** The room that level labels need to the left and right of an outline. Turned on its side, a 6 passes for a 9. */
 export function sideMargin(sides: readonly Side[], texts: readonly string[]): number {
   const headings = headingsOf(sides);
@@ -25,7 +22,7 @@ export function sideMargin(sides: readonly Side[], texts: readonly string[]): nu
   return Math.max(0, ...widths.filter((width) => width <= WIDEST_LEVEL).map((width) => width + GAP + 1));
 }
 
-type Options = { frame: Bounds; corners: readonly Point[]; numbered?: boolean; selected?: number | null };
+type Options = { frame: Size; corners: readonly Point[]; numbered?: boolean; selected?: number | null };
 
 /** Each side's words outside it, and its number inside. One that has no clear place beside its side is left out. */
 export function labelSides(
@@ -37,46 +34,37 @@ export function labelSides(
   const headings = headingsOf(sides);
   const outward = windingOf(sides) === 'left' ? 6 : 2;
   const badge = { width: 2 * BADGE_RADIUS, height: 2 * BADGE_RADIUS };
-  const taken: Bounds[] = corners.map((at) => ({ ...at, ...badge }));
-  const isInFrame = ({ x, y, width, height }: Bounds) =>
-    Math.abs(x - frame.x) <= (frame.width - width) / 2 &&
-    Math.abs(y - frame.y) <= (frame.height - height) / 2;
+  const { labels, place, claim } = createLabelPlacer(
+    corners.map((at) => ({ ...at, ...badge })),
+    [],
+    frame,
+  );
 
-  // Among many short sides, what blocks one place mostly blocks the next, so it is tried first.
-  let lastInTheWay: Segment | undefined;
+  /** Spots along a side, `gap` from it toward `turn`. */
+  const beside =
+    ({ from, to }: Segment, side: number, turn: number, gap: number) =>
+    ({ width, height }: Size) => {
+      const way = directionOf(((headings[side] ?? 0) + turn) % 8);
+      const away = gap + (Math.abs(way.x) * width + Math.abs(way.y) * height) / 2;
+      return PLACES.map((share) => shifted(between(from, to, share), way.x * away, -way.y * away));
+    };
+  const clearOfOthers = (own: Segment, by: number) => (box: Bounds) => {
+    const wider = { ...box, width: box.width + 2 * by, height: box.height + 2 * by };
+    return segments.every((other) => other === own || !crosses(other, wider));
+  };
 
-  /** The first place along a side, `gap` from it toward `turn`, that is `clear` of the other sides. */
-  function place(side: number, turn: number, { width, height }: typeof badge, gap: number, clear: number) {
-    const [segment, way] = [segments[side], directionOf(((headings[side] ?? 0) + turn) % 8)];
-    if (!segment) return undefined;
-    const away = gap + (Math.abs(way.x) * width + Math.abs(way.y) * height) / 2;
-    for (const share of PLACES) {
-      const { x, y } = partWay(segment, share);
-      const box = { x: x + way.x * away, y: y - way.y * away, width, height };
-      const wider = { x: box.x, y: box.y, width: width + 2 * clear, height: height + 2 * clear };
-      const isInTheWay = (other?: Segment) => other && other !== segment && crosses(other, wider);
-      if (!isInFrame(box) || isInTheWay(lastInTheWay) || !isClear(box, taken, [])) continue;
-      lastInTheWay = segments.find(isInTheWay);
-      if (lastInTheWay) continue;
-      taken.push(box);
-      return box;
-    }
-    return undefined;
-  }
-
-  const lengths = texts.flatMap((text, side): Label | [] => {
-    const level = place(side, outward, labelBox(text, SIZE), GAP, CLEAR.words);
-    const isUpright = (headings[side] ?? 0) % 4 === 2;
-    const box = level ?? (isUpright && place(side, outward, labelBox(text, SIZE, true), GAP, CLEAR.words));
-    return box
-      ? { ...box, text, size: SIZE, tone: side === selected ? 'accent' : 'ink', turned: !level }
-      : [];
+  segments.forEach((segment, side) => {
+    const [text, tone] = [texts[side], side === selected ? 'accent' : 'ink'] as const;
+    const [spots, suits] = [beside(segment, side, outward, GAP), clearOfOthers(segment, CLEAR.words)];
+    if (text && !place({ text, tone, size: SIZE }, spots, suits) && (headings[side] ?? 0) % 4 === 2)
+      place({ text, tone, size: SIZE, turned: true }, spots, suits);
   });
-  const numbers = (numbered ? texts : []).flatMap((_, side) => {
+  const numbers = (numbered && texts.length ? segments : []).flatMap((segment, side) => {
+    const inside = (gap: number, clear: number) =>
+      claim(beside(segment, side, 8 - outward, gap)(badge), badge, clearOfOthers(segment, clear));
     // In a narrow place it overlaps its own line.
-    const box =
-      place(side, 8 - outward, badge, GAP, CLEAR.number) ?? place(side, 8 - outward, badge, 0.5 - GAP, 1);
-    return box ? { ...box, side } : [];
+    const at = inside(GAP, CLEAR.number) ?? inside(0.5 - GAP, 1);
+    return at ? { at, side } : [];
   });
-  return { lengths, numbers };
+  return { lengths: labels, numbers };
 }

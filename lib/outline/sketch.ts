@@ -1,17 +1,18 @@
-import { distance, offLine } from '@/lib/drawing/geometry';
-import { boundsOf, labelShape } from '@/lib/drawing/labels';
+import { between, distance, nearestOn, offLine } from '@/lib/drawing/geometry';
+import { boundsOf } from '@/lib/drawing/labels';
 import {
   arrow,
+  line,
   viewOfSize,
   wordsLast,
-  type Paint,
   type Point,
   type Scene,
   type Shape,
+  type Tone,
 } from '@/lib/drawing/scene';
 
-import { directionOf, headingsOf, segmentsOf, turned, type Segment, type Side } from './outline';
-import { BADGE_RADIUS, labelSides, partWay, sideMargin } from './side-labels';
+import { directionOf, headingsOf, segmentsOf, turned, type Side } from './outline';
+import { BADGE_RADIUS, labelSides, sideMargin } from './side-labels';
 
 const ROOMY = { margin: 30, nextArrow: 26 };
 const BARE = { margin: 10, nextArrow: 16 };
@@ -43,15 +44,10 @@ export type OutlineSketch = {
   sideNear: (point: Point) => { side: number; along: number } | null;
 };
 
-const lengthOf = ({ from, to }: Segment) => Math.hypot(to.x - from.x, to.y - from.y);
-
-/** The share of the way along a segment that is nearest to a point. */
-function nearestShare(segment: Segment, { x, y }: Point): number {
-  const { from, to } = segment;
-  const share =
-    ((x - from.x) * (to.x - from.x) + (y - from.y) * (to.y - from.y)) / (lengthOf(segment) ** 2 || 1);
-  return Math.min(1, Math.max(0, share));
-}
+const badge = (at: Point, text: string, fill: Tone): Shape[] => [
+  { kind: 'circle', at, radius: BADGE_RADIUS, fill },
+  { kind: 'label', at, text, size: 12, tone: 'inverse' },
+];
 
 /** The outline from above and to scale, with its first side running left to right. */
 export function sketchOutline(sides: readonly Side[], options: SketchOptions): OutlineSketch {
@@ -91,7 +87,7 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
   }
 
   const { lengths, numbers } = labelSides(sides, segments, texts, {
-    frame: viewOfSize(width, height),
+    frame: { width, height },
     corners: lettered.map(({ at }) => at),
     numbered,
     selected,
@@ -99,11 +95,6 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
 
   const last = sides.at(-1);
   const next = directionOf(last ? turned(headings.at(-1) ?? 0, last.turn) : 0);
-  const line = ({ from, to }: Segment, paint: Paint): Shape => ({
-    kind: 'line',
-    points: [from, to],
-    ...paint,
-  });
   const shapes: Shape[] = [
     ...(closed ? [{ kind: 'polygon', points: corners, fill: 'solid' } as const] : []),
     ...(closed || sides.length < 2
@@ -120,8 +111,8 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
       const [segment, length] = [segments[side], sides[side]?.length.valueOf()];
       if (!segment || !length) return [];
       const stretch = {
-        from: partWay(segment, Math.max(0, from / length)),
-        to: partWay(segment, Math.min(1, to / length)),
+        from: between(segment.from, segment.to, Math.max(0, from / length)),
+        to: between(segment.from, segment.to, Math.min(1, to / length)),
       };
       const weight = labelled ? 9 : 6;
       return [
@@ -132,44 +123,21 @@ export function sketchOutline(sides: readonly Side[], options: SketchOptions): O
     ...(selected === sides.length
       ? arrow(end, { x: end.x + next.x * nextArrow, y: end.y - next.y * nextArrow }, 'accent')
       : []),
-    ...lengths.map(labelShape),
+    ...lengths,
     ...wordsLast(
-      numbers.flatMap((number): Shape[] => [
-        {
-          kind: 'circle',
-          at: { x: number.x, y: number.y },
-          radius: BADGE_RADIUS,
-          fill: number.side === selected ? 'accent' : 'soft',
-        },
-        {
-          kind: 'label',
-          at: { x: number.x, y: number.y },
-          text: String(number.side + 1),
-          size: 12,
-          tone: 'inverse',
-        },
-      ]),
+      numbers.flatMap(({ at, side }) => badge(at, String(side + 1), side === selected ? 'accent' : 'soft')),
     ),
     ...(cornerLabel
       ? []
       : [{ kind: 'circle', at: start, radius: labelled ? 5 : 3.5, fill: 'accent' } as const]),
-    ...wordsLast(
-      lettered.flatMap(({ at, text }): Shape[] => [
-        { kind: 'circle', at, radius: BADGE_RADIUS, fill: 'ink' },
-        { kind: 'label', at, text, size: 12, tone: 'inverse' },
-      ]),
-    ),
+    ...wordsLast(lettered.flatMap(({ at, text }) => badge(at, text, 'ink'))),
   ];
 
   function sideNear(point: Point) {
     const [nearest] = segments
       .map((segment, side) => {
-        const share = nearestShare(segment, point);
-        return {
-          side,
-          along: (share * lengthOf(segment)) / scale,
-          away: lengthOf({ from: point, to: partWay(segment, share) }),
-        };
+        const on = nearestOn(segment, point);
+        return { side, along: distance(segment.from, on) / scale, away: distance(point, on) };
       })
       .sort((a, b) => a.away - b.away);
     return nearest ? { side: nearest.side, along: nearest.along } : null;

@@ -1,3 +1,5 @@
+import { onceEach } from '@/lib/once-each';
+
 import { titleOf, type Project } from './project';
 import { folded, sortKey } from './text';
 
@@ -8,24 +10,15 @@ export const SORTS: Record<Sort, string> = { edited: 'Last edited', name: 'Name'
 /** `labels` are the calculations that the search matched, when the project's own words didn't. */
 export type Found = { project: Project; labels: string[] };
 
-type Words = { own: string; phone: string; sortName: string; calculations: string[] };
-
 const digitsOf = (text: string) => text.replace(/\D/g, '');
 
 // A project is rebuilt whenever it changes, so its words never go stale.
-const wordsByProject = new WeakMap<Project, Words>();
-
-function wordsOf(project: Project): Words {
-  const { name, client, address, phone, notes, calculations } = project;
-  const words = wordsByProject.get(project) ?? {
-    own: folded([name, client, address, phone, notes].join('\n')),
-    phone: digitsOf(phone),
-    sortName: sortKey(name),
-    calculations: calculations.map((saved) => folded([titleOf(saved), saved.floor, saved.note].join('\n'))),
-  };
-  wordsByProject.set(project, words);
-  return words;
-}
+const wordsOf = onceEach(({ name, client, address, phone, notes, calculations }: Project) => ({
+  own: folded([name, client, address, phone, notes].join('\n')),
+  phone: digitsOf(phone),
+  sortName: sortKey(name),
+  calculations: calculations.map((saved) => folded([titleOf(saved), saved.floor, saved.note].join('\n'))),
+}));
 
 const COMPARE: Record<Sort, (a: Project, b: Project) => number> = {
   edited: (a, b) => b.editedAt - a.editedAt,

@@ -1,15 +1,15 @@
 import type Fraction from 'fraction.js';
 
-import { distance } from '@/lib/drawing/geometry';
-import type { Point } from '@/lib/drawing/scene';
+import { distance, edgesOf } from '@/lib/drawing/geometry';
+import type { Point, Segment } from '@/lib/drawing/scene';
 import type { FieldError } from '@/lib/forms/read-form';
 import { fromFloat, hypotenuse, squareFeet } from '@/lib/measure/exact';
 import { formatLength, roundLength } from '@/lib/measure/format';
 import { onceEach } from '@/lib/once-each';
-import { areaOf, cornersOf, headingsOf, windingOf, type Segment, type Side } from '@/lib/outline/outline';
+import { areaInside, areaOf, cornersOf, headingsOf, windingOf, type Side } from '@/lib/outline/outline';
 
 import type { RoomInput } from './fields';
-import { areaInside, depthFrom, edgesOf, piecesOf, rectangleOn, without } from './flat-part';
+import { depthFrom, piecesOf, rectangleOn, without } from './flat-part';
 import { onSlope, slopeOver, type Slope } from './slope';
 import { closedExactly, TAPE_SLACK, walkOf, wallName } from './walk';
 
@@ -115,7 +115,7 @@ export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], nam
   });
 
   const flats = piecesOf(flatEdges).map((corners) =>
-    flatOver(squareToJoists(corners, sides), vaults.length ? fromFloat(areaInside(corners)) : areaOf(sides)),
+    flatOver(squareToJoists(corners, sides), vaults.length ? areaInside(corners) : areaOf(sides)),
   );
   return { flats, vaults, faults, walls, flatEdges };
 }

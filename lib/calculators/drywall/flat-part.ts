@@ -1,6 +1,5 @@
-import { distance } from '@/lib/drawing/geometry';
-import type { Point } from '@/lib/drawing/scene';
-import type { Segment } from '@/lib/outline/outline';
+import { distance, edgesOf } from '@/lib/drawing/geometry';
+import type { Point, Segment } from '@/lib/drawing/scene';
 
 // What is left flat of a ceiling, as edges with the inside on their left. A vault takes a rectangle out of it.
 
@@ -37,9 +36,6 @@ export function rectangleOn({ from, to }: Segment, depth: number): [Point, Point
   const inward = ({ x, y }: Point) => ({ x: x - (to.y - from.y) * share, y: y + (to.x - from.x) * share });
   return [from, to, inward(to), inward(from)];
 }
-
-export const edgesOf = (corners: readonly Point[]): Segment[] =>
-  corners.map((from, at) => ({ from, to: corners[(at + 1) % corners.length] ?? from }));
 
 function splitAt(edge: Segment, corners: readonly Point[]): Segment[] {
   const length = distance(edge.from, edge.to);
@@ -85,7 +81,3 @@ export function piecesOf(edges: readonly Segment[]): Point[][] {
   }
   return pieces;
 }
-
-/** In square inches. */
-export const areaInside = (corners: readonly Point[]): number =>
-  Math.abs(edgesOf(corners).reduce((twice, { from, to }) => twice + from.x * to.y - to.x * from.y, 0)) / 2;

@@ -1,23 +1,24 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator, type Refusal } from '@/lib/calculation/definition';
+import { onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { FIELDS, type RightAngleInput } from './fields';
 import { migrateForm, migrateResults } from './migrate';
 import { outlineAnswer } from './outline/answer';
-import { planDrawings } from './outline/drawing/paper';
+import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
 import { planStakes, type StakePlan } from './outline/plan';
-import { roomAnswer } from './room/answer';
-import { roomDrawing } from './room/drawing';
-import { solveRoom, type Room } from './room/room';
 import { rulerFor } from './ruler';
 import { answerFor } from './square/answer';
 import { solveLayout, type Layout } from './square/layout';
 import { extendRun } from './square/run';
 import { layoutDrawing } from './square/scene';
+import { wallsAnswer } from './walls/answer';
+import { wallsDrawing } from './walls/drawing';
+import { solveWalls, type FixedWalls } from './walls/walls';
 
-export type Solved = Layout | StakePlan | Room;
+export type Solved = Layout | StakePlan | FixedWalls;
 
 function solve(
   input: RightAngleInput,
@@ -27,7 +28,7 @@ function solve(
   const ruler = rulerFor(input.units, fractionDenom);
   if (input.mode === 'outline') return planStakes(input, ruler);
   return input.mode === 'walls'
-    ? solveRoom(input, ruler)
+    ? solveWalls(input, ruler)
     : solveLayout(input, input.mode, ruler, asksForSides);
 }
 
@@ -42,26 +43,21 @@ export const rightAngle = defineCalculator({
     sketch(input, settings) {
       const solved = solve(input, settings);
       if ('errors' in solved) return [];
-      if (solved.mode === 'outline') return planDrawings(solved);
-      return [solved.mode === 'walls' ? roomDrawing(solved) : layoutDrawing(solved)];
+      if (solved.mode === 'outline') return stakePlanDrawings(solved);
+      return [solved.mode === 'walls' ? wallsDrawing(solved) : layoutDrawing(solved)];
     },
   },
   compute(input, settings) {
     const solved = solve(input, settings);
     if ('errors' in solved) return solved;
     if (solved.mode === 'outline') return outlineAnswer(solved);
-    return solved.mode === 'walls' ? roomAnswer(solved) : answerFor(solved);
+    return solved.mode === 'walls' ? wallsAnswer(solved) : answerFor(solved);
   },
 });
 
-const solutions = new WeakMap<Calculation, Solved | null>();
-
 /** What is behind a stored calculation, worked out once for all its views. Null if this version can't read it. */
-export function layoutOf(calculation: Calculation): Solved | null {
-  if (!solutions.has(calculation)) {
-    const input = rightAngle.inputOf(calculation);
-    const solved = input && solve(input, calculation.settings, calculation.inputVersion > 1);
-    solutions.set(calculation, solved && !('errors' in solved) ? solved : null);
-  }
-  return solutions.get(calculation) ?? null;
-}
+export const layoutOf = onceEach((calculation: Calculation): Solved | null => {
+  const input = rightAngle.inputOf(calculation);
+  const solved = input && solve(input, calculation.settings, calculation.inputVersion > 1);
+  return solved && !('errors' in solved) ? solved : null;
+});

@@ -1,3 +1,4 @@
+import { textWidth } from '@/lib/drawing/labels';
 import { groupBy } from '@/lib/lists';
 import { onceEach } from '@/lib/once-each';
 
@@ -6,18 +7,14 @@ import { ascending, heightOn, outlineOf, slicesOf } from './shape';
 import { INCH, type Rectangle, type Surface } from './surfaces';
 import { onTape, sizeOf } from './wording';
 
-/** In points: the labels' type size, their line height, and a character's width at its widest. */
-export const LABEL = { size: 12, line: 14, character: 7.2 } as const;
+/** In points: the labels' type size and their line height. */
+export const LABEL = { size: 12, line: 14 } as const;
 
 /** Centred on a point of the surface. A turned label reads upward. */
 export type PieceLabel = { x: number; y: number; lines: string[]; turned: boolean };
 
 export const labelWidth = (lines: readonly string[]): number =>
-  Math.max(
-    ...lines.map(
-      (line) => line.replace(/[ "]/g, '').length * LABEL.character + (line.match(/[ "]/g)?.length ?? 0) * 4.5,
-    ),
-  );
+  Math.max(...lines.map((line) => textWidth(line, LABEL.size)));
 
 const areaOf = ({ x0, x1, y0, y1 }: Rectangle) => (x1 - x0) * (y1 - y0);
 

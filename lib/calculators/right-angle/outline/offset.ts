@@ -1,11 +1,11 @@
 import type Fraction from 'fraction.js';
 
 import { refuse, type Refusal } from '@/lib/calculation/definition';
-import { between, distance, leftOf, offLine } from '@/lib/drawing/geometry';
+import { between, distance, edgesOf, leftOf, offLine } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 
 import type { Ruler } from '../ruler';
-import { aroundLoop, distanceToSide, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
+import { distanceToSide, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
 
 /** Lines parallel to the sides, and a stake where each two meet. At a house they end on the wall. */
 export type Offset = { by: Fraction; way: 'out' | 'in'; stakes: Stake[] };
@@ -33,7 +33,7 @@ export function layOutOffset(
     at: meeting(lines.at(at - 1) ?? line, line),
   }));
 
-  const runsBackward = aroundLoop(stakes).findIndex(([start, end], at) => {
+  const runsBackward = edgesOf(stakes).findIndex(({ from: start, to: end }, at) => {
     const { from, to } = sides[at] ?? { from: start.at, to: end.at };
     return (end.at.x - start.at.x) * (to.x - from.x) + (end.at.y - start.at.y) * (to.y - from.y) <= SAME_SPOT;
   });

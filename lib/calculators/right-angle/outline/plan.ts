@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { refuse, type Refusal } from '@/lib/calculation/definition';
 import { fromFloat } from '@/lib/measure/exact';
 import { closureFault, crossingFault } from '@/lib/outline/faults';
-import { cornersOf, type Side } from '@/lib/outline/outline';
+import type { Side } from '@/lib/outline/outline';
 
 import { tapeLength, type RightAngleInput } from '../fields';
 import { toleranceFor } from '../judging';
@@ -45,7 +45,7 @@ export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal
   const fault = crossingFault(sides, rules) ?? closureFault(sides, rules);
   if (fault) return refuse(`sides.${fault.at}.length`, fault.message);
 
-  const footprint = footprintOf(cornersOf(sides), house);
+  const footprint = footprintOf(sides, house);
   const laid = layOutPiers(input.rows, sides, footprint, ruler);
   if ('errors' in laid) return laid;
   const offset = input.offset?.gt(0) ? layOutOffset(footprint, input.offset, input.offsetTo, ruler) : null;

@@ -1,7 +1,7 @@
-import { distance } from '@/lib/drawing/geometry';
+import { distance, edgesOf } from '@/lib/drawing/geometry';
 
 import type { Step } from './order';
-import { aroundLoop, type Stake } from './stakes';
+import type { Stake } from './stakes';
 
 export type Line = { from: Stake; to: Stake; length: number };
 
@@ -12,7 +12,7 @@ const MOST_DIAGONALS = 3;
 
 const lineOf = (from: Stake, to: Stake): Line => ({ from, to, length: distance(from.at, to.at) });
 
-export const sidesOf = (loop: Stake[]): Line[] => aroundLoop(loop).map(([from, to]) => lineOf(from, to));
+export const sidesOf = (loop: Stake[]): Line[] => edgesOf(loop).map(({ from, to }) => lineOf(from, to));
 
 /** Longest first. Of equal ones, the first in the alphabet. */
 export const diagonalsOf = (corners: Stake[]): Line[] =>

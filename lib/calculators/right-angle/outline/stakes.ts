@@ -1,7 +1,7 @@
-import { alongLine, between, distance, leftOf } from '@/lib/drawing/geometry';
+import { distance, edgesOf, leftOf, nearestOn } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 import type { OutlineRules } from '@/lib/outline/faults';
-import { cornerName } from '@/lib/outline/outline';
+import { cornerName, cornersOf, windingOf, type Side } from '@/lib/outline/outline';
 
 import type { Ruler } from '../ruler';
 
@@ -36,25 +36,18 @@ export const outlineRules = (ruler: Ruler): OutlineRules => ({
 /** A closed outline. `inward` is 1 when its inside is on the left of each side, and -1 on the right. */
 export type Footprint = { corners: Stake[]; sides: Segment[]; inward: 1 | -1; house: boolean };
 
-/** Each item with the one after it, and the last with the first. */
-export const aroundLoop = <Item>(items: readonly Item[]): [Item, Item][] =>
-  items.map((item, at) => [item, items[(at + 1) % items.length] ?? item]);
-
-export function footprintOf(points: Point[], house: boolean): Footprint {
-  const sides = aroundLoop(points).map(([from, to]) => ({ from, to }));
-  const doubledArea = sides.reduce((total, { from, to }) => total + from.x * to.y - to.x * from.y, 0);
+export function footprintOf(walk: readonly Side[], house: boolean): Footprint {
+  const points = cornersOf(walk);
   return {
     corners: points.map((at, index) => ({ name: cornerName(index), kind: 'corner', at })),
-    sides,
-    inward: doubledArea > 0 ? 1 : -1,
+    sides: edgesOf(points),
+    inward: windingOf(walk) === 'left' ? 1 : -1,
     house,
   };
 }
 
-export function distanceToSide({ from, to }: Segment, point: Point): number {
-  const share = alongLine(from, to, point) / distance(from, to);
-  return distance(point, between(from, to, Math.min(1, Math.max(0, share))));
-}
+export const distanceToSide = (side: Segment, point: Point): number =>
+  distance(point, nearestOn(side, point));
 
 /** A point on a side counts as inside. */
 export function isInside({ sides }: Footprint, point: Point): boolean {

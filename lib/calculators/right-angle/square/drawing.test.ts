@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { labelBox } from '@/lib/drawing/labels';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf } from '..';
@@ -16,7 +17,10 @@ const edges = ({ x, y, width, height }) => [x - width / 2, x + width / 2, y - he
 
 function faults({ labels, stakes, arrows, view }) {
   const things = [
-    ...labels.map((label) => [label.text, edges(label)]),
+    ...labels.map((label) => [
+      label.text,
+      edges({ ...label.at, ...labelBox(label.text, label.size, label.turned) }),
+    ]),
     ...stakes.map(({ letter, at }) => [
       letter,
       edges({ ...at, width: 2 * STAKE_RADIUS, height: 2 * STAKE_RADIUS }),

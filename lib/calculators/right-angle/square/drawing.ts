@@ -1,7 +1,6 @@
 import type Fraction from 'fraction.js';
 
 import { between, shifted } from '@/lib/drawing/geometry';
-import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Point } from '@/lib/drawing/scene';
 
 import { LETTERING, type LineName, type Move } from './check';
@@ -14,6 +13,7 @@ import {
   STAKE_RADIUS,
   type Corners,
   type Figure,
+  type WantedLabel,
 } from './figure';
 import type { Layout } from './layout';
 import { marksOf } from './triples';

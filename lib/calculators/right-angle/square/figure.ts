@@ -1,6 +1,7 @@
 import { between, shifted } from '@/lib/drawing/geometry';
-import { boundsOf, placeLabels, type Label, type WantedLabel } from '@/lib/drawing/labels';
-import type { Bounds, Point, Segment } from '@/lib/drawing/scene';
+import { createLabelPlacer, type Words } from '@/lib/drawing/label-placer';
+import { boundsOf } from '@/lib/drawing/labels';
+import type { Bounds, Label, Point, Segment } from '@/lib/drawing/scene';
 
 import { LETTERING, type LineName, type Letter } from './check';
 import type { Held, SquareMode } from '../fields';
@@ -10,6 +11,11 @@ export const STAKE_RADIUS = 12;
 const MAX_WIDTH = 340;
 const MARGIN = 4;
 const RIGHT_ANGLE_MARK = 24;
+export const LABEL_SIZE = 15;
+const SEARCH_STEP = 4;
+
+/** `spot` is the best place for its centre, which may depend on its width. */
+export type WantedLabel = Words & { spot: Point | ((width: number) => Point) };
 
 export type Stroke =
   'held' | 'side' | 'diagonal' | 'square' | 'marks' | 'string' | 'board' | 'asked' | 'chalk';
@@ -84,9 +90,22 @@ export function finishFigure(
     ...[...shapes.homes, ...shapes.marks.map(({ at }) => at)].map((at) => around(at, 5)),
     ...shapes.arrows.map(({ from, to }) => boundsOf([around(from, 7), around(to, 7)])),
   ];
-  const labels = placeLabels(wanted, obstacles, MAX_WIDTH - 2 * MARGIN, shapes.lines);
+  const { labels, taken, place } = createLabelPlacer(obstacles, shapes.lines);
+  const middle = boundsOf(obstacles).x;
+  for (const { spot, ...words } of wanted)
+    place({ size: LABEL_SIZE, ...words }, function* ({ width }) {
+      const best = typeof spot === 'function' ? spot(width) : spot;
+      const play = (MAX_WIDTH - width) / 2 - MARGIN;
+      const moved = (dx: number, dy: number) => ({
+        x: Math.min(middle + play, Math.max(middle - play, best.x + dx)),
+        y: best.y + dy,
+      });
+      // Up and down come first, since a drawing can grow taller but has little width to spare.
+      for (let by = 0; ; by += SEARCH_STEP)
+        yield* [moved(0, -by), moved(0, by), moved(-by / 2, 0), moved(by / 2, 0)];
+    });
   const ends = shapes.lines.flatMap(({ from, to }) => [around(from, 0), around(to, 0)]);
-  const { x, y, width, height } = boundsOf([...obstacles, ...ends, ...labels]);
+  const { x, y, width, height } = boundsOf([...taken, ...ends]);
   const view = { x, y, width: Math.max(minWidth, width + 2 * MARGIN), height: height + 2 * MARGIN };
   return { ...shapes, labels, view };
 }

@@ -1,8 +1,7 @@
-import { LABEL_SIZE, labelShape } from '@/lib/drawing/labels';
 import { arrow, type Drawing, type Paint, type Scene, type Shape } from '@/lib/drawing/scene';
 
 import { drawLayout } from './drawing';
-import { STAKE_RADIUS, type Figure, type Stroke } from './figure';
+import { LABEL_SIZE, STAKE_RADIUS, type Figure, type Stroke } from './figure';
 import type { Layout } from './layout';
 import { drawingWords, marksWords } from './wording';
 
@@ -24,7 +23,7 @@ export function figureScene(
 ): Scene {
   const shapes = [
     ...lines.map(({ from, to, stroke }): Shape => ({ kind: 'line', points: [from, to], ...STROKES[stroke] })),
-    ...labels.map(labelShape),
+    ...labels,
     ...marks.map(({ at, onStake }): Shape => ({
       kind: 'circle',
       at,

@@ -1,13 +1,13 @@
 import { between, distance, leftOf, shifted } from '@/lib/drawing/geometry';
+import { createLabelPlacer } from '@/lib/drawing/label-placer';
+import { spotsAround } from '@/lib/drawing/labels';
 import type { Bounds, Point, Segment, Shape } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
 import type { Plot } from '../plan';
 import type { Stake } from '../stakes';
-import { createLabeller } from './labeller';
 import { isBaseline, type Mark, type Picture, type Stretch } from './picture';
-import { spotsAround } from './spots';
 import type { View } from './view';
 
 // From the stake that the tape is hooked on, where two tapes are still far apart.
@@ -42,10 +42,10 @@ export function labelPicture(
   { marks, sides, tapes, strings, hatching, arrows }: Picture,
 ): { labels: Shape[]; leaders: Segment[]; unnamed: Stake[] } {
   const taken = [...marks, ...arrows.map(({ to }) => ({ at: to, radius: 9 }))];
-  const { labels, leaders, placeLevel, placeLed, placeAlong } = createLabeller(
-    view,
+  const { labels, leaders, place, placeOnLeader, placeAlong } = createLabelPlacer(
     taken.map(({ at, radius }) => ({ ...at, width: 2 * radius, height: 2 * radius })),
     [...sides, ...tapes, ...strings, ...hatching, ...arrows],
+    view,
   );
   const middle = { x: view.width / 2, y: view.height / 2 };
   const moveLeftOut: Stake[] = [];
@@ -60,7 +60,7 @@ export function labelPicture(
     // A name keeps out of the way of the length on a tape that is hooked there.
     const tape = tapes.find(({ line }) => line.from === stake);
     const toward = stake.kind === 'pier' ? { x: -0.1, y: -1 } : away(tape?.to ?? middle, at);
-    if (!lettered && !placeLevel({ text: stake.name, tone }, spotsAround(at, reaches, toward), nearestItsOwn))
+    if (!lettered && !place({ text: stake.name, tone }, spotsAround(at, reaches, toward), nearestItsOwn))
       nameless.push(mark);
   }
 
@@ -101,7 +101,7 @@ export function labelPicture(
     const spots = MOVE_REACHES.flatMap((reach) =>
       [from, to].map((end) => spotsAround(end, [reach], away(to, from))),
     );
-    if (!placeLevel(wanted, (box) => spots.flatMap((around) => around(box)))) moveLeftOut.push(stake);
+    if (!place(wanted, (box) => spots.flatMap((around) => around(box)))) moveLeftOut.push(stake);
   }
   // A length can slide along its tape, and a name can't leave its stake.
   rest.filter(isCorner).forEach(name);
@@ -109,14 +109,14 @@ export function labelPicture(
   for (const { stake, at, inHand } of nameless.filter(isCorner)) {
     // A leader through another corner would pass for that one's.
     const others = dots.filter((dot) => gapTo(dot, at) > 0);
-    placeLed({ text: stake.name, tone: inHand ? 'accent' : 'ink' }, at, away(middle, at), others);
+    placeOnLeader({ text: stake.name, tone: inHand ? 'accent' : 'ink' }, at, away(middle, at), others);
   }
   rest.filter((mark) => !isCorner(mark)).forEach(name);
   tapes.forEach(measureTape);
 
   const wall = house && sides.find(isBaseline);
   if (wall)
-    placeLevel(
+    place(
       { text: isTaped(wall) ? 'House wall' : `House wall ${ruler.read(wall.line.length)}`, tone: 'soft' },
       () => [shifted(between(wall.from, wall.to), 0, 20 * inward)],
     );

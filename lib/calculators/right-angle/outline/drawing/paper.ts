@@ -7,7 +7,7 @@ import { closeView, wholeView } from './view';
 const PAGE = { width: 620, height: 380, detail: { width: 300, height: 180 }, mostDetails: 12 };
 
 /** For paper: the whole plan, then a close-up of each place where the names did not fit. */
-export function planDrawings(plan: StakePlan): Drawing[] {
+export function stakePlanDrawings(plan: StakePlan): Drawing[] {
   const whole = wholeView(plan, PAGE.width, PAGE.height);
   const withDiagonals = drawPlan(plan, whole, 'proofs');
   // The names matter more than the diagonals, which are listed too.

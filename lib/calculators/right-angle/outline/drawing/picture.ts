@@ -1,4 +1,4 @@
-import { offLine, shifted } from '@/lib/drawing/geometry';
+import { offLine, partInFrame, shifted } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
@@ -6,7 +6,6 @@ import type { Step } from '../order';
 import type { Plot, StakePlan } from '../plan';
 import { sidesOf, type Line } from '../proofs';
 import type { Stake } from '../stakes';
-import { partInFrame } from './spots';
 import { elbowRoom, onView, type View } from './view';
 
 /** A plot, with as much of the work on it as has been planned. */

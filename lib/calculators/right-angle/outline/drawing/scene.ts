@@ -1,12 +1,4 @@
-import {
-  arrow,
-  viewOfSize,
-  type Paint,
-  type Scene,
-  type Segment,
-  type Shape,
-  type Tone,
-} from '@/lib/drawing/scene';
+import { arrow, line, viewOfSize, type Paint, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
 import { formatCount } from '@/lib/measure/format';
 
 import type { Plot } from '../plan';
@@ -17,13 +9,7 @@ import { isBaseline, pictureOf, RADIUS, type Drawable, type Focus, type Mark } f
 import type { View } from './view';
 
 /** `unnamed` are the stakes in view whose names or moves found no room. */
-export type PlanScene = { scene: Scene; unnamed: Stake[]; hasArrows: boolean };
-
-const stroked = ({ from, to }: Segment, paint: Paint): Shape => ({
-  kind: 'line',
-  points: [from, to],
-  ...paint,
-});
+export type StakePlanScene = { scene: Scene; unnamed: Stake[]; hasArrows: boolean };
 
 /** Corners are round, piers square and the rest hollow, so that they differ on paper too. */
 function stakeShapes({ stake, at, radius, lettered, inHand }: Mark, fill: Tone): Shape[] {
@@ -54,7 +40,7 @@ export function drawPlan(
   view: View,
   focus: Focus | null,
   done?: ReadonlySet<Stake>,
-): PlanScene {
+): StakePlanScene {
   const picture = pictureOf(plan, view, focus);
   const { marks, sides, tapes, strings, hatching, arrows } = picture;
   const { labels, leaders, unnamed } = labelPicture(plan, view, picture);
@@ -62,17 +48,17 @@ export function drawPlan(
   const toneOf = ({ stake, inHand }: Mark): Tone =>
     out.has(stake) ? 'warning' : done?.has(stake) ? 'good' : inHand ? 'accent' : 'ink';
   const shapes: Shape[] = [
-    ...hatching.map((line) => stroked(line, { stroke: 'guide', weight: 1.25 })),
-    ...strings.map((line) => stroked(line, { stroke: 'faint', weight: 1.25, dash: [6, 4] })),
+    ...hatching.map((one) => line(one, { stroke: 'guide', weight: 1.25 })),
+    ...strings.map((one) => line(one, { stroke: 'faint', weight: 1.25, dash: [6, 4] })),
     ...sides.map((side) =>
-      stroked(side, { stroke: 'soft', weight: isBaseline(side) ? 4.5 : 2, roundEnds: true }),
+      line(side, { stroke: 'soft', weight: isBaseline(side) ? 4.5 : 2, roundEnds: true }),
     ),
     ...tapes.map((tape): Shape => ({
       kind: 'group',
       testID: 'tape-line',
-      shapes: [stroked(tape, { stroke: 'accent', weight: focus === 'proofs' ? 1 : 3 })],
+      shapes: [line(tape, { stroke: 'accent', weight: focus === 'proofs' ? 1 : 3 })],
     })),
-    ...leaders.map((line) => stroked(line, { stroke: 'faint', weight: 0.75 })),
+    ...leaders.map((one) => line(one, { stroke: 'faint', weight: 0.75 })),
     ...marks.flatMap((mark) => stakeShapes(mark, toneOf(mark))),
     ...arrows.map(({ from, to }): Shape => ({
       kind: 'group',

@@ -1,19 +1,18 @@
 import { between, shifted } from '@/lib/drawing/geometry';
-import type { WantedLabel } from '@/lib/drawing/labels';
 import type { Drawing, Point } from '@/lib/drawing/scene';
 
 import { runOuts, snappingSteps } from './answer';
-import type { Room } from './room';
-import { finishFigure, sidesAndStakes, squareCorners, type Figure } from '../square/figure';
+import type { FixedWalls } from './walls';
+import { finishFigure, sidesAndStakes, squareCorners, type Figure, type WantedLabel } from '../square/figure';
 import { figureScene } from '../square/scene';
 
 const [WIDTH, HEIGHT] = [190, 160];
 const LEAN = 14;
 
 /** The walls with their run-out drawn large, and the two chalk lines with the marks that place them. */
-export function roomDrawing(room: Room): Drawing {
-  const { marks, ruler } = room;
-  const [AD, BC, DC] = runOuts(room);
+export function wallsDrawing(walls: FixedWalls): Drawing {
+  const { marks, ruler } = walls;
+  const [AD, BC, DC] = runOuts(walls);
   const lean = ({ out }: typeof AD) => Math.sign(out.valueOf()) * LEAN;
   const square = squareCorners('a', WIDTH, HEIGHT);
   const { A, end: B } = square;
@@ -63,7 +62,7 @@ export function roomDrawing(room: Room): Drawing {
     named('Line 1', WIDTH * 0.27, -HEIGHT / 2 - 13),
     named('Line 2', WIDTH / 2 + 30, -HEIGHT / 4),
   ];
-  const words = `Drawing of the room. A is near left, B near right, C far right and D far left. ${snappingSteps(room).join(' ')}`;
+  const words = `Drawing of the room. A is near left, B near right, C far right and D far left. ${snappingSteps(walls).join(' ')}`;
   return {
     title: 'Chalk lines',
     scene: figureScene(finishFigure(shapes, labels, 300), words),

@@ -6,14 +6,14 @@ import { fromFloat } from '@/lib/measure/exact';
 
 import { VERDICT_WORDS, type Verdict } from '../judging';
 import { roundToShow } from '../ruler';
-import type { Room } from './room';
+import type { FixedWalls } from './walls';
 import { marksOf } from '../square/triples';
 
 /** In inches. Five readings, each to 1/16", can put the sixth about this far off. */
 const AGREES_WITHIN = 1 / 4;
 
 /** How far each wall's far end stands outside the square line from its near end. Negative is into the room. */
-export function runOuts({ corners: { B, C, D }, ruler }: Room) {
+export function runOuts({ corners: { B, C, D }, ruler }: FixedWalls) {
   const wall = (name: string, end: 'C' | 'D', inches: number) => {
     const out = roundToShow(ruler, fromFloat(inches));
     const words = out.equals(0)
@@ -26,10 +26,10 @@ export function runOuts({ corners: { B, C, D }, ruler }: Room) {
   return [wall('AD', 'D', -D.x), wall('BC', 'C', C.x - B.x), wall('DC', 'C', C.y - D.y)] as const;
 }
 
-export const wallRows = (room: Room): Row[] =>
-  runOuts(room).map(({ name, words }) => ({ label: `Wall ${name}`, value: words }));
+export const wallRows = (walls: FixedWalls): Row[] =>
+  runOuts(walls).map(({ name, words }) => ({ label: `Wall ${name}`, value: words }));
 
-export function snappingSteps({ marks, triple, ruler }: Room): string[] {
+export function snappingSteps({ marks, triple, ruler }: FixedWalls): string[] {
   const { read } = ruler;
   const check = triple && marksOf(triple.size, triple.fourOn);
   return [
@@ -44,22 +44,22 @@ export function snappingSteps({ marks, triple, ruler }: Room): string[] {
 }
 
 /** `misread` is set when the second diagonal doesn't fit the other readings. */
-export function roomVerdict(room: Room): { verdict: Verdict; title: string; misread: string | null } {
-  const { ruler, corners, input } = room;
+export function wallsVerdict(walls: FixedWalls): { verdict: Verdict; title: string; misread: string | null } {
+  const { ruler, corners, input } = walls;
   const BD = distance(corners.B, corners.D);
   if (input.bd && Math.abs(input.bd.valueOf() - BD) > AGREES_WITHIN) {
     const misread = `The other readings make BD ${ruler.read(BD)}. Measure again before you snap a line.`;
     return { verdict: 'conflict', title: VERDICT_WORDS.conflict, misread };
   }
-  return runOuts(room).every(({ out }) => out.equals(0))
+  return runOuts(walls).every(({ out }) => out.equals(0))
     ? { verdict: 'square', title: VERDICT_WORDS.square, misread: null }
     : { verdict: 'out', title: 'Walls run out of square', misread: null };
 }
 
-export function roomAnswer(room: Room): Answer {
-  const { ruler, diagonal } = room;
-  const off = runOuts(room).filter(({ out }) => !out.equals(0));
-  const { title, misread } = roomVerdict(room);
+export function wallsAnswer(walls: FixedWalls): Answer {
+  const { ruler, diagonal } = walls;
+  const off = runOuts(walls).filter(({ out }) => !out.equals(0));
+  const { title, misread } = wallsVerdict(walls);
   return {
     gold: { label: 'True diagonal', text: ruler.read(diagonal), quantity: diagonal },
     sentence: off.length
@@ -67,10 +67,10 @@ export function roomAnswer(room: Room): Answer {
       : 'The room is square.',
     verdict: title,
     sections: [
-      { title: 'Walls', rows: wallRows(room) },
+      { title: 'Walls', rows: wallRows(walls) },
       {
         title: 'Chalk lines',
-        rows: snappingSteps(room).map((value, at) => ({ label: `Step ${at + 1}`, value })),
+        rows: snappingSteps(walls).map((value, at) => ({ label: `Step ${at + 1}`, value })),
       },
     ],
     warnings: misread ? [misread] : [],

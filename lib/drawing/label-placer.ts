@@ -1,17 +1,14 @@
-import { alongLine, degrees, distance, leftOf, offLine } from '@/lib/drawing/geometry';
-import { crosses, isClear, labelBox } from '@/lib/drawing/labels';
-import type { Bounds, Point, Segment, Shape, Tone } from '@/lib/drawing/scene';
-
-import { aroundLoop } from '../stakes';
-import { spotsAround, type Size } from './spots';
+import { alongLine, degrees, distance, edgesOf, leftOf, offLine } from './geometry';
+import { crosses, isClear, labelBox, spotsAround } from './labels';
+import type { Bounds, Label, Point, Segment, Size, Tone } from './scene';
 
 const SMALL = 13;
 /** Between a line and the box of its label. */
 const CLEARANCE = 2;
 const LEADER_REACHES = [12, 20, 30, 42, 56, 72, 90, 110];
 
-/** A level label may have several lines, parted by line breaks. */
-type Wanted = { text: string; tone: Tone; size?: number };
+/** A level label may have several lines, parted by line breaks. A turned one reads upward. */
+export type Words = { text: string; tone: Tone; size?: number; turned?: boolean };
 
 const cornersOf = ({ x, y, width, height }: Bounds): Point[] => [
   { x: x - width / 2, y: y - height / 2 },
@@ -20,18 +17,16 @@ const cornersOf = ({ x, y, width, height }: Bounds): Point[] => [
   { x: x - width / 2, y: y + height / 2 },
 ];
 
-const edgesOf = (corners: Point[]): Segment[] => aroundLoop(corners).map(([from, to]) => ({ from, to }));
-
 /** Takes labels one at a time, the most needed first. A label with no clear spot is left out. */
-export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
+export function createLabelPlacer(marks: Bounds[], drawn: readonly Segment[], frame?: Size) {
   const taken = [...marks];
   // A slanted label is no upright box, so it stands here by its edges.
   const lines = [...drawn];
-  const labels: Shape[] = [];
+  const labels: Label[] = [];
   const leaders: Segment[] = [];
-  const inFrame = ({ x, y }: Point) => Math.min(x, y, frame.width - x, frame.height - y) >= 0;
+  const inFrame = ({ x, y }: Point) => !frame || Math.min(x, y, frame.width - x, frame.height - y) >= 0;
 
-  function claim(spots: Point[], size: Size, suits?: (box: Bounds) => boolean): Point | undefined {
+  function claim(spots: Iterable<Point>, size: Size, suits?: (box: Bounds) => boolean): Point | undefined {
     for (const spot of spots) {
       const box = { ...spot, ...size };
       if (!isClear(box, taken, lines) || !cornersOf(box).every(inFrame) || suits?.(box) === false) continue;
@@ -59,12 +54,12 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
     return undefined;
   }
 
-  function placeLevel(
-    { text, tone, size = SMALL }: Wanted,
-    spots: (box: Size) => Point[],
+  function place(
+    { text, tone, size = SMALL, turned }: Words,
+    spots: (box: Size) => Iterable<Point>,
     suits?: (box: Bounds) => boolean,
   ): boolean {
-    const rows = text.split('\n').map((row) => ({ row, ...labelBox(row, size) }));
+    const rows = text.split('\n').map((row) => ({ row, ...labelBox(row, size, turned) }));
     const box = {
       width: Math.max(...rows.map(({ width }) => width)),
       height: rows.reduce((total, { height }) => total + height, 0),
@@ -73,15 +68,15 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
     if (!at) return false;
     rows.forEach(({ row, height }, index) => {
       const y = at.y - box.height / 2 + (index + 0.5) * height;
-      labels.push({ kind: 'label', at: { x: at.x, y }, text: row, size, tone });
+      labels.push({ kind: 'label', at: { x: at.x, y }, text: row, size, tone, turned });
     });
     return true;
   }
 
   /** At the nearest clear spot that a line from `at` reaches without crossing a label or any of `avoided`. */
-  function placeLed(wanted: Wanted, at: Point, toward: Point, avoided: Bounds[]): void {
+  function placeOnLeader(wanted: Words, at: Point, toward: Point, avoided: Bounds[]): void {
     const inTheWay = [...avoided, ...taken.slice(marks.length)];
-    placeLevel(wanted, spotsAround(at, LEADER_REACHES, toward), ({ x, y, width, height }) => {
+    place(wanted, spotsAround(at, LEADER_REACHES, toward), ({ x, y, width, height }) => {
       const nearest = (value: number, centre: number, extent: number) =>
         Math.min(centre + extent / 2, Math.max(centre - extent / 2, value));
       const leader = { from: at, to: { x: nearest(at.x, x, width), y: nearest(at.y, y, height) } };
@@ -94,7 +89,7 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
 
   /** Beside a line and parallel to it, at the first of these shares of its length and sides of it that is free. */
   function placeAlong(
-    { text, tone, size = SMALL }: Wanted,
+    { text, tone, size = SMALL }: Words,
     line: Segment,
     shares: number[],
     sides: number[],
@@ -117,5 +112,5 @@ export function createLabeller(frame: Size, marks: Bounds[], drawn: Segment[]) {
     return at !== undefined;
   }
 
-  return { labels, leaders, placeLevel, placeLed, placeAlong };
+  return { labels, leaders, taken, claim, place, placeOnLeader, placeAlong };
 }

@@ -1,18 +1,24 @@
 import { memo } from 'react';
 
 import { Heading, ValueRow } from '@/components/ui/Card';
-import { roomVerdict, snappingSteps, wallRows } from '@/lib/calculators/right-angle/room/answer';
-import { roomDrawing } from '@/lib/calculators/right-angle/room/drawing';
-import type { Room } from '@/lib/calculators/right-angle/room/room';
 import { STROKES } from '@/lib/calculators/right-angle/square/scene';
+import { wallsVerdict, snappingSteps, wallRows } from '@/lib/calculators/right-angle/walls/answer';
+import { wallsDrawing } from '@/lib/calculators/right-angle/walls/drawing';
+import type { FixedWalls } from '@/lib/calculators/right-angle/walls/walls';
 
 import { DrawingWell, LegendLine, NotToScale } from './DrawingWell';
 import { Steps } from './Steps';
 import { VerdictPanel } from './Verdict';
 
 /** How far each finished wall runs out, and where to snap two square lines. */
-export const RoomOutcome = memo(function RoomOutcome({ room, stale }: { room: Room; stale: boolean }) {
-  const { verdict, title, misread } = roomVerdict(room);
+export const WallsOutcome = memo(function WallsOutcome({
+  walls,
+  stale,
+}: {
+  walls: FixedWalls;
+  stale: boolean;
+}) {
+  const { verdict, title, misread } = wallsVerdict(walls);
   return (
     <>
       <VerdictPanel
@@ -21,15 +27,15 @@ export const RoomOutcome = memo(function RoomOutcome({ room, stale }: { room: Ro
         finding={misread ?? 'Working from wall AB:'}
         stale={stale}
       >
-        {!misread && wallRows(room).map((row) => <ValueRow key={row.label} {...row} />)}
+        {!misread && wallRows(walls).map((row) => <ValueRow key={row.label} {...row} />)}
       </VerdictPanel>
-      <DrawingWell scene={roomDrawing(room).scene}>
+      <DrawingWell scene={wallsDrawing(walls).scene}>
         <LegendLine paint={STROKES.chalk} text="Chalk line" />
         <LegendLine paint={STROKES.square} text="Square" />
         <NotToScale />
       </DrawingWell>
       <Heading>Snap two square lines</Heading>
-      <Steps steps={snappingSteps(room)} testID="snap-step" />
+      <Steps steps={snappingSteps(walls)} testID="snap-step" />
     </>
   );
 });

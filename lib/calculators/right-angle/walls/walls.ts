@@ -9,7 +9,7 @@ import type { Ruler } from '../ruler';
 import { findTriples, type Triple, type Triples } from '../square/triples';
 
 /** A finished room, worked from wall AB, which runs from (0, 0) along x. Lengths are in inches. */
-export type Room = {
+export type FixedWalls = {
   mode: 'walls';
   ruler: Ruler;
   input: Pick<RightAngleInput, 'a' | 'b' | 'dc' | 'bc' | 'ac' | 'bd'>;
@@ -29,7 +29,7 @@ const MOST_LEAN = 0.42;
 const roundMark = (inches: number) =>
   inches >= 24 ? Math.round(inches / 12) * 12 : Math.ceil(inches / 3) * 3;
 
-export function solveRoom(input: RightAngleInput, ruler: Ruler): Room | Refusal {
+export function solveWalls(input: RightAngleInput, ruler: Ruler): FixedWalls | Refusal {
   const { a, b, dc, bc, ac } = input;
   const pairs: [NamedLength, NamedLength][] = [
     [
