@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import type { Calculation } from '@/lib/calculation/calculation';
-import { firstReleaseTicks } from '@/lib/calculators/drywall/plan/first-release';
+import { firstReleaseTicks } from '@/lib/migrations/release-1-plan/as-ticks';
 import { surfacesOf } from '@/lib/calculators/drywall/surfaces';
 import { roomOf } from '@/lib/projects/job/room-facts';
 import { persisted } from '@/stores/app/persisted';

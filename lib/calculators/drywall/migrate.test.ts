@@ -3,7 +3,7 @@ import released from '@/fixtures/rooms-v1.json';
 import { runToEnd } from '@/lib/steps';
 
 import { drywall } from '.';
-import { firstReleaseTicks } from './plan/first-release';
+import { firstReleaseTicks } from '@/lib/migrations/release-1-plan/as-ticks';
 import { planAsTicked, tickedPieces, tickOf } from './plan/ticks';
 import { roomPlanOf } from './room-plan';
 

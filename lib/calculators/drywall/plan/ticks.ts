@@ -16,7 +16,8 @@ export const PLAN_GROUP = 'plan';
 export const groupOf = (surface: Surface): string => `${surface.id}@${shapeOf(surface)}`;
 
 /** A piece goes by its place on the surface, which outlasts its letter. */
-export const tickOf = ({ layer, x0, x1, y0, y1 }: Piece): string => [layer, x0, x1, y0, y1].join();
+export const tickOf = ({ layer, x0, x1, y0, y1 }: Pick<Piece, 'layer' | 'x0' | 'x1' | 'y0' | 'y1'>): string =>
+  [layer, x0, x1, y0, y1].join();
 
 export const hasTicks = (ticks: Ticks, surface: Surface): boolean => groupOf(surface) in ticks;
 
