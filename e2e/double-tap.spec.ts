@@ -68,6 +68,7 @@ for (const taps of TAPS) {
       page,
       secondDevice: once,
     }) => {
+      await page.clock.install();
       for (const device of [once, page]) {
         await prepare?.(device);
         await device.goto(link);

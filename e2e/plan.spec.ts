@@ -96,6 +96,7 @@ test('an edit keeps the ticks of the walls that it leaves alone', async ({ page 
 });
 
 test('two saved bedrooms of one size keep their own ticks', async ({ page }) => {
+  await page.clock.install();
   await startAsPro(page);
   await calculate(page, 'drywall', BEDROOM);
   await tickOn(page, 0, 1);
