@@ -4,11 +4,11 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { newExtra } from '@/lib/calculators/drywall/edits';
-import type { Extra } from '@/lib/calculators/drywall/fields';
 import { describeExtra } from '@/lib/calculators/drywall/item-text';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { textScale } from '@/lib/device/text-scale';
+import { newExtra } from '@/lib/room/edits';
+import type { RoomExtra } from '@/lib/room/room';
 
 import { OwnBoardFields } from './choices';
 import { InWall } from './InWall';
@@ -28,7 +28,7 @@ const SIZES = [
   'overhead',
 ];
 
-const KINDS: { kind: Extra['kind']; label: string; testID: string }[] = [
+const KINDS: { kind: RoomExtra['kind']; label: string; testID: string }[] = [
   { kind: 'closet', label: 'Closet', testID: 'add-closet' },
   { kind: 'tub', label: 'Tub', testID: 'add-tub' },
   { kind: 'soffit', label: 'Soffit', testID: 'add-soffit' },
@@ -40,8 +40,10 @@ export function ExtraList() {
   const list = useItemList('extras');
   const { form, items } = list;
 
-  function add(kind: Extra['kind']) {
-    list.append({ extras: [...items, newExtra(form, kind)] });
+  function add(kind: RoomExtra['kind']) {
+    list.append({
+      extras: [...items, { ...newExtra(form, kind), ...(kind === 'tub' && { board: 'backer' }) }],
+    });
     const length = `extras.${items.length}.length`;
     if (kind === 'soffit') openField(length, [length]);
   }

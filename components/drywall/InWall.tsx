@@ -2,8 +2,8 @@ import { ChoiceGrid, inRowsOf } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { Labelled } from '@/components/ui/Labelled';
 import { wallLabel } from '@/lib/calculators/drywall/item-text';
-import { wallForms } from '@/lib/calculators/drywall/room-form';
 import { labelAt, textAt, type Path } from '@/lib/forms/form';
+import { wallForms } from '@/lib/room/room-form';
 
 /** Chooses the wall that an opening, a vault or a tub belongs to. */
 export function InWall({ path, label }: { path: Path; label: string }) {

@@ -3,10 +3,10 @@ import { useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { describeOpening } from '@/lib/calculators/drywall/item-text';
-import { centredPosition } from '@/lib/calculators/drywall/opening-edits';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { wallOf } from '@/lib/calculators/drywall/room-form';
 import type { Form } from '@/lib/forms/fields';
+import { centredPosition } from '@/lib/room/opening-edits';
+import { wallOf } from '@/lib/room/room-form';
 
 import { InWall } from './InWall';
 import { toOpening } from './jumps';

@@ -10,7 +10,7 @@ import { Labelled } from '@/components/ui/Labelled';
 import { Toggle } from '@/components/ui/Toggle';
 import { gap } from '@/constants/tokens';
 import { boardName, SHEETS, sizesOf, type BoardType } from '@/lib/calculators/drywall/boards';
-import { COUNT_FIELDS } from '@/lib/calculators/drywall/item-fields';
+import { COUNT_FIELDS } from '@/lib/calculators/drywall/fields';
 import { isWide } from '@/lib/calculators/drywall/stock';
 import { setTally, tallyOf } from '@/lib/calculators/drywall/tally';
 import { textScale } from '@/lib/device/text-scale';

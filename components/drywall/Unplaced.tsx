@@ -1,8 +1,8 @@
 import { useFormActions, useFormState } from '@/components/form/form-context';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { measureCounted } from '@/lib/calculators/drywall/opening-edits';
 import { itemsAt } from '@/lib/forms/form';
+import { measureCounted } from '@/lib/room/opening-edits';
 
 import { toOpening } from './jumps';
 

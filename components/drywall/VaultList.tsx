@@ -3,10 +3,10 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button } from '@/components/ui/Button';
 import { colour } from '@/constants/tokens';
-import { newVault } from '@/lib/calculators/drywall/edits';
-import { floorScene } from '@/lib/calculators/drywall/floor';
 import { describeVault } from '@/lib/calculators/drywall/item-text';
-import { vaultsIn, walkIn } from '@/lib/calculators/drywall/room-form';
+import { newVault } from '@/lib/room/edits';
+import { floorScene } from '@/lib/room/floor-sketch';
+import { vaultsIn, walkIn } from '@/lib/room/room-form';
 
 import { OwnBoardFields } from './choices';
 import { InWall } from './InWall';

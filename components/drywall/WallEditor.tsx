@@ -6,13 +6,13 @@ import { ItemFields, type useItemList } from '@/components/form/ItemList';
 import { KeyedField } from '@/components/keypad/KeyedField';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { duplicateWall } from '@/lib/calculators/drywall/edits';
-import { DRYWALL_FIELDS, MAX_OPENINGS } from '@/lib/calculators/drywall/fields';
-import { centredPosition } from '@/lib/calculators/drywall/opening-edits';
-import { wallFormName } from '@/lib/calculators/drywall/room-form';
+import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { textScale } from '@/lib/device/text-scale';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
+import { centredPosition } from '@/lib/room/opening-edits';
+import { wallFormName } from '@/lib/room/room-form';
 
 import { OwnBoardFields, TurnChoice } from './choices';
 import { toOpening } from './jumps';
@@ -68,7 +68,7 @@ export function WallEditor(props: Props) {
         testID="add-wall-opening"
         icon="add"
         label={along === undefined ? 'Door or window' : 'Door or window here'}
-        disabled={itemsAt(form, 'openings').length >= MAX_OPENINGS}
+        disabled={itemsAt(form, 'openings').length >= DRYWALL_FIELDS.openings.max}
         onPress={addOpening}
       />
       <FieldGrid>

@@ -6,12 +6,12 @@ import { useFormActions, useFormState } from '@/components/form/form-context';
 import { ItemList, useItemList } from '@/components/form/ItemList';
 import { OutlineEditor } from '@/components/outline/OutlineEditor';
 import { Button } from '@/components/ui/Button';
-import { roomToWalls } from '@/lib/calculators/drywall/edits';
 import { describeWall } from '@/lib/calculators/drywall/item-text';
-import { openingMarks, vaultRiseIn, vaultsIn, walkIn } from '@/lib/calculators/drywall/room-form';
-import { wallRules } from '@/lib/calculators/drywall/walk';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
+import { roomToWalls } from '@/lib/room/edits';
+import { openingMarks, vaultRiseIn, vaultsIn, walkIn } from '@/lib/room/room-form';
+import { wallRules } from '@/lib/room/walk';
 import { notify } from '@/stores/app/notice';
 
 import { WallEditor } from './WallEditor';

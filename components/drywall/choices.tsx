@@ -7,12 +7,13 @@ import { PickerField } from '@/components/form/PickerField';
 import { Labelled, type LabelledProps } from '@/components/ui/Labelled';
 import { gap, size } from '@/constants/tokens';
 import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
-import { withCeilingShape, withUse } from '@/lib/calculators/drywall/edits';
+import { withUse } from '@/lib/calculators/drywall/edits';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { isWide, lengthLabel, readStock, stockText } from '@/lib/calculators/drywall/stock';
 import type { Option } from '@/lib/forms/fields';
 import { textAt, type Path } from '@/lib/forms/form';
+import { withCeilingShape } from '@/lib/room/edits';
 
 // Drywall's choices, each in rows that fill the width.
 

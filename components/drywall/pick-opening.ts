@@ -1,6 +1,6 @@
 import type { IconName } from '@/constants/icons';
-import { OPENING_PRESETS } from '@/lib/calculators/drywall/opening-edits';
 import type { Form } from '@/lib/forms/fields';
+import { OPENING_PRESETS } from '@/lib/room/opening-edits';
 import { pick } from '@/stores/app/prompts';
 
 const ICONS: Record<string, IconName> = {

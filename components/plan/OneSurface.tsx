@@ -9,7 +9,6 @@ import { ChipChoice } from '@/components/ui/Chip';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { gap, size } from '@/constants/tokens';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import { locatorScene } from '@/lib/calculators/drywall/floor';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { layerName, surfaceParts, type SurfacePart } from '@/lib/calculators/drywall/plan/scenes';
 import {
@@ -20,6 +19,7 @@ import {
   surfaceSize,
 } from '@/lib/calculators/drywall/plan/wording';
 import { textScale } from '@/lib/device/text-scale';
+import { locatorScene } from '@/lib/room/floor-sketch';
 
 import { PieceRow, type Ticking } from './PieceRow';
 import { SurfaceDrawing } from './SurfaceDrawing';

@@ -1,18 +1,13 @@
 import { defineCalculator } from '@/lib/calculation/definition';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
-import {
-  countedOpenings,
-  formatArea,
-  grossArea,
-  OPENING_FIELDS,
-  refuseNoArea,
-  refuseOpenings,
-  ROOM_FIELDS,
-  ROOM_MODES,
-  ROOM_LABELS,
-} from '@/lib/calculation/wall-area';
-import { roundUp, withWaste } from '@/lib/measure/exact';
+import { formatArea, refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
+import { roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
+import { countedOpenings } from '@/lib/room/areas';
+import { ROOM_FIELDS } from '@/lib/room/fields';
+
+const { mode, length, width, perimeter, height, wallArea, ceilingArea, ceiling } = ROOM_FIELDS;
+const { doors, windows, doorArea, windowArea } = ROOM_FIELDS;
 
 const PAINT = {
   id: 'paint',
@@ -34,15 +29,17 @@ export const paint = defineCalculator({
   version: 1,
   labels: ROOM_LABELS,
   fields: {
-    mode: { kind: 'choice', label: 'Measured by', carry: true, options: ROOM_MODES },
-    ...ROOM_FIELDS,
-    ...OPENING_FIELDS,
+    mode: { ...mode, options: mode.options.filter(({ value }) => value !== 'walls') },
+    ...{ length, width, perimeter, height, wallArea, ceilingArea, ceiling },
+    ...{ doors, windows, doorArea, windowArea },
     coats: { kind: 'count', label: 'Coats', min: 1, initial: '2', stepper: true, carry: true },
     waste: OPTIONAL_WASTE,
     product: { ...PRODUCT, label: 'Color and finish', hint: 'Each name gets its own order line.' },
   },
   compute(room, { paintCoverage }) {
-    const { walls, ceiling } = grossArea(room.mode, room);
+    const around = room.mode === 'room' ? room.length.add(room.width).mul(2) : room.perimeter;
+    const walls = room.mode === 'area' ? room.wallArea : squareFeet(around, room.height);
+    const ceiling = room.ceiling ? squareFeet(room.length, room.width) : (room.ceilingArea ?? ZERO);
     const openings = countedOpenings(room);
     const refusal =
       refuseNoArea({ walls, ceiling }) ?? refuseOpenings(walls, openings, room.doors ? 'doors' : 'windows');

@@ -116,6 +116,9 @@ type ValueOf<F> = F extends { kind: 'length' | 'decimal' }
  */
 export type Values<F> = { -readonly [Name in keyof F]: ValueOf<F[Name]> };
 
+export const optionsOf = <Value extends string>(table: Record<Value, { label: string }>): Option<Value>[] =>
+  (Object.keys(table) as Value[]).map((value) => ({ value, label: table[value].label }));
+
 export const isKeyed = (field: Field): field is KeyedField =>
   field.kind === 'length' || field.kind === 'decimal' || field.kind === 'count';
 

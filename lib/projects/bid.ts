@@ -1,12 +1,12 @@
 import type Fraction from 'fraction.js';
 
-import { ceilingsOf } from '@/lib/calculators/drywall/ceilings';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { boardBought } from '@/lib/calculators/drywall/order';
-import { topOf, wallsOf } from '@/lib/calculators/drywall/room';
 import { total } from '@/lib/lists';
 import { exact } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
+import { ceilingsOf } from '@/lib/room/ceilings';
+import { topOf, wallsOf } from '@/lib/room/walls';
 
 import { roomOf } from './job/room-facts';
 import { boardsIn, type Stocking } from './job/stocking';

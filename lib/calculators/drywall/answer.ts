@@ -5,20 +5,19 @@ import type { Answer } from '@/lib/calculation/definition';
 import { formatArea } from '@/lib/calculation/wall-area';
 import { exact, roundUp } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
+import { ceilingNotes } from '@/lib/room/ceiling-notes';
 
 import { BOARD_TYPES, boardName, sheetArea } from './boards';
-import { ceilingNotes } from './ceiling-notes';
 import { codeNotes } from './code-notes';
 import { boardOf, coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
 import { boardBought, boardMaterial, isSameBoard, SHEET, totalSheets, type BoardLine } from './order';
 import { boardWeight, finishNote, suppliesFor } from './supplies';
-import { areaHung, type Areas } from './takeoff';
+import { areaHung, type Takeoff } from './takeoff';
 import { wideBoardSavesSeam } from './wide-board';
 
 /** The section that lists an order of several boards, which the screen shows right under the gold number. */
 export const BOARD_SECTION = 'Board';
-export const MATH_SECTION = 'The math';
 
 const DEDUCTED = {
   all: 'Less openings',
@@ -29,18 +28,18 @@ const DEDUCTED = {
 const isByFormula = ({ mode, sheet }: RoomInput) => mode !== 'tally' && sheet !== 'mixed';
 
 /** Whether the order is just one board for the walls and another for the ceiling. */
-function isWallsAndCeiling(room: RoomInput, { parts }: Areas, lines: BoardLine[]): boolean {
+function isWallsAndCeiling(room: RoomInput, { parts }: Takeoff, lines: BoardLine[]): boolean {
   const { walls, ceiling } = coveringsOf(room);
   return (
     isByFormula(room) &&
     lines.length === 2 &&
-    parts.every(({ covering, overhead }) =>
-      isSameBoard(boardOf(covering), boardOf(overhead ? ceiling : walls)),
+    parts.every(({ covering, kind }) =>
+      isSameBoard(boardOf(covering), boardOf(kind === 'wall' ? walls : ceiling)),
     )
   );
 }
 
-function sentenceFor(room: RoomInput, areas: Areas, lines: BoardLine[]): string {
+function sentenceFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): string {
   const [first] = lines;
   if (!first) return 'There is nothing left to cover.';
   const oneType = lines.every(({ board }) => board.type === first.board.type);
@@ -65,7 +64,7 @@ function sentenceFor(room: RoomInput, areas: Areas, lines: BoardLine[]): string 
 const areaRows = (rows: [label: string, area: Fraction][]): Row[] =>
   rows.filter(([, area]) => area.gt(0)).map(([label, area]) => ({ label, value: formatArea(area) }));
 
-function theMath(room: RoomInput, areas: Areas, lines: BoardLine[]): Row[] {
+function theMath(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Row[] {
   const hung = areaHung(areas);
   const measured = areaRows([
     ['Walls', areas.walls],
@@ -96,7 +95,7 @@ function theMath(room: RoomInput, areas: Areas, lines: BoardLine[]): Row[] {
   ];
 }
 
-export function answerFor(room: RoomInput, areas: Areas, lines: BoardLine[]): Answer {
+export function answerFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Answer {
   const sheets = totalSheets(lines);
   const supplies = suppliesFor(room, areas);
   const { notes, warnings } = codeNotes(room, areas);
@@ -133,7 +132,7 @@ export function answerFor(room: RoomInput, areas: Areas, lines: BoardLine[]): An
         title: 'On the truck',
         rows: [...(listsBoards ? [] : boards), ...supplies.map(({ row }) => row), weight],
       },
-      { title: MATH_SECTION, rows: measured ? theMath(room, areas, lines) : [] },
+      { title: 'The math', rows: measured ? theMath(room, areas, lines) : [] },
     ].filter(({ rows }) => rows.length),
     notes: [...ceiling.notes, ...notes, ...finishNote(room)],
     warnings: [...ceiling.warnings, ...warnings],

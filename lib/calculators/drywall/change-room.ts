@@ -2,13 +2,13 @@ import type { Calculation } from '@/lib/calculation/calculation';
 import type { Refusal } from '@/lib/calculation/definition';
 import type { Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
+import { followingTheRoom } from '@/lib/room/edits';
 import type { CalculationSettings } from '@/lib/settings';
 import { isSteps, type Steps } from '@/lib/steps';
 
 import { drywall } from '.';
 import type { BoardType } from './boards';
 import type { RoomInput } from './fields';
-import { followingTheRoom } from './migrate';
 import { canPlan } from './planning';
 
 /** A room as a project stores it, with what its plan takes. */

@@ -1,12 +1,12 @@
 import type { RoomInput } from './fields';
-import type { Areas } from './takeoff';
+import type { Takeoff } from './takeoff';
 
 /** From the International Residential Code. A warning means that the board as ordered would not pass. */
-export function codeNotes(room: RoomInput, areas: Areas): { notes: string[]; warnings: string[] } {
+export function codeNotes(room: RoomInput, areas: Takeoff): { notes: string[]; warnings: string[] } {
   const notes: string[] = [];
   const warnings: string[] = [];
   const ceilings = areas.parts
-    .filter(({ overhead, area }) => overhead && area.gt(0))
+    .filter(({ kind, area }) => kind !== 'wall' && area.gt(0))
     .map(({ covering }) => covering);
   const halfInch = ceilings.filter(({ type }) => type !== 'typeX');
 

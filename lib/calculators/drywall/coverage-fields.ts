@@ -1,7 +1,8 @@
 import type { Form } from '@/lib/forms/fields';
+import { hasCeiling, type When } from '@/lib/room/conditions';
 
 import { BOARD_TYPES, type BoardType } from './boards';
-import { hasCeiling, isDoubled, usesBoard, type When } from './conditions';
+import { isDoubled, usesBoard } from './conditions';
 
 const RATE = { fold: 'Coverage', remember: true, quiet: true } as const;
 

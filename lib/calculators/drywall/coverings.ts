@@ -1,3 +1,6 @@
+import { onceEach } from '@/lib/once-each';
+import { roomSurfaces, type RoomSurface } from '@/lib/room/surfaces';
+
 import { sizesOf, type Board, type BoardType, type SheetSize } from './boards';
 import type { RoomInput } from './fields';
 import { readStock } from './stock';
@@ -28,12 +31,6 @@ function changed(base: Covering, board: BoardType | 'same', sheet: OwnBoard['she
   return { ...base, type, sizes: sizesFor(type, sheet, base) };
 }
 
-/** Null for a surface that takes no board. */
-export function ownCovering(base: Covering, own: OwnBoard | undefined): Covering | null {
-  if (!own) return base;
-  return own.board === 'none' ? null : changed(base, own.board, own.sheet);
-}
-
 export function coveringsOf(room: RoomInput): { walls: Covering; ceiling: Covering } {
   const { sheet, board: type } = room;
   const stocked = () => (type === 'backer' ? sizesOf(type) : readStock(room.stock).sizes);
@@ -56,3 +53,22 @@ export function coveringsOf(room: RoomInput): { walls: Covering; ceiling: Coveri
 
 /** The board of a covering that has one size. */
 export const boardOf = ({ type, sizes: [size] }: Covering): Board => ({ type, size });
+
+export type CoveredSurface = RoomSurface & { covering: Covering };
+
+/** Everything in the room that takes board, in hanging order. Both the order and the plan are worked from these. */
+export const coveredSurfaces = onceEach((room: RoomInput): readonly CoveredSurface[] => {
+  const { walls, ceiling } = coveringsOf(room);
+  return roomSurfaces(room).flatMap((surface) => {
+    const { kind, wall = -1, vault = -1 } = surface;
+    const extra = room.extras[surface.extra ?? -1];
+    const { board = 'same', sheet = 'same' } =
+      extra ?? (kind === 'wall' ? room.walls[wall] : room.vaults[vault]) ?? {};
+    if (board === 'none') return [];
+    const covering =
+      extra?.kind === 'tub'
+        ? changed({ ...walls, layers: 1 }, board === 'same' ? 'backer' : board, sheet)
+        : changed(kind === 'wall' ? walls : ceiling, board, sheet);
+    return { ...surface, covering };
+  });
+});

@@ -1,10 +1,11 @@
 import { fillForm, withChanges } from '@/lib/forms/form';
 import { removeItem } from '@/lib/forms/list-edits';
+import { roomToWalls, withCeilingShape } from '@/lib/room/edits';
+import { centredPosition, measureCounted, OPENING_PRESETS } from '@/lib/room/opening-edits';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
-import { duplicateWall, roomToWalls, withCeilingShape } from './edits';
-import { centredPosition, measureCounted, OPENING_PRESETS } from './opening-edits';
+import { duplicateWall } from './edits';
 import { surfacesOf } from './surfaces';
 import { jobFrom } from './testing/forms';
 

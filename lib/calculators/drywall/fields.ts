@@ -1,32 +1,12 @@
 import { WASTE } from '@/lib/calculation/materials';
-import { OPENING_FIELDS, ROOM_FIELDS, ROOM_MODES } from '@/lib/calculation/wall-area';
-import { inMode, type Form, type Values } from '@/lib/forms/fields';
+import { inMode, optionsOf, type Form, type ListField, type Values } from '@/lib/forms/fields';
+import { hasCeiling, isDrawn, isMeasured } from '@/lib/room/conditions';
+import { ROOM_FIELDS, SIZE_FIELDS } from '@/lib/room/fields';
+import type { ByMode } from '@/lib/room/room';
 
 import { BOARD_TYPES, SHEETS } from './boards';
-import {
-  ceilingDiffers,
-  ceilingIs,
-  hasCeiling,
-  hasCeilingBoard,
-  isDrawn,
-  isMeasured,
-  roomHasCeiling,
-  takesCeilingArea,
-} from './conditions';
+import { ceilingDiffers, hasCeilingBoard } from './conditions';
 import { COVERAGE_FIELDS } from './coverage-fields';
-import {
-  COUNT_FIELDS,
-  EXTRA_FIELDS,
-  MAX_WALLS,
-  MEASURED_OPENING_FIELDS,
-  optionsOf,
-  RISE,
-  SPAN,
-  VAULT_FIELDS,
-  WALL_FIELDS,
-} from './item-fields';
-
-export const MAX_OPENINGS = 100;
 
 const FOLD = {
   deductions: 'Deductions',
@@ -44,8 +24,31 @@ const SPACINGS = [
   { value: '24', label: '24"' },
 ] as const;
 
-const [ROOM, ...BY_TOTALS] = ROOM_MODES;
-const isRectangle = (form: Form) => ceilingIs(form, 'flat', 'vaulted');
+const AS_ROOM = { value: 'same', label: 'As the room' } as const;
+const OWN_BOARD = {
+  board: {
+    kind: 'choice',
+    label: 'Board',
+    quiet: true,
+    options: [AS_ROOM, ...optionsOf(BOARD_TYPES), { value: 'none', label: 'No board' }],
+  },
+  sheet: { kind: 'choice', label: 'Sheet', quiet: true, options: [AS_ROOM, ...optionsOf(SHEETS)] },
+} as const;
+
+/** One of the room's lists, whose items may each take a board of their own. */
+const withOwnBoard = <List extends ListField>(
+  list: List,
+): Omit<List, 'fields'> & { fields: List['fields'] & typeof OWN_BOARD } => ({
+  ...list,
+  fields: { ...list.fields, ...OWN_BOARD },
+});
+
+/** So many sheets of one board. */
+export const COUNT_FIELDS = {
+  board: { kind: 'choice', label: 'Board', options: optionsOf(BOARD_TYPES) },
+  sheet: { kind: 'choice', label: 'Sheet', options: optionsOf(SHEETS) },
+  count: { kind: 'count', label: 'Sheets', initial: '0', stepper: true },
+} as const;
 
 const BOARD = { kind: 'choice', fold: FOLD.board, carry: true, when: isMeasured } as const;
 const OF_CEILING = { ...BOARD, quiet: true, when: hasCeiling } as const;
@@ -56,68 +59,11 @@ const COUNTS = { kind: 'list', itemLabel: 'Count', fields: COUNT_FIELDS, max: 80
 const DEDUCTION = { fold: FOLD.deductions, when: isMeasured } as const;
 
 export const DRYWALL_FIELDS = {
-  mode: {
-    kind: 'choice',
-    label: 'Measured by',
-    carry: true,
-    options: [ROOM, { value: 'walls', label: 'Walls' }, ...BY_TOTALS, { value: 'tally', label: 'Tally' }],
-  },
+  mode: { ...ROOM_FIELDS.mode, options: [...ROOM_FIELDS.mode.options, { value: 'tally', label: 'Tally' }] },
   tally: { ...COUNTS, label: 'Tally', when: inMode('tally') },
-  length: ROOM_FIELDS.length,
-  width: ROOM_FIELDS.width,
-  perimeter: ROOM_FIELDS.perimeter,
-  walls: {
-    kind: 'list',
-    label: 'Walls',
-    itemLabel: 'Wall',
-    fields: WALL_FIELDS,
-    max: MAX_WALLS,
-    when: inMode('walls'),
-  },
-  height: { ...ROOM_FIELDS.height, when: inMode('room', 'perimeter', 'walls') },
-  wallArea: ROOM_FIELDS.wallArea,
-  ceiling: ROOM_FIELDS.ceiling,
-  ceilingShape: {
-    kind: 'choice',
-    label: 'Ceiling',
-    carry: true,
-    when: inMode('walls'),
-    options: [
-      { value: 'none', label: 'None' },
-      { value: 'outline', label: 'Follows the walls' },
-      { value: 'flat', label: 'Flat, by size' },
-      { value: 'vaulted', label: 'Vault, by size' },
-      { value: 'area', label: 'By area' },
-    ],
-  },
-  vaults: {
-    kind: 'list',
-    label: 'Vaults',
-    itemLabel: 'Vault',
-    fields: VAULT_FIELDS,
-    max: 4,
-    when: (form: Form) => ceilingIs(form, 'outline'),
-  },
-  ceilingLength: { ...SPAN, label: 'Ceiling length', brief: 'ceiling', when: isRectangle },
-  ceilingWidth: { ...SPAN, label: 'Ceiling width', when: isRectangle },
-  ceilingRise: {
-    ...RISE,
-    label: 'Ceiling rise',
-    brief: 'rise',
-    hint: 'From the top of the walls to the ridge, which runs the length',
-    when: (form: Form) => ceilingIs(form, 'vaulted'),
-  },
-  ceilingArea: { ...ROOM_FIELDS.ceilingArea, when: takesCeilingArea },
-  doors: { ...OPENING_FIELDS.doors, when: isMeasured },
-  windows: { ...OPENING_FIELDS.windows, when: isMeasured },
-  openings: {
-    kind: 'list',
-    label: 'Measured openings',
-    itemLabel: 'Opening',
-    fields: MEASURED_OPENING_FIELDS,
-    max: MAX_OPENINGS,
-    when: isMeasured,
-  },
+  ...SIZE_FIELDS,
+  walls: withOwnBoard(ROOM_FIELDS.walls),
+  vaults: withOwnBoard(ROOM_FIELDS.vaults),
   sheet: {
     kind: 'choice',
     label: 'Sheet',
@@ -168,62 +114,17 @@ export const DRYWALL_FIELDS = {
     options: [SAME, ...LAYERS],
   },
   ceilingFraming: { ...OF_CEILING, label: 'Ceiling framing', options: [SAME, ...SPACINGS] },
-  joists: {
-    kind: 'choice',
-    label: 'Joists span',
-    fold: FOLD.board,
-    quiet: true,
-    when: (form: Form) => (roomHasCeiling(form) && form.rise === '') || ceilingIs(form, 'flat', 'outline'),
-    options: [
-      { value: 'short', label: 'Shorter way' },
-      { value: 'long', label: 'Longer way' },
-    ],
-  },
-  use: {
-    kind: 'choice',
-    label: 'Room is',
-    fold: FOLD.board,
-    quiet: true,
-    when: isMeasured,
-    options: [
-      { value: 'living', label: 'Living space' },
-      { value: 'bath', label: 'Bath' },
-      { value: 'garage', label: 'Garage' },
-      { value: 'garageUnder', label: 'Garage under rooms' },
-    ],
-  },
+  joists: { ...ROOM_FIELDS.joists, fold: FOLD.board },
+  use: { ...ROOM_FIELDS.use, fold: FOLD.board },
   extraSheets: { ...SPARE, label: 'Extra sheets', when: isMeasured },
   extraCeilingSheets: { ...SPARE, label: 'Extra ceiling sheets', when: ceilingDiffers },
   planSheets: { ...PLAN_SHEETS, label: 'Sheets added for the plan' },
   planCeilingSheets: { ...PLAN_SHEETS, label: 'Ceiling sheets added for the plan', when: ceilingDiffers },
   planOthers: { ...FOR_THE_PLAN, ...COUNTS, label: 'Other boards added for the plan' },
 
-  extras: {
-    kind: 'list',
-    label: 'Extras',
-    itemLabel: 'Extra',
-    fields: EXTRA_FIELDS,
-    max: 20,
-    fold: FOLD.shape,
-    when: isMeasured,
-  },
-  rise: {
-    ...RISE,
-    label: 'Vault rise',
-    hint: 'From the top of the walls to the ridge, which runs the length. Both end walls become gables.',
-    optional: true,
-    fold: FOLD.shape,
-    when: roomHasCeiling,
-  },
-  corners: {
-    kind: 'count',
-    label: 'Outside corners',
-    hint: 'Besides any that a walk of the walls turns',
-    initial: '0',
-    stepper: true,
-    fold: FOLD.board,
-    quiet: true,
-  },
+  extras: { ...withOwnBoard(ROOM_FIELDS.extras), fold: FOLD.shape },
+  rise: { ...ROOM_FIELDS.rise, fold: FOLD.shape },
+  corners: { ...ROOM_FIELDS.corners, fold: FOLD.board },
 
   deduct: {
     ...DEDUCTION,
@@ -237,12 +138,11 @@ export const DRYWALL_FIELDS = {
       { value: 'none', label: 'None' },
     ],
   },
-  doorArea: { ...OPENING_FIELDS.doorArea, ...DEDUCTION, label: 'Deduct per door' },
-  windowArea: { ...OPENING_FIELDS.windowArea, ...DEDUCTION, label: 'Deduct per window' },
+  doorArea: { ...ROOM_FIELDS.doorArea, ...DEDUCTION, label: 'Deduct per door' },
+  windowArea: { ...ROOM_FIELDS.windowArea, ...DEDUCTION, label: 'Deduct per window' },
 
   ...COVERAGE_FIELDS,
 } as const;
 
-export type RoomInput = Values<typeof DRYWALL_FIELDS>;
-export type MeasuredOpening = RoomInput['openings'][number];
-export type Extra = RoomInput['extras'][number];
+/** A room, with the board that covers it. */
+export type RoomInput = ByMode<Values<typeof DRYWALL_FIELDS>>;

@@ -1,30 +1,32 @@
-import { defineCalculator, type Answer } from '@/lib/calculation/definition';
+import { defineCalculator, type Answer, type Calculator } from '@/lib/calculation/definition';
 import { refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import type { Form } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
+import { migrateForm, migrateResults } from '@/lib/migrations/drywall';
+import { checkRoom } from '@/lib/room/check-room';
+import { followingTheRoom } from '@/lib/room/edits';
+import { floorDrawings } from '@/lib/room/floor-sketch';
 import type { Steps } from '@/lib/steps';
 
-import { answerFor, MATH_SECTION } from './answer';
-import { checkRoom } from './check-room';
+import { answerFor } from './answer';
+import { checkBoard } from './check-board';
 import { shortageText } from './cover';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
-import { floorDrawings } from './floor';
 import { summariseRoom } from './item-text';
-import { followingTheRoom, fromRelease1 } from './migrate';
 import { boardsToHang, orderByArea, orderByCount, tallied, withPlanned } from './order';
 import { planDrawings } from './plan/scenes';
 import { canPlan, planOf } from './planning';
 import { PRESETS } from './presets';
 import { planRoom } from './surfaces';
-import { measureRoom, type Areas } from './takeoff';
+import { measureRoom, type Takeoff } from './takeoff';
 
-function* orderByPlan(room: RoomInput, areas: Areas): Steps<Answer> {
+function* orderByPlan(room: RoomInput, areas: Takeoff): Steps<Answer> {
   const toHang = boardsToHang(room, yield* planOf(room));
   const answer = answerFor(room, areas, orderByCount(room, toHang));
   return { ...answer, materials: withPlanned(answer.materials ?? [], toHang) };
 }
 
-export const drywall = defineCalculator({
+export const drywall: Calculator<RoomInput> = defineCalculator({
   version: 2,
   labels: ROOM_LABELS,
   fields: DRYWALL_FIELDS,
@@ -35,18 +37,10 @@ export const drywall = defineCalculator({
     // A bath's board is not the next room's.
     ...(form.use === 'bath' && form.board === 'moisture' && { board: 'regular' }),
   }),
-  migrate: {
-    form: fromRelease1,
-    results: (results) => ({
-      ...results,
-      sections: results.sections.map((section) =>
-        section.title === 'The working' ? { ...section, title: MATH_SECTION } : section,
-      ),
-    }),
-  },
+  migrate: { form: migrateForm, results: migrateResults },
   drawings: { sketch: floorDrawings, plan: (room) => planDrawings(planRoom(room)) },
   compute(room) {
-    const errors = checkRoom(room);
+    const errors = [...checkBoard(room), ...checkRoom(room)];
     if (errors.length) return { errors };
     const areas = measureRoom(room);
     if (room.mode === 'tally') return answerFor(room, areas, orderByCount(room, tallied(room)));

@@ -2,10 +2,10 @@ import type { Fields, Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
 import { formatCount, formatMeasured } from '@/lib/measure/format';
+import { valueAt, wallFormName, wallForms, wallOf } from '@/lib/room/room-form';
+import { extraName } from '@/lib/room/surfaces';
 
 import { DRYWALL_FIELDS } from './fields';
-import { extraName } from './panels';
-import { valueAt, wallFormName, wallForms, wallOf } from './room-form';
 
 /** A list item on two lines, however little of it has been entered. */
 type ItemText = { title: string; detail: string };

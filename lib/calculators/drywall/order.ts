@@ -13,11 +13,10 @@ import {
   type BoardType,
   type SheetSize,
 } from './boards';
-import { boardOf, coveringsOf, type Covering } from './coverings';
+import { boardOf, coveredSurfaces, coveringsOf, type Covering } from './coverings';
 import type { RoomInput } from './fields';
-import { panelsOf } from './panels';
 import type { HangingPlan } from './plan';
-import type { Areas } from './takeoff';
+import type { Takeoff } from './takeoff';
 
 export const SHEET = { one: 'sheet', many: 'sheets' };
 
@@ -81,7 +80,7 @@ function linesFor(
 }
 
 /** The formula, for a room in one sheet size. */
-export function orderByArea(room: RoomInput, { parts }: Areas): BoardLine[] {
+export function orderByArea(room: RoomInput, { parts }: Takeoff): BoardLine[] {
   const { walls, ceiling } = coveringsOf(room);
   const needs = parts.map(({ covering, area }) => ({
     board: boardOf(covering),
@@ -107,7 +106,7 @@ export const tallied = (room: RoomInput): BoardCount[] => merged(countsIn(room.t
 /** Whole sheets by area for what has no shape or is too large to plan, in the size that buys the least board. */
 export function undrawnBoards(room: RoomInput, tooLarge: HangingPlan['tooLarge'] = []): BoardCount[] {
   const parts = [
-    ...panelsOf(room).flatMap(({ face, covering, area }) => (face ? [] : { ...covering, area })),
+    ...coveredSurfaces(room).flatMap(({ face, covering, area }) => (face ? [] : { ...covering, area })),
     ...tooLarge.map(({ surface: { board, layers, area } }) => ({ ...board, layers, area })),
   ];
   const kindOf = ({ type, sizes }: (typeof parts)[number]) => [type, ...sizes].join();

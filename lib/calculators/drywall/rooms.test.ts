@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
 import cases from '@/fixtures/drywall-outlines.json';
+import { ceilingsOf } from '@/lib/room/ceilings';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { drywall } from '.';
-import { ceilingsOf } from './ceilings';
 import { boardBought, boardsOrdered } from './order';
 import { roomPlanOf } from './room-plan';
 import { readStock } from './stock';

@@ -2,12 +2,12 @@ import { viewOfSize, type Scene, type Shape } from '@/lib/drawing/scene';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { readForm } from '@/lib/forms/read-form';
+import { vaultRiseIn, wallForms, wallOf } from '@/lib/room/room-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { DRYWALL_FIELDS } from './fields';
 import { projection, wholeOf } from './plan/projection';
 import type { Surface } from './plan/surfaces';
-import { vaultRiseIn, wallForms, wallOf } from './room-form';
 import { surfacesOf } from './surfaces';
 
 function surfaceOf(wall: Form, openings: Form[]): Surface | undefined {

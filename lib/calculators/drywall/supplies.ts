@@ -3,13 +3,14 @@ import type Fraction from 'fraction.js';
 import type { MaterialLine, Row } from '@/lib/calculation/calculation';
 import { exact, roundUp, sum, toRatio, ZERO } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
+import { totalArea } from '@/lib/room/areas';
+import { outsideCornersOf } from '@/lib/room/walk';
+import { wallsOf } from '@/lib/room/walls';
 
 import { FLOOR_GAP, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import type { BoardCount } from './order';
-import { wallsOf } from './room';
-import type { Areas, CoveredArea } from './takeoff';
-import { outsideCornersOf } from './walk';
+import type { Takeoff, CoveredArea } from './takeoff';
 
 export type Supply = { row: Row; material: MaterialLine };
 
@@ -32,10 +33,10 @@ const unitOf = (one: string) => ({ one, many: `${one}s` });
 
 function screws(room: RoomInput, parts: CoveredArea[]): Supply[] {
   const above = room.use === 'garageUnder' ? 'garage' : 'ceiling';
-  const fastened = parts.map(({ covering, overhead, area }) => ({
+  const fastened = parts.map(({ covering, kind, area }) => ({
     ...covering,
     area,
-    rate: room[`${overhead ? above : 'wall'}Screws${covering.spacing}`],
+    rate: room[`${kind === 'wall' ? 'wall' : above}Screws${covering.spacing}`],
   }));
   return SCREWS.map(({ id, length, perPound }, size) => {
     const count = sum(
@@ -112,11 +113,9 @@ function cornerBead(room: RoomInput): Supply {
   };
 }
 
-const areaOf = (parts: CoveredArea[]) => sum(parts.map(({ area }) => area));
-
 /** Backer takes its own screws and tape, and thinset in place of compound. */
 function backerSupplies(parts: CoveredArea[]): Supply[] {
-  const sheets = areaOf(parts).div(sheetArea('3x5'));
+  const sheets = totalArea(parts).div(sheetArea('3x5'));
   const count = sheets.mul(PER_BACKER_SHEET.screws);
   const name = 'Backer board screws';
   return [
@@ -129,10 +128,10 @@ function backerSupplies(parts: CoveredArea[]): Supply[] {
 }
 
 /** What else goes on the truck. Only the face layer is taped, and offcuts take nothing. */
-export function suppliesFor(room: RoomInput, { parts }: Areas): Supply[] {
+export function suppliesFor(room: RoomInput, { parts }: Takeoff): Supply[] {
   const { tapeRate, tapeRoll, compoundRate, compoundPack, finish } = room;
   const gypsum = parts.filter(({ covering }) => covering.type !== 'backer');
-  const thousands = finish === '0' ? ZERO : areaOf(gypsum).div(1000);
+  const thousands = finish === '0' ? ZERO : totalArea(gypsum).div(1000);
   const compound = thousands.mul(compoundRate).mul(FINISH_COMPOUND[finish]).div(100);
   return [
     ...screws(room, gypsum),

@@ -1,13 +1,15 @@
+import type { Hole } from '@/lib/room/holes';
+import { hasShape } from '@/lib/room/room';
+import { topOf } from '@/lib/room/walls';
+
 import { FLOOR_GAP, SHEETS } from './boards';
+import { coveredSurfaces, type CoveredSurface } from './coverings';
 import type { RoomInput } from './fields';
-import type { Hole } from './holes';
-import { panelsOf, type Panel } from './panels';
 import { planSurfaces, type HangingPlan } from './plan';
 import { heightOf, INCH, toSixteenths, type Opening, type Surface } from './plan/surfaces';
-import { topOf } from './room';
 
 /** 4×9 and 4×10 are made to reach from floor to ceiling on walls that two courses won't cover. */
-function standsUp({ hang }: RoomInput, { kind, face, covering: { type, sizes } }: Panel): boolean {
+function standsUp({ hang }: RoomInput, { kind, face, covering: { type, sizes } }: CoveredSurface): boolean {
   if (kind !== 'wall' || !face || type === 'backer' || hang === 'across') return false;
   if (hang === 'upright')
     return face.left.gt(SHEETS[sizes[0]].width) || face.right.gt(SHEETS[sizes[0]].width);
@@ -25,7 +27,7 @@ function placed({ label, from, width, sill, height }: Hole): Opening[] {
 }
 
 /** The wall's board stops at a surround, and at the tub under it. What a window has outside of those is still cut out. */
-function openingsOf({ openings = [], surrounds = [] }: Panel): Opening[] {
+function openingsOf({ openings = [], surrounds = [] }: CoveredSurface): Opening[] {
   const tubs = surrounds.flatMap(placed).map((tub) => ({ ...tub, y0: 0 }));
   const others = openings.flatMap(placed).flatMap((hole) => {
     const around = tubs.find(({ x0, x1 }) => x0 <= hole.x0 && hole.x1 <= x1);
@@ -49,9 +51,9 @@ const turnedRound = (surface: Surface): Surface => ({
 
 /** What has a shape, in hanging order: the ceiling first. */
 export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
-  if (room.mode !== 'room' && room.mode !== 'walls') return [];
-  return panelsOf(room).flatMap((panel) => {
-    const { id, name, kind, area, face, corners, covering } = panel;
+  if (!hasShape(room)) return [];
+  return coveredSurfaces(room).flatMap((covered) => {
+    const { id, name, kind, area, face, corners, covering } = covered;
     if (!face) return [];
     const [left, middle, right] = [
       toSixteenths(face.left),
@@ -65,8 +67,8 @@ export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
       kind,
       board: { type: covering.type, sizes: covering.sizes },
       layers: covering.layers,
-      standUp: standsUp(room, panel),
-      closet: Boolean(panel.closet),
+      standUp: standsUp(room, covered),
+      closet: room.extras[covered.extra ?? -1]?.kind === 'closet',
       length: toSixteenths(face.length),
       left,
       right,
@@ -76,11 +78,11 @@ export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
       }),
       bay: Number(covering.spacing) * INCH,
       reversed: false,
-      openings: openingsOf(panel),
+      openings: openingsOf(covered),
       area,
     };
     if (!front.length || !heightOf(front)) return [];
-    return panel.back ? turnedRound(front) : front;
+    return covered.back ? turnedRound(front) : front;
   });
 }
 

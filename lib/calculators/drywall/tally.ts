@@ -1,9 +1,9 @@
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
+import { valueAt } from '@/lib/room/room-form';
 
 import type { Board } from './boards';
 import { DRYWALL_FIELDS } from './fields';
-import { valueAt } from './room-form';
 
 const isCountOf =
   ({ type, size }: Board) =>

@@ -1,7 +1,8 @@
+import { topOf, wallsOf } from '@/lib/room/walls';
+
 import { wallCourses } from './boards';
 import { coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
-import { topOf, wallsOf } from './room';
 import { isWide } from './stock';
 
 /** Whether 54" board covers some wall in fewer courses than 48" board does. */

@@ -1,10 +1,10 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator, type Refusal } from '@/lib/calculation/definition';
+import { migrateForm, migrateResults } from '@/lib/migrations/right-angle';
 import { onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { FIELDS, type RightAngleInput } from './fields';
-import { migrateForm, migrateResults } from './migrate';
 import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';

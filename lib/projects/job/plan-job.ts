@@ -57,9 +57,9 @@ export function canJoinPlan({ calculation }: Readable): boolean {
   return joins;
 }
 
-const isCloset = (label: string, { mode, length, width }: RoomInput) =>
+const isCloset = (label: string, room: RoomInput) =>
   /closet|pantry|linen|\bwic\b/.test(folded(label)) ||
-  (mode === 'room' && squareFeet(length, width).lte(LARGEST_CLOSET));
+  (room.mode === 'room' && squareFeet(room.length, room.width).lte(LARGEST_CLOSET));
 
 /** In the yard's lengths. A surface that is stood up, or is in a width that the yard lacks, keeps its own. */
 function inYardLengths(room: RoomInput, own: readonly Surface[], stock: string): Surface[] {

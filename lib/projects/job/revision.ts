@@ -2,11 +2,11 @@ import type { Calculation } from '@/lib/calculation/calculation';
 import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_TYPES, SHEETS } from '@/lib/calculators/drywall/boards';
 import { changeRoom, changesFor, type RoomChanges } from '@/lib/calculators/drywall/change-room';
-import { followingTheRoom } from '@/lib/calculators/drywall/migrate';
 import type { Form } from '@/lib/forms/fields';
 import { readForm } from '@/lib/forms/read-form';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Body } from '@/lib/records/bodies';
+import { followingTheRoom } from '@/lib/room/edits';
 import { sameData } from '@/lib/same-data';
 import { scaleProgress, reportProgress, type StepsWithProgress } from '@/lib/steps';
 

@@ -3,14 +3,13 @@ import type Fraction from 'fraction.js';
 import { squareFeet, ZERO } from '@/lib/measure/exact';
 
 import { ceilingsOf, type Ceilings } from './ceilings';
-import type { OwnBoard } from './coverings';
-import type { RoomInput } from './fields';
+import type { Room } from './room';
 import { wallName } from './walk';
 
 /** Inches. The top runs straight from `left` to `middle` to `right`. */
 export type Face = { length: Fraction; left: Fraction; middle: Fraction; right: Fraction };
 
-export type Wall = Face & { name: string; faces: 1 | 2; own?: OwnBoard };
+export type Wall = Face & { name: string; faces: 1 | 2 };
 
 export const levelFace = (length: Fraction, height: Fraction): Face => ({
   length,
@@ -25,7 +24,7 @@ export function vaultRiseAt({ vaults }: Ceilings, at: number, isGable: boolean):
 }
 
 /** The walls that have a shape: a room's four, or those measured one by one. */
-export function wallsOf(room: RoomInput, ceilings = ceilingsOf(room)): Wall[] {
+export function wallsOf(room: Room, ceilings = ceilingsOf(room)): Wall[] {
   if (room.mode === 'room') {
     const { length, width, height } = room;
     return [length, width, length, width].map((side, at) => ({
@@ -43,7 +42,7 @@ export function wallsOf(room: RoomInput, ceilings = ceilingsOf(room)): Wall[] {
       shape === 'raked'
         ? left.add(right).div(2)
         : (peak ?? left.add(rise ?? vaultRiseAt(ceilings, at, shape === 'gable') ?? ZERO));
-    return { name: wallName(name, at), length, left, middle, right, faces: bothFaces ? 2 : 1, own: wall };
+    return { name: wallName(name, at), length, left, middle, right, faces: bothFaces ? 2 : 1 };
   });
 }
 

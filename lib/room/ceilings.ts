@@ -8,8 +8,8 @@ import { formatLength, roundLength } from '@/lib/measure/format';
 import { onceEach } from '@/lib/once-each';
 import { areaInside, areaOf, cornersOf, headingsOf, windingOf, type Side } from '@/lib/outline/outline';
 
-import type { RoomInput } from './fields';
 import { depthFrom, piecesOf, rectangleOn, without } from './flat-part';
+import type { Room } from './room';
 import { onSlope, slopeOver, type Slope } from './slope';
 import { closedExactly, TAPE_SLACK, walkOf, wallName } from './walk';
 
@@ -30,7 +30,6 @@ export type Vault = {
   openEnd: boolean;
   /** From above, when it is part of an outline: its wall's two ends, then the far two. */
   corners?: [Point, Point, Point, Point];
-  own?: Pick<RoomInput['vaults'][number], 'board' | 'sheet'>;
 };
 
 export type Ceilings = { flats: Flat[]; vaults: Vault[]; faults: FieldError[] };
@@ -76,13 +75,13 @@ function wallEdges(sides: readonly Side[]): Segment[] {
 }
 
 /** The ceiling over a closed walk, with its vaults taken out. `flatEdges` bound what is left. */
-export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], names: readonly string[] = []) {
+export function overWalk(walk: readonly Side[], wanted: Room['vaults'], names: readonly string[] = []) {
   const sides = closedExactly(walk);
   const walls = wallEdges(sides);
   const faults: FieldError[] = [];
   let flatEdges = walls;
 
-  const vaults = wanted.flatMap(({ wall: number, rise, length, board, sheet }, at): Vault | [] => {
+  const vaults = wanted.flatMap(({ wall: number, rise, length }, at): Vault | [] => {
     const refuse = (field: string, message: string): [] => (
       faults.push({ path: `vaults.${at}.${field}`, message }),
       []
@@ -110,7 +109,6 @@ export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], nam
       gables: far < 0 ? [number - 1] : [number - 1, far],
       openEnd: far < 0,
       corners,
-      own: { board, sheet },
     };
   });
 
@@ -120,7 +118,7 @@ export function overWalk(walk: readonly Side[], wanted: RoomInput['vaults'], nam
   return { flats, vaults, faults, walls, flatEdges };
 }
 
-const overWalls = onceEach((room: RoomInput): Ceilings => {
+const overWalls = onceEach((room: Room): Ceilings => {
   const { sides: walk } = walkOf(room);
   const slope = room.vaults.length ? undefined : slopeOver(room, walk);
   if (!slope)
@@ -136,16 +134,16 @@ const overWalls = onceEach((room: RoomInput): Ceilings => {
 });
 
 /** The ceilings that have a shape. The walk must close when they follow it. */
-export function ceilingsOf(room: RoomInput): Ceilings {
+export function ceilingsOf(room: Room): Ceilings {
   const { ceilingShape, ceilingLength, ceilingWidth } = room;
-  if (room.ceiling) return rectangle(room.length, room.width, room.rise, [1, 3]);
+  if (room.mode === 'room' && room.ceiling) return rectangle(room.length, room.width, room.rise, [1, 3]);
   if (ceilingShape === 'outline') return overWalls(room);
   if (ceilingShape !== 'flat' && ceilingShape !== 'vaulted') return { flats: [], vaults: [], faults: [] };
   return rectangle(ceilingLength, ceilingWidth, ceilingShape === 'vaulted' ? room.ceilingRise : null, []);
 }
 
 /** Where one more vault fits best: the largest whose ridge runs the longer way. Counted from 0, or -1 for nowhere. */
-export function wallForVault(walk: readonly Side[], vaults: RoomInput['vaults']): number {
+export function wallForVault(walk: readonly Side[], vaults: Room['vaults']): number {
   const { walls, flatEdges } = overWalk(walk, vaults);
   const merits = walls.map((wall) => {
     const [span, depth] = [distance(wall.from, wall.to), depthFrom(wall, flatEdges)];

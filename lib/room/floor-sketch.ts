@@ -4,8 +4,8 @@ import { windingOf, type Side } from '@/lib/outline/outline';
 import { sketchOutline, type SideMark, type SketchOptions } from '@/lib/outline/sketch';
 
 import { ceilingsOf, type Vault } from './ceilings';
-import type { RoomInput } from './fields';
-import { panelsOf } from './panels';
+import type { Room } from './room';
+import { roomSurfaces } from './surfaces';
 import { hasTurns, walkFault, walkOf, type Walk } from './walk';
 
 const SIZE = { width: 300, height: 210 };
@@ -56,7 +56,7 @@ export function floorScene(
 }
 
 /** Null for walls that are a plain list, since their order says nothing of the room's shape. */
-function floorOf(room: RoomInput): { walk: Walk; marks: SideMark[] } | null {
+function floorOf(room: Room): { walk: Walk; marks: SideMark[] } | null {
   const walk = walkOf(room);
   const { sides, closed } = walk;
   if (walkFault(room) || !(closed || hasTurns(sides))) return null;
@@ -66,7 +66,7 @@ function floorOf(room: RoomInput): { walk: Walk; marks: SideMark[] } | null {
   return { walk, marks };
 }
 
-export function floorDrawings(room: RoomInput): Drawing[] {
+export function floorDrawings(room: Room): Drawing[] {
   const floor = floorOf(room);
   if (!floor) return [];
   const { vaults } = ceilingsOf(room);
@@ -75,9 +75,9 @@ export function floorDrawings(room: RoomInput): Drawing[] {
 }
 
 /** A small floor with one surface's wall or vault picked out. Null when the floor would not show where it is. */
-export function locatorScene(room: RoomInput, surfaceId: string): Scene | null {
+export function locatorScene(room: Room, surfaceId: string): Scene | null {
   const floor = floorOf(room);
-  const { wall, vault } = panelsOf(room).find(({ id }) => id === surfaceId) ?? {};
+  const { wall, vault } = roomSurfaces(room).find(({ id }) => id === surfaceId) ?? {};
   const vaults = ceilingsOf(room).vaults.filter(({ corners }, at) => corners && at === vault);
   if (!floor || !(vaults.length || (wall !== undefined && wall < floor.walk.sides.length))) return null;
   return floorScene(floor.walk, vaults, { ...LOCATOR, marks: floor.marks, selected: wall });

@@ -1,10 +1,10 @@
 import { ceilingsOf } from './ceilings';
-import type { RoomInput } from './fields';
+import type { Room } from './room';
 import { rakesOf } from './slope';
 import { walkOf, wallName } from './walk';
 
 /** What a ceiling that follows the walls has made of their rakes and gables. */
-export function ceilingNotes(room: RoomInput): { notes: string[]; warnings: string[] } {
+export function ceilingNotes(room: Room): { notes: string[]; warnings: string[] } {
   if (room.ceilingShape !== 'outline' || room.vaults.length) return { notes: [], warnings: [] };
   const { sides } = walkOf(room);
   const named = (at: number) => wallName(room.walls[at]?.name ?? '', at);

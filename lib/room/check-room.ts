@@ -2,16 +2,12 @@ import type { FieldError } from '@/lib/forms/read-form';
 import { ZERO } from '@/lib/measure/exact';
 import { formatMeasured, formatLength } from '@/lib/measure/format';
 
-import { BOARD_TYPES, SHEETS, sizesOf, type BoardType, type SheetSize } from './boards';
 import { ceilingsOf, type Ceilings } from './ceilings';
-import { coveringsOf, type OwnBoard } from './coverings';
-import type { Extra, RoomInput, MeasuredOpening } from './fields';
 import { shared } from './holes';
-import { canPlan } from './planning';
-import { headroom, vaultRiseAt, wallsOf, type Wall } from './room';
-import { readStock } from './stock';
+import { hasShape, type RoomExtra, type MeasuredOpening, type Room } from './room';
 import { surroundOf, tubWall } from './tub';
 import { TAPE_SLACK, walkFault } from './walk';
+import { headroom, vaultRiseAt, wallsOf, type Wall } from './walls';
 
 type Misfit = [field: keyof MeasuredOpening, message: string];
 
@@ -53,7 +49,7 @@ function overlap(a: MeasuredOpening, b: MeasuredOpening): boolean {
   );
 }
 
-const openingFaults = ({ openings }: RoomInput, walls: Wall[]): FieldError[] =>
+const openingFaults = ({ openings }: Room, walls: Wall[]): FieldError[] =>
   openings.flatMap((opening, at) => {
     const other = openings.slice(0, at).findIndex((earlier) => overlap(earlier, opening));
     const fault: Misfit | null =
@@ -62,7 +58,11 @@ const openingFaults = ({ openings }: RoomInput, walls: Wall[]): FieldError[] =>
     return fault ? { path: `openings.${at}.${fault[0]}`, message: fault[1] } : [];
   });
 
-function tubMisfit(room: RoomInput, tub: Extra, walls: Wall[]): [field: keyof Extra, message: string] | null {
+function tubMisfit(
+  room: Room,
+  tub: RoomExtra,
+  walls: Wall[],
+): [field: keyof RoomExtra, message: string] | null {
   const back = walls[tubWall(tub, walls)];
   if (!back) return ['wall', `Wall: there is no wall ${tub.wall ?? 'for the tub'}`];
   const far = tub.length.add(tub.position ?? ZERO);
@@ -91,13 +91,13 @@ function tubMisfit(room: RoomInput, tub: Extra, walls: Wall[]): [field: keyof Ex
     : null;
 }
 
-const tubFaults = (room: RoomInput, walls: Wall[]): FieldError[] =>
+const tubFaults = (room: Room, walls: Wall[]): FieldError[] =>
   room.extras.flatMap((extra, at) => {
     const fault = extra.kind === 'tub' && tubMisfit(room, extra, walls);
     return fault ? { path: `extras.${at}.${fault[0]}`, message: fault[1] } : [];
   });
 
-const gableFaults = (room: RoomInput, ceilings: Ceilings): FieldError[] =>
+const gableFaults = (room: Room, ceilings: Ceilings): FieldError[] =>
   room.walls.flatMap(({ shape, peak, rise, height }, at) => {
     const plate = height ?? room.height;
     if (peak?.lte(plate))
@@ -110,42 +110,8 @@ const gableFaults = (room: RoomInput, ceilings: Ceilings): FieldError[] =>
       : [];
   });
 
-function unmade(path: string, type: BoardType | 'none', size: SheetSize | 'same' | 'mixed'): FieldError[] {
-  if (type === 'none' || size === 'same' || size === 'mixed' || sizesOf(type).includes(size)) return [];
-  return [{ path, message: `Sheet: ${BOARD_TYPES[type].label} doesn't come in ${SHEETS[size].label}` }];
-}
-
-function boardFaults(room: RoomInput): FieldError[] {
-  const { ceiling } = coveringsOf(room);
-  const own = <Item extends OwnBoard>(list: string, items: Item[], usual: (item: Item) => BoardType) =>
-    items.flatMap((item, at) =>
-      unmade(`${list}.${at}.sheet`, item.board === 'same' ? usual(item) : item.board, item.sheet),
-    );
-  return [
-    ...unmade('sheet', room.board, room.sheet),
-    ...unmade('ceilingSheet', ceiling.type, room.ceilingSheet),
-    ...own('walls', room.walls, () => room.board),
-    ...own('vaults', room.vaults, () => ceiling.type),
-    ...own('extras', room.extras, ({ kind }) => (kind === 'tub' ? 'backer' : room.board)),
-    ...own('tally', room.tally, () => room.board),
-  ];
-}
-
 /** What stands in the way of measuring the room at all. */
-function firstFault(room: RoomInput): FieldError | null {
-  if (room.mode === 'tally' && !room.tally.some(({ count }) => count))
-    return { path: 'tally', message: 'Tally: count at least one sheet' };
-  if (room.sheet === 'mixed') {
-    const { sizes, unknown } = readStock(room.stock);
-    if (!canPlan(room))
-      return {
-        path: 'sheet',
-        message: 'Mixed lengths need the walls. Measure by Room or Walls, or choose one size.',
-      };
-    if (unknown.length)
-      return { path: 'stock', message: `The yard's lengths: there is no sheet of "${unknown[0]}"` };
-    if (!sizes.length) return { path: 'stock', message: 'Tick at least one length that the yard carries' };
-  }
+function wallsFault(room: Room): FieldError | null {
   if (room.mode !== 'walls') return null;
   const needsWalls = room.ceilingShape === 'outline' || (room.ceilingShape === 'none' && !room.extras.length);
   if (needsWalls && !room.walls.length)
@@ -155,12 +121,12 @@ function firstFault(room: RoomInput): FieldError | null {
 }
 
 /** Measurements that are each valid but can't be true together. */
-export function checkRoom(room: RoomInput): FieldError[] {
-  const first = firstFault(room);
+export function checkRoom(room: Room): FieldError[] {
+  const first = wallsFault(room);
   if (first) return [first];
-  if (!canPlan(room)) return boardFaults(room);
+  if (!hasShape(room)) return [];
   const ceilings = ceilingsOf(room);
-  const faults = [...boardFaults(room), ...ceilings.faults, ...gableFaults(room, ceilings)];
+  const faults = [...ceilings.faults, ...gableFaults(room, ceilings)];
   if (faults.length) return faults;
   const walls = wallsOf(room, ceilings);
   return [...openingFaults(room, walls), ...tubFaults(room, walls)];

@@ -12,14 +12,14 @@ import type { SideMark } from '@/lib/outline/sketch';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { overWalk } from './ceilings';
-import { DRYWALL_FIELDS, type RoomInput } from './fields';
-import { openingMark } from './floor';
+import { ROOM_FIELDS } from './fields';
+import { openingMark } from './floor-sketch';
 import { walkAlong, wallName, type Walk } from './walk';
 
 // The room as far as it has been entered. Each function takes the filled form, whose text may not be valid yet.
 
-const WALL = DRYWALL_FIELDS.walls.fields;
-const OPENING = DRYWALL_FIELDS.openings.fields;
+const WALL = ROOM_FIELDS.walls.fields;
+const OPENING = ROOM_FIELDS.openings.fields;
 
 export const valueAt = (form: Form, name: string, field: KeyedField): Fraction | undefined =>
   readKeyed(field, textAt(form, name)).value;
@@ -37,14 +37,14 @@ export const wallFormName = (wall: Form, at: number): string => wallName(textAt(
 
 /** The walk as far as it has been measured. */
 export const walkIn = (form: Form): Walk =>
-  walkAlong(measuredSides(readSides(wallForms(form).slice(0, DRYWALL_FIELDS.walls.max), WALL.length)));
+  walkAlong(measuredSides(readSides(wallForms(form).slice(0, ROOM_FIELDS.walls.max), WALL.length)));
 
 /** The walk and those of its vaults that can be read, or null until it makes a room. */
 export function roomIn(form: Form) {
   const { sides, closed } = walkIn(form);
   if (!closed || firstCrossing(sides)) return null;
   const { input, errors } = readForm(
-    { vaults: { ...DRYWALL_FIELDS.vaults, when: undefined } },
+    { vaults: { ...ROOM_FIELDS.vaults, when: undefined } },
     form,
     INSTALLED_SETTINGS,
   );
@@ -77,9 +77,3 @@ export const openingMarks = (form: Form, sides: readonly Side[]): SideMark[] =>
     ];
     return position && width ? openingMark(sides, wallOf(opening), position.valueOf(), width.valueOf()) : [];
   });
-
-/** A result holds only the waste or the yard's lengths, whichever it used. Another sheet would take the other from the form. */
-export const withUnusedChoices = (room: RoomInput, form: Form): RoomInput =>
-  room.sheet === 'mixed'
-    ? { ...room, waste: valueAt(form, 'waste', DRYWALL_FIELDS.waste)?.valueOf() ?? room.waste }
-    : { ...room, stock: textAt(form, 'stock') };

@@ -1,7 +1,6 @@
 import type { Results } from '@/lib/calculation/calculation';
+import { verdictAfter } from '@/lib/calculators/right-angle/square/wording';
 import type { Form } from '@/lib/forms/fields';
-
-import { verdictAfter } from './square/wording';
 
 /** Version 1 had only feet and inches, so its results must not follow units that were chosen since. */
 export const migrateForm = (form: Form): Form => ({ units: 'feet', ...form });

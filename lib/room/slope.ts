@@ -4,21 +4,21 @@ import type { Point } from '@/lib/drawing/scene';
 import { hypotenuse } from '@/lib/measure/exact';
 import { cornersOf, directionOf, headingsOf, type Side } from '@/lib/outline/outline';
 
-import type { RoomInput } from './fields';
+import type { Room } from './room';
 import { TAPE_SLACK } from './walk';
 
 /** A ceiling in one plane that rises along a raked wall. `stretch` is its length for each inch of floor along `way`. */
 export type Slope = { wall: number; way: Point; stretch: Fraction };
 
 /** The walls of the walk whose two ends differ in height, counted from 0, with how much they differ. */
-export const rakesOf = ({ walls, height }: RoomInput, sides: readonly Side[]) =>
+export const rakesOf = ({ walls, height }: Room, sides: readonly Side[]) =>
   walls.slice(0, sides.length).flatMap((wall, at) => {
     const rise = wall.shape === 'raked' && wall.rightHeight.sub(wall.height ?? height).abs();
     return rise && rise.gt(0) ? { wall: at, length: wall.length, rise } : [];
   });
 
 /** The steepest slope that raked walls give from one end of the room to the other, as over a stair or under a shed roof. */
-export function slopeOver(room: RoomInput, sides: readonly Side[]): Slope | undefined {
+export function slopeOver(room: Room, sides: readonly Side[]): Slope | undefined {
   const [headings, corners, rakes] = [headingsOf(sides), cornersOf(sides), rakesOf(room, sides)];
   const slopes = rakes.flatMap(({ wall, length, rise }): Slope | [] => {
     const way = directionOf(headings[wall] ?? 0);

@@ -1,11 +1,11 @@
 // The fixture is what release 1's own code gave for seeded rooms: each result, and a few ticks on its plan.
 import released from '@/fixtures/rooms-v1.json';
+import { drywall } from '@/lib/calculators/drywall';
+import { planAsTicked, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
+import { roomPlanOf } from '@/lib/calculators/drywall/room-plan';
 import { runToEnd } from '@/lib/steps';
 
-import { drywall } from '.';
-import { firstReleaseTicks } from '@/lib/migrations/release-1-plan/as-ticks';
-import { planAsTicked, tickedPieces, tickOf } from './plan/ticks';
-import { roomPlanOf } from './room-plan';
+import { firstReleaseTicks } from './release-1-plan/as-ticks';
 
 const allTicks = released.flatMap(({ ticks }) => ticks ?? []);
 

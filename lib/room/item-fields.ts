@@ -1,16 +1,12 @@
-import { AREA, type Form, type Option } from '@/lib/forms/fields';
+import { AREA, optionsOf, type Form } from '@/lib/forms/fields';
 import { SERIAL_FIELD } from '@/lib/forms/serials';
 import { TURN_FIELD } from '@/lib/outline/form';
 
-import { BOARD_TYPES, SHEETS } from './boards';
 import { isDrawn, type When } from './conditions';
 
-// The fields of one wall, opening, vault, extra or count.
+// The fields of one wall, opening, vault or extra.
 
 export const MAX_WALLS = 40;
-
-export const optionsOf = <Value extends string>(table: Record<Value, { label: string }>): Option<Value>[] =>
-  (Object.keys(table) as Value[]).map((value) => ({ value, label: table[value].label }));
 
 export const SPAN = { kind: 'length', bare: 'ft', usual: [18, 100 * 12] } as const;
 export const HEIGHT = { kind: 'length', bare: 'ft', usual: [12, 40 * 12] } as const;
@@ -26,17 +22,6 @@ const IN_WALL = {
   itemOf: 'walls',
 } as const;
 const FROM_LEFT = { kind: 'length', label: 'From left', bare: 'ft', offset: true, optional: true } as const;
-
-const AS_ROOM = { value: 'same', label: 'As the room' } as const;
-const OWN_BOARD = {
-  board: {
-    kind: 'choice',
-    label: 'Board',
-    quiet: true,
-    options: [AS_ROOM, ...optionsOf(BOARD_TYPES), { value: 'none', label: 'No board' }],
-  },
-  sheet: { kind: 'choice', label: 'Sheet', quiet: true, options: [AS_ROOM, ...optionsOf(SHEETS)] },
-} as const;
 
 export const WALL_FIELDS = {
   serial: SERIAL_FIELD,
@@ -72,7 +57,6 @@ export const WALL_FIELDS = {
   },
   rightHeight: { ...HEIGHT, label: 'Right height', when: (wall: Form) => wall.shape === 'raked' },
   bothFaces: { kind: 'toggle', label: 'Both faces', quiet: true },
-  ...OWN_BOARD,
 } as const;
 
 export const VAULT_FIELDS = {
@@ -80,7 +64,6 @@ export const VAULT_FIELDS = {
   wall: { ...IN_WALL, label: 'From wall', initial: '1' },
   rise: { ...RISE, label: 'Rise', initial: "4'", hint: 'From the top of the walls to the ridge' },
   length: { ...SPAN, label: 'Ridge length', optional: true, hint: 'Left empty, it runs as far as it can.' },
-  ...OWN_BOARD,
 } as const;
 
 export const OPENING_KINDS = {
@@ -168,12 +151,4 @@ export const EXTRA_FIELDS = {
   wall: { ...IN_WALL, optional: true, when: isPlacedTub },
   position: { ...FROM_LEFT, when: isPlacedTub },
   overhead: { kind: 'toggle', label: 'Ceiling board', quiet: true, when: isKind('area') },
-  ...OWN_BOARD,
-} as const;
-
-/** So many sheets of one board. */
-export const COUNT_FIELDS = {
-  board: { kind: 'choice', label: 'Board', options: optionsOf(BOARD_TYPES) },
-  sheet: { kind: 'choice', label: 'Sheet', options: optionsOf(SHEETS) },
-  count: { kind: 'count', label: 'Sheets', initial: '0', stepper: true },
 } as const;

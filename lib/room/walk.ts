@@ -9,7 +9,7 @@ import {
 } from '@/lib/outline/faults';
 import { directionOf, headingsOf, outsideCorners, segmentsOf, type Side } from '@/lib/outline/outline';
 
-import type { RoomInput } from './fields';
+import type { Room } from './room';
 
 /** In inches. Walls come from a tape, so they only have to meet this nearly. */
 export const TAPE_SLACK = 2;
@@ -31,7 +31,7 @@ export function walkAlong(walls: readonly Side[]): Walk {
   return { sides: walls.slice(0, last < 0 ? undefined : last + 1), closed: last >= 0 };
 }
 
-export const walkOf = onceEach((room: RoomInput): Walk => {
+export const walkOf = onceEach((room: Room): Walk => {
   if (room.mode !== 'room') return walkAlong(room.walls);
   const lengths = [room.length, room.width, room.length, room.width];
   return { sides: lengths.map((length) => ({ length, turn: 'left' })), closed: true };
@@ -41,7 +41,7 @@ export const walkOf = onceEach((room: RoomInput): Walk => {
 export const hasTurns = (walls: readonly Side[]): boolean =>
   walls.slice(0, -1).some(({ turn }) => turn !== 'left');
 
-export const walkFault = onceEach((room: RoomInput): OutlineFault | null => {
+export const walkFault = onceEach((room: Room): OutlineFault | null => {
   const underCeiling = room.ceilingShape === 'outline';
   if (!underCeiling && !hasTurns(room.walls)) return null;
   const { sides } = walkOf(room);
@@ -49,7 +49,7 @@ export const walkFault = onceEach((room: RoomInput): OutlineFault | null => {
   return crossingFault(sides, rules) ?? (underCeiling ? closureFault(sides, rules) : null);
 });
 
-export function outsideCornersOf(room: RoomInput): number {
+export function outsideCornersOf(room: Room): number {
   if (!hasTurns(room.walls)) return room.corners;
   const { sides, closed } = walkOf(room);
   return room.corners + outsideCorners(sides, closed).length;

@@ -1,8 +1,7 @@
 import stored from '@/fixtures/layouts-v1.json';
 import { hasInputsOf } from '@/lib/calculation/compare';
-
-import { layoutOf, rightAngle } from '.';
-import { answerFor } from './square/answer';
+import { layoutOf, rightAngle } from '@/lib/calculators/right-angle';
+import { answerFor } from '@/lib/calculators/right-angle/square/answer';
 
 it.each(stored)("opens version 1's $results.sentence", (calculation) => {
   const today = answerFor(layoutOf(calculation));

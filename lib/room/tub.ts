@@ -3,9 +3,9 @@ import type Fraction from 'fraction.js';
 import { ZERO } from '@/lib/measure/exact';
 import { headingsOf, turnBetween, windingOf } from '@/lib/outline/outline';
 
-import type { Extra, RoomInput } from './fields';
-import type { Wall } from './room';
+import type { RoomExtra, Room } from './room';
 import { TAPE_SLACK, walkOf } from './walk';
+import type { Wall } from './walls';
 
 /** One of a surround's three sides. `wall` is the room's wall that it stands on, and null for a wing wall. */
 type TubSide = {
@@ -21,7 +21,7 @@ export function wallForTub(walls: readonly Fraction[], tub: Fraction): number {
   return Math.max(0, spare.indexOf(Math.min(...spare)));
 }
 
-export const tubWall = (tub: Extra, walls: readonly Wall[]): number =>
+export const tubWall = (tub: RoomExtra, walls: readonly Wall[]): number =>
   tub.wall
     ? tub.wall - 1
     : wallForTub(
@@ -30,7 +30,7 @@ export const tubWall = (tub: Extra, walls: readonly Wall[]): number =>
       );
 
 /** The wall that meets this one in a square inside corner, at its left or right end as seen from the room. */
-function neighbour(room: RoomInput, at: number, end: 'left' | 'right'): number | null {
+function neighbour(room: Room, at: number, end: 'left' | 'right'): number | null {
   const { sides, closed } = walkOf(room);
   const [winding, headings] = [windingOf(sides), headingsOf(sides)];
   const step = end === winding ? 1 : -1;
@@ -40,7 +40,7 @@ function neighbour(room: RoomInput, at: number, end: 'left' | 'right'): number |
   return (step > 0 ? turnBetween(own, beside) : turnBetween(beside, own)) === winding ? other : null;
 }
 
-function tubSides(room: RoomInput, tub: Extra, walls: readonly Wall[]): TubSide[] {
+function tubSides(room: Room, tub: RoomExtra, walls: readonly Wall[]): TubSide[] {
   const at = tubWall(tub, walls);
   const back = walls[at];
   const from = tub.position ?? ZERO;
@@ -64,7 +64,7 @@ function tubSides(room: RoomInput, tub: Extra, walls: readonly Wall[]): TubSide[
 }
 
 /** Each side of a tub's surround, and where it lies on its wall. */
-export const surroundOf = (room: RoomInput, tub: Extra, walls: readonly Wall[]) =>
+export const surroundOf = (room: Room, tub: RoomExtra, walls: readonly Wall[]) =>
   tubSides(room, tub, walls).map(({ side, wall, from, width }) => ({
     side,
     wall,

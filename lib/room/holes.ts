@@ -2,8 +2,8 @@ import type Fraction from 'fraction.js';
 
 import { squareFeet, ZERO } from '@/lib/measure/exact';
 
-import type { RoomInput } from './fields';
 import { OPENING_KINDS } from './item-fields';
+import type { Room } from './room';
 
 /** Inches from a face's left end and its floor. `from` is null for an opening that is not located yet. */
 export type Hole = {
@@ -29,7 +29,7 @@ export function shared(one: Hole, other: Hole): Omit<Hole, 'label'> | null {
 export const areaOf = (hole: Pick<Hole, 'width' | 'height'> | null) =>
   hole ? squareFeet(hole.width, hole.height) : ZERO;
 
-export const holesIn = (room: RoomInput, wall: number | null): Hole[] =>
+export const holesIn = (room: Room, wall: number | null): Hole[] =>
   room.openings
     .filter((opening) => opening.wall - 1 === wall)
     .map(({ kind, position, width, sill, height }) => ({

@@ -3,12 +3,12 @@ import { itemsAt, type Changes } from '@/lib/forms/form';
 import { fromFloat } from '@/lib/measure/exact';
 import { formatLength } from '@/lib/measure/format';
 
-import { DRYWALL_FIELDS, MAX_OPENINGS } from './fields';
-import { alongWalk } from './floor';
+import { ROOM_FIELDS } from './fields';
+import { alongWalk } from './floor-sketch';
 import { valueAt, walkIn, wallForms, wallOf } from './room-form';
 
-const WALL = DRYWALL_FIELDS.walls.fields;
-const OPENING = DRYWALL_FIELDS.openings.fields;
+const WALL = ROOM_FIELDS.walls.fields;
+const OPENING = ROOM_FIELDS.openings.fields;
 
 const preset = (label: string, kind: string, width: string, height: string, sill = '0"') => ({
   label,
@@ -53,10 +53,10 @@ export function measureCounted(form: Form): Changes {
   const openings = [...itemsAt(form, 'openings')];
   const changes: Changes = { openings };
   for (const { count, area, kind, feet, sill } of COUNTED) {
-    const counted = valueAt(form, count, DRYWALL_FIELDS[count])?.valueOf();
-    const each = valueAt(form, area, DRYWALL_FIELDS[area]);
+    const counted = valueAt(form, count, ROOM_FIELDS[count])?.valueOf();
+    const each = valueAt(form, area, ROOM_FIELDS[area]);
     if (!counted || !each) continue;
-    const moved = Math.max(0, Math.min(counted, MAX_OPENINGS - openings.length));
+    const moved = Math.max(0, Math.min(counted, ROOM_FIELDS.openings.max - openings.length));
     const opening = { kind, width: formatLength(each.mul(12).div(feet), 16), height: `${feet}'`, sill };
     openings.push(...Array.from({ length: moved }, () => opening));
     changes[count] = String(counted - moved);
