@@ -1,11 +1,8 @@
-/** The same text for the same content, in whatever order an editor left its keys. */
-const canonical = (value: unknown): string =>
-  JSON.stringify(value, (_key, part: unknown) =>
-    part && typeof part === 'object' && !Array.isArray(part)
-      ? Object.fromEntries(Object.entries(part).sort(([a], [b]) => (a < b ? -1 : 1)))
-      : part,
-  );
+import murmurHash from 'imurmurhash';
+import { stringify } from 'safe-stable-stringify';
 
 /** Whether two values would be stored as the same JSON, key order aside. */
-export const sameData = (a: unknown, b: unknown): boolean =>
-  a === b || JSON.stringify(a) === JSON.stringify(b) || canonical(a) === canonical(b);
+export const sameData = (a: unknown, b: unknown): boolean => a === b || stringify(a) === stringify(b);
+
+/** Up to seven characters, which are the same wherever `sameData` holds. */
+export const hashOf = (value: unknown): string => murmurHash(stringify(value)).result().toString(36);

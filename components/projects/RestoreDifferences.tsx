@@ -19,6 +19,7 @@ function wordsFor(difference: Difference): { title: string; lines: string[] } {
   if (difference.type === 'missing')
     return { title: `Bring back ${title}`, lines: ['Missing on this device'] };
   if (difference.type === 'order') return { title: `Count ${title} in the order`, lines: [] };
+  if (difference.type === 'part') return { title, lines: ['The backup has some that this device lacks'] };
   const { here, inBackup, newer } = difference;
   if (here === inBackup) return { title, lines: [newer === 'backup' ? 'Newer in the backup' : 'Newer here'] };
   const line = (side: string, value: string | null, isNewer: boolean) =>

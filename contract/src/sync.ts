@@ -4,9 +4,7 @@ import { AccountEntitlement } from './entitlement';
 import { LIMITS } from './limits';
 import { Identifier, Instant } from './values';
 
-export const RECORD_KINDS = ['project', 'calculation', 'branding'] as const;
-
-/** `kind` is open here, so that this release can hold what a later one wrote. */
+/** `kind` is open, so that a server or a device can hold what a later release wrote. */
 const Fields = v.object({
   id: Identifier,
   kind: Identifier,
@@ -50,7 +48,7 @@ export const PushRequest = v.object({
   unfinished: v.optional(UnfinishedUpload),
 });
 
-export type RefusalCode = 'invalid_record' | 'unknown_kind' | 'record_too_large' | 'account_full';
+export type RefusalCode = 'invalid_record' | 'record_too_large' | 'account_full';
 
 export const PushReply = v.object({
   acked: v.array(v.string()),

@@ -1,12 +1,34 @@
 import { goldQuantity } from '@/lib/calculation/calculation';
+import type { Body } from '@/lib/records/bodies';
 import { stampOf } from '@/lib/records/field-stamps';
 import { asPlain, joinBody, ruleFor, splitBody, type BodyField, type Plain } from '@/lib/records/fields';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import { sameData } from '@/lib/same-data';
 
+import { formatMoney, formatThousandths } from './money';
+import { rateText } from './rates';
+import { supplierName } from './suppliers';
 import { clip } from './text';
 
 const WORDS_SHOWN = 60;
+
+type Item<Value> = Value extends readonly (infer Each)[] ? Each : Value;
+
+const priceText = (cents: number | null) => (cents === null ? 'no price' : formatMoney(cents));
+
+/** A project's values, or its lists' items, where plain text would not do. */
+const PROJECT_WORDS: { [Name in keyof Body<'project'>]?: (value: Item<Body<'project'>[Name]>) => string } = {
+  prices: ({ cents }) => priceText(cents),
+  taxRate: (rate) => `${formatThousandths(rate)}%`,
+  extras: ({ name, kind, quantity, unit, cents }) =>
+    [name, `${quantity} ${unit}`.trim(), priceText(cents), kind].filter(Boolean).join(', '),
+  rates: rateText,
+  spareEvery: (every) => (every ? `1 in ${every}` : 'none'),
+  sentTo: ({ supplier }) => (supplier ? supplierName(supplier) : 'nobody'),
+};
+
+const wordsFor = (kind: string, name: string) =>
+  kind === 'project' ? (asPlain(PROJECT_WORDS)[name] as ((value: unknown) => string) | undefined) : undefined;
 
 /** One field of a record that a backup has otherwise than this device. */
 export type FieldDifference = {
@@ -22,12 +44,12 @@ export type FieldDifference = {
 export type Names = (id: string) => string | undefined;
 
 function inWords(stored: StoredRecord, name: string, field: BodyField | undefined, names: Names) {
-  if (!field) return ruleFor(stored.kind, name).unset ?? 'none';
+  if (!field) return name === 'sentTo' ? 'the usual one' : 'none';
   const value = field.item ?? field.values?.[name];
   const saved = name === 'calculation' && dataOf('calculation', stored);
   if (saved) return goldQuantity(saved.calculation);
   if (name === 'position') return null;
-  const shown = ruleFor(stored.kind, name).show?.(value) ?? value;
+  const shown = wordsFor(stored.kind, name)?.(value) ?? value;
   if (typeof shown === 'boolean') return shown ? 'yes' : 'no';
   if (typeof shown === 'number') return String(shown);
   if (typeof shown !== 'string') return null;
@@ -41,7 +63,8 @@ export function fieldDifferences(own: StoredRecord, backed: StoredRecord, names:
   const { kind } = own;
   const [here, inBackup] = [splitBody(kind, own.data), splitBody(kind, backed.data)];
   return [...new Map([...inBackup, ...here])].flatMap(([path, { name, item }]) => {
-    const { label = name, key, show } = ruleFor(kind, name);
+    const { label = name, key } = ruleFor(kind, name);
+    const show = wordsFor(kind, name);
     // What only goes along with a field, such as when a price was typed, is no difference.
     const [a, b] = [here, inBackup].map((fields) => {
       const value = fields.get(path)?.item ?? fields.get(path)?.values?.[name];

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
-import { BODIES } from '@/lib/records/bodies';
+import { KINDS, ticksId, type Body, type Kind } from '@/lib/records/bodies';
+import { parentIdOf } from '@/lib/records/deleted';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
@@ -38,7 +39,7 @@ export function projectFrom(
   const data = stored && dataOf('project', stored);
   const name = stored ? peek(stored, 'name') || 'Project' : 'Recovered';
   return {
-    ...(data ?? v.parse(BODIES.project, { name, createdAt: stored?.updatedAt ?? 0 })),
+    ...(data ?? v.parse(KINDS.project.schema, { name, createdAt: stored?.updatedAt ?? 0 })),
     id: stored?.id ?? RECOVERED_ID,
     standing: data ? 'ordinary' : stored ? 'newer' : 'recovered',
     calculations,
@@ -55,33 +56,24 @@ export function projectFrom(
 export function createLibrary(records: RecordStore) {
   const heads = new Map<string, StoredRecord>();
   const saved = new Map<string, SavedCalculation>();
-  const members = new Map<string, Map<string, SavedCalculation>>();
   const built = new Map<string, Project | null>();
   let listed: Project[] | null = null;
   let indexed = false;
 
   function index(id: string) {
-    const stored = records.get(id);
-    const before = saved.get(id);
-    if (before) {
-      saved.delete(id);
-      members.get(before.projectId)?.delete(id);
-      built.delete(before.projectId);
-    }
+    const stored = records.find(id);
+    for (const projectId of [id, saved.get(id)?.projectId, stored && parentIdOf(stored)])
+      built.delete(projectId ?? id);
+    saved.delete(id);
     heads.delete(id);
-    built.delete(id);
     if (!stored || stored.deleted) return;
     if (stored.kind === 'project') heads.set(id, stored);
-    if (stored.kind !== 'calculation') return;
-    const now = savedFrom(stored);
-    saved.set(id, now);
-    members.set(now.projectId, (members.get(now.projectId) ?? new Map()).set(id, now));
-    built.delete(now.projectId);
+    if (stored.kind === 'calculation') saved.set(id, savedFrom(stored));
   }
 
   function catchUp() {
     if (indexed) return;
-    [heads, saved, members, built].forEach((map) => map.clear());
+    [heads, saved, built].forEach((map) => map.clear());
     records.all().forEach(({ id }) => index(id));
     indexed = true;
   }
@@ -95,9 +87,10 @@ export function createLibrary(records: RecordStore) {
 
   function build(id: string): Project | null {
     const head = heads.get(id);
-    if (head) return projectFrom(head, members.get(id)?.values() ?? [], records.incomplete().has(id));
+    const members = records.children(id).flatMap((child) => saved.get(child.id) ?? []);
+    if (head) return projectFrom(head, members, records.incomplete().has(id));
     if (id !== RECOVERED_ID) return null;
-    const strays = [...members].flatMap(([owner, own]) => (heads.has(owner) ? [] : [...own.values()]));
+    const strays = [...saved.values()].filter(({ projectId }) => !heads.has(projectId));
     return strays.length ? projectFrom(null, strays, records.incomplete().size > 0) : null;
   }
 
@@ -118,6 +111,14 @@ export function createLibrary(records: RecordStore) {
       catchUp();
       return saved.get(id) ?? null;
     },
+    /** The same object until they change. A tick rebuilds no project. */
+    ticks: (calculationId: string): Body<'ticks'> | null => records.read('ticks', ticksId(calculationId)),
+    /** A project's records of one kind, in no particular order. A change to any of them rebuilds the project. */
+    children: <K extends Kind>(projectId: string, kind: K): (Body<K> & { id: string })[] =>
+      records.children(projectId).flatMap((child) => {
+        const data = dataOf(kind, child);
+        return data ? [{ ...data, id: child.id }] : [];
+      }),
   };
 }
 

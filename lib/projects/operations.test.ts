@@ -69,7 +69,8 @@ test('a calculation whose project is gone shows under Recovered until it is move
   const app = await startApp();
   const id = await addJob(app, 'Smith', { Den: room() });
   const [den] = app.library.project(id).calculations;
-  await app.records.edit((batch) => batch.remove(id));
+  await app.putBack({ ...den, projectId: 'gone' });
+  await app.deleteProject(id);
   expect(contents(app)).toEqual({ Recovered: ['Den'] });
   await app.moveCalculation(den.id, { newName: 'Found' });
   expect(contents(app)).toEqual({ Found: ['Den'] });

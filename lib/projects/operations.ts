@@ -114,24 +114,21 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     setArchived: (id: string, archived: boolean) => changeProject(id, () => ({ archived })),
 
     duplicateProject: (id: string) =>
-      records.edit((batch) => {
-        const { name, calculations } = projectAt(id);
-        const projectId = newId();
-        batch.copy('project', id, projectId, {
-          name: withSuffix(name, 'copy'),
+      records.edit((batch) =>
+        batch.copy('project', id, {
+          name: withSuffix(projectAt(id).name, 'copy'),
           createdAt: now(),
           archived: false,
-        });
-        for (const saved of calculations) batch.copy('calculation', saved.id, newId(), { projectId });
-        return projectId;
-      }),
-
-    deleteProject: (id: string) =>
-      records.edit((batch) =>
-        batch.removeProject(id, library.project(id)?.calculations.map((saved) => saved.id) ?? []),
+        }),
       ),
 
-    deleteCalculation: (id: string) => records.edit((batch) => [batch.remove(id) ?? []].flat()),
+    // The calculations are named because Recovered is no record, and so holds none.
+    deleteProject: (id: string) =>
+      records.edit((batch) =>
+        batch.remove(...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id),
+      ),
+
+    deleteCalculation: (id: string) => records.edit((batch) => batch.remove(id)),
 
     undo: (removed: readonly Removed[]) =>
       records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
@@ -193,7 +190,12 @@ export function createOperations(records: RecordStore, library: Library, { now, 
             throw new RecordError(
               `${titleOf(saved)} has just changed, so nothing was saved. Check it, and try again.`,
             );
-          batch.put('calculation', saved.id, { ...changes, ...cleaned({ label: changes.label }) });
+          batch.put(
+            'calculation',
+            saved.id,
+            { ...changes, ...cleaned({ label: changes.label }) },
+            { manyRooms: true },
+          );
         }
       }),
 
@@ -203,7 +205,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         for (const { saved, changes } of edits) {
           const before = Object.keys(changes).map((name) => [name, saved[name as keyof typeof changes]]);
           if (library.calculation(saved.id) && holds(library.calculation(saved.id), changes))
-            batch.put('calculation', saved.id, Object.fromEntries(before));
+            batch.put('calculation', saved.id, Object.fromEntries(before), { manyRooms: true });
         }
       }),
 
@@ -212,7 +214,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         const { label, projectId } = savedAt(id);
         const placed = place(batch, to);
         const renamed = placed.projectId === projectId && label ? { label: withSuffix(label, 'copy') } : {};
-        batch.copy('calculation', id, newId(), { ...placed, ...renamed });
+        batch.copy('calculation', id, { ...placed, ...renamed });
         return placed.projectId;
       }),
 

@@ -35,7 +35,7 @@ export function orderChanges(
 ) {
   const arriving = new Map<string, StoredRecord[]>();
   for (const stored of edits.values()) {
-    for (const id of [stored, records.get(stored.id) ?? stored].map(projectIdOf)) {
+    for (const id of [stored, records.get(stored.id) ?? stored].map((each) => projectIdOf(each))) {
       if (!arriving.has(id)) arriving.set(id, []);
     }
     if (stored.kind === 'calculation' && !stored.deleted) arriving.get(projectIdOf(stored))?.push(stored);

@@ -1,4 +1,5 @@
-import { aged, beforeDelete, projectIdOf, wentAlone, wentWith } from '@/lib/records/deleted';
+import { groupBy } from '@/lib/lists';
+import { aged, beforeDelete, parentIdOf, wasDeletedWith } from '@/lib/records/deleted';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import type { Removed } from '@/lib/records/write-batch';
@@ -9,44 +10,33 @@ import { titleOf } from './project';
 /** `removed` is what `operations.undo` takes to bring it back. */
 export type Deleted = { id: string; title: string; deletedAt: number; removed: Removed[] };
 
-type Kept = { tombstone: StoredRecord; record: StoredRecord };
+/** The latest first, each with all that it held when it was deleted. */
+function deletedOf(records: RecordStore, now: number, kind: string, parentId: string): Deleted[] {
+  const byParent = groupBy(records.tombstones(), parentIdOf);
 
-const kept = (records: RecordStore, now: number, wanted: (tombstone: StoredRecord) => boolean): Kept[] =>
-  records
-    .tombstones()
-    .flatMap((stored) => {
-      const tombstone = wanted(stored) && aged(stored, now);
-      const record = tombstone && beforeDelete(tombstone);
-      return record ? { tombstone, record } : [];
-    })
-    .sort((a, b) => b.tombstone.updatedAt - a.tombstone.updatedAt);
+  function removal(tombstone: StoredRecord): Removed[] {
+    const kept = aged(tombstone, now);
+    const record = kept && beforeDelete(kept);
+    const held = byParent
+      .get(tombstone.id)
+      ?.filter((child) => wasDeletedWith(child, tombstone.id) && child.updatedAt === tombstone.updatedAt);
+    return record ? [...(held ?? []).flatMap(removal), { record, deletedAt: tombstone.updatedAt }] : [];
+  }
 
-const removal = ({ tombstone, record }: Kept): Removed => ({ record, deletedAt: tombstone.updatedAt });
-
-/** The latest first. */
-export const deletedCalculations = (records: RecordStore, projectId: string, now: number): Deleted[] =>
-  kept(records, now, (each) => each.kind === 'calculation' && projectIdOf(each) === projectId).map(
-    (each) => ({
-      id: each.record.id,
-      title: titleOf(savedFrom(each.record)),
-      deletedAt: each.tombstone.seenAt ?? now,
-      removed: [removal(each)],
-    }),
-  );
-
-/** Each with the calculations that it had when it was deleted. */
-export function deletedProjects(records: RecordStore, now: number): Deleted[] {
-  const calculations = kept(records, now, (each) => !wentAlone(each));
-  return kept(records, now, ({ kind }) => kind === 'project').map((project) => {
-    const { id, seenAt, updatedAt } = project.tombstone;
-    const members = calculations.filter(
-      ({ tombstone }) => tombstone.updatedAt === updatedAt && wentWith(tombstone, id),
-    );
-    return {
-      id,
-      title: dataOf('project', project.record)?.name ?? 'Project',
-      deletedAt: seenAt ?? now,
-      removed: [...members, project].map(removal),
-    };
-  });
+  return (byParent.get(parentId) ?? [])
+    .filter((tombstone) => tombstone.kind === kind)
+    .sort((a, b) => b.updatedAt - a.updatedAt)
+    .flatMap((tombstone) => {
+      const [record, removed] = [beforeDelete(tombstone), removal(tombstone)];
+      if (!record || !removed.length) return [];
+      const title =
+        kind === 'project' ? (dataOf(kind, record)?.name ?? 'Project') : titleOf(savedFrom(record));
+      return { id: record.id, title, deletedAt: tombstone.seenAt ?? now, removed };
+    });
 }
+
+export const deletedCalculations = (records: RecordStore, projectId: string, now: number): Deleted[] =>
+  deletedOf(records, now, 'calculation', projectId);
+
+export const deletedProjects = (records: RecordStore, now: number): Deleted[] =>
+  deletedOf(records, now, 'project', '');

@@ -1,10 +1,10 @@
 import { boardName } from '@/lib/calculators/drywall/boards';
 import { boardFromId } from '@/lib/calculators/drywall/order';
 import { formatCount } from '@/lib/measure/format';
-import { BRANDING_ID, isKind, type Body } from '@/lib/records/bodies';
-import { projectIdOf } from '@/lib/records/deleted';
+import { BRANDING_ID, isKind, traitsOf, type Body } from '@/lib/records/bodies';
+import { parentIdOf, projectIdOf } from '@/lib/records/deleted';
 import { blanksFilled, stampOf, withStamps } from '@/lib/records/field-stamps';
-import { asPlain } from '@/lib/records/fields';
+import { asPlain, joinBody, splitBody } from '@/lib/records/fields';
 import { dataOf, portable, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch } from '@/lib/records/write-batch';
@@ -22,6 +22,8 @@ type Single = 'none' | 'restored' | 'kept';
 /** Something that the user can tick. `record` is the backup's. */
 export type Difference = { key: string; title: string; record: StoredRecord } & (
   | { type: 'missing' }
+  /** Ticks that a calculation here lacks. Taking them removes none. */
+  | { type: 'part' }
   /** Counts a missing calculation in the order, once `needs` is ticked too. */
   | { type: 'order'; needs: string }
   /** `others` are the further rooms of something that is taken for a whole project at once. */
@@ -40,6 +42,8 @@ export type ProjectPlan = {
 export type RestorePlan = {
   /** What is added with no choice to make: projects that are not here, whole, and branding. */
   records: StoredRecord[];
+  /** The ticks of calculations that are not here. Each is added if its calculation is. */
+  parts: StoredRecord[];
   projects: ProjectPlan[];
   identical: number;
   branding: Single;
@@ -97,7 +101,7 @@ function foldRooms({ id, differences }: ProjectPlan): Difference[] {
 
 function missing(record: StoredRecord): Difference[] {
   const saved = savedFrom(record);
-  const title = titleOf(saved);
+  const title = record.kind === 'calculation' ? titleOf(saved) : traitsOf(record.kind).label;
   const ordered = !saved.excluded && !!saved.calculation?.results.materials.length;
   return [
     { type: 'missing', key: record.id, title, record },
@@ -106,6 +110,10 @@ function missing(record: StoredRecord): Difference[] {
       : []),
   ];
 }
+
+/** Every field and item of a part that is here, and those of the backup's that it lacks. */
+const withItemsOf = (own: StoredRecord | undefined, backed: StoredRecord) =>
+  new Map([...splitBody(backed.kind, backed.data), ...splitBody(backed.kind, own?.data)]);
 
 function brandingBlanks(own: StoredRecord | undefined, backed: StoredRecord): RestorePlan['blanks'] {
   const [here, inBackup] = [dataOf('branding', own), dataOf('branding', backed)];
@@ -121,11 +129,18 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
   const live: Find = (id) => (find(id)?.deleted ? undefined : find(id));
   const names = namesIn(backup, live);
   const inBackup = new Set(backup.records.map(({ id }) => id));
-  const plan: RestorePlan = { records: [], projects: [], identical: 0, branding: 'none', blanks: {} };
+  const plan: RestorePlan = {
+    records: [],
+    parts: [],
+    projects: [],
+    identical: 0,
+    branding: 'none',
+    blanks: {},
+  };
   const projects = new Map<string, ProjectPlan>();
 
   function projectOf(stored: StoredRecord): ProjectPlan {
-    const id = projectIdOf(stored);
+    const id = projectIdOf(stored, live);
     const name = names(id) ?? (inBackup.has(id) ? 'Project' : 'Recovered');
     const project = projects.get(id) ?? { id, name, isNew: !live(id), added: 0, differences: [] };
     projects.set(id, project);
@@ -156,11 +171,17 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
       plan.blanks = brandingBlanks(own, stored);
       if (!own || Object.keys(plan.blanks).length) plan.branding = 'restored';
       else if (!sameData(own.data, stored.data)) plan.branding = 'kept';
+    } else if (traitsOf(stored.kind).partOfParent) {
+      const parent = live(parentIdOf(stored));
+      const title = parent && `${titleOf(savedFrom(parent))} · ${traitsOf(stored.kind).label}`;
+      if (!title) plan.parts.push(stored);
+      else if (withItemsOf(own, stored).size > Math.max(1, splitBody(stored.kind, own?.data).size))
+        projectOf(stored).differences.push({ type: 'part', key: stored.id, title, record: stored });
     } else if (own) {
       const differences = changed(own, stored);
       if (differences.length) projectOf(stored).differences.push(...differences);
       else plan.identical++;
-    } else if (stored.kind === 'calculation' && !projectOf(stored).isNew) {
+    } else if (traitsOf(stored.kind).parent && !projectOf(stored).isNew) {
       projectOf(stored).differences.push(...missing(stored));
     } else {
       plan.records.push(stored);
@@ -199,6 +220,8 @@ export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: Reado
   for (const difference of differences.filter(({ key }) => ticked.has(key))) {
     const { record } = difference;
     if (difference.type === 'missing') batch.restore(unordered.has(record.id) ? leftOut(record) : record);
+    if (difference.type === 'part' && isKind(record.kind))
+      batch.put(record.kind, record.id, joinBody(withItemsOf(batch.get(record.id), record).values()));
     if (difference.type !== 'field') continue;
     const { path, others } = difference;
     for (const backed of [record, ...(others ?? [])]) {
@@ -207,6 +230,7 @@ export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: Reado
       batch.put(own.kind, own.id, takingField(own, backed, path));
     }
   }
+  for (const part of plan.parts) if (batch.edits.has(parentIdOf(part))) batch.restore(part);
 }
 
 /** Plans again as it writes, since a sync may have run while the preview was open. */

@@ -1,3 +1,4 @@
+import { traitsOf } from './bodies';
 import { asPlain } from './fields';
 import { portable, readRecord, type Portable, type StoredRecord } from './record';
 
@@ -26,17 +27,26 @@ export const beforeDelete = (tombstone: StoredRecord): StoredRecord | null =>
 const WITH = ':with:';
 const ID_KEPT = 50;
 
-/** A tombstone has no body, so its edit id is what says that a calculation went with its project. */
-export const editIdWithProject = (editId: string, projectId: string): string =>
-  editId + WITH + projectId.slice(0, ID_KEPT);
+/** A tombstone has no body, so its edit id is what says that it was deleted with its parent. */
+export const editIdWithParent = (editId: string, parentId: string): string =>
+  editId + WITH + parentId.slice(0, ID_KEPT);
 
-export const wentAlone = ({ editId }: Portable): boolean => !editId.includes(WITH);
+export const wasDeletedAlone = ({ editId }: Portable): boolean => !editId.includes(WITH);
 
-export const wentWith = ({ editId }: Portable, projectId: string): boolean =>
-  editId.endsWith(editIdWithProject('', projectId));
+export const wasDeletedWith = ({ editId }: Portable, parentId: string): boolean =>
+  editId.endsWith(editIdWithParent('', parentId));
 
-/** The project that a record is, or is in. Empty for branding. */
-export function projectIdOf({ id, kind, body, lastBody }: Portable & { lastBody?: unknown }): string {
-  const projectId = kind === 'project' ? id : asPlain(body ?? lastBody).projectId;
-  return typeof projectId === 'string' ? projectId : '';
+/** Empty for a kind that has no parent. */
+export function parentIdOf({ kind, body, lastBody }: Portable & { lastBody?: unknown }): string {
+  const { parent } = traitsOf(kind);
+  const id = parent && asPlain(body ?? lastBody)[`${parent}Id`];
+  return typeof id === 'string' ? id : '';
+}
+
+/** The project that a record is, or is in. Empty for branding, and for ticks whose calculation `find` lacks. */
+export function projectIdOf(record: Portable, find?: (id: string) => Portable | undefined): string {
+  if (record.kind === 'project') return record.id;
+  if (traitsOf(record.kind).parent === 'project') return parentIdOf(record);
+  const parent = find?.(parentIdOf(record));
+  return parent ? projectIdOf(parent) : '';
 }

@@ -1,13 +1,13 @@
 import { UnfinishedUpload, type PushedRecord, type WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
-import { isForgotten, projectIdOf } from './deleted';
+import { isForgotten, parentIdOf, projectIdOf } from './deleted';
 import { RETURNED, stampOf } from './field-stamps';
 import { mergeRecord } from './merge';
 import { newsOf } from './news';
 import { cursorKey, cursorText, type Profiles } from './profiles';
 import { parseJson, readRecord, toWire, type StoredRecord } from './record';
-import { returningProjects } from './returning-projects';
+import { returningRecords } from './returning';
 import type { Table } from './table';
 
 export type PushOutcome = {
@@ -46,9 +46,8 @@ export function createExchange({ options, state, find, everything, commit, annou
       if (merged === own) continue;
       writes.set(record.id, merged);
       lookForReturns ||=
-        merged.lastBody !== undefined ||
         stampOf(merged.body, RETURNED) > 0 ||
-        find(projectIdOf(merged))?.lastBody !== undefined;
+        [merged, own, find(parentIdOf(merged))].some((each) => each?.lastBody !== undefined);
     }
     return writes;
   }
@@ -56,7 +55,7 @@ export function createExchange({ options, state, find, everything, commit, annou
   async function store(current: Profiles, writes: Map<string, StoredRecord>) {
     if (lookForReturns) {
       const afterwards = [...everything().filter(({ id }) => !writes.has(id)), ...writes.values()];
-      for (const back of returningProjects(options, afterwards)) writes.set(back.id, back);
+      for (const back of returningRecords(options, afterwards)) writes.set(back.id, back);
     }
     const records = [...writes.values()];
     const news = records.flatMap((stored) => newsOf(find(stored.id), stored) ?? []);
@@ -123,7 +122,7 @@ export function createExchange({ options, state, find, everything, commit, annou
     ): Promise<void> =>
       table.pinned(uid, async (current) => {
         const writes = merge(records);
-        const touched = [...writes.values()].flatMap((stored) => projectIdOf(stored) || []);
+        const touched = [...writes.values()].flatMap((stored) => projectIdOf(stored, find) || []);
         // The device that has still to send the rest has all of it.
         const halfSent = unfinished.flatMap(({ projectId, nextId }) =>
           state.pending.get(nextId) || state.error.has(nextId) ? [] : projectId,

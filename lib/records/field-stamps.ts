@@ -5,8 +5,8 @@ import { asPlain, joinBody, splitBody, STAMPS, type Plain } from './fields';
 /** Among the stamps, the time of the latest delete that the user took back, and that a newer edit overruled. */
 export const UNDELETED = '!undeleted';
 export const RETURNED = '!returned';
-/** The same for a calculation, of a delete of its project. That says nothing of a delete of its own. */
-export const OUTLIVED_PROJECT = '!outlivedProject';
+/** The same for a delete of the record's parent. That says nothing of a delete of its own. */
+export const OUTLIVED_PARENT = '!outlivedProject';
 
 export function stampOf(body: unknown, path: string): number {
   const stamp = asPlain(asPlain(body)[STAMPS])[path];

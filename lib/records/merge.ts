@@ -1,10 +1,11 @@
 import { isNewer } from '@calc/contract';
 
-import { projectIdOf, wentAlone, wentWith } from './deleted';
+import { RECORD_VERSION } from './bodies';
+import { parentIdOf, wasDeletedAlone, wasDeletedWith } from './deleted';
 import {
   fillBlanks,
   mergeBodies,
-  OUTLIVED_PROJECT,
+  OUTLIVED_PARENT,
   RETURNED,
   sameBody,
   stampOf,
@@ -55,7 +56,7 @@ function bothLive(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): St
 }
 
 function hasOutlived(body: unknown, tombstone: StoredRecord): boolean {
-  const marks = [UNDELETED, wentAlone(tombstone) ? RETURNED : OUTLIVED_PROJECT];
+  const marks = [UNDELETED, wasDeletedAlone(tombstone) ? RETURNED : OUTLIVED_PARENT];
   return marks.some((mark) => stampOf(body, mark) >= tombstone.updatedAt);
 }
 
@@ -64,13 +65,17 @@ function survivor(live: StoredRecord, tombstone: StoredRecord, body: unknown, no
   if (hasOutlived(live.body, tombstone)) return body;
   // Stamps tie when a wrong clock has run the record's ahead, and then the work is kept.
   const editedSince = live.updatedAt >= tombstone.updatedAt;
-  if (!wentAlone(tombstone)) {
-    const movedOut = !wentWith(tombstone, projectIdOf(live));
-    return movedOut || editedSince ? withStamps(body, { [OUTLIVED_PROJECT]: tombstone.updatedAt }) : null;
+  if (!wasDeletedAlone(tombstone)) {
+    const movedOut = !wasDeletedWith(tombstone, parentIdOf(live));
+    return movedOut || editedSince ? withStamps(body, { [OUTLIVED_PARENT]: tombstone.updatedAt }) : null;
   }
-  if (!editedSince) return null;
+  return editedSince ? returnedBody(tombstone, body, now) : null;
+}
+
+/** The body of a record that an edit has brought back from a delete of its own. */
+export function returnedBody(tombstone: StoredRecord, body: unknown, now: number): unknown {
   const returned = withStamps(body, { [RETURNED]: tombstone.updatedAt });
-  if (live.kind !== 'calculation' || !live.data) return returned;
+  if (tombstone.kind !== 'calculation' || tombstone.v > RECORD_VERSION) return returned;
   // Whoever deleted the room may have measured it again.
   return withStamps(
     { ...returned, excluded: true, leftOutBy: 'sync' },
@@ -93,7 +98,8 @@ function deletedThere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord)
 
 /** A calculation's own delete outranks its project's, so that it doesn't return with the project. */
 function bothDeleted({ newId }: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
-  const rank = own.syncState === 'synced' ? 0 : Number(wentAlone(own)) - Number(wentAlone(theirs));
+  const rank =
+    own.syncState === 'synced' ? 0 : Number(wasDeletedAlone(own)) - Number(wasDeletedAlone(theirs));
   const later = isNewer(own, theirs);
   if (rank < 0 || (rank === 0 && !later)) return { ...theirs, lastBody: own.lastBody };
   return sentAgain(later ? own : { ...own, updatedAt: theirs.updatedAt + 1, editId: newId() }, theirs);

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { traitsOf } from './bodies';
 import { projectIdOf } from './deleted';
 import { RETURNED, stampOf } from './field-stamps';
 import { asPlain } from './fields';
@@ -15,7 +16,7 @@ export const News = v.object({
 export type News = v.InferOutput<typeof News>;
 
 export function newsOf(before: StoredRecord | undefined, after: StoredRecord): News | null {
-  if (!before) return null;
+  if (!before || traitsOf(after.kind).partOfParent) return null;
   const staysDeleted = after.deleted && !before.deleted && before.restored;
   const returned =
     stampOf(after.body, RETURNED) > stampOf(before.body ?? before.lastBody, RETURNED) &&
@@ -25,7 +26,7 @@ export function newsOf(before: StoredRecord | undefined, after: StoredRecord): N
   return {
     what: returned ? 'returned' : 'stays-deleted',
     kind: after.kind,
-    name: String(name || label || 'A calculation'),
+    name: String(name || label || traitsOf(after.kind).label),
     projectId: projectIdOf(after),
   };
 }

@@ -60,7 +60,7 @@ export function createOwnership({ options, state, find, everything, show, loaded
   }
 
   function takenIn(records: readonly StoredRecord[]): StoredRecord[] {
-    const batch = createWriteBatch(options, find);
+    const batch = createWriteBatch(options, { find, ...table });
     const taken = records.filter((stored) => {
       const own = find(stored.id);
       if (stored.deleted) return false;

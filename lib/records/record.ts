@@ -1,7 +1,7 @@
 import { LIMITS, WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
-import { BODIES, isKind, RECORD_VERSION, type Body, type Kind } from './bodies';
+import { isKind, KINDS, RECORD_VERSION, type Body, type Kind } from './bodies';
 
 /** A record as it is on every device and in a backup. */
 export const Portable = v.object({
@@ -69,7 +69,7 @@ export function readRecord(value: unknown): StoredRecord | null {
   if (!parsed.success) return null;
   const { kind, deleted, body } = parsed.output;
   if (deleted || !isKind(kind) || parsed.output.v > RECORD_VERSION) return { ...parsed.output, data: null };
-  const data = v.safeParse(BODIES[kind], body, { abortEarly: true });
+  const data = v.safeParse(KINDS[kind].schema, body, { abortEarly: true });
   return data.success ? { ...parsed.output, data: data.output } : null;
 }
 

@@ -123,7 +123,7 @@ describe('sync', () => {
   test('an acked tombstone is purged, and undo still stamps above it', async () => {
     const { records, storage, clock } = await signedIn();
     await put(records, 'p', 'One');
-    const removed = await records.edit((batch) => batch.remove('p'));
+    const [removed] = await records.edit((batch) => batch.remove('p'));
     await ackAll(records, 'ann');
     expect(storage.data.has('record/first/p')).toBe(false);
     clock.time -= 1000;

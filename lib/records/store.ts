@@ -35,15 +35,19 @@ export function createRecordStore(options: RecordStoreOptions) {
 
     /** Tombstones included, until the server has acknowledged them. */
     get: (id: string): StoredRecord | undefined => state.byId.get(id),
+    /** As `get`, with the acknowledged deletes that this device remembers. */
+    find: table.find,
     all: (): StoredRecord[] => [...state.byId.values()],
     read: <K extends Kind>(kind: K, id: string): Body<K> | null => dataOf(kind, state.byId.get(id)),
+    /** The live records that a project or a calculation holds directly. */
+    children: table.children,
     /** Every delete that this device remembers. */
     tombstones: (): StoredRecord[] => table.everything().filter(({ deleted }) => deleted),
 
     /** Stores all that `plan` drafted, or else none of it: when it rejects with a RecordError, or the app dies. */
     edit: <T>(plan: (batch: WriteBatch) => T): Promise<T> =>
       loaded(async (current) => {
-        const batch = createWriteBatch(options, table.find);
+        const batch = createWriteBatch(options, table);
         const result = plan(batch);
         await commitEdits(current, [...batch.edits.values()]);
         return result;
@@ -51,7 +55,7 @@ export function createRecordStore(options: RecordStoreOptions) {
 
     /** What `edit` would store. */
     preview(plan: (batch: WriteBatch) => unknown): ReadonlyMap<string, StoredRecord> {
-      const batch = createWriteBatch(options, table.find);
+      const batch = createWriteBatch(options, table);
       plan(batch);
       return batch.edits;
     },

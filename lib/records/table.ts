@@ -1,6 +1,7 @@
 import { createQueue } from '@/lib/storage/queue';
 import { createJournal, writeMany, type KeyWrites } from '@/lib/storage/write-together';
 
+import { parentIdOf } from './deleted';
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import type { News } from './news';
 import { createOutbox } from './outbox';
@@ -40,12 +41,17 @@ export function createTable(options: RecordStoreOptions) {
     incomplete: new Set<string>(),
     setAside: 0,
   };
+  /** The live records, by their parent's id and then their own. */
+  const byParent = new Map<string, Map<string, StoredRecord>>();
   const indexes = [state.byId, state.deleted, state.pending, state.error];
 
   const announce = (change: Change) => listeners.forEach((listener) => listener(change));
   const find = (id: string) => state.byId.get(id) ?? state.deleted.get(id);
 
   function remember(stored: StoredRecord) {
+    const parentId = stored.deleted ? '' : parentIdOf(stored);
+    byParent.get(parentIdOf(find(stored.id) ?? stored))?.delete(stored.id);
+    if (parentId) byParent.set(parentId, (byParent.get(parentId) ?? new Map()).set(stored.id, stored));
     const home = isSettledDelete(stored) ? state.deleted : state.byId;
     for (const index of indexes) if (index !== home) index.delete(stored.id);
     home.set(stored.id, stored);
@@ -54,7 +60,7 @@ export function createTable(options: RecordStoreOptions) {
 
   function show(profiles: Profiles, { records, cursor, incomplete, damaged }: Contents) {
     const switched = state.profiles !== null && state.profiles[0].id !== profiles[0].id;
-    indexes.forEach((index) => index.clear());
+    [byParent, ...indexes].forEach((index) => index.clear());
     records.forEach(remember);
     Object.assign(state, { profiles, cursor, incomplete: new Set(incomplete), setAside: damaged });
     announce({ cause: switched ? 'switch' : 'load', ids: [] });
@@ -108,6 +114,7 @@ export function createTable(options: RecordStoreOptions) {
     options,
     state,
     find,
+    children: (id: string): StoredRecord[] => [...(byParent.get(id)?.values() ?? [])],
     everything: (): StoredRecord[] => [...state.byId.values(), ...state.deleted.values()],
     announce,
     show,

@@ -1,7 +1,7 @@
 import { LIMITS } from '@calc/contract';
 
-import { RECORD_VERSION, type Body, type Kind } from './bodies';
-import { editIdWithProject } from './deleted';
+import { isKind, KINDS, RECORD_VERSION, type Body, type Kind } from './bodies';
+import { editIdWithParent, parentIdOf } from './deleted';
 import { NEEDS_UPDATE, RecordError } from './errors';
 import { mergeBodies, stampsForChanges, UNDELETED, withoutStamps, withStamps } from './field-stamps';
 import { asPlain, STAMPS } from './fields';
@@ -20,13 +20,18 @@ export type Stamper = { now: () => number; newId: () => string };
 /** What undoing a delete needs, even when storage was too full to keep the body. */
 export type Removed = { record: Portable; deletedAt: number };
 
+/** A write that the app makes by itself, or that one step of the user's makes in many rooms, never beats a delete. */
+export type WriteOptions = { automatic?: boolean; manyRooms?: boolean };
+
+type Lookup = { find: (id: string) => StoredRecord | undefined; children: (id: string) => StoredRecord[] };
+
 const stampAbove = ({ now, newId }: Stamper, previous = -1) => ({
   updatedAt: Math.max(now(), previous + 1),
   editId: newId(),
 });
 
 /** The edits of one action, checked as they are made. `find` must give remembered tombstones too. */
-export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredRecord | undefined) {
+export function createWriteBatch(stamper: Stamper, { find, children }: Lookup) {
   const edits = new Map<string, StoredRecord>();
   const get = (id: string) => edits.get(id) ?? find(id);
 
@@ -48,22 +53,39 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
     return stored;
   }
 
-  function write(kind: Kind, id: string, body: unknown) {
+  function write(kind: Kind, id: string, body: unknown, { automatic, manyRooms }: WriteOptions = {}) {
     const before = get(id);
     const stamp = stampAbove(stamper, before?.updatedAt);
+    if (automatic || manyRooms) stamp.updatedAt = (before?.updatedAt ?? 0) + 1;
     stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body, restored: before?.restored });
   }
 
-  /** Tombstones that share one time, so that an edit is newer than all of them or than none. */
-  function removeTogether(ids: readonly string[], projectId?: string): Removed[] {
-    const live = ids.flatMap((id) => get(id) ?? []).filter(({ deleted }) => !deleted);
+  /** Copies what it holds too, where that kind is duplicated. Returns the copy's id. */
+  function copy<K extends Kind>(kind: K, fromId: string, fields: Partial<Body<K>>): string {
+    const id = stamper.newId();
+    write(kind, id, { ...withoutStamps(editable(fromId)?.body), ...fields });
+    for (const child of children(fromId))
+      if (isKind(child.kind) && KINDS[child.kind].duplicated)
+        copy(child.kind, child.id, { [`${kind}Id`]: id });
+    return id;
+  }
+
+  const withContents = (id: string): string[] => [
+    ...children(id).flatMap((child) => withContents(child.id)),
+    id,
+  ];
+
+  /** Deletes records with all that they hold. The tombstones share one time, so that an edit is newer than all of them or than none. */
+  function remove(...ids: string[]): Removed[] {
+    const all = new Set(ids.flatMap(withContents));
+    const live = [...all].flatMap((id) => get(id) ?? []).filter(({ deleted }) => !deleted);
     const deletedAt = live.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt + 1), stamper.now());
     return live.map((before) => {
-      const editId = stamper.newId();
+      const [editId, parentId] = [stamper.newId(), parentIdOf(before)];
       stage({
         ...portable(before),
         updatedAt: deletedAt,
-        editId: projectId && before.id !== projectId ? editIdWithProject(editId, projectId) : editId,
+        editId: all.has(parentId) ? editIdWithParent(editId, parentId) : editId,
         deleted: true,
         body: null,
         lastBody: before.body,
@@ -88,25 +110,16 @@ export function createWriteBatch(stamper: Stamper, find: (id: string) => StoredR
     get,
 
     /** Creates a record, or changes the given fields of one and keeps the rest. Only those that differ count as edited. */
-    put<K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>): void {
+    put<K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>, options?: WriteOptions): void {
       const before = editable(id);
       const shown = { ...asPlain(before?.body), ...before?.data };
-      // Only branding can be created on two devices at once.
-      const shared = before?.data || kind === 'branding';
+      const shared = before?.data || KINDS[kind].fixedId;
       const stamps = shared ? stampsForChanges(kind, shown, { ...shown, ...fields }, stamper.now()) : {};
-      write(kind, id, withStamps({ ...asPlain(before?.body), ...fields }, stamps));
+      write(kind, id, withStamps({ ...asPlain(before?.body), ...fields }, stamps), options);
     },
 
-    copy<K extends Kind>(kind: K, fromId: string, id: string, fields: Partial<Body<K>>): void {
-      write(kind, id, { ...withoutStamps(editable(fromId)?.body), ...fields });
-    },
-
-    /** Null when there was nothing to delete. */
-    remove: (id: string): Removed | null => removeTogether([id])[0] ?? null,
-
-    removeProject: (id: string, calculationIds: readonly string[]): Removed[] =>
-      removeTogether([...calculationIds, id], id),
-
+    copy,
+    remove,
     undo,
 
     /** Adds a record from a backup with its own id and stamp. A live record is never overwritten. */

@@ -3,10 +3,10 @@ import { ServerError } from '@/lib/account/server-error';
 import { jobOf } from '@/lib/projects/job/job';
 import { orderFor } from '@/lib/projects/order';
 import { orderCsv, supplierText } from '@/lib/projects/order-export';
-import { deletedCalculations } from '@/lib/projects/recently-deleted';
+import { deletedCalculations, deletedProjects } from '@/lib/projects/recently-deleted';
 import { restoreRecords } from '@/lib/projects/restore';
 import { addJob, backupOf, contents, ordering } from '@/lib/projects/testing/jobs';
-import { BRANDING_ID } from '@/lib/records/bodies';
+import { BRANDING_ID, ticksId } from '@/lib/records/bodies';
 import { reportHtml } from '@/lib/report/template';
 import { DAY, PASSWORD, startStandIn } from '@/server/src/testing/stand-in';
 
@@ -38,6 +38,18 @@ async function sync(...phones) {
 
 const board = (phone) => orderFor(phone.library.project(smith)).lines[0].quantity.valueOf();
 const brand = (phone, fields) => phone.records.edit((batch) => batch.put('branding', BRANDING_ID, fields));
+const ticked = (phone, id = den) =>
+  phone.library
+    .ticks(id)
+    ?.marks.map((mark) => mark.id)
+    .sort();
+const tick = (phone, id) =>
+  phone.records.edit((batch) =>
+    batch.put('ticks', ticksId(den), {
+      calculationId: den,
+      marks: [...(phone.library.ticks(den)?.marks ?? []), { id }],
+    }),
+  );
 const told = (phone) => tellNews(phone.news)?.message;
 
 beforeAll(async () => {
@@ -59,6 +71,33 @@ describe.each([
   ['A', () => sync(a, b)],
   ['B', () => sync(b, a)],
 ])('when %s syncs first', (_, syncBoth) => {
+  test('the first ticks of two phones are both kept, and a later tick brings back a deleted project', async () => {
+    await tick(a, 'A1');
+    await tick(b, 'B2');
+    await syncBoth();
+    expect([ticked(a), ticked(b)]).toEqual(Array(2).fill(['A1', 'B2']));
+
+    await a.deleteProject(smith);
+    await tick(b, 'B3');
+    await syncBoth();
+    expect([contents(a), contents(b)]).toEqual(Array(2).fill({ Smith: ['Den', 'Hall'] }));
+    expect([ticked(a), ticked(b)]).toEqual(Array(2).fill(['A1', 'B2', 'B3']));
+  });
+
+  test('ticks come back with their room, which an automatic write leaves deleted', async () => {
+    await tick(a, 'A1');
+    await syncBoth();
+    await a.deleteCalculation(den);
+    await b.editCalculation(den, { note: 'Skylight' });
+    await syncBoth();
+    expect([ticked(a), ticked(b)]).toEqual([['A1'], ['A1']]);
+
+    await a.deleteCalculation(den);
+    await b.records.edit((batch) => batch.put('calculation', den, { note: '' }, { automatic: true }));
+    await syncBoth();
+    expect([contents(b), ticked(b)]).toEqual([{ Smith: ['Hall'] }, undefined]);
+  });
+
   test('edits to different fields are all kept, and one field goes to the later edit', async () => {
     await a.editProject(smith, { address: '12 Oak St', notes: 'Dog', client: 'Early' });
     await a.editCalculation(den, { note: 'Skylight' });
@@ -244,4 +283,29 @@ describe('an upload that is cut short', () => {
     await b.engine.sync();
     expect(marks(b)).toEqual({ Smith: [10, true] });
   });
+});
+
+test('ticks go through a delete, Recently deleted and a backup with their room, and not into a copy', async () => {
+  const before = backupOf(a);
+  await tick(a, 'A1');
+  const backup = backupOf(a);
+  const copy = a.library.project(await a.duplicateProject(smith));
+  expect(copy.calculations.map(({ id }) => ticked(a, id))).toEqual([undefined, undefined]);
+
+  await a.deleteProject(smith);
+  expect(ticked(a)).toBeUndefined();
+  await a.undo(deletedProjects(a.records, a.now())[0].removed);
+  expect(ticked(a)).toEqual(['A1']);
+
+  await a.deleteCalculation(den);
+  await restoreRecords(a.records, backup, new Set());
+  expect(ticked(a)).toBeUndefined();
+  await restoreRecords(a.records, backup);
+  await restoreRecords(a.records, before);
+  expect(ticked(a)).toEqual(['A1']);
+
+  await tick(b, 'B2');
+  await restoreRecords(b.records, backup, new Set([ticksId(den)]));
+  expect(ticked(b)).toEqual(['A1', 'B2']);
+  expect((await restoreRecords(b.records, backup)).projects).toEqual([]);
 });

@@ -10,7 +10,6 @@ const BATCH_CHARACTERS = 256 * 1024;
 
 const REASONS: Partial<Record<string, string>> = {
   invalid_record: "The server couldn't read it.",
-  unknown_kind: "The server doesn't keep this kind of item.",
   record_too_large: `It is over the ${LIMITS.recordBytes / 1024} kB that one item can hold.`,
   account_full: 'The account is full. Delete old projects to make room.',
 } satisfies Record<RefusalCode, string>;
@@ -20,7 +19,12 @@ const DAMAGED_WINNER = "The server has a newer copy that can't be read. Edit thi
 function outcomeOf(batch: PushedRecord[], { acked, newer, rejected }: PushReply): PushOutcome {
   const sent = batch.map(({ id, editId }, position) => {
     const refusal = rejected.find(({ index }) => index === position);
-    if (refusal) return { id, editId, refusal: REASONS[refusal.code] ?? 'The server refused it.' };
+    if (refusal)
+      return {
+        id,
+        editId,
+        refusal: REASONS[refusal.code] ?? 'The server refused it, and may need updating.',
+      };
     // The server's copy is merged into this edit, so the refusal counts only if the store can't read that copy.
     if (newer.some((winner) => winner.id === id)) return { id, editId, refusal: DAMAGED_WINNER };
     if (acked.includes(editId)) return { id, editId };

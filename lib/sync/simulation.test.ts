@@ -1,5 +1,5 @@
 import * as fieldStamps from '@/lib/records/field-stamps';
-import * as returning from '@/lib/records/returning-projects';
+import * as returning from '@/lib/records/returning';
 import * as journal from '@/lib/storage/write-together';
 import { openSqlite } from '@/server/src/database/open';
 
@@ -54,7 +54,7 @@ test('the simulation fails when one whole body wins instead of each field', asyn
 });
 
 test('the simulation fails when a project comes back without its calculations', async () => {
-  jest.spyOn(returning, 'returningProjects').mockReturnValue([]);
+  jest.spyOn(returning, 'returningRecords').mockReturnValue([]);
   expect(await firstFailure()).toMatch(/came back without/);
 });
 

@@ -3,7 +3,6 @@ import {
   LIMITS,
   PushedRecord,
   type PushReply,
-  RECORD_KINDS,
   type RefusalCode,
   type UnfinishedUpload,
   type WireRecord,
@@ -21,7 +20,6 @@ function check(offered: unknown): PushedRecord | RefusalCode {
   const read = v.safeParse(PushedRecord, offered, { abortEarly: true });
   if (!read.success) return 'invalid_record';
   const record = read.output.deleted ? { ...read.output, body: null } : read.output;
-  if (!RECORD_KINDS.some((kind) => kind === record.kind)) return 'unknown_kind';
   return bytesOf(record) > LIMITS.recordBytes ? 'record_too_large' : record;
 }
 

@@ -22,6 +22,7 @@ import {
   type RestorePlan,
 } from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
+import type { StoredRecord } from '@/lib/records/record';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
 import { attempt, showError } from '@/stores/app/failures';
 import { goTo } from '@/stores/app/navigation';
@@ -52,10 +53,15 @@ export const backUpEverything = (): Promise<void> =>
     };
   });
 
+const contentsOf = (id: string): StoredRecord[] =>
+  records.children(id).flatMap((child) => [child, ...contentsOf(child.id)]);
+
 export const backUpProject = ({ id, name, calculations }: Project): Promise<void> =>
-  backUp(name, () => ({
-    records: [id, ...calculations.map((saved) => saved.id)].flatMap((each) => records.get(each) ?? []),
-  }));
+  backUp(name, () => {
+    // Recovered is no record, so it is gathered from its calculations.
+    const tops = records.get(id) ? [id] : calculations.map((saved) => saved.id);
+    return { records: tops.flatMap((top) => [records.get(top) ?? [], contentsOf(top)].flat()) };
+  });
 
 /** The file whose preview is open. */
 export const useRestoring = create<{ file: { backup: Backup; plan: RestorePlan } | null }>(() => ({

@@ -1,13 +1,13 @@
 import * as v from 'valibot';
 
-import { BODIES } from '@/lib/records/bodies';
+import { KINDS } from '@/lib/records/bodies';
 import { calculate } from '@/testing/calculate';
 
 import { reportHtml } from '../template';
 
 /** A project of `[label, type, link fields, more]` entries, without a store behind it. */
 export const projectOf = (entries, details = {}) => ({
-  ...v.parse(BODIES.project, { name: 'Maple Street', createdAt: 0 }),
+  ...v.parse(KINDS.project.schema, { name: 'Maple Street', createdAt: 0 }),
   id: 'job',
   calculations: entries.map(([label, type, fields, more], at) => ({
     id: String(at),
