@@ -12,7 +12,7 @@ import { withUnusedChoices } from '@/lib/calculators/drywall/edits';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { compareSizes, sheetsToCompare, type SizeOption } from '@/lib/calculators/drywall/sizes';
-import { isWide, lengthLabel, readStock } from '@/lib/calculators/drywall/stock';
+import { sizesText, stockedSizes } from '@/lib/calculators/drywall/stock';
 import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount } from '@/lib/measure/format';
@@ -40,11 +40,9 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
   const options = useStepsInFront(compareSizes, compared);
   const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
-  const stocked = readStock(compared.stock).sizes.map((size) =>
-    isWide(size) ? SHEETS[size].label : lengthLabel(size),
-  );
+  const stocked = sizesText(stockedSizes(compared.stock, compared.board));
   const tips: Partial<Record<RoomInput['sheet'], string>> = {
-    mixed: `From the yard's ${stocked.join(', ')}`,
+    mixed: `From the yard's ${stocked}`,
     '54x12': wideBoardSavesSeam(room) ? 'Saves a seam on these walls' : '',
   };
   // Large text puts each size's name on a line above its figures, and those two to a line.

@@ -4,16 +4,18 @@ import { StyleSheet, View } from 'react-native';
 import { ChoiceGrid, GridField, inRowsOf, type Cell } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { PickerField } from '@/components/form/PickerField';
-import { Labelled, type LabelledProps } from '@/components/ui/Labelled';
+import { Labelled } from '@/components/ui/Labelled';
 import { gap, size } from '@/constants/tokens';
-import { SHEETS, sizesOf, type SheetSize } from '@/lib/calculators/drywall/boards';
+import { sizesOf } from '@/lib/calculators/drywall/boards';
 import { withUse } from '@/lib/calculators/drywall/edits';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { isWide, lengthLabel, readStock, stockText } from '@/lib/calculators/drywall/stock';
+import { isWide } from '@/lib/calculators/drywall/stock';
 import type { Option } from '@/lib/forms/fields';
 import { textAt, type Path } from '@/lib/forms/form';
 import { withCeilingShape } from '@/lib/room/edits';
+
+import { byLength, YardLengths } from './YardLengths';
 
 // Drywall's choices, each in rows that fill the width.
 
@@ -26,11 +28,6 @@ const comesIn = (board: string, sheet: string) =>
 const madeIn = (board: string, options: readonly Option[]) =>
   options.filter(({ value }) => comesIn(board, value));
 
-const byLength = (sheet: SheetSize): Cell => ({
-  value: sheet,
-  label: lengthLabel(sheet),
-  spokenLabel: `${lengthLabel(sheet)}, ${SHEETS[sheet].width}" wide`,
-});
 const wideLengths = () => sizesOf('regular').filter(isWide).map(byLength);
 
 const inOneRow = (options: readonly Option[]) => [options];
@@ -114,45 +111,7 @@ export function StockChoice() {
   const { edit } = useFormActions();
   const stock = textAt(useFormState().form, 'stock');
   return (
-    <StockGrid stock={stock} marks={useFieldMarks('stock')} onChange={(next) => edit({ stock: next })} />
-  );
-}
-
-type StockProps = { stock: string; marks?: LabelledProps; onChange: (stock: string) => unknown };
-
-export function StockGrid({ stock, marks, onChange }: StockProps) {
-  const { sizes } = readStock(stock);
-  const isTicked = (value: string) => sizes.some((ticked) => ticked === value);
-  const ticks = {
-    several: true,
-    isChosen: isTicked,
-    onPress: (value: string) =>
-      onChange(stockText(sizesOf('regular').filter((one) => isTicked(one) !== (one === value)))),
-  };
-  const usual = sizesOf('regular')
-    .filter((one) => !isWide(one))
-    .map(byLength);
-  return (
-    <View style={styles.stack}>
-      <Labelled {...marks} label="The yard carries, 4' wide">
-        <ChoiceGrid
-          {...ticks}
-          label="4' lengths"
-          rows={inRowsOf(3, usual)}
-          cellWidth={THIRD}
-          testID="field-stock"
-        />
-      </Labelled>
-      <Labelled label={'And 54" wide'}>
-        <ChoiceGrid
-          {...ticks}
-          label={'54" lengths'}
-          rows={[wideLengths()]}
-          cellWidth={size.target - gap.xs}
-          testID="wide-stock"
-        />
-      </Labelled>
-    </View>
+    <YardLengths stock={stock} marks={useFieldMarks('stock')} onChange={(next) => edit({ stock: next })} />
   );
 }
 

@@ -1,4 +1,4 @@
-import { StockGrid } from '@/components/drywall/choices';
+import { YardLengths } from '@/components/drywall/YardLengths';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -64,7 +64,7 @@ export function JobPlan({ job }: { job: Job }) {
         title="Lengths and spares"
         summary={`${lengths.join(', ') || 'No lengths'} · Spares: ${sparesText(project.spareEvery).toLowerCase()}`}
       >
-        <StockGrid stock={stock} onChange={(next) => attempt(() => recordCoverage({ stock: next }))} />
+        <YardLengths stock={stock} onChange={(next) => attempt(() => recordCoverage({ stock: next }))} />
         <Labelled label="Spare sheets">
           <ChipChoice
             testID="spares"

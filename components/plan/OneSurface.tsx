@@ -12,6 +12,7 @@ import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { layerName, surfaceParts, type SurfacePart } from '@/lib/calculators/drywall/plan/scenes';
 import {
+  blockingText,
   boardText,
   framingText,
   markText,
@@ -85,7 +86,7 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
   const width = beside ? Math.round(cardWidth * DRAWING_SHARE) : cardWidth;
   const shown = parts[part];
   if (!shown) return null;
-  const { pieces, marked } = shown;
+  const { pieces, marked, blocking } = shown;
   const narrow = pieces.filter((piece) => piece.narrow).map(({ letter }) => letter);
 
   return (
@@ -127,6 +128,13 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
               {framingText(surface)}
             </AppText>
           </View>
+          {blocking.length > 0 && (
+            <Callout
+              testID="plan-blocking"
+              tone="warning"
+              message={['Block these joints before you hang.', ...blockingText(blocking, surface)].join('\n')}
+            />
+          )}
           {narrow.length > 0 && (
             <Callout
               testID="plan-narrow"

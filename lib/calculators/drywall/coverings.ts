@@ -1,14 +1,15 @@
 import { onceEach } from '@/lib/once-each';
 import { roomSurfaces, type RoomSurface } from '@/lib/room/surfaces';
 
-import { sizesOf, type Board, type BoardType, type SheetSize } from './boards';
+import { type Board, type BoardType, type SheetSize } from './boards';
 import type { RoomInput } from './fields';
-import { readStock } from './stock';
+import { stockedSizes } from './stock';
 
-/** What goes on a surface. `sizes` is the one size chosen, or all that the yard carries. */
+/** What goes on a surface. `sizes` is the one size chosen, or if `mixed`, all that the yard carries of its type. */
 export type Covering = {
   type: BoardType;
   sizes: readonly [SheetSize, ...SheetSize[]];
+  mixed?: boolean;
   layers: number;
   spacing: RoomInput['framing'];
 };
@@ -19,32 +20,38 @@ export type OwnBoard = { board: BoardType | 'same' | 'none'; sheet: SheetSize | 
 const orAsWalls = <Value>(choice: Value | 'same', walls: Value): Value =>
   choice === 'same' ? walls : choice;
 
-/** Backer comes in its own sizes, so unless one is named it takes its usual one, whatever the room's. */
-function sizesFor(type: BoardType, sheet: OwnBoard['sheet'], base: Covering): Covering['sizes'] {
-  if (sheet !== 'same') return [sheet];
-  if ((type === 'backer') === (base.type === 'backer')) return base.sizes;
-  return [type === 'backer' ? '3x5' : '4x8'];
+function sizesIn({ stock }: RoomInput, type: BoardType, sheet: RoomInput['sheet']): Covering['sizes'] {
+  const [first = '4x8', ...others] = sheet === 'mixed' ? stockedSizes(stock, type) : [sheet];
+  return [first, ...others];
 }
 
-function changed(base: Covering, board: BoardType | 'same', sheet: OwnBoard['sheet']): Covering {
+/** Backer comes in its own sizes, so unless one is named it takes its usual one, whatever the room's. */
+function changed(
+  room: RoomInput,
+  base: Covering,
+  board: BoardType | 'same',
+  own: OwnBoard['sheet'],
+): Covering {
   const type = orAsWalls(board, base.type);
-  return { ...base, type, sizes: sizesFor(type, sheet, base) };
+  const isAlike = (type === 'backer') === (base.type === 'backer');
+  const usual = isAlike ? (base.mixed ? 'mixed' : base.sizes[0]) : type === 'backer' ? '3x5' : '4x8';
+  const sheet = orAsWalls(own, usual);
+  return { ...base, type, sizes: sizesIn(room, type, sheet), mixed: sheet === 'mixed' };
 }
 
 export function coveringsOf(room: RoomInput): { walls: Covering; ceiling: Covering } {
   const { sheet, board: type } = room;
-  const stocked = () => (type === 'backer' ? sizesOf(type) : readStock(room.stock).sizes);
-  const [first = '4x8', ...others] = sheet === 'mixed' ? stocked() : [sheet];
   const walls: Covering = {
     type,
-    sizes: [first, ...others],
+    sizes: sizesIn(room, type, sheet),
+    mixed: sheet === 'mixed',
     layers: Number(room.layers),
     spacing: room.framing,
   };
   return {
     walls,
     ceiling: {
-      ...changed(walls, room.ceilingBoard, room.ceilingSheet),
+      ...changed(room, walls, room.ceilingBoard, room.ceilingSheet),
       layers: Number(orAsWalls(room.ceilingLayers, room.layers)),
       spacing: orAsWalls(room.ceilingFraming, room.framing),
     },
@@ -67,8 +74,8 @@ export const coveredSurfaces = onceEach((room: RoomInput): readonly CoveredSurfa
     if (board === 'none') return [];
     const covering =
       extra?.kind === 'tub'
-        ? changed({ ...walls, layers: 1 }, board === 'same' ? 'backer' : board, sheet)
-        : changed(kind === 'wall' ? walls : ceiling, board, sheet);
+        ? changed(room, { ...walls, layers: 1 }, board === 'same' ? 'backer' : board, sheet)
+        : changed(room, kind === 'wall' ? walls : ceiling, board, sheet);
     return { ...surface, covering };
   });
 });

@@ -74,7 +74,7 @@ export const DRYWALL_FIELDS = {
   stock: {
     kind: 'text',
     label: 'The yard carries',
-    maxLength: 100,
+    maxLength: 500,
     initial: '8,10,12',
     remember: true,
     when: (form: Form) => isMeasured(form, form) && form.sheet === 'mixed',

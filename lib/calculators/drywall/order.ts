@@ -16,6 +16,7 @@ import {
 import { boardOf, coveredSurfaces, coveringsOf, type Covering } from './coverings';
 import type { RoomInput } from './fields';
 import type { HangingPlan } from './plan';
+import { isWide } from './stock';
 import type { Takeoff } from './takeoff';
 
 export const SHEET = { one: 'sheet', many: 'sheets' };
@@ -103,7 +104,7 @@ export function orderByCount(room: RoomInput, counts: readonly BoardCount[]): Bo
 
 export const tallied = (room: RoomInput): BoardCount[] => merged(countsIn(room.tally));
 
-/** Whole sheets by area for what has no shape or is too large to plan, in the size that buys the least board. */
+/** Whole sheets by area for what has no shape or is too large to plan, in the 4' size that buys the least board. */
 export function undrawnBoards(room: RoomInput, tooLarge: HangingPlan['tooLarge'] = []): BoardCount[] {
   const parts = [
     ...coveredSurfaces(room).flatMap(({ face, covering, area }) => (face ? [] : { ...covering, area })),
@@ -112,7 +113,11 @@ export function undrawnBoards(room: RoomInput, tooLarge: HangingPlan['tooLarge']
   const kindOf = ({ type, sizes }: (typeof parts)[number]) => [type, ...sizes].join();
   return [...new Map(parts.map((part) => [kindOf(part), part]))].flatMap(([kind, { type, sizes }]) => {
     const area = sum(parts.filter((part) => kindOf(part) === kind).map((part) => part.area.mul(part.layers)));
-    const ways = sizes.map((size) => ({ board: { type, size }, sheets: roundUp(area.div(sheetArea(size))) }));
+    const usual = sizes.filter((size) => !isWide(size));
+    const ways = (usual.length ? usual : sizes).map((size) => ({
+      board: { type, size },
+      sheets: roundUp(area.div(sheetArea(size))),
+    }));
     return area.gt(0)
       ? ways.sort((a, b) => boardBought([a]) - boardBought([b]) || a.sheets - b.sheets).slice(0, 1)
       : [];

@@ -42,6 +42,7 @@ const turnedRound = (surface: Surface): Surface => ({
   left: surface.right,
   right: surface.left,
   reversed: true,
+  ...(surface.outline && { outline: surface.outline.map(({ x, y }) => ({ x: surface.length - x, y })) }),
   openings: surface.openings.map((hole) => ({
     ...hole,
     x0: surface.length - hole.x1,

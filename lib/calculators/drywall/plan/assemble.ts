@@ -1,6 +1,7 @@
 import { total } from '@/lib/lists';
 
 import type { Board } from '../boards';
+import { blockingOf, type Block } from './blocking';
 import { NARROW } from './rules';
 import type { Rectangle, Surface } from './surfaces';
 
@@ -23,7 +24,13 @@ export type Piece = Rectangle & {
 /** A joint that breaks a rule, because no arrangement of its surface was found that keeps them all. It has no width. */
 export type MarkedJoint = Rectangle & { layer: number; fault: 'stagger' | 'corner' };
 
-export type SurfacePlan = { surface: Surface; pieces: Piece[]; marked: MarkedJoint[]; buttJoints: number };
+export type SurfacePlan = {
+  surface: Surface;
+  pieces: Piece[];
+  marked: MarkedJoint[];
+  blocking: Block[];
+  buttJoints: number;
+};
 export type Sheet = { number: number; board: Board; pieces: Piece[] };
 
 /** The id of the room that cuts a sheet first, which is where it is stocked and counted. */
@@ -40,7 +47,7 @@ export type HangingPlan = {
 
 /** A piece before it is lettered. Those from one sheet share the object `from`. */
 export type CutPiece = Rectangle & { layer: number; from: { board: Board }; cutAt: Piece['cutAt'] };
-export type HungSurface = Omit<SurfacePlan, 'pieces'> & { cuts: CutPiece[] };
+export type HungSurface = Omit<SurfacePlan, 'pieces' | 'blocking'> & { cuts: CutPiece[] };
 
 // I and O read as digits on a pencilled offcut.
 const LETTERS = 'ABCDEFGHJKLMNPQRSTUVWXYZ';
@@ -94,7 +101,7 @@ export function assemble(hung: readonly HungSurface[], tooLarge: HangingPlan['to
       sheet.pieces.push(piece);
       return piece;
     });
-    return { surface, pieces, marked, buttJoints };
+    return { surface, pieces, marked, blocking: blockingOf(surface, cuts), buttJoints };
   });
   return {
     surfacePlans,

@@ -1,7 +1,7 @@
 import { total } from '@/lib/lists';
 
 import { FLOOR_GAP } from '../boards';
-import { CORNER_CLEARANCE, NARROW, type Rules } from './rules';
+import { CORNER_CLEARANCE, HIDDEN_GAP, leastCourse, NARROW } from './rules';
 import { slicesOf } from './shape';
 import { framingBetween, heightOf, INCH, type Surface } from './surfaces';
 
@@ -11,8 +11,8 @@ export type Course = [from: number, to: number];
 const UNHANGABLE = 100;
 
 /** Top first, with one seam at `seam` and the rest a sheet's width apart. */
-function coursesThrough(surface: Surface, width: number, seam: number, rules: Rules): Course[] {
-  const gap = surface.kind === 'wall' ? FLOOR_GAP * INCH : rules.hiddenGap;
+function coursesThrough(surface: Surface, width: number, seam: number): Course[] {
+  const gap = surface.kind === 'wall' ? FLOOR_GAP * INCH : HIDDEN_GAP;
   const courses: Course[] = [];
   let top = heightOf(surface);
   let bottom = seam + Math.ceil((top - seam) / width - 1) * width;
@@ -36,12 +36,12 @@ function ledgesOf(surface: Surface): { y: number; inward: 1 | -1 }[] {
 }
 
 /** Each layer's courses across the framing, the face layer last. */
-function flatLayers(surface: Surface, width: number, rules: Rules): Course[][] {
-  const least = surface.kind === 'wall' ? rules.leastWallCourse : rules.leastCeilingCourse;
+function flatLayers(surface: Surface, width: number): Course[][] {
+  const least = leastCourse(surface);
   const ledges = ledgesOf(surface);
   // A narrow rip is best kept behind the baseboard.
   const ripTrouble = (rip: number, atFloor: boolean) =>
-    rip >= NARROW || rip <= rules.hiddenGap ? 0 : rip < least ? UNHANGABLE : atFloor ? 2 : 3;
+    rip >= NARROW || rip <= HIDDEN_GAP ? 0 : rip < least ? UNHANGABLE : atFloor ? 2 : 3;
   const trouble = (courses: Course[]) =>
     total(courses, ([y0, y1]) => {
       const legs = ledges
@@ -51,7 +51,7 @@ function flatLayers(surface: Surface, width: number, rules: Rules): Course[][] {
     });
   const through = (seams: number[]) =>
     seams
-      .map((seam) => coursesThrough(surface, width, seam, rules))
+      .map((seam) => coursesThrough(surface, width, seam))
       .reduce((kept, courses) => (trouble(courses) < trouble(kept) ? courses : kept));
   /** When the usual seams leave a strip too thin to hang, the courses at both edges are ripped instead. */
   function best(usual: number[], balanced: number[]) {
@@ -77,7 +77,7 @@ export const isAtJamb = ({ openings }: Surface, x: number): boolean =>
   openings.some(({ x0, x1 }) => Math.min(Math.abs(x - x0), Math.abs(x - x1)) < CORNER_CLEARANCE);
 
 /** The fewest columns whose seams land on studs, clear of the openings' corners and of the seams in `taken`. */
-function columns(surface: Surface, width: number, taken: ReadonlySet<number>, rules: Rules): Course[] {
+function columns(surface: Surface, width: number, taken: ReadonlySet<number>): Course[] {
   type Seam = { x: number; cost: number; before: Seam | null };
   const seams: Seam[] = [{ x: 0, cost: 0, before: null }];
   for (const x of [...framingBetween(surface, 1, surface.length - 1), surface.length]) {
@@ -87,7 +87,7 @@ function columns(surface: Surface, width: number, taken: ReadonlySet<number>, ru
       .filter((before) => x - before.x <= width)
       .map((before): Seam => {
         const rip = x - before.x;
-        const thin = rip < rules.leastWallCourse ? UNHANGABLE : rip < NARROW ? 2 : 0;
+        const thin = rip < leastCourse(surface) ? UNHANGABLE : rip < NARROW ? 2 : 0;
         return { x, cost: before.cost + 1 + own + thin, before };
       });
     // A tie goes to whole sheets first, and the rip in the far corner.
@@ -99,8 +99,8 @@ function columns(surface: Surface, width: number, taken: ReadonlySet<number>, ru
 }
 
 /** The courses of each layer, the face layer last, in board of this width. */
-export function layersOf(surface: Surface, width: number, rules: Rules): Course[][] {
-  if (!surface.standUp) return flatLayers(surface, width, rules);
-  const face = columns(surface, width, new Set(), rules);
-  return surface.layers === 1 ? [face] : [columns(surface, width, new Set(face.flat()), rules), face];
+export function layersOf(surface: Surface, width: number): Course[][] {
+  if (!surface.standUp) return flatLayers(surface, width);
+  const face = columns(surface, width, new Set());
+  return surface.layers === 1 ? [face] : [columns(surface, width, new Set(face.flat())), face];
 }

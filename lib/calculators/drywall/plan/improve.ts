@@ -1,16 +1,17 @@
 import { total } from '@/lib/lists';
 import type { StepsWithProgress } from '@/lib/steps';
 
-import { crowdingAt, faultAt, pieceTrouble, type Joints } from './joints';
+import { crowdingAt, faultAt, jointRun, tooSmallIn, type Joints } from './joints';
 import { pack, type Opened, type Packed } from './packing';
-import { blanksOf, type Blank, type Run, type Supply } from './runs';
+import { blanksOf, leastJoints, type Blank, type Run, type Supply } from './runs';
 
 /** The butt joints of some runs, and the sheets that their pieces come out of. */
 export type Cutting = { joints: Joints; sheets: Packed[] };
 
 // Work is bounded by count, never by the clock, so that a room always gets the same plan.
-const TRIES_PER_PIECE = { oneLength: 1, mixed: 16 };
+const TRIES_PER_PIECE = { oneLength: 4, mixed: 16 };
 const STAGGER_TRIES = 24;
+const SPARE_JOINT_TRIES = 6;
 const MAX_TRIES = 4000;
 const TRIES_PER_STEP = 40;
 const PACKED_AT_ONCE = 120;
@@ -57,8 +58,8 @@ function moveJoint(run: Run, all: Joints, random: Random): Move | null {
 
   const joints = to === undefined ? was.filter((x) => x !== from) : was.map((x) => (x === from ? to : x));
   const blanks = blanksOf(run, joints);
-  const trouble = pieceTrouble(blanks);
-  if (trouble && trouble > pieceTrouble(blanksOf(run, was))) return null;
+  const trouble = tooSmallIn(blanks);
+  if (trouble && trouble > tooSmallIn(blanksOf(run, was))) return null;
   all.set(run, joints);
   return {
     run,
@@ -69,22 +70,23 @@ function moveJoint(run: Run, all: Joints, random: Random): Move | null {
 }
 
 /**
- * Again and again, cuts a few sheets' pieces another way, perhaps with one joint moved. A try is kept if it takes
+ * Takes the one of `starts` that needs the least board, or the first of equals. Then, again and again, cuts a few sheets' pieces another way, perhaps with one joint moved. A try is kept if it takes
  * less board, or the same board with fewer joints or a wider stagger. Yields the share that is done.
  */
 export function* improve(
   runs: readonly Run[],
-  start: Cutting,
+  starts: readonly Joints[],
   supply: Supply,
   opened: readonly Opened[],
 ): StepsWithProgress<Cutting> {
-  const joints = new Map(start.joints);
-  const all = runs.flatMap((run) => blanksOf(run, joints.get(run)));
-  const afresh = yield* packAll(all, supply, opened);
-  const sheets =
-    start.sheets.length && lengthOf(start.sheets) < lengthOf(afresh)
-      ? [...start.sheets, ...(pack([], supply, opened) ?? [])]
-      : afresh;
+  const cuttings: Cutting[] = [];
+  for (const joints of starts) {
+    const blanks = runs.flatMap((run) => blanksOf(run, joints.get(run)));
+    cuttings.push({ joints, sheets: yield* packAll(blanks, supply, opened) });
+  }
+  const { joints, sheets } = cuttings.reduce((best, next) =>
+    lengthOf(next.sheets) < lengthOf(best.sheets) ? next : best,
+  );
   const jointed = runs.filter((run) => joints.get(run)?.length);
   // The sheets that each jointed run is cut from, in the order of `sheets`.
   const holding = new Map(jointed.map((run) => [run, new Set<Packed>()]));
@@ -151,12 +153,24 @@ export function* improve(
 
   const tries = Math.min(
     MAX_TRIES,
-    all.length * TRIES_PER_PIECE[supply.lengths.length > 1 ? 'mixed' : 'oneLength'],
+    total(sheets, ({ placed }) => placed.length) *
+      TRIES_PER_PIECE[supply.lengths.length > 1 ? 'mixed' : 'oneLength'],
   );
   for (let at = 1; at <= tries; at++) {
     const moves = random(2) ? moveIn(jointed) : [];
     if (!recut(moves)) undo(moves);
     if (at % TRIES_PER_STEP === 0) yield at / tries;
+  }
+
+  // A joint that a course can do without stays only where it saves a sheet.
+  for (const run of jointed) {
+    const was = joints.get(run) ?? [];
+    const fewer = was.length > leastJoints(run) ? jointRun(run, joints).chosen : was;
+    if (fewer.length >= was.length) continue;
+    const moves = [{ run, was, blanks: blanksOf(run, fewer), crowding: 0 }];
+    joints.set(run, fewer);
+    if (!Array.from({ length: SPARE_JOINT_TRIES }).some(() => recut(moves))) undo(moves);
+    yield 1;
   }
 
   // Two crowded joints often have to move together, so that their offcuts still pair up.

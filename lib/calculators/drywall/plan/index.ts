@@ -1,5 +1,5 @@
 import { groupBy, total } from '@/lib/lists';
-import { runToEnd, scaleProgress, type StepsWithProgress } from '@/lib/steps';
+import { reportProgress, runToEnd, scaleProgress, type StepsWithProgress } from '@/lib/steps';
 
 import { SHEETS } from '../boards';
 import { assemble, placeInSheet, type CutPiece, type HungSurface, type HangingPlan } from './assemble';
@@ -7,10 +7,10 @@ import { hang } from './hang';
 import { improve } from './improve';
 import { withinLimits } from './limits';
 import type { Opened } from './packing';
-import { search } from './search';
+import { findJoints, jointsFromOffcuts } from './search';
 import { around } from './shape';
 import { hungIn, type StoredPlan } from './stored';
-import { supplied, supplyId, type Supplied } from './supply';
+import { supplyAll, supplyId, type Supplied } from './supply';
 import { INCH, sheetsByArea, type Surface } from './surfaces';
 
 export type { MarkedJoint, Piece, HangingPlan, Sheet, SurfacePlan } from './assemble';
@@ -57,9 +57,11 @@ function* hangGroup(
   kept: readonly CutPiece['from'][],
 ) {
   const [{ supply }] = group;
-  const found = yield* scaleProgress(search(group), 0, 0.5);
+  const found = yield* reportProgress(0, findJoints(group.map(({ runs }) => runs)));
   const runs = group.flatMap((each) => each.runs);
-  return hang(group, yield* scaleProgress(improve(runs, found, supply, opened), 0.5, 1), kept);
+  const isMixed = group.some(({ surface }) => surface.board.sizes.length > 1);
+  const others = isMixed ? [] : yield* reportProgress(0, jointsFromOffcuts(runs, found, supply));
+  return hang(group, yield* scaleProgress(improve(runs, [found, ...others], supply, opened), 0.5, 1), kept);
 }
 
 /** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
@@ -85,9 +87,17 @@ export function* planInSteps(
   for (const batch of batchesOf(surfaces)) {
     const rooms = new Set(batch.map(({ roomId }) => roomId));
     const ready: Supplied[] = [];
-    for (const surface of batch.filter((each) => !hung.has(each))) {
-      ready.push(supplied(surface));
-      yield done / work;
+    for (const [id, own] of groupBy(batch, ({ roomId }) => roomId)) {
+      const begun = kept.filter(({ surface }) => surface.roomId === id);
+      ready.push(
+        ...(yield* reportProgress(
+          done / work,
+          supplyAll(
+            own.filter((each) => !hung.has(each)),
+            begun,
+          ),
+        )),
+      );
     }
     for (const group of groupBy(ready, supplyId).values()) {
       const { type, sizes } = group[0].surface.board;

@@ -1,4 +1,4 @@
-import { INCH } from './surfaces';
+import { INCH, type Surface } from './surfaces';
 
 /** A piece under this, either way, is flagged as easy to break. */
 export const NARROW = 6 * INCH;
@@ -6,26 +6,8 @@ export const NARROW = 6 * INCH;
 export const CORNER_CLEARANCE = 4 * INCH;
 /** How far apart the butt joints of neighbouring courses are kept, where that is free. */
 export const STAGGER = 48 * INCH;
+/** A gap this wide is left bare: the next wall's board or the casing hides it. */
+export const HIDDEN_GAP = INCH / 2;
 
-/** What is too small or too patchy to hang. Sizes are in sixteenths. */
-export type Rules = {
-  /** A gap this wide is left bare: the next wall's board or the casing hides it. */
-  hiddenGap: number;
-  leastWallCourse: number;
-  leastCeilingCourse: number;
-  /** The least that a ceiling piece spans beside a butt joint. */
-  leastCeilingBays: number;
-  /** The least that any piece spans between two butt joints. */
-  leastMiddleBays: number;
-  /** The most butt joints that a run takes to save board, beyond those that its length needs. */
-  spareJoints: number;
-};
-
-export const RULES: Rules = {
-  hiddenGap: INCH / 2,
-  leastWallCourse: 3 * INCH,
-  leastCeilingCourse: NARROW,
-  leastCeilingBays: 2,
-  leastMiddleBays: 2,
-  spareJoints: 1,
-};
+/** The thinnest strip that can be hung. */
+export const leastCourse = ({ kind }: Surface): number => (kind === 'wall' ? 3 * INCH : NARROW);

@@ -1,6 +1,6 @@
 import { FLOOR_GAP } from '../boards';
 import { layersOf, type Course } from './courses';
-import { CORNER_CLEARANCE, NARROW, RULES, type Rules } from './rules';
+import { CORNER_CLEARANCE, HIDDEN_GAP, leastCourse, NARROW } from './rules';
 import {
   around,
   ascending,
@@ -12,7 +12,7 @@ import {
   slicesOf,
   type Slice,
 } from './shape';
-import { framingBetween, INCH, type Rectangle, type Surface } from './surfaces';
+import { framingBetween, heightOf, INCH, type Rectangle, type Surface } from './surfaces';
 
 /** The board that a surface is hung with: one width, and the lengths that it comes in, shortest first. */
 export type Supply = { width: number; lengths: readonly number[]; longest: number };
@@ -36,9 +36,6 @@ export type Run = Rectangle & {
   /** A butt joint should leave no piece smaller than these. */
   leastLength: number;
   leastHeight: number;
-  /** More butt joints than this, or a shorter piece between two of them, is patchwork. */
-  mostJoints: number;
-  leastMiddle: number;
   /** The runs whose butt joints must not line up with this one's. */
   beside: Run[];
 };
@@ -86,8 +83,8 @@ function faceOf(surface: Surface) {
     };
   }
   // Sheets come in whole feet, and the baseboard hides what a wall has over that.
-  const over = Math.min(surface.left, surface.right) % FOOT;
-  const start = over <= FLOOR_GAP * INCH && surface.left > FOOT ? over : 0;
+  const overs = [surface.left, surface.right, heightOf(surface)].map((top) => (top > FOOT ? top % FOOT : 0));
+  const start = Math.max(0, ...overs.filter((over) => over <= FLOOR_GAP * INCH));
   const blocking = { ...surface, bay: FOOT, length: start, reversed: true };
   return {
     slices: slicesOf(corners.map(({ x, y }) => ({ x: y, y: x }))),
@@ -103,7 +100,7 @@ type Face = ReturnType<typeof faceOf>;
 type Part = Rectangle & { slice: Slice };
 
 /** What a course has to cover, cut at each corner and jamb, and gathered into stretches that hang together. */
-function stretchesOf({ slices, holes, start }: Face, [y0, y1]: Course, { hiddenGap }: Rules): Part[][] {
+function stretchesOf({ slices, holes, start }: Face, [y0, y1]: Course): Part[][] {
   const course = { x0: start, x1: Infinity, y0, y1 };
   const own = holes.filter((hole) => overlap(hole, course));
   const parts: Part[] = [];
@@ -115,7 +112,7 @@ function stretchesOf({ slices, holes, start }: Face, [y0, y1]: Course, { hiddenG
     for (const x1 of [...ascending(jambs), whole.x1]) {
       const box = jambs.length ? boxAround(slice, { x0, x1, y0, y1 }) : whole;
       const rest = box && trimmed(own, box);
-      if (rest && rest.y1 - rest.y0 > hiddenGap) parts.push({ ...rest, slice });
+      if (rest && rest.y1 - rest.y0 > HIDDEN_GAP) parts.push({ ...rest, slice });
       x0 = x1;
     }
   }
@@ -146,6 +143,13 @@ function baysOf(parts: readonly Part[], course: Rectangle, studs: readonly numbe
   });
 }
 
+/** A run that is a hair longer than its sheets stops short of the corner, where the next wall's board hides the gap. */
+function withinReach({ x0, x1 }: Rectangle, { standUp, reversed }: Surface, { lengths, longest }: Supply) {
+  const overs = [...lengths.map((length) => x1 - x0 - length), x1 - x0 > longest ? (x1 - x0) % longest : 0];
+  const gap = (!standUp && overs.find((over) => over > 0 && over <= HIDDEN_GAP)) || 0;
+  return reversed ? { x0: x0 + gap, x1 } : { x0, x1: x1 - gap };
+}
+
 function mustStagger(a: Run, b: Run): boolean {
   if (a.x0 >= b.x1 || b.x0 >= a.x1) return false;
   if (a.layer !== b.layer) return a.y0 < b.y1 && b.y0 < a.y1;
@@ -153,15 +157,15 @@ function mustStagger(a: Run, b: Run): boolean {
 }
 
 /** From the top down, with the layers interleaved so that few of a run's neighbours come before it. */
-export function runsOf(surface: Surface, { width, longest }: Supply, rules = RULES): Run[] {
+export function runsOf(surface: Surface, supply: Supply): Run[] {
+  const { width, longest } = supply;
   const face = faceOf(surface);
   const { bay } = face;
-  const isWall = surface.kind === 'wall';
-  const leastLength = isWall ? 0 : rules.leastCeilingBays * bay;
-  const leastHeight = isWall ? rules.leastWallCourse : rules.leastCeilingCourse;
+  const leastLength = surface.kind === 'wall' ? 0 : 2 * bay;
+  const leastHeight = leastCourse(surface);
 
   function runOf(parts: Part[], [y0, y1]: Course, layer: number): Run {
-    const { x0, x1 } = around(parts);
+    const { x0, x1 } = withinReach(around(parts), surface, supply);
     const roomy = face.studsIn(x0 + bay, x1 - bay);
     // A 5' sheet on 24" framing can fall short of a run that has no stud a bay from both ends.
     const studs = roomy.length || x1 - x0 <= longest ? roomy : face.studsIn(x1 - longest, x0 + longest);
@@ -186,23 +190,18 @@ export function runsOf(surface: Surface, { width, longest }: Supply, rules = RUL
       bays,
       leastLength,
       leastHeight,
-      mostJoints: leastJoints({ x0, x1, longest }) + rules.spareJoints,
-      leastMiddle: rules.leastMiddleBays * bay,
       beside: [],
     };
   }
 
-  const runs = layersOf(surface, width, rules)
+  const runs = layersOf(surface, width)
     .flatMap((courses, layer) =>
-      courses.flatMap((course) =>
-        stretchesOf(face, course, rules).map((parts) => runOf(parts, course, layer)),
-      ),
+      courses.flatMap((course) => stretchesOf(face, course).map((parts) => runOf(parts, course, layer))),
     )
-    .filter(({ x0, x1 }) => x1 - x0 > rules.hiddenGap);
+    .filter(({ x0, x1 }) => x1 - x0 > HIDDEN_GAP);
   for (const run of runs) run.beside = runs.filter((other) => mustStagger(run, other));
   return runs.sort((a, b) => b.y0 + b.y1 - (a.y0 + a.y1) || a.layer - b.layer || a.x0 - b.x0);
 }
 
 /** The fewest butt joints that the board's length allows, whatever the framing. */
-export const leastJoints = ({ x0, x1, longest }: Pick<Run, 'x0' | 'x1' | 'longest'>): number =>
-  Math.ceil((x1 - x0) / longest) - 1;
+export const leastJoints = ({ x0, x1, longest }: Run): number => Math.ceil((x1 - x0) / longest) - 1;

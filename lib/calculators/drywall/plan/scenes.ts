@@ -2,17 +2,29 @@ import { viewOfSize, wordsLast, type Drawing, type Scene, type Shape, type Tone 
 
 import { SHEETS } from '../boards';
 import { placeInSheet, type MarkedJoint, type Piece, type HangingPlan, type Sheet } from './assemble';
+import type { Block } from './blocking';
 import { fitLabel, LABEL, labelPiece, labelWidth, partsOf, type PieceLabel } from './labels';
 import { projection, wholeOf, type Projection } from './projection';
-import { around } from './shape';
+import { around, overlap } from './shape';
 import { framingBetween, INCH, type Opening, type Rectangle, type Surface } from './surfaces';
-import { boardText, framingText, markText, onTape, piecesAt, sizeOf, surfaceSize } from './wording';
+import {
+  blockingText,
+  boardText,
+  framingText,
+  markText,
+  onTape,
+  piecesAt,
+  sizeOf,
+  surfaceSize,
+} from './wording';
 
 const MARGIN = { x: 8, y: 20 };
 /** Points to an inch. A surface that would fit only below `least` is drawn at `scrolled`, wider than was asked. */
 const SCALE = { least: 0.9, scrolled: 1.5, most: 4 };
 const COMFORTABLE_HEIGHT = 460;
 const SHEET_SCALE = 1.2 / INCH;
+// A block is a 2×4 laid flat between the studs.
+const [HALF_STUD, HALF_BLOCK] = [0.75 * INCH, 1.75 * INCH];
 const PAPER_WIDTH = 680;
 
 function scaleFor({ x0, x1, y0, y1 }: Rectangle, width: number): number {
@@ -54,25 +66,31 @@ export type SurfacePart = {
   surface: Surface;
   pieces: readonly Piece[];
   marked: readonly MarkedJoint[];
+  /** All of the wall's is shown with its first layer. */
+  blocking: readonly Block[];
   whole: boolean;
 };
 
 export function surfaceParts(
-  { surface, pieces, marked }: HangingPlan['surfacePlans'][number],
+  { surface, pieces, marked, blocking }: HangingPlan['surfacePlans'][number],
   layer: number,
 ): SurfacePart[] {
   const parts = partsOf(pieces.filter((piece) => piece.layer === layer));
+  const blocks = layer ? [] : blocking;
   return parts.map((own) => ({
     surface,
     pieces: own,
     whole: parts.length < 2,
+    blocking: blocks.filter(
+      ({ x0, x1, y }) => parts.length < 2 || overlap(around(own), { x0, x1, y0: y - 1, y1: y }),
+    ),
     marked: marked.filter((mark) => piecesAt(mark, own).length > 0),
   }));
 }
 
 /** A wall or ceiling to scale, with its framing, its openings and each piece. `ticked` holds the pieces that are hung. */
 export function surfaceScene(
-  { surface, pieces, marked, whole }: SurfacePart,
+  { surface, pieces, marked, blocking, whole }: SurfacePart,
   width: number,
   ticked: ReadonlySet<Piece> = new Set(),
 ): Scene {
@@ -97,6 +115,16 @@ export function surfaceScene(
       bounds: to.bounds(piece),
       stroke: edgeOf(piece),
       weight: 2,
+    })),
+    ...blocking.map(({ x0, x1, y }): Shape => ({
+      kind: 'rect',
+      bounds: to.bounds({
+        x0: x0 + HALF_STUD,
+        x1: Math.max(x0 + HALF_STUD, x1 - HALF_STUD),
+        y0: y - HALF_BLOCK,
+        y1: y + HALF_BLOCK,
+      }),
+      fill: 'ink',
     })),
   ];
   const labels = pieces.flatMap((piece) => {
@@ -171,7 +199,11 @@ export const planDrawings = ({ surfacePlans }: HangingPlan, width = PAPER_WIDTH)
           .filter(Boolean)
           .join(' · '),
         scene: surfaceScene(part, width),
-        notes: [surfaceCaption(surface), ...part.marked.map((mark) => markText(mark, pieces))],
+        notes: [
+          surfaceCaption(surface),
+          ...blockingText(part.blocking, surface),
+          ...part.marked.map((mark) => markText(mark, pieces)),
+        ],
       })),
     ).flat();
   });

@@ -27,7 +27,7 @@ export type Surface = {
   kind: 'wall' | 'ceiling' | 'slope';
   /**
    * `sizes` is the one size chosen, or all that the yard carries; it is never empty. Given more than one width,
-   * the plan takes one width for the whole surface.
+   * the plan takes one for all of a room's walls, and the narrowest for a ceiling.
    */
   board: { type: BoardType; sizes: readonly SheetSize[] };
   layers: number;
@@ -42,8 +42,8 @@ export type Surface = {
   /** A gable's height at its middle. */
   peak: number | null;
   /**
-   * A ceiling that is not a rectangle: its corners in order, either way round.
-   * They just fill the box from 0, 0 to `length`, `left`, turned so that the joists run along `y`.
+   * A ceiling that is not a rectangle, or a stairwell wall that slopes at the bottom: its corners in order, either way round.
+   * They just fill the box from 0, 0 to `length`, `left`, turned so that the framing runs along `y`.
    */
   outline?: readonly Corner[];
   /** The spacing of its framing, on center. */

@@ -1,8 +1,9 @@
-import { groupBy, total } from '@/lib/lists';
+import { groupBy, joinWithAnd, total } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
 import { stockedIn, type MarkedJoint, type Piece, type HangingPlan, type Sheet } from './assemble';
+import type { Block } from './blocking';
 import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
 import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
@@ -66,7 +67,7 @@ function spotOn({ x0, x1, y0, y1 }: Rectangle, { x, y }: Corner): string {
   return edge ? `${onTape(x)} along the ${edge} edge` : `${onTape(x)} along and ${onTape(y)} up`;
 }
 
-/** Each line along which a ceiling's outline cuts into a piece. */
+/** Each line along which a surface's outline cuts into a piece. */
 function outlineNotes(piece: Piece): string[] {
   const sides = sidesOf(piece.surface.outline ?? []).flatMap((side) => {
     const part = across(side, piece);
@@ -112,7 +113,14 @@ export function cutNotes(piece: Piece): string[] {
 
 const inFeet = (sixteenths: number) => formatLength(toInches(sixteenths), 16);
 
-export function surfaceSize({ length, left, right, peak, outline }: Surface): string {
+export function surfaceSize({ kind, length, left, right, peak, outline }: Surface): string {
+  if (outline && kind === 'wall') {
+    const heightAt = (end: number) => {
+      const ys = outline.filter(({ x }) => x === end).map(({ y }) => y);
+      return inFeet(Math.max(...ys) - Math.min(...ys));
+    };
+    return `${inFeet(length)} × ${heightAt(0)} to ${heightAt(length)}, sloped at the bottom`;
+  }
   if (peak !== null && !left) return `${inFeet(length)} wide, ${inFeet(peak)} at the peak`;
   const top = peak !== null ? `, ${inFeet(peak)} at the peak` : left !== right ? ` to ${inFeet(right)}` : '';
   return `${inFeet(length)} × ${inFeet(left)}${outline ? ' overall' : top}`;
@@ -166,6 +174,18 @@ export function markText(mark: MarkedJoint, pieces: readonly Piece[]): string {
     ? `${joint} is within 4" of a corner, as no framing in reach is clear of one. Watch it for cracks.`
     : `${joint} lines up with the joint next to it or under it, as no layout was found that staggers both.`;
 }
+
+/** One line for each height, as the wall is faced. */
+export const blockingText = (blocks: readonly Block[], { outline }: Surface): string[] =>
+  [...groupBy(blocks, ({ y }) => y)].map(([y, row]) => {
+    const [starts, ends] = [
+      row.filter(({ x0 }, at) => row[at - 1]?.x1 !== x0),
+      row.filter(({ x1 }, at) => row[at + 1]?.x0 !== x1),
+    ];
+    const stretches = starts.map(({ x0 }, at) => `${onTape(x0)} to ${onTape(ends[at]?.x1 ?? x0)}`);
+    const height = `${onTape(y)} above the ${outline ? 'foot of the slope' : 'floor'}`;
+    return `Blocking: ${formatCount(row.length, 'block')} centered ${height}, ${joinWithAnd(stretches)} from the left.`;
+  });
 
 export function tooLargeText(tooLarge: HangingPlan['tooLarge']): string[] {
   const names = (limit: string) =>

@@ -150,6 +150,58 @@ function* jointFaults(face, boards, marks) {
   }
 }
 
+/** Given as they lie. No joint is made to save board, except one in a course of one size that needs a joint anyway. */
+function* spareJointFaults(face, boards) {
+  const [{ board } = {}] = boards;
+  if (!board) return;
+  const sheets = face.sizes.map(sheetOf).filter(({ wide }) => wide === sheetOf(board.size).wide);
+  const longest = Math.max(...sheets.map(({ long }) => long));
+  const joints = jointsOf(boards).map(({ sides }) => sides);
+  const endOf = (piece, side) => {
+    const next = joints.find((sides) => sides[1 - side] === piece)?.[side];
+    return next ? endOf(next, side) : piece;
+  };
+  for (const [a, b] of joints) {
+    const mayUseOffcuts = face.sizes.length === 1 && !face.standUp;
+    const [first, last] = mayUseOffcuts ? [endOf(a, 0), endOf(b, 1)] : [a, b];
+    if (last.right - first.left <= longest) yield `one sheet would span ${first.letter} to ${last.letter}`;
+  }
+}
+
+/** Each splice in stood-up sheets has a block behind it wherever it crosses the wall, and each block has a splice. */
+function* blockingFaults(face, boards, blocks) {
+  const splices = face.standUp ? jointsOf(boards.map(turned)) : [];
+  const isOn = (block, { x: y, bottom: left, top: right }) =>
+    block.y / 16 === y && block.x0 / 16 < right && block.x1 / 16 > left;
+  for (const splice of splices) {
+    for (let x = splice.bottom + 0.25; x < splice.top; x += 2) {
+      const isBacked = blocks.some((block) => isOn(block, { ...splice, bottom: x - 0.01, top: x + 0.01 }));
+      if (!isBacked && shows(face, x, splice.x)) yield `no blocking at ${x}, ${splice.x}`;
+    }
+  }
+  for (const block of blocks) {
+    const ends = [block.x0 / 16, block.x1 / 16];
+    if (!splices.some((splice) => isOn(block, splice))) yield `the block at ${ends[0]} backs no joint`;
+    if (
+      ends[1] - ends[0] > face.bay ||
+      !ends.every((x) => x === 0 || x === face.length || isOnFraming(face, x))
+    )
+      yield `the block at ${ends[0]} is not between two studs`;
+  }
+}
+
+/** A room's walls take one width, and a ceiling takes 54" board only when it is offered no other. */
+function* widthFaults(faceOf) {
+  const widths = new Set();
+  for (const [{ letter, board }, { kind, type, sizes }] of faceOf) {
+    const { wide } = sheetOf(board.size);
+    if (kind === 'wall' && type !== 'backer') widths.add(wide);
+    if (kind !== 'wall' && wide === 54 && sizes.some((size) => sheetOf(size).wide !== 54))
+      yield `${letter} is 54" board on a ceiling`;
+  }
+  if (widths.size > 1) yield 'the walls are in two widths';
+}
+
 /** Whether straight cuts from edge to edge, as scoring and snapping makes, can part all the boxes. */
 function snapsApart(boxes) {
   if (boxes.length < 2) return true;
@@ -196,9 +248,9 @@ function* sheetFaults({ number, board, pieces }, faceOf) {
   }
 }
 
-/** Everything that is wrong with a plan for this room, or these rooms. */
-export function planFaults(rooms, { surfacePlans, sheets, buttJoints }) {
-  const faces = [rooms]
+/** Everything that is wrong with a plan for this room. */
+export function planFaults(room, { surfacePlans, sheets, buttJoints }) {
+  const faces = [room]
     .flat()
     .flatMap(facesOf)
     .sort((a, b) => a.closet - b.closet);
@@ -207,7 +259,7 @@ export function planFaults(rooms, { surfacePlans, sheets, buttJoints }) {
   const faceOf = new Map();
   let taped = 0;
   const faults = faces.flatMap((face, at) => {
-    const { pieces, marked } = surfacePlans[at];
+    const { pieces, marked, blocking } = surfacePlans[at];
     pieces.forEach((piece) => faceOf.set(piece, face));
     const [boards, marks] = [pieces, marked].map((boxes) =>
       boxes.map((box) => ({ ...box, ...inInches(box) })),
@@ -220,6 +272,8 @@ export function planFaults(rooms, { surfacePlans, sheets, buttJoints }) {
     return [
       ...layers.flatMap((layer) => [...coverFaults(face, layer)]),
       ...jointFaults(face, lying, lyingMarks),
+      ...spareJointFaults(face, lying),
+      ...blockingFaults(face, boards, blocking),
       ...(face.standUp ? seamFaults(face, boards, marks) : []),
       ...(layers.flat().length === boards.length ? [] : ['too many layers']),
     ].map((fault) => `surface ${at}: ${fault}`);
@@ -231,7 +285,11 @@ export function planFaults(rooms, { surfacePlans, sheets, buttJoints }) {
   )
     faults.push('the cut list does not hold each piece once');
   if (taped !== buttJoints) faults.push(`${buttJoints} butt joints are claimed for ${taped}`);
-  return [...faults, ...sheets.flatMap((sheet) => [...sheetFaults(sheet, faceOf)])];
+  return [
+    ...faults,
+    ...(Array.isArray(room) ? [] : widthFaults(faceOf)),
+    ...sheets.flatMap((sheet) => [...sheetFaults(sheet, faceOf)]),
+  ];
 }
 
 /**

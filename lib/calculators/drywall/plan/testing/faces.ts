@@ -37,13 +37,28 @@ export function facesOf({ ceiling, walls, covering, closet = false }) {
       [false, true].forEach((fromRight) => flat('slope', ceiling.length, slope, fromRight));
     else flat('ceiling', ceiling.turned ? short : long, ceiling.turned ? long : short, false);
   }
-  for (const { length, height, peak, rightHeight = height, bothFaces, holes, standUp } of walls) {
+  for (const { length, height, peak, rightHeight = height, bothFaces, holes, standUp, lifts } of walls) {
     const tops = [height, peak ?? (height + rightHeight) / 2, rightHeight];
     const face = { ...covering, kind: 'wall', length, tops, fromRight: false, holes, gap: 1.5, standUp };
-    faces.push(face);
+    // `lifts` are how far a stairwell wall's bottom stands above its lowest point, at each end.
+    const sloped = ([left, right]) => ({
+      outline: [
+        [0, left],
+        [0, height],
+        [length, height],
+        [length, right],
+      ],
+    });
+    faces.push({ ...face, ...(lifts && sloped(lifts)) });
     if (!bothFaces) continue;
     const mirrored = holes.map((hole) => ({ ...hole, left: length - hole.right, right: length - hole.left }));
-    faces.push({ ...face, tops: [...tops].reverse(), fromRight: true, holes: mirrored });
+    faces.push({
+      ...face,
+      tops: [...tops].reverse(),
+      fromRight: true,
+      holes: mirrored,
+      ...(lifts && sloped([...lifts].reverse())),
+    });
   }
   return faces.map((face) => ({
     ...face,

@@ -68,6 +68,19 @@ const wall = fc
     }),
   );
 
+/** Level at the top, with its openings above the stairs. */
+const stairWall = fc
+  .tuple(wall, inches(8, 120), fc.boolean())
+  .map(([{ length, height, bothFaces, holes }, lift, fromLeft]) => ({
+    length,
+    height: height + lift,
+    bothFaces,
+    lifts: fromLeft ? [0, lift] : [lift, 0],
+    holes: holes
+      .filter(({ top }) => top <= height)
+      .map((hole) => ({ ...hole, bottom: hole.bottom + lift, top: hole.top + lift })),
+  }));
+
 export const anyRoom = fc.record({
   covering,
   walls: fc.array(wall, { minLength: 1, maxLength: 4 }),
@@ -136,12 +149,14 @@ const outline = fc
     return { length: sloped(length), width, rise: 0, outline: backwards ? outline.reverse() : outline };
   });
 
-/** Mixed lengths and widths, stood-up walls, and a ceiling that follows an outline. */
+/** Mixed lengths and widths, stood-up and stairwell walls, and a ceiling that follows an outline. */
 export const shapedRoom = fc.record({
   covering: supply,
   closet: fc.constantFrom(false, false, true),
   walls: fc.array(
-    fc.tuple(wall, fc.boolean()).map(([plain, standUp]) => ({ ...plain, standUp })),
+    fc
+      .tuple(fc.oneof({ arbitrary: wall, weight: 3 }, stairWall), fc.boolean())
+      .map(([plain, standUp]) => ({ ...plain, standUp })),
     { minLength: 1, maxLength: 3 },
   ),
   ceiling: fc.tuple(outline, supply).map(([plain, own]) => ({ ...plain, covering: own })),
