@@ -1,8 +1,9 @@
 import { execFileSync } from 'node:child_process';
+import { PDFDocument } from 'pdf-lib';
 
 import cases from '@/fixtures/calculators.json';
 import { numberPages } from '@/lib/report/page-numbers';
-import { withoutMarginText } from '@/lib/report/paper';
+import { withoutPageRule } from '@/lib/report/paper';
 
 import { calculate, expect, startAsPro, test } from './support/app';
 import { catchPrinting, sharedPdf } from './support/printing';
@@ -135,14 +136,22 @@ test('an empty or missing project says so', async ({ page }) => {
   await expect(page.getByText("This project isn't here")).toBeVisible();
 });
 
-test("a phone's PDF gets each page's name and number once, after printing", async ({ page }) => {
+test("a phone's PDF gets its margins, and each page's name and number, once", async ({ page }) => {
   await openPreview(page, await startWithProject(page, NAME, [...TWO, ...TWO, ...TWO, ...TWO]));
   const paper = await page.context().newPage();
-  await paper.setContent(withoutMarginText(await page.getByTestId('pdf-preview').getAttribute('srcdoc')));
-  const input = await numberPages(
-    (await paper.pdf({ preferCSSPageSize: true })).toString('base64'),
-    `${NAME} for Nguyễn 🏠`,
-  );
+  const html = await page.getByTestId('pdf-preview').getAttribute('srcdoc');
+  await paper.setContent(html);
+  const asDesigned = await PDFDocument.load(await paper.pdf({ preferCSSPageSize: true }));
+  // iOS lays the document out inside its print options' margins, and then applies any that the document has.
+  await paper.setContent(withoutPageRule(html));
+  const inside = await paper.pdf({ width: `${(612 - 80) / 72}in`, height: `${(792 - 80) / 72}in` });
+  const insideOnLetter = await PDFDocument.load(inside);
+  expect(insideOnLetter.getPageCount()).toBe(asDesigned.getPageCount());
+  for (const sheet of insideOnLetter.getPages()) {
+    sheet.setSize(612, 792);
+    sheet.translateContent(40, 40);
+  }
+  const input = await numberPages(await insideOnLetter.saveAsBase64(), `${NAME} for Nguyễn 🏠`);
 
   const pages = execFileSync('pdftotext', ['-', '-'], { input, encoding: 'utf8' }).split('\f').slice(0, -1);
   expect(pages.length).toBeGreaterThan(1);

@@ -52,11 +52,8 @@ it('acceptance check 9: prints the previewed document and shares it under the pr
 
   await waitFor(() => expect(system.shared).toHaveLength(1));
   expect(Print.printToFileAsync).toHaveBeenLastCalledWith({
-    // Android's own printing sets the margin text.
-    html:
-      Platform.OS === 'android'
-        ? shownHtml()
-        : shownHtml().replace(/ *@top-left {.*\n *@bottom-right {.*}/, ''),
+    // iOS would apply the document's margins on top of these.
+    html: Platform.OS === 'android' ? shownHtml() : expect.not.stringContaining('@page'),
     base64: true,
     margins: { top: 40, right: 40, bottom: 40, left: 40 },
     textZoom: 100,

@@ -1,5 +1,5 @@
 import { numberPages } from '@/lib/report/page-numbers';
-import { withoutMarginText } from '@/lib/report/paper';
+import { withoutPageRule } from '@/lib/report/paper';
 
-/** iOS ignores a document's own heading and page numbers, so they are written on the PDF afterwards. */
-export const marginText = { beforePrinting: withoutMarginText, afterPrinting: numberPages };
+/** iOS takes its margins from the print options, and the heading and page numbers are written in them afterwards. */
+export const marginText = { beforePrinting: withoutPageRule, afterPrinting: numberPages };

@@ -11,7 +11,7 @@ export async function sharePdf(name: string, html: string): Promise<void> {
     html: marginText.beforePrinting(html),
     // The printed file itself lies where Expo Go on Android may not read.
     base64: true,
-    // iOS takes its margins from here, and Android from the document.
+    // Only iOS reads these. Android takes its margins from the document.
     margins: { top: MARGIN_POINTS, right: MARGIN_POINTS, bottom: MARGIN_POINTS, left: MARGIN_POINTS },
     // Android would otherwise print at the phone's text size, and push calculations off their pages.
     textZoom: 100,

@@ -14,9 +14,8 @@ const WARNING = { text: '#6B2400', fill: '#FFF3E6' };
 
 const IN_MARGIN = `font: 9pt Helvetica, Arial, sans-serif; color: ${GREY};`;
 
-/** For iOS, where the app writes in the margins after printing. */
-export const withoutMarginText = (html: string): string =>
-  html.replace(/^ {2}@top-left \{.*\n {2}@bottom-right \{.*$/m, '');
+/** For iOS, which would add this rule's margins to those of its print options, and can't write in them. */
+export const withoutPageRule = (html: string): string => html.replace(/^@page \{$[^]*?^\}$/m, '');
 
 export const paperStyle = (projectName: string): Markup => ({
   markup: `
