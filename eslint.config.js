@@ -20,6 +20,10 @@ const platform = {
   ],
   message: 'This folder is pure: pass the device in.',
 };
+const MOVES_A_SCREEN = {
+  selector: ':matches(Identifier, JSXIdentifier)[name=/^(dangerouslySingular|getId)$/]',
+  message: 'This moves a screen within the stack, and iOS then freezes the one that it passed.',
+};
 const forbid = (files, patterns, ignores = []) => ({
   files,
   ignores: [...tests, ...ignores],
@@ -57,11 +61,13 @@ module.exports = defineConfig([
   forbid(['lib/device/**'], [above('app', 'components', 'stores')]),
   forbid(['lib/**'], [above('app', 'components', 'stores'), platform], ['lib/device/**']),
   forbid(['server/**', 'contract/**'], [{ group: ['@/*'], message: 'The server shares only contract/.' }]),
+  { files: ['stores/**'], rules: { 'no-restricted-syntax': ['error', MOVES_A_SCREEN] } },
   {
     files: ['app/**', 'components/**'],
     rules: {
       'no-restricted-syntax': [
         'error',
+        MOVES_A_SCREEN,
         {
           selector: 'Literal[value=/^(#[0-9a-f]{3,8}$|rgba?\\()/i]',
           message: 'Take colours from constants/tokens.',

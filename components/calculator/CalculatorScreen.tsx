@@ -8,11 +8,13 @@ import { useDrawnAhead } from '@/stores/app/navigation';
 
 import { NewWorkView } from './NewWorkView';
 import { SavedEditView } from './SavedEditView';
+import { useIsCoveredCopy } from './use-covered-copy';
 
 /** The params come as JSON, since the router hands out a new object on every render. */
 const Calculator = memo(function Calculator({ given }: { given: string }) {
   const params = useMemo((): LinkParams => JSON.parse(given), [given]);
   const item = findCalculator(String(params.type));
+  if (useIsCoveredCopy(String(params.type))) return null;
   if (!item) return <NotFoundView />;
   return typeof params.saved === 'string' ? (
     <SavedEditView key={params.saved} item={item} savedId={params.saved} />

@@ -8,7 +8,7 @@ import { Touch } from '@/components/ui/Touch';
 import { categoryColour, colour, corner, gap, size } from '@/constants/tokens';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import { toggleFavourite } from '@/stores/app/favourites';
-import { goFromTile } from '@/stores/app/navigation';
+import { goToCalculator } from '@/stores/app/navigation';
 import { vibrate } from '@/stores/app/vibrate';
 
 /** A `small` tile has no room to say what it does. A `bar` has its row to itself. */
@@ -44,7 +44,7 @@ export const Tile = memo(function Tile({ item, favourite, shape, roomForIcon }: 
       <Touch
         testID={`tile-${type}`}
         label={`${title}: ${blurb}`}
-        onPress={() => goFromTile(type)}
+        onPress={() => goToCalculator(type)}
         style={[styles.tile, styles[shape]]}
       >
         {roomForIcon && <IconSquare name={icon} tint={tint} size={shape === 'small' ? 38 : 44} />}

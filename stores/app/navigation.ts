@@ -12,24 +12,14 @@ export function drawAhead(types: CalculatorType[]): void {
   useDrawnAhead.setState(types, true);
 }
 
+// A screen is only ever added to the stack or taken off it. One that changed places would freeze on iOS.
+
 /** Going to the screen that is already on top does nothing. */
-export function goTo(href: Href): void {
-  drawAhead([]);
-  router.navigate(href);
-}
+export const goTo = (href: Href): void => router.navigate(href);
 
-/** For Home, where no other copy of the calculator is in the stack. It takes over the route that waits. */
-export function goFromTile(type: CalculatorType): void {
-  useDrawnAhead.setState((ahead) => ahead.filter((other) => other === type), true);
-  router.navigate(`/calc/${type}`);
-}
-
-/** Opens a calculator on its new work, or on a saved calculation. A copy of it further down the stack is dropped. */
+/** Opens a calculator on its new work, or on a saved calculation. */
 export const goToCalculator = (type: CalculatorType, saved?: string): void =>
-  router.navigate(
-    { pathname: '/calc/[type]', params: saved ? { type, saved } : { type } },
-    { dangerouslySingular: true },
-  );
+  goTo({ pathname: '/calc/[type]', params: saved ? { type, saved } : { type } });
 
 /** A screen opened by a link has nothing behind it, so back falls to Home. */
 export function goBack(): void {

@@ -15,7 +15,7 @@ async function check(platform: Platform, source: string) {
     phone.launch(new Script(source, { filename: platform }));
     await walk(phone, (move) => moves.push(move));
 
-    // A module runs only when it is first used, so this finds a bad cut in one that the walk does not reach.
+    // A module runs only when it is first used, so this finds a fault in one that the walk does not reach.
     moves.push('run every module');
     const ids = [...source.matchAll(/\},(\d+),\[[\w,]*\]\);$/gm)].map(([, id]) => Number(id));
     assert.equal(ids.length, source.match(/^__d\(/gm)?.length, 'Not every module was found.');

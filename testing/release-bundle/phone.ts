@@ -3,6 +3,7 @@ import { constants, createContext, runInContext, type Script } from 'node:vm';
 import type { Platform } from './bundles';
 import { createEventLoop } from './event-loop';
 import { lenient, nativeModules } from './native-modules';
+import { changeOfPlaces, routeOf, screensIn } from './screen-order';
 import { createViews, textOf, within, type View } from './views';
 
 type App = {
@@ -12,6 +13,8 @@ type DeviceEvents = { emit(name: string, event: object): void };
 
 const ERROR_LEVEL = 3;
 const LONGEST_WAIT_MS = 30_000;
+/** Longer than the shield against a double tap. */
+const PAUSE_MS = 1000;
 
 /** A bare JavaScript engine, with no DOM and no network, and the native side that a release bundle expects. */
 export function createPhone(platform: Platform, config: object) {
@@ -19,7 +22,16 @@ export function createPhone(platform: Platform, config: object) {
   const faults: unknown[] = [];
   const fail = (why: unknown) => faults.push(why) > 0;
   const loop = createEventLoop();
-  const { root, manager, send } = createViews(loop);
+  const routesShown = new Set<string>();
+  let stack: View[] = [];
+  const screens = () => stack.filter(({ props }) => props.activityState !== 0);
+  const { root, manager, send } = createViews(loop, (committed) => {
+    const before = stack;
+    stack = screensIn(committed);
+    const change = changeOfPlaces(before, stack);
+    if (change) fail(change);
+    for (const screen of screens()) routesShown.add(routeOf(screen));
+  });
   const callable: Record<string, () => unknown> = {};
 
   const engine = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
@@ -43,7 +55,7 @@ export function createPhone(platform: Platform, config: object) {
   const find = (wanted: string | ((view: View) => unknown)) =>
     within(root).findLast(typeof wanted === 'string' ? ({ props }) => props.testID === wanted : wanted);
 
-  const screenText = () => textOf(find(({ name }) => /^RNS(?:Modal)?Screen$/.test(name)) ?? root);
+  const screenText = () => textOf(screens().at(-1) ?? root);
 
   async function run(done: () => unknown, ms: number) {
     const finished = await loop.runUntil(() => faults.length || done(), ms);
@@ -68,11 +80,30 @@ export function createPhone(platform: Platform, config: object) {
     });
   }
 
+  async function settle() {
+    await run(() => false, PAUSE_MS);
+    // The app catches what a screen throws, and shows it there.
+    const crash = find('crash');
+    if (crash) throw new Error(`The app shows: ${textOf(crash)}`);
+  }
+
   return {
     stored,
+    routesShown,
     find,
+    screens,
     screenText,
-    touch,
+    settle,
+    async tap(view: View) {
+      touch(view, 'topTouchStart');
+      await run(() => false, 80);
+      touch(view, 'topTouchEnd');
+      await settle();
+    },
+    async swipeBack() {
+      send(screens().at(-1) ?? root, 'topDismissed', { dismissCount: 1 });
+      await settle();
+    },
     launch(bundle: Script) {
       bundle.runInContext(engine);
       (engine as unknown as App).RN$AppRegistry.runApplication('main', {

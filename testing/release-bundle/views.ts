@@ -11,7 +11,7 @@ export const textOf = (view: View): string =>
   view.name === 'RCTRawText' ? String(view.props.text) : view.children.map(textOf).join('');
 
 /** Fabric's side of React: it keeps the tree of views that React commits, and sends them events. */
-export function createViews(loop: EventLoop) {
+export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
   const root: View = { tag: 1, name: 'Root', props: {}, fiber: null, children: [] };
   let awaitingLayout: View[] = [];
   let dispatch: (fiber: unknown, type: string, event: object) => void;
@@ -43,6 +43,7 @@ export function createViews(loop: EventLoop) {
     appendChildToSet: (set: View[], child: View) => set.push(child),
     completeRoot(_root: number, children: View[]) {
       root.children = children;
+      onCommit(root);
       const fresh = awaitingLayout;
       awaitingLayout = [];
       if (fresh.length) loop.post(() => fresh.forEach(layOut));

@@ -1,47 +1,43 @@
 import assert from 'node:assert/strict';
+import { readdirSync } from 'node:fs';
 
 import app from '@/app.json';
 import cases from '@/fixtures/calculators.json';
 import { CATALOGUE } from '@/lib/calculators/catalogue';
 
+import { explore } from './explore';
 import type { Phone } from './phone';
 import { textOf, within } from './views';
 
-/** Longer than the shield against a double tap. */
-const PAUSE_MS = 1000;
 const PROJECT = 'Alder Court';
+const ROUTES = readdirSync('app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .map((file) => file.replace(/\.tsx$/, ''));
 
 const caseFor = (why: string) => cases.find((each) => each.why === why) ?? assert.fail(`No case: ${why}`);
 
-/** Does a job on each screen, by touch and by link. `step` is told of each move before it is made. */
+/** Does a job by touch, opens every route by link, and then tries every control. `step` is told of each move before it is made. */
 export async function walk(phone: Phone, step: (move: string) => void) {
-  async function settle() {
-    await phone.wait(PAUSE_MS);
-    // The app catches what a screen or a handler throws, and shows it in one of these.
-    const caught = phone.find(
-      ({ props }) => props.testID === 'crash' || (props.testID === 'notice' && props.role === 'alert'),
-    );
-    if (caught) assert.fail(`The app shows: ${textOf(caught)}`);
+  function expectNoProblem() {
+    const problem = phone.find(({ props }) => props.testID === 'notice' && props.role === 'alert');
+    if (problem) assert.fail(`The app shows: ${textOf(problem)}`);
   }
   async function tap(...testIDs: string[]) {
     for (const testID of testIDs) {
       step(`tap ${testID}`);
       const named = await phone.waitFor(testID);
-      const view = within(named).find(({ props }) => props.accessible) ?? named;
-      phone.touch(view, 'topTouchStart');
-      await phone.wait(80);
-      phone.touch(view, 'topTouchEnd');
-      await settle();
+      await phone.tap(within(named).find(({ props }) => props.accessible) ?? named);
+      expectNoProblem();
     }
   }
   async function open(path: string) {
     step(`open ${path}`);
-    const before = phone.screenText();
     phone.openLink(`${app.expo.scheme}://${path}`);
-    await settle();
-    const after = phone.screenText();
-    assert(after && after !== before, 'No new screen opened.');
-    assert.equal(after.includes('nothing at this link'), path === 'nowhere', after);
+    await phone.settle();
+    expectNoProblem();
+    const text = phone.screenText();
+    assert(text, 'The screen is blank.');
+    assert.equal(text.includes('nothing at this link'), path.startsWith('nowhere'), text);
   }
   const keyIn = (field: string, feet: unknown) =>
     tap(`field-${field}`, ...[...String(parseInt(String(feet)))].map((digit) => `key-${digit}`), 'key-done');
@@ -79,9 +75,10 @@ export async function walk(phone: Phone, step: (move: string) => void) {
   await open('paywall');
   await tap('paywall-buy', 'save-to-project');
   phone.type(await phone.waitFor('new-project-name'), PROJECT);
-  await tap('save-confirm');
-  await open('projects');
-  await tap('project-row', 'add-calculation', 'pick-rooms', 'next-Bedroom');
+  // The room opens in a calculator that is already further down the stack.
+  await tap('save-confirm', 'notice-action', 'calculation-row');
+  await expectResult(room.primary);
+  await tap('back', 'add-calculation', 'pick-rooms', 'next-Bedroom');
   await tap('key-9', 'key-next', 'key-8', 'key-next', 'rooms-done', 'plan-job');
   await phone.waitFor('job-plan');
   await tap('export-pdf');
@@ -92,10 +89,25 @@ export async function walk(phone: Phone, step: (move: string) => void) {
     .split('/')
     .pop();
   assert(id, 'No project was stored.');
-  for (const screen of ['arrange', 'change', 'suppliers', 'rooms']) await open(`projects/${id}/${screen}`);
-  for (const path of ['settings', 'account', 'register', 'reset-password', 'sandbox', 'nowhere'])
-    await open(path);
-  await open(`project-details?id=${id}`);
-  await open(`order-line?project=${id}`);
-  for (const { type } of CATALOGUE) await open(`calc/${type}`);
+  while (phone.screens().length > 1) await phone.swipeBack();
+  const links = ROUTES.map((route) =>
+    route
+      .replace(/\(\w+\)\/|\/?index$/g, '')
+      .replace('+not-found', 'nowhere')
+      .replace('[id]', id)
+      .replace('[type]', 'drywall'),
+  );
+  for (const path of new Set([...links, ...CATALOGUE.map(({ type }) => `calc/${type}`)])) {
+    // A dialog takes its project from the query.
+    await open(`${path}?${path.startsWith('calc') ? '' : `id=${id}&project=${id}`}`);
+    while (phone.screens().length > 1) await phone.swipeBack();
+  }
+  assert.deepEqual(
+    ROUTES.filter((route) => !phone.routesShown.has(route)),
+    [],
+    'Not every route opened.',
+  );
+
+  await tap('tile-drywall', 'save-to-project', 'save-confirm', 'notice-action');
+  await explore(phone, step);
 }
