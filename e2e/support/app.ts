@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { keepOnLoopback } from './browser';
+import { noteIfFrozen, refuseOtherRetries } from './frozen-browser';
 import { navigateOnlyAtRest } from './navigation';
 
 export { expect };
@@ -14,16 +15,20 @@ async function watch(context) {
 }
 
 export const test = base.extend({
-  async context({ context }, provide) {
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+  firstRunOrFrozen: [({}, provide, testInfo) => provide(refuseOtherRetries(testInfo)), { auto: true }],
+  async context({ context }, provide, testInfo) {
     const problems = await watch(context);
     await provide(context);
+    await noteIfFrozen(context, testInfo);
     expect(problems).toEqual([]);
   },
   /** A page on a device of its own. */
-  async secondDevice({ browser, baseURL, viewport }, provide) {
+  async secondDevice({ browser, baseURL, viewport }, provide, testInfo) {
     const context = await browser.newContext({ baseURL, viewport });
     const problems = await watch(context);
     await provide(await context.newPage());
+    await noteIfFrozen(context, testInfo);
     await context.close();
     expect(problems).toEqual([]);
   },
