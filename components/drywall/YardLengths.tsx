@@ -101,13 +101,15 @@ export function YardLengths({ stock, marks, onChange }: Props) {
               title={BOARD_TYPES[type].label}
               summary={sizesText(sizes)}
             >
-              <Lengths
-                type={type}
-                sizes={sizes}
-                onChange={(own) =>
-                  own.length && onChange(stockText({ ...read, special: { ...read.special, [type]: own } }))
-                }
-              />
+              <View style={styles.kind}>
+                <Lengths
+                  type={type}
+                  sizes={sizes}
+                  onChange={(own) =>
+                    own.length && onChange(stockText({ ...read, special: { ...read.special, [type]: own } }))
+                  }
+                />
+              </View>
             </Fold>
           ))}
         </View>
@@ -116,4 +118,4 @@ export function YardLengths({ stock, marks, onChange }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: gap.md } });
+const styles = StyleSheet.create({ stack: { gap: gap.md }, kind: { gap: gap.md, paddingBottom: gap.md } });

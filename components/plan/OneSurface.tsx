@@ -132,7 +132,10 @@ export function OneSurface({ surfacePlan, room, ticked, onToggle }: Props) {
             <Callout
               testID="plan-blocking"
               tone="warning"
-              message={['Block these joints before you hang.', ...blockingText(blocking, surface)].join('\n')}
+              message={[
+                'The bars are blocking. Put it in before you hang.',
+                ...blockingText(blocking, surface),
+              ].join('\n')}
             />
           )}
           {narrow.length > 0 && (
