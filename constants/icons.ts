@@ -20,6 +20,7 @@ export const GLYPHS = {
   'backspace-outline': '\uf155',
   'bag': '\uf157',
   'barcode-outline': '\uf176',
+  'bed-outline': '\uf191',
   'body': '\uf19f',
   'browsers-outline': '\uf1b5',
   'bug-outline': '\uf1bb',
@@ -65,7 +66,6 @@ export const GLYPHS = {
   'expand-outline': '\uf2e1',
   'eye-off-outline': '\uf2e8',
   'eye-outline': '\uf2ea',
-  'flash-outline': '\uf31a',
   'flask-outline': '\uf320',
   'folder-open-outline': '\uf327',
   'folder-outline': '\uf329',
@@ -91,6 +91,7 @@ export const GLYPHS = {
   'mail-outline': '\uf434',
   'medkit-outline': '\uf44c',
   'move': '\uf463',
+  'options': '\uf48a',
   'paper-plane-outline': '\uf48e',
   'person-add-outline': '\uf4a7',
   'person-outline': '\uf4ac',
@@ -113,6 +114,7 @@ export const GLYPHS = {
   'settings-outline': '\uf56c',
   'share': '\uf571',
   'share-outline': '\uf572',
+  'shirt-outline': '\uf581',
   'square': '\uf592',
   'square-outline': '\uf593',
   'star': '\uf595',
@@ -128,6 +130,7 @@ export const GLYPHS = {
   'walk-outline': '\uf623',
   'warning': '\uf628',
   'warning-outline': '\uf629',
+  'water-outline': '\uf62f',
 };
 
 export type IconName = keyof typeof GLYPHS;

@@ -23,7 +23,7 @@ const WALKS = [
   ['the Paywall', noCredits, linkTo('drywall', ROOM), ['calculate', 'paywall-close', 'calculate', 'open-sandbox', 'sheet-close', 'paywall-buy', 'calculate']],
   ['the keypad', null, '/', ['tile-drywall', 'field-length', '=key-9', 'key-next', '=key-7', 'key-done', 'field-height', 'key-next', 'clear', 'notice-action', 'back']],
   ['a layout', null, linkTo('right-angle', { a: 16, b: 12 }), ['field-measured', '=key-2', '=key-0', 'key-next', 'measure-again', 'key-done', 'swap-held']],
-  ['lists and folds', null, linkTo('drywall', ROOM), ['field-ceiling', /^Deductions/, 'add-opening', 'pick-other', 'remove-opening', 'room-to-walls', 'item-walls.1', 'duplicate-wall', 'remove-wall', 'add-wall', 'key-done']],
+  ['lists and folds', null, linkTo('drywall', ROOM), ['field-ceiling', /^Bead and openings/, 'add-opening', 'pick-other', 'remove-opening', 'room-to-walls', 'item-walls.1', 'duplicate-wall', 'remove-wall', 'add-wall', 'key-done']],
   ['saving', withProject, linkTo('drywall', ROOM), ['calculate', 'save-to-project', 'sheet-close', 'save-to-project', 'save-confirm', 'notice-action', 'back', 'save-to-project', 'save-next']],
   ['a project', withProject, '/projects', ['project-row', 'edit-prices', 'key-done', 'add-line', /^Cancel$/, 'export-pdf', 'back', 'add-calculation', 'pick-stairs', 'back', 'order-fold', 'calculation-row', 'back']],
   ['menus', withProject, '/projects', ['project-menu', 'pick-rename', 'prompt-confirm', 'project-menu', 'pick-details', 'form-save', 'project-menu', 'pick-duplicate', 'project-menu', 'pick-delete', 'prompt-confirm', 'notice-action', 'project-sort', 'pick-name', 'create-project', 'prompt-cancel', 'backup-menu', 'sheet-close']],

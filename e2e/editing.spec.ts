@@ -137,7 +137,7 @@ test('the next room takes nothing from a knee wall or a garage', async ({ page }
 
   const pick = (preset) => page.getByRole('button', { name: `Preset: ${preset}` }).click();
   await pick('Garage');
-  await page.getByRole('button', { name: /^Deductions/ }).click();
+  await page.getByRole('button', { name: /^Bead and openings/ }).click();
   await tap(page, 'add-opening');
   await page.getByRole('button', { name: /^16' garage door/ }).click();
   await expect(page.getByTestId(/^item-openings/)).toHaveCount(1);

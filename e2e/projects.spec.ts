@@ -41,7 +41,8 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
   for (const [at, [length, width]] of [...regular, ...typeX].entries()) {
     if (at === regular.length) {
       await page.getByRole('button', { name: /^Board, framing/ }).click();
-      await page.getByTestId('field-board-typeX').click();
+      await page.getByTestId('field-board').click();
+      await page.getByTestId('pick-typeX').click();
       await page.getByTestId('field-sheet-4x12').click();
     }
     await page.getByTestId('field-length').click();
@@ -80,8 +81,8 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
     .toEqual({
       [REGULAR]: `${sheets(regular, 32)} sheets`,
       'Drywall, 5/8" Type X 4×12': `${sheets(typeX, 48)} sheets`,
-      '1 1/4" drywall screws': `${Math.ceil((plain * 28) / 32 / 238)} lb`,
-      '1 5/8" drywall screws': `${Math.ceil((rated * 28) / 32 / 150)} lb`,
+      '1 1/4" drywall screws, in 5 lb boxes': `${5 * Math.ceil((plain * 28) / 32 / 238 / 5)} lb`,
+      '1 5/8" drywall screws, in 5 lb boxes': `${5 * Math.ceil((rated * 28) / 32 / 150 / 5)} lb`,
       'Joint tape, 250 ft': `${Math.ceil(((plain + rated) * 370) / 250_000)} rolls`,
       'Joint compound, 4.5 gal': `${Math.ceil((plain + rated) / 450)} pails`,
     });

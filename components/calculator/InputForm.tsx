@@ -1,24 +1,20 @@
 import { memo, useDeferredValue, type ComponentType } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { FieldInput } from '@/components/form/FieldInput';
 import { useFormActions, useFormState } from '@/components/form/form-context';
-import { useAccent } from '@/components/ui/accent';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Card } from '@/components/ui/Card';
-import { Chip } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
-import { Icon } from '@/components/ui/Icon';
 import { Labelled } from '@/components/ui/Labelled';
-import { gap } from '@/constants/tokens';
-import type { Preset } from '@/lib/calculation/definition';
 import { describeField } from '@/lib/forms/describe';
 import type { Field, Form } from '@/lib/forms/fields';
 import { activeFields, itemsAt, textAt } from '@/lib/forms/form';
 import type { CalculationSettings } from '@/lib/settings';
 import { useSettings } from '@/stores/app/settings';
 
+import { Presets, type PresetProps } from './Presets';
 import type { DeepViews } from './views';
 
 /** The measurements that a finger goes to. They are drawn first, and the rest while the screen slides in. */
@@ -85,30 +81,6 @@ function Folds({ fields, editors }: FieldsProps) {
   });
 }
 
-type PresetProps = { presets: readonly Preset[]; onPreset: (preset: Preset) => void };
-
-function Presets({ presets, onPreset }: PresetProps) {
-  return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.presets}
-      contentContainerStyle={styles.presetRow}
-    >
-      <Icon name="flash-outline" size={20} tint={useAccent()} />
-      {presets.map((preset) => (
-        <Chip
-          key={preset.label}
-          label={preset.label}
-          spokenLabel={`Preset: ${preset.label}`}
-          grow
-          onPress={() => onPreset(preset)}
-        />
-      ))}
-    </ScrollView>
-  );
-}
-
 export const InputForm = memo(function InputForm({
   presets = [],
   onPreset,
@@ -141,8 +113,4 @@ export const InputForm = memo(function InputForm({
   );
 });
 
-const styles = StyleSheet.create({
-  whole: { width: '100%' },
-  presets: { flexGrow: 0 },
-  presetRow: { flexGrow: 1, alignItems: 'center', gap: gap.xs + 2 },
-});
+const styles = StyleSheet.create({ whole: { width: '100%' } });

@@ -7,11 +7,16 @@ import { Button, ButtonRow } from '@/components/ui/Button';
 import { describeExtra } from '@/lib/calculators/drywall/item-text';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import { textScale } from '@/lib/device/text-scale';
+import { itemsAt } from '@/lib/forms/form';
 import { newExtra } from '@/lib/room/edits';
+import { ROOM_FIELDS } from '@/lib/room/fields';
+import { OPENING_PRESETS } from '@/lib/room/opening-edits';
 import type { RoomExtra } from '@/lib/room/room';
 
 import { OwnBoardFields } from './choices';
 import { InWall } from './InWall';
+import { toOpening } from './jumps';
+import { pickOpening } from './pick-opening';
 import { RemoveButton } from './RemoveButton';
 
 const SIZES = [
@@ -36,7 +41,7 @@ const KINDS: { kind: RoomExtra['kind']; label: string; testID: string }[] = [
 ];
 
 export function ExtraList() {
-  const { openField } = useFormActions();
+  const { openField, edit, currentForm } = useFormActions();
   const list = useItemList('extras');
   const { form, items } = list;
 
@@ -46,6 +51,17 @@ export function ExtraList() {
     });
     const length = `extras.${items.length}.length`;
     if (kind === 'soffit') openField(length, [length]);
+  }
+
+  async function addDoor(closet: number) {
+    const door = await pickOpening(
+      form,
+      OPENING_PRESETS.filter(({ opening }) => opening.kind === 'door'),
+    );
+    if (!door) return;
+    const others = itemsAt(currentForm(), 'openings');
+    edit({ openings: [...others, { ...door, closet: String(closet + 1) }] });
+    toOpening.go(others.length);
   }
   return (
     <ItemList
@@ -59,6 +75,15 @@ export function ExtraList() {
           <FieldGrid>
             <ItemFields list="extras" at={at} names={SIZES} />
           </FieldGrid>
+          {extra.kind === 'closet' && (
+            <Button
+              testID="add-closet-door"
+              icon="add"
+              label="Its door"
+              disabled={itemsAt(form, 'openings').length >= ROOM_FIELDS.openings.max}
+              onPress={() => addDoor(at)}
+            />
+          )}
           <FieldGrid>
             <OwnBoardFields item={`extras.${at}`} />
             <ItemFields list="extras" at={at} names={['name']} />

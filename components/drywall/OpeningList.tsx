@@ -1,13 +1,19 @@
+import { StyleSheet, View } from 'react-native';
+
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
+import { PickerField } from '@/components/form/PickerRow';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { describeOpening } from '@/lib/calculators/drywall/item-text';
+import { gap } from '@/constants/tokens';
+import { closetOptions, describeOpening } from '@/lib/calculators/drywall/item-text';
 import { canPlan } from '@/lib/calculators/drywall/planning';
 import type { Form } from '@/lib/forms/fields';
+import { hasCloset } from '@/lib/room/conditions';
 import { centredPosition } from '@/lib/room/opening-edits';
 import { wallOf } from '@/lib/room/room-form';
 
+import { FloodCutOffer } from './FloodCutOffer';
 import { InWall } from './InWall';
 import { toOpening } from './jumps';
 import { pickOpening } from './pick-opening';
@@ -22,7 +28,7 @@ export function OpeningList() {
   toOpening.useArrival(list.setOpen);
 
   async function add() {
-    const opening = await pickOpening();
+    const opening = await pickOpening(form);
     if (opening) list.append({ openings: [...items, { ...opening, wall: items.at(-1)?.wall ?? '1' }] });
   }
 
@@ -33,7 +39,15 @@ export function OpeningList() {
         {onWalls && <InWall path={`openings.${at}.wall`} label="In which wall" />}
         {onWalls && <WallSketch form={form} wall={wallOf(opening)} editing={opening} />}
         <FieldGrid>
-          <ItemFields list="openings" at={at} names={['width', 'height', 'position', 'sill', 'kind']} />
+          <ItemFields
+            list="openings"
+            at={at}
+            names={['width', 'height', 'position', 'sill', 'kind', 'wrapped']}
+          />
+          {hasCloset(opening, form) && (
+            <PickerField path={`openings.${at}.closet`} label="Leads into" options={closetOptions(form)} />
+          )}
+          <ItemFields list="openings" at={at} names={['closetPosition']} />
         </FieldGrid>
         <ButtonRow>
           {onWalls && (
@@ -56,8 +70,19 @@ export function OpeningList() {
   }
 
   return (
-    <ItemList list={list} describe={(opening, at) => describeOpening(form, opening, at)} editor={editor}>
-      <Button testID="add-opening" icon="add" label="Add a measured opening" disabled={full} onPress={add} />
-    </ItemList>
+    <View style={styles.stack}>
+      <FloodCutOffer />
+      <ItemList list={list} describe={(opening, at) => describeOpening(form, opening, at)} editor={editor}>
+        <Button
+          testID="add-opening"
+          icon="add"
+          label="Add a measured opening"
+          disabled={full}
+          onPress={add}
+        />
+      </ItemList>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ stack: { gap: gap.md } });

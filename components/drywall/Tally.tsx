@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ChoiceGrid, inRowsOf } from '@/components/form/ChoiceGrid';
 import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFormActions, useFormState } from '@/components/form/form-context';
+import { PickerRow } from '@/components/form/PickerRow';
 import { KeyedField } from '@/components/keypad/KeyedField';
 import { AppText } from '@/components/ui/AppText';
 import { Labelled } from '@/components/ui/Labelled';
@@ -31,21 +31,19 @@ export function Tally() {
   const error = errors.find(({ path }) => path.startsWith('tally'));
   const boards = TYPES.map(({ value, label }) => ({
     value,
-    label: sheetsOf(value) ? `${label} · ${sheetsOf(value)}` : label,
+    label,
+    detail: sheetsOf(value) ? formatCount(sheetsOf(value), 'sheet') : undefined,
   }));
 
   return (
     <View style={styles.stack}>
-      <Labelled label="Board">
-        <ChoiceGrid
-          label="Board to count"
-          rows={inRowsOf(2, boards)}
-          isChosen={(value) => value === type}
-          onPress={(chosen) => setType(TYPES.find(({ value }) => value === chosen)?.value ?? type)}
-          cellWidth={110}
-          testID="tally-board"
-        />
-      </Labelled>
+      <PickerRow
+        label="Board"
+        options={boards}
+        value={type}
+        onChange={(chosen) => setType(TYPES.find(({ value }) => value === chosen)?.value ?? type)}
+        testID="tally-board"
+      />
       <FieldGrid>
         {sizesOf(type)
           .filter((size) => wantsWide || hasWide || !isWide(size))
@@ -71,6 +69,10 @@ export function Tally() {
             'sheet',
           )} so far`}
         </AppText>
+        {boards.map(
+          ({ label, detail }) =>
+            detail && <AppText key={label} variant="small">{`${label}: ${detail}`}</AppText>,
+        )}
       </Labelled>
     </View>
   );

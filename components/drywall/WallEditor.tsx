@@ -11,6 +11,7 @@ import { textScale } from '@/lib/device/text-scale';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
+import { slopes } from '@/lib/room/conditions';
 import { centredPosition } from '@/lib/room/opening-edits';
 import { wallFormName } from '@/lib/room/room-form';
 
@@ -33,13 +34,22 @@ function WallHeight({ list: { form }, wall, at }: Props) {
   const { edit } = useFormActions();
   const path = `walls.${at}.height`;
   const { height } = DRYWALL_FIELDS.walls.fields;
-  const label = wall.shape === 'raked' ? 'Left height' : height.label;
+  const label = slopes(wall) ? 'Left height' : height.label;
   const roomHeight = showField(height, textAt(form, 'height'));
   return (
     <KeyedField
       {...useFieldMarks(path)}
       id={path}
-      field={{ ...height, label, hint: wall.height ? undefined : 'As the room' }}
+      field={{
+        ...height,
+        label,
+        hint:
+          wall.shape === 'stair'
+            ? 'From the level top down to the stair'
+            : wall.height
+              ? undefined
+              : 'As the room',
+      }}
       fullLabel={`${wallFormName(wall, at)}: ${label}`}
       text={textAt(wall, 'height') || roomHeight}
       onChange={(text) => edit({ [path]: text === roomHeight ? '' : text })}
@@ -54,7 +64,7 @@ export function WallEditor(props: Props) {
   const { form, full } = list;
 
   async function addOpening() {
-    const picked = await pickOpening();
+    const picked = await pickOpening(form);
     if (!picked) return;
     const opening = { ...picked, wall: String(at + 1) };
     const position = (along !== undefined && centredPosition(currentForm(), opening, along)) || '';

@@ -23,7 +23,7 @@ import {
 
 const THIRD = 76;
 
-export const byLength = (sheet: SheetSize): Cell => ({
+const byLength = (sheet: SheetSize): Cell => ({
   value: sheet,
   label: lengthLabel(sheet),
   spokenLabel: `${lengthLabel(sheet)}, ${SHEETS[sheet].width}" wide`,
@@ -38,7 +38,7 @@ type LengthsProps = {
 };
 
 function Lengths({ type, sizes, marks, onChange }: LengthsProps) {
-  const all = sizesOf('regular');
+  const all = sizesOf(type ?? 'regular');
   const isChosen = (value: string) => sizes.some((ticked) => ticked === value);
   const ticks = {
     several: true,
@@ -57,15 +57,17 @@ function Lengths({ type, sizes, marks, onChange }: LengthsProps) {
           testID={`${type ?? 'field'}-stock`}
         />
       </Labelled>
-      <Labelled label={'And 54" wide, for walls'}>
-        <ChoiceGrid
-          {...ticks}
-          label={`54" lengths${of}`}
-          rows={[all.filter(isWide).map(byLength)]}
-          cellWidth={size.target - gap.xs}
-          testID={type ? `${type}-wide-stock` : 'wide-stock'}
-        />
-      </Labelled>
+      {all.some(isWide) && (
+        <Labelled label={'And 54" wide, for walls'}>
+          <ChoiceGrid
+            {...ticks}
+            label={`54" lengths${of}`}
+            rows={[all.filter(isWide).map(byLength)]}
+            cellWidth={size.target - gap.xs}
+            testID={type ? `${type}-wide-stock` : 'wide-stock'}
+          />
+        </Labelled>
+      )}
     </>
   );
 }

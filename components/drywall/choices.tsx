@@ -1,53 +1,35 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ChoiceGrid, GridField, inRowsOf, type Cell } from '@/components/form/ChoiceGrid';
+import { GridField, inRowsOf } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
-import { PickerField } from '@/components/form/PickerField';
-import { Labelled } from '@/components/ui/Labelled';
-import { gap, size } from '@/constants/tokens';
-import { sizesOf } from '@/lib/calculators/drywall/boards';
+import { PickerField } from '@/components/form/PickerRow';
+import { BOARD_TYPES, sizesOf, type BoardType } from '@/lib/calculators/drywall/boards';
 import { withUse } from '@/lib/calculators/drywall/edits';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
 import { canPlan } from '@/lib/calculators/drywall/planning';
-import { isWide } from '@/lib/calculators/drywall/stock';
-import type { Option } from '@/lib/forms/fields';
+import type { Form, Option } from '@/lib/forms/fields';
 import { textAt, type Path } from '@/lib/forms/form';
 import { withCeilingShape } from '@/lib/room/edits';
+import { pick } from '@/stores/app/prompts';
 
-import { byLength, YardLengths } from './YardLengths';
+import { YardLengths } from './YardLengths';
 
-// Drywall's choices, each in rows that fill the width.
-
-const HALF = 110;
 const THIRD = 76;
 
-const sizesFor = (board: string) => sizesOf(board === 'backer' ? board : 'regular');
+const isBoardType = (text: string): text is BoardType => Object.hasOwn(BOARD_TYPES, text);
+const sizesFor = (board: string) => sizesOf(isBoardType(board) ? board : 'regular');
 const comesIn = (board: string, sheet: string) =>
   sheet === 'same' || sheet === 'mixed' || sizesFor(board).some((made) => made === sheet);
 const madeIn = (board: string, options: readonly Option[]) =>
   options.filter(({ value }) => comesIn(board, value));
 
-const wideLengths = () => sizesOf('regular').filter(isWide).map(byLength);
-
 const inOneRow = (options: readonly Option[]) => [options];
 
-export const ModeChoice = () => <GridField path="mode" arrange={inOneRow} />;
-
-export const FinishChoice = () => (
-  <GridField path="finish" cellWidth={THIRD} arrange={(levels) => inRowsOf(3, levels)} />
-);
+export const ModeChoice = () => <GridField path="mode" arrange={inOneRow} tabs />;
 
 export function UseChoice() {
   const { edit } = useFormActions();
-  return (
-    <GridField
-      path="use"
-      cellWidth={HALF}
-      arrange={(uses) => inRowsOf(2, uses)}
-      onChange={(use) => edit(withUse(use))}
-    />
-  );
+  return <PickerField path="use" onChange={(use) => edit(withUse(use))} />;
 }
 
 export function CeilingShapeChoice() {
@@ -73,37 +55,34 @@ export function SheetChoice() {
 
 type SheetProps = { sheet: string; board: string; mixes: boolean };
 
-/** All the 54" lengths share one cell, and show under the grid once it is chosen. */
+/** What most rooms are hung in. Any other size is one tap further. */
+const USUAL_SHEETS = ['3x5', '4x8', '4x10', '4x12', 'mixed'];
+const MORE = 'more';
+
 const SheetGrid = memo(function SheetGrid({ sheet, board, mixes }: SheetProps) {
   const { edit } = useFormActions();
-  const wide = sheet.startsWith('54x') ? sheet : null;
-  const cells = (options: readonly Option[]) =>
-    madeIn(board, options).flatMap((option): Cell | [] => {
-      if (option.value === 'mixed' && sheet !== 'mixed' && !mixes) return [];
-      if (option.value !== '54x12') return option.value.startsWith('54x') ? [] : option;
-      return {
-        value: wide ?? option.value,
-        label: '54"',
-        spokenLabel: '54" wide',
-        testID: 'field-sheet-54x12',
-      };
-    });
+  const options = madeIn(board, DRYWALL_FIELDS.sheet.options).filter(
+    ({ value }) => value !== 'mixed' || mixes || sheet === value,
+  );
+  const usual = options.filter(({ value }) => USUAL_SHEETS.includes(value));
+  const other = options.find((option) => option.value === sheet && !usual.includes(option));
+  const more = {
+    value: other?.value ?? MORE,
+    label: other?.label ?? 'More',
+    spokenLabel: `${other?.label ?? 'More'}: choose a size`,
+    testID: 'more-sheets',
+  };
+
+  async function choose(value: string) {
+    const picked = value === more.value ? await pick({ title: 'Sheet', options, selected: sheet }) : value;
+    if (picked) edit({ sheet: picked });
+  }
   return (
-    <View style={styles.stack}>
-      <GridField path="sheet" cellWidth={size.key} arrange={(options) => inRowsOf(4, cells(options))} />
-      {wide && (
-        <Labelled label={'Length of the 54" board'}>
-          <ChoiceGrid
-            label={'Length of the 54" board'}
-            rows={[wideLengths()]}
-            isChosen={(value) => value === wide}
-            onPress={(value) => edit({ sheet: value })}
-            cellWidth={size.target - gap.xs}
-            testID="wide-sheet"
-          />
-        </Labelled>
-      )}
-    </View>
+    <GridField
+      path="sheet"
+      arrange={() => [usual.length < options.length ? [...usual, more] : usual]}
+      onChange={choose}
+    />
   );
 });
 
@@ -116,41 +95,35 @@ export function StockChoice() {
 }
 
 export function BoardChoice() {
-  const { edit } = useFormActions();
-  const sheet = textAt(useFormState().form, 'sheet');
-  return (
-    <GridField
-      path="board"
-      cellWidth={HALF}
-      arrange={(boards) => inRowsOf(2, boards)}
-      onChange={(board) =>
-        edit({ board, ...(!comesIn(board, sheet) && { sheet: sizesFor(board)[0] ?? '' }) })
-      }
-    />
-  );
+  const { edit, currentForm } = useFormActions();
+  const choose = (board: string) =>
+    edit({
+      board,
+      ...(!comesIn(board, textAt(currentForm(), 'sheet')) && { sheet: sizesFor(board)[0] ?? '' }),
+    });
+  return <PickerField path="board" onChange={choose} />;
 }
 
-export const CeilingBoardChoice = () => (
-  <GridField
-    path="ceilingBoard"
-    cellWidth={HALF}
-    arrange={(boards) => [boards.slice(0, 1), ...inRowsOf(2, boards.slice(1))]}
+const ceilingBoardIn = (form: Form) => textAt(form, form.ceilingBoard === 'same' ? 'board' : 'ceilingBoard');
+
+export function CeilingBoardChoice() {
+  const { edit, currentForm } = useFormActions();
+  function choose(ceilingBoard: string) {
+    const form = currentForm();
+    const isMade = comesIn(ceilingBoardIn({ ...form, ceilingBoard }), textAt(form, 'ceilingSheet'));
+    edit({ ceilingBoard, ...(!isMade && { ceilingSheet: 'same' }) });
+  }
+  return <PickerField path="ceilingBoard" onChange={choose} />;
+}
+
+export const CeilingSheetChoice = () => (
+  <PickerField
+    path="ceilingSheet"
+    options={madeIn(ceilingBoardIn(useFormState().form), DRYWALL_FIELDS.ceilingSheet.options)}
   />
 );
 
-export function CeilingSheetChoice() {
-  const { form } = useFormState();
-  const board = textAt(form, form.ceilingBoard === 'same' ? 'board' : 'ceilingBoard');
-  return (
-    <GridField
-      path="ceilingSheet"
-      cellWidth={THIRD}
-      arrange={(sheets) => inRowsOf(3, madeIn(board, sheets))}
-    />
-  );
-}
-
-/** The board and sheet of one wall, vault or extra, for a FieldGrid. `item` is its path. */
+/** The board and sheet of one wall, vault, extra or patch, for a FieldGrid. `item` is its path. */
 export function OwnBoardFields({ item }: { item: Path }) {
   const { edit } = useFormActions();
   const { form } = useFormState();
@@ -164,7 +137,6 @@ export function OwnBoardFields({ item }: { item: Path }) {
     <>
       <PickerField
         path={`${item}.board`}
-        label="Board"
         options={relabelled(boards.options, isTub && 'Usual backer').filter(
           ({ value }) => !isTub || value !== 'same' || board === 'same',
         )}
@@ -178,7 +150,6 @@ export function OwnBoardFields({ item }: { item: Path }) {
       {board !== 'none' && (
         <PickerField
           path={`${item}.sheet`}
-          label="Sheet"
           options={relabelled(
             madeIn(resolved(board), sheets.options),
             resolved(board) === 'backer' && 'Usual size',
@@ -188,5 +159,3 @@ export function OwnBoardFields({ item }: { item: Path }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ stack: { gap: gap.md } });

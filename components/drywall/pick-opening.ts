@@ -10,7 +10,7 @@ const ICONS: Record<string, IconName> = {
 };
 
 /** A new opening of the size that the user picks, or null when they back out. */
-export async function pickOpening(): Promise<Form | null> {
+export async function pickOpening(form: Form, presets = OPENING_PRESETS): Promise<Form | null> {
   const size = await pick({
     title: 'Add an opening',
     options: [
@@ -20,7 +20,7 @@ export async function pickOpening(): Promise<Form | null> {
         detail: 'Key in the width and height',
         icon: 'resize-outline',
       },
-      ...OPENING_PRESETS.map(({ label, opening: { kind, width, height, sill } }) => ({
+      ...presets.map(({ label, opening: { kind, width, height, sill } }) => ({
         value: label,
         label,
         detail: kind === 'window' ? `Sill at ${sill}` : `Opening of ${width} × ${height}`,
@@ -28,5 +28,7 @@ export async function pickOpening(): Promise<Form | null> {
       })),
     ],
   });
-  return size ? { ...OPENING_PRESETS.find(({ label }) => label === size)?.opening } : null;
+  const opening: Form = presets.find(({ label }) => label === size)?.opening ?? {};
+  const isWrapped = opening.kind === 'window' && form.wrapWindows === 'yes';
+  return size ? { ...opening, ...(isWrapped && { wrapped: 'yes' }) } : null;
 }

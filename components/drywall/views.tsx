@@ -6,15 +6,16 @@ import {
   CeilingBoardChoice,
   CeilingShapeChoice,
   CeilingSheetChoice,
-  FinishChoice,
   ModeChoice,
   SheetChoice,
   StockChoice,
   UseChoice,
 } from './choices';
 import { ExtraList } from './ExtraList';
+import { FloodCutOffer } from './FloodCutOffer';
 import { OpeningList } from './OpeningList';
 import { OrderStatement } from './OrderStatement';
+import { PatchList } from './PatchList';
 import { SizeTable } from './SizeTable';
 import { Tally } from './Tally';
 import { Unplaced } from './Unplaced';
@@ -35,6 +36,13 @@ function Details({ calculation, stale }: ResultViewProps) {
   );
 }
 
+const UnderGold = (props: ResultViewProps) => (
+  <>
+    {!props.stale && <FloodCutOffer onResult />}
+    <OrderStatement {...props} />
+  </>
+);
+
 export const drywallViews: DeepViews = {
   editors: {
     mode: ModeChoice,
@@ -47,13 +55,13 @@ export const drywallViews: DeepViews = {
     sheet: SheetChoice,
     stock: StockChoice,
     board: BoardChoice,
-    finish: FinishChoice,
     ceilingBoard: CeilingBoardChoice,
     ceilingSheet: CeilingSheetChoice,
     use: UseChoice,
     extras: ExtraList,
+    patches: PatchList,
   },
-  UnderGold: OrderStatement,
+  UnderGold,
   sectionUnderGold: BOARD_SECTION,
   Details,
 };

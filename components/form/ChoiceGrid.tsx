@@ -24,10 +24,12 @@ type Props = {
   label: string;
   rows: readonly (readonly Cell[])[];
   isChosen: (value: string) => boolean;
-  onPress: (value: string) => void;
+  onPress: (value: string) => unknown;
   /** Any number may be ticked. */
   several?: boolean;
   disabled?: boolean;
+  /** One bar of tabs in place of separate cells, for the choice that changes the whole form. */
+  tabs?: boolean;
   /** The cells of a row are equal, and at least this wide at the usual text size. Left out, each fits its words. */
   cellWidth?: number;
   /** Each cell takes this, a hyphen and its value. */
@@ -35,13 +37,28 @@ type Props = {
 };
 
 /** Choices in set rows that each fill the width, for when chips would wrap raggedly. */
-export function ChoiceGrid({ label, rows, isChosen, onPress, several, disabled, cellWidth, testID }: Props) {
+export function ChoiceGrid({
+  label,
+  rows,
+  isChosen,
+  onPress,
+  several,
+  disabled,
+  tabs,
+  cellWidth,
+  testID,
+}: Props) {
   const accent = useAccent();
   const width = cellWidth ? { flexBasis: cellWidth * textScale() } : null;
   return (
-    <View role={several ? 'group' : 'radiogroup'} aria-label={label} testID={testID} style={styles.grid}>
+    <View
+      role={several ? 'group' : 'radiogroup'}
+      aria-label={label}
+      testID={testID}
+      style={[styles.grid, tabs && styles.bar]}
+    >
       {rows.map((row, at) => (
-        <View key={at} style={styles.row}>
+        <View key={at} style={[styles.row, tabs && styles.tabs]}>
           {row.map(({ value, label: words, spokenLabel = words, testID: ownID }) => {
             const chosen = isChosen(value);
             return (
@@ -54,9 +71,14 @@ export function ChoiceGrid({ label, rows, isChosen, onPress, several, disabled, 
                 testID={ownID ?? `${testID}-${value}`}
                 onPress={() => {
                   vibrate('choice');
-                  onPress(value);
+                  return onPress(value);
                 }}
-                style={[styles.cell, width, chosen && { backgroundColor: accent, borderColor: accent }]}
+                style={[
+                  styles.cell,
+                  width,
+                  tabs && styles.tab,
+                  chosen && { backgroundColor: accent, borderColor: accent },
+                ]}
               >
                 <AppText
                   variant="strong"
@@ -74,12 +96,12 @@ export function ChoiceGrid({ label, rows, isChosen, onPress, several, disabled, 
   );
 }
 
-type FieldProps = Pick<Props, 'cellWidth'> & {
+type FieldProps = Pick<Props, 'cellWidth' | 'tabs'> & {
   path: Path;
   /** Lays the field's options out. */
   arrange: (options: readonly Option[]) => Props['rows'];
   /** In place of just setting the field. */
-  onChange?: (value: string) => void;
+  onChange?: (value: string) => unknown;
 };
 
 /** A choice field as a grid, with its label and error. With a steady `arrange`, no other field's edit redraws it. */
@@ -92,6 +114,7 @@ const ChosenGrid = memo(function ChosenGrid({
   arrange,
   onChange,
   cellWidth,
+  tabs,
   chosen,
   ...marks
 }: FieldProps & ReturnType<typeof useFieldMarks> & { chosen: string }) {
@@ -111,6 +134,7 @@ const ChosenGrid = memo(function ChosenGrid({
         isChosen={(value) => value === chosen}
         onPress={onChange ?? ((value) => edit({ [path]: value }))}
         cellWidth={cellWidth}
+        tabs={tabs}
         testID={`field-${path}`}
       />
     </Labelled>
@@ -124,6 +148,14 @@ const styles = StyleSheet.create({
   whole: { width: '100%' },
   grid: { gap: GAP },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP },
+  bar: {
+    borderRadius: corner.panel,
+    borderWidth: 1,
+    borderColor: colour.chipEdge,
+    backgroundColor: colour.well,
+  },
+  tabs: { gap: 0 },
+  tab: { borderWidth: 0, borderRadius: corner.panel, backgroundColor: 'transparent' },
   cell: {
     flexGrow: 1,
     flexShrink: 1,

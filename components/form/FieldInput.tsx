@@ -12,6 +12,7 @@ import { isKeyed, type SingleField } from '@/lib/forms/fields';
 import { fieldAt, labelAt, textAt, type Path } from '@/lib/forms/form';
 
 import { useFormActions, useFormState } from './form-context';
+import { PickerField } from './PickerRow';
 
 type ControlProps = Display & {
   path: Path;
@@ -89,6 +90,7 @@ export function FieldInput({ path }: { path: Path }) {
   const field = fieldAt(useFormActions().fields, path);
   const { form, errors, refusals } = useFormState();
   if (!field || field.kind === 'list') return null;
+  if (field.kind === 'choice' && field.picker) return <PickerField path={path} />;
   const error = errors.find((candidate) => candidate.path === path);
   return (
     <Control

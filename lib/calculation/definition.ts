@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import type { IconName } from '@/constants/icons';
 import type { Drawing } from '@/lib/drawing/scene';
 import { summariseForm } from '@/lib/forms/describe';
 import type { Fields, Form, Values } from '@/lib/forms/fields';
@@ -32,6 +33,7 @@ export const refuse = (path: Path, message: string): Refusal => ({ errors: [{ pa
 
 export type Preset = {
   label: string;
+  icon: IconName;
   when?: (form: Form) => boolean;
   /** The whole new form, given the one that it replaces. */
   form: (before: Form) => Form;
@@ -56,6 +58,8 @@ type Definition<F extends Fields> = {
   summary?: (form: Form, measurements: string) => string;
   /** Changes that a press of Calculate makes to the filled form first, given the form behind the result on show. */
   onCalculate?: (form: Form, previous: Form | null) => Changes;
+  /** What else changes along with an edit, given the filled form before and after it. */
+  follow?: (before: Form, after: Form) => Changes;
   /** What "Save and next" takes from the filled form, besides the fields marked `carry`. */
   carryOver?: (form: Form) => Form;
   migrate?: {

@@ -24,6 +24,8 @@ type Common = {
   linkResets?: boolean;
   /** A choice that suits one result only, so any other change to the form removes it. */
   oneResult?: boolean;
+  /** Changing it has no bearing on the `oneResult` choices, so they stay. */
+  keepsChoices?: boolean;
   /** Kept and stored, but not laid out with the other fields. */
   hidden?: boolean;
   /** Left out of Copy and the PDF while it holds its initial text. A list, or a hidden field, always is. */
@@ -76,10 +78,12 @@ export type CountField = Keyed & {
   itemOf?: string;
 };
 
-export type Option<Value extends string = string> = { value: Value; label: string };
+export type Option<Value extends string = string> = { value: Value; label: string; detail?: string };
 export type ChoiceField<Value extends string = string> = Common & {
   kind: 'choice';
   options: readonly Option<Value>[];
+  /** Rarely changed, so it is one row that shows its value and opens a picker. */
+  picker?: boolean;
 };
 export type ToggleField = Common & { kind: 'toggle' };
 export type TextField = Common & { kind: 'text'; maxLength: number };

@@ -1,7 +1,7 @@
 import type { CalculationSettings } from '@/lib/settings';
 
 import { isKeyed, type Field, type Fields, type Form, type SingleField } from './fields';
-import { readChoice, readToggle } from './read-field';
+import { readChoice, readToggle, showField } from './read-field';
 
 /** A field's place in a form: `height`, or `walls.2.height` inside a list. */
 export type Path = string;
@@ -90,6 +90,19 @@ export const activeFields = (fields: Fields, own: Form, whole: Form = own): [str
 /** Only the entries whose fields pass `keep`. */
 export const keepFields = (fields: Fields, form: Form, keep: (field: Field) => boolean | undefined): Form =>
   Object.fromEntries(Object.entries(form).filter(([name]) => fields[name] && keep(fields[name])));
+
+/** The form with these changes, less its `oneResult` choices once a change gives a field another value. */
+export function editedForm(fields: Fields, form: Form, changes: Changes, filled = form): Form {
+  const keepsChoices = Object.entries(changes).every(([path, content]) => {
+    const field = fieldAt(fields, path);
+    if (!field || field.kind === 'list' || typeof content !== 'string') return false;
+    return field.keepsChoices || showField(field, content) === showField(field, textAt(filled, path));
+  });
+  return withChanges(
+    keepFields(fields, form, (field) => keepsChoices || !field.oneResult),
+    changes,
+  );
+}
 
 /** The fields that the keypad's Next key runs through from `path`: its neighbours in the same fold or list. */
 export function nextKeyFields(fields: Fields, form: Form, path: Path): Path[] {

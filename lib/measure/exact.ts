@@ -31,3 +31,6 @@ export const squareFeet = (length: Fraction, width: Fraction): Fraction => lengt
 
 /** Lossless text for storage; `exact` reads it back. */
 export const toRatio = (value: Fraction): string => value.toFraction();
+
+export const smaller = (a: Fraction, b: Fraction): Fraction => (a.lt(b) ? a : b);
+export const larger = (a: Fraction, b: Fraction): Fraction => (a.gt(b) ? a : b);

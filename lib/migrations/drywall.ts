@@ -6,7 +6,7 @@ import { followingTheRoom } from '@/lib/room/edits';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 /** In release 1 each wall had its own height, 8' if untouched, and its own peak. */
-export function migrateForm(form: Form): Form {
+function fromRelease1(form: Form): Form {
   const { ceilingBoard, ceilingSheet, sheet } = fillForm(DRYWALL_FIELDS, form, INSTALLED_SETTINGS);
   const walls = itemsAt(form, 'walls').map((wall) => ({ height: "8'", ...wall }));
   return followingTheRoom({
@@ -18,6 +18,15 @@ export function migrateForm(form: Form): Form {
     ...((sheet === '4x9' || sheet === '4x10') && { hang: 'across' }),
   });
 }
+
+/** Until release 2, a ceiling's layers counted only beside a board of its own. */
+function fromRelease2(form: Form): Form {
+  const { ceilingBoard, ceilingLayers } = fillForm(DRYWALL_FIELDS, form, INSTALLED_SETTINGS);
+  return ceilingBoard === 'same' && ceilingLayers !== 'same' ? { ...form, ceilingLayers: 'same' } : form;
+}
+
+export const migrateForm = (form: Form, fromVersion: number): Form =>
+  fromRelease2(fromVersion < 2 ? fromRelease1(form) : form);
 
 export const migrateResults = (results: Results): Results => ({
   ...results,

@@ -70,7 +70,7 @@ test("tax falls on materials only, and release 1's lines keep their totals but g
       name,
       ...lines.map((each) => each.name),
     ]);
-  const yard = ['Drywall yard', 'Drywall, 1/2" regular 4×12', '1 1/4" drywall screws'];
+  const yard = ['Drywall yard', 'Drywall, 1/2" regular 4×12', '1 1/4" drywall screws, in 5 lb boxes'];
   expect(sent()).toEqual([['Concrete plant', 'Ready-mix concrete', 'Blades'], yard]);
   await app.sendLineTo(job.id, 'Blades', 'drywall');
   expect(sent()).toEqual([

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { squareFeet, sum, ZERO } from '@/lib/measure/exact';
+import { larger, smaller, squareFeet, sum, ZERO } from '@/lib/measure/exact';
 import { areaOf } from '@/lib/outline/outline';
 
 import type { Room } from './room';
@@ -14,7 +14,7 @@ export type Areas<Part> = Record<'walls' | 'ceiling' | 'openings' | 'deducted' |
 
 export const totalArea = (some: readonly { area: Fraction }[] = []) => sum(some.map(({ area }) => area));
 
-const atLeastZero = (area: Fraction) => (area.lt(0) ? ZERO : area);
+const atLeastZero = (area: Fraction) => larger(area, ZERO);
 
 export const countedOpenings = (
   room: Pick<Room, 'doors' | 'doorArea' | 'windows' | 'windowArea'>,
@@ -41,7 +41,7 @@ export function areasOf<Part extends RoomSurface>(
   let loose = counted.sub(totalArea(upright.filter(({ area }) => area.lt(0))));
   for (const part of upright.sort((a, b) => Number(isMain(b)) - Number(isMain(a)))) {
     const left = atLeastZero(part.area);
-    const taken = left.lt(loose) ? left : loose;
+    const taken = smaller(left, loose);
     [part.area, loose] = [left.sub(taken), loose.sub(taken)];
   }
 

@@ -1,19 +1,23 @@
+import type Fraction from 'fraction.js';
+
 import type { FieldError } from '@/lib/forms/read-form';
 import { ZERO } from '@/lib/measure/exact';
 import { formatMeasured, formatLength } from '@/lib/measure/format';
 
 import { ceilingsOf, type Ceilings } from './ceilings';
-import { shared } from './holes';
+import { insideCloset, shared } from './holes';
 import { hasShape, type RoomExtra, type MeasuredOpening, type Room } from './room';
+import { extraName } from './surfaces';
 import { surroundOf, tubWall } from './tub';
 import { TAPE_SLACK, walkFault } from './walk';
-import { headroom, vaultRiseAt, wallsOf, type Wall } from './walls';
+import { headroom, levelFace, stairHeight, vaultRiseAt, wallsOf, type Wall } from './walls';
 
 type Misfit = [field: keyof MeasuredOpening, message: string];
 
 /** An opening with no position must at least fit where the wall is tallest. */
 function tallestPlace(wall: Wall, { width }: MeasuredOpening) {
   const spare = wall.length.sub(width);
+  if (wall.bottom) return wall.bottom.left.gt(0) ? spare : ZERO;
   if (wall.left.equals(wall.right)) return spare.div(2);
   return wall.left.gt(wall.right) ? ZERO : spare;
 }
@@ -30,6 +34,13 @@ function misfit(opening: MeasuredOpening, wall: Wall | undefined): Misfit | null
     return ['position', `From left puts the far side at ${formatMeasured(far)}, past the end of ${whole}`];
   }
 
+  const stair = stairHeight(wall, position, far);
+  if (opening.position && sill.lt(stair))
+    return [
+      'sill',
+      `Sill height is from the foot of the stair, which rises to ${formatLength(stair, 16)} there`,
+    ];
+
   const clear = headroom(wall, position, far);
   const top = `${wall.name}, which is ${formatLength(clear, 16)} high there`;
   if (height.gt(clear)) return ['height', `Height is more than ${top}`];
@@ -40,7 +51,7 @@ function misfit(opening: MeasuredOpening, wall: Wall | undefined): Misfit | null
 }
 
 function overlap(a: MeasuredOpening, b: MeasuredOpening): boolean {
-  if (a.wall !== b.wall || !a.position || !b.position) return false;
+  if (!a.position || !b.position) return false;
   return (
     a.position.lt(b.position.add(b.width)) &&
     b.position.lt(a.position.add(a.width)) &&
@@ -49,12 +60,62 @@ function overlap(a: MeasuredOpening, b: MeasuredOpening): boolean {
   );
 }
 
-const openingFaults = ({ openings }: Room, walls: Wall[]): FieldError[] =>
-  openings.flatMap((opening, at) => {
-    const other = openings.slice(0, at).findIndex((earlier) => overlap(earlier, opening));
-    const fault: Misfit | null =
-      misfit(opening, walls[opening.wall - 1]) ??
-      (other < 0 ? null : ['position', `From left makes this opening overlap opening ${other + 1}`]);
+/** A window may stand over a tub, but nothing that reaches below its rim. */
+function tubInTheWay(room: Room, opening: MeasuredOpening, walls: Wall[]): Misfit | null {
+  const { position, width, sill } = opening;
+  const wall = walls[opening.wall - 1];
+  const tubs = room.extras
+    .flatMap((extra) => (extra.kind === 'tub' ? surroundOf(room, extra, walls) : []))
+    .flatMap(({ wall: at, hole }) =>
+      at === opening.wall - 1 && (sill.lt(hole.sill) || sill.equals(0)) ? hole : [],
+    );
+  if (!wall || !tubs.length) return null;
+  const isClear = (from: Fraction) =>
+    from.add(width).lte(wall.length) &&
+    tubs.every((tub) => from.add(width).lte(tub.from) || from.gte(tub.from.add(tub.width)));
+  if (position ? isClear(position) : [ZERO, ...tubs.map((tub) => tub.from.add(tub.width))].some(isClear))
+    return null;
+  return position
+    ? ['position', `From left puts this opening in the tub. Move it along ${wall.name}, or move the tub.`]
+    : ['wall', `The tub leaves no room for this opening in ${wall.name}. Choose another wall.`];
+}
+
+function closetMisfit(room: Room, opening: MeasuredOpening, earlier: MeasuredOpening[]): Misfit | null {
+  if (!opening.closet) return null;
+  const closet = room.extras[opening.closet - 1];
+  if (closet?.kind !== 'closet') return ['closet', "Closet: choose one of the room's closets"];
+  const inside = insideCloset(opening, closet);
+  const name = `the front of ${extraName(room.extras, opening.closet - 1)}`;
+  const fault = misfit(inside, { ...levelFace(closet.length, closet.height ?? room.height), name, faces: 1 });
+  if (fault) return [fault[0] === 'position' ? 'closetPosition' : fault[0], fault[1]];
+  const other = earlier.findIndex(
+    (each) => each.closet === opening.closet && overlap(insideCloset(each, closet), inside),
+  );
+  return other < 0
+    ? null
+    : ['closetPosition', `From left makes this opening overlap opening ${other + 1} in ${name}`];
+}
+
+function wallMisfit(
+  room: Room,
+  opening: MeasuredOpening,
+  earlier: MeasuredOpening[],
+  walls: Wall[],
+): Misfit | null {
+  const other = earlier.findIndex((each) => each.wall === opening.wall && overlap(each, opening));
+  return (
+    misfit(opening, walls[opening.wall - 1]) ??
+    (other < 0
+      ? tubInTheWay(room, opening, walls)
+      : ['position', `From left makes this opening overlap opening ${other + 1}`])
+  );
+}
+
+const openingFaults = (room: Room, walls: Wall[]): FieldError[] =>
+  room.openings.flatMap((opening, at) => {
+    const earlier = room.openings.slice(0, at);
+    const fault =
+      (hasShape(room) && wallMisfit(room, opening, earlier, walls)) || closetMisfit(room, opening, earlier);
     return fault ? { path: `openings.${at}.${fault[0]}`, message: fault[1] } : [];
   });
 
@@ -65,6 +126,7 @@ function tubMisfit(
 ): [field: keyof RoomExtra, message: string] | null {
   const back = walls[tubWall(tub, walls)];
   if (!back) return ['wall', `Wall: there is no wall ${tub.wall ?? 'for the tub'}`];
+  if (back.bottom) return ['wall', `Wall: ${back.name} slopes with a stair. Choose another.`];
   const far = tub.length.add(tub.position ?? ZERO);
   if (far.gt(back.length.add(TAPE_SLACK)) || tub.position?.gte(back.length)) {
     const message = `The tub ends at ${formatMeasured(far)}, past the end of ${back.name}, which is ${formatMeasured(back.length)} long`;
@@ -124,7 +186,11 @@ function wallsFault(room: Room): FieldError | null {
 export function checkRoom(room: Room): FieldError[] {
   const first = wallsFault(room);
   if (first) return [first];
-  if (!hasShape(room)) return [];
+  if (room.wrappedDoors > room.doors)
+    return [
+      { path: 'wrappedDoors', message: `Wrapped doorways are among the doors, and Doors is ${room.doors}` },
+    ];
+  if (!hasShape(room)) return openingFaults(room, []);
   const ceilings = ceilingsOf(room);
   const faults = [...ceilings.faults, ...gableFaults(room, ceilings)];
   if (faults.length) return faults;

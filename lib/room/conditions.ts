@@ -26,3 +26,17 @@ export const hasCeiling = (form: Form): boolean =>
   ceilingIs(form, 'outline', 'flat', 'vaulted') ||
   (takesCeilingArea(form) && form.ceilingArea !== '') ||
   extrasOf(form).some(isOverhead);
+
+export const hasCloset: When = (_own, whole) => extrasOf(whole).some(({ kind }) => kind === 'closet');
+
+/** A raked wall slopes at the top, and a stair wall at the bottom. Either has a height at each end. */
+export const slopes = ({ shape }: { shape?: unknown }): boolean => shape === 'raked' || shape === 'stair';
+
+export const isStairwell = ({ mode, use }: { mode?: unknown; use?: unknown }): boolean =>
+  mode === 'room' && use === 'stairwell';
+
+export const hasWraps = (form: Form): boolean =>
+  form.mode !== 'tally' &&
+  (form.wrappedDoors !== '0' ||
+    form.wrapWindows === 'yes' ||
+    itemsAt(form, 'openings').some(({ wrapped }) => wrapped === 'yes'));

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import type { Form } from '@/lib/forms/fields';
 import { fillForm, itemsAt, textAt, type Changes } from '@/lib/forms/form';
-import { exact } from '@/lib/measure/exact';
+import { exact, smaller } from '@/lib/measure/exact';
 import { formatExactLength } from '@/lib/measure/format';
 import { measuredSides, readSides } from '@/lib/outline/form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
@@ -64,7 +64,10 @@ const heightIn = (form: Form, name: string) => valueAt(form, name, WALL.height);
 
 /** The height of the most walls, and the greatest of those that tie, so that a knee wall is not taken for the room's. */
 function usualHeight(walls: Form[]): Fraction | undefined {
-  const heights = walls.flatMap((wall) => heightIn(wall, 'height') ?? []);
+  const heights = walls.flatMap((wall) => {
+    const [left, right] = [heightIn(wall, 'height'), wall.shape === 'stair' && heightIn(wall, 'rightHeight')];
+    return left && right ? smaller(left, right) : (left ?? []);
+  });
   const wallsAt = (height: Fraction) => heights.filter((other) => other.equals(height)).length;
   return [...heights].sort((a, b) => wallsAt(b) - wallsAt(a) || b.compare(a))[0];
 }

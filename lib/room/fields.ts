@@ -1,6 +1,6 @@
 import { AREA, inMode, type Form } from '@/lib/forms/fields';
 
-import { ceilingIs, isMeasured, roomHasCeiling, takesCeilingArea } from './conditions';
+import { ceilingIs, hasWraps, isMeasured, isStairwell, roomHasCeiling, takesCeilingArea } from './conditions';
 import {
   EXTRA_FIELDS,
   HEIGHT,
@@ -37,6 +37,14 @@ export const SIZE_FIELDS = {
     usual: [24, 40 * 12],
     carry: true,
     when: inMode('room', 'perimeter', 'walls'),
+  },
+  stairRise: {
+    ...HEIGHT,
+    label: 'Stair rise',
+    brief: 'stair',
+    hint: 'Floor to floor, along the length. Height is at the top of the stair.',
+    initial: "9'",
+    when: isStairwell,
   },
   wallArea: { ...AREA, label: 'Wall area', allowZero: true, when: inMode('area') },
   ceiling: { kind: 'toggle', label: 'Ceiling', carry: true, when: inMode('room') },
@@ -140,7 +148,31 @@ export const ROOM_FIELDS = {
       { value: 'bath', label: 'Bath' },
       { value: 'garage', label: 'Garage' },
       { value: 'garageUnder', label: 'Garage under rooms' },
+      { value: 'stairwell', label: 'Stairwell', detail: 'In Room, its long walls slope at the bottom' },
     ],
+  },
+  wrappedDoors: {
+    ...COUNTED,
+    label: 'Wrapped doorways',
+    hint: 'Of the doors that you counted, those with no casing',
+    quiet: true,
+  },
+  wrapWindows: {
+    kind: 'toggle',
+    label: 'Counted windows are wrapped',
+    carry: true,
+    quiet: true,
+    when: isMeasured,
+  },
+  returnDepth: {
+    kind: 'length',
+    label: 'Depth of the returns',
+    bare: 'in',
+    inchesOnly: true,
+    initial: '4 1/2"',
+    usual: [1, 24],
+    carry: true,
+    when: hasWraps,
   },
   doorArea: { ...OPENING_AREA, label: 'Each door', initial: '21' },
   windowArea: { ...OPENING_AREA, label: 'Each window', initial: '15' },

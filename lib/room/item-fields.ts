@@ -2,7 +2,7 @@ import { AREA, optionsOf, type Form } from '@/lib/forms/fields';
 import { SERIAL_FIELD } from '@/lib/forms/serials';
 import { TURN_FIELD } from '@/lib/outline/form';
 
-import { isDrawn, type When } from './conditions';
+import { hasCloset, isDrawn, slopes, type When } from './conditions';
 
 // The fields of one wall, opening, vault or extra.
 
@@ -12,7 +12,7 @@ export const SPAN = { kind: 'length', bare: 'ft', usual: [18, 100 * 12] } as con
 export const HEIGHT = { kind: 'length', bare: 'ft', usual: [12, 40 * 12] } as const;
 export const RISE = { ...HEIGHT, quick: ["2'", "4'", "6'"] } as const;
 
-const NAME = { kind: 'text', label: 'Name', maxLength: 30 } as const;
+const NAME = { kind: 'text', label: 'Name', maxLength: 30, keepsChoices: true } as const;
 const IN_WALL = {
   kind: 'count',
   label: 'Wall',
@@ -28,16 +28,17 @@ export const WALL_FIELDS = {
   name: NAME,
   length: { ...SPAN, label: 'Length', usual: [4, 100 * 12] },
   turn: { ...TURN_FIELD, quiet: true },
-  /** Empty while the wall takes the room's height. On a raked wall it is the left end's. */
+  /** Empty while the wall takes the room's height. On a raked or stair wall it is the left end's. */
   height: { ...HEIGHT, label: 'Height', optional: true },
   shape: {
     kind: 'choice',
-    label: 'Top',
+    label: 'Shape',
     quiet: true,
     options: [
       { value: 'level', label: 'Level' },
       { value: 'gable', label: 'Gable' },
       { value: 'raked', label: 'Raked' },
+      { value: 'stair', label: 'Stair' },
     ],
   },
   rise: {
@@ -55,7 +56,7 @@ export const WALL_FIELDS = {
     optional: true,
     when: (wall: Form) => wall.shape === 'gable' && Boolean(wall.peak),
   },
-  rightHeight: { ...HEIGHT, label: 'Right height', when: (wall: Form) => wall.shape === 'raked' },
+  rightHeight: { ...HEIGHT, label: 'Right height', when: slopes },
   bothFaces: { kind: 'toggle', label: 'Both faces', quiet: true },
 } as const;
 
@@ -79,6 +80,15 @@ export const MEASURED_OPENING_FIELDS = {
   wall: { ...IN_WALL, initial: '1', when: isDrawn },
   position: { ...FROM_LEFT, when: isDrawn },
   sill: { kind: 'length', label: 'Sill height', bare: 'ft', offset: true, initial: '0"', when: isDrawn },
+  wrapped: { kind: 'toggle', label: 'Wrapped, with no casing', quiet: true },
+  /** The extra that it leads into, whose front wall has the same opening. */
+  closet: { ...IN_WALL, label: 'Closet', optional: true, itemOf: 'extras', when: hasCloset },
+  closetPosition: {
+    ...FROM_LEFT,
+    label: 'From left, inside',
+    hint: 'From inside the closet. Left empty, it is centered.',
+    when: (opening: Form, whole: Form) => opening.closet !== '' && hasCloset(opening, whole),
+  },
 } as const;
 
 export const EXTRA_KINDS = {

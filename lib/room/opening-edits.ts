@@ -20,6 +20,12 @@ export const OPENING_PRESETS = [
   preset('30" door', 'door', `2' 8"`, `6' 10"`),
   preset('32" door', 'door', `2' 10"`, `6' 10"`),
   preset('36" door', 'door', `3' 2"`, `6' 10"`),
+  {
+    label: "4' wrapped doorway",
+    opening: { kind: 'door', width: "4'", height: `6' 10"`, sill: '0"', wrapped: 'yes' },
+  },
+  preset("4' closet door", 'door', `4' 2"`, `6' 10"`),
+  preset("5' closet door", 'door', `5' 2"`, `6' 10"`),
   preset("6' slider", 'door', "6'", `6' 8"`),
   preset("2'×3' window", 'window', "2'", "3'", `3' 10"`),
   preset("3'×4' window", 'window', "3'", "4'", `2' 10"`),
@@ -58,7 +64,16 @@ export function measureCounted(form: Form): Changes {
     if (!counted || !each) continue;
     const moved = Math.max(0, Math.min(counted, ROOM_FIELDS.openings.max - openings.length));
     const opening = { kind, width: formatLength(each.mul(12).div(feet), 16), height: `${feet}'`, sill };
-    openings.push(...Array.from({ length: moved }, () => opening));
+    const wraps =
+      kind === 'door'
+        ? (valueAt(form, 'wrappedDoors', ROOM_FIELDS.wrappedDoors)?.valueOf() ?? 0)
+        : form.wrapWindows === 'yes'
+          ? moved
+          : 0;
+    openings.push(
+      ...Array.from({ length: moved }, (_, at) => ({ ...opening, ...(at < wraps && { wrapped: 'yes' }) })),
+    );
+    if (kind === 'door' && wraps) changes.wrappedDoors = String(Math.max(0, wraps - moved));
     changes[count] = String(counted - moved);
   }
   return changes;

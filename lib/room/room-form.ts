@@ -4,7 +4,7 @@ import type { Form, KeyedField } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { readKeyed } from '@/lib/forms/read-field';
 import { readForm } from '@/lib/forms/read-form';
-import { formatLength } from '@/lib/measure/format';
+import { formatExactLength, formatLength } from '@/lib/measure/format';
 import { firstCrossing } from '@/lib/outline/faults';
 import { measuredSides, readSides } from '@/lib/outline/form';
 import type { Side } from '@/lib/outline/outline';
@@ -12,6 +12,7 @@ import type { SideMark } from '@/lib/outline/sketch';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { overWalk } from './ceilings';
+import { isStairwell } from './conditions';
 import { ROOM_FIELDS } from './fields';
 import { openingMark } from './floor-sketch';
 import { walkAlong, wallName, type Walk } from './walk';
@@ -30,7 +31,16 @@ export function wallForms(form: Form): Form[] {
   const side = { length: textAt(form, 'length') };
   const isVaulted = form.ceiling === 'yes' && form.rise !== '';
   const end: Form = { length: textAt(form, 'width'), ...(isVaulted && { shape: 'gable' }) };
-  return [side, end, side, end];
+  const stair = isStairwell(form) && valueAt(form, 'stairRise', ROOM_FIELDS.stairRise);
+  const height = stair && valueAt(form, 'height', ROOM_FIELDS.height);
+  if (!stair || !height) return [side, end, side, end];
+  const [atTop, atFoot] = [formatExactLength(height), formatExactLength(height.add(stair))];
+  return [
+    { ...side, shape: 'stair', rightHeight: atFoot },
+    end,
+    { ...side, shape: 'stair', height: atFoot, rightHeight: atTop },
+    { ...end, height: atFoot },
+  ];
 }
 
 export const wallFormName = (wall: Form, at: number): string => wallName(textAt(wall, 'name'), at);

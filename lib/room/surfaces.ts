@@ -6,7 +6,7 @@ import { squareFeet, sum, ZERO } from '@/lib/measure/exact';
 import { onceEach } from '@/lib/once-each';
 
 import { ceilingsOf, slopeLength, type Ceilings, type Flat } from './ceilings';
-import { areaOf, holesIn, shared, type Hole } from './holes';
+import { areaOf, holesIn, holesInCloset, shared, type Hole } from './holes';
 import { EXTRA_KINDS } from './item-fields';
 import type { RoomExtra, Room } from './room';
 import { surroundOf } from './tub';
@@ -21,7 +21,7 @@ export type RoomSurface = {
   area: Fraction;
   /** Absent when only the area is known. A ceiling's joists run up it. */
   face?: Face;
-  /** A ceiling that is not a rectangle, seen from below. */
+  /** A ceiling that is not a rectangle, seen from below, or a wall beside a stair. */
   corners?: Point[];
   /** The far side of the framing, so that it is seen the other way round. */
   back?: boolean;
@@ -35,7 +35,13 @@ export type RoomSurface = {
   surrounds?: (Hole & { area: Fraction })[];
 };
 
-const withArea = (face: Face) => ({ face, area: faceArea(face) });
+function withArea(face: Face): Pick<RoomSurface, 'face' | 'area' | 'corners'> {
+  const { length, left: top, bottom } = face;
+  const at = (x: Fraction, y: Fraction) => ({ x: x.valueOf(), y: y.valueOf() });
+  const corners = bottom && [at(ZERO, bottom.left), at(ZERO, top), at(length, top), at(length, bottom.right)];
+  return { face, area: faceArea(face), corners };
+}
+
 const whole = (hole: Hole) => ({ ...hole, area: areaOf(hole) });
 
 const numbered = (name: string, at: number, count: number) => (count > 1 ? `${name} ${at + 1}` : name);
@@ -125,8 +131,10 @@ function extraSurfaces(room: Room, extra: RoomExtra, at: number, walls: Wall[]):
   });
 
   if (kind === 'closet') {
-    const sides = Object.entries({ back: length, 'left side': depth, 'right side': depth, front: length });
-    return [lid('ceiling'), ...sides.map(([what, width]) => wall(what, width, extra.height ?? room.height))];
+    const height = extra.height ?? room.height;
+    const sides = Object.entries({ back: length, 'left side': depth, 'right side': depth });
+    const front = { ...wall('front', length, height), openings: holesInCloset(room, extra).map(whole) };
+    return [lid('ceiling'), ...sides.map(([what, width]) => wall(what, width, height)), front];
   }
   if (kind === 'soffit') return [lid('underside'), wall('face', length, extra.drop)];
   if (kind === 'tub') {

@@ -5,7 +5,7 @@ import { hasInputsOf } from '@/lib/calculation/compare';
 import type { Refusal } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
-import { fillForm, itemsAt, keepFields, textAt, withChanges, type Changes } from '@/lib/forms/form';
+import { editedForm, fillForm, itemsAt, textAt, withChanges, type Changes } from '@/lib/forms/form';
 import type { Clash } from '@/lib/forms/merge';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { StoredForm } from '@/lib/forms/stored';
@@ -58,11 +58,12 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
     settings: CalculationSettings = useSettings.getState(),
   ): boolean => shown !== null && !hasInputsOf(calculator, shown, form, settings);
 
-  const changed = (form: Form, changes: Changes) =>
-    withChanges(
-      keepFields(fields, form, (field) => !field.oneResult),
-      changes,
-    );
+  function changed(form: Form, changes: Changes): Form {
+    const before = filled();
+    const edited = editedForm(fields, form, changes, before);
+    const following = calculator.follow?.(before, fillForm(fields, edited, useSettings.getState()));
+    return withChanges(edited, following ?? {});
+  }
 
   function workOut(
     input: Form,

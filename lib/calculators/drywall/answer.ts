@@ -3,8 +3,9 @@ import type Fraction from 'fraction.js';
 import type { Row } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
 import { formatArea } from '@/lib/calculation/wall-area';
-import { exact, roundUp } from '@/lib/measure/exact';
-import { formatAmount, formatCount } from '@/lib/measure/format';
+import { exact, roundUp, sum } from '@/lib/measure/exact';
+import { formatAmount, formatCount, formatMeasured } from '@/lib/measure/format';
+import { floorAreaOf, perimeterOf, totalArea } from '@/lib/room/areas';
 import { ceilingNotes } from '@/lib/room/ceiling-notes';
 
 import { BOARD_TYPES, boardName, sheetArea } from './boards';
@@ -12,6 +13,7 @@ import { codeNotes } from './code-notes';
 import { boardOf, coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
 import { boardBought, boardMaterial, isSameBoard, SHEET, totalSheets, type BoardLine } from './order';
+import { patchCount } from './patches';
 import { boardWeight, finishNote, suppliesFor } from './supplies';
 import { areaHung, type Takeoff } from './takeoff';
 import { wideBoardSavesSeam } from './wide-board';
@@ -39,6 +41,19 @@ function isWallsAndCeiling(room: RoomInput, { parts }: Takeoff, lines: BoardLine
   );
 }
 
+/** The area, and what it takes in, so that no one orders for a ceiling that was left out. */
+function scopeOf({ cutHeight, patches }: RoomInput, areas: Takeoff): { area: string; limits: string } {
+  const patched = patches.length > 0 && patchCount(patches);
+  const area = formatArea(areas.net) + (areaHung(areas).gt(areas.net) ? ' and a second layer' : '');
+  if (patched && areas.walls.add(areas.ceiling).equals(0)) return { area: `${patched}, ${area}`, limits: '' };
+  const limits = [
+    areas.ceiling.equals(0) && 'walls only',
+    cutHeight && `up to a ${formatMeasured(cutHeight)} flood cut`,
+    patched && `counting ${patched}`,
+  ];
+  return { area, limits: limits.map((limit) => (limit ? `, ${limit}` : '')).join('') };
+}
+
 function sentenceFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): string {
   const [first] = lines;
   if (!first) return 'There is nothing left to cover.';
@@ -49,16 +64,16 @@ function sentenceFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): strin
 
   const extra = lines.reduce((total, line) => total + line.extra, 0);
   const extras = formatCount(extra, 'extra sheet');
-  const area = formatArea(areas.net) + (areaHung(areas).gt(areas.net) ? ' and a second layer' : '');
+  const { area, limits } = scopeOf(room, areas);
   if (room.sheet === 'mixed')
-    return `${what} for ${area}, just as the plan hangs it${extra ? `, and ${extras}` : ''}.`;
+    return `${what} for ${area}${limits}, just as the plan hangs it${extra ? `, and ${extras}` : ''}.`;
   const allowance = `with ${room.waste}% waste${extra ? ` and ${extras}` : ''}.`;
-  if (!isWallsAndCeiling(room, areas, lines)) return `${what} for ${area}, ${allowance}`;
+  if (!isWallsAndCeiling(room, areas, lines)) return `${what} for ${area}${limits}, ${allowance}`;
   const boards = lines.map(
     ({ board, sheets }, at) =>
       `${formatCount(sheets, 'sheet')} of ${boardName(board)} for the ${at ? 'ceiling' : 'walls'}`,
   );
-  return `${boards.join(' and ')}, ${allowance}`;
+  return `${boards.join(' and ')}${limits}, ${allowance}`;
 }
 
 const areaRows = (rows: [label: string, area: Fraction][]): Row[] =>
@@ -67,9 +82,11 @@ const areaRows = (rows: [label: string, area: Fraction][]): Row[] =>
 function theMath(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Row[] {
   const hung = areaHung(areas);
   const measured = areaRows([
-    ['Walls', areas.walls],
+    [room.cutHeight ? 'Walls, below the cut' : 'Walls', areas.walls],
     ['Ceiling', areas.ceiling],
     [DEDUCTED[room.deduct], room.deduct === 'none' ? areas.openings : areas.deducted],
+    ['Returns', totalArea(areas.parts.filter(({ returns }) => returns))],
+    ['Patches', totalArea(areas.parts.filter(({ patch }) => patch))],
     ['Second layer', hung.sub(areas.net)],
   ]);
   if (room.sheet === 'mixed')
@@ -80,9 +97,14 @@ function theMath(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Row[] {
         ['Board bought', exact(boardBought(lines))],
       ]),
     ];
+  const waste = hung.mul(room.waste).div(100);
+  const allowed = sum(lines.map(({ board, needed }) => needed.mul(sheetArea(board.size))));
   return [
     ...measured,
-    ...areaRows([[`Waste, ${room.waste}%`, hung.mul(room.waste).div(100)]]),
+    ...areaRows([
+      [`Waste, ${room.waste}%`, waste],
+      ['Offcuts from patches', allowed.sub(hung).sub(waste)],
+    ]),
     ...lines.map(({ board, needed, extra }) => {
       const each = sheetArea(board.size);
       // Rounded up, so that a hair over 11 sheets never reads as 11 beside an order for 12.
@@ -92,6 +114,14 @@ function theMath(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Row[] {
         value: `${formatAmount(needed.mul(each))} ÷ ${each} = ${sheets}${extra ? `, plus ${extra}` : ''}`,
       };
     }),
+  ];
+}
+
+function roomRows(room: RoomInput): Row[] {
+  const [perimeter, floor] = [perimeterOf(room), floorAreaOf(room)];
+  return [
+    ...(perimeter ? [{ label: 'Perimeter', value: formatMeasured(perimeter) }] : []),
+    ...areaRows(floor ? [['Floor area', floor]] : []),
   ];
 }
 
@@ -121,7 +151,7 @@ export function answerFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): 
     sentence: sentenceFor(room, areas, lines),
     figures: measured
       ? [
-          { label: 'Gross sq ft', value: formatAmount(areas.walls.add(areas.ceiling), 1) },
+          { label: 'Gross sq ft', value: formatAmount(areas.net.add(areas.deducted), 1) },
           { label: 'Openings', value: formatAmount(areas.deducted, 1) },
           { label: 'Net sq ft', value: formatAmount(areas.net, 1) },
         ]
@@ -132,6 +162,7 @@ export function answerFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): 
         title: 'On the truck',
         rows: [...(listsBoards ? [] : boards), ...supplies.map(({ row }) => row), weight],
       },
+      { title: 'The room', rows: roomRows(room) },
       { title: 'The math', rows: measured ? theMath(room, areas, lines) : [] },
     ].filter(({ rows }) => rows.length),
     notes: [...ceiling.notes, ...notes, ...finishNote(room)],

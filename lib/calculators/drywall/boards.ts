@@ -22,12 +22,22 @@ export const BOARD_TYPES = {
   typeX: { label: '5/8" Type X' },
   ceiling: { label: '1/2" ceiling board' },
   backer: { label: '1/2" cement backer' },
+  thickMoisture: { label: '5/8" moisture-resistant' },
+  threeEighths: { label: '3/8" regular' },
+  quarter: { label: '1/4" regular' },
 } as const;
 export type BoardType = keyof typeof BOARD_TYPES;
 
+export const isFiveEighths = (type: BoardType): boolean => type === 'typeX' || type === 'thickMoisture';
+export const isThin = (type: BoardType): boolean => type === 'threeEighths' || type === 'quarter';
+
 /** The sizes that a type of board is made in. */
-export const sizesOf = (type: BoardType): SheetSize[] =>
-  type === 'backer' ? ['3x5', '4x8'] : (Object.keys(SHEETS) as SheetSize[]).filter((size) => size !== '3x5');
+export function sizesOf(type: BoardType): SheetSize[] {
+  if (type === 'backer') return ['3x5', '4x8'];
+  return isThin(type)
+    ? ['4x8', '4x9', '4x10', '4x12']
+    : (Object.keys(SHEETS) as SheetSize[]).filter((size) => size !== '3x5');
+}
 
 export type Board = { size: SheetSize; type: BoardType };
 

@@ -40,6 +40,7 @@ export function checkBoard(room: RoomInput): FieldError[] {
     ...own('walls', room.walls, () => room.board),
     ...own('vaults', room.vaults, () => ceiling.type),
     ...own('extras', room.extras, ({ kind }) => (kind === 'tub' ? 'backer' : room.board)),
+    ...own('patches', room.patches, () => room.board),
     ...own('tally', room.tally, () => room.board),
   ];
 }

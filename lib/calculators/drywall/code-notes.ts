@@ -1,3 +1,4 @@
+import { BOARD_TYPES, isFiveEighths, isThin } from './boards';
 import type { RoomInput } from './fields';
 import type { Takeoff } from './takeoff';
 
@@ -8,7 +9,10 @@ export function codeNotes(room: RoomInput, areas: Takeoff): { notes: string[]; w
   const ceilings = areas.parts
     .filter(({ kind, area }) => kind !== 'wall' && area.gt(0))
     .map(({ covering }) => covering);
-  const halfInch = ceilings.filter(({ type }) => type !== 'typeX');
+  const notTypeX = ceilings.find(({ type }) => type !== 'typeX');
+  const thin = areas.parts.flatMap(({ covering, area }) =>
+    isThin(covering.type) && area.gt(0) ? covering : [],
+  );
 
   if (room.use.startsWith('garage') || room.openings.some(({ kind }) => kind === 'garage')) {
     notes.push(
@@ -20,9 +24,9 @@ export function codeNotes(room: RoomInput, areas: Takeoff): { notes: string[]; w
       warnings.push(
         'This order has no ceiling. A garage ceiling under rooms must be 5/8" Type X (IRC R302.6).',
       );
-    } else if (halfInch.length) {
+    } else if (notTypeX) {
       warnings.push(
-        'A garage ceiling under rooms must be 5/8" Type X (IRC R302.6). This order has 1/2" there.',
+        `A garage ceiling under rooms must be 5/8" Type X (IRC R302.6). This order has ${BOARD_TYPES[notTypeX.type].label} there.`,
       );
     } else {
       notes.push(
@@ -31,10 +35,22 @@ export function codeNotes(room: RoomInput, areas: Takeoff): { notes: string[]; w
     }
   }
 
-  if (halfInch.some(({ type, spacing }) => type !== 'ceiling' && spacing === '24')) {
+  if (
+    ceilings.some(
+      ({ type, spacing }) => !isFiveEighths(type) && !isThin(type) && type !== 'ceiling' && spacing === '24',
+    )
+  ) {
     notes.push(
       '1/2" board on 24" ceiling framing must run across the joists. Under water-based texture, use 5/8" or sag-resistant 1/2" (IRC R702.3.5).',
     );
   }
+  if (thin.some(({ type }) => type === 'quarter'))
+    notes.push(
+      '1/4" board goes over a solid surface, such as old plaster. Screws for that must be longer by its thickness.',
+    );
+  if (thin.some(({ type, spacing }) => type === 'threeEighths' && spacing === '24'))
+    warnings.push(
+      '3/8" board on bare framing needs it 16" on center or closer (IRC R702.3.5). This framing is 24".',
+    );
   return { notes, warnings };
 }

@@ -4,16 +4,15 @@ import { extrasOf, hasCeiling } from '@/lib/room/conditions';
 
 import type { BoardType } from './boards';
 
-export const hasCeilingBoard = (form: Form): boolean => hasCeiling(form) && form.ceilingBoard !== 'same';
-
 export const ceilingDiffers = (form: Form): boolean =>
-  hasCeilingBoard(form) || (hasCeiling(form) && form.ceilingSheet !== 'same');
+  hasCeiling(form) && (form.ceilingBoard !== 'same' || form.ceilingSheet !== 'same');
 
 export function usesBoard(form: Form, type: BoardType): boolean {
   const takesIt = ({ board }: Form) => board === type;
   if (form.mode === 'tally') return itemsAt(form, 'tally').some(takesIt);
   return (
     takesIt(form) ||
+    itemsAt(form, 'patches').some(takesIt) ||
     (hasCeiling(form) && form.ceilingBoard === type) ||
     (form.mode === 'walls' && itemsAt(form, 'walls').some(takesIt)) ||
     extrasOf(form).some(
@@ -22,5 +21,8 @@ export function usesBoard(form: Form, type: BoardType): boolean {
   );
 }
 
+export const usesFiveEighths = (form: Form): boolean =>
+  usesBoard(form, 'typeX') || usesBoard(form, 'thickMoisture');
+
 export const isDoubled = (form: Form): boolean =>
-  form.layers === '2' || (hasCeilingBoard(form) && form.ceilingLayers === '2');
+  form.layers === '2' || (hasCeiling(form) && form.ceilingLayers === '2');

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { withChanges } from '@/lib/forms/form';
+import { editedForm, fillForm, withChanges } from '@/lib/forms/form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
 import { drywall } from '.';
@@ -42,4 +42,20 @@ it('ends every shortage with the sheets that it offers', () => {
     }),
     { seed: 5, numRuns: 40 },
   );
+});
+
+it('keeps the sheets added for the plan until something changes the board', () => {
+  const form = { length: '8', width: '8', doors: '4', planSheets: '2' };
+  const kept = (changes) =>
+    editedForm(drywall.fields, form, changes, fillForm(drywall.fields, form, INSTALLED_SETTINGS)).planSheets;
+  for (const changes of [
+    { sheet: '4x8' },
+    { finish: '5' },
+    { height: '96"' },
+    { tapeRoll: '500' },
+    { extraSheets: '1' },
+  ])
+    expect(kept(changes)).toBe('2');
+  for (const changes of [{ sheet: '4x12' }, { height: '9' }, { finish: '5', board: 'typeX' }])
+    expect(kept(changes)).toBeUndefined();
 });

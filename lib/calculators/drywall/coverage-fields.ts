@@ -2,9 +2,9 @@ import type { Form } from '@/lib/forms/fields';
 import { hasCeiling, type When } from '@/lib/room/conditions';
 
 import { BOARD_TYPES, type BoardType } from './boards';
-import { isDoubled, usesBoard } from './conditions';
+import { isDoubled, usesBoard, usesFiveEighths } from './conditions';
 
-const RATE = { fold: 'Coverage', remember: true, quiet: true } as const;
+const RATE = { fold: 'Coverage', remember: true, quiet: true, keepsChoices: true } as const;
 
 const ceilingOn =
   (spacing: string, underRooms: boolean): When =>
@@ -39,8 +39,8 @@ export const COVERAGE_FIELDS = {
   garageScrews16: screwsPerSheet('Ceiling screws', '63', ceilingOn('16', true)),
   garageScrews24: screwsPerSheet('Ceiling screws', '45', ceilingOn('24', true)),
   shortScrews: screwsPerPound('1 1/4"', '238', () => true),
-  longScrews: screwsPerPound('1 5/8"', '150', (form) => usesBoard(form, 'typeX') || isDoubled(form)),
-  longestScrews: screwsPerPound('2"', '120', (form) => usesBoard(form, 'typeX') && isDoubled(form)),
+  longScrews: screwsPerPound('1 5/8"', '150', (form) => usesFiveEighths(form) || isDoubled(form)),
+  longestScrews: screwsPerPound('2"', '120', (form) => usesFiveEighths(form) && isDoubled(form)),
   tapeRate: {
     ...RATE,
     kind: 'decimal',
@@ -57,9 +57,22 @@ export const COVERAGE_FIELDS = {
     max: 999,
     initial: '10',
   },
+  screwBox: {
+    ...RATE,
+    kind: 'choice',
+    picker: true,
+    label: 'Screws come in',
+    initial: '5',
+    options: [
+      { value: '1', label: '1 lb box' },
+      { value: '5', label: '5 lb box' },
+      { value: '25', label: '25 lb box' },
+    ],
+  },
   tapeRoll: {
     ...RATE,
     kind: 'choice',
+    picker: true,
     label: 'Tape roll',
     initial: '250',
     options: [
@@ -71,6 +84,7 @@ export const COVERAGE_FIELDS = {
   compoundPack: {
     ...RATE,
     kind: 'choice',
+    picker: true,
     label: 'Compound comes in',
     options: [
       { value: 'pail', label: '4.5 gal pail' },
@@ -83,4 +97,7 @@ export const COVERAGE_FIELDS = {
   typeXWeight: weight('typeX', '2.2'),
   ceilingWeight: weight('ceiling', '1.6'),
   backerWeight: weight('backer', '2.4'),
+  thickMoistureWeight: weight('thickMoisture', '2.2'),
+  threeEighthsWeight: weight('threeEighths', '1.4'),
+  quarterWeight: weight('quarter', '1.2'),
 } as const;

@@ -122,7 +122,7 @@ describe('supplies', () => {
   it('follow the published rates', () => {
     // 20 sheets of wall at 28 screws and 11.25 of ceiling at 35; 35 sheets ordered, at 51.2 lb.
     const shown = shownText(take({ mode: 'area', wallArea: 640, ceilingArea: 360, corners: 3 }));
-    expect(shown).toContain('Screws, 1 1/4": 5 lb (954 screws)');
+    expect(shown).toContain('Screws, 1 1/4", 5 lb: 1 box (954 screws)');
     expect(shown).toContain('Joint tape, 250 ft: 2 rolls (370 ft)');
     expect(shown).toContain('Joint compound, 4.5 gal: 3 pails (10 gal)');
     expect(shown).toContain("Corner bead, 8': 3 sticks");
@@ -179,7 +179,7 @@ describe('notes', () => {
     const typeX = take({ ...garage, ceilingBoard: 'typeX' });
     expect(typeX.warnings).toEqual([]);
     // 3.75 sheets, with 9 screws on each of 7 joists.
-    expect(shownText(typeX)).toContain('Screws, 1 5/8": 2 lb (237 screws)');
+    expect(shownText(typeX)).toContain('Screws, 1 5/8", 5 lb: 1 box (237 screws)');
   });
 
   it('mention a 1/2" ceiling on 24" framing', () => {

@@ -5,11 +5,12 @@ import { ROOM_FIELDS, SIZE_FIELDS } from '@/lib/room/fields';
 import type { ByMode } from '@/lib/room/room';
 
 import { BOARD_TYPES, SHEETS } from './boards';
-import { ceilingDiffers, hasCeilingBoard } from './conditions';
+import { ceilingDiffers } from './conditions';
 import { COVERAGE_FIELDS } from './coverage-fields';
 
 const FOLD = {
-  deductions: 'Deductions',
+  openings: 'Bead and openings',
+  repairs: 'Repairs: flood cut and patches',
   shape: 'Closets, tub, soffits and vault',
   board: 'Board, framing and finish',
 } as const;
@@ -50,13 +51,27 @@ export const COUNT_FIELDS = {
   count: { kind: 'count', label: 'Sheets', initial: '0', stepper: true },
 } as const;
 
-const BOARD = { kind: 'choice', fold: FOLD.board, carry: true, when: isMeasured } as const;
+const BOARD = { kind: 'choice', picker: true, fold: FOLD.board, carry: true, when: isMeasured } as const;
 const OF_CEILING = { ...BOARD, quiet: true, when: hasCeiling } as const;
-const SPARE = { kind: 'count', initial: '0', stepper: true, fold: FOLD.board, quiet: true } as const;
+const SPARE = {
+  kind: 'count',
+  initial: '0',
+  stepper: true,
+  fold: FOLD.board,
+  quiet: true,
+  keepsChoices: true,
+} as const;
 const FOR_THE_PLAN = { hidden: true, quiet: true, oneResult: true, when: isMeasured } as const;
 const PLAN_SHEETS = { ...FOR_THE_PLAN, kind: 'count', initial: '0' } as const;
 const COUNTS = { kind: 'list', itemLabel: 'Count', fields: COUNT_FIELDS, max: 80 } as const;
-const DEDUCTION = { fold: FOLD.deductions, when: isMeasured } as const;
+const DEDUCTION = { fold: FOLD.openings, when: isMeasured } as const;
+const PATCH_SIDE = { kind: 'length', bare: 'ft', usual: [2, 12 * 12] } as const;
+
+const OPENING = ROOM_FIELDS.openings.fields;
+const takesFloodCut = inMode('room', 'walls', 'perimeter');
+/** Under a flood cut, an opening's sill matters even where its wall is not known. */
+const needsSill = (own: Form, whole: Form) =>
+  isDrawn(own, whole) || (takesFloodCut(own, whole) && whole.cutHeight !== '');
 
 export const DRYWALL_FIELDS = {
   mode: { ...ROOM_FIELDS.mode, options: [...ROOM_FIELDS.mode.options, { value: 'tally', label: 'Tally' }] },
@@ -64,6 +79,7 @@ export const DRYWALL_FIELDS = {
   ...SIZE_FIELDS,
   walls: withOwnBoard(ROOM_FIELDS.walls),
   vaults: withOwnBoard(ROOM_FIELDS.vaults),
+  openings: { ...ROOM_FIELDS.openings, fields: { ...OPENING, sill: { ...OPENING.sill, when: needsSill } } },
   sheet: {
     kind: 'choice',
     label: 'Sheet',
@@ -81,41 +97,46 @@ export const DRYWALL_FIELDS = {
   },
   waste: { ...WASTE, when: (form: Form) => isMeasured(form, form) && form.sheet !== 'mixed' },
 
-  board: { ...BOARD, label: 'Board', options: optionsOf(BOARD_TYPES) },
-  layers: { ...BOARD, label: 'Layers', quiet: true, options: LAYERS },
-  framing: { ...BOARD, label: 'Framing', options: SPACINGS, when: undefined },
-  hang: {
-    ...BOARD,
-    label: 'Wall sheets',
-    hint: "Auto stands up 4×9 and 4×10 on walls over 8' that they reach.",
-    quiet: true,
-    when: isDrawn,
-    options: [
-      { value: 'auto', label: 'Auto' },
-      { value: 'across', label: 'Across' },
-      { value: 'upright', label: 'Stood up' },
-    ],
-  },
-  finish: {
-    ...BOARD,
-    label: 'Finish level',
-    hint: '0 is no tape, 3 is for texture, 4 is for paint and 5 is a skim coat.',
-    initial: '4',
-    quiet: true,
-    when: undefined,
-    options: (['0', '1', '2', '3', '4', '5'] as const).map((value) => ({ value, label: value })),
-  },
+  use: { ...ROOM_FIELDS.use, picker: true, fold: FOLD.board },
+  board: { ...BOARD, label: 'Wall board', options: optionsOf(BOARD_TYPES) },
+  layers: { ...BOARD, label: 'Wall layers', quiet: true, options: LAYERS },
+  framing: { ...BOARD, label: 'Wall framing', options: SPACINGS, when: undefined },
   ceilingBoard: { ...OF_CEILING, label: 'Ceiling board', options: [SAME, ...optionsOf(BOARD_TYPES)] },
   ceilingSheet: { ...OF_CEILING, label: 'Ceiling sheet', options: [SAME, ...optionsOf(SHEETS)] },
   ceilingLayers: {
     ...OF_CEILING,
     label: 'Ceiling layers',
-    when: hasCeilingBoard,
     options: [SAME, ...LAYERS],
   },
   ceilingFraming: { ...OF_CEILING, label: 'Ceiling framing', options: [SAME, ...SPACINGS] },
-  joists: { ...ROOM_FIELDS.joists, fold: FOLD.board },
-  use: { ...ROOM_FIELDS.use, fold: FOLD.board },
+  finish: {
+    ...BOARD,
+    label: 'Finish level',
+    keepsChoices: true,
+    initial: '4',
+    quiet: true,
+    when: undefined,
+    options: [
+      { value: '0', label: '0', detail: 'No tape' },
+      { value: '1', label: '1', detail: 'Fire tape, where it is hidden' },
+      { value: '2', label: '2', detail: 'For a garage, or under tile' },
+      { value: '3', label: '3', detail: 'For texture' },
+      { value: '4', label: '4', detail: 'For paint' },
+      { value: '5', label: '5', detail: 'A skim coat' },
+    ],
+  },
+  hang: {
+    ...BOARD,
+    label: 'Wall sheets',
+    quiet: true,
+    when: isDrawn,
+    options: [
+      { value: 'auto', label: 'Auto', detail: "Stands up 4×9 and 4×10 on walls over 8' that they reach" },
+      { value: 'across', label: 'Across' },
+      { value: 'upright', label: 'Stood up' },
+    ],
+  },
+  joists: { ...ROOM_FIELDS.joists, picker: true, fold: FOLD.board },
   extraSheets: { ...SPARE, label: 'Extra sheets', when: isMeasured },
   extraCeilingSheets: { ...SPARE, label: 'Extra ceiling sheets', when: ceilingDiffers },
   planSheets: { ...PLAN_SHEETS, label: 'Sheets added for the plan' },
@@ -124,12 +145,16 @@ export const DRYWALL_FIELDS = {
 
   extras: { ...withOwnBoard(ROOM_FIELDS.extras), fold: FOLD.shape },
   rise: { ...ROOM_FIELDS.rise, fold: FOLD.shape },
-  corners: { ...ROOM_FIELDS.corners, fold: FOLD.board },
 
+  corners: { ...ROOM_FIELDS.corners, fold: FOLD.openings, keepsChoices: true },
+  wrappedDoors: { ...ROOM_FIELDS.wrappedDoors, fold: FOLD.openings },
+  wrapWindows: { ...ROOM_FIELDS.wrapWindows, fold: FOLD.openings },
+  returnDepth: { ...ROOM_FIELDS.returnDepth, fold: FOLD.openings },
   deduct: {
     ...DEDUCTION,
     kind: 'choice',
     label: 'Deduct',
+    picker: true,
     carry: true,
     quiet: true,
     options: [
@@ -140,6 +165,33 @@ export const DRYWALL_FIELDS = {
   },
   doorArea: { ...ROOM_FIELDS.doorArea, ...DEDUCTION, label: 'Deduct per door' },
   windowArea: { ...ROOM_FIELDS.windowArea, ...DEDUCTION, label: 'Deduct per window' },
+
+  cutHeight: {
+    kind: 'length',
+    label: 'Flood cut',
+    hint: 'The walls take board only up to this height.',
+    bare: 'ft',
+    quick: ["2'", "4'"],
+    usual: [6, 8 * 12],
+    optional: true,
+    carry: true,
+    fold: FOLD.repairs,
+    when: takesFloodCut,
+  },
+  patches: {
+    kind: 'list',
+    label: 'Patches',
+    itemLabel: 'Patch',
+    max: 20,
+    fold: FOLD.repairs,
+    when: isMeasured,
+    fields: {
+      width: { ...PATCH_SIDE, label: 'Width' },
+      height: { ...PATCH_SIDE, label: 'Height' },
+      count: { kind: 'count', label: 'How many', min: 1, initial: '1', stepper: true },
+      ...OWN_BOARD,
+    },
+  },
 
   ...COVERAGE_FIELDS,
 } as const;

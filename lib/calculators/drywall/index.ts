@@ -6,6 +6,7 @@ import { migrateForm, migrateResults } from '@/lib/migrations/drywall';
 import { checkRoom } from '@/lib/room/check-room';
 import { followingTheRoom } from '@/lib/room/edits';
 import { floorDrawings } from '@/lib/room/floor-sketch';
+import { followWalls } from '@/lib/room/following';
 import type { Steps } from '@/lib/steps';
 
 import { answerFor } from './answer';
@@ -27,10 +28,11 @@ function* orderByPlan(room: RoomInput, areas: Takeoff): Steps<Answer> {
 }
 
 export const drywall: Calculator<RoomInput> = defineCalculator({
-  version: 2,
+  version: 3,
   labels: ROOM_LABELS,
   fields: DRYWALL_FIELDS,
   presets: PRESETS,
+  follow: followWalls,
   summary: summariseRoom,
   carryOver: (form): Form => ({
     height: textAt(followingTheRoom(form), 'height'),
@@ -46,7 +48,7 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
     if (room.mode === 'tally') return answerFor(room, areas, orderByCount(room, tallied(room)));
     const culprit = room.doors ? 'doors' : room.windows ? 'windows' : 'openings';
     return (
-      (room.mode === 'area' ? refuseNoArea(areas) : null) ??
+      (room.mode === 'area' && areas.net.lte(0) ? refuseNoArea(areas) : null) ??
       refuseOpenings(areas.walls, areas.openings, culprit) ??
       (room.sheet === 'mixed' ? orderByPlan(room, areas) : answerFor(room, areas, orderByArea(room, areas)))
     );

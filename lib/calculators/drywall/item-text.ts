@@ -1,11 +1,13 @@
-import type { Fields, Form } from '@/lib/forms/fields';
+import type { Fields, Form, Option } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
 import { formatCount, formatMeasured } from '@/lib/measure/format';
+import { slopes } from '@/lib/room/conditions';
 import { valueAt, wallFormName, wallForms, wallOf } from '@/lib/room/room-form';
 import { extraName } from '@/lib/room/surfaces';
 
 import { DRYWALL_FIELDS } from './fields';
+import { patchCount } from './patches';
 
 /** A list item on two lines, however little of it has been entered. */
 type ItemText = { title: string; detail: string };
@@ -33,7 +35,7 @@ export function describeWall(form: Form, wall: Form, at: number, vaultRise: stri
     wall.height || textAt(form, 'height'),
     (wall.shape === 'gable' && wall.rise) || vaultRise,
   ];
-  const above = wall.shape === 'raked' ? undefined : valueAt({ rise }, 'rise', fields.rise);
+  const above = slopes(wall) ? undefined : valueAt({ rise }, 'rise', fields.rise);
   const top = above && valueAt({ height }, 'height', fields.height)?.add(above);
   const peak = (wall.shape === 'gable' && wall.peak) || (top ? formatMeasured(top) : '');
   const show = reader(fields, { ...wall, height, peak });
@@ -44,6 +46,7 @@ export function describeWall(form: Form, wall: Form, at: number, vaultRise: stri
       `${show('length')} × ${show('height')}`,
       (wall.shape === 'gable' || !!peak) && `gable to ${show('peak')}`,
       wall.shape === 'raked' && `raked to ${show('rightHeight')}`,
+      wall.shape === 'stair' && `stair to ${show('rightHeight')}`,
       wall.bothFaces === 'yes' && 'both faces',
       ownBoard(wall, show),
       openings > 0 && formatCount(openings, 'opening'),
@@ -54,12 +57,15 @@ export function describeWall(form: Form, wall: Form, at: number, vaultRise: stri
 export function describeOpening(form: Form, opening: Form, at: number): ItemText {
   const show = reader(DRYWALL_FIELDS.openings.fields, opening);
   const wall = wallForms(form)[wallOf(opening)];
+  const closet = closetOf(form, opening);
   const place = opening.position ? `${show('position')} from the left` : 'not located yet';
   return {
     title: `${at + 1}. ${show('kind')}`,
     detail: listed(
       `${show('width')} × ${show('height')}`,
       !!wall && `${wallFormName(wall, wallOf(opening))}, ${place}`,
+      closet >= 0 && `into ${extraTitle(form, closet)}`,
+      opening.wrapped === 'yes' && 'wrapped',
     ),
   };
 }
@@ -81,9 +87,35 @@ export function describeVault(form: Form, vault: Form, at: number): ItemText {
 const kindOf = (extra: Form) =>
   DRYWALL_FIELDS.extras.fields.kind.options.find(({ value }) => value === extra.kind)?.value ?? 'area';
 
+const extraTitle = (form: Form, at: number): string =>
+  extraName(
+    itemsAt(form, 'extras').map((item) => ({ name: textAt(item, 'name'), kind: kindOf(item) })),
+    at,
+  );
+
+export const closetOptions = (form: Form): Option[] => [
+  { value: '', label: 'No closet' },
+  ...itemsAt(form, 'extras').flatMap(({ kind }, at) =>
+    kind === 'closet' ? { value: String(at + 1), label: extraTitle(form, at) } : [],
+  ),
+];
+
+/** The extra that an opening leads into, counted from 0, or -1. */
+function closetOf(form: Form, opening: Form): number {
+  const at = Number(opening.closet) - 1;
+  return itemsAt(form, 'extras')[at]?.kind === 'closet' ? at : -1;
+}
+
+export function describePatch(patch: Form): ItemText {
+  const show = reader(DRYWALL_FIELDS.patches.fields, patch);
+  return {
+    title: `${show('width')} × ${show('height')}`,
+    detail: listed(patchCount([patch]), ownBoard(patch, show)),
+  };
+}
+
 export function describeExtra(form: Form, extra: Form, at: number): ItemText {
   const show = reader(DRYWALL_FIELDS.extras.fields, extra);
-  const all = itemsAt(form, 'extras').map((item) => ({ name: textAt(item, 'name'), kind: kindOf(item) }));
   const footprint = `${show('length')} × ${show('depth')}`;
   const details = {
     area: listed(
@@ -94,11 +126,21 @@ export function describeExtra(form: Form, extra: Form, at: number): ItemText {
     soffit: listed(footprint, `${show('drop')} drop`),
     tub: listed(footprint, `${show('surround')} high`),
   };
-  return { title: extraName(all, at), detail: listed(details[kindOf(extra)], ownBoard(extra, show)) };
+  return { title: extraTitle(form, at), detail: listed(details[kindOf(extra)], ownBoard(extra, show)) };
 }
 
 /** A stored room on one line. Its walls' height reads as a height only with the word. */
 export function summariseRoom(form: Form, measurements: string): string {
   if (form.mode === 'tally') return `Tally of ${formatCount(itemsAt(form, 'tally').length, 'size')}`;
-  return form.mode === 'walls' ? measurements.replace(/^(\d+ walls?, \d+'[^,]*)/, '$1 high') : measurements;
+  const patches = itemsAt(form, 'patches');
+  const cut = form.mode !== 'area' && showField(DRYWALL_FIELDS.cutHeight, textAt(form, 'cutHeight'));
+  return [
+    form.mode === 'walls'
+      ? measurements.replace(/^(\d+ walls?, \d+'[^,]*)/, '$1 high')
+      : measurements.replace(/^0 sq ft$/, ''),
+    cut && `${cut} flood cut`,
+    patches.length > 0 && patchCount(patches),
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -1,7 +1,8 @@
 import type Fraction from 'fraction.js';
 
 import type { MaterialLine } from '@/lib/calculation/calculation';
-import { exact, roundUp, sum, toRatio, withWaste, ZERO } from '@/lib/measure/exact';
+import { exact, larger, roundUp, sum, toRatio, withWaste, ZERO } from '@/lib/measure/exact';
+import { totalArea } from '@/lib/room/areas';
 
 import {
   BOARD_TYPES,
@@ -15,9 +16,10 @@ import {
 } from './boards';
 import { boardOf, coveredSurfaces, coveringsOf, type Covering } from './coverings';
 import type { RoomInput } from './fields';
+import { sheetsForPatch } from './patches';
 import type { HangingPlan } from './plan';
 import { isWide } from './stock';
-import type { Takeoff } from './takeoff';
+import { areaHung, measureRoom, type CoveredArea, type Takeoff } from './takeoff';
 
 export const SHEET = { one: 'sheet', many: 'sheets' };
 
@@ -80,12 +82,16 @@ function linesFor(
     .filter(({ sheets }) => sheets > 0);
 }
 
+/** For one layer, not rounded. */
+const sheetsFor = ({ area, patch }: Pick<CoveredArea, 'area' | 'patch'>, size: SheetSize): Fraction =>
+  larger(area.div(sheetArea(size)), patch ? sheetsForPatch(patch, size) : ZERO);
+
 /** The formula, for a room in one sheet size. */
 export function orderByArea(room: RoomInput, { parts }: Takeoff): BoardLine[] {
   const { walls, ceiling } = coveringsOf(room);
-  const needs = parts.map(({ covering, area }) => ({
+  const needs = parts.map(({ covering, area, patch }) => ({
     board: boardOf(covering),
-    amount: withWaste(area.mul(covering.layers), room.waste).div(sheetArea(covering.sizes[0])),
+    amount: sheetsFor({ area: withWaste(area, room.waste), patch }, covering.sizes[0]).mul(covering.layers),
   }));
   const first = [walls, ceiling].map((covering) => ({ board: boardOf(covering), amount: ZERO }));
   return linesFor(room, [...first, ...needs], boardOf(walls), boardOf(ceiling));
@@ -107,26 +113,49 @@ export const tallied = (room: RoomInput): BoardCount[] => merged(countsIn(room.t
 /** Whole sheets by area for what has no shape or is too large to plan, in the 4' size that buys the least board. */
 export function undrawnBoards(room: RoomInput, tooLarge: HangingPlan['tooLarge'] = []): BoardCount[] {
   const parts = [
-    ...coveredSurfaces(room).flatMap(({ face, covering, area }) => (face ? [] : { ...covering, area })),
+    ...coveredSurfaces(room).flatMap(({ face, returns, covering, area, patch }) =>
+      face || returns ? [] : { ...covering, area, patch },
+    ),
     ...tooLarge.map(({ surface: { board, layers, area } }) => ({ ...board, layers, area })),
   ];
   const kindOf = ({ type, sizes }: (typeof parts)[number]) => [type, ...sizes].join();
   return [...new Map(parts.map((part) => [kindOf(part), part]))].flatMap(([kind, { type, sizes }]) => {
-    const area = sum(parts.filter((part) => kindOf(part) === kind).map((part) => part.area.mul(part.layers)));
+    const alike = parts.filter((part) => kindOf(part) === kind);
+    const sheetsIn = (size: SheetSize) =>
+      roundUp(sum(alike.map((part) => sheetsFor(part, size).mul(part.layers))));
     const usual = sizes.filter((size) => !isWide(size));
     const ways = (usual.length ? usual : sizes).map((size) => ({
       board: { type, size },
-      sheets: roundUp(area.div(sheetArea(size))),
+      sheets: sheetsIn(size),
     }));
-    return area.gt(0)
+    return totalArea(alike).gt(0)
       ? ways.sort((a, b) => boardBought([a]) - boardBought([b]) || a.sheets - b.sheets).slice(0, 1)
       : [];
   });
 }
 
+/** Returns are ripped from cut-outs and offcuts, taking half of those to be of use. What they lack is whole sheets. */
+function boardForReturns(room: RoomInput, others: readonly BoardCount[]): BoardCount[] {
+  const returns = coveredSurfaces(room).find((surface) => surface.returns);
+  if (!returns) return [];
+  const board = boardOf(returns.covering);
+  const takeoff = measureRoom({ ...room, deduct: 'all' });
+  const parts = takeoff.parts.filter((part) => !part.returns && part.covering.type === board.type);
+  const scrap = areaHung({ ...takeoff, parts })
+    .neg()
+    .add(boardBought(others.filter((each) => each.board.type === board.type)));
+  const sheets = roundUp(returns.area.sub(larger(scrap, ZERO).div(2)).div(sheetArea(board.size)));
+  return sheets > 0 ? [{ board, sheets }] : [];
+}
+
 /** What it takes to hang the room: the plan's sheets, and those that no drawing shows. */
-export const boardsToHang = (room: RoomInput, plan: HangingPlan): BoardCount[] =>
-  merged([...plan.sheets.map(({ board }) => ({ board, sheets: 1 })), ...undrawnBoards(room, plan.tooLarge)]);
+export function boardsToHang(room: RoomInput, plan: HangingPlan): BoardCount[] {
+  const boards = [
+    ...plan.sheets.map(({ board }) => ({ board, sheets: 1 })),
+    ...undrawnBoards(room, plan.tooLarge),
+  ];
+  return merged([...boards, ...boardForReturns(room, boards)]);
+}
 
 export const boardMaterial = (board: Board, amount: Fraction): MaterialLine => ({
   id: boardId(board),

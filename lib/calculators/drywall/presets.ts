@@ -13,6 +13,8 @@ const HOUSE_FIELDS = [
   'deduct',
   'doorArea',
   'windowArea',
+  'wrapWindows',
+  'returnDepth',
 ];
 
 /** Lightweight board is a hanger's habit. Type X and moisture-resistant board are for particular rooms. */
@@ -24,15 +26,18 @@ export const houseChoices = (form: Form): Form =>
     ),
   );
 
-const preset = (label: string, length: string, width: string, rest: Form): Preset => ({
+const preset = (label: string, icon: Preset['icon'], length: string, width: string, rest: Form): Preset => ({
   label,
+  icon,
   when: ({ mode }) => mode === 'room',
   form: (before) => ({ ...houseChoices(before), length, width, ceiling: 'yes', ...rest }),
 });
 
 export const PRESETS = [
-  preset('Bedroom', "12'", "12'", { doors: '2', windows: '1' }),
-  preset('Bath', "8'", "5'", { doors: '1', board: 'moisture', use: 'bath' }),
-  preset('Closet', "6'", "2'", { doors: '1' }),
-  preset('Garage', "22'", "22'", { doors: '1', use: 'garage' }),
+  preset('Bedroom', 'bed-outline', "12'", "12'", { doors: '2', windows: '1' }),
+  preset('Bath', 'water-outline', "8'", "5'", { doors: '1', board: 'moisture', use: 'bath' }),
+  preset('Closet', 'shirt-outline', "6'", "2'", { doors: '1' }),
+  preset('Garage', 'car-outline', "22'", "22'", { doors: '1', use: 'garage' }),
+  // It is open at the top and at the foot.
+  preset('Stairwell', 'trending-up-outline', "12'", `3' 6"`, { doors: '2', use: 'stairwell' }),
 ];

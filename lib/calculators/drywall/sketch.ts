@@ -2,6 +2,7 @@ import { viewOfSize, type Scene, type Shape } from '@/lib/drawing/scene';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt } from '@/lib/forms/form';
 import { readForm } from '@/lib/forms/read-form';
+import { slopes } from '@/lib/room/conditions';
 import { vaultRiseIn, wallForms, wallOf } from '@/lib/room/room-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
@@ -33,7 +34,7 @@ function standingAlone(form: Form, at: number): Form | undefined {
     ...wall,
     board: 'same',
     height: wall.height || textAt(form, 'height'),
-    ...(rise && wall.shape !== 'raked' && { shape: 'gable', rise }),
+    ...(rise && !slopes(wall) && { shape: 'gable', rise }),
   };
 }
 

@@ -63,7 +63,8 @@ export function stockedSizes(text: string, type: BoardType): SheetSize[] {
   const { sizes, special } = readStock(text);
   if (!SPECIALTY_BOARDS.includes(type)) return sizes;
   const usual = USUAL_SPECIALTY_SIZES.filter((size) => sizes.includes(size));
-  return special[type] ?? (usual.length ? usual : USUAL_SPECIALTY_SIZES);
+  const own = special[type]?.filter((size) => sizesOf(type).includes(size));
+  return own?.length ? own : usual.length ? usual : USUAL_SPECIALTY_SIZES;
 }
 
 export const isWide = (size: SheetSize): boolean => SHEETS[size].width === 54;

@@ -1,15 +1,15 @@
 import type Fraction from 'fraction.js';
 
 import type { MaterialLine, Row } from '@/lib/calculation/calculation';
-import { exact, roundUp, sum, toRatio, ZERO } from '@/lib/measure/exact';
+import { exact, larger, roundUp, sum, toRatio, ZERO } from '@/lib/measure/exact';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import { totalArea } from '@/lib/room/areas';
-import { outsideCornersOf } from '@/lib/room/walk';
-import { wallsOf } from '@/lib/room/walls';
 
-import { FLOOR_GAP, sheetArea } from './boards';
+import { beadFor } from './bead';
+import { isFiveEighths, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import type { BoardCount } from './order';
+import { patchJoints } from './patches';
 import type { Takeoff, CoveredArea } from './takeoff';
 
 export type Supply = { row: Row; material: MaterialLine };
@@ -29,9 +29,18 @@ const FINISH_COMPOUND = { 0: 0, 1: 30, 2: 50, 3: 75, 4: 100, 5: 150 } as const;
 /** Estimates for each 3×5 sheet: screws 8" apart on 16" framing, and tape for one edge and one end. */
 const PER_BACKER_SHEET = { screws: 30, tapeFeet: 8 };
 
+const BACKER_SCREWS_PER_BOX = 150;
+
 const unitOf = (one: string) => ({ one, many: `${one}s` });
 
+function boxes(amount: Fraction): string {
+  const count = roundUp(amount);
+  return `${formatAmount(count)} ${count === 1 ? 'box' : 'boxes'}`;
+}
+
+/** Counted and priced by the pound, so that rooms pool whatever their box, and rounded up to whole boxes. */
 function screws(room: RoomInput, parts: CoveredArea[]): Supply[] {
+  const box = room.screwBox;
   const above = room.use === 'garageUnder' ? 'garage' : 'ceiling';
   const fastened = parts.map(({ covering, kind, area }) => ({
     ...covering,
@@ -42,21 +51,22 @@ function screws(room: RoomInput, parts: CoveredArea[]): Supply[] {
     const count = sum(
       fastened.map(({ type, layers, area, rate }) => {
         // Thicker board takes the next size up, and so does a second layer.
-        const layer = size - (type === 'typeX' ? 1 : 0);
+        const layer = size - (isFiveEighths(type) ? 1 : 0);
         return layer >= 0 && layer < layers ? area.mul(rate).div(sheetArea('4x8')) : ZERO;
       }),
     );
     const pounds = count.div(room[perPound]);
     return {
       row: {
-        label: `Screws, ${length}`,
-        value: `${formatAmount(roundUp(pounds))} lb (${formatCount(roundUp(count), 'screw')})`,
+        label: `Screws, ${length}, ${box} lb`,
+        value: `${boxes(pounds.div(box))} (${formatCount(roundUp(count), 'screw')})`,
       },
       material: {
         id: `drywall-screws:${id}`,
-        name: `${length} drywall screws`,
+        name: `${length} drywall screws, in ${box} lb boxes`,
         unit: { one: 'lb', many: 'lb' },
         amount: toRatio(pounds),
+        step: box,
         pooling: 'bulk',
       },
     };
@@ -91,15 +101,7 @@ function packed(
 }
 
 function cornerBead(room: RoomInput): Supply {
-  const ends = wallsOf(room).flatMap(({ left, right }) => [left.valueOf(), right.valueOf()]);
-  const height = (ends.length ? Math.max(...ends) : room.height.valueOf()) - FLOOR_GAP;
-  const feet = height <= 96 ? 8 : 10;
-  const sticksFor = (inches: number) => Math.max(1, Math.ceil(inches / (feet * 12)));
-  const soffits = room.extras.filter(({ kind, board }) => kind === 'soffit' && board !== 'none');
-  const sticks = soffits.reduce(
-    (total, { length }) => total + sticksFor(length.valueOf()),
-    outsideCornersOf(room) * sticksFor(height),
-  );
+  const { feet, sticks } = beadFor(room);
   const name = `Corner bead, ${feet}'`;
   return {
     row: { label: name, value: formatCount(sticks, 'stick') },
@@ -117,11 +119,21 @@ function cornerBead(room: RoomInput): Supply {
 function backerSupplies(parts: CoveredArea[]): Supply[] {
   const sheets = totalArea(parts).div(sheetArea('3x5'));
   const count = sheets.mul(PER_BACKER_SHEET.screws);
-  const name = 'Backer board screws';
+  const name = `Backer board screws, in boxes of ${BACKER_SCREWS_PER_BOX}`;
   return [
     {
-      row: { label: name, value: formatCount(roundUp(count), 'screw') },
-      material: { id: 'backer-screws', name, unit: unitOf('screw'), amount: toRatio(count), pooling: 'bulk' },
+      row: {
+        label: `Backer screws, ${BACKER_SCREWS_PER_BOX} count`,
+        value: `${boxes(count.div(BACKER_SCREWS_PER_BOX))} (${formatCount(roundUp(count), 'screw')})`,
+      },
+      material: {
+        id: 'backer-screws',
+        name,
+        unit: unitOf('screw'),
+        amount: toRatio(count),
+        step: String(BACKER_SCREWS_PER_BOX),
+        pooling: 'bulk',
+      },
     },
     packed('backer-tape', 'Backer mesh tape', sheets.mul(PER_BACKER_SHEET.tapeFeet), '50', 'ft', 'roll'),
   ];
@@ -131,7 +143,11 @@ function backerSupplies(parts: CoveredArea[]): Supply[] {
 export function suppliesFor(room: RoomInput, { parts }: Takeoff): Supply[] {
   const { tapeRate, tapeRoll, compoundRate, compoundPack, finish } = room;
   const gypsum = parts.filter(({ covering }) => covering.type !== 'backer');
-  const thousands = finish === '0' ? ZERO : totalArea(gypsum).div(1000);
+  // A small patch is mostly joint, so it counts as the area that takes as much tape.
+  const taped = gypsum.map(({ area, patch }) =>
+    larger(area.div(1000), patch ? patchJoints(patch).div(tapeRate) : ZERO),
+  );
+  const thousands = finish === '0' ? ZERO : sum(taped);
   const compound = thousands.mul(compoundRate).mul(FINISH_COMPOUND[finish]).div(100);
   return [
     ...screws(room, gypsum),

@@ -6,13 +6,14 @@ import { areasOf, totalArea, type Areas } from '@/lib/room/areas';
 import { sheetArea } from './boards';
 import { coveredSurfaces, type CoveredSurface } from './coverings';
 import type { RoomInput } from './fields';
+import { countedBelowCut } from './flood-cut';
 
 /** In square feet: a 4×8 sheet. */
 const LARGE_OPENING = 32;
 
-export type CoveredArea = Pick<CoveredSurface, 'covering' | 'kind' | 'area'>;
+export type CoveredArea = Pick<CoveredSurface, 'covering' | 'kind' | 'area' | 'patch' | 'returns'>;
 
-/** The areas that take board, for one layer. */
+/** The areas that take board, for one layer. Patches and returns are in `net` and `parts`, but not in `walls`. */
 export type Takeoff = Areas<CoveredArea>;
 
 /** With its second layers. */
@@ -33,5 +34,13 @@ export function measureRoom(room: RoomInput): Takeoff {
   if (room.mode === 'tally') return measureTally(room);
   const isDeducted = (area: Fraction) =>
     room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING));
-  return areasOf(room, coveredSurfaces(room), isDeducted, ({ covering }) => covering.type === room.board);
+  const covered = coveredSurfaces(room);
+  const added = covered.filter(({ patch, returns }) => patch || returns);
+  const areas = areasOf(
+    { ...room, ...countedBelowCut(room) },
+    covered.filter((surface) => !added.includes(surface)),
+    isDeducted,
+    ({ covering }) => covering.type === room.board,
+  );
+  return { ...areas, net: areas.net.add(totalArea(added)), parts: [...areas.parts, ...added] };
 }
