@@ -9,6 +9,7 @@ import { formatExactLength } from '@/lib/measure/format';
 import { ceilingIs } from './conditions';
 import { ROOM_FIELDS } from './fields';
 import { valueAt, vaultsIn, walkIn, wallOf } from './room-form';
+import { TAPE_SLACK } from './walk';
 
 // A ceiling follows the walls that it came from. It is tied to them for as long as their sizes agree.
 
@@ -65,7 +66,11 @@ function ceilingSize(before: Form, after: Form): Changes {
 
 /** Where each vault's rise is in the form, and the walls that close its ends. */
 function vaultsOver(form: Form): { path: string; gables: number[] }[] {
-  if (ceilingIs(form, 'vaulted')) return [{ path: 'ceilingRise', gables: gablesIn(form) }];
+  // A gable of another span, such as a dormer's, is no end of this vault.
+  const width = lengthAt(form, 'ceilingWidth');
+  const spansIt = (at: number) =>
+    width && lengthAt(form, `walls.${at}.length`)?.sub(width).abs().lte(TAPE_SLACK);
+  if (ceilingIs(form, 'vaulted')) return [{ path: 'ceilingRise', gables: gablesIn(form).filter(spansIt) }];
   if (!ceilingIs(form, 'outline')) return [];
   const placed = vaultsIn(form);
   return itemsAt(form, 'vaults').map((vault, at) => ({

@@ -134,7 +134,13 @@ describe('a ceiling follows its walls', () => {
     expect([ceiling(mended), peaks(mended)]).toEqual([400, [8, 14, 8, 14]]);
   });
 
-  it('and leaves a gable of its own height alone', () => {
+  it('and leaves a gable of its own span or height alone', () => {
+    const dormer = mend(
+      vaulted,
+      { 'walls.4.length': '5', 'walls.4.shape': 'gable' },
+      { 'walls.4.rise': '2' },
+    );
+    expect(peaks(dormer)).toEqual([8, 12, 8, 12, 10]);
     const form = mend(outlined, { 'walls.1.height': '7' }, { 'walls.1.rise': '5' });
     expect([form.vaults[0].rise, peaks(form)]).toEqual(["4'", [8, 12, 8, 12]]);
   });
