@@ -1,3 +1,5 @@
+import type Fraction from 'fraction.js';
+
 import { squareFeet, sum } from '@/lib/measure/exact';
 import { onceEach } from '@/lib/once-each';
 import { roomSurfaces, type RoomSurface } from '@/lib/room/surfaces';
@@ -6,7 +8,7 @@ import { wrappedEdges, type WrappedEdge } from '@/lib/room/wraps';
 import { sizesOf, type Board, type BoardType, type SheetSize } from './boards';
 import type { RoomInput } from './fields';
 import { belowCut } from './flood-cut';
-import type { Patch } from './patches';
+import { patchJoints, type Patch } from './patches';
 import { stockedSizes } from './stock';
 
 /** What goes on a surface. `sizes` is the one size chosen, or if `mixed`, all that the yard carries of its type. */
@@ -71,6 +73,8 @@ export type CoveredSurface = RoomSurface & {
   /** Set on what is no surface of the room: so many patches of one size, or the returns of its wrapped openings. */
   patch?: Patch;
   returns?: true;
+  /** The feet of joint that a repair has, which are more than its area would say. */
+  joints?: Fraction;
 };
 
 /** The edges of wrapped openings that take bead and a return. */
@@ -89,6 +93,7 @@ function patchesAndReturns(room: RoomInput, walls: Covering): CoveredSurface[] {
       area,
       covering: changed(room, walls, board, sheet),
       patch,
+      joints: patchJoints(patch),
     };
   });
   const area = squareFeet(sum(edgesToWrap(room).map(({ length }) => length)), room.returnDepth);

@@ -41,7 +41,10 @@ function faceBelow(face: Face, cut: Fraction): Pick<RoomSurface, 'face' | 'area'
 }
 
 /** What a flood cut leaves of a surface to cover. Ceilings, soffits and extra areas are as they were entered. */
-export function belowCut(room: RoomInput, surface: RoomSurface): RoomSurface | null {
+export function belowCut(
+  room: RoomInput,
+  surface: RoomSurface,
+): (RoomSurface & { joints?: Fraction }) | null {
   const extra = room.extras[surface.extra ?? -1];
   if (!room.cutHeight || surface.kind !== 'wall' || extra?.kind === 'soffit' || extra?.kind === 'area')
     return surface;
@@ -50,9 +53,13 @@ export function belowCut(room: RoomInput, surface: RoomSurface): RoomSurface | n
   if (surface.vault !== undefined || cut.lte(0)) return null;
   const { face, area } = surface;
   if (cut.gte(face ? topOf(face) : room.height)) return surface;
+  const below = face ? faceBelow(face, cut) : { area: area.mul(cut).div(room.height) };
+  // In feet: the cut itself, a corner, and a butt joint for every 8'.
+  const joints = below.area.div(cut.div(12)).add(cut.div(12)).add(below.area.div(8));
   return {
     ...surface,
-    ...(face ? faceBelow(face, cut) : { area: area.mul(cut).div(room.height) }),
+    ...below,
+    joints,
     openings: holesBelow(surface.openings, cut),
     surrounds: holesBelow(surface.surrounds, cut),
   };

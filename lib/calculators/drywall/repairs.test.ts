@@ -53,6 +53,11 @@ describe('a flood cut', () => {
     expect(roomAreas(room).net.valueOf()).toBe(432 - 21 - 12);
   });
 
+  it('is taped along the whole cut', () => {
+    // 54' of cut, four 2' corners, and 6.75 butt joints of 2', from a 250 ft roll.
+    expect(amount({ ...ROOM, cutHeight: '2' }, 'joint-tape:250')).toBe('151/500');
+  });
+
   it("cuts four corners' bead from one stick", () => {
     expect(amount({ ...ROOM, height: '10', cutHeight: '2', corners: '4' }, 'corner-bead:8')).toBe('1');
   });

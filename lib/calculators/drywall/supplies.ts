@@ -9,7 +9,6 @@ import { beadFor } from './bead';
 import { isFiveEighths, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import type { BoardCount } from './order';
-import { patchJoints } from './patches';
 import type { Takeoff, CoveredArea } from './takeoff';
 
 export type Supply = { row: Row; material: MaterialLine };
@@ -143,10 +142,8 @@ function backerSupplies(parts: CoveredArea[]): Supply[] {
 export function suppliesFor(room: RoomInput, { parts }: Takeoff): Supply[] {
   const { tapeRate, tapeRoll, compoundRate, compoundPack, finish } = room;
   const gypsum = parts.filter(({ covering }) => covering.type !== 'backer');
-  // A small patch is mostly joint, so it counts as the area that takes as much tape.
-  const taped = gypsum.map(({ area, patch }) =>
-    larger(area.div(1000), patch ? patchJoints(patch).div(tapeRate) : ZERO),
-  );
+  // A repair is mostly joint, so it counts as the area that takes as much tape.
+  const taped = gypsum.map(({ area, joints = ZERO }) => larger(area.div(1000), joints.div(tapeRate)));
   const thousands = finish === '0' ? ZERO : sum(taped);
   const compound = thousands.mul(compoundRate).mul(FINISH_COMPOUND[finish]).div(100);
   return [

@@ -11,7 +11,7 @@ import { countedBelowCut } from './flood-cut';
 /** In square feet: a 4×8 sheet. */
 const LARGE_OPENING = 32;
 
-export type CoveredArea = Pick<CoveredSurface, 'covering' | 'kind' | 'area' | 'patch' | 'returns'>;
+export type CoveredArea = Pick<CoveredSurface, 'covering' | 'kind' | 'area' | 'patch' | 'returns' | 'joints'>;
 
 /** The areas that take board, for one layer. Patches and returns are in `net` and `parts`, but not in `walls`. */
 export type Takeoff = Areas<CoveredArea>;
