@@ -36,6 +36,8 @@ test('stakes an L-shaped house with a garage bump-out, then saves, copies and pr
   // E is at (52', 42').
   await expect(page.getByTestId('result-primary')).toHaveText(`66' 10 1/8"`);
 
+  await expect(page.getByTestId('stake-set')).toBeInViewport({ ratio: 1 });
+
   await page.getByTestId('stake-set').dblclick();
   await expect(page.getByTestId('stake-step')).toContainText(`Corner C`);
   await expect(page.getByTestId('stake-step')).toContainText(`52'From A20'From B`);
@@ -89,6 +91,69 @@ test('stakes an L-shaped house with a garage bump-out, then saves, copies and pr
   const { html } = await printedByShare(page);
   expect(html).toMatch(/<svg[^>]*Plan of the outline, with 8 corners/);
   expect(html).toContain('52&#39; from A, 20&#39; from B');
+});
+
+test('stakes a house with a bay on a hillside from its lot line, through a restart', async ({ page }) => {
+  const step = page.getByTestId('stake-step');
+  const fold = (name) => page.getByRole('button', { name: new RegExp(`^${name}`) }).click();
+  async function turn(keys, ...actions) {
+    await tapKeys(page, keys);
+    for (const action of actions) await page.getByTestId(action).click();
+  }
+  await page.goto('/calc/right-angle');
+  await page.getByRole('radio', { name: 'Outline' }).click();
+  await page.getByTestId('add-side').click();
+  await turn('48', 'turn-left');
+  await turn('28', 'turn-left');
+  await turn('18', 'turn-more', 'bay-right');
+  await turn([...'2', 'next', ...'6', 'next'], 'bay-45');
+  await turn('20', 'turn-close');
+
+  await fold('Lot line');
+  await page.getByTestId('field-pins').click();
+  await tapKeys(page, [...'100', 'next', ...'20', 'next', ...'15', 'done']);
+  await fold('Slope');
+  await page.getByTestId('rods-corner').click();
+  await tapKeys(
+    page,
+    [...'22666666'].flatMap((rod) => [rod, 'next']),
+  );
+  await expect(page.getByTestId('result-primary')).toHaveText(`55' 6 13/16"`);
+  await expect(page.getByTestId('result-panel')).toContainText('1,360 sq ft');
+  await expect(page.getByTestId('stake-title')).toHaveText('Lot pins');
+  await expect(page.getByTestId('stake-set')).toBeInViewport({ ratio: 1 });
+
+  await page.getByTestId('stake-set').click();
+  await expect(step).toContainText("25'From Pin 1, level");
+  await page.getByTestId('stake-set').click();
+  await expect(step).toContainText('Corner B');
+  await page.getByTestId('stake-set').click();
+  // √(48² + 28² + 4²) = 55.714, and √(28² + 4²) = 28.284.
+  await expect(step).toContainText(`55' 8 9/16"From A, on the slope`);
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [...`55'8"9/16`, 'done']);
+
+  await page.reload();
+  await expect(page.getByTestId('half-read')).toContainText(`55' 8 9/16"`);
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [...`28'3"7/16`, 'next']);
+  await expect(page.getByTestId('verdict')).toHaveText('Square so far');
+  await expect(page.getByTestId('level-line')).toContainText("C, rod 6'4' up");
+  await expect(page.getByTestId('lot-line')).toContainText("Corner E45'");
+  await page.getByTestId('stake-set').click();
+
+  // B is √(68² + 15²) = 69.635 from one pin, and √(32² + 15²) = 35.341 from the other.
+  await page.getByTestId('stake-B').click();
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [..."69'9", 'next', ..."35'3", 'next']);
+  await page.getByTestId('check-again').click();
+  await tapKeys(page, [...`69'7"5/8`, 'next', ...`35'4"1/8`, 'next']);
+  await expect(page.getByTestId('pull-again')).toContainText('Pull C again');
+  await expect(page.getByTestId('tick-C')).not.toBeChecked();
+  await expectAccessible(page);
+  await page.getByTestId('tick-C').click();
+  await expect(page.getByTestId('pull-again')).toHaveCount(0);
+  expect(await crowdedLabels(page)).toEqual([]);
 });
 
 test('lays out six piers for a deck on a house wall', async ({ page }) => {

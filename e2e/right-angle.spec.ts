@@ -65,6 +65,8 @@ test('asks for the opposite sides, and loses nothing when Measure again is backe
   await expect(page.getByTestId('keypad')).toHaveCount(0);
   await expect(page.getByTestId('save-to-project')).toBeEnabled();
   await expect(page.getByTestId('field-d1')).toHaveText(`46' 7 1/2"`);
+  await expect(page.getByTestId('half-read')).toContainText("Diagonal AC, 47'");
+  await page.getByTestId('drop-half-read').click();
 
   await page.getByTestId('measure-again').click();
   const square = [..."46'7", '1/2', '1/4', 'next'];

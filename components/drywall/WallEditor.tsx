@@ -4,6 +4,7 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { useFieldMarks, useFormActions } from '@/components/form/form-context';
 import { ItemFields, type useItemList } from '@/components/form/ItemList';
 import { KeyedField } from '@/components/keypad/KeyedField';
+import { TurnChoice } from '@/components/outline/TurnChoice';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { duplicateWall } from '@/lib/calculators/drywall/edits';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
@@ -15,7 +16,7 @@ import { slopes } from '@/lib/room/conditions';
 import { centredPosition } from '@/lib/room/opening-edits';
 import { wallFormName } from '@/lib/room/room-form';
 
-import { OwnBoardFields, TurnChoice } from './choices';
+import { OwnBoardFields } from './choices';
 import { toOpening } from './jumps';
 import { pickOpening } from './pick-opening';
 import { RemoveButton } from './RemoveButton';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { GridField, inRowsOf } from '@/components/form/ChoiceGrid';
+import { GridField } from '@/components/form/ChoiceGrid';
 import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
 import { PickerField } from '@/components/form/PickerRow';
 import { BOARD_TYPES, sizesOf, type BoardType } from '@/lib/calculators/drywall/boards';
@@ -43,10 +43,6 @@ export function CeilingShapeChoice() {
     />
   );
 }
-
-export const TurnChoice = ({ path }: { path: Path }) => (
-  <GridField path={path} cellWidth={THIRD} arrange={(turns) => inRowsOf(2, turns)} />
-);
 
 export function SheetChoice() {
   const { form } = useFormState();

@@ -12,7 +12,8 @@ import { textAt } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
 import { ZERO } from '@/lib/measure/exact';
 import { closingLength, withClosingSides } from '@/lib/outline/closing';
-import { closureFault, crossingFault, isClosed, type OutlineRules } from '@/lib/outline/faults';
+import { closureFault, crossingFault, type OutlineRules } from '@/lib/outline/faults';
+import { closes, fitAngledSides } from '@/lib/outline/fit';
 import { measuredSides, readSides } from '@/lib/outline/form';
 import type { SideMark } from '@/lib/outline/sketch';
 
@@ -64,7 +65,7 @@ export function OutlineEditor({
   const read = readSides(items.slice(0, field.max), lengthField);
   const sides = measuredSides(read);
   const measured = sides.length === items.length;
-  const closed = measured && isClosed(sides, rules.closesWithin);
+  const closed = measured && closes(sides, rules);
 
   function closingButton() {
     const shown = (text: string) =>
@@ -77,7 +78,7 @@ export function OutlineEditor({
         closingLength(
           read.map((side) => ({ ...side, length: side.length ?? ZERO })),
           at,
-          rules.closesWithin,
+          rules,
         );
       const text = length && textForValue(lengthField, length);
       return (
@@ -87,7 +88,7 @@ export function OutlineEditor({
         }
       );
     }
-    const whole = closed ? null : withClosingSides(sides);
+    const whole = closed ? null : withClosingSides(sides, rules);
     if (!whole || whole.length > field.max) return null;
     const lengths = whole.slice(sides.length).map(({ length }) => textForValue(lengthField, length));
     return { label: `Close it with ${lengths.map(shown).join(' and ')}`, onPress: () => extendTo(whole) };
@@ -98,7 +99,8 @@ export function OutlineEditor({
   const fault =
     measured &&
     sides.length > 2 &&
-    (crossingFault(sides, rules) ?? (walking === null && closureFault(sides, rules)));
+    (crossingFault(closed ? fitAngledSides(sides, rules) : sides, rules) ??
+      (walking === null && closureFault(sides, rules)));
   const lengthAt = (at: number) => showField(lengthField, textAt(items[at] ?? {}, 'length'));
   const last = sides.length - 1;
   // After Calculate the same words may stand beside a side, as an error.

@@ -3,11 +3,13 @@ import { useMemo } from 'react';
 import { SceneView } from '@/components/drawing/SceneView';
 import { useFormState } from '@/components/form/form-context';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
-import type { LineName } from '@/lib/calculators/right-angle/square/check';
 import { sketch } from '@/lib/calculators/right-angle/square/figure';
 import { figureScene } from '@/lib/calculators/right-angle/square/scene';
+import type { LineName } from '@/lib/calculators/right-angle/square/target';
 import { sketchWords } from '@/lib/calculators/right-angle/square/wording';
 import { activeStop, useKeypad } from '@/stores/app/keypad';
+
+import { Preview } from './outline/Preview';
 
 const LINE_OF_FIELD: Partial<Record<string, LineName>> = {
   a: 'AB',
@@ -39,6 +41,7 @@ export function Sketch() {
     () => figureScene(sketch(mode, held, asked), sketchWords(mode, held)),
     [mode, held, asked],
   );
+  if (form.mode === 'polygon') return <Preview testID="layout-sketch" />;
   // An outline draws itself as it is walked.
   return form.mode === 'outline' ? null : <SceneView scene={scene} fit testID="layout-sketch" />;
 }

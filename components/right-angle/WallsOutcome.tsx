@@ -2,7 +2,12 @@ import { memo } from 'react';
 
 import { Heading, ValueRow } from '@/components/ui/Card';
 import { STROKES } from '@/lib/calculators/right-angle/square/scene';
-import { wallsVerdict, snappingSteps, wallRows } from '@/lib/calculators/right-angle/walls/answer';
+import {
+  borderRows,
+  wallsVerdict,
+  snappingSteps,
+  wallRows,
+} from '@/lib/calculators/right-angle/walls/answer';
 import { wallsDrawing } from '@/lib/calculators/right-angle/walls/drawing';
 import type { FixedWalls } from '@/lib/calculators/right-angle/walls/walls';
 
@@ -36,6 +41,10 @@ export const WallsOutcome = memo(function WallsOutcome({
       </DrawingWell>
       <Heading>Snap two square lines</Heading>
       <Steps steps={snappingSteps(walls)} testID="snap-step" />
+      {walls.tile && <Heading>Border cuts</Heading>}
+      {borderRows(walls).map((row) => (
+        <ValueRow key={row.label} {...row} />
+      ))}
     </>
   );
 });

@@ -3,12 +3,17 @@ import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { StayAwake } from '@/components/ui/StayAwake';
 import { layoutOf } from '@/lib/calculators/right-angle';
+import { groundSections } from '@/lib/calculators/right-angle/square/answer';
 
 import { ModeChoice, UnitsChoice } from './Choices';
+import { SetbackAtB } from './outline/LotFields';
+import { OffsetList } from './outline/OffsetList';
 import { PierRows } from './outline/PierRows';
 import { SideList } from './outline/SideList';
+import { SlopeFields } from './outline/SlopeFields';
 import { StakeDetails } from './outline/StakeDetails';
 import { StakeOutcome } from './outline/StakeOutcome';
+import { SectionCard } from './SectionCard';
 import { Sketch } from './Sketch';
 import { Outcome } from './square/Outcome';
 import { ReadingsCard } from './square/ReadingsCard';
@@ -29,7 +34,7 @@ function UnderGold(props: ResultViewProps) {
     <>
       <StayAwake />
       {/* An outline's plan takes long enough to hold up the gold number. */}
-      {props.calculation.inputs.mode === 'outline' ? <AfterPaint>{answer}</AfterPaint> : answer}
+      {'rows' in props.calculation.inputs ? <AfterPaint>{answer}</AfterPaint> : answer}
     </>
   );
 }
@@ -42,6 +47,9 @@ function Details(props: ResultViewProps) {
   return (
     <>
       {solved.run.length > 0 && <ReadingsCard layout={solved} stale={stale} />}
+      {groundSections(solved).map((section) => (
+        <SectionCard key={section.title} {...section} />
+      ))}
       <TripleCard layout={solved} stale={stale} />
     </>
   );
@@ -49,7 +57,15 @@ function Details(props: ResultViewProps) {
 
 export const rightAngleViews: DeepViews = {
   AboveInputs: Sketch,
-  editors: { mode: ModeChoice, sides: SideList, rows: PierRows, units: UnitsChoice },
+  editors: {
+    mode: ModeChoice,
+    sides: SideList,
+    rows: PierRows,
+    offsets: OffsetList,
+    setbackB: SetbackAtB,
+    levelLine: SlopeFields,
+    units: UnitsChoice,
+  },
   UnderGold,
   Details,
   drawsSections: true,

@@ -45,6 +45,9 @@ export type DrawingKind = 'sketch' | 'plan';
 /** What a calculator measures. The first name numbers saved results ("Room 3"), and the rest are one-tap labels. */
 export type Labels = { names: readonly [string, ...string[]]; saveAndNext?: string };
 
+/** What was set, even to the value that it had, and the form behind the result on show. */
+export type Edit = { changes: Changes; previous: () => Form | null };
+
 type Definition<F extends Fields> = {
   /** Raise it when stored inputs change their meaning, and add the step to `migrate.form`. */
   version: number;
@@ -59,7 +62,7 @@ type Definition<F extends Fields> = {
   /** Changes that a press of Calculate makes to the filled form first, given the form behind the result on show. */
   onCalculate?: (form: Form, previous: Form | null) => Changes;
   /** What else changes along with an edit, given the filled form before and after it. */
-  follow?: (before: Form, after: Form) => Changes;
+  follow?: (before: Form, after: Form, edit: Edit) => Changes;
   /** What "Save and next" takes from the filled form, besides the fields marked `carry`. */
   carryOver?: (form: Form) => Form;
   migrate?: {

@@ -1,6 +1,7 @@
 import type { Point, Segment, Size } from './scene';
 
-export const degrees = (radians: number): number => (radians * 180) / Math.PI;
+export const degrees = (angle: number): number => (angle * 180) / Math.PI;
+export const radians = (angle: number): number => (angle * Math.PI) / 180;
 
 /** The other leg of a right triangle. */
 export const leg = (longest: number, known: number): number =>
@@ -29,6 +30,13 @@ export const leftOf = (from: Point, to: Point, point: Point): number =>
 /** How far a point lies along the line from one point through another. */
 export const alongLine = (from: Point, to: Point, point: Point): number =>
   ((to.x - from.x) * (point.x - from.x) + (to.y - from.y) * (point.y - from.y)) / distance(from, to);
+
+/** How far a point is along a line from its start, as `x`, and how far to its left, as `y`. */
+export function seenFrom({ from, to }: Segment, point: Point): Point {
+  const [length, dx, dy] = [distance(from, to), point.x - from.x, point.y - from.y];
+  const [ux, uy] = [(to.x - from.x) / length, (to.y - from.y) / length];
+  return { x: dx * ux + dy * uy, y: dy * ux - dx * uy };
+}
 
 /** The point `along` the line from one point toward another, and then `left` of it. */
 export function offLine(from: Point, to: Point, along: number, left: number): Point {

@@ -1,4 +1,4 @@
-import { alongLine, degrees, distance, edgesOf, leftOf, offLine } from './geometry';
+import { degrees, distance, edgesOf, offLine, seenFrom } from './geometry';
 import { crosses, isClear, labelBox, spotsAround } from './labels';
 import type { Bounds, Label, Point, Segment, Size, Tone } from './scene';
 
@@ -38,7 +38,7 @@ export function createLabelPlacer(marks: Bounds[], drawn: readonly Segment[], fr
 
   /** `spots` are in the line's own terms: how far along it, and how far to its left. */
   function claimSlanted({ from, to }: Segment, spots: Point[], size: Size): Point | undefined {
-    const toLine = (point: Point) => ({ x: alongLine(from, to, point), y: leftOf(from, to, point) });
+    const toLine = (point: Point) => seenFrom({ from, to }, point);
     const toFrame = ({ x, y }: Point) => offLine(from, to, x, y);
     const inTheWay = [...lines, ...taken.flatMap((box) => edgesOf(cornersOf(box)))].map((line) => ({
       from: toLine(line.from),

@@ -73,5 +73,5 @@ export function previewEntry(field: KeyedField, { value, style }: Entry, display
 
 export function withUnit(field: KeyedField, text: string): string {
   if (field.kind === 'length' || !field.unit) return text;
-  return /^[%/]/.test(field.unit) ? text + field.unit : `${text} ${field.unit}`;
+  return /^[%/°]/.test(field.unit) ? text + field.unit : `${text} ${field.unit}`;
 }

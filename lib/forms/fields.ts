@@ -84,6 +84,8 @@ export type ChoiceField<Value extends string = string> = Common & {
   options: readonly Option<Value>[];
   /** Rarely changed, so it is one row that shows its value and opens a picker. */
   picker?: boolean;
+  /** For values beyond the listed ones. `words` name them in an error. */
+  others?: { read: (text: string) => Option<Value> | undefined; words: string };
 };
 export type ToggleField = Common & { kind: 'toggle' };
 export type TextField = Common & { kind: 'text'; maxLength: number };

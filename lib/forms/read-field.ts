@@ -108,12 +108,12 @@ const spelling = (text: string) =>
 export function readChoice(field: ChoiceField, text: string): Parsed<string> {
   if (field.options.some(({ value }) => value === text)) return { value: text };
   const wanted = text.length <= MAX_TEXT_LENGTH && spelling(text);
-  const option = field.options.find(
-    ({ value, label }) => spelling(value) === wanted || spelling(label) === wanted,
-  );
-  return option
-    ? { value: option.value }
-    : { error: `${field.label} must be one of: ${field.options.map(({ label }) => label).join(', ')}` };
+  const option =
+    field.options.find(({ value, label }) => spelling(value) === wanted || spelling(label) === wanted) ??
+    field.others?.read(wanted || '');
+  if (option) return { value: option.value };
+  const allowed = [...field.options.map(({ label }) => label), ...(field.others ? [field.others.words] : [])];
+  return { error: `${field.label} must be one of: ${allowed.join(', ')}` };
 }
 
 export function readToggle(label: string, text: string): Parsed<boolean> {
@@ -154,7 +154,7 @@ export function showField(field: SingleField, text: string, display?: Display): 
   if (field.kind === 'toggle') return readToggle(field.label, text).value ? 'Yes' : 'No';
   if (field.kind === 'text') return text;
   const { value } = readChoice(field, text);
-  return field.options.find((option) => option.value === value)?.label ?? text;
+  return (field.options.find((option) => option.value === value) ?? field.others?.read(text))?.label ?? text;
 }
 
 /** Names the likely slip behind a valid but unlikely length: 96' where 96" was meant. */

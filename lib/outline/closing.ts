@@ -1,34 +1,34 @@
 import type Fraction from 'fraction.js';
 
+import { degrees } from '@/lib/drawing/geometry';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 import { roundLength } from '@/lib/measure/format';
 
-import { firstCrossing, isClosed } from './faults';
+import { firstCrossing } from './faults';
+import { closes, type Slack } from './fit';
 import {
   directionOf,
+  endOf,
   exactEndsOf,
+  gridOf,
   headingsOf,
+  isSquareTo,
   turnBetween,
   turned,
-  TURNS,
-  type ExactPoint,
   type Heading,
   type Side,
-  type Turn,
 } from './outline';
 
-/** Offered lengths close the outline to a tape's finest mark. */
-const WITHIN = 1 / 16;
+/** In inches. A shorter gap is a slip in some other side, not a side of its own. */
+const LEAST_SIDE = 1;
 
-const endOf = (sides: readonly Side[]): ExactPoint => exactEndsOf(sides).at(-1) ?? { x: ZERO, y: ZERO };
-
-/** A length that 45° sides have made endless is rounded to the tape. Any other stays exact. */
+/** A length that angled sides have made endless is rounded to the tape. Any other stays exact. */
 const forTheTape = (length: Fraction, headings: Heading[]) =>
-  headings.some((heading) => heading % 2) ? roundLength(length, 16) : length;
+  headings.some((heading) => heading % 90) ? roundLength(length, 16) : length;
 
-/** How far back A lies along a heading. */
-function backAlong({ x, y }: ExactPoint, heading: Heading): Fraction {
-  const way = directionOf(heading);
+/** How far back A lies along a heading, from the end of these sides. */
+function backAlong(sides: readonly Side[], heading: Heading): Fraction {
+  const [way, { x, y } = { x: ZERO, y: ZERO }] = [directionOf(heading), exactEndsOf(sides).at(-1)];
   return x
     .mul(fromFloat(way.x))
     .add(y.mul(fromFloat(way.y)))
@@ -36,52 +36,66 @@ function backAlong({ x, y }: ExactPoint, heading: Heading): Fraction {
 }
 
 /** The length for the side at `at` that closes the outline, whatever it holds now. Null when no length would. */
-export function closingLength(sides: readonly Side[], at: number, within = WITHIN): Fraction | null {
+export function closingLength(sides: readonly Side[], at: number, slack: Slack): Fraction | null {
   const withLength = (length: Fraction) =>
     sides.map((side, index) => (index === at ? { ...side, length } : side));
   const headings = headingsOf(sides);
-  const length = forTheTape(backAlong(endOf(withLength(ZERO)), headings[at] ?? 0), headings);
-  return length.gt(0) && isClosed(withLength(length), within) ? length : null;
+  const length = forTheTape(backAlong(withLength(ZERO), headings[at] ?? 0), headings);
+  return length.gte(LEAST_SIDE) && closes(withLength(length), slack) ? length : null;
 }
 
-/** The lengths along one or two headings that lead from `end` back to A. */
-function lengthsHome(end: ExactPoint, [first = 0, second]: Heading[]): Fraction[] {
-  if (second === undefined) return [backAlong(end, first)];
+/** The lengths along one or two headings that lead back to A. */
+function lengthsHome(sides: readonly Side[], [first = 0, second]: Heading[]): Fraction[] {
+  if (second === undefined) return [backAlong(sides, first)];
   const along = (one: Heading, other: Heading) => {
-    const [own, across] = [directionOf(one), directionOf((other + 2) % 8)];
-    return backAlong(end, (other + 2) % 8).div(fromFloat(own.x * across.x + own.y * across.y));
+    const across = turned(other, 'left');
+    const [own, way] = [directionOf(one), directionOf(across)];
+    return backAlong(sides, across).div(fromFloat(own.x * way.x + own.y * way.y));
   };
   return [along(first, second), along(second, first)];
 }
 
-/** One more side before two, and square turns before 45° ones. */
-const ROUTES: Turn[][] = [
-  ...TURNS.map((turn) => [turn]),
-  ...TURNS.flatMap((first) => TURNS.map((second) => [first, second])),
-].sort((a, b) => Number(a.join().includes('45')) - Number(b.join().includes('45')) || a.length - b.length);
+/** The outline with a side along each of these headings, if that closes it. */
+function closedAlong(sides: readonly Side[], route: Heading[], slack: Slack): Side[] | null {
+  const walked = headingsOf(sides);
+  const turns = [...route, 0].map((heading, at) => turnBetween(route[at - 1] ?? walked.at(-1) ?? 0, heading));
+  if (!turns.every((turn) => turn !== undefined)) return null;
+  const added = lengthsHome(sides, route).map((length) => forTheTape(length, [...walked, ...route]));
+  if (added.some((length) => length.lt(LEAST_SIDE))) return null;
+  const whole = [...sides, ...added.map((length) => ({ length, turn: 'left' as const }))].map((side, at) => ({
+    length: side.length,
+    turn: at < sides.length - 1 ? side.turn : (turns[at - sides.length + 1] ?? side.turn),
+  }));
+  return closes(whole, slack) && !firstCrossing(whole) ? whole : null;
+}
 
 /**
  * The outline with the one or two sides that close it, or null when it takes more. The last side's turn is chosen too.
- * A 45° side is offered only where the last turn asks for one, or where nothing square will do.
+ * An angled side is offered only where the last turn asks for one, or where nothing square will do.
  */
-export function withClosingSides(sides: readonly Side[]): Side[] | null {
+export function withClosingSides(sides: readonly Side[], slack: Slack): Side[] | null {
   const last = sides.at(-1);
   if (!last || sides.length < 2) return null;
-  const walked = headingsOf(sides);
-  const from = walked.at(-1) ?? 0;
-  const end = endOf(sides);
-
-  const asked = last.turn.endsWith('45') ? ROUTES.filter(([first]) => first === last.turn) : [];
-  for (const route of [...asked.sort((a, b) => a.length - b.length), ...ROUTES]) {
-    const headings = route.map((_, at) => route.slice(0, at + 1).reduce(turned, from));
-    if (route.length > 1 && !asked.includes(route) && headings.some((heading) => heading % 2)) continue;
-    const turnAtA = turnBetween(headings.at(-1) ?? 0, 0);
-    const lengths = lengthsHome(end, headings).map((length) => forTheTape(length, [...walked, ...headings]));
-    if (!turnAtA || lengths.some((length) => length.lte(0))) continue;
-    const [firstTurn = last.turn, ...turns] = route;
-    const added = lengths.map((length, at) => ({ length, turn: turns[at] ?? turnAtA }));
-    const whole = [...sides.slice(0, -1), { ...last, turn: firstTurn }, ...added];
-    if (isClosed(whole, WITHIN) && !firstCrossing(whole)) return whole;
+  const [from, grid] = [headingsOf(sides).at(-1) ?? 0, gridOf(sides)];
+  const square = [0, 90, 180, 270].map((heading) => grid + heading);
+  const next = turned(from, last.turn);
+  const asked = isSquareTo(from, next) ? [] : [next];
+  const routes = [
+    ...asked.map((first) => [first]),
+    ...asked.flatMap((first) => [...square, turned(first, last.turn)].map((second) => [first, second])),
+    ...square.map((first) => [first]),
+    ...square.flatMap((first) => square.map((second) => [first, second])),
+    ...(['left', 'right', 'left45', 'right45'] as const).map((turn) => [turned(from, turn)]),
+  ];
+  for (const route of routes) {
+    const whole = closedAlong(sides, route, slack);
+    if (whole) return whole;
   }
   return null;
+}
+
+/** The outline with one more side, straight back to A at whatever angle that takes. */
+export function withSideToStart(sides: readonly Side[], slack: Slack): Side[] | null {
+  const { x, y } = endOf(sides);
+  return closedAlong(sides, [degrees(Math.atan2(-y, -x))], slack);
 }

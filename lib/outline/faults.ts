@@ -4,15 +4,11 @@ import { joinWithAnd } from '@/lib/lists';
 import { fromFloat } from '@/lib/measure/exact';
 import { formatLength } from '@/lib/measure/format';
 
-import { directionOf, headingsOf, segmentsOf, type Side } from './outline';
-
-/** In inches. Anything smaller is rounding in the arithmetic. */
-const NOTHING = 1e-6;
+import { closes, NOTHING, type Slack } from './fit';
+import { directionOf, endOf, gridOf, headingsOf, turnBetween, segmentsOf, type Side } from './outline';
 
 /** How one calculator speaks of its outline, and how well it must close. */
-export type OutlineRules = {
-  /** In inches. */
-  closesWithin: number;
+export type OutlineRules = Slack & {
   /** "Wall 3", or "CD". */
   sideName: (at: number, count: number) => string;
   /** A gap's length in words. The default is feet and inches. */
@@ -22,14 +18,7 @@ export type OutlineRules = {
 /** `at` is the side that the message should stand beside. */
 export type OutlineFault = { at: number; message: string };
 
-const endOf = (sides: readonly Side[]): Point => segmentsOf(sides).at(-1)?.to ?? { x: 0, y: 0 };
-
-export function isClosed(sides: readonly Side[], within: number): boolean {
-  const { x, y } = endOf(sides);
-  return sides.length >= 3 && Math.hypot(x, y) <= within + NOTHING;
-}
-
-const turnOf = (a: Point, b: Point, c: Point) => {
+const sideOf = (a: Point, b: Point, c: Point) => {
   const offLine = leftOf(a, b, c);
   return Math.abs(offLine) < NOTHING ? 0 : Math.sign(offLine);
 };
@@ -37,7 +26,7 @@ const turnOf = (a: Point, b: Point, c: Point) => {
 const isBefore = (axis: 'x' | 'y', a: Segment, b: Segment) =>
   Math.max(a.from[axis], a.to[axis]) + NOTHING < Math.min(b.from[axis], b.to[axis]);
 
-const straddles = (a: Segment, b: Segment) => turnOf(a.from, a.to, b.from) * turnOf(a.from, a.to, b.to) <= 0;
+const straddles = (a: Segment, b: Segment) => sideOf(a.from, a.to, b.from) * sideOf(a.from, a.to, b.to) <= 0;
 
 /** Touching counts, since it pinches the outline in two. */
 const meet = (a: Segment, b: Segment): boolean =>
@@ -73,24 +62,25 @@ function listed(names: string[]): string {
 
 /** By how much the walk misses A, and which sides run that way, since one of those holds the mistake. */
 export function closureFault(sides: readonly Side[], rules: OutlineRules): OutlineFault | null {
-  const { closesWithin, sideName, formatGap = (inches) => formatLength(fromFloat(inches), 16) } = rules;
-  if (isClosed(sides, closesWithin)) return null;
+  const { sideName, formatGap = (inches) => formatLength(fromFloat(inches), 16) } = rules;
+  if (closes(sides, rules)) return null;
   const at = Math.max(0, sides.length - 1);
   if (sides.length < 3) return { at, message: "The outline doesn't close: it takes at least 3 sides." };
 
   const end = endOf(sides);
   const headings = headingsOf(sides);
-  const ways = [0, 1, 2, 3].map((heading) => {
+  const grid = gridOf(sides);
+  const ways = [...new Set([grid, grid + 90, ...headings.map((heading) => heading % 180)])].map((heading) => {
     const { x, y } = directionOf(heading);
     const names = headings.flatMap((own, index) =>
-      own % 4 === heading ? sideName(index, sides.length) : [],
+      !turnBetween(own, heading) ? sideName(index, sides.length) : [],
     );
     return { off: Math.abs(end.x * x + end.y * y), aside: Math.abs(end.x * y - end.y * x), names };
   });
   // A single wrong length leaves a gap parallel to its own side.
   const single = ways.find(({ aside, names }) => names.length && aside < 1 / 32);
-  const gaps = (
-    single ? [single] : ways.filter(({ off }, heading) => heading % 2 === 0 && off >= 1 / 32)
-  ).map(({ off, names }) => `${formatGap(off)} ${names.length ? `along ${listed(names)}` : 'crosswise'}`);
+  const gaps = (single ? [single] : ways.slice(0, 2).filter(({ off }) => off >= 1 / 32)).map(
+    ({ off, names }) => `${formatGap(off)} ${names.length ? `along ${listed(names)}` : 'crosswise'}`,
+  );
   return { at, message: `The outline doesn't close: it is off by ${gaps.join(', and by ')}.` };
 }

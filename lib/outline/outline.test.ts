@@ -2,13 +2,16 @@ import fc from 'fast-check';
 
 import { exact } from '@/lib/measure/exact';
 
-import { closingLength, withClosingSides } from './closing';
-import { closureFault, crossingFault, isClosed } from './faults';
+import { closingLength, withClosingSides, withSideToStart } from './closing';
+import { closureFault, crossingFault } from './faults';
+import { fitAngledSides, isClosed } from './fit';
+import { readTurn } from './form';
 import { areaOf, cornerName, cornersOf, outsideCorners } from './outline';
+import { bayAngle, baySides, regularSides } from './shapes';
 import { sketchOutline } from './sketch';
 
-const TURN = { L: 'left', R: 'right', l: 'left45', r: 'right45' };
-/** Feet and a turn for each side: "24R 18R", with small letters for 45°. */
+const TURN = { L: 'left', R: 'right', l: 'left45', r: 'right45', t: 'left120' };
+/** Feet and a turn for each side: "24R 18R", with small letters for 45° and t for 120°. */
 const walk = (text) =>
   text.split(' ').map((side) => ({ length: exact(side.slice(0, -1)).mul(12), turn: TURN[side.at(-1)] }));
 const feet = (sides) => sides.map(({ length }) => length.valueOf() / 12);
@@ -41,20 +44,89 @@ it('counts an outside corner at A, whatever the last side says', () => {
 });
 
 it('offers the two sides that close an L, and the 45° side that closes a clipped corner', () => {
-  expect(withClosingSides(walk('24R 18R 12R 6R'))).toEqual(walk(L_SHAPE));
+  expect(withClosingSides(walk('24R 18R 12R 6R'), RULES)).toEqual(walk(L_SHAPE));
   // 3' × √2 is 50.912".
-  const clipped = withClosingSides(walk('9L 10L 12L 7l'));
+  const clipped = withClosingSides(walk('9L 10L 12L 7l'), RULES);
   expect(clipped.slice(3).map(({ length, turn }) => [length.toFraction(true), turn])).toEqual([
     ['84', 'left45'],
     ['50 15/16', 'left45'],
   ]);
   expect(areaOf(clipped).valueOf() / 144).toBeCloseTo(12 * 10 - 4.5, 6);
-  expect(withClosingSides(walk('24R 18R 12R'))).toBeNull();
+  expect(withClosingSides(walk('24R 18R 12R'), RULES)).toBeNull();
 });
 
 it('gives a 45° side in the middle the length that closes the outline', () => {
-  expect(closingLength(walk('12L 7l 1l 9L 10L'), 2).toFraction(true)).toBe('50 15/16');
-  expect(closingLength(walk('12L 7l 1l 8L 10L'), 2)).toBeNull();
+  expect(closingLength(walk('12L 7l 1l 9L 10L'), 2, RULES).toFraction(true)).toBe('50 15/16');
+  expect(closingLength(walk('12L 7l 1l 8L 10L'), 2, RULES)).toBeNull();
+});
+
+describe('angled sides that a plan has rounded', () => {
+  const PLAN = { ...RULES, angledWithin: 1 / 2 };
+  const fitted = (text) => fitAngledSides(walk(text), PLAN).map(({ length }) => +length.valueOf().toFixed(3));
+
+  // 2' × √2 is 33.941".
+  it('take the lengths that close the outline, wherever the walk starts', () => {
+    expect(fitted('48L 28L 18r 17/6l 6l 17/6r 20L 28L')).toEqual([
+      576, 336, 216, 33.941, 72, 33.941, 240, 336,
+    ]);
+    expect(fitted('17/6l 6l 17/6r 20L 28L 48L 28L 18r')).toEqual([
+      33.941, 72, 33.941, 240, 336, 576, 336, 216,
+    ]);
+  });
+
+  // 3' × √2 is 50.912".
+  it('may each be 1/2" off, and hide no slip in a square side', () => {
+    expect(closureFault(walk('9L 10L 12L 7l 257/60l'), PLAN)).toBeNull();
+    expect(closureFault(walk('9L 10L 12L 7l 103/24l'), PLAN).message).toContain('9/16" along EA');
+    expect(closureFault(walk('9L 10L 12.01L 7l 17/4l'), PLAN)).not.toBeNull();
+    expect(closureFault(walk('40L 24L 39.99L 24L'), PLAN)).not.toBeNull();
+  });
+
+  it('are closed with no sliver of a side', () => {
+    expect(feet(withClosingSides(walk('48L 28L 18r 17/6l 6l 17/6r 20L'), PLAN)).slice(7)).toEqual([28]);
+    expect(withClosingSides(walk('40L 24L 39.95L'), PLAN)).toBeNull();
+  });
+});
+
+it("closes a taped room with one wall, within the tape's 2 inches", () => {
+  expect(feet(withClosingSides(walk('12L 10L 143/12L'), { closesWithin: 2 }))).toHaveLength(4);
+});
+
+it('closes a triangle by its last turn, or straight back to the start', () => {
+  expect(withClosingSides(walk('10t 10t'), RULES)).toEqual(walk('10t 10t 10t'));
+  expect(withSideToStart(walk('4L 3L'), RULES).map(({ length, turn }) => [length / 12, turn])).toEqual([
+    [4, 'left'],
+    [3, 'left126.869898'],
+    [5, 'left143.130102'],
+  ]);
+});
+
+it.each([
+  ['left22.5', 'left22.5'],
+  ['R 30', 'right30'],
+  ['30° Right', 'right30'],
+  ['left90', 'left'],
+  ...['left0', 'left180', 'left1.2.3', '30left30', 'up'].map((text) => [text, undefined]),
+])('reads the turn %s as %s', (text, turn) => expect(readTurn(text)?.value).toBe(turn));
+
+it.each([
+  [6, 'corners', 176, 88],
+  [8, 'flats', 144, 144 * Math.tan(Math.PI / 8)],
+  [3, 'flats', 120, 240 / Math.sqrt(3)],
+  [5, 'corners', 100, 200 / (1 + Math.sqrt(5))],
+  [7, 'side', 60, 60],
+])('gives %i sides across %s', (count, by, size, side) => {
+  const sides = regularSides(count, by, exact(size));
+  expect(sides[0].length.valueOf()).toBeCloseTo(side, 6);
+  expect(isClosed(sides, 1e-6)).toBe(true);
+});
+
+it('makes a bay from how far out it stands and its face', () => {
+  const [turn, sides] = baySides('right', exact(24), exact(72), 30);
+  expect([turn, ...sides.flatMap((side) => [side.length / 1, side.turn])].join(' ')).toBe(
+    'right30 48 left30 72 left30 48 right30',
+  );
+  expect(bayAngle(exact(24), exact(72), exact(120))).toBe(45);
 });
 
 it('says by how much an outline fails to close, and along which sides', () => {
@@ -101,7 +173,7 @@ it('closes, measures and draws seeded outlines of up to 40 sides', () => {
       expect(isClosed(sides, 0) && !crossingFault(sides, RULES)).toBe(true);
       expect(areaOf(sides).valueOf()).toBe(area * 144);
       expect(outsideCorners(sides, true)).toHaveLength((sides.length - 4) / 2);
-      expect(feet(withClosingSides(sides.slice(0, -2)))).toEqual(feet(sides));
+      expect(feet(withClosingSides(sides.slice(0, -2), RULES))).toEqual(feet(sides));
 
       const { scene, sideNear } = sketchOutline(sides, {
         width: 256,

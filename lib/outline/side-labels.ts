@@ -18,7 +18,7 @@ const PLACES = [0.5, 0.35, 0.65, 0.2, 0.8];
 /** The room that level labels need to the left and right of an outline. Turned on its side, a 6 passes for a 9. */
 export function sideMargin(sides: readonly Side[], texts: readonly string[]): number {
   const headings = headingsOf(sides);
-  const widths = texts.flatMap((text, at) => ((headings[at] ?? 0) % 4 ? labelBox(text, SIZE).width : []));
+  const widths = texts.flatMap((text, at) => ((headings[at] ?? 0) % 180 ? labelBox(text, SIZE).width : []));
   return Math.max(0, ...widths.filter((width) => width <= WIDEST_LEVEL).map((width) => width + GAP + 1));
 }
 
@@ -32,7 +32,7 @@ export function labelSides(
   { frame, corners, numbered, selected }: Options,
 ) {
   const headings = headingsOf(sides);
-  const outward = windingOf(sides) === 'left' ? 6 : 2;
+  const outward = windingOf(sides) === 'left' ? -90 : 90;
   const badge = { width: 2 * BADGE_RADIUS, height: 2 * BADGE_RADIUS };
   const { labels, place, claim } = createLabelPlacer(
     corners.map((at) => ({ ...at, ...badge })),
@@ -44,7 +44,7 @@ export function labelSides(
   const beside =
     ({ from, to }: Segment, side: number, turn: number, gap: number) =>
     ({ width, height }: Size) => {
-      const way = directionOf(((headings[side] ?? 0) + turn) % 8);
+      const way = directionOf((headings[side] ?? 0) + turn);
       const away = gap + (Math.abs(way.x) * width + Math.abs(way.y) * height) / 2;
       return PLACES.map((share) => shifted(between(from, to, share), way.x * away, -way.y * away));
     };
@@ -56,12 +56,12 @@ export function labelSides(
   segments.forEach((segment, side) => {
     const [text, tone] = [texts[side], side === selected ? 'accent' : 'ink'] as const;
     const [spots, suits] = [beside(segment, side, outward, GAP), clearOfOthers(segment, CLEAR.words)];
-    if (text && !place({ text, tone, size: SIZE }, spots, suits) && (headings[side] ?? 0) % 4 === 2)
+    if (text && !place({ text, tone, size: SIZE }, spots, suits) && (headings[side] ?? 0) % 180 === 90)
       place({ text, tone, size: SIZE, turned: true }, spots, suits);
   });
   const numbers = (numbered && texts.length ? segments : []).flatMap((segment, side) => {
     const inside = (gap: number, clear: number) =>
-      claim(beside(segment, side, 8 - outward, gap)(badge), badge, clearOfOthers(segment, clear));
+      claim(beside(segment, side, -outward, gap)(badge), badge, clearOfOthers(segment, clear));
     // In a narrow place it overlaps its own line.
     const at = inside(GAP, CLEAR.number) ?? inside(0.5 - GAP, 1);
     return at ? { at, side } : [];

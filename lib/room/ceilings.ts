@@ -3,10 +3,20 @@ import type Fraction from 'fraction.js';
 import { distance, edgesOf } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 import type { FieldError } from '@/lib/forms/read-form';
+import { total } from '@/lib/lists';
 import { fromFloat, hypotenuse, squareFeet } from '@/lib/measure/exact';
 import { formatLength, roundLength } from '@/lib/measure/format';
 import { onceEach } from '@/lib/once-each';
-import { areaInside, areaOf, cornersOf, headingsOf, windingOf, type Side } from '@/lib/outline/outline';
+import {
+  areaInside,
+  areaOf,
+  cornersOf,
+  directionOf,
+  headingsOf,
+  isSquareTo,
+  windingOf,
+  type Side,
+} from '@/lib/outline/outline';
 
 import { depthFrom, piecesOf, rectangleOn, without } from './flat-part';
 import type { Room } from './room';
@@ -45,14 +55,21 @@ function rectangle(length: Fraction, width: Fraction, rise: Fraction | null, gab
     : { flats: [{ length, width, area: squareFeet(length, width) }], vaults: [], faults: [] };
 }
 
-/** Joists are square to most of the walls, even when the walk began along a 45° one. */
+/** Joists are square to most of the walls, even when the walk began along an angled one. */
 function squareToJoists(corners: Point[], sides: readonly Side[]): Point[] {
-  const diagonal = headingsOf(sides).reduce(
-    (lead, heading, at) => lead + (heading % 2 ? 1 : -1) * (sides[at]?.length.valueOf() ?? 0),
+  const walls = headingsOf(sides).map((heading, at) => ({
+    heading,
+    length: sides[at]?.length.valueOf() ?? 0,
+  }));
+  const lengthSquareTo = (grid: number) =>
+    total(walls, ({ heading, length }) => (isSquareTo(grid, heading) ? length : 0));
+  const grid = walls.reduce(
+    (best, { heading }) => (lengthSquareTo(heading) > lengthSquareTo(best) ? heading : best),
     0,
   );
-  if (diagonal <= 0) return corners;
-  return corners.map(({ x, y }) => ({ x: (x - y) * Math.SQRT1_2, y: (x + y) * Math.SQRT1_2 }));
+  if (!grid) return corners;
+  const way = directionOf(90 - (grid % 90));
+  return corners.map(({ x, y }) => ({ x: x * way.x - y * way.y, y: x * way.y + y * way.x }));
 }
 
 function flatOver(corners: Point[], squareInches: Fraction): Flat {

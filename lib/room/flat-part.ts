@@ -1,4 +1,4 @@
-import { distance, edgesOf } from '@/lib/drawing/geometry';
+import { distance, edgesOf, seenFrom } from '@/lib/drawing/geometry';
 import type { Point, Segment } from '@/lib/drawing/scene';
 
 // What is left flat of a ceiling, as edges with the inside on their left. A vault takes a rectangle out of it.
@@ -7,13 +7,6 @@ import type { Point, Segment } from '@/lib/drawing/scene';
 const NOTHING = 1e-3;
 
 const meets = (a: Point, b: Point) => distance(a, b) < NOTHING;
-
-/** How far a point is along an edge from its start, as `x`, and how far to its left, as `y`. */
-function seenFrom({ from, to }: Segment, point: Point): Point {
-  const [length, dx, dy] = [distance(from, to), point.x - from.x, point.y - from.y];
-  const [ux, uy] = [(to.x - from.x) / length, (to.y - from.y) / length];
-  return { x: dx * ux + dy * uy, y: dy * ux - dx * uy };
-}
 
 /** How far the flat part runs from the whole of a wall. 0 when some of that wall is under a vault already. */
 export function depthFrom(wall: Segment, edges: readonly Segment[]): number {

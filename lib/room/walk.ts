@@ -1,12 +1,7 @@
 import { fromFloat } from '@/lib/measure/exact';
 import { onceEach } from '@/lib/once-each';
-import {
-  crossingFault,
-  closureFault,
-  isClosed,
-  type OutlineFault,
-  type OutlineRules,
-} from '@/lib/outline/faults';
+import { crossingFault, closureFault, type OutlineFault, type OutlineRules } from '@/lib/outline/faults';
+import { isClosed } from '@/lib/outline/fit';
 import { directionOf, headingsOf, outsideCorners, segmentsOf, type Side } from '@/lib/outline/outline';
 
 import type { Room } from './room';

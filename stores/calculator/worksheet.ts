@@ -9,6 +9,7 @@ import { editedForm, fillForm, itemsAt, textAt, withChanges, type Changes } from
 import type { Clash } from '@/lib/forms/merge';
 import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { StoredForm } from '@/lib/forms/stored';
+import { sameData } from '@/lib/same-data';
 import type { CalculationSettings } from '@/lib/settings';
 import { isSteps } from '@/lib/steps';
 import { freeUsesLeft, requirePro, spendCredit } from '@/stores/account/billing';
@@ -58,11 +59,16 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
     settings: CalculationSettings = useSettings.getState(),
   ): boolean => shown !== null && !hasInputsOf(calculator, shown, form, settings);
 
+  function previous(): Form | null {
+    const { shown } = draft();
+    return shown && fillForm(fields, calculator.formOf(shown), shown.settings);
+  }
+
   function changed(form: Form, changes: Changes): Form {
     const before = filled();
     const edited = editedForm(fields, form, changes, before);
-    const following = calculator.follow?.(before, fillForm(fields, edited, useSettings.getState()));
-    return withChanges(edited, following ?? {});
+    const after = () => fillForm(fields, edited, useSettings.getState());
+    return withChanges(edited, calculator.follow?.(before, after(), { changes, previous }) ?? {});
   }
 
   function workOut(
@@ -102,19 +108,19 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
 
     edit(changes: Changes): void {
       const { form } = draft();
+      const edited = changed(form, changes);
       const isNew = ([path, content]: [string, Changes[string]]) =>
         content === '' || content !== textAt(form, path);
-      if (Object.entries(changes).some(isNew)) update({ form: changed(form, changes) }, changes);
+      if (Object.entries(changes).some(isNew) || !sameData(edited, form)) update({ form: edited }, changes);
     },
 
     /** A promise only while a long plan is being found. Changing the form meanwhile drops it, at no cost. */
     calculate(): Pressed | Promise<Pressed> {
-      const { form, shown } = draft();
+      const { form } = draft();
       if (working?.form === form) return working.pressed;
       if (lastPress?.form === form && Date.now() - lastPress.at < REPEATED_PRESS_MS) return 'shown';
       if (!calculator.free && !freeUsesLeft() && !requirePro('calculating')) return 'paywall';
 
-      const previous = () => shown && fillForm(fields, calculator.formOf(shown), shown.settings);
       const pressed = withChanges(form, calculator.onCalculate?.(filled(), previous()) ?? {});
       return workOut(pressed, useSettings.getState(), (outcome) => {
         if ('errors' in outcome) {

@@ -1,31 +1,15 @@
-import { useDeferredValue, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useMemo } from 'react';
 
-import { SceneView } from '@/components/drawing/SceneView';
 import { FieldGrid } from '@/components/form/FieldGrid';
-import { useFieldMarks, useFormActions, useFormState } from '@/components/form/form-context';
+import { useFieldMarks, useFormActions } from '@/components/form/form-context';
 import { ItemFields, ItemList, useItemList } from '@/components/form/ItemList';
 import { Button } from '@/components/ui/Button';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
-import { colour, corner } from '@/constants/tokens';
-import { previewPiers } from '@/lib/calculators/right-angle/outline/drawing/preview';
 import { rowDetail, sideNames, sideOf } from '@/lib/calculators/right-angle/outline/item-text';
 import type { Form } from '@/lib/forms/fields';
-import { useSettings } from '@/stores/app/settings';
 
-/** Shows which side has which letters, and where the rows fall, before Calculate is pressed. */
-function Preview() {
-  const form = useDeferredValue(useFormState().form);
-  const scene = useMemo(() => previewPiers(form, useSettings.getState()), [form]);
-  return (
-    scene && (
-      <View style={styles.well}>
-        <SceneView scene={scene} ground={colour.well} fit testID="pier-preview" />
-      </View>
-    )
-  );
-}
+import { Preview } from './Preview';
 
 function SideChoice({ row, at, names }: { row: Form; at: number; names: string[] }) {
   const { edit } = useFormActions();
@@ -66,7 +50,7 @@ export function PierRows() {
           <FieldGrid>
             <ItemFields list="rows" at={at} names={['setback', 'inset']} />
           </FieldGrid>
-          <Preview />
+          <Preview testID="pier-preview" />
           <Button
             testID="remove-row"
             icon="trash-outline"
@@ -87,7 +71,3 @@ export function PierRows() {
     </ItemList>
   );
 }
-
-const styles = StyleSheet.create({
-  well: { borderRadius: corner.tile, backgroundColor: colour.well },
-});

@@ -5,7 +5,12 @@ import { Button } from '@/components/ui/Button';
 import { gap } from '@/constants/tokens';
 import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import { drawPlan } from '@/lib/calculators/right-angle/outline/drawing/scene';
-import { closeView, needsCloseView, wholeView } from '@/lib/calculators/right-angle/outline/drawing/view';
+import {
+  closeView,
+  needsCloseView,
+  stakesAround,
+  wholeView,
+} from '@/lib/calculators/right-angle/outline/drawing/view';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
 
@@ -27,7 +32,7 @@ export const PlanDrawing = memo(function PlanDrawing({ plan, focus, done }: Prop
   const stake = focus === 'proofs' ? null : focus.stake;
 
   const whole = useMemo(() => {
-    const view = wholeView(plan, width, height);
+    const view = wholeView({ stakes: stakesAround(plan, focus) }, width, height);
     return { view, ...drawPlan(plan, view, focus, done) };
   }, [done, focus, height, plan, width]);
   const crowded = stake !== null && needsCloseView(plan, whole.view, stake, whole.unnamed);

@@ -2,8 +2,8 @@ import { memo } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { ValueRow } from '@/components/ui/Card';
-import { proofRows } from '@/lib/calculators/right-angle/outline/answer';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { proofRows } from '@/lib/calculators/right-angle/outline/sections';
 import { proofWords } from '@/lib/calculators/right-angle/outline/wording';
 
 /** The lines to tape once every corner is set. */

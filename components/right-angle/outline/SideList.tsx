@@ -5,17 +5,17 @@ import { FieldGrid } from '@/components/form/FieldGrid';
 import { FormStateContext, useFormActions, useFormState } from '@/components/form/form-context';
 import { ItemFields, useItemList } from '@/components/form/ItemList';
 import { OutlineEditor } from '@/components/outline/OutlineEditor';
+import { TurnChoice } from '@/components/outline/TurnChoice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { gap } from '@/constants/tokens';
 import {
   rectangleSides,
+  rulesFor,
   sideDetail,
   sideLength,
   sideNames,
 } from '@/lib/calculators/right-angle/outline/item-text';
-import { outlineRules } from '@/lib/calculators/right-angle/outline/stakes';
-import { rulerFor } from '@/lib/calculators/right-angle/ruler';
 import { cornerName } from '@/lib/outline/outline';
 
 const ADD = { first: 'Walk the outline', next: 'Add a side', testID: 'add-side' };
@@ -31,12 +31,12 @@ const Sides = memo(function Sides() {
       {!items.length && (
         <AppText style={styles.intro}>
           Go around the plan from corner A, one side and one turn at a time. Start with the longest side, or
-          the house wall.
+          the house wall. For a bay or another angle, tap More.
         </AppText>
       )}
       <OutlineEditor
         list={list}
-        rules={outlineRules(rulerFor(form.units === 'decimal' ? 'decimal' : 'feet', 16))}
+        rules={rulesFor(form)}
         add={ADD}
         cornerLabel={cornerName}
         sideLabel={(side) => sideLength(form, side)}
@@ -44,7 +44,8 @@ const Sides = memo(function Sides() {
         editor={(_, at) => (
           <>
             <FieldGrid>
-              <ItemFields list="sides" at={at} names={['length', 'turn']} />
+              <ItemFields list="sides" at={at} names={['length', 'rod']} />
+              <TurnChoice path={`sides.${at}.turn`} />
             </FieldGrid>
             <Button
               testID="remove-side"

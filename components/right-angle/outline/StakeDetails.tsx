@@ -1,33 +1,26 @@
 import type { ResultViewProps } from '@/components/calculator/views';
-import { AppText } from '@/components/ui/AppText';
-import { Card, ValueRow } from '@/components/ui/Card';
-import type { Section } from '@/lib/calculation/calculation';
+import { Card } from '@/components/ui/Card';
 import { offWords, VERDICT_WORDS } from '@/lib/calculators/right-angle/judging';
-import { offsetSection, pierSections } from '@/lib/calculators/right-angle/outline/answer';
 import { withoutCheck } from '@/lib/calculators/right-angle/outline/checks';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import {
+  centerSection,
+  heightSection,
+  lotSection,
+  offsetSections,
+  pierSections,
+} from '@/lib/calculators/right-angle/outline/sections';
 import { lineName } from '@/lib/calculators/right-angle/outline/stakes';
 
-import { ToleranceChoice } from '../Choices';
 import { ReadingRow } from '../ReadingRow';
+import { SectionCard } from '../SectionCard';
 import { useRemoval } from '../use-removal';
-import { StakeList } from './StakeList';
+import { StakeList, StakeTolerance } from './StakeList';
 import { useStakeOut } from './use-stake-out';
-
-function SectionCard({ title, words, rows, testID }: Section & { words?: string; testID: string }) {
-  return (
-    <Card title={title} testID={testID}>
-      {words !== undefined && <AppText>{words}</AppText>}
-      {rows.map((row) => (
-        <ValueRow key={row.label} {...row} />
-      ))}
-    </Card>
-  );
-}
 
 function ChecksCard({ plan, stale }: { plan: StakePlan; stale: boolean }) {
   const remove = useRemoval();
-  const { checks, ruler, choices, tolerance } = plan;
+  const { checks, ruler } = plan;
   return (
     <Card title="Readings">
       {checks.map(({ stake, verdict, readings }) => (
@@ -47,27 +40,27 @@ function ChecksCard({ plan, stale }: { plan: StakePlan; stale: boolean }) {
           }
         />
       ))}
-      <ToleranceChoice
-        value={choices.tolerance}
-        stale={stale}
-        ruler={ruler}
-        hint={`A stake may stand ${ruler.write(tolerance)} from its place.`}
-      />
+      <StakeTolerance plan={plan} stale={stale} />
     </Card>
   );
 }
 
 export function StakeDetails({ plan, stale, editing }: ResultViewProps & { plan: StakePlan }) {
   const work = useStakeOut(plan, editing);
-  const offset = offsetSection(plan);
+  const [lot, center, heights] = [lotSection(plan), centerSection(plan), heightSection(plan)];
   return (
     <>
       {plan.checks.length > 0 && <ChecksCard plan={plan} stale={stale} />}
       <StakeList plan={plan} work={work} stale={stale} />
+      {heights && <SectionCard testID="level-line" {...heights} />}
+      {lot && <SectionCard testID="lot-line" {...lot} />}
+      {center && <SectionCard testID="equal-sides" {...center} />}
       {pierSections(plan).map((section, at) => (
         <SectionCard key={at} testID="running-marks" {...section} />
       ))}
-      {offset && <SectionCard testID="offset-lines" {...offset} />}
+      {offsetSections(plan).map((section, at) => (
+        <SectionCard key={at} testID="offset-lines" {...section} />
+      ))}
     </>
   );
 }

@@ -8,13 +8,23 @@ import { Card, Heading } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, gap, size, tintedFill } from '@/constants/tokens';
-import { unusualPlace } from '@/lib/calculators/right-angle/outline/answer';
+import { FIELDS } from '@/lib/calculators/right-angle/fields';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
-import { pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
+import type { Standing } from '@/lib/calculators/right-angle/outline/progress';
+import { slopeLength } from '@/lib/calculators/right-angle/outline/rods';
+import {
+  cautionsAt,
+  levelPullWords,
+  pullWords,
+  slopeWords,
+  stakeTitle,
+  unusualPlace,
+  type Caution,
+} from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
-import { TapeChoice } from '../Choices';
+import { TapeChoice, ToleranceChoice } from '../Choices';
 import { PassedOver } from './PassedOver';
 import { Proofs } from './Proofs';
 import type { StakeOut } from './use-stake-out';
@@ -30,23 +40,38 @@ function useRowsDrawn(total: number): number {
   return drawn;
 }
 
+const AGAIN: Caution = { tone: 'warning', message: 'Pull it again.' };
+
+const SmallCaution = ({ tone, message }: Caution) => (
+  <View style={styles.caution}>
+    {tone === 'warning' && <Icon name="warning-outline" size={18} tint={colour.warning} />}
+    <AppText variant="small" tint={tone === 'warning' ? colour.warning : undefined} style={styles.pull}>
+      {message}
+    </AppText>
+  </View>
+);
+
 type RowProps = Pick<StakeOut, 'pick' | 'toggle'> & {
   plan: StakePlan;
   step: Step;
-  set: boolean;
+  standing: Standing;
   inHand: boolean;
 };
 
-const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle }: RowProps) {
+const StakeRow = memo(function StakeRow({ plan, step, standing, inHand, pick, toggle }: RowProps) {
   const accent = useAccent();
   const { stake, pulls } = step;
   const title = stakeTitle(stake, plan);
   const place = unusualPlace(plan, step);
+  const set = standing === 'set';
+  const cautions = [...(standing === 'again' ? [AGAIN] : []), ...cautionsAt(plan, step)];
   return (
     <View style={[styles.row, inHand && { backgroundColor: tintedFill(accent) }]}>
       <Touch
         testID={`stake-${stake.name}`}
-        label={[title, pullWords(plan, pulls), place].filter(Boolean).join(', ')}
+        label={[title, pullWords(plan, step), place, ...cautions.map(({ message }) => message)]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => pick(step, true)}
         style={styles.words}
       >
@@ -54,15 +79,17 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
           {title}
         </AppText>
         <View style={styles.pulls}>
-          {pulls.map(({ from, length }) => (
-            <AppText
-              key={from.name}
-              variant="strong"
-              tint={set ? colour.muted : undefined}
-              style={styles.pull}
-            >
-              {`${plan.ruler.read(length)} from ${from.name}`}
-            </AppText>
+          {pulls.map((pull) => (
+            <View key={pull.from.name} style={styles.pull}>
+              <AppText variant="strong" tint={set ? colour.muted : undefined}>
+                {levelPullWords(plan, pull)}
+              </AppText>
+              {slopeLength(plan, pull.from, stake) && (
+                <AppText variant="small" tint={colour.second}>
+                  {slopeWords(plan, pull.from, stake).trim()}
+                </AppText>
+              )}
+            </View>
           ))}
         </View>
         {place ? (
@@ -70,6 +97,9 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
             {place}
           </AppText>
         ) : null}
+        {cautions.map((caution) => (
+          <SmallCaution key={caution.message} {...caution} />
+        ))}
         <PassedOver plan={plan} step={step} />
       </Touch>
       <Touch
@@ -89,20 +119,40 @@ const StakeRow = memo(function StakeRow({ plan, step, set, inHand, pick, toggle 
   );
 });
 
+export const StakeTolerance = ({
+  plan: { choices, ruler, tolerance },
+  stale,
+}: {
+  plan: StakePlan;
+  stale: boolean;
+}) => (
+  <ToleranceChoice
+    value={choices.tolerance}
+    stale={stale}
+    ruler={ruler}
+    hint={`A stake may stand ${ruler.write(tolerance)} from its place.`}
+  />
+);
+
 /** Every pull in the order of work, ending with the checks that prove it square. */
 export function StakeList({ plan, work, stale }: { plan: StakePlan; work: StakeOut; stale: boolean }) {
   const { steps, choices } = plan;
   const drawn = useRowsDrawn(steps.length);
   return (
-    <Card title={`Stake-out: ${work.setCount} of ${steps.length} set`}>
+    <Card
+      title={`Stake-out: ${work.setCount} of ${steps.length} set${work.toPullAgain.length ? `, ${work.toPullAgain.length} to pull again` : ''}`}
+    >
       <TapeChoice value={choices.tape} stale={stale} />
+      {!plan.checks.length && (plan.unsure.size > 0 || choices.tolerance !== FIELDS.tolerance.initial) && (
+        <StakeTolerance plan={plan} stale={stale} />
+      )}
       <View testID="stake-out">
         {steps.slice(0, drawn).map((step) => (
           <StakeRow
             key={step.stake.name}
             plan={plan}
             step={step}
-            set={work.isSet(step)}
+            standing={work.standingOf(step)}
             inHand={step === work.focus}
             pick={work.pick}
             toggle={work.toggle}
@@ -113,7 +163,7 @@ export function StakeList({ plan, work, stale }: { plan: StakePlan; work: StakeO
           {drawn >= steps.length && <Proofs plan={plan} />}
         </View>
       </View>
-      {work.setCount > 0 && (
+      {work.setCount + work.toPullAgain.length > 0 && (
         <Button testID="clear-ticks" look="plain" label="Clear the check marks" onPress={work.clear} />
       )}
     </Card>
@@ -131,6 +181,7 @@ const styles = StyleSheet.create({
   },
   words: { flex: 1, justifyContent: 'center', paddingVertical: gap.sm },
   pulls: { flexDirection: 'row', flexWrap: 'wrap', columnGap: gap.lg },
+  caution: { flexDirection: 'row', gap: gap.xs },
   pull: { flexShrink: 1 },
   tick: { width: size.target, alignItems: 'center', justifyContent: 'center' },
   proofs: {

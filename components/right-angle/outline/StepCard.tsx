@@ -5,9 +5,18 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import { colour, gap } from '@/constants/tokens';
-import type { Step } from '@/lib/calculators/right-angle/outline/order';
+import type { Row } from '@/lib/calculation/calculation';
+import type { Pull, Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
-import { flawWords, placeWords, pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
+import { slopeLength } from '@/lib/calculators/right-angle/outline/rods';
+import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
+import {
+  cautionsAt,
+  cautionWords,
+  placeWords,
+  pullWords,
+  stakeTitle,
+} from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
 import { Proofs } from './Proofs';
@@ -16,12 +25,24 @@ import type { StakeOut } from './use-stake-out';
 
 type Props = { plan: StakePlan; work: StakeOut; stale: boolean };
 
+/** On a slope the tape lies along it, so that length is the large one. */
+function pullFigure(plan: StakePlan, stake: Stake, { from, length }: Pull): Row {
+  const [sloped, level] = [slopeLength(plan, from, stake), plan.ruler.read(length)];
+  if (sloped)
+    return { label: `From ${from.name}, on the slope\n${level} level`, value: plan.ruler.read(sloped) };
+  return { label: `From ${from.name}${plan.rods.size ? ', level' : ''}`, value: level };
+}
+
 function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
   const askForReadings = useStakeCheck(plan, work);
-  const { stake, pulls, flaw } = step;
+  const { stake, pulls } = step;
   const set = work.isSet(step);
   const checked = plan.checks.some((check) => check.stake === stake);
-  useAnnouncement(stale ? null : `${stakeTitle(stake, plan)}: ${pullWords(plan, pulls)}`);
+  useAnnouncement(
+    stale
+      ? null
+      : `${stakeTitle(stake, plan)}: ${[pullWords(plan, step), ...cautionWords(plan, step)].join('. ')}`,
+  );
 
   function setAndGoOn() {
     vibrate('choice');
@@ -37,12 +58,7 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
 
   return (
     <>
-      <Figures
-        figures={pulls.map(({ from, length }) => ({
-          label: `From ${from.name}`,
-          value: plan.ruler.read(length),
-        }))}
-      />
+      <Figures figures={pulls.map((pull) => pullFigure(plan, stake, pull))} />
       <AppText testID="stake-place" centred>
         {placeWords(plan, step)}
       </AppText>
@@ -56,16 +72,20 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
           disabled={stale}
           onPress={setAndGoOn}
         />
-        <Button
-          testID="stake-check"
-          icon="resize-outline"
-          label={checked ? 'Check again' : 'Check it'}
-          grow
-          disabled={stale}
-          onPress={() => askForReadings(stake)}
-        />
+        {stake.kind !== 'pin' && (
+          <Button
+            testID="stake-check"
+            icon="resize-outline"
+            label={checked ? 'Check again' : 'Check it'}
+            grow
+            disabled={stale}
+            onPress={() => askForReadings(stake)}
+          />
+        )}
       </ButtonRow>
-      {flaw && <Callout tone="warning" message={flawWords(plan, flaw, stake.name)} />}
+      {cautionsAt(plan, step).map((caution) => (
+        <Callout key={caution.message} testID="stake-caution" {...caution} />
+      ))}
     </>
   );
 }
@@ -77,6 +97,7 @@ export function StepCard(props: Props) {
   const at = order.indexOf(focus);
   const [before, after] = [order[at - 1], order[at + 1]];
   const set = focus !== 'proofs' && work.isSet(focus);
+  const again = focus !== 'proofs' && work.standingOf(focus) === 'again';
   return (
     <View testID="stake-step" style={styles.card}>
       <View style={styles.head}>
@@ -91,8 +112,8 @@ export function StepCard(props: Props) {
           <AppText testID="stake-title" variant="title" centred>
             {focus === 'proofs' ? 'Prove it square' : stakeTitle(focus.stake, plan)}
           </AppText>
-          <AppText variant="small" tint={set ? colour.good : undefined} centred>
-            {`Step ${at + 1} of ${order.length}${set ? ', set' : ''}`}
+          <AppText variant="small" tint={set ? colour.good : again ? colour.warning : undefined} centred>
+            {`Step ${at + 1} of ${order.length}${set ? ', set' : again ? ', pull it again' : ''}`}
           </AppText>
         </View>
         <IconButton

@@ -1,6 +1,7 @@
 import { useFormActions } from '@/components/form/form-context';
 import { withCheck } from '@/lib/calculators/right-angle/outline/checks';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { slopeLength } from '@/lib/calculators/right-angle/outline/rods';
 import { lineName, type Stake } from '@/lib/calculators/right-angle/outline/stakes';
 
 import { useReadings } from '../use-readings';
@@ -15,8 +16,10 @@ export function useStakeCheck(plan: StakePlan, { pick }: StakeOut) {
     if (!step) return;
     pick(step);
     askFor(
-      step.pulls.map(({ from }) => ({ label: `Tape from ${lineName(from, stake)}` })),
-      (readings) => withCheck(currentForm(), plan.checks, step, readings),
+      step.pulls.map(({ from }) => ({
+        label: `Tape from ${lineName(from, stake)}${slopeLength(plan, from, stake) ? ', on the slope' : plan.rods.size ? ', level' : ''}`,
+      })),
+      (readings) => withCheck(currentForm(), plan, step, readings),
     );
   };
 }

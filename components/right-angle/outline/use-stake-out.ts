@@ -5,6 +5,7 @@ import { isWrong } from '@/lib/calculators/right-angle/outline/checks';
 import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
+import { standingOf, ticksToToggle } from '@/lib/calculators/right-angle/outline/progress';
 import { spotOf } from '@/lib/calculators/right-angle/outline/stakes';
 import type { Editing } from '@/stores/calculator/editing';
 import { changeTicks } from '@/stores/calculator/stored-ticks';
@@ -27,18 +28,22 @@ export function useStakeOut(plan: StakePlan, editing: Editing) {
   // These outlast a tick, so that ticking one row of the list draws no other.
   const actions = useMemo(
     () => ({
-      toggle: ({ stake }: Step) =>
-        void changeTicks(owner, (groups) => ({ ...groups, [TICKS]: toggled(groups[TICKS], spotOf(stake)) })),
+      toggle: (step: Step) =>
+        void changeTicks(owner, ({ [TICKS]: ticked = [], ...groups }) => ({
+          ...groups,
+          [TICKS]: ticksToToggle(plan, new Set(ticked), step).reduce(toggled, ticked),
+        })),
       pick: (next: Focus, jump = false) =>
         usePicked.setState(({ jumps }) => ({ job, spot: spotFor(next), jumps: jumps + Number(jump) })),
     }),
-    [job, owner],
+    [job, owner, plan],
   );
 
   return useMemo(() => {
     const { steps, checks, stakes } = plan;
     const order: Focus[] = [...steps, 'proofs'];
-    const isSet = (step: Step) => ticks.ticked.has(spotOf(step.stake));
+    const standing = (step: Step) => standingOf(plan, ticks.ticked, step);
+    const isSet = (step: Step) => standing(step) === 'set';
     const done = steps.filter(isSet).map(({ stake }) => stake);
     const wrong = checks.find(isWrong);
     const focus: Focus =
@@ -48,10 +53,12 @@ export function useStakeOut(plan: StakePlan, editing: Editing) {
     return {
       order,
       focus,
-      /** A is set with B, in the first step. */
+      /** The first step sets both ends of its baseline. */
       done: new Set(steps[0] && isSet(steps[0]) ? [...stakes.slice(0, 1), ...done] : done),
       setCount: done.length,
       isSet,
+      standingOf: standing,
+      toPullAgain: steps.flatMap((step) => (standing(step) === 'again' ? step.stake : [])),
       /** The first stake that needs moving or measuring again. */
       wrong,
       ...actions,

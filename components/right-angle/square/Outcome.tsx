@@ -4,17 +4,20 @@ import { useFormActions, useFormState } from '@/components/form/form-context';
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
-import { LETTERING } from '@/lib/calculators/right-angle/square/check';
 import type { Layout } from '@/lib/calculators/right-angle/square/layout';
+import { LINE_READ } from '@/lib/calculators/right-angle/square/on-slope';
 import { nextReading } from '@/lib/calculators/right-angle/square/run';
+import { LETTERING } from '@/lib/calculators/right-angle/square/target';
 import { finding, instructions, verdictWords } from '@/lib/calculators/right-angle/square/wording';
 import { joinWithAnd } from '@/lib/lists';
 
+import { HalfRead } from '../HalfRead';
 import { useReadings } from '../use-readings';
 import { VerdictPanel } from '../Verdict';
 import { LayoutDrawing } from './LayoutDrawing';
 
-function measureLabel({ mode, check, run }: Layout): string {
+function measureLabel({ mode, check, run, choices: { dropped } }: Layout): string {
+  if (dropped === 'd1' || dropped === 'd2') return `Measure ${LINE_READ[dropped]}`;
   if (check?.verdict === 'unproven') return `Add ${joinWithAnd(check.unmeasured)}`;
   if (run.length || mode === 'side') return 'Measure again';
   return mode === 'corner' ? 'Measure BD' : 'Measure AC and BD';
@@ -31,10 +34,8 @@ function NextSteps({ layout, stale }: { layout: Layout; stale: boolean }) {
     const names = [...needed, ...optional];
     askFor(
       names.map((name, at) => ({ label: FIELDS[name].label, optional: at >= needed.length })),
-      (readings) => ({
-        ...Object.fromEntries(names.map((name, at) => [name, readings[at] ?? ''])),
-        justTaped: 'yes',
-      }),
+      (readings) =>
+        Object.fromEntries(names.flatMap((name, at) => (readings[at] ? [[name, readings[at]]] : []))),
     );
   }
 
@@ -82,6 +83,7 @@ export function Outcome({ layout, calculation, stale }: ResultViewProps & { layo
       )}
       <LayoutDrawing layout={layout} />
       <NextSteps layout={layout} stale={stale} />
+      <HalfRead resumeWith={measureLabel(layout)} />
       <Figures figures={figures} />
     </>
   );

@@ -4,6 +4,9 @@ import { TURN_FIELD } from '@/lib/outline/form';
 export const MAX_READINGS = 30;
 const MAX_SIDES = 40;
 export const MAX_PIERS = 100;
+const MAX_OFFSETS = 4;
+/** Corners, offset stakes and piers, with room for the extra stakes that a short tape takes. */
+export const MAX_STAKES = MAX_SIDES * (1 + MAX_OFFSETS) + 2 * MAX_PIERS;
 
 const LENGTH = {
   kind: 'length',
@@ -21,9 +24,43 @@ const OPPOSITE_SIDE = {
 const UNSEEN = { hidden: true, quiet: true } as const;
 const ON_THE_RESULT = { ...UNSEEN, kind: 'choice' } as const;
 const NOTED = { kind: 'text', maxLength: 200 } as const;
+const SPOT = { ...NOTED, label: 'Spot' } as const;
 const checking = inMode('corner', 'rectangle');
 const inOutline = inMode('outline');
+const inPolygon = inMode('polygon');
+const staking = inMode('outline', 'polygon');
+const fromCenter = (form: Form) => form.mode === 'polygon' && form.stakeFrom === 'center';
+const onHouse = (form: Form) => form.house === 'yes' && !fromCenter(form);
 const inRoom = inMode('walls');
+
+export const ROD = { ...SETBACK, label: 'Rod reading', usual: [0, 25 * 12], fold: 'Slope' } as const;
+const LOT_LINE = {
+  ...SETBACK,
+  when: (own: Form, whole: Form) => staking(own, whole) && !onHouse(whole),
+  fold: 'Lot line',
+} as const;
+const TILE = {
+  kind: 'length',
+  bare: 'in',
+  inchesOnly: true,
+  optional: true,
+  when: inRoom,
+  fold: 'Tile',
+} as const;
+
+const OFFSET_FIELDS = {
+  by: { ...LENGTH, label: 'Offset', usual: [1, 30 * 12] },
+  way: {
+    kind: 'choice',
+    label: 'Offset runs',
+    options: [
+      { value: 'out', label: 'Outside' },
+      { value: 'in', label: 'Inside' },
+    ],
+  },
+  name: { kind: 'text', label: 'Offset name', hint: 'Such as Footing edge or Batter boards', maxLength: 30 },
+} as const;
+const FIRST_OFFSET = { when: staking, fold: 'Offset lines' } as const;
 
 /** The fields of one set of tape readings. The sides `a` and `b` are the layout, not readings. */
 export const READING_FIELDS = {
@@ -84,9 +121,11 @@ const ROW_FIELDS = {
 const CHECK_FIELDS = {
   stake: { ...NOTED, label: 'Stake' },
   from: { ...NOTED, label: 'From' },
-  spot: { ...NOTED, label: 'Spot' },
+  spot: SPOT,
   first: { ...LENGTH, label: 'First pull' },
   second: { ...LENGTH, label: 'Second pull', optional: true },
+  /** From an earlier version, in which a stake that was out left those pulled from it set. */
+  keepsTicks: { kind: 'toggle', label: 'Keeps ticks' },
 } as const;
 
 export const FIELDS = {
@@ -97,6 +136,7 @@ export const FIELDS = {
       { value: 'corner', label: 'Corner' },
       { value: 'rectangle', label: 'Rectangle' },
       { value: 'outline', label: 'Outline' },
+      { value: 'polygon', label: 'Polygon' },
       { value: 'walls', label: 'Fixed walls' },
       { value: 'side', label: 'Missing side' },
     ],
@@ -109,6 +149,15 @@ export const FIELDS = {
   bc: { ...SIDE, label: 'Side BC', brief: 'BC', when: inRoom },
   ac: { ...LENGTH, label: 'Diagonal AC', brief: 'AC', when: inRoom },
   bd: { ...LENGTH, label: 'BD, as a check', brief: 'BD', optional: true, when: inRoom },
+  tileLength: { ...TILE, label: 'Tile along AB', usual: [1, 96] },
+  tileWidth: { ...TILE, label: 'Tile along AD', hint: 'If it is not square', usual: [1, 96] },
+  joint: {
+    ...TILE,
+    label: 'Grout joint',
+    offset: true,
+    quick: ['1/16"', '1/8"', '3/16"', '1/4"'],
+    usual: [0, 1],
+  },
   batter: {
     ...SETBACK,
     label: 'Stake to batter board',
@@ -121,13 +170,82 @@ export const FIELDS = {
     kind: 'list',
     label: 'Sides',
     itemLabel: 'Side',
-    fields: { length: { ...LENGTH, label: 'Length' }, turn: TURN_FIELD },
+    fields: {
+      length: { ...LENGTH, label: 'Length' },
+      turn: TURN_FIELD,
+      rod: { ...ROD, label: 'Rod at its start' },
+    },
     max: MAX_SIDES,
     // The result lists the sides and the rows, by their letters.
     quiet: true,
     when: inOutline,
   },
-  house: { kind: 'toggle', label: 'AB is a house wall', quiet: true, when: inOutline },
+  sideCount: {
+    kind: 'count',
+    label: 'Equal sides',
+    hint: '6 for a hexagon, 8 for an octagon',
+    min: 3,
+    max: MAX_SIDES,
+    initial: '6',
+    stepper: true,
+    when: inPolygon,
+  },
+  size: { ...SIDE, label: 'Size', when: inPolygon },
+  sizeBy: {
+    kind: 'choice',
+    label: 'Size is measured',
+    options: [
+      { value: 'side', label: 'Along a side' },
+      { value: 'flats', label: 'Across flats' },
+      { value: 'corners', label: 'Across corners' },
+    ],
+    when: inPolygon,
+  },
+  stakeFrom: {
+    kind: 'choice',
+    label: 'Stake it from',
+    options: [
+      { value: 'center', label: 'The center' },
+      { value: 'side', label: 'Side AB' },
+    ],
+    when: inPolygon,
+  },
+  house: {
+    kind: 'toggle',
+    label: 'AB is a house wall',
+    quiet: true,
+    when: (own: Form, whole: Form) => staking(own, whole) && !fromCenter(whole),
+  },
+  pins: {
+    ...LOT_LINE,
+    label: 'Pin 1 to pin 2',
+    hint: "The lot line that AB faces. Pin 1 is at A's end.",
+    offset: false,
+    usual: [10 * 12, 1000 * 12],
+  },
+  fromPin: { ...LOT_LINE, label: 'Side setback', hint: 'Along that line, from pin 1 to even with A' },
+  setbackA: { ...LOT_LINE, label: 'Setback at A', hint: 'Square from the lot line' },
+  setbackB: { ...LOT_LINE, label: 'Setback at B', hint: 'If AB is not parallel to it' },
+  rodA: { ...ROD, label: 'Rod at A', when: checking },
+  rodB: { ...ROD, label: 'Rod at B', when: checking },
+  rodC: { ...ROD, label: 'Rod at C', when: inMode('rectangle') },
+  rodD: { ...ROD, label: 'Rod at D', when: checking },
+  levelLine: {
+    ...ROD,
+    label: 'Level line height',
+    hint: 'Above the highest corner, for batter boards or posts',
+    when: inMode('corner', 'rectangle', 'outline', 'polygon'),
+  },
+  /** Those that `sides` has no place for. */
+  rods: {
+    ...UNSEEN,
+    kind: 'list',
+    label: 'Rod readings',
+    itemLabel: 'Rod',
+    fields: { spot: SPOT, rod: { ...ROD, optional: false } },
+    max: MAX_STAKES,
+    when: staking,
+  },
   rows: {
     kind: 'list',
     label: 'Pier rows',
@@ -135,27 +253,25 @@ export const FIELDS = {
     fields: ROW_FIELDS,
     max: 12,
     quiet: true,
-    when: inOutline,
+    when: staking,
     fold: 'Piers and posts',
   },
   offset: {
+    ...OFFSET_FIELDS.by,
     ...SETBACK,
-    label: 'Offset',
+    ...FIRST_OFFSET,
     hint: 'Out to batter boards, or in from the footing to the wall face',
-    usual: [1, 30 * 12],
-    when: inOutline,
-    fold: 'Offset lines',
   },
-  offsetTo: {
-    kind: 'choice',
-    label: 'Offset runs',
-    options: [
-      { value: 'out', label: 'Outside' },
-      { value: 'in', label: 'Inside' },
-    ],
+  offsetTo: { ...OFFSET_FIELDS.way, ...FIRST_OFFSET, quiet: true },
+  offsetName: { ...OFFSET_FIELDS.name, ...FIRST_OFFSET },
+  offsets: {
+    ...FIRST_OFFSET,
+    kind: 'list',
+    label: 'More offsets',
+    itemLabel: 'Added offset',
+    fields: OFFSET_FIELDS,
+    max: MAX_OFFSETS - 1,
     quiet: true,
-    when: inOutline,
-    fold: 'Offset lines',
   },
   units: {
     kind: 'choice',
@@ -187,7 +303,7 @@ export const FIELDS = {
     ],
     initial: '1/4',
     remember: true,
-    when: inMode('corner', 'rectangle', 'outline'),
+    when: inMode('corner', 'rectangle', 'outline', 'polygon'),
   },
   tape: {
     ...ON_THE_RESULT,
@@ -209,9 +325,21 @@ export const FIELDS = {
     label: 'Checked stakes',
     itemLabel: 'Check',
     fields: CHECK_FIELDS,
-    max: 2 * MAX_SIDES + MAX_PIERS,
-    when: inOutline,
+    max: MAX_STAKES,
+    when: staking,
   },
+  /** A stake's spot for each time that it was found out of place and then checked again. */
+  moves: {
+    ...UNSEEN,
+    kind: 'list',
+    label: 'Moved stakes',
+    itemLabel: 'Move',
+    fields: { spot: SPOT },
+    max: MAX_STAKES,
+    when: staking,
+  },
+  /** Angled sides that close as they were entered are left so, which keeps an earlier version's stakes where they are. */
+  exactSides: { ...UNSEEN, kind: 'toggle', label: 'Exact sides', when: inOutline },
   /** Which readings Calculate emptied because they were left over from before, so that the result can say so. */
   dropped: {
     ...ON_THE_RESULT,
@@ -220,13 +348,24 @@ export const FIELDS = {
       { value: 'none', label: 'None' },
       { value: 'all', label: 'All' },
       { value: 'sides', label: 'Opposite sides' },
+      { value: 'd1', label: 'Diagonal AC' },
+      { value: 'd2', label: 'Diagonal BD' },
     ],
-    oneResult: true,
     when: checking,
   },
   // The rest are never part of a result. They only tell the next Calculate what came before.
-  /** The readings have just come from Measure again, so they are new even where they match the last ones. */
-  justTaped: { ...UNSEEN, kind: 'toggle', label: 'Just taped', oneResult: true, when: () => false },
+  /** The sides and readings that were keyed since, by name. Those are new even where they match the last ones. */
+  keyed: { ...UNSEEN, ...NOTED, label: 'Keyed', when: () => false },
+  /** The first of several readings, when the keypad was closed before the rest were in. */
+  halfRead: {
+    ...UNSEEN,
+    kind: 'list',
+    label: 'Readings so far',
+    itemLabel: 'Reading',
+    fields: { label: { ...NOTED, label: 'Line' }, reading: { ...LENGTH, label: 'Reading' } },
+    max: 4,
+    when: () => false,
+  },
   /** Each mode's last result, while another mode is in use. */
   parked: {
     ...UNSEEN,
@@ -240,7 +379,7 @@ export const FIELDS = {
       ...READING_FIELDS,
       earlier: EARLIER,
     },
-    max: 2,
+    max: 5,
     when: () => false,
   },
 } as const;
@@ -251,7 +390,7 @@ export type PierRowInput = Values<typeof ROW_FIELDS>;
 export type CheckInput = Values<typeof CHECK_FIELDS>;
 export type Held = RightAngleInput['held'];
 /** The modes that square one corner or rectangle. */
-export type SquareMode = Exclude<RightAngleInput['mode'], 'outline' | 'walls'>;
+export type SquareMode = Exclude<RightAngleInput['mode'], 'outline' | 'polygon' | 'walls'>;
 
 /** In inches, or null for a tape of any length. */
 export const tapeLength = ({ tape }: RightAngleInput): number | null =>

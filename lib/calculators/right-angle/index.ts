@@ -5,6 +5,7 @@ import { onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { FIELDS, type RightAngleInput } from './fields';
+import { footprintAlong, rectangleFootprint, type Footprint } from './footprint';
 import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
@@ -12,7 +13,7 @@ import { planStakes, type StakePlan } from './outline/plan';
 import { rulerFor } from './ruler';
 import { answerFor } from './square/answer';
 import { solveLayout, type Layout } from './square/layout';
-import { extendRun } from './square/run';
+import { extendRun, followEdit } from './square/run';
 import { layoutDrawing } from './square/scene';
 import { wallsAnswer } from './walls/answer';
 import { wallsDrawing } from './walls/drawing';
@@ -20,23 +21,27 @@ import { solveWalls, type FixedWalls } from './walls/walls';
 
 export type Solved = Layout | StakePlan | FixedWalls;
 
+const VERSION = 3;
+
+/** A result that an earlier `version` stored keeps the verdict that it had. */
 function solve(
   input: RightAngleInput,
   { fractionDenom }: CalculationSettings,
-  asksForSides = true,
+  version = VERSION,
 ): Solved | Refusal {
   const ruler = rulerFor(input.units, fractionDenom);
-  if (input.mode === 'outline') return planStakes(input, ruler);
+  if (input.mode === 'outline' || input.mode === 'polygon') return planStakes(input, ruler);
   return input.mode === 'walls'
-    ? solveWalls(input, ruler)
-    : solveLayout(input, input.mode, ruler, asksForSides);
+    ? solveWalls(input, ruler, version > 2)
+    : solveLayout(input, input.mode, ruler, version > 1);
 }
 
 export const rightAngle = defineCalculator({
-  version: 2,
+  version: VERSION,
   labels: { names: ['Layout', 'Foundation', 'Slab', 'Deck', 'Addition'] },
   fields: FIELDS,
   summary: outlineSummary,
+  follow: followEdit,
   onCalculate: extendRun,
   migrate: { form: migrateForm, results: migrateResults },
   drawings: {
@@ -58,6 +63,14 @@ export const rightAngle = defineCalculator({
 /** What is behind a stored calculation, worked out once for all its views. Null if this version can't read it. */
 export const layoutOf = onceEach((calculation: Calculation): Solved | null => {
   const input = rightAngle.inputOf(calculation);
-  const solved = input && solve(input, calculation.settings, calculation.inputVersion > 1);
+  const solved = input && solve(input, calculation.settings, calculation.inputVersion);
   return solved && !('errors' in solved) ? solved : null;
 });
+
+/** The corners, perimeter and area of a stored outline, polygon or rectangle. Null for any other layout. */
+export function footprintOf(calculation: Calculation): Footprint | null {
+  const input = rightAngle.inputOf(calculation);
+  if (input?.mode === 'rectangle') return rectangleFootprint(input.a, input.b);
+  const solved = layoutOf(calculation);
+  return solved?.mode === 'outline' ? footprintAlong(solved.walk) : null;
+}

@@ -1,82 +1,49 @@
-import type { Row, Section } from '@/lib/calculation/calculation';
+import type { Section } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
 import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
+import { footprintAlong, sizeRows } from '../footprint';
+import { withWordsAsRow } from '../slope';
+import { layoutVerdict, moveCaution, moveWords, readingWords } from './check-words';
 import type { Step } from './order';
 import type { StakePlan } from './plan';
-import { diagonalsOf, sidesOf, type Line } from './proofs';
-import { lineName, sideName } from './stakes';
+import { lineKind } from './proofs';
 import {
+  centerSection,
+  heightSection,
+  lotSection,
+  offsetSections,
+  pierSections,
+  proofRows,
+  refitNote,
+  sideSection,
+} from './sections';
+import { lineName, SAME_SPOT } from './stakes';
+import {
+  cautionWords,
   fewOf,
-  flawWarnings,
-  layoutVerdict,
-  moveCaution,
-  moveWords,
   passedOverParts,
-  placeWords,
   pullWords,
-  readingWords,
-  rowTitle,
-  rowWords,
-  sideWords,
   stakeTitle,
+  stepWarnings,
+  unusualPlace,
 } from './wording';
 
 // A string through two stakes, run out to this many times their distance, points only roughly.
 const FAR_PAST_BASELINE = 3;
 
-const lineRows = ({ ruler }: StakePlan, kind: string, lines: Line[]): Row[] =>
-  lines.map(({ from, to, length }) => ({
-    label: `${kind} ${lineName(from, to)}`,
-    value: ruler.read(length),
-  }));
-
-export const proofRows = (plan: StakePlan): Row[] => [
-  ...lineRows(plan, 'Diagonal', plan.proofs.diagonals),
-  ...lineRows(plan, 'Side', plan.proofs.sides),
-];
-
-export const pierSections = (plan: StakePlan): (Section & { words: string })[] =>
-  plan.rows.map((row) => ({
-    title: rowTitle(plan, row),
-    words: rowWords(plan, row),
-    rows: row.marks.map(({ stake, along }) => ({
-      label: stake.kind === 'corner' ? `On corner ${stake.name}` : stake.name,
-      value: plan.ruler.read(along),
-    })),
-  }));
-
-export function offsetSection(plan: StakePlan): Section | null {
-  const { offset, ruler, house } = plan;
-  return (
-    offset && {
-      title: `Offset lines, ${ruler.write(offset.by)} ${offset.way}side`,
-      rows: [
-        ...lineRows(plan, 'Line', sidesOf(offset.stakes).slice(house ? 1 : 0)),
-        ...lineRows(plan, 'Diagonal', diagonalsOf(offset.stakes).slice(0, 1)),
-      ],
-    }
-  );
-}
-
-/** Where the stake lies. Empty for one that is pulled from A and B toward the inside, as most are. */
-export const unusualPlace = (plan: StakePlan, step: Step): string =>
-  !step.passedOver && step.stake.kind !== 'extra' && step.stake.at.y * plan.inward > 1
-    ? ''
-    : placeWords(plan, step);
-
-function stepRow(plan: StakePlan, step: Step, at: number): Row {
-  const remarks = [unusualPlace(plan, step), ...passedOverParts(plan, step)].join(' ').trim();
+function stepRow(plan: StakePlan, step: Step, at: number) {
+  const remarks = [unusualPlace(plan, step), ...cautionWords(plan, step), ...passedOverParts(plan, step)];
   return {
     label: `${at + 1}. ${stakeTitle(step.stake, plan)}`,
-    value: pullWords(plan, step.pulls) + (remarks && `. ${remarks}`),
+    value: [pullWords(plan, step), remarks.filter(Boolean).join(' ')].filter(Boolean).join('. '),
   };
 }
 
 function sectionsOf(plan: StakePlan): Section[] {
-  const { checks, steps, ruler, tolerance, walk } = plan;
-  const verdict = layoutVerdict(plan);
+  const { checks, steps, ruler, tolerance } = plan;
+  const [verdict, heights] = [layoutVerdict(plan), heightSection(plan)];
   const checkRows = verdict && [
     { label: 'Verdict', value: verdict.title },
     { label: 'Tolerance', value: ruler.write(tolerance) },
@@ -89,44 +56,51 @@ function sectionsOf(plan: StakePlan): Section[] {
   ];
   return [
     { title: 'Stake-out', rows: steps.map((step, at) => stepRow(plan, step, at)) },
-    ...pierSections(plan).map(({ title, words, rows }) => ({
-      title,
-      rows: [{ label: 'Running marks', value: words }, ...rows],
-    })),
-    offsetSection(plan),
+    lotSection(plan),
+    centerSection(plan),
+    ...pierSections(plan).map((section) => withWordsAsRow('Running marks', section)),
+    ...offsetSections(plan),
+    heights && withWordsAsRow('Level line', heights),
     { title: 'Prove it square', rows: proofRows(plan) },
     checkRows && { title: 'Check', rows: checkRows },
-    {
-      title: 'Sides',
-      rows: walk.map(({ length, turn }, at) => {
-        const written = ruler.write(ruler.roundFinest(length));
-        // The turn entered for the last side shapes nothing, so it may be any.
-        const value = at === walk.length - 1 ? `${written}, back to A` : sideWords(written, turn);
-        return { label: `Side ${sideName(at, walk.length)}`, value };
-      }),
-    },
+    sideSection(plan),
   ].filter((section) => section !== null);
 }
 
+function warningsOn(plan: StakePlan): string[] {
+  const { steps, baseline, lot, ruler } = plan;
+  const AB = baseline[1].at.x;
+  const runsFar = steps.some(
+    ({ stake: { kind, at }, baseline: [, end] }) =>
+      end.name === 'B' &&
+      kind === 'extra' &&
+      at.y === 0 &&
+      Math.max(at.x, AB - at.x) > FAR_PAST_BASELINE * AB,
+  );
+  const nearer = lot?.distances.filter(({ inches }) => inches < lot.setback - SAME_SPOT) ?? [];
+  return [
+    ...stepWarnings(plan),
+    runsFar &&
+      'AB is short for this layout. It will come out square, but may sit turned on the lot. Start from a longer side if you can.',
+    nearer.length > 0 &&
+      `Inside the setback: ${fewOf(nearer.map(({ corner }) => corner.name))}, as near as ${ruler.read(Math.min(...nearer.map(({ inches }) => inches)))} to the lot line.`,
+  ].filter((warning) => typeof warning === 'string');
+}
+
 export function outlineAnswer(plan: StakePlan): Answer {
-  const { longest, ruler, corners, rows, offset, outdated, stakes, sides, inward } = plan;
-  const text = ruler.read(longest.length);
+  const { longest, ruler, corners, rows, offsets, outdated, inward, rods, walk } = plan;
   const verdict = layoutVerdict(plan);
   const piers = new Set(rows.flatMap(({ marks }) => marks.map(({ stake }) => stake))).size;
   const counts = [
     formatCount(corners.length, 'corner'),
     piers && formatCount(piers, 'pier'),
-    offset && 'offset lines',
+    offsets.length && 'offset lines',
   ];
-  const baseline = sides[0]?.to.x ?? 0;
-  const runsFar = stakes.some(
-    ({ kind, at }) =>
-      kind === 'extra' && at.y === 0 && Math.max(at.x, baseline - at.x) > FAR_PAST_BASELINE * baseline,
-  );
+  const kind = corners.length === 3 ? 'side' : lineKind(longest) === 'Diagonal' ? 'diagonal' : 'line';
   return {
     gold: {
-      label: `Longest diagonal, ${lineName(longest.from, longest.to)}`,
-      text,
+      label: `Longest ${kind}, ${lineName(longest.from, longest.to)}`,
+      text: ruler.read(longest.length),
       quantity: longest.length,
     },
     sentence: [
@@ -136,19 +110,14 @@ export function outlineAnswer(plan: StakePlan): Answer {
       .filter(Boolean)
       .join(' '),
     verdict: verdict ? `${verdict.title}, ${verdict.count}` : undefined,
+    figures: sizeRows(ruler, footprintAlong(walk)),
     sections: sectionsOf(plan),
-    warnings: [
-      ...flawWarnings(plan),
-      ...(runsFar
-        ? [
-            'AB is short for this layout. It will come out square, but may sit turned on the lot. Start from a longer side if you can.',
-          ]
-        : []),
-    ],
-    notes: outdated.length
-      ? [
-          `The old readings for ${fewOf(outdated)} no longer count: the plan has changed, or a stake that they were pulled from has moved.`,
-        ]
-      : [],
+    warnings: warningsOn(plan),
+    notes: [
+      refitNote(plan),
+      rods.size > 0 && 'Hold the tape level, unless you pull a length that is given for the slope.',
+      outdated.length > 0 &&
+        `The old readings for ${fewOf(outdated)} no longer count: the plan or the slope has changed, or a stake that they were pulled from has moved.`,
+    ].filter((note) => typeof note === 'string'),
   };
 }

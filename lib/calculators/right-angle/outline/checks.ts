@@ -1,38 +1,58 @@
 import type Fraction from 'fraction.js';
 
-import { distance, leftOf } from '@/lib/drawing/geometry';
+import { distance, leftOf, offLine } from '@/lib/drawing/geometry';
 import type { Form } from '@/lib/forms/fields';
 import { itemsAt, type Changes } from '@/lib/forms/form';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
-import type { CheckInput } from '../fields';
+import { MAX_STAKES, type CheckInput } from '../fields';
 import { errorIn, type Shift, type Verdict } from '../judging';
 import type { Ruler } from '../ruler';
+import { alongSlope, levelOf } from '../slope';
 import type { Step } from './order';
 import { crossing } from './pairs';
+import { fallOf, slopeLength, type Ground } from './rods';
 import { spotOf, type Stake } from './stakes';
 
 export type StakeVerdict = Exclude<Verdict, 'unproven'>;
 
 export type StakeCheck = {
   stake: Stake;
-  readings: { from: Stake; reading: Fraction; off: Fraction }[];
+  /** A `reading` is along the slope where both ends have a rod reading. */
+  readings: { from: Stake; reading: Fraction; level: Fraction; off: Fraction }[];
   verdict: StakeVerdict;
   /** `along` is toward B's end of the baseline, and `across` to the left of it. Null when there is none to make. */
   move: Shift | null;
-  /** A stake that it was pulled from is out itself, so these readings can't say how to move it. */
+  /** A stake that it was pulled from, at any remove, is out itself, so these readings can't say how to move it. */
   waitsFor: Stake | null;
+  keepsTicks: boolean;
 };
 
-const spotsOf = (stakes: Stake[]) => stakes.map(spotOf).join(' ');
+/** Changes when the plan moves any of the stakes, or when a rod reading changes what a tape should read. */
+const spotsOf = (ground: Ground, stake: Stake, from: Stake[]) =>
+  [
+    ...[stake, ...from].map(spotOf),
+    ...from.flatMap((anchor) => {
+      const sloped = slopeLength(ground, anchor, stake);
+      return sloped ? `${anchor.name}~${sloped.mul(16).round()}` : [];
+    }),
+  ].join(' ');
+
+/** The stakes that this one was pulled from, and those that they were pulled from in turn. */
+export function pulledFrom(steps: Step[], stake: Stake): Set<Stake> {
+  const behind = new Set([stake]);
+  for (const step of [...steps].reverse())
+    if (behind.has(step.stake)) for (const { from } of step.pulls) behind.add(from);
+  behind.delete(stake);
+  return behind;
+}
 
 /** Where the readings put the stake, or null when two tapes of those lengths can't meet. */
 function placeByReadings({ at }: Stake, [first, second]: StakeCheck['readings']) {
-  if (!first) return null;
-  if (!second)
-    return { x: first.from.at.x + Math.sign(at.x - first.from.at.x) * first.reading.valueOf(), y: 0 };
+  if (!first || !distance(first.from.at, at)) return null;
+  if (!second) return offLine(first.from.at, at, first.level.valueOf(), 0);
   const [p, q] = [first.from.at, second.from.at];
-  const [one, other, apart] = [first.reading.valueOf(), second.reading.valueOf(), distance(p, q)];
+  const [one, other, apart] = [first.level.valueOf(), second.level.valueOf(), distance(p, q)];
   if (one + other < apart || Math.abs(one - other) > apart) return null;
   return crossing(p, q, [one, other], leftOf(p, q, at));
 }
@@ -61,30 +81,33 @@ export function judgeChecks(
   inputs: CheckInput[],
   steps: Step[],
   stakes: Stake[],
-  ruler: Ruler,
+  ground: Ground,
   tolerance: Fraction,
 ): StakeCheck[] {
+  const { ruler } = ground;
   const named = new Map(stakes.map((stake) => [stake.name, stake]));
   const latest = new Map(inputs.map((input) => [input.stake, input]));
   const judged = steps.flatMap(({ stake, pulls }) => {
     const input = latest.get(stake.name);
-    if (!input) return [];
+    if (!input || stake.kind === 'pin') return [];
     const from = input.from
       ? input.from.split(',').flatMap((name) => named.get(name) ?? [])
       : pulls.map((pull) => pull.from);
     const readings = from.flatMap((anchor, at) => {
       const reading = [input.first, input.second][at];
-      return reading
-        ? { from: anchor, reading, off: errorIn(ruler, fromFloat(distance(anchor.at, stake.at)), reading) }
-        : [];
+      if (!reading) return [];
+      const fall = fallOf(ground, anchor, stake);
+      const wanted = alongSlope(fromFloat(distance(anchor.at, stake.at)), fall);
+      return { from: anchor, reading, level: levelOf(reading, fall), off: errorIn(ruler, wanted, reading) };
     });
-    const moved = input.spot && input.spot !== spotsOf([stake, ...from]);
+    const moved = input.spot && input.spot !== spotsOf(ground, stake, from);
     if (moved || readings.length !== pulls.length || new Set([stake, ...from]).size <= from.length) return [];
-    return { stake, readings, ...judge(stake, readings, ruler, tolerance) };
+    return { stake, readings, keepsTicks: input.keepsTicks, ...judge(stake, readings, ruler, tolerance) };
   });
-  const out = new Set(judged.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
+  const out = judged.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : []));
   return judged.map((check) => {
-    const waitsFor = check.readings.find(({ from }) => out.has(from))?.from ?? null;
+    const hooks = out.length ? check.readings.flatMap(({ from }) => [from, ...pulledFrom(steps, from)]) : [];
+    const waitsFor = out.find((stake) => stake !== check.stake && hooks.includes(stake)) ?? null;
     return { ...check, waitsFor, move: waitsFor ? null : check.move };
   });
 }
@@ -98,7 +121,7 @@ const ANCHOR_MOVED = 'moved';
  */
 export function withCheck(
   form: Form,
-  kept: StakeCheck[],
+  plan: Ground & { steps: Step[]; checks: StakeCheck[] },
   { stake, pulls }: Step,
   [first = '', second = '']: string[],
 ): Changes {
@@ -106,17 +129,21 @@ export function withCheck(
   const check = {
     stake: stake.name,
     from: from.map(({ name }) => name).join(),
-    spot: spotsOf([stake, ...from]),
+    spot: spotsOf(plan, stake, from),
     first,
     second,
   };
-  const counted = new Map(kept.map((one) => [one.stake.name, one]));
+  const counted = new Map(plan.checks.map((one) => [one.stake.name, one]));
+  const before = counted.get(stake.name);
+  const wasOut = before?.verdict === 'out' && !before.waitsFor;
   const others = itemsAt(form, 'checks').flatMap((item): Form[] => {
     const other = item.stake !== stake.name && counted.get(String(item.stake));
     if (!other) return [];
-    return [other.waitsFor === stake ? { ...item, spot: ANCHOR_MOVED } : item];
+    const isSpoiled = other.waitsFor === stake || (wasOut && pulledFrom(plan.steps, other.stake).has(stake));
+    return [isSpoiled ? { ...item, spot: ANCHOR_MOVED } : item];
   });
-  return { checks: [...others, check] };
+  const moves = [...itemsAt(form, 'moves'), ...(wasOut ? [{ spot: spotOf(stake) }] : [])].slice(-MAX_STAKES);
+  return { checks: [...others, check], moves };
 }
 
 export const withoutCheck = (form: Form, { name }: Stake): Changes => ({

@@ -1,11 +1,10 @@
-import { distance } from '@/lib/drawing/geometry';
+import { distance, offLine, seenFrom } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
 import { bridgeTo } from './bridge';
 import {
   extraAt,
   hasDrifted,
-  isNearerB,
   mayBeat,
   onString,
   weighPair,
@@ -14,17 +13,18 @@ import {
   type Pair,
   type Site,
 } from './pairs';
-import type { Stake } from './stakes';
+import type { Baseline, Stake } from './stakes';
 
 export type Pull = { from: Stake; length: number };
 
-/** One stake to set. B and an extra stake on the string take one pull, along it; every other stake takes two. */
+/** One stake to set. One on the baseline's string takes one pull, along it; every other stake takes two. */
 export type Step = {
   stake: Stake;
+  baseline: Baseline;
   pulls: Pull[];
   /** What is still wrong with these pulls, when there are no better ones. */
   flaw: Flaw | null;
-  /** The pulls from A and B, and why they gave way to better ones. */
+  /** The pulls from the baseline's ends, and why they gave way to better ones. */
   passedOver: { pulls: Pull[]; flaw: Flaw } | null;
 };
 
@@ -33,6 +33,13 @@ type Waiting = { stake: Stake; fromBaseline: Pair; best: Pair; weighed: number; 
 
 const pullsTo = ({ at }: Stake, from: Stake[]): Pull[] =>
   from.map((stake) => ({ from: stake, length: distance(stake.at, at) }));
+
+/** A stake on the baseline's string is taped from the nearer end. */
+export function stringStep(baseline: Baseline, stake: Stake): Step {
+  const [start, end] = baseline;
+  const hook = stake !== end && distance(end.at, stake.at) < distance(start.at, stake.at) ? end : start;
+  return { stake, baseline, pulls: pullsTo(stake, [hook]), flaw: null, passedOver: null };
+}
 
 // In marks of the tape. Past this, errors have built up over too many stakes, as they do from a short baseline.
 const MOST_DOUBT = 3;
@@ -49,16 +56,19 @@ function lineSpots({ tape, baseline }: Site, { x, y }: Point): number[] {
 }
 
 /**
- * Puts the stakes in an order in which each can be pulled from two that are already set.
- * A stake is pulled from A and B wherever that will do. Of the other corners, the surest goes next,
+ * Takes the stakes as seen from the baseline, whose ends are called A and B here.
+ * A stake is pulled from those wherever that will do. Of the other corners, the surest goes next,
  * so that errors build up least. `later` stakes follow the corners, and keep their own order where they can.
  */
-export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], later: Stake[]): Step[] {
+function orderAlongX(site: Site, baseline: Baseline, corners: Stake[], later: Stake[]): Step[] {
+  const [A, B] = baseline;
   const ends = [onString(site, A), onString(site, B)] as const;
   const anchors: Anchor[] = [...ends];
-  const steps: Step[] = [{ stake: B, pulls: pullsTo(B, [A]), flaw: null, passedOver: null }];
+  const steps: Step[] = [stringStep(baseline, B)];
 
   const isSure = (pair: Pair | null) => pair?.flaw === null && pair.doubt <= MOST_DOUBT * site.step;
+
+  const keepsBaseline = ({ fromBaseline }: Waiting) => !fromBaseline.flaw && !site.surestPairs;
 
   const waitingFor = (stakes: Stake[]): Waiting[] =>
     stakes.flatMap((stake) => {
@@ -67,7 +77,7 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
     });
 
   function weighUpTo(one: Waiting, count: number): void {
-    if (!one.fromBaseline.flaw) return;
+    if (keepsBaseline(one)) return;
     for (const latest of anchors.slice(one.weighed, count)) {
       one.weighed++;
       if (!mayBeat(site, one.stake.at, latest, one.best.cost)) continue;
@@ -82,27 +92,36 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
 
   function set({ stake, best, fromBaseline }: Waiting): void {
     const passedOver =
-      best !== fromBaseline && fromBaseline.flaw
+      best !== fromBaseline && fromBaseline.flaw && !site.surestPairs
         ? { pulls: pullsTo(stake, [A, B]), flaw: fromBaseline.flaw }
         : null;
     steps.push({
       stake,
+      baseline,
       pulls: pullsTo(
         stake,
         best.from.map((anchor) => anchor.stake),
       ),
-      flaw: best.flaw ?? (hasDrifted(best, stake.at) ? 'drift' : null),
+      flaw: best.flaw,
       passedOver,
     });
     anchors.push({ stake, doubt: best.doubt, lands: best.lands });
   }
 
-  let extras = 0;
   function addExtra(anchor: Anchor, from?: Pair['from']): void {
     const { stake } = anchor;
-    stake.name = `T${++extras}`;
-    const hooks = from?.map((one) => one.stake) ?? [isNearerB(site, stake.at.x) ? B : A];
-    steps.push({ stake, pulls: pullsTo(stake, hooks), flaw: null, passedOver: null });
+    const step = stringStep(baseline, stake);
+    steps.push(
+      from
+        ? {
+            ...step,
+            pulls: pullsTo(
+              stake,
+              from.map((one) => one.stake),
+            ),
+          }
+        : step,
+    );
     anchors.push(anchor);
   }
 
@@ -161,7 +180,7 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
     }
   }
 
-  setAll(corners, ({ fromBaseline }) => !fromBaseline.flaw);
+  setAll(corners, keepsBaseline);
   const afterCorners = anchors.length;
   setAll(later, (one) => {
     weighUpTo(one, afterCorners);
@@ -169,4 +188,39 @@ export function orderWork(site: Site, [A, B]: [Stake, Stake], corners: Stake[], 
     return !one.best.flaw;
   });
   return steps;
+}
+
+/** Puts the stakes in an order in which each can be pulled from two that are already set. The first step is the baseline. */
+export function orderWork(
+  site: Omit<Site, 'baseline'>,
+  baseline: Baseline,
+  corners: Stake[],
+  later: Stake[],
+): Step[] {
+  const [from, to] = [baseline[0].at, baseline[1].at];
+  const onGround = new Map<Stake, Stake>();
+  function seen(stake: Stake, at = seenFrom({ from, to }, stake.at)): Stake {
+    const copy = { ...stake, at };
+    onGround.set(copy, stake);
+    return copy;
+  }
+  function real(stake: Stake): Stake {
+    const found = onGround.get(stake) ?? { ...stake, at: offLine(from, to, stake.at.x, stake.at.y) };
+    onGround.set(stake, found);
+    return found;
+  }
+  const realPulls = (pulls: Pull[]) => pulls.map((pull) => ({ ...pull, from: real(pull.from) }));
+  const length = distance(from, to);
+  return orderAlongX(
+    { ...site, baseline: length },
+    [seen(baseline[0], { x: 0, y: 0 }), seen(baseline[1], { x: length, y: 0 })],
+    corners.map((stake) => seen(stake)),
+    later.map((stake) => seen(stake)),
+  ).map(({ stake, pulls, flaw, passedOver }) => ({
+    stake: real(stake),
+    baseline,
+    pulls: realPulls(pulls),
+    flaw,
+    passedOver: passedOver && { ...passedOver, pulls: realPulls(passedOver.pulls) },
+  }));
 }

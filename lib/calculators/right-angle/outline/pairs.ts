@@ -1,23 +1,27 @@
-import { distance, leftOf, offLine, triangulate } from '@/lib/drawing/geometry';
-import type { Point } from '@/lib/drawing/scene';
+import { distance, leftOf, offLine, partInFrame, triangulate } from '@/lib/drawing/geometry';
+import type { Point, Segment, Size } from '@/lib/drawing/scene';
 
-import type { Stake } from './stakes';
+import type { Stake, StakedOutline } from './stakes';
 
 /** What decides whether two pulls will do. Lengths are in inches. */
 export type Site = {
   tape: number | null;
   /** Pulls are rounded to this. */
   step: number;
-  /** A house stands behind AB, where y has this sign. 0 when there is none. */
-  houseSide: number;
+  house: House | null;
+  /** Each stake takes its surest pair, even where the baseline's ends would do. */
+  surestPairs?: boolean;
+  /** Its length. Points are from its first stake, with its second along x. */
   baseline: number;
 };
+
+/** It stands behind AB, where y has the sign of `side`. */
+type House = Size & { side: number };
 
 /** A stake that is set. `doubt` is its likely error, and `lands` is where its rounded pulls put it. */
 export type Anchor = { stake: Stake; doubt: number; lands: Point };
 
-/** `drift`: small errors have added up over the stakes before this one. */
-export type Flaw = 'house' | 'angle' | 'tape' | 'drift';
+export type Flaw = 'house' | 'angle' | 'tape';
 
 /** Two stakes to pull from. The lowest `cost` is the best, and any flaw outweighs any doubt. */
 export type Pair = Omit<Anchor, 'stake'> & { from: [Anchor, Anchor]; flaw: Flaw | null; cost: number };
@@ -30,17 +34,14 @@ const COST = { angle: 100, tape: 1e4, useless: 1e6, house: 1e8 };
 
 const toMark = ({ step }: Site, length: number) => Math.round(length / step) * step;
 
-/** A stake on the baseline's string is taped from the nearer end. */
-export const isNearerB = ({ baseline }: Site, x: number): boolean => x > baseline / 2;
-
 export function onString(site: Site, stake: Stake): Anchor {
   const { x } = stake.at;
-  const hook = isNearerB(site, x) ? site.baseline : 0;
+  const hook = x > site.baseline / 2 ? site.baseline : 0;
   const lands = { x: toMark(site, hook) + toMark(site, x - hook), y: 0 };
   return { stake, doubt: x === 0 ? 0 : site.step / 2, lands };
 }
 
-/** It takes its name when it joins the list. */
+/** It takes its name once all the work is in order. */
 export const extraAt = (at: Point): Stake => ({ name: '', kind: 'extra', at });
 
 /** In inches. */
@@ -48,13 +49,22 @@ const MOST_DRIFT = 1 / 4;
 
 export const hasDrifted = ({ lands }: Pair, target: Point): boolean => distance(lands, target) > MOST_DRIFT;
 
-/** The house is taken to be as wide as its wall, and to run straight back from it. */
-function throughHouse({ houseSide, baseline }: Site, from: Point, to: Point): boolean {
-  const [fromDepth, toDepth] = [from.y * houseSide - 1, to.y * houseSide - 1];
-  if (fromDepth <= 0 && toDepth <= 0) return false;
-  const atWall = from.x + ((to.x - from.x) * fromDepth) / (fromDepth - toDepth);
-  const [one, other] = [fromDepth > 0 ? from.x : atWall, toDepth > 0 ? to.x : atWall];
-  return Math.max(one, other) > 0 && Math.min(one, other) < baseline;
+/** In inches. A line this near to a wall runs along it, not through it. */
+const GRAZE = 1;
+
+function partInHouse(house: House, { from, to }: Segment, inset = 0): Segment | null {
+  const inside = ({ x, y }: Point) => ({ x: x - inset, y: y * house.side - GRAZE });
+  return partInFrame({ from: inside(from), to: inside(to) }, { ...house, width: house.width - 2 * inset });
+}
+
+/** The house is taken to be as wide as its wall, and to run straight back until the outline passes behind it. */
+export function houseBehind({ sides, inward }: StakedOutline): House {
+  const endless = { width: sides[0]?.to.x ?? 0, height: 1e6, side: -inward };
+  const behind = sides.flatMap((side) => partInHouse(endless, side, GRAZE) ?? []);
+  return {
+    ...endless,
+    height: Math.min(endless.height, ...behind.flatMap(({ from, to }) => [from.y, to.y])) - GRAZE,
+  };
 }
 
 /** Where two tapes meet, on the same side of their stakes as `near`. */
@@ -93,7 +103,8 @@ export function weighPair(
   if (over > 0) cost += COST.tape + over;
   if (cost >= toBeat) return null;
 
-  const blocked = site.houseSide !== 0 && (throughHouse(site, p, target) || throughHouse(site, q, target));
+  const { house } = site;
+  const blocked = house !== null && [p, q].some((from) => partInHouse(house, { from, to: target }));
   const lands = crossing(
     one.lands,
     other.lands,

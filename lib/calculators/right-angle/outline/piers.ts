@@ -7,7 +7,7 @@ import type { Side } from '@/lib/outline/outline';
 
 import { MAX_PIERS, type PierRowInput } from '../fields';
 import type { Ruler } from '../ruler';
-import { isInside, SAME_SPOT, sideName, type Footprint, type Stake } from './stakes';
+import { isInside, SAME_SPOT, sideName, type StakedOutline, type Stake } from './stakes';
 
 export type PierRow = {
   side: string;
@@ -25,7 +25,8 @@ const TOO_MANY = `One layout takes at most ${MAX_PIERS} piers`;
 export function layOutPiers(
   inputs: PierRowInput[],
   sides: readonly Side[],
-  footprint: Footprint,
+  outline: StakedOutline,
+  center: Stake | null,
   { write }: Ruler,
 ): { rows: PierRow[]; piers: Stake[] } | Refusal {
   const piers: Stake[] = [];
@@ -33,7 +34,7 @@ export function layOutPiers(
   for (const [index, row] of inputs.entries()) {
     const path = (name: keyof PierRowInput) => `rows.${index}.${name}`;
     const at = row.side - 1;
-    const [line, length, start] = [footprint.sides[at], sides[at]?.length, footprint.corners[at]];
+    const [line, length, start] = [outline.sides[at], sides[at]?.length, outline.corners[at]];
     if (!line || !length || !start) return refuse(path('side'), 'Choose the side that this row runs along');
     const side = sideName(at, sides.length);
     const [setback, inset] = [row.setback ?? ZERO, row.inset ?? ZERO];
@@ -50,13 +51,15 @@ export function layOutPiers(
     for (let bay = 0; bay <= bays; bay++) {
       // Each mark is worked from the end, so no rounding adds up.
       const along = spacing ? inset.add(spacing.mul(bay)) : length.div(2);
-      const spot = offLine(line.from, line.to, along.valueOf(), setback.valueOf() * footprint.inward);
-      if (!isInside(footprint, spot))
+      const spot = offLine(line.from, line.to, along.valueOf(), setback.valueOf() * outline.inward);
+      if (!isInside(outline, spot))
         return refuse(
           path('setback'),
           `A setback of ${write(setback)} from ${side} puts a pier outside the outline`,
         );
-      const shared = [...footprint.corners, ...piers].find((other) => distance(other.at, spot) <= SAME_SPOT);
+      const shared = [...outline.corners, ...(center ? [center] : []), ...piers].find(
+        (other) => distance(other.at, spot) <= SAME_SPOT,
+      );
       const stake: Stake = shared ?? { name: `P${piers.length + 1}`, kind: 'pier', at: spot };
       if (!shared) piers.push(stake);
       marks.push({ stake, along });

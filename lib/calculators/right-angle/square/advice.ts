@@ -1,6 +1,8 @@
-import { LETTERING, placesStakes } from './check';
+import { placesStakes } from './check';
+import { LETTERING } from './target';
 import { MAX_READINGS } from '../fields';
 import type { Layout } from './layout';
+import { isSloped } from './on-slope';
 import { formatAngle } from './wording';
 
 // Stakes set by eye land within a few degrees. More is usually a misread foot mark.
@@ -9,6 +11,8 @@ const LIKELY_SKEW_DEGREES = 5;
 const DROPPED = {
   none: null,
   all: 'The sides changed, so the old reading was cleared. Measure again.',
+  d1: 'The sides changed, so the old AC was cleared. Measure it again.',
+  d2: 'The sides changed, so the old BD was cleared. Measure it again.',
   sides: 'DC and BC were left over from the last reading, so they were dropped.',
 };
 
@@ -35,7 +39,8 @@ export function warningsOn(layout: Layout): string[] {
   ].filter((warning) => typeof warning === 'string');
 }
 
-export function notesOn({ mode, AB, AD, diagonal, tape, check, run, ruler }: Layout): string[] {
+export function notesOn(layout: Layout): string[] {
+  const { mode, AB, AD, diagonal, tape, check, run, ruler } = layout;
   const opposite = check?.oppositeSides.map(({ line }) => line) ?? [];
   const assumed = [!opposite.includes('DC') && 'DC matches AB', !opposite.includes('BC') && 'BC matches AD'];
   return [
@@ -46,6 +51,8 @@ export function notesOn({ mode, AB, AD, diagonal, tape, check, run, ruler }: Lay
       `This assumes that ${assumed.filter(Boolean).join(' and ')}. A trapezoid has equal diagonals too, so add the opposite sides to be sure.`,
     opposite.length > 0 &&
       `The moves make a ${ruler.write(AB)} × ${ruler.write(AD)} rectangle, so set AB and AD to the plan first.`,
+    isSloped(layout) &&
+      'Between two rod readings, the tape is taken to lie along the slope. AB, AD, the 3-4-5 and the moves are level.',
     check?.batterMove && 'Keep the string crossing over A as it swings.',
     tape?.lt(diagonal) &&
       !check &&

@@ -1,10 +1,15 @@
 import type { Row, Section } from '@/lib/calculation/calculation';
 import type { Answer } from '@/lib/calculation/definition';
+import { joinWithAnd } from '@/lib/lists';
 
+import { rectangleFootprint, sizeRows } from '../footprint';
 import { offWords } from '../judging';
+import { withWordsAsRow, type ExplainedSection } from '../slope';
 import { notesOn, warningsOn } from './advice';
-import { LETTERING, placesStakes, type Check } from './check';
+import { placesStakes, type Check } from './check';
 import type { Layout } from './layout';
+import { fallAlong, heightSection, slopeSection, trueOnSlope } from './on-slope';
+import { LETTERING } from './target';
 import { inchesToTheUnit, tripleName } from './triples';
 import {
   anglesOf,
@@ -42,6 +47,16 @@ function figuresOf(layout: Layout): Row[] {
   return Object.entries(anglesOf(layout)).map(([stake, value]) => ({ label: `Angle at ${stake}`, value }));
 }
 
+/** The slope, the heights and the size, where the layout has them. */
+export const groundSections = (layout: Layout): (Section | ExplainedSection)[] =>
+  [
+    slopeSection(layout),
+    heightSection(layout),
+    layout.mode === 'rectangle'
+      ? { title: 'Size', rows: sizeRows(layout.ruler, rectangleFootprint(layout.AB, layout.AD)) }
+      : null,
+  ].filter((section) => section !== null);
+
 function sectionsOf(layout: Layout): Section[] {
   const { check, run, held, tolerance, triples, mode, ruler } = layout;
   const verdictRows = check && [
@@ -62,6 +77,9 @@ function sectionsOf(layout: Layout): Section[] {
   return [
     { title: 'Check', rows: verdictRows ?? [] },
     { title: 'Readings', rows: readings },
+    ...groundSections(layout).map((section) =>
+      'words' in section ? withWordsAsRow('Level line', section) : section,
+    ),
     {
       title: '3-4-5',
       rows: [...(check || mode === 'side' ? tripleRows(layout) : []), ...(check ? [] : howTo)],
@@ -74,11 +92,15 @@ function sentenceOf(layout: Layout, gold: string): string {
   if (check) {
     return [`${verdictWords(check)}.`, finding(layout, check), ...instructions(layout, check)].join(' ');
   }
+  const sloped = (mode === 'rectangle' ? (['AC', 'BD'] as const) : (['BD'] as const)).flatMap((line) =>
+    fallAlong(layout, line)?.gt(0) ? `${line} reads ${ruler.read(trueOnSlope(layout, line))}` : [],
+  );
+  const ending = sloped.length ? `${gold} level. Along the slope, ${joinWithAnd(sloped)}.` : `${gold}.`;
   if (mode === 'rectangle')
-    return `The ${ruler.write(AB)} × ${ruler.write(AD)} rectangle is square when AC and BD both read ${gold}.`;
+    return `The ${ruler.write(AB)} × ${ruler.write(AD)} rectangle is square when AC and BD both read ${ending}`;
   return mode === 'side'
     ? `With AB at ${ruler.write(AB)} and a diagonal of ${ruler.write(diagonal)}, a square corner makes AD ${gold}.`
-    : `The ${ruler.write(AB)} × ${ruler.write(AD)} corner is square when B to D reads ${gold}.`;
+    : `The ${ruler.write(AB)} × ${ruler.write(AD)} corner is square when B to D reads ${ending}`;
 }
 
 /** The layout in words, as it is stored, copied and printed. */

@@ -4,36 +4,14 @@ import { degrees, triangulate } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
-import type { Held, SquareMode, Reading } from '../fields';
+import type { Reading } from '../fields';
 import { errorIn, readsTrue, type Shift, type Verdict } from '../judging';
 import { roundToShow, type Ruler } from '../ruler';
+import { leveled } from './on-slope';
 import { surveyParallelogram, surveyQuadrilateral } from './survey';
+import { LETTERING, type Letter, type LineName, type Target } from './target';
 
-export type Letter = 'A' | 'B' | 'C' | 'D';
-export type LineName = 'AB' | 'AD' | 'DC' | 'BC' | 'AC' | 'BD';
-
-/** The letters as they stand to the held side, which runs from A to `end`. C is always over `end`. */
-export const LETTERING = {
-  a: { base: 'AB', side: 'AD', farSide: 'DC', endSide: 'BC', end: 'B', overA: 'D' },
-  b: { base: 'AD', side: 'AB', farSide: 'BC', endSide: 'DC', end: 'D', overA: 'B' },
-} as const;
-
-/** The square layout that readings are checked against. Lengths are in inches. */
-export type Target = {
-  mode: SquareMode;
-  AB: Fraction;
-  AD: Fraction;
-  diagonal: Fraction;
-  held: Held;
-  tolerance: Fraction;
-  ruler: Ruler;
-  /** From the free stake on to its batter board. */
-  batter: Fraction | null;
-  /** False for a result stored before there was such a verdict, which keeps the one that it had. */
-  asksForSides: boolean;
-};
-
-/** `off` is positive when the line reads long, and is rounded as it is shown. */
+/** `length` is as it was taped. `off` is positive when the line reads long, and is level and rounded as it is shown. */
 export type TapedLine = { line: LineName; length: Fraction; off: Fraction };
 
 export type Move = Shift & { stake: Letter };
@@ -151,6 +129,23 @@ function checkRectangle(target: Target, reading: Reading): Check | null {
 
 /** Null when there is nothing to check. */
 export function checkReading(target: Target, reading: Reading): Check | null {
-  if (target.mode === 'rectangle') return checkRectangle(target, reading);
-  return reading.measured ? checkCorner(target, reading.measured) : null;
+  const level = leveled(target, reading);
+  const check =
+    target.mode === 'rectangle'
+      ? checkRectangle(target, level)
+      : level.measured && checkCorner(target, level.measured);
+  const taped: Partial<Record<LineName, Fraction | null>> = {
+    AC: reading.d1,
+    BD: reading.measured ?? reading.d2,
+    DC: reading.a2,
+    BC: reading.b2,
+  };
+  const asTaped = (one: TapedLine) => ({ ...one, length: taped[one.line] ?? one.length });
+  return (
+    check && {
+      ...check,
+      diagonals: check.diagonals.map(asTaped),
+      oppositeSides: check.oppositeSides.map(asTaped),
+    }
+  );
 }

@@ -3,7 +3,7 @@ import type Fraction from 'fraction.js';
 import { between, shifted } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import { LETTERING, type LineName, type Move } from './check';
+import type { Move } from './check';
 import {
   awayFromA,
   finishFigure,
@@ -16,6 +16,7 @@ import {
   type WantedLabel,
 } from './figure';
 import type { Layout } from './layout';
+import { LETTERING, type LineName } from './target';
 import { marksOf } from './triples';
 import { anglesOf, formatAngle } from './wording';
 

@@ -3,7 +3,7 @@ import { createLabelPlacer, type Words } from '@/lib/drawing/label-placer';
 import { boundsOf } from '@/lib/drawing/labels';
 import type { Bounds, Label, Point, Segment } from '@/lib/drawing/scene';
 
-import { LETTERING, type LineName, type Letter } from './check';
+import { LETTERING, type LineName, type Letter } from './target';
 import type { Held, SquareMode } from '../fields';
 
 export const STAKE_RADIUS = 12;

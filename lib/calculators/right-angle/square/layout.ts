@@ -6,7 +6,9 @@ import { exact, hypotenuse, squareRoot } from '@/lib/measure/exact';
 import { tapeLength, type SquareMode, type RightAngleInput } from '../fields';
 import { toleranceFor, triangleFault, type NamedLength } from '../judging';
 import type { Ruler } from '../ruler';
-import { checkReading, sidesOf, type Check, type Target } from './check';
+import { checkReading, sidesOf, type Check } from './check';
+import { fallAlong, leveled, LINE_READ, rodsOf } from './on-slope';
+import type { Target } from './target';
 import { findTriples, type Triples } from './triples';
 
 /** Everything that the result says or draws about one corner or rectangle. */
@@ -20,7 +22,8 @@ export type Layout = Target & {
   run: Check[];
 };
 
-function readingRefusal(target: Target, reading: RightAngleInput): Refusal | null {
+function readingRefusal(target: Target, input: RightAngleInput): Refusal | null {
+  const reading = leveled(target, input);
   const sides = sidesOf(target, reading);
   type Pair = [keyof typeof sides, keyof typeof sides];
   const named = (side: Pair[0]): NamedLength => [side, sides[side]];
@@ -35,7 +38,15 @@ function readingRefusal(target: Target, reading: RightAngleInput): Refusal | nul
       );
     return message ? [{ path, message }] : [];
   };
-  if (!reading.d1 !== !reading.d2)
+  for (const path of ['measured', 'd1', 'd2', 'a2', 'b2'] as const) {
+    const [line, fall] = [LINE_READ[path], fallAlong(target, LINE_READ[path])];
+    if (fall && input[path]?.lte(fall))
+      return refuse(
+        path,
+        `${line} must be longer than its fall, which the rods make ${target.ruler.write(fall)}`,
+      );
+  }
+  if (!reading.d1 !== !reading.d2 && input.dropped !== (reading.d1 ? 'd2' : 'd1'))
     return refuse(reading.d1 ? 'd2' : 'd1', `Diagonal ${reading.d1 ? 'BD' : 'AC'} is needed too`);
   const errors = [
     ...errorsIn('measured', 'BD', ['AB', 'AD']),
@@ -51,7 +62,7 @@ export function solveLayout(
   ruler: Ruler,
   asksForSides: boolean,
 ): Layout | Refusal {
-  const { a, held, batter, dropped } = input;
+  const { a, held, batter, dropped, levelLine } = input;
   if (mode === 'side' && input.diagonal.lte(a)) {
     const message = `The diagonal BD can't be ${ruler.write(input.diagonal)}: it must be longer than side AB, ${ruler.write(a)}`;
     return refuse('diagonal', message);
@@ -59,7 +70,19 @@ export function solveLayout(
   const b = mode === 'side' ? squareRoot(input.diagonal.mul(input.diagonal).sub(a.mul(a))) : input.b;
   const diagonal = mode === 'side' ? input.diagonal : hypotenuse(a, b);
   const tolerance = toleranceFor(input.tolerance, diagonal, ruler);
-  const target = { mode, AB: a, AD: b, diagonal, held, tolerance, ruler, batter, asksForSides };
+  const target = {
+    mode,
+    AB: a,
+    AD: b,
+    diagonal,
+    held,
+    tolerance,
+    ruler,
+    batter,
+    rods: rodsOf(input),
+    levelLine,
+    asksForSides,
+  };
 
   const refusal = readingRefusal(target, input);
   if (refusal) return refusal;

@@ -13,7 +13,12 @@ describe('the run of readings', () => {
   const press = (...edits) =>
     edits.reduce((last, edit) => {
       const previous = last && fill(rightAngle.formOf(JSON.parse(JSON.stringify(last.shown))));
-      const typed = fill(withChanges(last?.form ?? {}, edit));
+      const before = fill(last?.form ?? {});
+      const after = withChanges(before, edit);
+      const typed = withChanges(
+        after,
+        rightAngle.follow(before, after, { changes: edit, previous: () => previous }),
+      );
       const form = withChanges(typed, rightAngle.onCalculate(typed, previous));
       return { form, shown: calculated(form) };
     }, null);
@@ -64,6 +69,33 @@ describe('the run of readings', () => {
     expect(shown.warnings).toEqual([expect.stringContaining('old reading was cleared')]);
   });
 
+  it('keeps a reading that is keyed again after a side is mended', () => {
+    expect(run({ a: '16', b: '21', measured: '20' }, { b: '12', measured: '20' })).toEqual([
+      "BD 20'. Square",
+    ]);
+  });
+
+  const forms = { mode: 'rectangle', a: '32', b: '24', d1: `40' 1"`, d2: `39' 11"` };
+
+  it('gives no move from one new diagonal and one that is older than the sides', () => {
+    const resized = { a: `32' 2"`, d1: `40' 2"` };
+    const { form, shown } = press(forms, resized);
+    expect([form.d1, form.d2, shown.results.verdict]).toEqual([`40' 2"`, '', undefined]);
+    expect(shown.warnings).toEqual([expect.stringContaining('old BD was cleared')]);
+    expect(nextReading(layoutOf(shown)).needed).toEqual(['d2']);
+    expect(run(forms, resized, { d2: `40' 1"` })).toHaveLength(1);
+  });
+
+  it('comes back with its own sides after a corner is worked on others', () => {
+    const aside = [forms, { d1: '40', d2: '40' }, { mode: 'corner', ...first }];
+    expect(run(...aside, { mode: 'rectangle' })).toHaveLength(2);
+    expect(press(...aside, { mode: 'rectangle' }, { mode: 'corner' }).form).toMatchObject({
+      ...first,
+      a: "16'",
+      b: "12'",
+    });
+  });
+
   it('is kept while Missing side is used, on other lengths too', () => {
     const aside = { mode: 'side', a: '9', diagonal: '15' };
     expect(
@@ -111,7 +143,7 @@ describe('the run of readings', () => {
     });
 
     it('keeps them when they were taped again, or when one diagonal is corrected', () => {
-      expect(run(forms, { ...again, justTaped: 'yes' })[1]).toContain("DC 24', BC 40'");
+      expect(run(forms, { ...again, a2: '24', b2: '40' })[1]).toContain("DC 24', BC 40'");
       expect(run(forms, { d1: `46' 8 1/8"` })[1]).toContain("DC 24', BC 40'");
     });
   });

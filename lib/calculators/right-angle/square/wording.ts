@@ -4,8 +4,10 @@ import { formatCount } from '@/lib/measure/format';
 
 import type { Held, SquareMode } from '../fields';
 import { offWords, shiftWords, VERDICT_WORDS } from '../judging';
-import { LETTERING, placesStakes, type Check, type TapedLine } from './check';
+import { placesStakes, type Check, type TapedLine } from './check';
 import type { Layout } from './layout';
+import { isSloped } from './on-slope';
+import { LETTERING } from './target';
 import { marksOf } from './triples';
 
 export const verdictWords = ({ verdict, unmeasured }: Check): string =>
@@ -42,8 +44,8 @@ export function finding(layout: Layout, check: Check): string {
   if (layout.mode === 'corner') return `${joinWithAnd(diagonals.map(isOff))}.`;
 
   const compared = difference.equals(0)
-    ? 'The diagonals are equal'
-    : `${difference.gt(0) ? 'AC' : 'BD'} is ${ruler.write(difference)} longer than ${difference.gt(0) ? 'BD' : 'AC'}`;
+    ? `${isSloped(layout) ? 'Allowing for the slope, the' : 'The'} diagonals are equal`
+    : `${isSloped(layout) ? 'Allowing for the slope, ' : ''}${difference.gt(0) ? 'AC' : 'BD'} is ${ruler.write(difference)} longer than ${difference.gt(0) ? 'BD' : 'AC'}`;
   const sides = errorsIn(oppositeSides);
   const unequalPairs = pastTolerance(layout, oppositeSides).length;
   if (difference.abs().lte(layout.tolerance) && unequalPairs) {

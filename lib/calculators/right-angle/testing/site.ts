@@ -33,9 +33,9 @@ function walked(points) {
   };
   const fields = { mode: 'outline' };
   points.forEach((_, at) => {
-    const eighths = (Math.round(((way(at + 1).angle - way(at).angle) * 4) / Math.PI) + 8) % 8;
+    const turn = ((((way(at + 1).angle - way(at).angle) * 180) / Math.PI + 540) % 360) - 180;
     fields[`sides.${at}.length`] = `${way(at).length.toFixed(8)}"`;
-    fields[`sides.${at}.turn`] = { 1: 'left45', 2: 'left', 6: 'right', 7: 'right45' }[eighths];
+    fields[`sides.${at}.turn`] = `${turn > 0 ? 'left' : 'right'}${Math.abs(turn).toFixed(6)}`;
   });
   const [cos, sin] = [Math.cos(way(0).angle), Math.sin(way(0).angle)];
   const corners = points.map(({ x, y }) => {
@@ -81,29 +81,60 @@ export const footprints = fc
     return walked(turned.map((point) => ({ ...point, y: mirrored ? -point.y : point.y })));
   });
 
-/** Sets every stake as the list says, each from the stakes as they were really set. */
-export function followList(calculation) {
-  const stakes = { A: { x: 0, y: 0 } };
+/** 3 to 12 corners at any angles round a middle, up to 90' across, walked either way. */
+export const angledFootprints = fc
+  .record({
+    spokes: fc.array(fc.tuple(share, share), { minLength: 3, maxLength: 12, size: 'max' }),
+    radius: fc.integer({ min: 8, max: 45 }),
+    mirrored: fc.boolean(),
+  })
+  .map(({ spokes, radius, mirrored }) =>
+    spokes.map(([swing, reach], at) => {
+      const angle = ((at + 0.4 * swing) * 2 * Math.PI) / spokes.length;
+      const inches = radius * 12 * (0.6 + 0.4 * reach);
+      return { x: inches * Math.cos(angle), y: inches * Math.sin(angle) * (mirrored ? -1 : 1) };
+    }),
+  )
+  .map(walked)
+  .filter(({ fields }) => !Object.values(fields).some((text) => /^(left|right)0\./.test(text)));
+
+/**
+ * Sets every stake as the list says, each from the stakes as they were really set. The first two lie along x.
+ * `misread` is added to each pull, and a pull that is given for the slope lies along it, between the `heights`.
+ */
+export function followList(calculation, { misread = () => 0, heights = {} } = {}) {
+  const stakes = {};
   const inside = /on your (left|right) facing from A to B/.exec(calculation.results.sentence)[1];
   for (const { label, value } of rowsOf(calculation, 'Stake-out')) {
-    const name = /(\w+(?: out| in)?)$/.exec(label)[1];
-    const [[first, from], second] = value
+    const name = label.endsWith('Lot pins') ? 'Pin 2' : /(\w+(?: (?:out|in)(?: \d)?)?)$/.exec(label)[1];
+    const [first, second] = value
       .split(/\. /)[0]
       .split(', ')
-      .map((pull) => pull.split(' from '));
-    const [p, one] = [stakes[from], inchesIn(first)];
-    if (!second) {
-      const towardB = !/toward A|away from B/.test(value);
-      stakes[name] = { x: p.x + (towardB ? one : -one), y: 0 };
+      .map((pull) => {
+        const [, level, from, sloped] = /^(.+) from (.+?)(?: \((.+) on the slope\))?$/.exec(pull);
+        const tape = inchesIn(sloped ?? level) + misread();
+        return { from, run: sloped ? Math.sqrt(tape ** 2 - (heights[name] - heights[from]) ** 2) : tape };
+      });
+    if (!Object.keys(stakes).length) {
+      Object.assign(stakes, { [first.from]: { x: 0, y: 0 }, [name]: { x: first.run, y: 0 } });
       continue;
     }
-    const [q, other] = [stakes[second[1]], inchesIn(second[0])];
-    const side = (/On your (left|right)/.exec(value)?.[1] ?? inside) === 'left' ? 1 : -1;
+    const [, way, other] = /, (toward|away from) (.+?)\./.exec(value) ?? [];
+    const [p, q] = [stakes[first.from], stakes[second?.from ?? other]];
     const apart = distance(p, q);
-    const along = (apart ** 2 + one ** 2 - other ** 2) / (2 * apart);
-    const aside = side * Math.sqrt(Math.max(0, one ** 2 - along ** 2));
+    const side = (/On your (left|right)/.exec(value)?.[1] ?? inside) === 'left' ? 1 : -1;
+    const along = second
+      ? (apart ** 2 + first.run ** 2 - second.run ** 2) / (2 * apart)
+      : first.run * (way === 'toward' ? 1 : -1);
+    const aside = second ? side * Math.sqrt(Math.max(0, first.run ** 2 - along ** 2)) : 0;
     const [dx, dy] = [(q.x - p.x) / apart, (q.y - p.y) / apart];
     stakes[name] = { x: p.x + along * dx - aside * dy, y: p.y + along * dy + aside * dx };
   }
   return stakes;
 }
+
+/** The stakes whose own step says that they may land past the tolerance. */
+export const flaggedIn = (calculation) =>
+  rowsOf(calculation, 'Stake-out').flatMap(
+    ({ value }) => /the pulls can put (.+?) (?:far|up to .+?) off/.exec(value)?.[1] ?? [],
+  );

@@ -48,6 +48,76 @@ it('gives marks whose two lines are square', () => {
   fc.assert(square, { seed: 345, numRuns: 200 });
 });
 
+it('calls a room square whose diagonals are true to the mark', () => {
+  const diagonal = `46' 7 3/4"`;
+  expect(solve({ a: 24, b: 40, dc: 24, bc: 40, ac: diagonal, bd: diagonal }).results.verdict).toBe('Square');
+  expect(solve({ a: 24, b: 40, dc: 24, bc: 40, ac: 46.65, units: 'decimal' }).results.verdict).toBe('Square');
+});
+
+it("does not call a room square under readings that don't agree", () => {
+  const { results } = solve({ a: 16, b: 12, dc: 16, bc: 12, ac: 20, bd: `20' 1"` });
+  expect(results.sentence).toMatch(/^Readings don't agree/);
+  expect(JSON.stringify(results)).not.toMatch(/is square|Square to AB/);
+});
+
+describe('tile', () => {
+  const tiled = (corners, tile) => solve({ ...taped(corners), ...tile });
+  const cuts = (calculation) => rowsOf(calculation, 'Border cuts').map(({ value }) => value);
+
+  // 170" is 13 tiles and two of 7".
+  it(`leaves no sliver in a 14' 2" room`, () => {
+    const calculation = tiled(room(170, 120, [0, 0, 0, 0]), { tileLength: 12 });
+    expect(cuts(calculation)).toEqual(['Full tile', '7"', 'Full tile', '7"']);
+    expect(rowsOf(calculation, 'Chalk lines')[1].value).toMatch(/^Mark 6' 7" from A along AB/);
+  });
+
+  it('gives the cuts that a tiler finds from the lines, none under half a tile unless it says so', () => {
+    const off = fc.integer({ min: -8, max: 8 }).map((at) => at / 8);
+    const side = fc.integer({ min: 60, max: 300 });
+    const [size, joints] = [fc.constantFrom(4.25, 6, 12, 18, 24), fc.constantFrom(0, 1 / 8, 1 / 4)];
+    const fits = fc.property(side, side, off, off, size, joints, (a, b, cx, dx, tile, joint) => {
+      const calculation = tiled(room(a, b, [cx, 0, dx, 0]), {
+        tileLength: tile,
+        tileWidth: 12,
+        joint: `${joint}"`,
+      });
+      const line = inchesIn(/^Mark (.+?) from/.exec(rowsOf(calculation, 'Chalk lines')[1].value)[1]);
+      const pitch = tile + joint;
+      const found = (gaps) => {
+        const whole = Math.ceil((Math.min(...gaps) - tile - 1 / 16) / pitch);
+        return gaps.map((gap) => gap - whole * pitch);
+      };
+      const [, far, , near] = cuts(calculation).map((words) => {
+        const ends = words
+          .split(', ')
+          .map((end) => (end.startsWith('Full') ? tile : inchesIn(end.split(' at ')[0])));
+        return [ends[0], ends.at(-1)];
+      });
+      const real = [
+        ...found([line - 2 * joint, line - dx - 2 * joint]),
+        ...found([a - line - joint, a + cx - line - joint]),
+      ];
+      [...near, ...far].forEach((cut, at) => expect(Math.abs(cut - real[at])).toBeLessThanOrEqual(1 / 16));
+      if (Math.min(...near, ...far) >= tile / 2 - 1 / 16) return;
+      expect(calculation.warnings).toContainEqual(expect.stringContaining('No shift'));
+      // No other place for the line would have done.
+      for (let shift = 0; shift < pitch; shift += 1 / 16) {
+        const moved = line + shift;
+        const all = [
+          ...found([moved - 2 * joint, moved - dx - 2 * joint]),
+          ...found([a - moved - joint, a + cx - moved - joint]),
+        ];
+        expect(all.some((cut) => cut < tile / 2 + 1 / 16 || cut > tile)).toBe(true);
+      }
+    });
+    fc.assert(fits, { seed: 28, numRuns: 150 });
+  });
+
+  it('refuses a tile that spans the room', () => {
+    expect(tiled(room(120, 120, [0, 0, 0, 0]), { tileLength: "12'" }).errors[0].path).toBe('tileLength');
+  });
+});
+
 it('proves the lines with the largest 3-4-5 that fits where they cross', () => {
   expect(rowsOf(solve({ a: 12, b: 16, dc: 12, bc: 16, ac: 20 }), 'Chalk lines')[2].value).toMatch(
     /6' along line 1 and 8' along line 2.* 10' apart/,

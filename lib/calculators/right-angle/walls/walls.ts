@@ -4,20 +4,22 @@ import type { Point } from '@/lib/drawing/scene';
 import { fromFloat, hypotenuse } from '@/lib/measure/exact';
 
 import type { RightAngleInput } from '../fields';
-import { triangleFault, type NamedLength } from '../judging';
+import { readsTrue, triangleFault, type NamedLength } from '../judging';
 import type { Ruler } from '../ruler';
+import { layTile, type TileRun } from './tile';
 import { findTriples, type Triple, type Triples } from '../square/triples';
 
 /** A finished room, worked from wall AB, which runs from (0, 0) along x. Lengths are in inches. */
 export type FixedWalls = {
   mode: 'walls';
   ruler: Ruler;
-  input: Pick<RightAngleInput, 'a' | 'b' | 'dc' | 'bc' | 'ac' | 'bd'>;
+  input: Pick<RightAngleInput, 'a' | 'b' | 'dc' | 'bc' | 'ac' | 'bd' | 'joint'>;
   corners: Record<'A' | 'B' | 'C' | 'D', Point>;
   /** Of a square room with sides AB and AD. */
   diagonal: number;
   /** Where two square chalk lines meet the walls: from A on AD and B on BC, then from A on AB and D on DC. */
   marks: Record<'AD' | 'BC' | 'AB' | 'DC', number>;
+  tile: { alongAB: TileRun; alongAD: TileRun } | null;
   /** The largest 3-4-5 that fits where the lines cross. */
   triple: { size: Triple; fourOn: Triples['fourOn'] } | null;
 };
@@ -29,8 +31,14 @@ const MOST_LEAN = 0.42;
 const roundMark = (inches: number) =>
   inches >= 24 ? Math.round(inches / 12) * 12 : Math.ceil(inches / 3) * 3;
 
-export function solveWalls(input: RightAngleInput, ruler: Ruler): FixedWalls | Refusal {
-  const { a, b, dc, bc, ac } = input;
+/** With `trustsTheMark`, a diagonal that is true as near as the tape shows is taken to be exactly true. */
+export function solveWalls(
+  input: RightAngleInput,
+  ruler: Ruler,
+  trustsTheMark: boolean,
+): FixedWalls | Refusal {
+  const { a, b, dc, bc, tileLength, tileWidth } = input;
+  const ac = trustsTheMark && readsTrue(ruler, hypotenuse(a, bc), input.ac) ? hypotenuse(a, bc) : input.ac;
   const pairs: [NamedLength, NamedLength][] = [
     [
       ['AB', a],
@@ -53,7 +61,16 @@ export function solveWalls(input: RightAngleInput, ruler: Ruler): FixedWalls | R
   const D = offLine(A, C, offAC.x, offAC.y);
 
   const [left, right, depth] = [Math.max(0, D.x), Math.min(B.x, C.x), Math.min(C.y, D.y)];
-  const [x, y] = [roundMark((left + right) / 2), roundMark(depth / 2)];
+  const [along, across] = [tileLength ?? tileWidth, tileWidth ?? tileLength];
+  const joint = input.joint?.valueOf() ?? 0;
+  const alongAB = along && layTile([A.x, D.x], [B.x, C.x], along.valueOf(), joint);
+  const alongAD = across && layTile([A.y, B.y], [D.y, C.y], across.valueOf(), joint);
+  if (along && !(alongAB && alongAD))
+    return refuse(
+      tileLength && (!alongAB || !tileWidth) ? 'tileLength' : 'tileWidth',
+      'One tile would span the room. Check its size',
+    );
+  const [x, y] = [alongAB?.line ?? roundMark((left + right) / 2), alongAD?.line ?? roundMark(depth / 2)];
   const leans = [D.x / b.valueOf(), (C.x - B.x) / bc.valueOf(), (C.y - D.y) / dc.valueOf()];
   if (leans.some((lean) => Math.abs(lean) > MOST_LEAN) || x <= left || x >= right || y >= depth) {
     const near = ruler.read(hypotenuse(a, bc));
@@ -68,8 +85,8 @@ export function solveWalls(input: RightAngleInput, ruler: Ruler): FixedWalls | R
     AB: x,
     DC: ((x - D.x) * distance(D, C)) / (C.x - D.x),
   };
-  const [along, across] = [fromFloat(x - left), fromFloat(y)];
-  const { largest, fourOn } = findTriples(along, across, hypotenuse(along, across), null);
+  const legs = [fromFloat(x - left), fromFloat(y)] as const;
+  const { largest, fourOn } = findTriples(...legs, hypotenuse(...legs), null);
   return {
     mode: 'walls',
     ruler,
@@ -77,6 +94,7 @@ export function solveWalls(input: RightAngleInput, ruler: Ruler): FixedWalls | R
     corners: { A, B, C, D },
     diagonal: hypotenuse(a, b).valueOf(),
     marks,
+    tile: alongAB && alongAD && { alongAB, alongAD },
     triple: largest && { size: largest, fourOn },
   };
 }

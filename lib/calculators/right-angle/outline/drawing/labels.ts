@@ -5,7 +5,7 @@ import type { Bounds, Point, Segment, Shape } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
-import type { Plot } from '../plan';
+import type { Plot } from '../plot';
 import type { Stake } from '../stakes';
 import { isBaseline, type Mark, type Picture, type Stretch } from './picture';
 import type { View } from './view';
@@ -39,12 +39,12 @@ const gapTo = ({ x, y, width, height }: Bounds, at: Point) =>
 export function labelPicture(
   { ruler, inward, house }: Plot,
   view: View,
-  { marks, sides, tapes, strings, hatching, arrows }: Picture,
+  { marks, sides, tapes, strings, lotLine, hatching, arrows }: Picture,
 ): { labels: Shape[]; leaders: Segment[]; unnamed: Stake[] } {
   const taken = [...marks, ...arrows.map(({ to }) => ({ at: to, radius: 9 }))];
   const { labels, leaders, place, placeOnLeader, placeAlong } = createLabelPlacer(
     taken.map(({ at, radius }) => ({ ...at, width: 2 * radius, height: 2 * radius })),
-    [...sides, ...tapes, ...strings, ...hatching, ...arrows],
+    [...sides, ...tapes, ...strings, ...lotLine, ...hatching, ...arrows],
     view,
   );
   const middle = { x: view.width / 2, y: view.height / 2 };
@@ -114,6 +114,8 @@ export function labelPicture(
   rest.filter((mark) => !isCorner(mark)).forEach(name);
   tapes.forEach(measureTape);
 
+  for (const line of lotLine)
+    placeAlong({ text: 'Lot line', tone: 'soft' }, line, ALONG_A_SIDE, [inward, -inward]);
   const wall = house && sides.find(isBaseline);
   if (wall)
     place(

@@ -1,4 +1,5 @@
 import type { Drawing } from '@/lib/drawing/scene';
+import { joinWithAnd } from '@/lib/lists';
 
 import { drawPlan } from './scene';
 import type { StakePlan } from '../plan';
@@ -15,9 +16,10 @@ export function stakePlanDrawings(plan: StakePlan): Drawing[] {
   const { scene, unnamed } = crowded ? drawPlan(plan, whole, null) : withDiagonals;
   const key = [
     'To scale.',
-    !crowded && plan.proofs.diagonals.length && 'The thin lines are the diagonals to check.',
+    !crowded && plan.proofs.diagonals.length && 'The thin lines are the ones to check.',
     plan.rows.length && 'Squares are piers.',
-    plan.offset && `The dashed lines are the offset, with stake “A ${plan.offset.way}” beside A, and so on.`,
+    plan.offsets.length &&
+      `The dashed lines are offsets, with stake ${joinWithAnd(plan.offsets.map(({ stakes }) => `“${stakes[0]?.name}”`))} beside A, and so on.`,
     plan.checks.some(({ verdict, move }) => verdict === 'out' && move) && 'Arrows are not to scale.',
   ];
   const drawings = [{ title: 'Stake-out', scene, notes: [key.filter(Boolean).join(' ')] }];

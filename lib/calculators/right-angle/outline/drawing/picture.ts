@@ -3,7 +3,8 @@ import type { Point, Segment } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
 import type { Step } from '../order';
-import type { Plot, StakePlan } from '../plan';
+import type { StakePlan } from '../plan';
+import type { Plot } from '../plot';
 import { sidesOf, type Line } from '../proofs';
 import type { Stake } from '../stakes';
 import { elbowRoom, onView, type View } from './view';
@@ -27,6 +28,7 @@ export type Picture = {
   tapes: Stretch[];
   /** Offset lines, and the baseline's string where it runs on to an extra stake. */
   strings: Stretch[];
+  lotLine: Stretch[];
   /** Behind a house wall. */
   hatching: Segment[];
   /** Each ends at a stake's place, and points the way that it must move. */
@@ -71,7 +73,7 @@ const hatchingBehind = ({ from, to }: Segment, inward: number): Segment[] =>
 export const isBaseline = ({ line }: Stretch): boolean => line.from.name === 'A' && line.to.name === 'B';
 
 export function pictureOf(plan: Drawable, view: View, focus: Focus | null): Picture {
-  const { corners, offset, house, inward, checks = [], steps = [] } = plan;
+  const { corners, offsets, lot, house, inward, checks = [], steps = [] } = plan;
   const inView = (lines: Line[]): Stretch[] =>
     lines.flatMap((line) => {
       const part = partInFrame({ from: onView(view, line.from.at), to: onView(view, line.to.at) }, view);
@@ -88,7 +90,8 @@ export function pictureOf(plan: Drawable, view: View, focus: Focus | null): Pict
     marks,
     sides,
     tapes: inView(tapesFor(plan, focus)),
-    strings: inView([...sidesOf(offset?.stakes ?? []).slice(house ? 1 : 0), ...runOn]),
+    strings: inView([...offsets.flatMap(({ stakes }) => sidesOf(stakes).slice(house ? 1 : 0)), ...runOn]),
+    lotLine: inView(sidesOf([...(lot?.pins ?? [])]).slice(0, 1)),
     hatching: wall ? hatchingBehind(wall, inward) : [],
     arrows: checks.flatMap(({ stake, move, verdict }) => {
       const mark = marks.find((one) => one.stake === stake);

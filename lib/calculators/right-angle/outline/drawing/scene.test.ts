@@ -4,7 +4,7 @@ import { INSTALLED_SETTINGS } from '@/lib/settings';
 import { calculate } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '../..';
-import { previewPiers } from './preview';
+import { previewScene } from './preview';
 import { drawPlan } from './scene';
 import { closeView, needsCloseView, wholeView } from './view';
 import { collisions } from '../../testing/collisions';
@@ -98,7 +98,7 @@ it("writes a stake's move beside its arrow, in a close-up where it must", () => 
 it('previews the rows of piers that fit, once the outline closes', () => {
   const sides = ['20', '12', '20', '12'].map((length) => ({ length, turn: 'left' }));
   const rows = [{ side: '3', setback: '2', inset: '1' }, { side: '3', setback: '13' }, { by: 'spacing' }];
-  const preview = (form) => previewPiers({ mode: 'outline', rows, ...form }, INSTALLED_SETTINGS);
+  const preview = (form) => previewScene({ mode: 'outline', rows, ...form }, INSTALLED_SETTINGS);
   expect(texts(preview({ sides })).filter((text) => text.startsWith('P'))).toEqual(['P1', 'P2', 'P3']);
   expect(preview({ sides: sides.slice(1) })).toBeNull();
 });

@@ -1,9 +1,9 @@
 import { arrow, line, viewOfSize, type Paint, type Scene, type Shape, type Tone } from '@/lib/drawing/scene';
 import { formatCount } from '@/lib/measure/format';
 
-import type { Plot } from '../plan';
+import type { Plot } from '../plot';
 import type { Stake } from '../stakes';
-import { pullWords, stakeTitle } from '../wording';
+import { levelPullWords, stakeTitle } from '../wording';
 import { labelPicture } from './labels';
 import { isBaseline, pictureOf, RADIUS, type Drawable, type Focus, type Mark } from './picture';
 import type { View } from './view';
@@ -30,7 +30,7 @@ function stakeShapes({ stake, at, radius, lettered, inHand }: Mark, fill: Tone):
 function wordsFor(plan: Plot, focus: Focus | null): string {
   const whole = `Plan of the outline, with ${formatCount(plan.corners.length, 'corner')}. A to B runs left to right.`;
   return focus && focus !== 'proofs'
-    ? `${whole} ${stakeTitle(focus.stake, plan)}: ${pullWords(plan, focus.pulls)}.`
+    ? `${whole} ${stakeTitle(focus.stake, plan)}: ${focus.pulls.map((pull) => levelPullWords(plan, pull)).join(', ')}.`
     : whole;
 }
 
@@ -42,7 +42,7 @@ export function drawPlan(
   done?: ReadonlySet<Stake>,
 ): StakePlanScene {
   const picture = pictureOf(plan, view, focus);
-  const { marks, sides, tapes, strings, hatching, arrows } = picture;
+  const { marks, sides, tapes, strings, lotLine, hatching, arrows } = picture;
   const { labels, leaders, unnamed } = labelPicture(plan, view, picture);
   const out = new Set(plan.checks?.flatMap(({ stake, verdict }) => (verdict === 'out' ? stake : [])));
   const toneOf = ({ stake, inHand }: Mark): Tone =>
@@ -50,6 +50,7 @@ export function drawPlan(
   const shapes: Shape[] = [
     ...hatching.map((one) => line(one, { stroke: 'guide', weight: 1.25 })),
     ...strings.map((one) => line(one, { stroke: 'faint', weight: 1.25, dash: [6, 4] })),
+    ...lotLine.map((one) => line(one, { stroke: 'soft', weight: 2, dash: [14, 4, 2, 4] })),
     ...sides.map((side) =>
       line(side, { stroke: 'soft', weight: isBaseline(side) ? 4.5 : 2, roundEnds: true }),
     ),

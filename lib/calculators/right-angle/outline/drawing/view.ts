@@ -1,7 +1,9 @@
 import { distance } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
 
-import type { Plot } from '../plan';
+import type { Step } from '../order';
+import type { StakePlan } from '../plan';
+import type { Plot } from '../plot';
 import type { Stake } from '../stakes';
 
 /** A window on the plan: `scale` units to the inch, with the plan's `centre` in the middle. */
@@ -19,7 +21,7 @@ export const onView = ({ width, height, scale, centre }: View, { x, y }: Point):
 });
 
 /** The whole plan to scale, with AB running left to right. It is no taller than it need be. */
-export function wholeView({ stakes }: Plot, width: number, mostHeight: number): View {
+export function wholeView({ stakes }: Pick<Plot, 'stakes'>, width: number, mostHeight: number): View {
   const span = (axis: 'x' | 'y') => {
     const all = stakes.map(({ at }) => at[axis]);
     return { middle: (Math.min(...all) + Math.max(...all)) / 2, size: Math.max(...all) - Math.min(...all) };
@@ -28,6 +30,13 @@ export function wholeView({ stakes }: Plot, width: number, mostHeight: number): 
   const scale = Math.min((width - 2 * MARGIN) / across.size, (mostHeight - 2 * MARGIN) / up.size);
   const height = Math.max(LEAST_HEIGHT, up.size * scale + 2 * MARGIN);
   return { width, height, scale, centre: { x: across.middle, y: up.middle } };
+}
+
+/** The stakes to keep in view for a step. The lot can be far larger than the outline, so it shows only while it is used. */
+export function stakesAround(plan: StakePlan, focus: Step | 'proofs'): Stake[] {
+  const { lot, steps, stakes, baseline } = plan;
+  if (!lot || (focus !== 'proofs' && focus.baseline === lot.pins)) return stakes;
+  return [...baseline, ...steps.flatMap((step) => (step.baseline === baseline ? step.stake : []))];
 }
 
 /** In inches, to the nearest other stake. */
