@@ -65,7 +65,7 @@ const Results = memo(function Results({ recent, item, showResult }: Props & { re
   return (
     <View style={styles.list}>
       <Heading>Recent</Heading>
-      {recent.slice(0, all ? undefined : FIRST_FEW).map(({ id, createdAt, calculation }) => (
+      {recent.slice(0, all ? undefined : FIRST_FEW).map(({ id, createdAt, calculation, owner }) => (
         <ListRow
           key={id}
           testID="recent-row"
@@ -74,7 +74,7 @@ const Results = memo(function Results({ recent, item, showResult }: Props & { re
           detail={[verdictOf(calculation), formatDateOrTime(createdAt)].filter(Boolean).join(' · ')}
           mark={RESTORES}
           onPress={() => {
-            newWorkFor(item).restore(calculation);
+            newWorkFor(item).restore({ calculation, owner });
             showResult();
           }}
         />

@@ -14,15 +14,15 @@ import type { Calculation } from '@/lib/calculation/calculation';
 import type { Calculator } from '@/lib/calculation/definition';
 import { copyText } from '@/lib/calculators/describe';
 import { notify } from '@/stores/app/notice';
-import { runSteps } from '@/stores/calculator/run-steps';
 
 import { GoldQuantity } from './GoldQuantity';
+import { LostTicks } from './LostTicks';
 import { Summary } from './Summary';
 import type { DeepViews, ResultViewProps } from './views';
 
 async function copy(calculator: Calculator, shown: Calculation): Promise<void> {
-  const calculation = await runSteps(calculator.withPlan(shown));
-  const shortage = calculator.shortage?.(calculation.results.materials);
+  const calculation = await calculator.withPlan(shown);
+  const shortage = calculator.planning?.shortage(calculation.results.materials);
   const text = copyText({
     ...calculation,
     results: calculator.resultsOf(calculation),
@@ -100,6 +100,7 @@ export const ResultPanel = memo(function ResultPanel({
         )}
         <GoldQuantity calculation={calculation} stale={stale} />
         <UnderGold calculation={calculation} stale={stale} editing={editing} />
+        {calculator.ticking && settled && <LostTicks editing={editing} calculation={calculation} />}
         {warnings.map((warning) => (
           <Callout key={warning} testID="result-warning" tone="warning" message={warning} />
         ))}

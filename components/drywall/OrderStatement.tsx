@@ -1,10 +1,8 @@
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figures } from '@/components/calculator/Summary';
 import type { ResultViewProps } from '@/components/calculator/views';
 import { useFormActions } from '@/components/form/form-context';
-import { useJob } from '@/components/job/use-job';
 import { PlanButton } from '@/components/plan/PlanButton';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -16,12 +14,11 @@ import { drywall } from '@/lib/calculators/drywall';
 import { BOARD_SECTION } from '@/lib/calculators/drywall/answer';
 import type { Cover } from '@/lib/calculators/drywall/cover';
 import { boardBought, boardsOrdered, totalSheets } from '@/lib/calculators/drywall/order';
-import { hasPlan, type Hanging } from '@/lib/calculators/drywall/room-plan';
+import { canPlan } from '@/lib/calculators/drywall/planning';
+import type { Hanging } from '@/lib/calculators/drywall/room-plan';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount, formatCount } from '@/lib/measure/format';
-import { bearingOn, roomWords } from '@/lib/projects/job/job';
-import { boardsCounted } from '@/lib/projects/job/shares';
-import { isReadable, type Project, type Readable } from '@/lib/projects/project';
+import { addedByPlan, boardFor, roomWords, squareFeetIn } from '@/lib/projects/job/sheets';
 import { worksheetFor } from '@/stores/calculator/editing';
 import { useProject, useSavedCalculation } from '@/stores/projects/library';
 import { useRecords } from '@/stores/projects/records';
@@ -73,11 +70,11 @@ const PlanFigure = ({ label, value, testID }: { label: string; value?: number; t
   </View>
 );
 
-type PlanFacts = { sheets?: number; buttJoints?: number; bought?: number; sheetsLabel?: string };
+type PlanFacts = { sheets?: number; buttJoints?: number; bought?: number };
 
-const PlanFigures = ({ sheets, buttJoints, bought, sheetsLabel = 'Sheets the\nplan uses' }: PlanFacts) => (
+const PlanFigures = ({ sheets, buttJoints, bought }: PlanFacts) => (
   <View style={styles.figures}>
-    <PlanFigure testID="plan-count" label={sheetsLabel} value={sheets} />
+    <PlanFigure testID="plan-count" label={'Sheets the\nplan uses'} value={sheets} />
     <PlanFigure testID="butt-joints" label={'Butt joints\nto tape'} value={buttJoints} />
     <PlanFigure testID="board-bought" label={'Sq ft on\nthe order'} value={bought} />
   </View>
@@ -115,53 +112,30 @@ function OnItsOwn({ calculation, stale, hanging, inProject }: Standing & { inPro
   );
 }
 
-/** The project's own figures for the room. */
-function AsOrdered({
-  project,
-  saved,
-  hanging,
-}: {
-  project: Project;
-  saved: Readable;
-  hanging?: Hanging | null;
-}) {
-  const { id, share } = saved;
-  const job = useJob(useMemo(() => bearingOn(project, saved), [project, saved]));
-  if (!job) return <PlanFigures />;
-  const boards = boardsCounted(job.stocked.get(id)?.sheets ?? []);
-  const [sheets, toHang] = [totalSheets(boards), hanging?.cover.toHang];
-  const shared = job.order.planned.has(id) && share;
-  const { quantity, board } = roomWords(job, id);
-  return (
-    <>
-      <PlanFigures
-        bought={boardBought(boards)}
-        {...(shared
-          ? { sheets, buttJoints: shared.buttJoints, sheetsLabel: 'Sheets to\nstock here' }
-          : { sheets: toHang, buttJoints: hanging?.plan.buttJoints })}
-      />
-      {shared || job.stocked.get(id)?.added ? (
-        <Callout
-          testID="room-ordered"
-          tone="done"
-          message={`${project.name} orders ${quantity} for this room, in place of the count above.\n${board}`}
-        />
-      ) : (
-        <Covered text={toHang === undefined ? undefined : spareText(sheets - toHang)} />
-      )}
-    </>
-  );
-}
-
 function OnceSaved({ savedId, ...standing }: Standing & { savedId: string }) {
   const { calculation, editing, hanging } = standing;
   const saved = useSavedCalculation(savedId);
   const project = useProject(saved?.projectId);
   const loading = useRecords(({ status }) => status === 'loading');
-  const same = saved && isReadable(saved) && sameCalculation(drywall, calculation, saved.calculation);
-  if (same && project && !saved.excluded)
-    return <AsOrdered project={project} saved={saved} hanging={hanging} />;
-  return <OnItsOwn {...standing} inProject={same || loading || editing.savedId !== undefined} />;
+  const stored =
+    saved?.calculation && sameCalculation(drywall, calculation, saved.calculation) && saved.calculation;
+  if (!stored || !project || saved.excluded || !stored.results.materials.some(addedByPlan))
+    return <OnItsOwn {...standing} inProject={!!stored || loading || editing.savedId !== undefined} />;
+  const { quantity, board } = roomWords(stored);
+  return (
+    <>
+      <PlanFigures
+        sheets={hanging?.cover.toHang}
+        buttJoints={hanging?.plan.buttJoints}
+        bought={squareFeetIn(boardFor(stored))}
+      />
+      <Callout
+        testID="room-ordered"
+        tone="done"
+        message={`${project.name} orders ${quantity} for this room, in place of the count above.\n${board}`}
+      />
+    </>
+  );
 }
 
 /** Under the gold number: how many of which board, and how that stands against the hanging plan. */
@@ -176,7 +150,7 @@ export function OrderStatement(props: ResultViewProps) {
     <>
       <AppText tint={colour.text}>{sentence}</AppText>
       {boards && <Boards rows={boards.rows} stale={stale} />}
-      {hasPlan(calculation) && roomPlan !== null ? (
+      {canPlan(calculation.inputs) && roomPlan !== null ? (
         <>
           {savedId ? <OnceSaved savedId={savedId} {...standing} /> : <OnItsOwn {...standing} />}
           <PlanButton editing={editing} />

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormActions } from '@/components/form/form-context';
@@ -6,6 +6,7 @@ import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touch } from '@/components/ui/Touch';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { colour, corner, gap, tintedFill } from '@/constants/tokens';
 import { SHEETS } from '@/lib/calculators/drywall/boards';
 import { withUnusedChoices } from '@/lib/calculators/drywall/edits';
@@ -16,8 +17,6 @@ import { sizesText, stockedSizes } from '@/lib/calculators/drywall/stock';
 import { wideBoardSavesSeam } from '@/lib/calculators/drywall/wide-board';
 import { textScale } from '@/lib/device/text-scale';
 import { formatAmount } from '@/lib/measure/format';
-
-import { useStepsInFront } from './use-steps';
 
 type Column = { heading: string; spoken: string; of: (option: SizeOption) => number | undefined };
 
@@ -38,7 +37,10 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const { applyResultChoice, currentForm } = useFormActions();
   const accent = useAccent();
   const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
-  const options = useStepsInFront(compareSizes, compared);
+  const options = useWorkedOut(
+    useCallback((wanted: () => boolean) => compareSizes(compared, wanted), [compared]),
+    { keepLast: true },
+  );
   const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
   const stocked = sizesText(stockedSizes(compared.stock, compared.board));
   const tips: Partial<Record<RoomInput['sheet'], string>> = {

@@ -76,7 +76,7 @@ export function ChoiceGrid({
                 style={[
                   styles.cell,
                   width,
-                  tabs && [styles.tab, tabPadding],
+                  tabs && styles.tab,
                   chosen && { backgroundColor: accent, borderColor: accent },
                 ]}
               >

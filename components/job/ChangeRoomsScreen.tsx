@@ -8,27 +8,19 @@ import { Card, ValueRow } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { Frame } from '@/components/ui/Frame';
 import { ShowMore } from '@/components/ui/ShowMore';
-import { Toggle } from '@/components/ui/Toggle';
 import { useSubmit } from '@/components/ui/use-submit';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { summaryOf } from '@/lib/calculators/describe';
 import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
-import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { changesText, type RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { roomOf } from '@/lib/calculators/drywall/room-plan';
 import { causeOf } from '@/lib/failure';
 import { formatCount } from '@/lib/measure/format';
 import { byFloor } from '@/lib/projects/floors';
-import {
-  changeableRooms,
-  changeOrderText,
-  differencesOf,
-  suitsJobPlan,
-  type Revision,
-} from '@/lib/projects/job/revision';
-import { roomOf } from '@/lib/projects/job/room-facts';
-import { plannedRooms } from '@/lib/projects/job/shares';
+import { changeOrderText, differencesOf, type Revision } from '@/lib/projects/job/revision';
 import { formatMoneyChange } from '@/lib/projects/money';
 import { compareJobs } from '@/lib/projects/order-changes';
-import { titleOf, type Project, type Readable } from '@/lib/projects/project';
+import { isReadable, titleOf, type Project, type Readable } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
 import { reportUnexplained } from '@/stores/app/failures';
 import { signature } from '@/stores/projects/branding';
@@ -41,9 +33,8 @@ import { TickRow } from './TickRow';
 
 const TITLE = 'Change rooms';
 
-function Difference({ revision }: { revision: Revision }) {
+function ChangeSummary({ revision, changes }: { revision: Revision; changes: RoomChanges }) {
   const { before, after } = revision;
-  const leaving = before.order.planned.size - after.order.planned.size;
   return (
     <Card testID="difference" title="The difference">
       {differencesOf(revision).map(({ label, change, from, to }) => (
@@ -58,12 +49,6 @@ function Difference({ revision }: { revision: Revision }) {
           message={`The new price leaves out ${formatCount(after.bid.unpriced, 'line')} with no price.`}
         />
       )}
-      {leaving > 0 && (
-        <Callout
-          tone="note"
-          message={`${formatCount(leaving, 'room leaves', 'rooms leave')} the job's plan until you plan again.`}
-        />
-      )}
       <Fold inset testID="difference-lines" title="Line by line">
         {compareJobs(before, after).map((line) => (
           <ValueRow key={line.name} label={line.name} value={`${line.before} to ${line.after}`} />
@@ -73,7 +58,12 @@ function Difference({ revision }: { revision: Revision }) {
         testID="share-change"
         icon="share-outline"
         label="Share as a change order"
-        onPress={() => shareMessage(changeOrderText(revision, signature()), 'The change order is copied.')}
+        onPress={() =>
+          shareMessage(
+            changeOrderText(revision, changesText(changes), signature()),
+            'The change order is copied.',
+          )
+        }
       />
     </Card>
   );
@@ -95,32 +85,27 @@ function detailOf({ floor, calculation }: Readable): string {
 }
 
 function ChangeRooms({ project }: { project: Project }) {
-  const rooms = byFloor(changeableRooms(project), ({ floor }) => floor).flatMap(({ items }) => items);
+  const rooms = byFloor(
+    project.calculations.filter(isReadable).filter(({ calculation }) => roomOf(calculation)),
+    ({ floor }) => floor,
+  ).flatMap(({ items }) => items);
   const [ids, setIds] = useState(() => new Set(rooms.flatMap(({ id, excluded }) => (excluded ? [] : id))));
   const [changes, setChanges] = useState<RoomChanges>({});
-  const [wantsPlan, setWantsPlan] = useState(true);
-  const [done, setDone] = useState(0);
   const { submit, busy, failure } = useSubmit({ closes: true });
 
-  const canPlanAgain = suitsJobPlan(changes) && plannedRooms(project).some(({ id }) => ids.has(id));
-  const planAgain = canPlanAgain && wantsPlan;
   const work = useCallback(
-    (wanted: () => boolean) => {
-      setDone(0);
-      return workOutRevision({ project, ids, changes, planAgain }, wanted, setDone).catch(
-        (cause: unknown) => {
-          reportUnexplained(cause);
-          return causeOf(cause);
-        },
-      );
-    },
-    [project, ids, changes, planAgain],
+    (wanted: () => boolean) =>
+      workOutRevision(project.id, ids, changes, wanted).catch((cause: unknown) => {
+        reportUnexplained(cause);
+        return causeOf(cause);
+      }),
+    [project, ids, changes],
   );
   const isAsked = ids.size > 0 && Object.values(changes).some(Boolean);
   const found = useWorkedOut(isAsked && !busy ? work : null);
   const [revision, problem] = typeof found === 'string' ? [undefined, found] : [found, failure];
   const [refused] = revision?.refused ?? [];
-  const ready = revision?.changed.length && !refused ? revision : null;
+  const ready = revision?.edits.length && !refused ? revision : null;
 
   const toggle = (id: string) =>
     setIds(
@@ -157,8 +142,8 @@ function ChangeRooms({ project }: { project: Project }) {
         testID="apply-change"
         look="filled"
         large
-        label={ready ? `Change ${formatCount(ready.changed.length, 'room')}` : waiting}
-        caption={ready ? shortDifference(ready) : working ? `${Math.round(done * 100)}%` : undefined}
+        label={ready ? `Change ${formatCount(ready.edits.length, 'room')}` : waiting}
+        caption={ready ? shortDifference(ready) : undefined}
         disabled={!ready}
         busy={busy || working}
         onPress={() => ready && requirePro() && submit(() => applyRevision(ready))}
@@ -190,16 +175,8 @@ function ChangeRooms({ project }: { project: Project }) {
             )}
           </ShowMore>
         </View>
-        {canPlanAgain && (
-          <Toggle
-            testID="change-plan-again"
-            label="Plan these rooms again"
-            value={wantsPlan}
-            onChange={setWantsPlan}
-          />
-        )}
       </Card>
-      {ready && <Difference revision={ready} />}
+      {ready && <ChangeSummary revision={ready} changes={changes} />}
     </Frame>
   );
 }

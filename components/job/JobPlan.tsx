@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { YardLengths } from '@/components/drywall/YardLengths';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -5,84 +7,108 @@ import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Fold } from '@/components/ui/Fold';
 import { Labelled } from '@/components/ui/Labelled';
-import { readStock } from '@/lib/calculators/drywall/stock';
-import { formatCount } from '@/lib/measure/format';
+import { useSubmit } from '@/components/ui/use-submit';
+import { readStock, sizesText } from '@/lib/calculators/drywall/stock';
+import { ExplainedError } from '@/lib/failure';
+import { formatAmount, formatCount } from '@/lib/measure/format';
 import type { Job } from '@/lib/projects/job/job';
-import { drawnRooms } from '@/lib/projects/job/plan-job';
-import { sizeHeading } from '@/lib/projects/job/stocking';
 import { nameSome } from '@/lib/projects/order-notes';
+import { hasPlan, isInOrder, type Project } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
 import { attempt } from '@/stores/app/failures';
 import { recordCoverage, yardStock } from '@/stores/calculator/coverage-record';
-import { dropJobPlan, planWholeJob, usePlanning } from '@/stores/projects/job';
+import { planWholeJob } from '@/stores/projects/catch-up';
 import { operations } from '@/stores/projects/library';
 import { useRecords } from '@/stores/projects/records';
 
 const sparesText = (every: number) => (every ? `1 in ${every}` : 'None');
 const SPARES = [0, 40, 20, 10].map((value) => ({ value, label: sparesText(value) }));
 
-function PlanButton({ job: { project, plan } }: { job: Job }) {
-  const done = usePlanning((all) => all[project.id]);
+function checked(stock: string): string {
+  if (!readStock(stock).sizes.length)
+    throw new ExplainedError('Check at least one length that the yard carries.');
+  return stock;
+}
+
+export function OrderGrew({ project: { id, orderGrew } }: { project: Project }) {
+  if (!orderGrew) return null;
+  const { from, to } = orderGrew;
+  const more = formatAmount(to.squareFeet - from.squareFeet);
   return (
-    <Button
-      testID="plan-job"
-      icon="git-merge-outline"
-      label={plan ? 'Plan again' : 'Plan the whole job'}
-      caption={done === undefined ? undefined : `${Math.round(done * 100)}%`}
-      busy={done !== undefined}
-      onPress={() => planWholeJob(project)}
-    />
+    <Callout
+      testID="order-grew"
+      tone="note"
+      message={`This order has grown by ${more} sq ft of board, from ${from.sheets} sheets to ${to.sheets}. Each room is now planned on its own, so that a crew that hangs by eye does not run short.`}
+    >
+      <Button testID="order-grew-seen" label="Got it" onPress={() => operations.forgetGrowth(id)} />
+    </Callout>
   );
 }
 
-/** Plans the job's rooms together, and says which of them that plan no longer holds. */
-export function JobPlan({ job }: { job: Job }) {
-  const { project, plan, order } = job;
-  const stock = useRecords(yardStock);
-  if (!plan && drawnRooms(project).length < 2) return null;
-  const outside = plan?.outside ?? [];
-  const isCurrent = plan !== null && !outside.length;
-  const lengths = readStock(stock).sizes.map((size) => sizeHeading({ type: 'regular', size }));
+/** Puts the job's rooms in the yard's lengths, and keeps them there. */
+export function JobPlan({ job: { project, board } }: { job: Job }) {
+  const { id, lengths, spareEvery } = project;
+  const yard = useRecords(yardStock);
+  /** The lengths just tapped, while the rooms are being worked again in them. */
+  const [tapped, setTapped] = useState<string>();
+  const { submit, busy, failure } = useSubmit();
+  const rooms = project.calculations.filter(isInOrder).filter(hasPlan);
+  if (!lengths && rooms.length < 2) return null;
+  const stock = tapped ?? (lengths || yard);
+  const own = rooms.filter(({ ownLengths }) => ownLengths);
+
+  async function chooseStock(next: string) {
+    if (!lengths) return recordCoverage({ stock: next });
+    if (!requirePro()) return;
+    setTapped(checked(next));
+    await Promise.all([recordCoverage({ stock: next }), planWholeJob(id, next)]).finally(() =>
+      setTapped((latest) => (latest === next ? undefined : latest)),
+    );
+  }
+
   return (
     <>
-      {order.planned.size > 0 && plan && (
+      {failure ? <Callout tone="error" message={failure} /> : null}
+      {lengths ? (
         <AppText testID="job-plan">
-          {`${formatCount(order.planned.size, 'room')} planned together, with ${formatCount(plan.buttJoints, 'butt joint')}.`}
+          {`${formatCount(rooms.length, 'room')} planned, with ${formatCount(board.buttJoints, 'butt joint')}. Rooms that you add take the same lengths.`}
+          {own.length > 0 &&
+            ` ${nameSome(own)} ${own.length > 1 ? 'keep their' : 'keeps its'} own sheet size.`}
         </AppText>
-      )}
-      {outside.length > 0 && (
-        <Callout
-          testID="outside-plan"
-          tone="note"
-          message={`${nameSome(outside)} ${outside.length > 1 ? 'are ordered on their' : 'is ordered on its'} own until you plan again.`}
+      ) : (
+        <Button
+          testID="plan-job"
+          icon="git-merge-outline"
+          label="Plan the whole job"
+          busy={busy}
+          onPress={() => requirePro() && submit(() => planWholeJob(id, checked(stock)))}
         />
       )}
-      {!isCurrent && <PlanButton job={job} />}
       <Fold
         inset
         testID="plan-options"
-        title="Lengths and spares"
-        summary={`${lengths.join(', ') || 'No lengths'} · Spares: ${sparesText(project.spareEvery).toLowerCase()}`}
+        title="Board lengths and spares"
+        summary={`${sizesText(readStock(stock).sizes) || 'No lengths'} · Spares: ${sparesText(spareEvery).toLowerCase()}`}
       >
-        <YardLengths stock={stock} onChange={(next) => attempt(() => recordCoverage({ stock: next }))} />
-        <Labelled label="Spare sheets">
+        <YardLengths stock={stock} onChange={(next) => attempt(() => chooseStock(next))} />
+        <Labelled label="Spare sheets of each length">
           <ChipChoice
             testID="spares"
             label="Spare sheets"
             options={SPARES}
-            value={project.spareEvery}
-            onChange={(every) => requirePro() && attempt(() => operations.setSpares(project.id, every))}
+            value={spareEvery}
+            onChange={(every) => requirePro() && attempt(() => operations.setSpares(id, every))}
           />
         </Labelled>
-        {isCurrent && <PlanButton job={job} />}
-        {plan && (
+        {lengths ? (
           <Button
             testID="drop-plan"
             look="plain"
             label="Order room by room"
-            onPress={() => dropJobPlan(project)}
+            busy={busy}
+            onPress={() => requirePro() && submit(() => planWholeJob(id, ''))}
           />
-        )}
+        ) : null}
       </Fold>
     </>
   );

@@ -10,10 +10,11 @@ import { Labelled } from '@/components/ui/Labelled';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { ROOM_LABELS } from '@/lib/calculation/wall-area';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { houseForm } from '@/lib/calculators/drywall/quick-room';
 import { textScale } from '@/lib/device/text-scale';
 import { textAt } from '@/lib/forms/form';
 import { formatCount } from '@/lib/measure/format';
-import { houseForm, lastMeasured, roomsLatestFirst } from '@/lib/projects/job/quick-room';
+import { latestFirst } from '@/lib/projects/floors';
 import type { Project } from '@/lib/projects/project';
 import { goBack } from '@/stores/app/navigation';
 import { keyInRoom } from '@/stores/projects/quick-rooms';
@@ -26,10 +27,11 @@ const TITLE = 'Room after room';
 const [OTHER, ...NAMED] = ROOM_LABELS.names;
 
 function QuickRooms({ project }: { project: Project }) {
-  const last = lastMeasured(project);
+  const rooms = latestFirst(project, 'drywall');
+  // A tally has no height or sheet to pass on to the next room.
+  const last = rooms.find(({ calculation }) => calculation?.inputs.mode !== 'tally') ?? rooms[0];
   const [house, setHouse] = useState(() => houseForm(last?.calculation));
   const [floor, setFloor] = useState(last?.floor ?? '');
-  const latestFirst = roomsLatestFirst(project);
   return (
     <Frame
       title={TITLE}
@@ -61,10 +63,8 @@ function QuickRooms({ project }: { project: Project }) {
           of that.
         </AppText>
       </Card>
-      {latestFirst.length > 0 && (
-        <Heading>{`${formatCount(latestFirst.length, 'room')}, latest first`}</Heading>
-      )}
-      <ShowMore items={latestFirst} step={8} noun="rooms">
+      {rooms.length > 0 && <Heading>{`${formatCount(rooms.length, 'room')}, latest first`}</Heading>}
+      <ShowMore items={rooms} step={8} noun="rooms">
         {(saved) => <CalculationRow key={saved.id} saved={saved} />}
       </ShowMore>
     </Frame>

@@ -5,19 +5,13 @@ import { Heading } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { colour, gap } from '@/constants/tokens';
-import { BOARD_TYPES, type Board } from '@/lib/calculators/drywall/boards';
-import { totalSheets } from '@/lib/calculators/drywall/order';
+import type { SheetGoods } from '@/lib/calculation/job-facts';
 import { textScale } from '@/lib/device/text-scale';
 import { groupBy } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 import { floorTitle } from '@/lib/projects/floors';
-import {
-  boardsIn,
-  sizeHeading,
-  stockingRows,
-  type Stocking,
-  type StockingRow,
-} from '@/lib/projects/job/stocking';
+import { sheetsIn } from '@/lib/projects/job/sheets';
+import { boardsIn, stockingRows, type Stocking, type StockingRow } from '@/lib/projects/job/stocking';
 
 const ROWS_AT_ONCE = 40;
 
@@ -58,8 +52,8 @@ function Row({ title, cells, kind, width, spoken }: RowProps) {
 }
 
 /** One type of board at a time, since a phone has room for only its lengths. */
-function Table({ stocking, boards }: { stocking: Stocking; boards: [Board, ...Board[]] }) {
-  const headings = boards.map(sizeHeading);
+function Table({ stocking, boards }: { stocking: Stocking; boards: [SheetGoods, ...SheetGoods[]] }) {
+  const headings = boards.map(({ size }) => size);
   const width = (headings.some((heading) => heading.length > 3) ? 60 : 38) * textScale();
   const spoken = ({ title, cells }: StockingRow) =>
     [title, ...cells.flatMap((cell, at) => (cell ? `${cell} of ${headings[at]}` : []))].join(', ');
@@ -76,7 +70,7 @@ function Table({ stocking, boards }: { stocking: Stocking; boards: [Board, ...Bo
   );
   return (
     <View>
-      <Heading>{BOARD_TYPES[boards[0].type].label}</Heading>
+      <Heading>{boards[0].kind}</Heading>
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.fill}>
         <View style={[styles.fill, { width: 96 * textScale() + boards.length * width + 2 * gap.xs }]}>
           <Row kind="head" title="Room" cells={headings} width={width} />
@@ -96,7 +90,7 @@ export function StockingCard({ stocking }: { stocking: Stocking }) {
   if (rooms.length < 2) return null;
   const byFloor = floors.map(
     ({ floor, sheets }) =>
-      `${floorTitle(floor)}: ${formatCount(totalSheets(boardsIn(boards, sheets)), 'sheet')}`,
+      `${floorTitle(floor)}: ${formatCount(sheetsIn(boardsIn(boards, sheets)), 'sheet')}`,
   );
   return (
     <Fold
@@ -104,8 +98,8 @@ export function StockingCard({ stocking }: { stocking: Stocking }) {
       title="Stocking list"
       summary={floors.length > 1 ? byFloor.join(' · ') : 'Which board goes in each room'}
     >
-      {[...groupBy(boards, ({ type }) => type)].map(([type, own]) => (
-        <Table key={type} stocking={stocking} boards={own} />
+      {[...groupBy(boards, ({ kind }) => kind)].map(([kind, own]) => (
+        <Table key={kind} stocking={stocking} boards={own} />
       ))}
     </Fold>
   );

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 
 import { useWorkedOut } from '@/components/ui/use-worked-out';
-import { jobInSteps, jobOf, type Job } from '@/lib/projects/job/job';
-import { isQuickToRead } from '@/lib/projects/job/room-facts';
+import { jobOf, type Job } from '@/lib/projects/job/job';
 import type { Project } from '@/lib/projects/project';
-import { runJobSteps } from '@/stores/projects/plan-counts';
+import { bringUpToDate, isCurrent } from '@/stores/projects/catch-up';
+import { useRecords } from '@/stores/projects/records';
 
-/** Undefined for as long as a large job is being read, or release 1's rooms planned. */
+/** Undefined for as long as some of its rooms are being worked again. */
 export function useJob(project: Project): Job | undefined {
-  const work = useCallback((wanted: () => boolean) => runJobSteps(jobInSteps(project), wanted), [project]);
-  const quick = isQuickToRead(project);
-  const slow = useWorkedOut(quick ? null : work);
-  return quick ? jobOf(project) : slow;
+  const current = useRecords(() => isCurrent(project));
+  const work = useCallback(() => bringUpToDate(project.id), [project]);
+  const caughtUp = useWorkedOut(current ? null : work);
+  return current ? jobOf(project) : caughtUp && jobOf(caughtUp);
 }

@@ -9,7 +9,8 @@ import { gap } from '@/constants/tokens';
 import { boardName } from '@/lib/calculators/drywall/boards';
 import type { Sheet } from '@/lib/calculators/drywall/plan';
 import { sheetScene } from '@/lib/calculators/drywall/plan/scenes';
-import { placeText, sheetsText, sizeOf } from '@/lib/calculators/drywall/plan/wording';
+import { placeText } from '@/lib/calculators/drywall/plan/wording';
+import { formatCount } from '@/lib/measure/format';
 
 import { PieceRow, type Ticking } from './PieceRow';
 
@@ -18,16 +19,11 @@ function SheetDrawing({ sheet, ticked }: { sheet: Sheet; ticked: Ticking['ticked
   return scene ? <SceneView scene={scene} /> : <AppText variant="small">Whole sheet</AppText>;
 }
 
-type Props = Ticking & {
-  sheets: readonly Sheet[];
-  roomId: string;
-  roomName?: (roomId: string) => string;
-  onClear: () => void;
-};
+type Props = Ticking & { sheets: readonly Sheet[]; onClear: () => void };
 
-export function CutList({ sheets, roomId, roomName, ticked, onToggle, onClear }: Props) {
+export function CutList({ sheets, ticked, onToggle, onClear }: Props) {
   return (
-    <Fold testID="cut-list" title="Cut list by sheet" summary={sheetsText(sheets, roomId)}>
+    <Fold testID="cut-list" title="Cut list by sheet" summary={formatCount(sheets.length, 'sheet')}>
       <AppText variant="small">Pencil the letters on each offcut that you keep.</AppText>
       {ticked.size > 0 && (
         <Button testID="clear-ticks" icon="refresh-outline" label="Clear the check marks" onPress={onClear} />
@@ -42,22 +38,16 @@ export function CutList({ sheets, roomId, roomName, ticked, onToggle, onClear }:
               </View>
               <SheetDrawing sheet={sheet} ticked={ticked} />
             </View>
-            {sheet.pieces.map((piece, at) =>
-              piece.surface.roomId === roomId ? (
-                <PieceRow
-                  key={at}
-                  piece={piece}
-                  ticked={ticked.has(piece)}
-                  onToggle={onToggle}
-                  by="sheet"
-                  place={placeText(piece)}
-                />
-              ) : (
-                <AppText key={at} variant="small" style={styles.other}>
-                  {`${roomName?.(piece.surface.roomId) ?? 'Another room'} takes ${piece.letter}, ${sizeOf(piece)}`}
-                </AppText>
-              ),
-            )}
+            {sheet.pieces.map((piece, at) => (
+              <PieceRow
+                key={at}
+                piece={piece}
+                ticked={ticked.has(piece)}
+                onToggle={onToggle}
+                by="sheet"
+                place={placeText(piece)}
+              />
+            ))}
           </View>
         )}
       </ShowMore>
@@ -74,6 +64,5 @@ const styles = StyleSheet.create({
     gap: gap.sm,
     paddingVertical: gap.sm,
   },
-  other: { paddingVertical: gap.sm },
   words: { flexShrink: 1 },
 });

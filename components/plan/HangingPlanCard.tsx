@@ -1,60 +1,37 @@
 import { useCallback, useMemo } from 'react';
 
+import { toggled } from '@/lib/calculation/ticks';
 import { Callout } from '@/components/ui/Callout';
 import { StayAwake } from '@/components/ui/StayAwake';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import type { Piece, HangingPlan } from '@/lib/calculators/drywall/plan';
-import { groupOf, planGroup, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
-import { sheetsText, tooLargeText } from '@/lib/calculators/drywall/plan/wording';
-import { onceEach } from '@/lib/once-each';
+import type { HangingPlan, Piece } from '@/lib/calculators/drywall/plan';
+import { markOf, tickedPieces } from '@/lib/calculators/drywall/plan/ticks';
+import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
+import { layoutUnder } from '@/lib/calculators/drywall/planning';
 import { vibrate } from '@/stores/app/vibrate';
-import { changeTicks } from '@/stores/calculator/stored-ticks';
-import { clearTicks, toggled, useTickGroups } from '@/stores/calculator/ticks';
+import type { Editing } from '@/stores/calculator/editing';
+import { useTicks } from '@/stores/calculator/ticks';
 
 import { CutList } from './CutList';
 import { Progress } from './Progress';
 import { SurfacePlans } from './SurfacePlans';
 
-const storedWith = onceEach(planGroup);
+type Props = { plan: HangingPlan; room: RoomInput; editing: Editing };
 
-type Props = {
-  /** A room's own plan, or a whole job's. */
-  plan: HangingPlan;
-  /** The room to show. */
-  roomId: string;
-  /** Its measurements, from which a small floor sketch shows where each wall is. */
-  room?: RoomInput | null;
-  /** Whose ticks it shows: a saved room's id, or `useTickOwner`. */
-  owner: string;
-  /** Names the other rooms that share a sheet with this one. */
-  roomName?: (roomId: string) => string;
-};
-
-/** One room's part of a plan, for a screen's scrolling column. */
-export function HangingPlanCard({ plan, roomId, room, owner, roomName }: Props) {
-  const surfacePlans = useMemo(
-    () => plan.surfacePlans.filter(({ surface, pieces }) => surface.roomId === roomId && pieces.length),
-    [plan, roomId],
-  );
-  const sheets = useMemo(
-    () => plan.sheets.filter(({ pieces }) => pieces.some(({ surface }) => surface.roomId === roomId)),
-    [plan, roomId],
-  );
-  const groups = useTickGroups(owner);
-  const ticked = useMemo(() => tickedPieces(surfacePlans, groups), [surfacePlans, groups]);
-  const toggle = useCallback(
+/** A room's plan, for a screen's scrolling column. */
+export function HangingPlanCard({ plan, room, editing }: Props) {
+  const { sheets } = plan;
+  const surfacePlans = useMemo(() => plan.surfacePlans.filter(({ pieces }) => pieces.length), [plan]);
+  const { ticks, change, clear } = useTicks(editing);
+  const ticked = useMemo(() => tickedPieces(plan, ticks), [plan, ticks]);
+  const onToggle = useCallback(
     (piece: Piece) => {
-      const group = groupOf(piece.surface);
       vibrate('choice');
-      void changeTicks(owner, (all) => ({
-        ...all,
-        ...storedWith(plan),
-        [group]: toggled(all[group], tickOf(piece)),
-      }));
+      change((before) => toggled(before, markOf(piece), layoutUnder(piece, room, plan)));
     },
-    [owner, plan],
+    [change, plan, room],
   );
-  const notes = tooLargeText(plan.tooLarge.filter(({ surface }) => surface.roomId === roomId));
+  const notes = tooLargeText(plan.tooLarge);
   if (!notes.length && !sheets.length)
     notes.push("There is nothing to draw: a plan needs a wall, or a ceiling's length and width.");
 
@@ -66,21 +43,9 @@ export function HangingPlanCard({ plan, roomId, room, owner, roomName }: Props) 
       {sheets.length > 0 && (
         <>
           <StayAwake />
-          <Progress surfacePlans={surfacePlans} sheets={sheetsText(sheets, roomId)} done={ticked.size} />
-          <SurfacePlans surfacePlans={surfacePlans} room={room} ticked={ticked} onToggle={toggle} />
-          <CutList
-            sheets={sheets}
-            roomId={roomId}
-            roomName={roomName}
-            ticked={ticked}
-            onToggle={toggle}
-            onClear={() =>
-              clearTicks(
-                owner,
-                surfacePlans.map(({ surface }) => groupOf(surface)),
-              )
-            }
-          />
+          <Progress surfacePlans={surfacePlans} sheets={sheets.length} done={ticked.size} />
+          <SurfacePlans surfacePlans={surfacePlans} room={room} ticked={ticked} onToggle={onToggle} />
+          <CutList sheets={sheets} ticked={ticked} onToggle={onToggle} onClear={() => clear()} />
         </>
       )}
     </>

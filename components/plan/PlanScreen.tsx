@@ -1,28 +1,29 @@
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 
+import { LostTicks } from '@/components/calculator/LostTicks';
+import { useRoomPlan } from '@/components/drywall/use-room-plan';
 import { RecordsGate } from '@/components/projects/RecordsGate';
 import { Callout } from '@/components/ui/Callout';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
 import { Spinner } from '@/components/ui/Spinner';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { categoryColour } from '@/constants/tokens';
 import type { Calculation } from '@/lib/calculation/calculation';
-import { sameCalculation } from '@/lib/calculation/compare';
 import { catalogueItem } from '@/lib/calculators/catalogue';
-import { boardsOrdered } from '@/lib/calculators/drywall/order';
-import { overOrderText } from '@/lib/calculators/drywall/plan/wording';
-import { isReadable, titleOf } from '@/lib/projects/project';
+import { standingMarks, tickedPieces } from '@/lib/calculators/drywall/plan/ticks';
+import { surfacesIn } from '@/lib/calculators/drywall/planning';
+import { titleOf } from '@/lib/projects/project';
+import { sameData } from '@/lib/same-data';
 import { goToCalculator } from '@/stores/app/navigation';
-import { worksheetFor, type Editing } from '@/stores/calculator/editing';
+import { isSavedAs, worksheetFor, type Editing } from '@/stores/calculator/editing';
 import { newWorkFor } from '@/stores/calculator/new-work';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
-import { useTickOwner } from '@/stores/calculator/ticks';
-import { useProject, useSavedCalculation } from '@/stores/projects/library';
+import { useTicks } from '@/stores/calculator/ticks';
+import { useSavedCalculation } from '@/stores/projects/library';
 
 import { HangingPlanCard } from './HangingPlanCard';
-import { JobRoomPlan } from './JobRoomPlan';
-import { useTickedPlan } from './use-ticked-plan';
 
 const NoPlan = ({ editing: { item, savedId } }: { editing: Editing }) => (
   <EmptyView
@@ -33,16 +34,30 @@ const NoPlan = ({ editing: { item, savedId } }: { editing: Editing }) => (
   />
 );
 
-function Planned({ editing, calculation }: { editing: Editing; calculation: Calculation }) {
-  const owner = useTickOwner(editing);
-  const found = useTickedPlan(calculation, owner);
-  if (found === null) return <NoPlan editing={editing} />;
-  if (!found) return <Spinner label="Laying out the sheets" />;
-  const over = overOrderText(found.plan, found.fresh, boardsOrdered(calculation.results.materials));
+function Planned({ editing, shown }: { editing: Editing; shown: Calculation }) {
+  const { ticks } = useTicks(editing);
+  const followTicks = useCallback(
+    () =>
+      worksheetFor(editing)
+        .followTicks()
+        .then(() => true),
+    [editing],
+  );
+  const loaded = useWorkedOut(followTicks);
+  // The plan stays for the visit, so that a slip of the thumb on a wall's last tick does not lay that wall out anew.
+  const [visited, setVisited] = useState<Calculation>();
+  const found = useRoomPlan(visited ?? shown);
+  const plan = found?.calculation === visited ? found?.hanging?.plan : undefined;
+  const lacksTicks =
+    plan && found && standingMarks(surfacesIn(found.room), ticks).length > tickedPieces(plan, ticks).size;
+  if (loaded && visited !== shown && (lacksTicks || !sameData(visited?.inputs, shown.inputs)))
+    setVisited(shown);
+  if (found === null || found?.hanging === null) return <NoPlan editing={editing} />;
+  if (!found || !plan) return <Spinner label="Laying out the sheets" />;
   return (
     <>
-      {over !== '' && <Callout testID="plan-over" tone="warning" message={over} />}
-      <HangingPlanCard plan={found.plan} roomId="" room={found.room} owner={owner} />
+      <LostTicks editing={editing} calculation={shown} />
+      <HangingPlanCard plan={plan} room={found.room} editing={editing} />
     </>
   );
 }
@@ -52,30 +67,28 @@ function RoomPlanView({ editing }: { editing: Editing }) {
   const drafts = savedId ? savedEditsFor(item).useEdits : newWorkFor(item).useDraft;
   const [read, setRead] = useState(drafts.isLoaded());
   useEffect(() => void drafts.load().then(() => setRead(true)), [drafts]);
-  const { shown, savedId: shownId } = worksheetFor(editing).useDraft();
-  const saved = useSavedCalculation(shownId ?? '');
-  const project = useProject(saved?.projectId);
+  const worksheet = worksheetFor(editing);
+  const { shown } = worksheet.useDraft();
+  const saved = useSavedCalculation(savedId ?? '');
   if (!read) return null;
   if (shown?.type !== item.type) return <NoPlan editing={editing} />;
-  const shared = project && saved?.share && isReadable(saved) && { project, saved };
-  const isAsSaved = shared && sameCalculation(item.load(), shown, shared.saved.calculation);
   return (
     <>
-      {worksheetFor(editing).isOutOfDate() && (
+      {worksheet.isOutOfDate() && (
         <Callout
           testID="plan-stale"
           tone="warning"
           message="Out of date: go back and press Calculate before you cut."
         />
       )}
-      {shared && savedId && !isAsSaved && (
+      {saved && !worksheet.isOutOfDate() && !isSavedAs(worksheet, saved) && (
         <Callout
           testID="plan-unsaved"
           tone="warning"
-          message="This is the plan of your unsaved changes, and not the job's."
+          message="This is the plan of your unsaved changes. The job's order does not have them yet."
         />
       )}
-      {isAsSaved ? <JobRoomPlan {...shared} /> : <Planned editing={editing} calculation={shown} />}
+      <Planned editing={editing} shown={shown} />
     </>
   );
 }
@@ -86,7 +99,8 @@ export function PlanScreen() {
   const savedId = typeof params.saved === 'string' ? params.saved : undefined;
   const saved = useSavedCalculation(savedId ?? '');
   const item = catalogueItem('drywall');
-  const view = <RoomPlanView key={savedId} editing={{ item, savedId }} />;
+  const editing = useMemo(() => ({ item, savedId }), [item, savedId]);
+  const view = <RoomPlanView key={savedId} editing={editing} />;
   return (
     <Frame
       testID="plan-screen"

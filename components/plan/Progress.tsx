@@ -7,7 +7,7 @@ import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { total } from '@/lib/lists';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 
-type Props = { surfacePlans: readonly SurfacePlan[]; sheets: string; done: number };
+type Props = { surfacePlans: readonly SurfacePlan[]; sheets: number; done: number };
 
 export function Progress({ surfacePlans, sheets, done }: Props) {
   const accent = useAccent();
@@ -16,7 +16,7 @@ export function Progress({ surfacePlans, sheets, done }: Props) {
   return (
     <View style={styles.stack}>
       <View style={styles.line}>
-        <AppText variant="small">{`${sheets} · ${formatCount(joints, 'butt joint')}`}</AppText>
+        <AppText variant="small">{`${formatCount(sheets, 'sheet')} · ${formatCount(joints, 'butt joint')}`}</AppText>
         <AppText
           testID="plan-progress"
           variant="strong"

@@ -8,7 +8,7 @@ import type { ViewHandle } from '@/components/ui/Touch';
 import { gap } from '@/constants/tokens';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { SurfacePlan } from '@/lib/calculators/drywall/plan';
-import { groupOf } from '@/lib/calculators/drywall/plan/ticks';
+import { shapeOf } from '@/lib/calculators/drywall/plan/ticks';
 
 import { OneSurface } from './OneSurface';
 import type { Ticking } from './PieceRow';
@@ -41,7 +41,7 @@ export function SurfacePlans({
       )}
       {surfacePlan && (
         <Card>
-          <OneSurface key={groupOf(surfacePlan.surface)} surfacePlan={surfacePlan} room={room} {...ticking} />
+          <OneSurface key={shapeOf(surfacePlan.surface)} surfacePlan={surfacePlan} room={room} {...ticking} />
           {next && (
             <Button
               testID="next-surface"

@@ -10,6 +10,7 @@ import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { summaryOf, verdictOf } from '@/lib/calculators/describe';
 import { formatCount } from '@/lib/measure/format';
+import { roomWords } from '@/lib/projects/job/sheets';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
@@ -29,20 +30,13 @@ function noteLine(note: string): string {
   return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
 }
 
-type Props = {
-  saved: SavedCalculation;
-  /** What the order has for a room, where that is known: its count, and its board by length. */
-  quantity?: string;
-  board?: string;
-};
-
-export const CalculationRow = memo(function CalculationRow({ saved, board, ...ordered }: Props) {
+export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
   const { calculation, excluded, note } = saved;
   const item = findCalculator(calculation?.type ?? '');
   const unsaved = useHasUnsavedChanges(item, saved.id);
   const warnings = calculation?.warnings.length ?? 0;
   const title = titleOf(saved);
-  const quantity = ordered.quantity ?? (calculation && goldQuantity(calculation));
+  const { quantity = calculation && goldQuantity(calculation), board } = roomWords(calculation);
   const detail = [
     [
       typeTitle(saved),

@@ -9,14 +9,14 @@ import { useSubmit } from '@/components/ui/use-submit';
 import { likelyKind, LINE_KINDS, type LineKind } from '@/lib/projects/line-kinds';
 import { plainDollars, readPrice, readQuantity } from '@/lib/projects/money';
 import { TEXT_RULES } from '@/lib/projects/text';
-import type { Extra } from '@/lib/records/bodies';
+import type { TypedLine } from '@/lib/records/bodies';
 import { library, operations } from '@/stores/projects/library';
 import { stamper } from '@/stores/projects/records';
 import { offerUndo } from '@/stores/projects/undo';
 
 import { FormDialog, textField } from './FormDialog';
 
-function DeleteLine({ projectId, extra }: { projectId: string; extra: Extra }) {
+function DeleteLine({ projectId, extra }: { projectId: string; extra: TypedLine }) {
   const { submit, busy, failure } = useSubmit({ closes: true });
   async function remove() {
     await operations.removeExtra(projectId, extra.id);
@@ -54,7 +54,7 @@ export function ExtraLineDialog() {
   // A line from release 1 keeps having no kind, and so its total, until one is picked.
   const kindOf = (name: string) => picked ?? (extra ? extra.kind : (params.kind ?? likelyKind(name)));
   return (
-    <FormDialog<Pick<Extra, 'name' | 'quantity' | 'unit' | 'cents'>>
+    <FormDialog<Pick<TypedLine, 'name' | 'quantity' | 'unit' | 'cents'>>
       title={extra ? 'Edit the line' : 'Add a line'}
       fields={{
         name: { ...textField(TEXT_RULES.item, extra?.name ?? ''), autoFocus: !extra },

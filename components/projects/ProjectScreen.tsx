@@ -4,6 +4,7 @@ import { Linking, ScrollView, StyleSheet, useWindowDimensions, View } from 'reac
 
 import { BidCard } from '@/components/job/BidCard';
 import { JobHead } from '@/components/job/JobHead';
+import { OrderGrew } from '@/components/job/JobPlan';
 import { ProjectGate, toProjectList } from '@/components/job/ProjectGate';
 import { StockingCard } from '@/components/job/StockingCard';
 import { useJob } from '@/components/job/use-job';
@@ -20,7 +21,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { colour, gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import { byFloor, floorTitle } from '@/lib/projects/floors';
-import { roomWords, type Job } from '@/lib/projects/job/job';
+import type { Job } from '@/lib/projects/job/job';
 import { INCOMPLETE } from '@/lib/projects/order-notes';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
@@ -76,6 +77,7 @@ function Overview({ project, job, always }: { project: Project; job?: Job; alway
       )}
       <SyncNews projectId={project.id} />
       {project.incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
+      <OrderGrew project={project} />
       {job && <JobHead job={job} />}
       <Client project={project} />
       {!job && <Spinner label="Adding up the order" />}
@@ -135,13 +137,13 @@ function Contents({ project }: { project: Project }) {
   const overview = <Overview project={project} job={job} always={sideBySide} />;
   const list = (
     <CardList
-      data={listItems(project)}
+      data={listItems(job?.project ?? project)}
       keyExtractor={(item) => (typeof item === 'string' ? `floor ${item}` : item.id)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
           <Heading tint={colour.accent}>{floorTitle(item)}</Heading>
         ) : (
-          <CalculationRow saved={item} {...(job && roomWords(job, item.id))} />
+          <CalculationRow saved={item} />
         )
       }
       style={styles.half}

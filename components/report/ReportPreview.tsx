@@ -16,14 +16,12 @@ import { sharePdf } from '@/lib/device/print';
 import { formatCount } from '@/lib/measure/format';
 import { missingFromBid } from '@/lib/projects/bid';
 import type { Job } from '@/lib/projects/job/job';
-import { drawnRooms } from '@/lib/projects/job/plan-job';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
-import { reportHtml, reportInSteps, reportName, type Reader, type Report } from '@/lib/report/template';
+import { forTheCrew } from '@/lib/report/for-the-crew';
+import { reportHtml, reportName, type Reader } from '@/lib/report/template';
 import { goTo } from '@/stores/app/navigation';
-import { runSteps } from '@/stores/calculator/run-steps';
 import { useBranding, useLogo } from '@/stores/projects/branding';
-import { plansOfRooms } from '@/stores/projects/job';
 
 import { DocumentView } from './DocumentView';
 
@@ -61,31 +59,20 @@ function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader:
   return missing ? <Callout testID="pdf-unpriced" tone="warning" message={missing} /> : null;
 }
 
-/** Undefined while the crew's plans are being laid out. */
-function useReader(project: Project, withPrices: boolean): Reader | undefined {
+/** The crew's document draws every wall, so it is made between taps, and is undefined until then. */
+function useReader(job: Job | undefined, withPrices: boolean): Reader | undefined {
   const params = useLocalSearchParams<{ for?: string; supplier?: string }>();
   const { supplier } = params;
   const wanted = READERS.find(({ value }) => value === params.for)?.value ?? 'file';
   const work = useCallback(
-    (isWanted: () => boolean) => plansOfRooms(project, drawnRooms(project), isWanted),
-    [project],
+    async (isWanted: () => boolean) => (job ? forTheCrew(job, isWanted) : null),
+    [job],
   );
-  const plans = useWorkedOut(wanted === 'crew' ? work : null);
+  const pages = useWorkedOut(wanted === 'crew' ? work : null);
   return useMemo(
-    () => (wanted === 'crew' ? plans && { for: wanted, plans } : { for: wanted, withPrices, supplier }),
-    [wanted, plans, withPrices, supplier],
+    () => (wanted === 'crew' ? pages && { for: wanted, pages } : { for: wanted, withPrices, supplier }),
+    [wanted, pages, withPrices, supplier],
   );
-}
-
-/** The crew's document draws every wall, so it is made between taps. The others are there at once. */
-function useHtml(report: Report | null): string | undefined {
-  const isLong = report?.reader.for === 'crew';
-  const work = useCallback(
-    (wanted: () => boolean) => report && runSteps(reportInSteps(report), wanted),
-    [report],
-  );
-  const long = useWorkedOut(isLong ? work : null);
-  return useMemo(() => (report && !isLong ? reportHtml(report) : long), [report, isLong, long]);
 }
 
 export function ReportPreview({ project }: { project: Project }) {
@@ -96,13 +83,16 @@ export function ReportPreview({ project }: { project: Project }) {
   const [withPrices, setWithPrices] = useState(false);
   const { submit, busy, failure } = useSubmit({ explain });
   const job = useJob(project);
-  const reader = useReader(project, withPrices);
+  const reader = useReader(job, withPrices);
 
-  const report = useMemo(
-    () => job && reader && logo !== undefined && { project, company: { name, phone, logo }, date, reader },
-    [job, project, name, phone, logo, date, reader],
+  const html = useMemo(
+    () =>
+      job &&
+      reader &&
+      logo !== undefined &&
+      reportHtml({ project: job.project, company: { name, phone, logo }, date, reader }),
+    [job, name, phone, logo, date, reader],
   );
-  const html = useHtml(report || null);
 
   const share = () => html && reader && submit(() => sharePdf(reportName({ project, date, reader }), html));
 

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { colour, gap } from '@/constants/tokens';
-import { plannedRooms } from '@/lib/projects/job/shares';
 import { titleOf } from '@/lib/projects/project';
 import { isSavedAs } from '@/stores/calculator/editing';
 import type { Worksheet } from '@/stores/calculator/worksheet';
@@ -18,7 +17,7 @@ export function SavedAs({ savedId, worksheet }: Props) {
   const merged = worksheet.useDraft().clashes !== undefined;
   if (!saved?.calculation || !project) return null;
   const current = isSavedAs(worksheet, saved);
-  const inPlan = current && plannedRooms(project).some(({ id }) => id === savedId);
+  const inPlan = current && !!project.lengths && saved.calculation.inputs.stock === project.lengths;
   return (
     <View style={styles.row}>
       <Icon
@@ -27,7 +26,7 @@ export function SavedAs({ savedId, worksheet }: Props) {
         tint={current ? colour.good : colour.warning}
       />
       <AppText testID="saved-as" variant="small" tint={colour.second} style={styles.words}>
-        {`${current ? 'Saved' : 'Changed since it was saved'} as ${titleOf(saved)} in ${project.name}${inPlan ? ". The job's plan orders its board." : ''}${merged && !current ? '. What has changed there since you began is included.' : ''}`}
+        {`${current ? 'Saved' : 'Changed since it was saved'} as ${titleOf(saved)} in ${project.name}${inPlan ? ", in the job's board lengths" : ''}${merged && !current ? '. What has changed there since you began is included.' : ''}`}
       </AppText>
     </View>
   );

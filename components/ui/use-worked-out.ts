@@ -1,22 +1,35 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { startTransition, useCallback, useState } from 'react';
 
-import { attempt } from '@/stores/app/failures';
+import { runWhenIdle } from '@/stores/app/idle';
 
-type Work<Result> = (wanted: () => boolean) => Result | null | Promise<Result | null>;
+type Work<Result> = (wanted: () => boolean) => Promise<Result | null>;
 
-/** What `work` finds between taps. It is undefined until then, and never the answer of an earlier `work`. */
-export function useWorkedOut<Result>(work: Work<Result> | null): Result | undefined {
+/**
+ * What `work` finds between taps, once its screen is painted and while that is in front. Until then it is undefined,
+ * or with `keepLast` the answer of the work before.
+ */
+export function useWorkedOut<Result>(
+  work: Work<Result> | null,
+  { keepLast = false } = {},
+): Result | undefined {
   const [found, setFound] = useState<{ work: Work<Result>; result: Result }>();
-  useEffect(() => {
-    if (!work) return;
-    let wanted = true;
-    void attempt(async () => {
-      const result = await work(() => wanted);
-      if (wanted && result !== null) setFound({ work, result });
-    });
-    return () => {
-      wanted = false;
-    };
-  }, [work]);
-  return found?.work === work ? found.result : undefined;
+  const isDone = found?.work === work;
+  useFocusEffect(
+    useCallback(() => {
+      if (!work || isDone) return;
+      let wanted = true;
+      const stop = runWhenIdle([
+        async () => {
+          const result = await work(() => wanted);
+          if (wanted && result !== null) startTransition(() => setFound({ work, result }));
+        },
+      ]);
+      return () => {
+        wanted = false;
+        stop();
+      };
+    }, [isDone, work]),
+  );
+  return isDone || keepLast ? found?.result : undefined;
 }

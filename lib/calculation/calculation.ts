@@ -3,6 +3,8 @@ import * as v from 'valibot';
 import { Ratio, StoredInputs } from '@/lib/forms/stored';
 import { CalculationSettings } from '@/lib/settings';
 
+import { Layout } from './ticks';
+
 const Row = v.object({ label: v.string(), value: v.string() });
 export type Row = v.InferOutput<typeof Row>;
 
@@ -54,6 +56,10 @@ export const Calculation = v.object({
   /** Empty for a length, whose text carries its own marks and whose quantity is in inches. */
   primaryUnit: v.string(),
   warnings: v.array(v.string()),
+  /** The surfaces, already hung, that its plan is worked around. */
+  hung: v.optional(v.array(Layout)),
+  /** Which planner gave its lines their `planned` counts, and that plan's joints. */
+  plan: v.optional(v.object({ planner: v.number(), buttJoints: v.number() })),
 });
 export type Calculation = v.InferOutput<typeof Calculation>;
 

@@ -1,7 +1,7 @@
 import { INSTALLED_SETTINGS } from '@/lib/settings';
 
+import { defineCalculator } from './calculator';
 import { hasInputsOf } from './compare';
-import { defineCalculator } from './definition';
 
 const LENGTH = { kind: 'length', label: 'Length', bare: 'ft' };
 const inches = (length) => ({ gold: { label: '', text: '', quantity: length.valueOf() }, sentence: '' });

@@ -1,16 +1,14 @@
-import * as v from 'valibot';
-
 import type { IconName } from '@/constants/icons';
 import type { Drawing } from '@/lib/drawing/scene';
-import { summariseForm } from '@/lib/forms/describe';
 import type { Fields, Form, Values } from '@/lib/forms/fields';
 import type { Changes, Path } from '@/lib/forms/form';
-import { readForm, type FieldError } from '@/lib/forms/read-form';
-import { restoreForm } from '@/lib/forms/stored';
-import { CalculationSettings } from '@/lib/settings';
-import { runToEnd, isSteps, type Steps } from '@/lib/steps';
+import type { FieldError } from '@/lib/forms/read-form';
+import type { StoredInputs } from '@/lib/forms/stored';
+import type { CalculationSettings } from '@/lib/settings';
 
 import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
+import type { JobFacts } from './job-facts';
+import type { Layout, Ticks } from './ticks';
 
 export type Answer = {
   /** `text` is the number alone. A length has no `unit`, and its `quantity` is in inches. */
@@ -48,7 +46,39 @@ export type Labels = { names: readonly [string, ...string[]]; saveAndNext?: stri
 /** What was set, even to the value that it had, and the form behind the result on show. */
 export type Edit = { changes: Changes; previous: () => Form | null };
 
-type Definition<F extends Fields> = {
+/** A form's values, with the surfaces that are already hung. */
+type Input<F extends Fields> = Values<F> & Pick<Calculation, 'hung'>;
+
+/** For a calculator whose order rests on a plan that takes long to find. */
+type Planning<Room> = {
+  version: number;
+  appliesTo: (inputs: StoredInputs) => boolean;
+  /** Finds the plan between taps, so that all else has it at once. Resolves to false if it stopped being `wanted`. */
+  findAhead(input: Room, wanted?: () => boolean): Promise<boolean>;
+  /** Whether the gold number waits for the plan. Otherwise only Save and Copy do. */
+  decidesAnswer(input: Room): boolean;
+  /** The lines with `planned` on them. */
+  takes(input: Room, materials: MaterialLine[]): { materials: MaterialLine[]; buttJoints: number };
+  /** How far those lines fall short of their plan, in words. Empty when they cover it. */
+  shortage: (materials: MaterialLine[]) => string;
+  /** The ticked layouts that its plan must be worked around. */
+  hung(input: Room, ticks: Ticks): Layout[];
+  /** The fields that choose its sheets, and the changes that put it in a yard's lengths. Null when it needs none. */
+  sheetFields: readonly string[];
+  inLengths(input: Room, lengths: string): Form | null;
+};
+
+/** The marks that an edit has left with no piece or stake, and how to say so. */
+type LostTicks = { marks: string[]; message: string };
+
+/** For a calculator whose result is checked off on site. */
+type Ticking<Room> = {
+  /** In inches. Work that keeps most of them is still the same room or layout. */
+  sides(input: Room): number[];
+  lost(input: Room, ticks: Ticks, settings: CalculationSettings): LostTicks;
+};
+
+type Shared<F extends Fields, Room> = {
   /** Raise it when stored inputs change their meaning, and add the step to `migrate.form`. */
   version: number;
   /** In screen order. A choice named `mode` becomes the mode pills. */
@@ -57,139 +87,70 @@ type Definition<F extends Fields> = {
   labels?: Labels;
   /** Uses no credit. */
   free?: boolean;
-  /** The inputs on one line, where the measurements alone would not tell two results apart. */
-  summary?: (form: Form, measurements: string) => string;
   /** Changes that a press of Calculate makes to the filled form first, given the form behind the result on show. */
   onCalculate?: (form: Form, previous: Form | null) => Changes;
   /** What else changes along with an edit, given the filled form before and after it. */
   follow?: (before: Form, after: Form, edit: Edit) => Changes;
   /** What "Save and next" takes from the filled form, besides the fields marked `carry`. */
   carryOver?: (form: Form) => Form;
+  planning?: Planning<Room>;
+  ticking?: Ticking<Room>;
+  job?: JobFacts<Room>;
+};
+
+export type Definition<F extends Fields> = Shared<F, Input<F>> & {
+  /** The inputs on one line, where the measurements alone would not tell two results apart. */
+  summary?: (form: Form, measurements: string) => string;
   migrate?: {
     /** Brings a form from an earlier version up to this one. A draft holds only the fields that were touched. */
     form?: (form: Form, fromVersion: number) => Form;
     /** Fills in what an earlier release did not store. It must leave every figure as it was. */
     results?: (results: Results) => Results;
   };
-  drawings?: Partial<Record<DrawingKind, (input: Values<F>, settings: CalculationSettings) => Drawing[]>>;
-  /** An answer that takes long to find comes as steps. Whatever refuses it must be found before those. */
+  drawings?: Partial<Record<DrawingKind, (input: Input<F>, settings: CalculationSettings) => Drawing[]>>;
+  /** A calculator with a plan refuses here, before the long work. Any other can refuse in `compute`. */
+  check?: (input: Values<F>) => Refusal | null;
   compute: (
-    input: Values<F>,
+    input: Input<F>,
     settings: CalculationSettings,
     shown: (name: keyof F & string) => string,
-  ) => Answer | Refusal | Steps<Answer>;
-  /** Adds to the material lines what their plan takes. Calculate does not wait for it, but Save and Copy do. */
-  planMaterials?: (input: Values<F>, materials: MaterialLine[]) => Steps<MaterialLine[]>;
-  /** How far those lines fall short of their plan, in words. Empty when they cover it. */
-  shortage?: (materials: MaterialLine[]) => string;
+  ) => Answer | Refusal;
 };
 
-export type Calculator<Input = unknown> = Omit<
-  Definition<Fields>,
-  'compute' | 'planMaterials' | 'drawings' | 'migrate' | 'summary'
-> & {
+/** What is checked off, and which of it the result before was worked around. */
+export type OnSite = { ticks?: Ticks; hung?: Layout[] };
+
+type Request = [type: string, form: Form, settings: CalculationSettings, site?: OnSite];
+
+export type Calculator<Room = unknown> = Shared<Fields, Room> & {
+  /** In one go, however long its plan takes. */
   run: (type: string, form: Form, settings: CalculationSettings) => Calculation | Refusal;
-  /** As `run`, but leaves any long work to the caller. */
-  start: (
-    type: string,
-    form: Form,
-    settings: CalculationSettings,
-  ) => Calculation | Refusal | Steps<Calculation>;
-  /** The calculation with `planned` on its material lines. One that has it, or has no plan, comes back as it is. */
-  withPlan: (calculation: Calculation) => Steps<Calculation>;
+  /** A promise only when the answer waits for a plan. That resolves to null once it is no longer `wanted`. */
+  calculate: (
+    ...request: [...Request, wanted?: () => boolean]
+  ) => Calculation | Refusal | Promise<Calculation | Refusal | null>;
+  errorsIn: (form: Form, settings: CalculationSettings) => FieldError[];
+  /** The calculation with what its plan takes, as a project stores it. */
+  withPlan: (calculation: Calculation) => Promise<Calculation>;
+  /** `calculate`, and then `withPlan`. */
+  work: (...request: Request) => Promise<Calculation | Refusal>;
+  /** Works a calculation again with these changes, under its own settings. */
+  change: (calculation: Calculation, changes: Form, ticks: Ticks) => Promise<Calculation | Refusal>;
+  /** Whether its plan has every ticked piece where it was hung. */
+  holdsTicks: (calculation: Calculation, ticks: Ticks) => boolean;
+  /** Null when every tick still stands. */
+  lostTicks: (calculation: Calculation, ticks: Ticks) => LostTicks | null;
+  /** Whether the form is an edit of that room or layout, and not the next one keyed over it. */
+  isSameOnSite: (calculation: Calculation, form: Form, settings: CalculationSettings) => boolean;
+  /** Whether it holds its ticks, and has what today's plan takes. `refresh` makes it so. */
+  isCurrent: (calculation: Calculation, ticks: Ticks) => boolean;
+  refresh: (calculation: Calculation, ticks: Ticks) => Promise<Calculation>;
   summarise: (form: Form) => string;
   migrateForm: (form: Form, fromVersion: number) => Form;
   /** The form behind a stored calculation, in this version's fields. */
   formOf: (calculation: Calculation) => Form;
   /** The typed input behind a stored calculation. Null if this version can't read it. */
-  inputOf: (calculation: Calculation) => Input | null;
+  inputOf: (calculation: Calculation) => Room | null;
   resultsOf: (calculation: Calculation) => Results;
   drawingsOf: (calculation: Calculation, kind: DrawingKind) => Drawing[];
 };
-
-export function defineCalculator<const F extends Fields>({
-  compute,
-  planMaterials,
-  drawings,
-  migrate,
-  summary,
-  ...definition
-}: Definition<F>): Calculator<Values<F>> {
-  const { fields, version } = definition;
-
-  const migrateForm = (form: Form, fromVersion: number) =>
-    fromVersion < version && migrate?.form ? migrate.form(form, fromVersion) : form;
-
-  const formOf = ({ inputs, inputVersion }: Calculation) =>
-    migrateForm(restoreForm(fields, inputs), inputVersion);
-
-  function inputOf(calculation: Calculation) {
-    if (calculation.inputVersion > version) return null;
-    const { input, errors } = readForm(fields, formOf(calculation), calculation.settings);
-    return errors.length ? null : input;
-  }
-
-  function start(type: string, form: Form, allSettings: CalculationSettings) {
-    // Parsing drops the settings that can't change a result, such as vibration.
-    const settings = v.parse(CalculationSettings, allSettings);
-    const { input, stored, errors, slips, shown } = readForm(fields, form, settings);
-    if (errors.length) return { errors };
-    const answered = ({ gold, warnings = [], ...results }: Answer): Calculation => ({
-      type,
-      inputVersion: version,
-      inputs: stored,
-      settings,
-      results: {
-        goldLabel: gold.label,
-        goldText: gold.text,
-        ...results,
-        figures: results.figures ?? [],
-        sections: results.sections ?? [],
-        notes: results.notes ?? [],
-        materials: results.materials ?? [],
-      },
-      primaryQty: gold.quantity,
-      primaryUnit: gold.unit ?? '',
-      warnings: [...slips, ...warnings],
-    });
-    function* later(steps: Steps<Answer>) {
-      return answered(yield* steps);
-    }
-    const answer = compute(input, settings, shown);
-    if ('errors' in answer) return answer;
-    return isSteps(answer) ? later(answer) : answered(answer);
-  }
-
-  function* withPlan(calculation: Calculation): Steps<Calculation> {
-    const { results } = calculation;
-    if (!planMaterials || results.materials.some(({ planned }) => planned !== undefined)) return calculation;
-    const input = inputOf(calculation);
-    const materials = input ? yield* planMaterials(input, results.materials) : results.materials;
-    return materials === results.materials
-      ? calculation
-      : { ...calculation, results: { ...results, materials } };
-  }
-
-  return {
-    ...definition,
-    start,
-    run(type, form, settings) {
-      const started = start(type, form, settings);
-      return isSteps(started) ? runToEnd(started) : started;
-    },
-    withPlan,
-    migrateForm,
-    formOf,
-    inputOf,
-    resultsOf: ({ results }) => migrate?.results?.(results) ?? results,
-    summarise(form) {
-      const measurements = summariseForm(fields, form);
-      return summary?.(form, measurements) ?? measurements;
-    },
-    drawingsOf(calculation, kind) {
-      const draw = drawings?.[kind];
-      const input = draw && inputOf(calculation);
-      return draw && input ? draw(input, calculation.settings) : [];
-    },
-  };
-}

@@ -1,4 +1,4 @@
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import {
   BY_THE_YARD,
   cubicYards,

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import {
   BAGS,
   BY_THE_YARD,

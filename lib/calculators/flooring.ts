@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
-import { defineCalculator, type Answer, type Refusal } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
+import { type Answer, type Refusal } from '@/lib/calculation/definition';
 import {
   materialLine,
   piecesToOrder,

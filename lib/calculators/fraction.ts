@@ -1,7 +1,8 @@
 import type Fraction from 'fraction.js';
 
 import type { Calculation } from '@/lib/calculation/calculation';
-import { defineCalculator, refuse, type Answer } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
+import { refuse, type Answer } from '@/lib/calculation/definition';
 import { ownDisplay, textForEntry, workedEntry } from '@/lib/forms/entry';
 import { inMode, type Form } from '@/lib/forms/fields';
 import { textAt, type Changes } from '@/lib/forms/form';

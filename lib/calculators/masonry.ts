@@ -1,4 +1,4 @@
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords, WASTE } from '@/lib/calculation/materials';
 import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { namingMode } from '@/lib/forms/describe';

@@ -1,4 +1,4 @@
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import { formatArea, refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import { roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';

@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import { namingMode } from '@/lib/forms/describe';
 import { squareRoot, ZERO } from '@/lib/measure/exact';
 import { formatLength, roundLength } from '@/lib/measure/format';

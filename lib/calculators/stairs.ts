@@ -1,6 +1,6 @@
 import type Fraction from 'fraction.js';
 
-import { defineCalculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
 import { piecesToOrder } from '@/lib/calculation/materials';
 import { exact, hypotenuse, roundUp } from '@/lib/measure/exact';
 import {

@@ -1,11 +1,10 @@
 // The fixture is what release 1's own code gave for seeded rooms: each result, and a few ticks on its plan.
 import released from '@/fixtures/rooms-v1.json';
 import { drywall } from '@/lib/calculators/drywall';
-import { planAsTicked, tickedPieces, tickOf } from '@/lib/calculators/drywall/plan/ticks';
+import { tickedPieces } from '@/lib/calculators/drywall/plan/ticks';
 import { roomPlanOf } from '@/lib/calculators/drywall/room-plan';
-import { runToEnd } from '@/lib/steps';
 
-import { firstReleaseTicks } from './release-1-plan/as-ticks';
+import { earlierTicks } from './ticks';
 
 const allTicks = released.flatMap(({ ticks }) => ticks ?? []);
 
@@ -17,16 +16,11 @@ describe.each(released)("release 1's room %#", ({ calculation, ticked }) => {
   });
 
   if (!ticked.length) return;
-  it('has the same pieces ticked', () => {
-    const fresh = roomPlanOf(calculation).hanging.plan;
-    const ticks = runToEnd(
-      firstReleaseTicks(
-        fresh.surfacePlans.map(({ surface }) => surface),
-        allTicks,
-      ),
-    );
-    const pieces = tickedPieces(runToEnd(planAsTicked(fresh, ticks)).surfacePlans, ticks);
-    expect([...pieces].map((piece) => `${piece.surface.name}: ${tickOf(piece)}`)).toEqual(ticked);
+  it('has the same pieces ticked', async () => {
+    const ticks = earlierTicks(calculation, { plans: allTicks, share: null });
+    const { plan } = roomPlanOf(await drywall.refresh(calculation, ticks)).hanging;
+    const named = ({ surface, layer, x0, x1, y0, y1 }) => `${surface.name}: ${[layer, x0, x1, y0, y1]}`;
+    expect([...tickedPieces(plan, ticks)].map(named)).toEqual(ticked);
   });
 });
 

@@ -1,22 +1,15 @@
 import type Fraction from 'fraction.js';
 
-import type { RoomInput } from '@/lib/calculators/drywall/fields';
-import { boardBought } from '@/lib/calculators/drywall/order';
 import { total } from '@/lib/lists';
 import { exact } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
-import { ceilingsOf } from '@/lib/room/ceilings';
-import { topOf, wallsOf } from '@/lib/room/walls';
 
-import { roomOf } from './job/room-facts';
+import { squareFeetIn } from './job/sheets';
 import { boardsIn, type Stocking } from './job/stocking';
 import { formatMoney, percentOf } from './money';
 import { isBought, typedLine, type Order } from './order';
-import type { Project } from './project';
-import { rateOf, RATES, rateText, type RateName } from './rates';
-
-/** In inches. From here up, the top course is out of reach from a bench or stilts. */
-export const HIGH_WORK = 120;
+import { calculatorOf, type Project } from './project';
+import { RATE_NAMES, rateOf, RATES, rateText, type RateName } from './rates';
 
 export type BidLine = {
   /** A rate's name, or a typed line's id. */
@@ -43,39 +36,20 @@ export type Bid = {
   unpriced: number;
 };
 
-const highRooms = new WeakMap<RoomInput, boolean>();
-
-/** In inches: each wall's top, and each ridge, which may have no gable under it. */
-function topsOf(room: RoomInput): number[] {
-  if (room.mode === 'perimeter') return [room.height.valueOf()];
-  const ceilings = ceilingsOf(room);
-  const walls = wallsOf(room, ceilings);
-  const plate = Math.max(...walls.map(({ left }) => left.valueOf()));
-  return [...walls.map(topOf), ...ceilings.vaults.map(({ rise }) => plate + rise.valueOf())];
-}
-
-function isHigh(room: RoomInput): boolean {
-  const high = highRooms.get(room) ?? topsOf(room).some((top) => top >= HIGH_WORK);
-  highRooms.set(room, high);
-  return high;
-}
-
-/** Square feet of the board ordered that each rate is paid on. */
-function laborAreas({ boards, floors, sheets, spares }: Stocking): [RateName, number][] {
-  const rooms = floors.flatMap((floor) => floor.rooms);
-  const areaIn = (counts: (room: RoomInput) => boolean) =>
-    total(rooms, ({ saved: { calculation }, sheets: own }) => {
-      const room = roomOf(calculation);
-      return room && counts(room) ? boardBought(boardsIn(boards, own)) : 0;
+/** Square feet of the rooms' own board that each rate is paid on. Spares earn none. */
+function laborAreas({ boards, floors }: Stocking): [RateName, number][] {
+  const rooms = floors
+    .flatMap((floor) => floor.rooms)
+    .map(({ saved: { calculation }, sheets }) => {
+      const calculator = calculatorOf(calculation);
+      const input = calculator?.inputOf(calculation);
+      const rates = input ? calculator?.job?.labor(input) : ['hanging', 'finishing'];
+      return { rates, area: squareFeetIn(boardsIn(boards, sheets)) };
     });
-  const all = boardBought(boardsIn(boards, sheets));
-  const untaped = areaIn(({ finish }) => finish === '0');
-  return [
-    ['hanging', all],
-    // Spares belong to no room, and are finished only if some room is.
-    ['finishing', untaped + boardBought(boardsIn(boards, spares)) < all ? all - untaped : 0],
-    ['high work', areaIn(isHigh)],
-  ];
+  return RATE_NAMES.map((name) => [
+    name,
+    total(rooms, ({ rates, area }) => (rates?.includes(name) ? area : 0)),
+  ]);
 }
 
 export function bidFor({ rates, extras }: Project, order: Order, stocking: Stocking): Bid {

@@ -30,9 +30,8 @@ export const floorTitle = (floor: string): string => floor || 'No floor';
 
 export const positionOf = ({ position, createdAt }: SavedCalculation): number => position ?? createdAt;
 
-/** The calculation of this type that was saved last, whose floor and choices the next one starts from. */
-export const lastSaved = (project: Project | null, type: string): SavedCalculation | undefined =>
-  project?.calculations
+export const latestFirst = (project: Project | null, type: string): SavedCalculation[] =>
+  (project?.calculations ?? [])
     .filter(({ calculation }) => calculation?.type === type)
-    .sort((a, b) => a.createdAt - b.createdAt)
-    .at(-1);
+    .reverse()
+    .sort((a, b) => b.createdAt - a.createdAt);

@@ -1,14 +1,14 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { groupBy } from '@/lib/lists';
 import type { Parsed } from '@/lib/measure/parsed';
-import type { Body, Extra } from '@/lib/records/bodies';
+import type { Body, TypedLine } from '@/lib/records/bodies';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 import { sameData } from '@/lib/same-data';
 
 import { positionOf } from './floors';
-import type { RoomEdit } from './job/revision';
+import type { RoomEdit } from './job/catch-up';
 import type { Library } from './library';
 import { titleOf, type Project, type SavedCalculation } from './project';
 import type { RateName } from './rates';
@@ -83,18 +83,28 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     return id;
   }
 
-  /** Where a calculation goes: last in its project, whatever the clock says, and outside that job's plan. */
+  /** Where a calculation goes: last in its project, whatever the clock says. */
   function place(batch: WriteBatch, to: Destination) {
     const projectId = 'newName' in to ? create(batch, { name: to.newName }) : projectAt(to.projectId).id;
     const createdAt = (library.project(projectId)?.calculations ?? []).reduce(
       (latest, saved) => Math.max(latest, saved.createdAt + 1, Math.floor(positionOf(saved)) + 1),
       now(),
     );
-    return { projectId, createdAt, position: undefined, share: undefined };
+    return { projectId, createdAt, position: undefined };
   }
 
-  const holds = (saved: SavedCalculation | null, values: RoomEdit['changes']) =>
-    Object.entries(values).every(([name, value]) => sameData(saved?.[name as keyof typeof values], value));
+  /** A result that has only been worked again since is still the same room. */
+  const holds = (
+    saved: SavedCalculation | null,
+    { calculation, label = saved?.label }: RoomEdit['changes'],
+  ) => saved?.label === label && (!calculation || sameData(saved?.calculation?.inputs, calculation.inputs));
+
+  /** The app's own edits give way to any that was made meanwhile. */
+  function workAgain(batch: WriteBatch, edits: readonly RoomEdit[]) {
+    for (const { saved, changes } of edits)
+      if (sameData(library.calculation(saved.id)?.calculation, saved.calculation))
+        batch.put('calculation', saved.id, changes, { automatic: true });
+  }
 
   const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
     records.edit((batch) => batch.put('project', id, changes(projectAt(id))));
@@ -133,9 +143,10 @@ export function createOperations(records: RecordStore, library: Library, { now, 
     undo: (removed: readonly Removed[]) =>
       records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
 
-    save: (to: Destination, label: string, calculation: Calculation, floor?: string) =>
+    /** It takes the id of the work that it was made as, where that is free, so that Recent and ticks still lead to it. */
+    save: (to: Destination, label: string, calculation: Calculation, floor?: string, workId?: string) =>
       records.edit((batch) => {
-        const id = newId();
+        const id = workId && !batch.get(workId) ? workId : newId();
         const placed = place(batch, to);
         batch.put('calculation', id, { ...placed, ...cleaned({ label, floor }), calculation });
         return { id, projectId: placed.projectId };
@@ -167,10 +178,8 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       }),
 
     /** Takes a move back. `saved` is the calculation as it was. */
-    putBack: ({ id, projectId, createdAt, position, share }: SavedCalculation) =>
-      records.edit((batch) =>
-        batch.put('calculation', savedAt(id).id, { projectId, createdAt, position, share }),
-      ),
+    putBack: ({ id, projectId, createdAt, position }: SavedCalculation) =>
+      records.edit((batch) => batch.put('calculation', savedAt(id).id, { projectId, createdAt, position })),
 
     /** The two change places in the list. */
     swapCalculations: (earlierId: string, laterId: string) =>
@@ -186,7 +195,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       records.edit((batch) => {
         for (const { saved, changes } of edits) {
           const { calculation, projectId } = savedAt(saved.id);
-          if (projectId !== saved.projectId || !sameData(calculation, saved.calculation))
+          if (projectId !== saved.projectId || !sameData(calculation?.inputs, saved.calculation?.inputs))
             throw new RecordError(
               `${titleOf(saved)} has just changed, so nothing was saved. Check it, and try again.`,
             );
@@ -208,6 +217,24 @@ export function createOperations(records: RecordStore, library: Library, { now, 
             batch.put('calculation', saved.id, Object.fromEntries(before), { manyRooms: true });
         }
       }),
+
+    catchUp: (id: string, changes: Partial<Body<'project'>>, edits: readonly RoomEdit[]) =>
+      records.edit((batch) => {
+        if (Object.keys(changes).length) batch.put('project', projectAt(id).id, changes, { automatic: true });
+        workAgain(batch, edits);
+      }),
+
+    /** `edits` put the rooms in those lengths. */
+    setLengths: (id: string, lengths: string, edits: readonly RoomEdit[]) =>
+      records.edit((batch) => {
+        batch.put('project', projectAt(id).id, { lengths });
+        workAgain(batch, edits);
+      }),
+
+    forgetGrowth: (id: string) =>
+      records.edit((batch) =>
+        batch.put('project', projectAt(id).id, { orderGrew: undefined }, { automatic: true }),
+      ),
 
     copyCalculation: (id: string, to: Destination) =>
       records.edit((batch) => {
@@ -248,7 +275,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       })),
 
     /** Adds the line, or makes `changes` to the one with the same id. */
-    putExtra: (id: string, extra: Extra, changes: Partial<Extra> = extra) =>
+    putExtra: (id: string, extra: TypedLine, changes: Partial<TypedLine> = extra) =>
       changeProject(id, ({ extras }) => ({
         extras: extras.some((other) => other.id === extra.id)
           ? extras.map((other) => (other.id === extra.id ? { ...other, ...changes } : other))

@@ -4,7 +4,8 @@ import { formatDecimal } from '@/lib/measure/format';
 
 import { addsToOrder } from './bid';
 import type { Job } from './job/job';
-import { boardsIn, boardsText, stockingOf } from './job/stocking';
+import { boardsText } from './job/sheets';
+import { boardsIn, stockingOf } from './job/stocking';
 import { formatThousandths, plainDollars } from './money';
 import { quantityText, type OrderLine } from './order';
 import { missingFromOrder } from './order-notes';

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
+import { drywall } from '@/lib/calculators/drywall';
 import { calculate } from '@/testing/calculate';
 
 import { jobOf } from './job/job';
@@ -116,7 +117,9 @@ test.each(['=1+1', '+1', '-1', '@SUM(A1)'])('the name %s stays text in a spreads
 
 test('a room orders the greater of its formula and its plan, and the line says what was added', async () => {
   // Two 8' walls less two doors are 86 sq ft, or 3 sheets with waste. Hung solid, they are 4 whole sheets.
-  const hall = calculate('drywall', { mode: 'walls', 'walls.0.length': 8, 'walls.1.length': 8, doors: 2 });
+  const hall = await drywall.withPlan(
+    calculate('drywall', { mode: 'walls', 'walls.0.length': 8, 'walls.1.length': 8, doors: 2 }),
+  );
   const [line] = (await job([hall, hall, room()])).order().lines;
   expect([quantityText(line), additionsText(line)]).toEqual([
     '21 sheets',

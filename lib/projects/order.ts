@@ -1,20 +1,27 @@
 import type Fraction from 'fraction.js';
 
-import type { Calculation, MaterialLine } from '@/lib/calculation/calculation';
-import { sheetArea, type Board } from '@/lib/calculators/drywall/boards';
-import { boardFromId, boardMaterial, longestFirst } from '@/lib/calculators/drywall/order';
+import type { MaterialLine } from '@/lib/calculation/calculation';
+import type { SheetGoods } from '@/lib/calculation/job-facts';
+import { findCalculator } from '@/lib/calculators/catalogue';
 import { total } from '@/lib/lists';
 import { exact, ONE, sum, ZERO } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
-import type { Extra, Price } from '@/lib/records/bodies';
+import type { TypedLine, Price } from '@/lib/records/bodies';
 
-import { ownMaterials } from './job/room-facts';
-import { boardsCounted, plannedRooms, sheetsByRoom, sparesFor, type SheetCounts } from './job/shares';
+import { addedByPlan } from './job/sheets';
 import { percentOf } from './money';
-import { titleOf, type Project, type SavedCalculation } from './project';
+import {
+  calculatorOf,
+  hasPlan,
+  isInOrder,
+  titleOf,
+  type Project,
+  type Readable,
+  type SavedCalculation,
+} from './project';
 
 export type Source = {
-  saved: SavedCalculation;
+  saved: Readable;
   title: string;
   /** The calculation's share of a line, in buying units: whole for counted pieces, unrounded for bulk goods. */
   amount: Fraction;
@@ -29,7 +36,7 @@ export type OrderLine = {
   kind: MaterialLine['pooling'] | 'extra';
   /** The calculator that first ordered it. Empty for a typed line. */
   trade: string;
-  board: Board | null;
+  board: SheetGoods | null;
   /** What to buy. */
   quantity: Fraction;
   /** Singular or plural to suit the quantity. */
@@ -53,8 +60,6 @@ export type Order = {
   lines: OrderLine[];
   /** Null until some line has a price. `unpriced` lines are not in it. */
   cost: { subtotal: number; taxRate: number; tax: number; total: number; unpriced: number } | null;
-  /** The ids of the rooms that the job's plan orders. */
-  planned: ReadonlySet<string>;
   /** Alternatives that the user left out. */
   leftOut: number;
   /** Calculations from a newer release, whose materials are missing from the list. */
@@ -73,17 +78,10 @@ const priced = (quantity: Fraction, cents: number | null) => ({
   totalCents: cents === null ? null : quantity.mul(cents).round().valueOf(),
 });
 
-/** In the job's plan, a room's board is what is stocked there. Its supplies stay its own. */
-function materialsOf(calculation: Calculation, stocked: SheetCounts | undefined): readonly MaterialLine[] {
-  if (!stocked) return ownMaterials(calculation);
-  const boards = boardsCounted(stocked).map(({ board, sheets }) => boardMaterial(board, exact(sheets)));
-  return [...boards, ...calculation.results.materials.filter(({ id }) => !boardFromId(id))];
-}
-
 type Pool = {
   material: MaterialLine;
   trade: string;
-  board: Board | null;
+  board: SheetGoods | null;
   sources: Source[];
   needed: Fraction;
 };
@@ -99,22 +97,27 @@ function inListOrder(pools: Pool[]): Pool[] {
     (a, b) =>
       rank(a) - rank(b) ||
       families.indexOf(familyOf(a)) - families.indexOf(familyOf(b)) ||
-      (a.board && b.board ? longestFirst(a.board, b.board) : 0),
+      (a.board && b.board ? a.board.rank - b.board.rank : 0),
   );
 }
 
-function poolMaterials(calculations: readonly SavedCalculation[], stocked: Map<string, SheetCounts>): Pool[] {
+function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
   const pools = new Map<string, Pool>();
-  for (const saved of calculations) {
-    if (!saved.calculation || saved.excluded) continue;
-    for (const material of materialsOf(saved.calculation, stocked.get(saved.id))) {
-      const { id, pooling, planned = 0 } = material;
+  for (const saved of calculations.filter(isInOrder)) {
+    const { calculation } = saved;
+    for (const material of calculation.results.materials) {
+      const { id, pooling } = material;
       const needed = exact(material.amount);
       const own = pooling === 'counted' ? roundToStep(needed, material) : needed;
-      const added = own.lt(planned) ? planned - own.valueOf() : 0;
+      const added = addedByPlan(material);
       if (!own.gt(0) && !added) continue;
-      const trade = saved.calculation.type;
-      const pool = pools.get(id) ?? { material, trade, board: boardFromId(id), sources: [], needed: ZERO };
+      const pool = pools.get(id) ?? {
+        material,
+        trade: calculation.type,
+        board: calculatorOf(calculation)?.job?.sheetGoods(id) ?? null,
+        sources: [],
+        needed: ZERO,
+      };
       pools.set(id, pool);
       pool.needed = pool.needed.add(needed);
       pool.sources.push({ saved, title: titleOf(saved), amount: own.add(added), added });
@@ -124,23 +127,37 @@ function poolMaterials(calculations: readonly SavedCalculation[], stocked: Map<s
 }
 
 /** Board sells by the square foot, so a length with no price of its own follows the last one typed for its kind. */
-function priceByArea({ type, size }: Board, prices: readonly Price[]): number | null {
+function priceByArea(
+  { board, trade }: Pick<Pool, 'board' | 'trade'>,
+  prices: readonly Price[],
+): number | null {
   const [latest] = prices
     .flatMap(({ material, cents, at }) => {
-      const board = boardFromId(material);
-      return board?.type === type && cents !== null ? { board, cents, at } : [];
+      const other = findCalculator(trade)?.load().job?.sheetGoods(material);
+      return other && other.kind === board?.kind && cents !== null ? { other, cents, at } : [];
     })
     .sort((a, b) => b.at - a.at);
-  if (!latest) return null;
-  return exact(latest.cents * sheetArea(size), sheetArea(latest.board.size))
+  if (!board || !latest) return null;
+  return exact(latest.cents * board.squareFeet, latest.other.squareFeet)
     .round()
     .valueOf();
 }
 
-/** Release 1's lines have no kind. They were taxed with the materials, and still are. */
-export const isBought = ({ kind = 'material' }: Extra): boolean => kind === 'material';
+/** A planned job has no allowance for waste, so each length gets spares, rounded up. */
+function sparesFor(
+  { board, sources }: Pick<Pool, 'board' | 'sources'>,
+  { lengths, spareEvery }: Project,
+): number {
+  if (!board || !lengths || !spareEvery) return 0;
+  return Math.ceil(
+    total(sources, ({ saved, amount }) => (hasPlan(saved) ? amount.valueOf() : 0)) / spareEvery,
+  );
+}
 
-export function typedLine({ id, name, unit, cents, ...extra }: Extra): OrderLine {
+/** Release 1's lines have no kind. They were taxed with the materials, and still are. */
+export const isBought = ({ kind = 'material' }: TypedLine): boolean => kind === 'material';
+
+export function typedLine({ id, name, unit, cents, ...extra }: TypedLine): OrderLine {
   const quantity = exact(extra.quantity);
   return {
     id,
@@ -159,19 +176,17 @@ export function typedLine({ id, name, unit, cents, ...extra }: Extra): OrderLine
 }
 
 export function orderFor(project: Project): Order {
-  const { calculations, prices, taxRate, extras, spareEvery, incomplete = false } = project;
+  const { calculations, prices, taxRate, extras, incomplete = false } = project;
   const centsOf = new Map(prices.map(({ material, cents }) => [material, cents]));
-  const stocked = sheetsByRoom(plannedRooms(project));
-  const sparesOf = sparesFor(stocked.values(), spareEvery);
 
-  const lines = poolMaterials(calculations, stocked).map(({ material, ...pool }): OrderLine => {
+  const lines = poolMaterials(calculations).map(({ material, ...pool }): OrderLine => {
     const { id, name, pooling, unit, holds } = material;
-    const spares = sparesOf.get(id) ?? 0;
+    const spares = sparesFor(pool, project);
     const quantity =
       pooling === 'bulk'
         ? roundToStep(pool.needed, material)
         : sum(pool.sources.map(({ amount }) => amount)).add(spares);
-    const byArea = pool.board && !centsOf.has(id) ? priceByArea(pool.board, prices) : null;
+    const byArea = pool.board && !centsOf.has(id) ? priceByArea(pool, prices) : null;
     return {
       ...pool,
       id,
@@ -195,7 +210,6 @@ export function orderFor(project: Project): Order {
   return {
     lines,
     cost: totals.length ? { subtotal, taxRate, tax, total: subtotal + tax, unpriced } : null,
-    planned: new Set(stocked.keys()),
     leftOut: calculations.filter((saved) => saved.excluded).length,
     unreadable: calculations.filter((saved) => !saved.calculation).length,
     incomplete,

@@ -1,4 +1,5 @@
 import type { Calculation } from '@/lib/calculation/calculation';
+import type { Calculator } from '@/lib/calculation/definition';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import type { Body } from '@/lib/records/bodies';
 import type { SyncState } from '@/lib/records/record';
@@ -29,6 +30,8 @@ export type Project = Body<'project'> & {
 
 export const RECOVERED_ID = 'recovered';
 
+export const calculatorOf = ({ type }: Calculation): Calculator | undefined => findCalculator(type)?.load();
+
 export const typeTitle = ({ calculation }: SavedCalculation): string =>
   findCalculator(calculation?.type ?? '')?.title ?? 'Calculation';
 
@@ -39,8 +42,10 @@ export const isReadable = (saved: SavedCalculation): saved is Readable => saved.
 
 export const isInOrder = (saved: SavedCalculation): saved is Readable => isReadable(saved) && !saved.excluded;
 
+/** Whether it is a room with walls to lay out. */
+export const hasPlan = (saved: SavedCalculation): saved is Readable =>
+  isReadable(saved) && !!calculatorOf(saved.calculation)?.planning?.appliesTo(saved.calculation.inputs);
+
 /** Whether this release has the calculator that made it, at that version. */
-export function canReopen({ calculation }: SavedCalculation): boolean {
-  const item = calculation && findCalculator(calculation.type);
-  return !!item && calculation.inputVersion <= item.load().version;
-}
+export const canReopen = ({ calculation }: SavedCalculation): boolean =>
+  !!calculation && calculation.inputVersion <= (calculatorOf(calculation)?.version ?? 0);

@@ -1,5 +1,3 @@
-import { boardName } from '@/lib/calculators/drywall/boards';
-import { boardFromId } from '@/lib/calculators/drywall/order';
 import { formatCount } from '@/lib/measure/format';
 import { BRANDING_ID, isKind, traitsOf, type Body } from '@/lib/records/bodies';
 import { parentIdOf, projectIdOf } from '@/lib/records/deleted';
@@ -64,15 +62,11 @@ function namesIn(backup: Backup, live: Find) {
         names.set(id, name);
     }
   }
-  return (id: string) => {
-    // A job's plan orders lengths that no room's own result names.
-    const board = boardFromId(id);
-    return dataOf('project', live(id))?.name ?? names.get(id) ?? (board ? boardName(board) : undefined);
-  };
+  return (id: string) => dataOf('project', live(id))?.name ?? names.get(id);
 }
 
 /** Each room holds a part of these, and a part means nothing by itself. */
-const OF_THE_PROJECT = ['share', 'position'];
+const OF_THE_PROJECT = ['position'];
 
 function foldRooms({ id, differences }: ProjectPlan): Difference[] {
   const fields = differences.filter((each) => each.type === 'field');

@@ -2,6 +2,8 @@ import { WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
+import { Ticks } from '@/lib/calculation/ticks';
+import { StoredForm } from '@/lib/forms/stored';
 
 /** Raise it only for a change that older releases would misread; a new optional field needs none. */
 export const RECORD_VERSION = 1;
@@ -20,7 +22,7 @@ export type Price = v.InferOutput<typeof Price>;
 const Rate = v.looseObject({ name: v.string(), thousandths: whole, at: Time });
 export type Rate = v.InferOutput<typeof Rate>;
 
-const Extra = v.looseObject({
+const TypedLine = v.looseObject({
   id: v.string(),
   /** `material`, `labor` or `other`. Release 1 had no kinds. */
   kind: v.optional(v.string()),
@@ -30,25 +32,9 @@ const Extra = v.looseObject({
   unit: v.string(),
   cents: v.nullable(whole),
 });
-export type Extra = v.InferOutput<typeof Extra>;
+export type TypedLine = v.InferOutput<typeof TypedLine>;
 
-/** One room's share of a job's plan. It is whole in itself, so any mix of shares that a merge leaves can be hung. */
-const PlanShare = v.object({
-  /** Rooms with the same one are cut from the same sheets. */
-  planId: v.string(),
-  /** The room's place in that plan. */
-  place: whole,
-  /** A hash of the measurements that were planned. */
-  measured: v.string(),
-  /** By board id, each sheet that it is cut from: [the sheet's number, how many pieces are cut from it first]. */
-  sheets: v.record(v.string(), v.array(v.tuple([whole, whole]))),
-  /** By board id, whole sheets beside the plan: what no drawing shows, and the room's own extras. */
-  loose: v.record(v.string(), whole),
-  buttJoints: whole,
-  /** JSON text, which is read only when the plan is drawn. */
-  pieces: v.string(),
-});
-export type PlanShare = v.InferOutput<typeof PlanShare>;
+const BoardTotal = v.object({ sheets: whole, squareFeet: whole });
 
 /**
  * How one part of a body merges. With `key` it is a list, and the item with each key is a field of its own.
@@ -74,8 +60,6 @@ const kind = <Entries extends v.ObjectEntries>(
   rules: { [Name in keyof Entries]: Rule },
 ) => ({ ...traits, schema: v.object(entries), rules });
 
-const itemsById = v.optional(v.array(v.looseObject({ id: v.string() })), () => []);
-
 /** Every kind of record: how it stands to the others, the schema of its body, and how each part merges. */
 export const KINDS = {
   project: kind(
@@ -92,9 +76,13 @@ export const KINDS = {
       /** In thousandths of a percent: 8.875% is 8875. */
       taxRate: v.optional(whole, 0),
       taxedAt: v.optional(Time, 0),
-      extras: v.optional(v.array(Extra), () => []),
+      extras: v.optional(v.array(TypedLine), () => []),
       rates: v.optional(v.array(Rate), () => []),
-      /** One spare sheet for this many in the job's plan. 0 is none. */
+      /** The yard's lengths that its rooms are planned in. Empty once the user has gone back to room by room. */
+      lengths: v.optional(v.string()),
+      /** What an upgrade added to its order, until the user has seen that. */
+      orderGrew: v.optional(v.object({ from: BoardTotal, to: BoardTotal })),
+      /** In a planned job, one spare for this many sheets of a length. 0 is none. */
       spareEvery: v.optional(whole, 40),
       /** The lines that don't go to their own trade's supplier. An empty `supplier` is nobody. */
       sentTo: v.optional(v.array(v.looseObject({ line: v.string(), supplier: v.string() })), () => []),
@@ -112,6 +100,8 @@ export const KINDS = {
       taxedAt: { with: 'taxRate' },
       extras: { label: 'Line', key: 'id' },
       rates: { label: 'Bid', key: 'name' },
+      lengths: { label: 'Board lengths' },
+      orderGrew: {},
       spareEvery: { label: 'Spares' },
       sentTo: { label: 'Supplier', key: 'line' },
     },
@@ -131,8 +121,10 @@ export const KINDS = {
       /** Where the user has put it in the list, in place of `createdAt`. */
       position: v.optional(v.number()),
       calculation: Calculation,
-      // Without its share, a room is ordered on its own, so a damaged one need not cost the measurements.
-      share: v.fallback(v.optional(PlanShare), undefined),
+      /** In a planned job, the sheets that it had before, which Order room by room gives back. */
+      beforePlan: v.optional(StoredForm),
+      /** In a planned job, it was given other sheets on purpose. */
+      ownLengths: v.optional(v.boolean()),
     },
     {
       projectId: { label: 'Project' },
@@ -144,12 +136,13 @@ export const KINDS = {
       floor: { label: 'Floor' },
       position: { label: 'The order of the list' },
       calculation: { label: 'Measurements' },
-      share: { label: "The job's plan" },
+      beforePlan: {},
+      ownLengths: { label: 'Keeps its own sheet size' },
     },
   ),
   ticks: kind(
     { label: 'Ticks', parent: 'calculation', fixedId: true, partOfParent: true },
-    { calculationId: v.string(), layouts: itemsById, marks: itemsById },
+    { calculationId: v.string(), ...Ticks.entries },
     { calculationId: {}, layouts: { key: 'id' }, marks: { key: 'id' } },
   ),
   branding: kind(

@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
+import { sameData } from '@/lib/same-data';
 import type { Slots } from '@/lib/storage/key-value';
 import { createQueue } from '@/lib/storage/queue';
 
@@ -10,7 +11,13 @@ import type { Stamper } from './write-batch';
 
 const MAX_RECENT = 10;
 
-const Recent = v.object({ id: v.string(), createdAt: Time, calculation: Calculation });
+const Recent = v.object({
+  id: v.string(),
+  createdAt: Time,
+  calculation: Calculation,
+  /** The id of the room or layout that it is a result of. */
+  owner: v.optional(v.string()),
+});
 export type Recent = v.InferOutput<typeof Recent>;
 
 const StoredList = v.object({ items: v.array(v.unknown()) });
@@ -31,14 +38,25 @@ export function createRecentLists({ storage, now, newId }: Stamper & { storage: 
   return {
     read: (type: string): Promise<Recent[]> => inTurn(() => read(type)),
 
-    /** `replaces` is the result that this one was made from by a choice, such as another sheet size. */
-    add: (calculation: Calculation, replaces?: Calculation): Promise<Recent[]> =>
+    /**
+     * `replaces` is the result that this one was made from by a choice, such as another sheet size. Another room of the
+     * same size keeps its row if it `hasTicks`, since that row may be the only way back to them.
+     */
+    add: (
+      calculation: Calculation,
+      {
+        replaces,
+        owner,
+        hasTicks,
+      }: { replaces?: Calculation; owner?: string; hasTicks?: (owner: string) => boolean } = {},
+    ): Promise<Recent[]> =>
       inTurn(async () => {
-        const outdated = [calculation, replaces].map((one) => JSON.stringify(one?.inputs));
         const others = (await read(calculation.type)).filter(
-          (recent) => !outdated.includes(JSON.stringify(recent.calculation.inputs)),
+          (recent) =>
+            (recent.owner && recent.owner !== owner && hasTicks?.(recent.owner)) ||
+            ![calculation, replaces].some((one) => sameData(one?.inputs, recent.calculation.inputs)),
         );
-        const items = [{ id: newId(), createdAt: now(), calculation }, ...others].slice(0, MAX_RECENT);
+        const items = [{ id: newId(), createdAt: now(), calculation, owner }, ...others].slice(0, MAX_RECENT);
         await storage.setItem(keyOf(calculation.type), JSON.stringify({ v: 1, items }));
         return items;
       }),

@@ -1,9 +1,11 @@
 import type { Row } from '@/lib/calculation/calculation';
 import { formatCount } from '@/lib/measure/format';
 import { addsToOrder, type Bid } from '@/lib/projects/bid';
-import { roomWords, type Job } from '@/lib/projects/job/job';
+import type { Job } from '@/lib/projects/job/job';
+import { addedByPlan, roomWords } from '@/lib/projects/job/sheets';
 import { formatThousandths } from '@/lib/projects/money';
 import { quantityText, type Order } from '@/lib/projects/order';
+import type { SavedCalculation } from '@/lib/projects/project';
 
 import { calculationCard } from './calculation-card';
 import { html, words, type Markup } from './markup';
@@ -44,10 +46,9 @@ const bidTable = ({ lines, cost, markupRate, markup, price, unpriced }: Bid, mat
 </section>`;
 
 /** Why the order list has another count for a room than its formula gave. Empty when it hasn't. */
-function orderedFor(job: Job, id: string): string {
-  const { quantity } = roomWords(job, id);
-  if (job.order.planned.has(id)) return `The job's plan orders ${quantity} in their place.`;
-  return job.stocked.get(id)?.added ? `The order has ${quantity}, to cover its plan.` : '';
+function orderedFor({ calculation, excluded }: SavedCalculation): string {
+  const isMore = !excluded && calculation?.results.materials.some(addedByPlan);
+  return isMore ? `The order has ${roomWords(calculation).quantity}, to cover its plan.` : '';
 }
 
 /** The user's own record: the order, and every calculation's inputs and results. */
@@ -62,6 +63,6 @@ export function forTheFile(job: Job, withPrices: boolean): Markup {
     ${orderTable(lines, !!cost)}
     ${cost && orderTotals(cost)}`}
     ${withPrices && addsToOrder(bid) && bidTable(bid, order.cost?.total ?? null)}
-    ${order.planned.size > 0 && stockingTable(stocking)}
-    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, { ordered: orderedFor(job, saved.id) }))}`;
+    ${!!project.lengths && stockingTable(stocking)}
+    ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, { ordered: orderedFor(saved) }))}`;
 }

@@ -8,6 +8,7 @@ import { anyRoom, boxRoom, startJob } from '@/lib/projects/testing/houses';
 import { startApp } from '@/lib/projects/testing/jobs';
 import { calculate } from '@/testing/calculate';
 
+import { forTheCrew } from './for-the-crew';
 import { reportHtml } from './template';
 import { reportOf, textOf } from './testing/job';
 
@@ -51,7 +52,8 @@ test('the screen, the CSV and the PDFs agree to the cent, and no cost reaches a 
       );
       const area = Object.entries(house.ordered()).reduce((sum, [board, sheets]) => {
         const [width, length] = board.split(':')[2].split('x').map(Number);
-        return sum + sheets * length * (width === 54 ? 4.5 : width);
+        const spares = house.job().stocking.spares.get(board) ?? 0;
+        return sum + (sheets - spares) * length * (width === 54 ? 4.5 : width);
       }, 0);
       const cost = bought + halfUp(bought * tax, 100_000) + halfUp(area * hanging, 10) + 2000;
       const price = cost + halfUp(cost * markup, 100_000);
@@ -72,7 +74,9 @@ test('the screen, the CSV and the PDFs agree to the cent, and no cost reaches a 
         expect(text).toContain('Zblades');
         expect(text).not.toMatch(/\$|Z(?!blades)|Ready-mix|[Mm]arkup|Hanging/);
       }
-      expect(read({ for: 'crew', plans: house.plans() })).not.toMatch(/\$|Z[a-z]{4}|[Mm]arkup/);
+      expect(read({ for: 'crew', pages: await forTheCrew(house.job()) })).not.toMatch(
+        /\$|Z[a-z]{4}|[Mm]arkup/,
+      );
       expect(read({ for: 'file', withPrices: false })).not.toMatch(/\$|Z(?!blades|client)|[Mm]arkup/);
     }),
     { seed: 17, numRuns: 12 },
@@ -83,7 +87,7 @@ test("the crew gets every piece of every room, and a layout's drawing and pulls"
   const house = await startJob(await startApp());
   await house.add('Den', boxRoom(8, 8));
   await house.add('Slab', calculate('right-angle', { a: 16, b: 12 }));
-  const report = reportOf(house.project(), { reader: { for: 'crew', plans: house.plans() } });
+  const report = reportOf(house.project(), { reader: { for: 'crew', pages: await forTheCrew(house.job()) } });
   // An 8' cube with no floor is ten whole sheets.
   expect(textOf(report).match(/[A-Z] 96" × 48" Sheet \d+/g)).toHaveLength(10);
   expect(textOf(report)).toMatch(/Slab.*BD 20'/);
@@ -100,12 +104,14 @@ test("a project's name stays text in the rule that heads each page", async () =>
 
 test("the file's copy says what the order has for a room, where that is not its gold quantity", async () => {
   const house = await startJob(await startApp());
-  // 64' of wall is 16 sheets of 4×8 or 8 of 4×16.
   await house.add('Den', boxRoom(16, 16, { ceiling: 'no', waste: 0 }));
-  expect(textOf(reportOf(house.project()))).not.toMatch(/The order has|plan orders/);
-  await house.plan({ stock: '16' });
+  expect(textOf(reportOf(house.project()))).not.toMatch(/The order has/);
+  await house.add(
+    'Nook',
+    calculate('drywall', { mode: 'walls', 'walls.0.length': 8, 'walls.1.length': 8, doors: 2 }),
+  );
   expect(textOf(reportOf(house.project()))).toMatch(
-    /16 sheets.*The job's plan orders 8 sheets in their place/s,
+    /Nook.*3 sheets.*The order has 4 sheets, to cover its plan/s,
   );
 });
 
@@ -147,5 +153,5 @@ test("the crew's copy of a long layout keeps a line for each pull", async () => 
   );
   const classOf = (reader) =>
     /<article class="([^"]*)"/.exec(reportHtml(reportOf(house.project(), { reader })))[1];
-  expect(classOf({ for: 'crew', plans: new Map() })).not.toContain('long');
+  expect(classOf({ for: 'crew', pages: await forTheCrew(house.job()) })).not.toContain('long');
 });

@@ -1,6 +1,6 @@
-import { BOARD_TYPES, type Board } from '@/lib/calculators/drywall/boards';
+import type { SheetGoods } from '@/lib/calculation/job-facts';
 import { groupBy, total } from '@/lib/lists';
-import { sizeHeading, stockingRows, type Stocking, type StockingRow } from '@/lib/projects/job/stocking';
+import { stockingRows, type Stocking, type StockingRow } from '@/lib/projects/job/stocking';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, type OrderLine } from '@/lib/projects/order';
 import { additionsText } from '@/lib/projects/order-notes';
@@ -30,9 +30,9 @@ const [ROOMY_ROWS, ROOMY_COLUMNS] = [32, 10];
 const MOST_COLUMNS = 18;
 
 /** The boards of each table. A type's sizes stay together. */
-function inTables(boards: readonly Board[]): Board[][] {
-  const tables: Board[][] = [];
-  for (const own of groupBy(boards, ({ type }) => type).values()) {
+function inTables(boards: readonly SheetGoods[]): SheetGoods[][] {
+  const tables: SheetGoods[][] = [];
+  for (const own of groupBy(boards, ({ kind }) => kind).values()) {
     const last = tables.at(-1);
     if (last && last.length + own.length <= MOST_COLUMNS) last.push(...own);
     else tables.push(own);
@@ -41,12 +41,12 @@ function inTables(boards: readonly Board[]): Board[][] {
 }
 
 // prettier-ignore
-function roomsAgainst(boards: readonly Board[], rows: readonly StockingRow[]): Markup {
-  const types = [...groupBy(boards, ({ type }) => type)];
+function roomsAgainst(boards: readonly SheetGoods[], rows: readonly StockingRow[]): Markup {
+  const types = [...groupBy(boards, ({ kind }) => kind)];
   return html`<div class="wide"><table>
     <thead>
-      <tr><td></td>${types.map(([type, own]) => html`<th colspan="${String(own.length)}">${words(BOARD_TYPES[type].label)}</th>`)}<td></td></tr>
-      <tr><th>Room</th>${boards.map((board) => html`<th>${words(sizeHeading(board).replace('"×', '" ×'))}</th>`)}<th>Sheets</th></tr>
+      <tr><td></td>${types.map(([kind, own]) => html`<th colspan="${String(own.length)}">${words(kind)}</th>`)}<td></td></tr>
+      <tr><th>Room</th>${boards.map((board) => html`<th>${words(board.size.replace('"×', '" ×'))}</th>`)}<th>Sheets</th></tr>
     </thead>
     <tbody>${rows.map(({ kind, title, cells }) => html`<tr class="${kind}">
       <th scope="row">${words(title)}</th>${cells.map((cell) => html`<td>${cell ? String(cell) : ''}</td>`)}<td>${String(total(cells, Number))}</td>

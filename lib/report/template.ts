@@ -2,16 +2,13 @@ import { format } from 'date-fns/format';
 
 import { formatFileDate } from '@/lib/dates';
 import { jobOf, type Job } from '@/lib/projects/job/job';
-import type { RoomInPlan } from '@/lib/projects/job/room-plans';
 import { stockingOf } from '@/lib/projects/job/stocking';
 import { missingFromOrder } from '@/lib/projects/order-notes';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 import { withSuffix } from '@/lib/projects/text';
-import { runToEnd, type Steps } from '@/lib/steps';
 
 import { forTheClient } from './for-the-client';
-import { forTheCrew } from './for-the-crew';
 import { forTheFile } from './for-the-file';
 import { html, type Markup } from './markup';
 import { paperStyle } from './paper';
@@ -23,7 +20,7 @@ export type Reader =
   | { for: 'file'; withPrices: boolean }
   | { for: 'client' }
   | { for: 'supplier'; supplier?: string }
-  | { for: 'crew'; plans: ReadonlyMap<string, RoomInPlan> };
+  | { for: 'crew'; pages: Markup };
 
 export type Report = {
   project: Project;
@@ -57,7 +54,7 @@ function forASupplier({ project, order }: Job, id?: string): Markup {
     ${orderTable(lines, false)} ${stockingTable(stockingOf(project, lines))}`;
 }
 
-function* bodyFor(reader: Reader, job: Job): Steps<Markup> {
+function bodyFor(reader: Reader, job: Job): Markup {
   switch (reader.for) {
     case 'file':
       return forTheFile(job, reader.withPrices);
@@ -66,14 +63,14 @@ function* bodyFor(reader: Reader, job: Job): Steps<Markup> {
     case 'supplier':
       return forASupplier(job, reader.supplier);
     case 'crew':
-      return yield* forTheCrew(job, reader.plans);
+      return reader.pages;
   }
 }
 
 /** The one template behind the preview and every PDF. It runs no script and fetches nothing. */
-export function* reportInSteps({ project, company, date, reader }: Report): Steps<string> {
+export function reportHtml({ project, company, date, reader }: Report): string {
   const job = jobOf(project);
-  const body = yield* bodyFor(reader, job);
+  const body = bodyFor(reader, job);
   const { name, client, address } = project;
   const details = [
     (reader.for === 'file' || reader.for === 'client') && client,
@@ -105,5 +102,3 @@ export function* reportInSteps({ project, company, date, reader }: Report): Step
       </body>
     </html>`.markup;
 }
-
-export const reportHtml = (report: Report): string => runToEnd(reportInSteps(report));

@@ -52,6 +52,8 @@ test('floors, rates, the plan and coverage rates from two devices are all kept',
   await b.editCalculation(onB.room('Hall').id, { calculation: boxRoom(20, 4) });
   await setCompany(b, { coverage: [{ field: 'compoundRate', text: '12' }] });
   await sync(a, b);
+  await onB.bringUpToDate();
+  await sync(a, b);
 
   for (const [phone, job] of [
     [a, onA],
@@ -64,7 +66,10 @@ test('floors, rates, the plan and coverage rates from two devices are all kept',
         .sort(),
     ).toEqual([20_000, 550]);
     expect(job.room('Loft').floor).toBe('2nd floor');
-    expect(job.job().plan.outside.map(({ label }) => label)).toEqual(['Hall']);
+    expect(job.room('Hall').calculation.inputs).toMatchObject({
+      length: { totalInches: 240 },
+      sheet: 'mixed',
+    });
     expect(coverageOn(phone)).toEqual({ tapeRate: '400', compoundRate: '12' });
   }
   expect(onB.ordered()).toEqual(onA.ordered());
@@ -88,7 +93,7 @@ test('they come back from a backup too, beside what the new phone has set', asyn
   await restoreRecords(fresh.records, backupOf(old));
   const restored = jobOn(fresh, job.id);
   expect([restored.ordered(), restored.job().bid.price]).toEqual([job.ordered(), job.job().bid.price]);
-  expect(restored.job().plan.outside).toEqual([]);
+  expect(restored.project().lengths).toBe('8,10,12,14,16');
   expect(restored.project().calculations.map(({ floor }) => floor)).toEqual([
     '1st floor',
     '1st floor',
@@ -115,6 +120,9 @@ test('a 300-room job plans and syncs', async () => {
   await job.plan();
   await sync(a);
   const there = jobOn(await signedIn(), job.id);
-  expect([there.job().order.planned.size, there.project().syncState]).toEqual([300, 'synced']);
+  const mixed = there
+    .project()
+    .calculations.filter(({ calculation }) => calculation.inputs.sheet === 'mixed');
+  expect([mixed.length, there.project().syncState]).toEqual([300, 'synced']);
   expect(there.ordered()).toEqual(job.ordered());
 });

@@ -2,6 +2,7 @@ import { onWake } from '@/lib/device/network';
 import { checkEntitlement, useBilling, watchTheClock } from '@/stores/account/billing';
 import { startSync } from '@/stores/account/sync';
 import { followCoverage } from '@/stores/calculator/coverage';
+import { loadAllTicks } from '@/stores/calculator/stored-ticks';
 import { preloadRecords } from '@/stores/projects/records';
 
 import { useFavourites } from './favourites';
@@ -21,6 +22,8 @@ export function startBackgroundWork(): () => void {
       () => stops.push(onWake(() => void checkEntitlement())),
       // Merely naming it here would run the record store's modules before the first frame.
       () => preloadRecords(),
+      // An earlier release's ticks become records here, so that they sync and are backed up without being opened.
+      () => loadAllTicks(),
       () => stops.push(startSync()),
       () => stops.push(followCoverage()),
     ]),

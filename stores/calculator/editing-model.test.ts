@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
 import { findCalculator } from '@/lib/calculators/catalogue';
-import { runToEnd } from '@/lib/steps';
 
 import { startPhone } from './testing/phone';
 
@@ -19,9 +18,9 @@ const sides = (model, one, other) =>
 const pickSaved = (model, at) => Object.keys(model.saved)[at % Object.keys(model.saved).length];
 
 /** Saving adds what a room's plan takes to its material lines. */
-const asStored = (shown) => runToEnd(findCalculator(shown.type).load().withPlan(shown));
+const asStored = (shown) => findCalculator(shown.type).load().withPlan(shown);
 
-function checkPromises(model, phone) {
+async function checkPromises(model, phone) {
   expect(phone.form()).toMatchObject(unsavedOn(model));
   expect(Object.fromEntries(phone.allSaved().map(({ id, calculation }) => [id, calculation]))).toEqual(
     model.saved,
@@ -29,7 +28,7 @@ function checkPromises(model, phone) {
 
   const claimed = phone.savedAs()?.calculation;
   if (!claimed) return;
-  expect(claimed.results).toEqual(asStored(phone.shown()).results);
+  expect(claimed.results).toEqual((await asStored(phone.shown())).results);
   expect(claimed.inputs).toEqual(phone.shown().inputs);
   expect(`${claimed.inputs.length.totalInches / 12}'`).toBe(phone.form().length);
 }
@@ -40,7 +39,7 @@ const command = (name, values, run, check = () => true) =>
     async run(model, phone) {
       phone.dismissNotice();
       await run(model, phone, ...given);
-      checkPromises(model, phone);
+      await checkPromises(model, phone);
     },
     toString: () => `${name}(${given.map((value) => JSON.stringify(value))})`,
   }));
@@ -84,7 +83,7 @@ const saving = command(
     if (meant) expect(id).toBe(meant);
     else expect(model.saved).not.toHaveProperty([id]);
     // A result that was saved already stays as it was, with the settings that it was first made under.
-    if (id !== current) model.saved[id] = asStored(shown);
+    if (id !== current) model.saved[id] = await asStored(shown);
     model.unsaved[screen] = {};
     if (model.savedId) model.savedId = id;
   },

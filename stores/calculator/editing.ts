@@ -3,23 +3,25 @@ import { create } from 'zustand';
 import { sameCalculation } from '@/lib/calculation/compare';
 import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
 import { ExplainedError } from '@/lib/failure';
-import { lastSaved } from '@/lib/projects/floors';
-import type { RoomEdit } from '@/lib/projects/job/revision';
+import { latestFirst } from '@/lib/projects/floors';
+import { userEdit, type RoomEdit } from '@/lib/projects/job/catch-up';
 import { suggestLabel } from '@/lib/projects/labels';
-import { canReopen, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
+import { canReopen, isReadable, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { openProjects } from '@/lib/projects/search';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { sameData } from '@/lib/same-data';
+import { attempt } from '@/stores/app/failures';
 import { goToCalculator } from '@/stores/app/navigation';
 import { notify } from '@/stores/app/notice';
+import { bringUpToDate } from '@/stores/projects/catch-up';
 import { chooseForSaving, openProject, startVisit, useDestination } from '@/stores/projects/destination';
 import { library, operations } from '@/stores/projects/library';
 import { offerUndo } from '@/stores/projects/undo';
 
 import { newWorkFor } from './new-work';
-import { runSteps } from './run-steps';
 import { savedEditsFor } from './saved-edits';
+import { saveTicks, ticksOf } from './stored-ticks';
 import type { Worksheet } from './worksheet';
 
 // What is being edited, and how it is saved.
@@ -84,6 +86,8 @@ export function startSaving(editing: Editing) {
     overtaken:
       !!base && !!original?.calculation && !sameData(base, worksheet.calculator.formOf(original.calculation)),
     alreadySaved: isSavedAs(worksheet, original),
+    /** It is still the room that was saved and ticked, whatever has been edited. */
+    isOriginal: worksheet.owner() === savedId && ticksOf(savedId).marks.length > 0,
     projects: openProjects(library.projects()),
   };
 }
@@ -102,7 +106,7 @@ export type SaveChoice = {
 
 /** `picked` is the user's own choice between Update and Save as new, if they made one. */
 export function saveChoice(
-  { editing, original, alreadySaved, projects }: Saving,
+  { editing, original, alreadySaved, isOriginal, projects }: Saving,
   picked?: SaveMode,
   typed = useTypedLabels.getState(),
   { projectId, newName, cameFrom, floor } = useDestination.getState(),
@@ -110,7 +114,7 @@ export function saveChoice(
   const typedLabel = typed[labelKey(editing)];
   // Another label means another room. So do new numbers in new work, which are most often the next room's.
   const relabelled = typedLabel !== undefined && typedLabel.trim() !== original?.label;
-  const mode = picked ?? ((editing.savedId || alreadySaved) && !relabelled ? 'update' : 'new');
+  const mode = picked ?? ((editing.savedId || alreadySaved || isOriginal) && !relabelled ? 'update' : 'new');
   const replaces = mode === 'update' ? original : null;
 
   const last = library.project(projectId ?? original?.projectId ?? '');
@@ -122,7 +126,7 @@ export function saveChoice(
     replaces,
     project,
     newName,
-    floor: floor ?? (editing.savedId ? original : lastSaved(project, editing.item.type))?.floor ?? '',
+    floor: floor ?? (editing.savedId ? original : latestFirst(project, editing.item.type)[0])?.floor ?? '',
     label: typedLabel ?? replaces?.label ?? suggestLabel(project, editing.item.type),
   };
 }
@@ -142,7 +146,7 @@ export async function save(
   then?: 'next',
 ): Promise<string> {
   const worksheet = worksheetFor(editing);
-  const { form } = worksheet.draft();
+  const [{ form }, owner] = [worksheet.draft(), worksheet.owner()];
   const to = project ? { projectId: project.id } : { newName };
   if (replaces && overtaken && !alreadySaved) {
     throw new ExplainedError(
@@ -150,21 +154,26 @@ export async function save(
     );
   }
 
-  const calculation = await runSteps(worksheet.calculator.withPlan(shown));
+  const calculation = await worksheet.calculator.withPlan(shown);
 
   // Only what the user changed is written, so that a name that has just arrived stays.
   const edits: RoomEdit[] = [];
-  if (replaces && !alreadySaved) edits.push({ saved: replaces, changes: { calculation } });
+  if (replaces && isReadable(replaces) && !alreadySaved)
+    edits.push(userEdit(library.project(replaces.projectId), replaces, calculation));
   const name = readText(TEXT_RULES.label, label).value ?? label;
   if (replaces && name !== replaces.label) edits.push({ saved: replaces, changes: { label: name } });
   if (replaces) await operations.editRooms(edits);
-  const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor));
+  const workId = owner === editing.item.type ? undefined : owner;
+  const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor, workId));
+  await attempt(() => saveTicks(owner, id));
   useDestination.setState({ floor: null });
   typeLabel(editing, undefined);
   // The sheet can be closed during the write, and what was keyed since is not saved.
   const untouched = worksheet.draft().form === form;
   const markUnsaved = untouched ? worksheet.markSaved(id, projectId) : undefined;
   if (untouched && then === 'next') newWorkFor(editing.item).startNext();
+
+  if (library.project(projectId)?.lengths) await bringUpToDate(projectId);
 
   const { title, projectName } = describe(id);
   if (edits.length) {

@@ -2,20 +2,25 @@ import { randomUUID } from 'expo-crypto';
 import * as v from 'valibot';
 
 import type { Calculation } from '@/lib/calculation/calculation';
-import { sameCalculation } from '@/lib/calculation/compare';
+import { hasInputsOf, sameCalculation } from '@/lib/calculation/compare';
 import type { Preset } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Field, Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
 import { StoredForm } from '@/lib/forms/stored';
+import { partInputs } from '@/lib/projects/job/catch-up';
+import type { Recent } from '@/lib/records/recent';
 import { sameData } from '@/lib/same-data';
 import { attempt } from '@/stores/app/failures';
+import { notify } from '@/stores/app/notice';
 import { persisted } from '@/stores/app/persisted';
+import { useSettings } from '@/stores/app/settings';
 import { library } from '@/stores/projects/library';
+import { records } from '@/stores/projects/records';
 import { offerUndo } from '@/stores/projects/undo';
 
 import { recordCoverage } from './coverage-record';
-import { moveTicks } from './stored-ticks';
+import { ticksOf } from './stored-ticks';
 import { createWorksheet, FormDraft } from './worksheet';
 
 const MOST_PUT_ASIDE = 5;
@@ -29,7 +34,7 @@ const Work = v.object({
   source: v.optional(v.picklist(['typed', 'filled', 'saved', 'fresh']), 'typed'),
   /** The project that a `saved` or `fresh` form's choices were made for. */
   projectId: v.optional(v.nullable(v.string()), null),
-  /** Whose ticks it shows: its own id, or once saved, that calculation's. A calculator's first work goes by its type. */
+  /** The id of the room or layout, which its ticks go by and which it keeps when saved. Release 1's work has none. */
   tickOwner: v.optional(v.nullable(v.string()), null),
 });
 type Work = v.InferOutput<typeof Work>;
@@ -44,6 +49,9 @@ const StoredWork = v.object({
   putAside: v.optional(v.array(v.object({ at: v.number(), form: StoredForm })), []),
 });
 
+const isSameRoom = (one: Calculation, other: Calculation) =>
+  sameData(partInputs(one).others, partInputs(other).others);
+
 function createNewWork(item: CatalogueItem) {
   const calculator = item.load();
   const { fields, version, migrateForm } = calculator;
@@ -56,18 +64,41 @@ function createNewWork(item: CatalogueItem) {
   }));
   const useDraft = persisted(`draft:${item.type}`, `${item.title} inputs`, v.pipe(StoredWork, migrated));
   const draft = useDraft.getState;
-  const showsSavedTicks = () => draft().savedId !== null && draft().tickOwner === draft().savedId;
+  const owner = () => draft().tickOwner ?? item.type;
+
+  /** New numbers are most often the next room's. A ticked room stays itself for as long as it keeps most of its sides. */
+  function ownerFor(form: Form) {
+    const [{ shown }, id, settings] = [draft(), owner(), useSettings.getState()];
+    const ticked = shown !== null && (ticksOf(id).marks.length > 0 || !records.isLoaded());
+    if (
+      shown &&
+      (hasInputsOf(calculator, shown, form, settings) ||
+        (ticked && calculator.isSameOnSite(shown, form, settings)))
+    )
+      return { id };
+    const next = randomUUID();
+    function begin() {
+      void useDraft.update({ tickOwner: next });
+      if (!ticksOf(id).marks.length) return;
+      const run = () => owner() === next && useDraft.update({ tickOwner: id });
+      notify({
+        testID: 'ticks-left',
+        message: 'This is taken for the next one. The check marks stay with the last, in Recent.',
+        action: { label: 'Same one', run },
+      });
+    }
+    return { id: next, begin };
+  }
 
   const worksheet = createWorksheet(item, {
     draft,
+    owner,
+    ownerFor,
     update(changes, typed) {
       const habits = typed && keepFields(fields, typed, (field) => field.remember);
       if (habits && item.type === 'drywall') void attempt(() => recordCoverage(habits));
-      // What is keyed over a saved result is taken for the next room, as the save sheet takes it.
-      const startsNext = typed && !changes.shown && showsSavedTicks();
       void useDraft.update({
         ...changes,
-        ...(startsNext && { tickOwner: randomUUID() }),
         ...(typed && { source: 'typed', remembered: { ...draft().remembered, ...habits } }),
       });
     },
@@ -84,7 +115,7 @@ function createNewWork(item: CatalogueItem) {
     base: null,
     refused: false,
     projectId: null,
-    tickOwner: rest?.savedId ?? randomUUID(),
+    tickOwner: randomUUID(),
     source,
     ...rest,
   });
@@ -128,6 +159,16 @@ function createNewWork(item: CatalogueItem) {
     return { savedId, base: calculation ? calculator.formOf(calculation) : null };
   }
 
+  /** A room has one count, so work that is just as it was saved follows its record into the job's lengths. */
+  function followSaved(): void {
+    const { source, savedId, shown } = draft();
+    const saved = source === 'saved' && shown && library.calculation(savedId ?? '')?.calculation;
+    if (!saved || saved === shown || !isSameRoom(saved, shown)) return;
+    if (sameData(saved.hung, shown.hung) && sameCalculation(calculator, saved, shown)) return;
+    void useDraft.update({ shown: saved, form: calculator.formOf(saved), ...savedAs(savedId) });
+  }
+  if (calculator.planning) [records, useDraft].forEach((store) => store.subscribe(followSaved));
+
   return {
     ...worksheet,
     useDraft,
@@ -140,12 +181,19 @@ function createNewWork(item: CatalogueItem) {
     applyPreset: ({ label, form }: Preset) =>
       replace(workOn(form(draft().form), 'filled'), `${label} replaced your inputs`),
 
-    /** Shows a result from Recent with its inputs, at no cost. One that was saved says where. */
-    restore: (shown: Calculation) =>
+    /** Shows a result from Recent with its inputs and ticks, at no cost. One that was saved says where. */
+    restore({ calculation, owner: id }: Pick<Recent, 'calculation' | 'owner'>): void {
+      const saved =
+        library.calculation(id ?? '') ?? (id && ticksOf(id).marks.length ? null : savedCopyOf(calculation));
+      const planned = saved?.beforePlan && saved.calculation;
+      const shown = planned && isSameRoom(planned, calculation) ? planned : calculation;
+      const isOnShow = sameData(draft().shown?.inputs, calculation.inputs);
+      const tickOwner = saved?.id ?? id ?? (isOnShow ? owner() : randomUUID());
       replace(
-        workOn(calculator.formOf(shown), 'filled', { shown, ...savedAs(savedCopyOf(shown)?.id ?? null) }),
+        workOn(calculator.formOf(shown), 'filled', { shown, tickOwner, ...savedAs(saved?.id ?? null) }),
         'Recent replaced your inputs',
-      ),
+      );
+    },
 
     bringBack: (form: Form) => replace(workOn(form, 'typed'), 'Your earlier inputs are back'),
 
@@ -167,7 +215,6 @@ function createNewWork(item: CatalogueItem) {
 
     markSaved(savedId: string, projectId: string) {
       const { base } = draft();
-      if (!showsSavedTicks()) void moveTicks(draft().tickOwner ?? item.type, savedId);
       void useDraft.update({ ...savedAs(savedId), projectId, source: 'saved', tickOwner: savedId });
       return () => void (draft().savedId === savedId && useDraft.update({ source: 'typed', base }));
     },

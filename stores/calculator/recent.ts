@@ -6,6 +6,8 @@ import { createRecentLists, type Recent } from '@/lib/records/recent';
 import { onProfileSwitch, profileStorage } from '@/stores/app/profile-storage';
 import { stamper } from '@/stores/projects/records';
 
+import { ticksOf } from './stored-ticks';
+
 const openLists = () => createRecentLists({ ...stamper, storage: profileStorage() });
 let recentLists = openLists();
 const useRecentLists = create<Partial<Record<string, Recent[]>>>(() => ({}));
@@ -23,8 +25,10 @@ async function showRecent(type: string, list: Promise<Recent[]>): Promise<void> 
   if (items && from === recentLists) useRecentLists.setState({ [type]: items });
 }
 
-export const addRecent = (calculation: Calculation, replaces?: Calculation): Promise<void> =>
-  showRecent(calculation.type, recentLists.add(calculation, replaces));
+const hasTicks = (owner: string) => ticksOf(owner).marks.length > 0;
+
+export const addRecent = (calculation: Calculation, owner: string, replaces?: Calculation): Promise<void> =>
+  showRecent(calculation.type, recentLists.add(calculation, { owner, replaces, hasTicks }));
 
 /** Newest first. */
 export function useRecent(type: string): Recent[] {

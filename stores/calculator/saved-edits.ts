@@ -124,7 +124,11 @@ function createSavedEdits(item: CatalogueItem) {
       if (before) offerUndo(message, () => swapFor(before, 'Your earlier changes are back'));
     }
 
-    const worksheet = createWorksheet(item, { draft, update: (changes) => keep(id, edited(changes)) });
+    const worksheet = createWorksheet(item, {
+      draft,
+      update: (changes) => keep(id, edited(changes)),
+      owner: () => id,
+    });
     return {
       ...worksheet,
       useDraft: () =>

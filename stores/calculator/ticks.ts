@@ -1,46 +1,36 @@
 import { useEffect, useMemo } from 'react';
 
+import { marksIn, withoutMarks, withTicks, type Ticks } from '@/lib/calculation/ticks';
+import { attempt } from '@/stores/app/failures';
+import { useRecords } from '@/stores/projects/records';
 import { offerUndo } from '@/stores/projects/undo';
 
-import type { Editing } from './editing';
-import { newWorkFor } from './new-work';
-import { changeTicks, ticksOf, useStoredTicks, withTicks, type TickGroups } from './stored-ticks';
+import { worksheetFor, type Editing } from './editing';
+import { changeTicks, ticksOf, useUnsavedTicks } from './stored-ticks';
 
-/** Whose ticks a screen shows: the saved calculation's, or those of the present piece of new work. */
-export const useTickOwner = ({ item, savedId }: Editing): string =>
-  newWorkFor(item).useDraft(({ tickOwner }) => savedId ?? tickOwner ?? item.type);
-
-export function useTickGroups(owner: string): TickGroups {
-  useEffect(() => void useStoredTicks.load(), []);
-  return useStoredTicks((stored) => ticksOf(owner, stored));
+/** Takes these marks off, and offers Undo. */
+export async function clearTicks(owner: string, marks = [...marksIn(ticksOf(owner))]): Promise<void> {
+  await changeTicks(owner, (ticks) => withoutMarks(ticks, marks));
+  const cleared = { layouts: [], marks: marks.map((id) => ({ id })) };
+  offerUndo('Check marks cleared', () => changeTicks(owner, (ticks) => withTicks(ticks, cleared)));
 }
 
-export const toggled = (ticks: readonly string[] = [], tick: string): string[] =>
-  ticks.includes(tick) ? ticks.filter((other) => other !== tick) : [...ticks, tick];
-
-/** Clears these groups, and offers Undo. */
-export function clearTicks(owner: string, names: readonly string[]): void {
-  const before = Object.fromEntries(names.map((name) => [name, ticksOf(owner)[name] ?? []]));
-  const cleared = Object.fromEntries(names.map((name) => [name, []]));
-  void changeTicks(owner, (groups) => ({ ...groups, ...cleared }));
-  offerUndo('Check marks cleared', () => changeTicks(owner, (groups) => withTicks(groups, before)));
-}
-
-/**
- * One group of a calculation's ticks. They outlast its edits, so put in `group`, or in each tick, whatever would
- * make a tick untrue if it changed.
- */
-export function useTicks(editing: Editing, group: string) {
-  const owner = useTickOwner(editing);
-  const ticks = useTickGroups(owner)[group];
-  return useMemo(
+/** The ticks of the room or layout on a worksheet. They outlast its edits, so a mark must hold all that would make it untrue. */
+export function useTicks(editing: Editing) {
+  const worksheet = worksheetFor(editing);
+  const { shown } = worksheet.useDraft();
+  const owner = worksheet.owner();
+  const read = () => ticksOf(owner);
+  useUnsavedTicks(read);
+  const ticks: Ticks = useRecords(read);
+  useEffect(() => void attempt(worksheet.followTicks), [worksheet, shown, ticks]);
+  // These outlast a tick, so that ticking one row of a list draws no other.
+  const actions = useMemo(
     () => ({
-      ticked: new Set(ticks) as ReadonlySet<string>,
-      toggle: (tick: string) =>
-        void changeTicks(owner, (groups) => ({ ...groups, [group]: toggled(groups[group], tick) })),
-      /** Offers Undo. */
-      clear: () => clearTicks(owner, [group]),
+      change: (change: (before: Ticks) => Ticks) => void attempt(() => changeTicks(owner, change)),
+      clear: (marks?: string[]) => void attempt(() => clearTicks(owner, marks)),
     }),
-    [owner, group, ticks],
+    [owner],
   );
+  return useMemo(() => ({ owner, ticks, ticked: marksIn(ticks), ...actions }), [actions, owner, ticks]);
 }

@@ -11,13 +11,15 @@ import { readForm, type FieldError } from '@/lib/forms/read-form';
 import { StoredForm } from '@/lib/forms/stored';
 import { sameData } from '@/lib/same-data';
 import type { CalculationSettings } from '@/lib/settings';
-import { isSteps } from '@/lib/steps';
 import { freeUsesLeft, requirePro, spendCredit } from '@/stores/account/billing';
 import { useSettings } from '@/stores/app/settings';
 import { vibrate } from '@/stores/app/vibrate';
+import { bringUpToDate } from '@/stores/projects/catch-up';
+import { library } from '@/stores/projects/library';
+import { records } from '@/stores/projects/records';
 
 import { addRecent } from './recent';
-import { runSteps } from './run-steps';
+import { loadTicks, ticksOf } from './stored-ticks';
 
 /** A form as the user left it, with the result on show. */
 export const FormDraft = v.object({
@@ -38,6 +40,10 @@ type DraftStore = {
   draft: () => FormDraft;
   /** `typed` is what the user changed in the form, when that is the cause. */
   update: (changes: Partial<FormDraft>, typed?: Changes) => void;
+  /** The id of the room or layout on it, which its ticks go by. */
+  owner: () => string;
+  /** Whose result a press of Calculate would give. `begin` is called once it has given one. */
+  ownerFor?: (form: Form) => { id: string; begin?: () => void };
 };
 
 export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
@@ -46,7 +52,7 @@ export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
 const REPEATED_PRESS_MS = 600;
 
 /** What can be done to any draft, whether it is new work or an edit of a saved calculation. */
-export function createWorksheet(item: CatalogueItem, { draft, update }: DraftStore) {
+export function createWorksheet(item: CatalogueItem, { draft, update, owner, ownerFor }: DraftStore) {
   const { type } = item;
   const calculator = item.load();
   const { fields } = calculator;
@@ -74,11 +80,12 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
   function workOut(
     input: Form,
     settings: CalculationSettings,
+    id: string,
     show: (outcome: Calculation | Refusal) => Pressed,
   ): Pressed | Promise<Pressed> {
-    const { form } = draft();
-    const started = calculator.start(type, input, settings);
-    const outcome = isSteps(started) ? runSteps(started, () => draft().form === form) : started;
+    const { form, shown } = draft();
+    const site = { ticks: ticksOf(id), hung: shown?.hung };
+    const outcome = calculator.calculate(type, input, settings, site, () => draft().form === form);
     if (!(outcome instanceof Promise)) return show(outcome);
     const pressed: Promise<Pressed> = outcome
       .then((found) => (found ? show(found) : 'dropped'))
@@ -95,6 +102,20 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
     draft,
     filled,
     isOutOfDate,
+    owner,
+
+    /** Keeps the result on show in step with what is hung, wherever that was ticked. */
+    async followTicks(): Promise<void> {
+      const id = owner();
+      await records.load();
+      const saved = library.calculation(id);
+      await loadTicks([saved ?? { id, calculation: draft().shown }]);
+      if (saved) await bringUpToDate(saved.projectId);
+      const { shown } = draft();
+      if (!shown || owner() !== id || calculator.holdsTicks(shown, ticksOf(id))) return;
+      const current = await calculator.refresh(shown, ticksOf(id));
+      if (draft().shown === shown) update({ shown: current });
+    },
 
     /** Before Calculate, only what is there and wrong; a field that is merely empty has not been reached yet. */
     errorsIn(form: Form, refused: boolean, settings: CalculationSettings): FieldError[] {
@@ -102,8 +123,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
         return readForm(fields, form, settings).errors.filter(
           ({ path }) => textAt(form, path) || itemsAt(form, path).length,
         );
-      const outcome = calculator.start(type, form, settings);
-      return 'errors' in outcome ? outcome.errors : [];
+      return calculator.errorsIn(form, settings);
     },
 
     edit(changes: Changes): void {
@@ -122,7 +142,8 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
       if (!calculator.free && !freeUsesLeft() && !requirePro('calculating')) return 'paywall';
 
       const pressed = withChanges(form, calculator.onCalculate?.(filled(), previous()) ?? {});
-      return workOut(pressed, useSettings.getState(), (outcome) => {
+      const { id, begin } = ownerFor?.(pressed) ?? { id: owner() };
+      return workOut(pressed, useSettings.getState(), id, (outcome) => {
         if ('errors' in outcome) {
           vibrate('error');
           update({ refused: true });
@@ -130,9 +151,10 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
         }
         vibrate('success');
         lastPress = { at: Date.now(), form: pressed };
+        begin?.();
         update({ form: pressed, shown: outcome, refused: false });
         if (!calculator.free) spendCredit();
-        void addRecent(outcome);
+        void addRecent(outcome, id);
         return 'shown';
       });
     },
@@ -141,11 +163,11 @@ export function createWorksheet(item: CatalogueItem, { draft, update }: DraftSto
     applyResultChoice(changes: Changes): Pressed | Promise<Pressed> {
       const { form, shown } = draft();
       if (!shown || isOutOfDate()) return 'dropped';
-      return workOut(changed(filled(), changes), shown.settings, (outcome) => {
+      return workOut(changed(filled(), changes), shown.settings, owner(), (outcome) => {
         vibrate('choice');
         const refused = 'errors' in outcome;
         update({ form: changed(form, changes), ...(refused ? { refused } : { shown: outcome }) }, changes);
-        if (!refused) void addRecent(outcome, shown);
+        if (!refused) void addRecent(outcome, owner(), shown);
         return refused ? 'refused' : 'shown';
       });
     },

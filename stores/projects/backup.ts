@@ -11,7 +11,6 @@ import {
   type Backup,
   type BackupContents,
 } from '@/lib/projects/backup-file';
-import { readRooms } from '@/lib/projects/job/room-facts';
 import { orderChanges } from '@/lib/projects/order-changes';
 import type { Project } from '@/lib/projects/project';
 import {
@@ -31,7 +30,6 @@ import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
 
 import { library } from './library';
-import { runJobSteps } from './plan-counts';
 import { records } from './records';
 
 function backUp(name: string, gather: () => BackupContents | Promise<BackupContents>): Promise<void> {
@@ -78,11 +76,6 @@ export const restoreFromFile = (): Promise<void> =>
     if (!value) return showError(`${error} Nothing was changed.`);
     await records.load();
     const plan = planRestore(value, records.get);
-    // The preview adds up these orders in one go, so their slow part is done first, between taps.
-    for (const { id, differences } of plan.projects) {
-      const project = differences.length > 0 && library.project(id);
-      if (project) await runJobSteps(readRooms(project));
-    }
     dismissNotice();
     useRestoring.setState({ file: { backup: value, plan } });
     goTo('/restore');

@@ -1,5 +1,4 @@
-import { canPlan } from '@/lib/calculators/drywall/planning';
-import { canReopen, titleOf, type SavedCalculation } from '@/lib/projects/project';
+import { canReopen, hasPlan, titleOf, type SavedCalculation } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { showMenu } from '@/stores/app/menu';
 import { goTo } from '@/stores/app/navigation';
@@ -42,8 +41,7 @@ export function showCalculationMenu(saved: SavedCalculation): Promise<void> {
   const noteTitle = saved.note ? 'Edit the note' : 'Add a note';
 
   return showMenu(titleOf(saved), [
-    calculation?.type === 'drywall' &&
-      canPlan(calculation.inputs) &&
+    hasPlan(saved) &&
       canReopen(saved) && {
         value: 'plan',
         label: 'Hanging plan',

@@ -62,7 +62,7 @@ export function editPrices(
     !line.board ||
     line.id === startAt ||
     prices.some(({ material }) => material === line.id) ||
-    line === lines.find(({ board }) => board?.type === line.board?.type);
+    line === lines.find(({ board }) => board?.kind === line.board?.kind);
   const stops = lines.filter(isAsked).map((line): KeypadStop => ({
     id: line.id,
     label: `${line.name}: $ ${line.units.one ? `per ${line.units.one}` : 'each'}`,

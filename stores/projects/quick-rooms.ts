@@ -1,9 +1,10 @@
 import { colour } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
-import { workRoom } from '@/lib/calculators/drywall/change-room';
+import { drywall } from '@/lib/calculators/drywall';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { quickRoomForm } from '@/lib/calculators/drywall/quick-room';
 import type { Form } from '@/lib/forms/fields';
-import { quickRoomForm } from '@/lib/projects/job/quick-room';
+import { roomWords } from '@/lib/projects/job/sheets';
 import { freeLabel } from '@/lib/projects/labels';
 import { requirePro } from '@/stores/account/billing';
 import { attempt } from '@/stores/app/failures';
@@ -12,8 +13,8 @@ import { notify } from '@/stores/app/notice';
 import { useSettings } from '@/stores/app/settings';
 import { vibrate } from '@/stores/app/vibrate';
 import { ownCoverage } from '@/stores/calculator/coverage';
-import { runSteps } from '@/stores/calculator/run-steps';
 
+import { bringUpToDate } from './catch-up';
 import { library, operations } from './library';
 import { offerUndo } from './undo';
 
@@ -24,7 +25,7 @@ type Size = { length: string; width: string };
 async function saveRoom(room: NextRoom, size: Size): Promise<void> {
   const { projectId, kind, floor, house } = room;
   const form = { ...(await ownCoverage()), ...quickRoomForm(kind, house), ...size };
-  const outcome = await runSteps(workRoom(form, useSettings.getState()));
+  const outcome = await drywall.work('drywall', form, useSettings.getState());
   if ('errors' in outcome) {
     vibrate('error');
     const cause = outcome.errors[0]?.message ?? '';
@@ -38,10 +39,11 @@ async function saveRoom(room: NextRoom, size: Size): Promise<void> {
   }
   const label = freeLabel(library.project(projectId), 'drywall', kind);
   const { id } = await operations.save({ projectId }, label, outcome, floor);
+  const inJob = (await bringUpToDate(projectId))?.calculations.find((each) => each.id === id)?.calculation;
   // No result is on show here, so a likely unit slip has to be said in the notice.
   const [warning] = outcome.warnings;
   if (warning) vibrate('error');
-  const saved = `Saved ${label}: ${goldQuantity(outcome)}`;
+  const saved = `Saved ${label}: ${roomWords(inJob ?? outcome).quantity ?? goldQuantity(outcome)}`;
   const undo = () => operations.deleteCalculation(id);
   offerUndo(warning ? `${saved}. ${warning}` : saved, undo, 'save-done', warning ? 'problem' : undefined);
 }

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { create } from 'zustand';
 
+import { marksIn, toggled } from '@/lib/calculation/ticks';
 import { isWrong } from '@/lib/calculators/right-angle/outline/checks';
 import type { Focus } from '@/lib/calculators/right-angle/outline/drawing/picture';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
@@ -8,35 +9,28 @@ import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { standingOf, ticksToToggle } from '@/lib/calculators/right-angle/outline/progress';
 import { spotOf } from '@/lib/calculators/right-angle/outline/stakes';
 import type { Editing } from '@/stores/calculator/editing';
-import { changeTicks } from '@/stores/calculator/stored-ticks';
-import { toggled, useTickOwner, useTicks } from '@/stores/calculator/ticks';
+import { useTicks } from '@/stores/calculator/ticks';
 
 /** The step in hand, which the drawing and the list share. `jumps` counts the picks made from the list. */
 export const usePicked = create(() => ({ job: '', spot: '', jumps: 0 }));
-
-const TICKS = 'stakes';
 
 const spotFor = (focus: Focus) => (focus === 'proofs' ? focus : spotOf(focus.stake));
 
 /** Where the work stands: which stakes are set, and which step is in hand. */
 export function useStakeOut(plan: StakePlan, editing: Editing) {
-  const owner = useTickOwner(editing);
-  const ticks = useTicks(editing, TICKS);
+  const ticks = useTicks(editing);
+  const { owner, change } = ticks;
   const job = useMemo(() => [owner, ...plan.corners.map(spotOf)].join(), [owner, plan]);
   const picked = usePicked((state) => (state.job === job ? state.spot : null));
 
   // These outlast a tick, so that ticking one row of the list draws no other.
   const actions = useMemo(
     () => ({
-      toggle: (step: Step) =>
-        void changeTicks(owner, ({ [TICKS]: ticked = [], ...groups }) => ({
-          ...groups,
-          [TICKS]: ticksToToggle(plan, new Set(ticked), step).reduce(toggled, ticked),
-        })),
+      toggle: (step: Step) => change((before) => ticksToToggle(plan, marksIn(before), step).reduce((all, mark) => toggled(all, mark), before)),
       pick: (next: Focus, jump = false) =>
         usePicked.setState(({ jumps }) => ({ job, spot: spotFor(next), jumps: jumps + Number(jump) })),
     }),
-    [job, owner, plan],
+    [change, job, plan],
   );
 
   return useMemo(() => {

@@ -14,6 +14,7 @@ import { boardOf, coveringsOf } from './coverings';
 import type { RoomInput } from './fields';
 import { boardBought, boardMaterial, isSameBoard, SHEET, totalSheets, type BoardLine } from './order';
 import { patchCount } from './patches';
+import { isOrderedByPlan } from './planning';
 import { boardWeight, finishNote, suppliesFor } from './supplies';
 import { areaHung, type Takeoff } from './takeoff';
 import { wideBoardSavesSeam } from './wide-board';
@@ -27,7 +28,7 @@ const DEDUCTED = {
   none: 'Openings, not deducted',
 };
 
-const isByFormula = ({ mode, sheet }: RoomInput) => mode !== 'tally' && sheet !== 'mixed';
+const isByFormula = (room: RoomInput) => room.mode !== 'tally' && !isOrderedByPlan(room);
 
 /** Whether the order is just one board for the walls and another for the ceiling. */
 function isWallsAndCeiling(room: RoomInput, { parts }: Takeoff, lines: BoardLine[]): boolean {
@@ -65,7 +66,7 @@ function sentenceFor(room: RoomInput, areas: Takeoff, lines: BoardLine[]): strin
   const extra = lines.reduce((total, line) => total + line.extra, 0);
   const extras = formatCount(extra, 'extra sheet');
   const { area, limits } = scopeOf(room, areas);
-  if (room.sheet === 'mixed')
+  if (isOrderedByPlan(room))
     return `${what} for ${area}${limits}, just as the plan hangs it${extra ? `, and ${extras}` : ''}.`;
   const allowance = `with ${room.waste}% waste${extra ? ` and ${extras}` : ''}.`;
   if (!isWallsAndCeiling(room, areas, lines)) return `${what} for ${area}${limits}, ${allowance}`;
@@ -89,7 +90,7 @@ function theMath(room: RoomInput, areas: Takeoff, lines: BoardLine[]): Row[] {
     ['Patches', totalArea(areas.parts.filter(({ patch }) => patch))],
     ['Second layer', hung.sub(areas.net)],
   ]);
-  if (room.sheet === 'mixed')
+  if (isOrderedByPlan(room))
     return [
       ...measured,
       ...areaRows([

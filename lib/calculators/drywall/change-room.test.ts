@@ -1,14 +1,13 @@
 import { sameCalculation } from '@/lib/calculation/compare';
+import { NO_TICKS } from '@/lib/calculation/ticks';
 import { readForm } from '@/lib/forms/read-form';
 import { INSTALLED_SETTINGS } from '@/lib/settings';
-import { runToEnd } from '@/lib/steps';
 
 import { drywall } from '.';
 import { changeRoom } from './change-room';
 import { surfacesOf } from './surfaces';
 import { areaHung, measureRoom } from './takeoff';
 
-const withPlannedSheets = (calculation) => runToEnd(drywall.withPlan(calculation));
 const hung = (calculation) => areaHung(measureRoom(drywall.inputOf(calculation))).valueOf();
 
 const run = (form) => drywall.run('drywall', form, INSTALLED_SETTINGS);
@@ -29,21 +28,20 @@ function savedByRelease1() {
   return { ...run({ ...form, ...vault }), inputs, inputVersion: 1 };
 }
 
-it("raises a release 1 room's gables with its walls, and leaves its knee wall", () => {
+it("raises a release 1 room's gables with its walls, and leaves its knee wall", async () => {
   const saved = savedByRelease1();
   // 108' of wall, two gables of 60 sq ft, two slopes of 30' × 13', and the knee wall's 30.
   expect(hung(saved)).toBe(108 * 8 + 120 + 780 + 30);
-  const raised = runToEnd(changeRoom(saved, { height: "9'" }));
+  const raised = await changeRoom(saved, { height: "9'" }, NO_TICKS);
   expect(hung(raised)).toBe(108 * 9 + 120 + 780 + 30);
-  expect(surfacesOf(drywall.inputOf(raised), 'den').find(({ name }) => name === 'Wall 2')).toMatchObject({
-    roomId: 'den',
+  expect(surfacesOf(drywall.inputOf(raised)).find(({ name }) => name === 'Wall 2')).toMatchObject({
     peak: 14 * 12 * 16,
   });
 });
 
-it('adds what the plan takes, and is still the same calculation', () => {
+it('adds what the plan takes, and is still the same calculation', async () => {
   const shown = run({ mode: 'walls', walls: [{ length: '8' }, { length: '8' }], doors: '2' });
-  const saved = withPlannedSheets(shown);
+  const saved = await drywall.withPlan(shown);
   expect(saved.results.materials[0]).toMatchObject({
     id: 'board:regular:4x8',
     amount: '473/160',
@@ -52,15 +50,17 @@ it('adds what the plan takes, and is still the same calculation', () => {
   expect(sameCalculation(drywall, shown, saved)).toBe(true);
 });
 
-it('keeps a line for board that only the plan takes', () => {
+it('keeps a line for board that only the plan takes', async () => {
   const shown = run({ mode: 'walls', walls: [{ length: '8' }], doors: '1', doorArea: '64' });
-  expect(withPlannedSheets(shown).results.materials).toMatchObject([{ amount: '0', planned: 2 }]);
-  expect(sameCalculation(drywall, shown, withPlannedSheets(shown))).toBe(true);
+  expect((await drywall.withPlan(shown)).results.materials).toMatchObject([{ amount: '0', planned: 2 }]);
+  expect(sameCalculation(drywall, shown, await drywall.withPlan(shown))).toBe(true);
 });
 
-it('leaves a room with no shape in its own sheet when the rest go to mixed lengths', () => {
-  const changed = runToEnd(
-    changeRoom(run({ mode: 'area', wallArea: '320' }), { sheet: 'mixed', waste: '0' }),
+it('leaves a room with no shape in its own sheet when the rest go to mixed lengths', async () => {
+  const changed = await changeRoom(
+    run({ mode: 'area', wallArea: '320' }),
+    { sheet: 'mixed', waste: '0' },
+    NO_TICKS,
   );
   expect(changed.results.materials[0]).toMatchObject({ id: 'board:regular:4x8', amount: '10' });
 });

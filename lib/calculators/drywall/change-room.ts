@@ -1,22 +1,15 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Refusal } from '@/lib/calculation/definition';
+import type { Ticks } from '@/lib/calculation/ticks';
 import type { Form } from '@/lib/forms/fields';
-import { keepFields } from '@/lib/forms/form';
+import { readForm } from '@/lib/forms/read-form';
 import { followingTheRoom } from '@/lib/room/edits';
-import type { CalculationSettings } from '@/lib/settings';
-import { isSteps, type Steps } from '@/lib/steps';
+import { sameData } from '@/lib/same-data';
 
 import { drywall } from '.';
-import type { BoardType } from './boards';
+import { BOARD_TYPES, SHEETS, type BoardType } from './boards';
 import type { RoomInput } from './fields';
 import { canPlan } from './planning';
-
-/** A room as a project stores it, with what its plan takes. */
-export function* workRoom(form: Form, settings: CalculationSettings): Steps<Calculation | Refusal> {
-  const started = drywall.start('drywall', form, settings);
-  const outcome = isSteps(started) ? yield* started : started;
-  return 'errors' in outcome ? outcome : yield* drywall.withPlan(outcome);
-}
 
 /** Each as a link gives it: `height: "9'"`, `waste: '15'`, `stock: '8,12'`. */
 export type RoomChanges = {
@@ -29,7 +22,7 @@ export type RoomChanges = {
 };
 
 /** Those of the changes that this room can take, as its fields. */
-export const changesFor = (form: Form, changes: RoomChanges): Form =>
+const changesFor = (form: Form, changes: RoomChanges): Form =>
   Object.fromEntries(
     Object.entries(changes).filter(([, text]) => text !== undefined && (text !== 'mixed' || canPlan(form))),
   );
@@ -37,12 +30,25 @@ export const changesFor = (form: Form, changes: RoomChanges): Form =>
 /**
  * The room worked again under its own settings, with its plan. Gables follow a new height. A surface with its own
  * height or board keeps it, and a change that means nothing to the room, such as a tally's height, is left out.
+ * Null when it already has the changes.
  */
-export function changeRoom(calculation: Calculation, changes: RoomChanges): Steps<Calculation | Refusal> {
-  const form = keepFields(
-    drywall.fields,
-    followingTheRoom(drywall.formOf(calculation)),
-    (field) => !field.oneResult,
-  );
-  return workRoom({ ...form, ...changesFor(form, changes) }, calculation.settings);
+export async function changeRoom(
+  calculation: Calculation,
+  changes: RoomChanges,
+  ticks: Ticks,
+): Promise<Calculation | Refusal | null> {
+  const before = followingTheRoom(drywall.formOf(calculation));
+  const after = { ...before, ...changesFor(before, changes) };
+  // Working a room from release 1 again rewords it, so its result can't tell whether anything changed.
+  const inputs = (from: Form) => readForm(drywall.fields, from, calculation.settings).stored;
+  return sameData(inputs(before), inputs(after)) ? null : drywall.change(calculation, after, ticks);
 }
+
+export const changesText = ({ height, board, sheet, waste, finish }: RoomChanges): string[] =>
+  [
+    height && `Walls ${height} high`,
+    board && `Board: ${BOARD_TYPES[board].label}`,
+    sheet && `Sheets: ${sheet === 'mixed' ? 'mixed lengths' : SHEETS[sheet].label}`,
+    waste && `Waste: ${waste}%`,
+    finish && `Finish level ${finish}`,
+  ].filter((text): text is string => Boolean(text));

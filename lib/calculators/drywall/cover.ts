@@ -17,6 +17,7 @@ import {
   type BoardCount,
 } from './order';
 import type { HangingPlan } from './plan';
+import { isOrderedByPlan } from './planning';
 
 /** How the order stands against the plan. */
 export type Cover = {
@@ -51,7 +52,7 @@ export function shortageText(materials: readonly MaterialLine[]): string {
 
 function topUpFor(room: RoomInput, shortages: BoardCount[]): Changes {
   // Mixed lengths are ordered by the plan, so working them again is enough.
-  if (room.sheet === 'mixed') return {};
+  if (isOrderedByPlan(room)) return {};
   const coverings = coveringsOf(room);
   const [walls, ceiling] = [boardOf(coverings.walls), boardOf(coverings.ceiling)];
   const others = shortages.filter(({ board }) => !isSameBoard(board, walls) && !isSameBoard(board, ceiling));

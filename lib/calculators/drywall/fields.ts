@@ -1,3 +1,4 @@
+import type { Calculation } from '@/lib/calculation/calculation';
 import { WASTE } from '@/lib/calculation/materials';
 import { inMode, optionsOf, type Form, type ListField, type Values } from '@/lib/forms/fields';
 import { hasCeiling, isDrawn, isMeasured } from '@/lib/room/conditions';
@@ -197,4 +198,4 @@ export const DRYWALL_FIELDS = {
 } as const;
 
 /** A room, with the board that covers it. */
-export type RoomInput = ByMode<Values<typeof DRYWALL_FIELDS>>;
+export type RoomInput = ByMode<Values<typeof DRYWALL_FIELDS>> & Pick<Calculation, 'hung'>;

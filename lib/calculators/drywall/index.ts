@@ -1,30 +1,55 @@
-import { defineCalculator, type Answer, type Calculator } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
+import { type Answer, type Calculator, type Refusal } from '@/lib/calculation/definition';
 import { refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import type { Form } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
+import { joinWithAnd } from '@/lib/lists';
+import { formatCount } from '@/lib/measure/format';
 import { migrateForm, migrateResults } from '@/lib/migrations/drywall';
 import { checkRoom } from '@/lib/room/check-room';
 import { followingTheRoom } from '@/lib/room/edits';
 import { floorDrawings } from '@/lib/room/floor-sketch';
 import { followWalls } from '@/lib/room/following';
-import type { Steps } from '@/lib/steps';
+import { wallsOf } from '@/lib/room/walls';
 
 import { answerFor } from './answer';
 import { checkBoard } from './check-board';
 import { shortageText } from './cover';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
 import { summariseRoom } from './item-text';
+import { inYardLengths, JOB_FACTS } from './job-facts';
 import { boardsToHang, orderByArea, orderByCount, tallied, withPlanned } from './order';
 import { planDrawings } from './plan/scenes';
-import { canPlan, planOf } from './planning';
+import { lostMarks } from './plan/ticks';
+import {
+  canPlan,
+  findPlanAhead,
+  hungIn,
+  isOrderedByPlan,
+  planOf,
+  PLANNER_VERSION,
+  surfacesIn,
+} from './planning';
 import { PRESETS } from './presets';
-import { planRoom } from './surfaces';
-import { measureRoom, type Takeoff } from './takeoff';
+import { measureRoom } from './takeoff';
 
-function* orderByPlan(room: RoomInput, areas: Takeoff): Steps<Answer> {
-  const toHang = boardsToHang(room, yield* planOf(room));
-  const answer = answerFor(room, areas, orderByCount(room, toHang));
-  return { ...answer, materials: withPlanned(answer.materials ?? [], toHang) };
+function check(room: RoomInput): Refusal | null {
+  const errors = [...checkBoard(room), ...checkRoom(room)];
+  if (errors.length) return { errors };
+  if (room.mode === 'tally') return null;
+  const areas = measureRoom(room);
+  const culprit = room.doors ? 'doors' : room.windows ? 'windows' : 'openings';
+  return (
+    (room.mode === 'area' && areas.net.lte(0) ? refuseNoArea(areas) : null) ??
+    refuseOpenings(areas.walls, areas.openings, culprit)
+  );
+}
+
+function compute(room: RoomInput): Answer {
+  const areas = measureRoom(room);
+  const counts =
+    room.mode === 'tally' ? tallied(room) : isOrderedByPlan(room) && boardsToHang(room, planOf(room));
+  return answerFor(room, areas, counts ? orderByCount(room, counts) : orderByArea(room, areas));
 }
 
 export const drywall: Calculator<RoomInput> = defineCalculator({
@@ -40,21 +65,30 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
     ...(form.use === 'bath' && form.board === 'moisture' && { board: 'regular' }),
   }),
   migrate: { form: migrateForm, results: migrateResults },
-  drawings: { sketch: floorDrawings, plan: (room) => planDrawings(planRoom(room)) },
-  compute(room) {
-    const errors = [...checkBoard(room), ...checkRoom(room)];
-    if (errors.length) return { errors };
-    const areas = measureRoom(room);
-    if (room.mode === 'tally') return answerFor(room, areas, orderByCount(room, tallied(room)));
-    const culprit = room.doors ? 'doors' : room.windows ? 'windows' : 'openings';
-    return (
-      (room.mode === 'area' && areas.net.lte(0) ? refuseNoArea(areas) : null) ??
-      refuseOpenings(areas.walls, areas.openings, culprit) ??
-      (room.sheet === 'mixed' ? orderByPlan(room, areas) : answerFor(room, areas, orderByArea(room, areas)))
-    );
+  drawings: { sketch: floorDrawings, plan: (room) => (canPlan(room) ? planDrawings(planOf(room)) : []) },
+  check,
+  compute,
+  planning: {
+    version: PLANNER_VERSION,
+    appliesTo: canPlan,
+    findAhead: findPlanAhead,
+    decidesAnswer: isOrderedByPlan,
+    takes(room, materials) {
+      const plan = planOf(room);
+      return { materials: withPlanned(materials, boardsToHang(room, plan)), buttJoints: plan.buttJoints };
+    },
+    shortage: shortageText,
+    hung: hungIn,
+    sheetFields: ['sheet', 'stock', 'waste'],
+    inLengths: inYardLengths,
   },
-  *planMaterials(room, materials) {
-    return canPlan(room) ? withPlanned(materials, boardsToHang(room, yield* planOf(room))) : materials;
+  ticking: {
+    sides: (room) => wallsOf(room).map(({ length }) => length.valueOf()),
+    lost(room, ticks) {
+      const { marks, names } = lostMarks(surfacesIn(room), ticks);
+      const gone = `${formatCount(marks.length, 'check mark no longer counts', 'check marks no longer count')}`;
+      return { marks, message: `${gone}: ${joinWithAnd(names) || 'the wall'} changed after being hung.` };
+    },
   },
-  shortage: shortageText,
+  job: JOB_FACTS,
 });

@@ -1,35 +1,40 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { runToEnd, type Steps } from '@/lib/steps';
+import { onceEach } from '@/lib/once-each';
 
 import { drywall } from '.';
 import { coverPlan, type Cover } from './cover';
 import type { RoomInput } from './fields';
 import type { HangingPlan } from './plan';
-import { canPlan, planOf } from './planning';
+import { canPlan, findPlanAhead, isPlanFound, planOf } from './planning';
 
 export type Hanging = { plan: HangingPlan; cover: Cover };
 
 /** What is worked out afresh from a drywall result, and never stored with it. */
 export type RoomPlan = { calculation: Calculation; room: RoomInput; hanging: Hanging | null };
 
-export const hasPlan = ({ inputs }: Calculation): boolean => canPlan(inputs);
+/** Null for anything but a readable drywall room. */
+export const roomOf = (calculation: Calculation | null): RoomInput | null =>
+  calculation?.type === 'drywall' ? drywall.inputOf(calculation) : null;
 
-const planned = new WeakMap<Calculation, RoomPlan>();
-
-export const knownRoomPlan = (calculation: Calculation): RoomPlan | undefined => planned.get(calculation);
-
-/** Planned once for each calculation. Null when its inputs can't be read. */
-export function* roomPlanInSteps(calculation: Calculation): Steps<RoomPlan | null> {
-  const known = planned.get(calculation);
-  if (known) return known;
-  const room = drywall.inputOf(calculation);
+export const roomPlanOf = onceEach((calculation: Calculation): RoomPlan | null => {
+  const room = roomOf(calculation);
   if (!room) return null;
-  const plan = canPlan(room) ? yield* planOf(room) : null;
+  const plan = canPlan(room) ? planOf(room) : null;
   const hanging = plan && { plan, cover: coverPlan(room, plan, calculation.results.materials) };
-  const roomPlan = { calculation, room, hanging };
-  planned.set(calculation, roomPlan);
-  return roomPlan;
+  return { calculation, room, hanging };
+});
+
+/** Undefined while there is a plan still to find. */
+export function knownRoomPlan(calculation: Calculation): RoomPlan | null | undefined {
+  const room = roomOf(calculation);
+  return room && canPlan(room) && !isPlanFound(room) ? undefined : roomPlanOf(calculation);
 }
 
-export const roomPlanOf = (calculation: Calculation): RoomPlan | null =>
-  runToEnd(roomPlanInSteps(calculation));
+/** `roomPlanOf`, between taps. Null too once it is no longer `wanted`. */
+export async function findRoomPlan(
+  calculation: Calculation,
+  wanted?: () => boolean,
+): Promise<RoomPlan | null> {
+  const room = roomOf(calculation);
+  return room && canPlan(room) && !(await findPlanAhead(room, wanted)) ? null : roomPlanOf(calculation);
+}

@@ -1,4 +1,4 @@
-import type { Steps } from '@/lib/steps';
+import { mapBetweenTaps } from '@/lib/pace';
 
 import { sizesOf } from './boards';
 import type { RoomInput } from './fields';
@@ -11,7 +11,7 @@ import {
   totalSheets,
   type BoardCount,
 } from './order';
-import { canPlan, planOf } from './planning';
+import { canPlan, findPlanAhead, isOrderedByPlan, planOf } from './planning';
 import { isWide, readStock } from './stock';
 import { measureRoom } from './takeoff';
 import { wideBoardSavesSeam } from './wide-board';
@@ -37,22 +37,23 @@ const shortOf = (order: BoardCount[], toHang: BoardCount[]) =>
   toHang.map(({ board, sheets }) => ({ board, sheets: Math.max(0, sheets - sheetsOf(board, order)) }));
 
 /** The same room in each sheet size. A surface that has its own size keeps it. */
-export function* compareSizes(room: RoomInput): Steps<SizeOption[]> {
-  const options: SizeOption[] = [];
-  for (const sheet of sheetsToCompare(room)) {
-    const resized =
-      sheet === room.sheet ? room : { ...room, sheet, planSheets: 0, planCeilingSheets: 0, planOthers: [] };
-    const plan = canPlan(room) ? yield* planOf(resized) : null;
-    const toHang = plan ? boardsToHang(resized, plan) : [];
-    const order =
-      sheet === 'mixed' ? orderByCount(resized, toHang) : orderByArea(resized, measureRoom(resized));
-    options.push({
-      sheet,
-      sheets: totalSheets(order),
-      bought: boardBought([...order, ...shortOf(order, toHang)]),
-      hanging: plan && { sheets: totalSheets(toHang), buttJoints: plan.buttJoints },
-    });
-    yield;
-  }
-  return options;
-}
+export const compareSizes = (room: RoomInput, wanted?: () => boolean): Promise<SizeOption[]> =>
+  mapBetweenTaps(
+    sheetsToCompare(room),
+    async (sheet) => {
+      const resized =
+        sheet === room.sheet ? room : { ...room, sheet, planSheets: 0, planCeilingSheets: 0, planOthers: [] };
+      const plan = canPlan(room) && (await findPlanAhead(resized, wanted)) ? planOf(resized) : null;
+      const toHang = plan ? boardsToHang(resized, plan) : [];
+      const order = isOrderedByPlan(resized)
+        ? orderByCount(resized, toHang)
+        : orderByArea(resized, measureRoom(resized));
+      return {
+        sheet,
+        sheets: totalSheets(order),
+        bought: boardBought([...order, ...shortOf(order, toHang)]),
+        hanging: plan && { sheets: totalSheets(toHang), buttJoints: plan.buttJoints },
+      };
+    },
+    wanted,
+  );

@@ -5,7 +5,6 @@ import { topOf } from '@/lib/room/walls';
 import { FLOOR_GAP, SHEETS } from './boards';
 import { coveredSurfaces, type CoveredSurface } from './coverings';
 import type { RoomInput } from './fields';
-import { planSurfaces, type HangingPlan } from './plan';
 import { heightOf, INCH, toSixteenths, type Opening, type Surface } from './plan/surfaces';
 
 /** 4×9 and 4×10 are made to reach from floor to ceiling on walls that two courses won't cover. */
@@ -86,5 +85,3 @@ export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
     return covered.back ? turnedRound(front) : front;
   });
 }
-
-export const planRoom = (room: RoomInput): HangingPlan => planSurfaces(surfacesOf(room));

@@ -1,5 +1,9 @@
+import { spotTicked } from './outline/progress';
 import type { Calculation } from '@/lib/calculation/calculation';
-import { defineCalculator, type Refusal } from '@/lib/calculation/definition';
+import { defineCalculator } from '@/lib/calculation/calculator';
+import { type Refusal } from '@/lib/calculation/definition';
+import { marksIn } from '@/lib/calculation/ticks';
+import { formatCount } from '@/lib/measure/format';
 import { migrateForm, migrateResults } from '@/lib/migrations/right-angle';
 import { onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
@@ -10,6 +14,7 @@ import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
 import { planStakes, type StakePlan } from './outline/plan';
+import { spotOf } from './outline/stakes';
 import { rulerFor } from './ruler';
 import { answerFor } from './square/answer';
 import { solveLayout, type Layout } from './square/layout';
@@ -50,6 +55,16 @@ export const rightAngle = defineCalculator({
       if ('errors' in solved) return [];
       if (solved.mode === 'outline') return stakePlanDrawings(solved);
       return [solved.mode === 'walls' ? wallsDrawing(solved) : layoutDrawing(solved)];
+    },
+  },
+  ticking: {
+    sides: ({ sides }) => sides.map(({ length }) => length.valueOf()),
+    lost(input, ticks, settings) {
+      const solved = solve(input, settings);
+      const spots = 'errors' in solved || solved.mode !== 'outline' ? [] : solved.stakes.map(spotOf);
+      const marks = [...marksIn(ticks)].filter((mark) => !spots.includes(spotTicked(mark)));
+      const moved = formatCount(new Set(marks.map(spotTicked)).size, 'stake that was set has', 'stakes that were set have');
+      return { marks, message: `${moved} moved in this layout, and must be set again.` };
     },
   },
   compute(input, settings) {

@@ -6,6 +6,7 @@ import type { CutPiece, HungSurface, MarkedJoint } from '@/lib/calculators/drywa
 import type { Surface } from '@/lib/calculators/drywall/plan/surfaces';
 import { groupBy, total } from '@/lib/lists';
 
+import { releasedHash } from '../release-2-plan';
 import type { Joints } from './joints';
 import { heightOf, sheetOf, type Run } from './runs';
 import { layOut } from './search';
@@ -69,13 +70,11 @@ function hang(surfaces: [Surface, ...Surface[]]): HungSurface[] {
 
 function fingerprintOf(hung: readonly HungSurface[]): string {
   const sheets = [...new Set(hung.flatMap(({ cuts }) => cuts.map(({ from }) => from)))];
-  let hash = 0;
-  for (const { surface, cuts } of hung) {
+  const texts = hung.map(({ surface, cuts }) => {
     const pieces = cuts.map(({ x0, x1, y0, y1, from }) => [x0, x1, y0, y1, sheets.indexOf(from) + 1]);
-    const text = [surface.name, boardIdOf(surface), ...pieces].join();
-    for (let at = 0; at < text.length; at++) hash = (hash * 131 + text.charCodeAt(at)) % 35_184_372_088_777;
-  }
-  return hash.toString(36);
+    return [surface.name, boardIdOf(surface), ...pieces].join();
+  });
+  return releasedHash(texts.join(''));
 }
 
 /** A release 1 room's surfaces as that release hung them, and which of their pieces were ticked. Null when none was. */

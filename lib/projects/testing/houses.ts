@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 
-import { runToEnd } from '@/lib/steps';
+import { NO_TICKS } from '@/lib/calculation/ticks';
+import { findCalculator } from '@/lib/calculators/catalogue';
 import { calculate } from '@/testing/calculate';
 
+import { catchUp } from '../job/catch-up';
 import { jobOf } from '../job/job';
-import { drawnRooms, planJob } from '../job/plan-job';
-import { roomInPlan } from '../job/room-plans';
 
 const side = fc.integer({ min: 24, max: 240 }).map((inches) => `${inches}"`);
 
@@ -38,38 +38,24 @@ export const boxRoom = (length, width, more = {}) =>
 
 /** A project on this app, with what a test does to it. */
 export function jobOn(app, id) {
-  let plans = 0;
   const project = () => app.library.project(id);
-  const options = (more) => ({
-    stock: '8,10,12,14,16',
-    ticksOf: () => ({}),
-    newId: () => `${app.now()} ${++plans}`,
-    ...more,
-  });
+  const ticksOf = (room) => app.library.ticks(room) ?? NO_TICKS;
+  const bringUpToDate = async () => app.catchUp(id, {}, await catchUp(project(), ticksOf));
   return {
     id,
     project,
-    options,
+    ticksOf,
+    bringUpToDate,
     job: () => jobOf(project()),
     room: (label) => project().calculations.find((saved) => saved.label === label),
-    add: (label, calculation, floor) => app.save({ projectId: id }, label, calculation, floor),
-    async plan(more) {
-      const shares = runToEnd(planJob(project(), options(more)));
-      const edits = [...shares].map(([room, share]) => ({
-        saved: app.library.calculation(room),
-        changes: { share },
-      }));
-      await app.editRooms(edits);
-      return edits;
+    async add(label, shown, floor) {
+      const calculation = await findCalculator(shown.type).load().withPlan(shown);
+      const saved = await app.save({ projectId: id }, label, calculation, floor);
+      await bringUpToDate();
+      return saved;
     },
-    /** Each drawn room's plan as its screen shows it, by id. */
-    plans: (ticksOf = () => ({})) =>
-      new Map(
-        drawnRooms(project()).map((saved) => [
-          saved.id,
-          runToEnd(roomInPlan(project(), saved, ticksOf(saved.id))),
-        ]),
-      ),
+    plan: async ({ stock: lengths = '8,10,12,14,16' } = {}) =>
+      app.setLengths(id, lengths, await catchUp({ ...project(), lengths }, ticksOf)),
     /** Sheets by board id. */
     ordered: () =>
       Object.fromEntries(

@@ -8,7 +8,6 @@ jest.mock('expo-router', () => {
   const go = (href) => mockRoutes.push(href);
   return { router: { navigate: go, dismissTo: go } };
 });
-jest.mock('expo-constants', () => ({ expoConfig: { version: '2.0.0' } }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => crypto.randomUUID() }));
 jest.mock('@/lib/device/network', () => ({}));
 jest.mock('@/lib/device/touch', () => ({}));
@@ -50,7 +49,10 @@ async function launch() {
       '@/stores/calculator/editing',
       '@/stores/calculator/new-work',
       '@/stores/calculator/saved-edits',
+      '@/stores/calculator/stored-ticks',
+      '@/stores/projects/catch-up',
       '@/stores/projects/destination',
+      '@/stores/projects/job',
       '@/stores/projects/library',
       '@/stores/projects/records',
     ].map((name) => jest.requireActual(name)),
@@ -58,16 +60,21 @@ async function launch() {
   stores.watchProfile();
   await Promise.all([stores.useSettings.load(), stores.useBilling.load(), stores.loadRecords()]);
   stores.followCoverage();
+  await stores.loadAllTicks();
   const fromStore = { isPro: true, plan: 'yearly', expiresAt: Date.now() + 1e10, lastCheckedAt: Date.now() };
   await stores.useBilling.update({ fromStore });
   return stores;
 }
 
+function hold(stored) {
+  mockStorage.clear();
+  Object.entries(stored).forEach(([key, text]) => mockStorage.set(key, text));
+}
+
 /** `stored` is what the device holds at the start, by key. */
 export async function startPhone(stored = {}) {
   await settle();
-  mockStorage.clear();
-  Object.entries(stored).forEach(([key, text]) => mockStorage.set(key, text));
+  hold(stored);
   let app = await launch();
   let editing;
 
@@ -82,6 +89,10 @@ export async function startPhone(stored = {}) {
   const worksheet = () => app.worksheetFor(editing);
 
   const phone = {
+    /** The stores themselves, until the next restart. */
+    app: () => app,
+    worksheet,
+    stored: () => Object.fromEntries(mockStorage),
     openTile: (type) => show(type),
     async openSaved(id) {
       await app.openSaved(app.library.calculation(id));
@@ -104,13 +115,19 @@ export async function startPhone(stored = {}) {
     preset: (label) =>
       worksheet().applyPreset(worksheet().calculator.presets.find((preset) => preset.label === label)),
     clear: () => worksheet().clear(),
-    async recent() {
+    recent: async () => (await phone.recentRows()).map((row) => row.calculation),
+    async recentRows() {
       await settle();
-      return JSON.parse(
-        (await app.profileStorage().getItem(`recent/${editing.item.type}`)) ?? '{"items":[]}',
-      ).items.map((item) => item.calculation);
+      return JSON.parse((await app.profileStorage().getItem(`recent/${editing.item.type}`)) ?? '{"items":[]}')
+        .items;
     },
-    restore: (calculation) => worksheet().restore(calculation),
+    restore: (calculation, owner) => worksheet().restore({ calculation, owner }),
+    async tapRecent(at) {
+      const rows = await phone.recentRows();
+      const row = rows[at % rows.length];
+      worksheet().restore(row);
+      return row;
+    },
     putAside: () =>
       worksheet()
         .draft()
@@ -179,9 +196,10 @@ export async function startPhone(stored = {}) {
       app.dismissNotice();
       await action.run();
     },
-    /** Comes back on the same screen, as a reload does. */
-    async restart() {
+    /** Comes back on the same screen, as a reload does. With `only`, the device holds nothing else. */
+    async restart(only) {
       await settle();
+      if (only) hold(only);
       app = await launch();
       await show(editing.item.type, editing.savedId);
     },

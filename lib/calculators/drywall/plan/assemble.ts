@@ -31,7 +31,8 @@ export type SurfacePlan = {
   blocking: Block[];
   buttJoints: number;
 };
-export type Sheet = { number: number; board: Board; pieces: Piece[] };
+/** A sheet that a ticked surface is cut from has an `id`, which outlasts its number. */
+export type Sheet = { number: number; id?: string; board: Board; pieces: Piece[] };
 
 /** The id of the room that cuts a sheet first, which is where it is stocked and counted. */
 export const stockedIn = ({ pieces }: Sheet): string | undefined => pieces[0]?.surface.roomId;
@@ -46,7 +47,11 @@ export type HangingPlan = {
 };
 
 /** A piece before it is lettered. Those from one sheet share the object `from`. */
-export type CutPiece = Rectangle & { layer: number; from: { board: Board }; cutAt: Piece['cutAt'] };
+export type CutPiece = Rectangle & {
+  layer: number;
+  from: Pick<Sheet, 'id' | 'board'>;
+  cutAt: Piece['cutAt'];
+};
 export type HungSurface = Omit<SurfacePlan, 'pieces' | 'blocking'> & { cuts: CutPiece[] };
 
 // I and O read as digits on a pencilled offcut.
@@ -81,7 +86,7 @@ export function assemble(hung: readonly HungSurface[], tooLarge: HangingPlan['to
     const first = lettered.get(surface.roomId) ?? 0;
     lettered.set(surface.roomId, first + cuts.length);
     const pieces = cuts.map(({ x0, x1, y0, y1, layer, from, cutAt }, at) => {
-      const sheet = sheets.get(from) ?? { number: sheets.size + 1, board: from.board, pieces: [] };
+      const sheet = sheets.get(from) ?? { number: sheets.size + 1, ...from, pieces: [] };
       const narrow = Math.min(x1 - x0, y1 - y0) < NARROW;
       const piece = {
         x0,

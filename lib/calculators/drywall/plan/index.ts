@@ -9,14 +9,10 @@ import { withinLimits } from './limits';
 import type { Opened } from './packing';
 import { findJoints, jointsFromOffcuts } from './search';
 import { around } from './shape';
-import { hungIn, type StoredPlan } from './stored';
 import { supplyAll, supplyId, type Supplied } from './supply';
 import { INCH, sheetsByArea, type Surface } from './surfaces';
 
 export type { MarkedJoint, Piece, HangingPlan, Sheet, SurfacePlan } from './assemble';
-
-/** Surfaces to hang exactly as an earlier plan does, from the same places in the same sheets, unless they have changed. Of several, the first that holds a surface counts. */
-export type Keep = { from: StoredPlan; surfaces: (surface: Surface) => boolean };
 
 // Offcuts pass between about a floor's worth of rooms, so the cost grows no faster than the job.
 const BATCH_SHEETS = 200;
@@ -64,20 +60,15 @@ function* hangGroup(
   return hang(group, yield* scaleProgress(improve(runs, [found, ...others], supply, opened), 0.5, 1), kept);
 }
 
-/** The same plan as `planSurfaces`, in short steps. Between them it yields the share that is done, from 0 to 1. */
+/** The same plan as `planSurfaces`, in short steps. The `kept` surfaces stay as they were hung. */
 export function* planInSteps(
   all: readonly Surface[],
-  keep: readonly Keep[] = [],
+  kept: readonly HungSurface[] = [],
 ): StepsWithProgress<HangingPlan> {
-  const { surfaces, tooLarge } = withinLimits(all);
-  const hung = new Map<Surface, HungSurface>();
-  for (const { from, surfaces: isKept } of keep)
-    for (const each of hungIn(
-      from,
-      surfaces.filter((surface) => !hung.has(surface) && isKept(surface)),
-    ))
-      hung.set(each.surface, each);
-  const kept = [...hung.values()];
+  const { surfaces, tooLarge } = withinLimits(
+    all.map((surface) => kept.find((each) => each.surface.id === surface.id)?.surface ?? surface),
+  );
+  const hung = new Map(kept.map((each) => [each.surface, each]));
   const opened = openedBy(kept);
   const keptSheets = opened.map(({ from }) => from);
   const unused = new Set(opened.filter(({ spaces }) => spaces.length));
@@ -122,5 +113,5 @@ export function* planInSteps(
 }
 
 /** Plans the surfaces in the order given, closets last. Offcuts pass between all that take the same board, whatever their room. */
-export const planSurfaces = (surfaces: readonly Surface[], keep: readonly Keep[] = []): HangingPlan =>
-  runToEnd(planInSteps(surfaces, keep));
+export const planSurfaces = (surfaces: readonly Surface[], kept: readonly HungSurface[] = []): HangingPlan =>
+  runToEnd(planInSteps(surfaces, kept));

@@ -1,58 +1,143 @@
 import * as v from 'valibot';
 
-import type { StepsWithProgress } from '@/lib/steps';
+import { marksIn, type Layout, type Ticks } from '@/lib/calculation/ticks';
+import { onceEach } from '@/lib/once-each';
+import { hashOf } from '@/lib/same-data';
 
-import { planInSteps, type Keep } from '.';
-import type { Piece, HangingPlan } from './assemble';
-import { rebuildPlan, shapeOf, StoredPlan, storePlan } from './stored';
-import type { Surface } from './surfaces';
+import { SHEETS, type SheetSize } from '../boards';
+import type { CutPiece, HangingPlan, HungSurface, Piece, SurfacePlan } from './assemble';
+import type { Rectangle, Surface } from './surfaces';
 
-/** One room's ticks, by group. */
-export type Ticks = Readonly<Record<string, readonly string[]>>;
+const Numbers = v.array(v.pipe(v.number(), v.integer()));
 
-/** Holds the plan that the ticks were made on, since an edit of one wall can move the joints of the others. */
-export const PLAN_GROUP = 'plan';
+/** A surface as it was hung. It holds the pieces themselves, so it reads the same whatever the search becomes. */
+const HungLayout = v.object({
+  /** The surface's `shapeOf`. */
+  id: v.string(),
+  name: v.string(),
+  /** The key of the plan that it was ticked on. */
+  madeOn: v.string(),
+  standUp: v.boolean(),
+  buttJoints: v.number(),
+  /** Each sheet's id, which other surfaces cut from it share, and its size. */
+  sheets: v.array(v.tuple([v.string(), v.picklist(Object.keys(SHEETS) as SheetSize[])])),
+  /** Each is [its place in `sheets`, x0, x1, y0, y1, layer, x in the sheet, y in the sheet]. */
+  pieces: v.array(Numbers),
+  /** Each is [x0, x1, y0, y1, layer, 1 at a corner]. */
+  marked: v.array(Numbers),
+});
+type HungLayout = v.InferOutput<typeof HungLayout>;
 
-export const groupOf = (surface: Surface): string => `${surface.id}@${shapeOf(surface)}`;
+const read = onceEach((layout: Layout) => (v.is(HungLayout, layout) ? layout : null));
 
-/** A piece goes by its place on the surface, which outlasts its letter. */
-export const tickOf = ({ layer, x0, x1, y0, y1 }: Pick<Piece, 'layer' | 'x0' | 'x1' | 'y0' | 'y1'>): string =>
-  [layer, x0, x1, y0, y1].join();
+/** Changes with the wall itself, and not with its name or the sheets on offer. Stored ticks hang on it, so it must never change. */
+export const shapeOf = onceEach((surface: Surface): string => {
+  const { id, kind, board, layers, length, left, right, peak, bay, reversed, openings, outline } = surface;
+  const holes = openings.map(({ x0, x1, y0, y1 }) => [x0, x1, y0, y1].join()).sort();
+  return hashOf({
+    id,
+    kind,
+    type: board.type,
+    layers,
+    length,
+    left,
+    right,
+    peak,
+    bay,
+    reversed,
+    holes,
+    outline,
+  });
+});
 
-export const hasTicks = (ticks: Ticks, surface: Surface): boolean => groupOf(surface) in ticks;
+/** A piece goes by its place on its surface, which outlasts its letter. */
+const markAt = (shape: string, { x0, x1, y0, y1, layer }: Rectangle & { layer: number }) =>
+  hashOf([shape, x0, x1, y0, y1, layer]);
 
-export const tickedPieces = (surfacePlans: HangingPlan['surfacePlans'], ticks: Ticks): Set<Piece> =>
-  new Set(
-    surfacePlans.flatMap(({ surface, pieces }) => {
-      const own = new Set(ticks[groupOf(surface)]);
-      return pieces.filter((piece) => own.has(tickOf(piece)));
-    }),
-  );
+export const markOf = onceEach((piece: Piece): string => markAt(shapeOf(piece.surface), piece));
 
-/** What to store with the ticks of a room's own plan. A job's plan is stored with the job. */
-export function planGroup(plan: HangingPlan): Record<string, string[]> {
-  const stored = storePlan(plan);
-  return Object.keys(stored.rooms).length === 1 ? { [PLAN_GROUP]: [JSON.stringify(stored)] } : {};
+const marksOn = onceEach(({ id, pieces }: HungLayout) =>
+  pieces.map(([, x0 = 0, x1 = 0, y0 = 0, y1 = 0, layer = 0]) => markAt(id, { x0, x1, y0, y1, layer })),
+);
+
+export function tickedPieces({ surfacePlans }: HangingPlan, ticks: Ticks): Set<Piece> {
+  const marks = marksIn(ticks);
+  return new Set(surfacePlans.flatMap(({ pieces }) => pieces.filter((piece) => marks.has(markOf(piece)))));
 }
 
-/** Keeps a room's ticked surfaces as its own plan hung them, for planning it again alone or in a job. */
-export function keptByTicks(ticks: Ticks, roomId: string): Keep | null {
-  const read = v.safeParse(v.pipe(v.string(), v.parseJson(), StoredPlan), ticks[PLAN_GROUP]?.[0]);
-  if (!read.success) return null;
-  const [room = {}] = Object.values(read.output.rooms);
+/** What to store with a tick. `madeOn` names the plan, and so the sheets that are first cut in it. */
+export function layoutOf(
+  { surface, pieces, marked, buttJoints }: SurfacePlan,
+  plan: HangingPlan,
+  madeOn: string,
+): HungLayout {
+  const sheets = [...new Set(pieces.map(({ sheet }) => sheet))].flatMap((at) => plan.sheets[at - 1] ?? []);
   return {
-    from: { ...read.output, rooms: { [roomId]: room } },
-    surfaces: (surface) => hasTicks(ticks, surface),
+    id: shapeOf(surface),
+    name: surface.name,
+    madeOn,
+    standUp: surface.standUp,
+    buttJoints,
+    sheets: sheets.map(({ id, number, board }) => [id ?? `${madeOn}.${number}`, board.size]),
+    pieces: pieces.map(({ sheet, x0, x1, y0, y1, layer, cutAt: { x, y } }) => {
+      return [sheets.findIndex(({ number }) => number === sheet), x0, x1, y0, y1, layer, x, y];
+    }),
+    marked: marked.map(({ x0, x1, y0, y1, layer, fault }) => [x0, x1, y0, y1, layer, +(fault === 'corner')]),
   };
 }
 
-/** A room's plan with every ticked piece still in it. That is `fresh`, unless an edit has moved some. */
-export function* planAsTicked(fresh: HangingPlan, ticks: Ticks): StepsWithProgress<HangingPlan> {
-  const surfaces = fresh.surfacePlans.map(({ surface }) => surface);
-  const keep = keptByTicks(ticks, surfaces[0]?.roomId ?? '');
-  if (!keep || !surfaces.some(keep.surfaces)) return fresh;
-  const unedited = rebuildPlan(keep.from, surfaces);
-  const made = surfaces.flatMap((surface) => ticks[groupOf(surface)] ?? []);
-  if (!unedited && tickedPieces(fresh.surfacePlans, ticks).size === made.length) return fresh;
-  return { ...(unedited ?? (yield* planInSteps(surfaces, [keep]))), tooLarge: fresh.tooLarge };
+const layoutFor = (surface: Surface, layouts: readonly Layout[]) => {
+  const layout = layouts.find(({ id }) => id === shapeOf(surface));
+  return layout ? read(layout) : null;
+};
+
+/** The layouts of those surfaces that have a ticked piece and are still as they were hung. */
+export function tickedLayouts(surfaces: readonly Surface[], ticks: Ticks): HungLayout[] {
+  const marks = marksIn(ticks);
+  return surfaces
+    .flatMap((surface) => layoutFor(surface, ticks.layouts) ?? [])
+    .filter((layout) => marksOn(layout).some((mark) => marks.has(mark)));
+}
+
+export function standingMarks(surfaces: readonly Surface[], ticks: Ticks): string[] {
+  const marks = marksIn(ticks);
+  return tickedLayouts(surfaces, ticks)
+    .flatMap(marksOn)
+    .filter((mark) => marks.has(mark));
+}
+
+/** The marks that no longer stand, and the names of the surfaces that they were on. */
+export function lostMarks(surfaces: readonly Surface[], ticks: Ticks): { marks: string[]; names: string[] } {
+  const standing = new Set(standingMarks(surfaces, ticks));
+  const marks = [...marksIn(ticks)].filter((mark) => !standing.has(mark));
+  const names = ticks.layouts
+    .flatMap((layout) => read(layout) ?? [])
+    .flatMap((layout) => (marksOn(layout).some((mark) => marks.includes(mark)) ? layout.name : []));
+  return { marks, names: [...new Set(names)] };
+}
+
+/** Those of the surfaces that have a layout, as it hangs them: the same way up, and in the same sheets. */
+export function asHung(surfaces: readonly Surface[], layouts: readonly Layout[]): HungSurface[] {
+  const opened = new Map<string, CutPiece['from']>();
+  return surfaces.flatMap((surface): HungSurface | [] => {
+    const layout = layoutFor(surface, layouts);
+    if (!layout?.sheets.length) return [];
+    const { type } = surface.board;
+    const sheets = layout.sheets.map(([id, size]) => {
+      if (!opened.has(id)) opened.set(id, { id, board: { type, size } });
+      return opened.get(id);
+    });
+    const sizes = [...new Set(layout.sheets.map(([, size]) => size))];
+    return {
+      surface: { ...surface, standUp: layout.standUp, board: { type, sizes } },
+      buttJoints: layout.buttJoints,
+      cuts: layout.pieces.flatMap(([sheet = 0, x0 = 0, x1 = 0, y0 = 0, y1 = 0, layer = 0, x = 0, y = 0]) => {
+        const from = sheets[sheet];
+        return from ? { x0, x1, y0, y1, layer, from, cutAt: { x, y } } : [];
+      }),
+      marked: layout.marked.map(([x0 = 0, x1 = 0, y0 = 0, y1 = 0, layer = 0, atCorner]) => {
+        return { x0, x1, y0, y1, layer, fault: atCorner ? 'corner' : 'stagger' };
+      }),
+    };
+  });
 }

@@ -1,8 +1,8 @@
-import { groupBy, joinWithAnd, total } from '@/lib/lists';
+import { groupBy, joinWithAnd } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
-import { BOARD_TYPES, boardName, SHEETS, type Board } from '../boards';
-import { stockedIn, type MarkedJoint, type Piece, type HangingPlan, type Sheet } from './assemble';
+import { BOARD_TYPES, boardName, SHEETS } from '../boards';
+import { type MarkedJoint, type Piece, type HangingPlan } from './assemble';
 import type { Block } from './blocking';
 import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
@@ -140,13 +140,6 @@ export function framingText({ kind, bay, reversed }: Surface): string {
 export const sheetText = ({ sheet, board, fromOffcut }: Piece): string =>
   fromOffcut ? `Offcut of sheet ${sheet}` : `Sheet ${sheet} · ${SHEETS[board.size].label}`;
 
-/** The sheets that a room cuts from. One that is stocked in another room is not counted. */
-export function sheetsText(sheets: readonly Sheet[], roomId: string): string {
-  const own = sheets.filter((sheet) => stockedIn(sheet) === roomId).length;
-  if (!own) return 'From offcuts';
-  return formatCount(own, 'sheet') + (own < sheets.length ? ' and offcuts' : '');
-}
-
 export const placeText = ({ surface: { name, layers }, layer }: Piece): string =>
   layers > 1 ? `${name}, ${layer ? 'face' : 'base'} layer` : name;
 
@@ -196,25 +189,4 @@ export function tooLargeText(tooLarge: HangingPlan['tooLarge']): string[] {
     names('plan') &&
       `${names('plan')}: not drawn, as a plan stops at about ${formatAmount(MAX_ROOM_SHEETS)} sheets in a room, or ${formatAmount(MAX_JOB_SHEETS)} in a job. The order still counts them.`,
   ].filter(Boolean);
-}
-
-/** What a plan that keeps its ticked surfaces takes beyond both the order and the fresh plan. Empty when nothing. */
-export function overOrderText(
-  kept: HangingPlan,
-  fresh: HangingPlan,
-  ordered: readonly { board: Board; sheets: number }[],
-): string {
-  const more = [...groupBy(kept.sheets, ({ board }) => boardName(board))].flatMap(([name, sheets]) => {
-    const isSame = ({ board }: { board: Board }) => boardName(board) === name;
-    const over =
-      sheets.length -
-      Math.max(
-        fresh.sheets.filter(isSame).length,
-        total(ordered.filter(isSame), (line) => line.sheets),
-      );
-    return over > 0 ? `${formatCount(over, 'more sheet')} of ${name}` : [];
-  });
-  return more.length
-    ? `To keep what is already hung, this plan takes ${more.join(' and ')} than the order has.`
-    : '';
 }

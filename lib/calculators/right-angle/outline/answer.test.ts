@@ -6,7 +6,8 @@ import { calculate, shownText } from '@/testing/calculate';
 
 import { layoutOf, rightAngle } from '..';
 import { withCheck } from './checks';
-import { stakeTicks, standingOf, ticksToToggle } from './progress';
+import { spotTicked, standingOf, ticksToToggle } from './progress';
+import { spotOf } from './stakes';
 import { distance, followList, outline, rowsOf } from '../testing/site';
 
 const solve = (fields) => calculate('right-angle', fields);
@@ -282,7 +283,7 @@ describe('checking', () => {
       for (const at of places)
         for (const mark of ticksToToggle(plan, ticked, plan.steps[at]))
           if (!ticked.delete(mark)) ticked.add(mark);
-      expect(stakeTicks(plan)).toEqual(expect.arrayContaining([...ticked]));
+      expect(plan.stakes.map(spotOf)).toEqual(expect.arrayContaining([...ticked].map(spotTicked)));
     }
     tick(start, 0, 1);
     const moved = check(check(start, 'B', [`40' 2"`]), 'B', ['40']);

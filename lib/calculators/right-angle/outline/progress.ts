@@ -17,11 +17,7 @@ export function movedBehind({ steps, moved }: StakePlan, stake: Stake): Stake[] 
 
 const tickAfter = (stake: Stake, moves: number) => (moves ? `${spotOf(stake)}#${moves}` : spotOf(stake));
 
-/** Every tick that this plan's stakes can have. */
-export const stakeTicks = (plan: StakePlan): string[] =>
-  plan.steps.flatMap(({ stake }) =>
-    Array.from({ length: movedBehind(plan, stake).length + 1 }, (_, moves) => tickAfter(stake, moves)),
-  );
+export const spotTicked = (tick: string): string => tick.replace(/#\d+$/, '');
 
 export function standingOf(plan: StakePlan, ticked: ReadonlySet<string>, { stake }: Step): Standing {
   if (!ticked.has(spotOf(stake))) return 'unset';

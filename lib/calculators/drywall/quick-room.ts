@@ -1,22 +1,9 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { drywall } from '@/lib/calculators/drywall';
-import { houseChoices, PRESETS } from '@/lib/calculators/drywall/presets';
 import type { Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
 
-import type { Project, SavedCalculation } from '../project';
-
-/** The job's drywall, the last saved first. */
-export const roomsLatestFirst = ({ calculations }: Project): SavedCalculation[] =>
-  calculations
-    .filter(({ calculation }) => calculation?.type === 'drywall')
-    .sort((a, b) => b.createdAt - a.createdAt);
-
-/** The room that the next one follows. A tally has no height or sheet to pass on, so it is passed over. */
-export function lastMeasured(project: Project): SavedCalculation | undefined {
-  const rooms = roomsLatestFirst(project);
-  return rooms.find(({ calculation }) => calculation?.inputs.mode !== 'tally') ?? rooms[0];
-}
+import { drywall } from '.';
+import { houseChoices, PRESETS } from './presets';
 
 /** What a job's next rectangular room starts from: the choices of its last room that hold for a whole house. */
 export function houseForm(last: Calculation | null | undefined): Form {

@@ -1,0 +1,91 @@
+// A room's stored result is its one count. Whatever outdates it (the job's lengths, a tick made on another plan, an
+// earlier planner) is mended here and nowhere else, however it came about.
+
+import type { Calculation } from '@/lib/calculation/calculation';
+import type { Ticks } from '@/lib/calculation/ticks';
+import type { Form } from '@/lib/forms/fields';
+import { mapBetweenTaps } from '@/lib/pace';
+import type { Body } from '@/lib/records/bodies';
+import { sameData } from '@/lib/same-data';
+
+import { calculatorOf, hasPlan, type Project, type Readable, type SavedCalculation } from '../project';
+
+export type TicksOf = (calculationId: string) => Ticks;
+
+/** What one action changes in one room, and what it had there before. */
+export type RoomEdit = {
+  saved: SavedCalculation;
+  changes: Partial<Pick<Body<'calculation'>, 'calculation' | 'label' | 'beforePlan' | 'ownLengths'>>;
+};
+
+export function withEdits(project: Project, edits: readonly RoomEdit[]): Project {
+  const byId = new Map(edits.map(({ saved, changes }) => [saved.id, changes]));
+  const edited = (saved: SavedCalculation) =>
+    byId.has(saved.id) ? { ...saved, ...byId.get(saved.id) } : saved;
+  return { ...project, calculations: project.calculations.map(edited) };
+}
+
+/** Its inputs, parted into those that choose its sheets and the rest. */
+export function partInputs(calculation: Calculation): { sheets: Form; others: Form } {
+  const calculator = calculatorOf(calculation);
+  const inputs = Object.entries(calculator?.formOf(calculation) ?? {});
+  const part = (wanted: boolean) =>
+    Object.fromEntries(
+      inputs.filter(([name]) => !!calculator?.planning?.sheetFields.includes(name) === wanted),
+    );
+  return { sheets: part(true), others: part(false) };
+}
+
+function inLengths(calculation: Calculation, lengths: string): Form | null {
+  const calculator = calculatorOf(calculation);
+  const input = calculator?.inputOf(calculation);
+  return (input ? calculator?.planning?.inLengths(input, lengths) : null) ?? null;
+}
+
+/** The changes that put a room in its job's lengths, or back in its own sheets once the job has none. */
+function sheetChanges({ standing, lengths }: Project, saved: Readable): Form | null {
+  if (standing !== 'ordinary') return null;
+  if (!lengths) return saved.beforePlan ?? null;
+  return saved.ownLengths ? null : inLengths(saved.calculation, lengths);
+}
+
+const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
+  project.calculations
+    .filter(hasPlan)
+    .filter(
+      (saved) =>
+        !calculatorOf(saved.calculation)?.isCurrent(saved.calculation, ticksOf(saved.id)) ||
+        sheetChanges(project, saved),
+    );
+
+export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
+  roomsBehind(project, ticksOf).length > 0;
+
+async function catchUpRoom(project: Project, saved: Readable, ticks: Ticks): Promise<RoomEdit | null> {
+  const was = saved.calculation;
+  const calculator = calculatorOf(was);
+  const changes = sheetChanges(project, saved);
+  const changed = changes && (await calculator?.change(was, changes, ticks));
+  if (changed && !('errors' in changed)) {
+    const beforePlan = project.lengths ? (saved.beforePlan ?? partInputs(was).sheets) : undefined;
+    return { saved, changes: { calculation: changed, beforePlan } };
+  }
+  const calculation = await calculator?.refresh(was, ticks);
+  return calculation === was ? null : { saved, changes: { calculation } };
+}
+
+/** The edits that leave no room of the project behind. */
+export async function catchUp(project: Project, ticksOf: TicksOf): Promise<RoomEdit[]> {
+  const edits = await mapBetweenTaps(roomsBehind(project, ticksOf), (saved) =>
+    catchUpRoom(project, saved, ticksOf(saved.id)),
+  );
+  return edits.filter((edit) => edit !== null);
+}
+
+/** A user's own change to a room. In a planned job, other sheets chosen for it on purpose stay its own. */
+export function userEdit(project: Project | null, saved: Readable, calculation: Calculation): RoomEdit {
+  if (!project?.lengths || sameData(partInputs(saved.calculation).sheets, partInputs(calculation).sheets))
+    return { saved, changes: { calculation } };
+  const ownLengths = inLengths(calculation, project.lengths) ? true : undefined;
+  return { saved, changes: { calculation, ownLengths, ...(ownLengths && { beforePlan: undefined }) } };
+}
