@@ -50,6 +50,7 @@ export function ChoiceGrid({
 }: Props) {
   const accent = useAccent();
   const width = cellWidth ? { flexBasis: cellWidth * textScale() } : null;
+  const tabPadding = textScale() > 1.3 && { paddingHorizontal: gap.md };
   return (
     <View
       role={several ? 'group' : 'radiogroup'}
