@@ -12,6 +12,7 @@ export type Cutting = { joints: Joints; sheets: Packed[] };
 const TRIES_PER_PIECE = { oneLength: 4, mixed: 16 };
 const STAGGER_TRIES = 24;
 const SPARE_JOINT_TRIES = 6;
+const MAX_JOINTS_TO_MOVE = 12;
 const MAX_TRIES = 4000;
 const TRIES_PER_STEP = 40;
 const PACKED_AT_ONCE = 120;
@@ -87,7 +88,8 @@ export function* improve(
   const { joints, sheets } = cuttings.reduce((best, next) =>
     lengthOf(next.sheets) < lengthOf(best.sheets) ? next : best,
   );
-  const jointed = runs.filter((run) => joints.get(run)?.length);
+  // Moving a joint recuts its whole run, which is too much work for a very long one.
+  const jointed = runs.filter((run) => joints.get(run)?.length && leastJoints(run) <= MAX_JOINTS_TO_MOVE);
   // The sheets that each jointed run is cut from, in the order of `sheets`.
   const holding = new Map(jointed.map((run) => [run, new Set<Packed>()]));
   const note = (how: 'add' | 'delete', some: readonly Packed[]) =>
@@ -178,7 +180,7 @@ export function* improve(
   const crowded = jointed.filter(isCrowded).slice(0, MAX_TRIES / STAGGER_TRIES);
   for (const run of crowded) {
     for (let left = STAGGER_TRIES * (crowded.length > 4 ? 1 : 4); left > 0 && isCrowded(run); left--) {
-      const moves = [...moveIn([run]), ...(random(3) ? moveIn(run.beside) : [])];
+      const moves = [...moveIn([run]), ...(random(3) ? moveIn(run.beside.filter((other) => holding.has(other))) : [])];
       if (total(moves, ({ crowding }) => crowding) >= 0 || !recut(moves)) undo(moves);
     }
     yield 1;
