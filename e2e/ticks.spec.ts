@@ -98,11 +98,14 @@ test('a saved stake-out keeps its stakes through Check it, Recent and a restart'
 test("release 2's job opens planned and ticked, and says once how its order grew", async ({ page }) => {
   const { session: _session, ...stored } = device;
   await page.addInitScript((keys) => {
-    if (window === top && !localStorage.length) Object.entries(keys).forEach((pair) => localStorage.setItem(...pair));
+    if (window === top && !localStorage.length)
+      Object.entries(keys).forEach((pair) => localStorage.setItem(...pair));
   }, stored);
   await page.goto('/projects');
   await page.getByTestId('project-row').filter({ hasText: 'Alder Court' }).click();
-  await expect(page.getByTestId('order-grew')).toContainText(/grown by [\d,]+ sq ft of board, from 169 sheets/);
+  await expect(page.getByTestId('order-grew')).toContainText(
+    /grown by [\d,]+ sq ft of board, from 169 sheets/,
+  );
   await expectAccessible(page);
   await tap(page, 'order-grew-seen');
   await page.reload();

@@ -1,8 +1,8 @@
 import { useCallback, useMemo } from 'react';
 
-import { toggled } from '@/lib/calculation/ticks';
 import { Callout } from '@/components/ui/Callout';
 import { StayAwake } from '@/components/ui/StayAwake';
+import { toggled } from '@/lib/calculation/ticks';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { HangingPlan, Piece } from '@/lib/calculators/drywall/plan';
 import { markOf, tickedPieces } from '@/lib/calculators/drywall/plan/ticks';

@@ -26,7 +26,10 @@ export function useStakeOut(plan: StakePlan, editing: Editing) {
   // These outlast a tick, so that ticking one row of the list draws no other.
   const actions = useMemo(
     () => ({
-      toggle: (step: Step) => change((before) => ticksToToggle(plan, marksIn(before), step).reduce((all, mark) => toggled(all, mark), before)),
+      toggle: (step: Step) =>
+        change((before) =>
+          ticksToToggle(plan, marksIn(before), step).reduce((all, mark) => toggled(all, mark), before),
+        ),
       pick: (next: Focus, jump = false) =>
         usePicked.setState(({ jumps }) => ({ job, spot: spotFor(next), jumps: jumps + Number(jump) })),
     }),

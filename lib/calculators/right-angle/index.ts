@@ -1,4 +1,3 @@
-import { spotTicked } from './outline/progress';
 import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator } from '@/lib/calculation/calculator';
 import { type Refusal } from '@/lib/calculation/definition';
@@ -14,6 +13,7 @@ import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
 import { planStakes, type StakePlan } from './outline/plan';
+import { spotTicked } from './outline/progress';
 import { spotOf } from './outline/stakes';
 import { rulerFor } from './ruler';
 import { answerFor } from './square/answer';
@@ -63,7 +63,11 @@ export const rightAngle = defineCalculator({
       const solved = solve(input, settings);
       const spots = 'errors' in solved || solved.mode !== 'outline' ? [] : solved.stakes.map(spotOf);
       const marks = [...marksIn(ticks)].filter((mark) => !spots.includes(spotTicked(mark)));
-      const moved = formatCount(new Set(marks.map(spotTicked)).size, 'stake that was set has', 'stakes that were set have');
+      const moved = formatCount(
+        new Set(marks.map(spotTicked)).size,
+        'stake that was set has',
+        'stakes that were set have',
+      );
       return { marks, message: `${moved} moved in this layout, and must be set again.` };
     },
   },
