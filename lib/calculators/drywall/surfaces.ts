@@ -50,7 +50,7 @@ const turnedRound = (surface: Surface): Surface => ({
 });
 
 /** What has a shape, in hanging order: the ceiling first. */
-export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
+export function surfacesOf(room: RoomInput): Surface[] {
   if (!hasShape(room)) return [];
   return coveredSurfaces(room).flatMap((covered) => {
     const { id, name, kind, area, face, corners, covering } = covered;
@@ -62,13 +62,11 @@ export function surfacesOf(room: RoomInput, roomId = ''): Surface[] {
     ];
     const front: Surface = {
       id,
-      roomId,
       name,
       kind,
       board: { type: covering.type, sizes: covering.sizes },
       layers: covering.layers,
       standUp: standsUp(room, covered),
-      closet: room.extras[covered.extra ?? -1]?.kind === 'closet',
       length: toSixteenths(face.length),
       left,
       right,

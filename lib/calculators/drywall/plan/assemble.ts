@@ -7,7 +7,6 @@ import type { Rectangle, Surface } from './surfaces';
 
 /** The rectangle to cut, as it lies on its surface; rakes, notches and openings are then cut out of it. */
 export type Piece = Rectangle & {
-  /** Each room's letters start at A. */
   letter: string;
   surface: Surface;
   layer: number;
@@ -33,9 +32,6 @@ export type SurfacePlan = {
 };
 /** A sheet that a ticked surface is cut from has an `id`, which outlasts its number. */
 export type Sheet = { number: number; id?: string; board: Board; pieces: Piece[] };
-
-/** The id of the room that cuts a sheet first, which is where it is stocked and counted. */
-export const stockedIn = ({ pieces }: Sheet): string | undefined => pieces[0]?.surface.roomId;
 
 export type HangingPlan = {
   /** In hanging order, as are the pieces in each, and the sheets by their first piece. */
@@ -73,19 +69,12 @@ export function placeInSheet({
   return { x0: x, x1: x + length, y0: y, y1: y + height };
 }
 
-/** Puts closets last, then letters the pieces and numbers their sheets. */
+/** Letters the pieces and numbers their sheets. */
 export function assemble(hung: readonly HungSurface[], tooLarge: HangingPlan['tooLarge']): HangingPlan {
   const sheets = new Map<CutPiece['from'], Sheet>();
-  const lettered = new Map<string, number>();
-  const ordered = [
-    ...hung.filter(({ surface }) => !surface.closet),
-    ...hung.filter(({ surface }) => surface.closet),
-  ];
-
-  const surfacePlans = ordered.map(({ surface, cuts, marked, buttJoints }) => {
-    const first = lettered.get(surface.roomId) ?? 0;
-    lettered.set(surface.roomId, first + cuts.length);
-    const pieces = cuts.map(({ x0, x1, y0, y1, layer, from, cutAt }, at) => {
+  let lettered = 0;
+  const surfacePlans = hung.map(({ surface, cuts, marked, buttJoints }) => {
+    const pieces = cuts.map(({ x0, x1, y0, y1, layer, from, cutAt }) => {
       const sheet = sheets.get(from) ?? { number: sheets.size + 1, ...from, pieces: [] };
       const narrow = Math.min(x1 - x0, y1 - y0) < NARROW;
       const piece = {
@@ -93,7 +82,7 @@ export function assemble(hung: readonly HungSurface[], tooLarge: HangingPlan['to
         x1,
         y0,
         y1,
-        letter: letterAt(first + at),
+        letter: letterAt(lettered++),
         surface,
         layer,
         narrow,

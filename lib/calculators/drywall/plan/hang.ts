@@ -1,7 +1,7 @@
 import { groupBy, total } from '@/lib/lists';
 
 import { SHEETS, type Board, type BoardType } from '../boards';
-import type { CutPiece, HungSurface, MarkedJoint } from './assemble';
+import type { HungSurface, MarkedJoint } from './assemble';
 import { isAtJamb } from './courses';
 import type { Cutting } from './improve';
 import type { Joints } from './joints';
@@ -44,12 +44,8 @@ const hangingOrder = ({ blank: a }: Placed, { blank: b }: Placed) =>
   (a.run.surface.standUp ? a.run.y0 - b.run.y0 : b.run.y0 - a.run.y0) ||
   a.x0 - b.x0;
 
-/** From the search's runs and sheets to each surface's pieces. `kept` holds the sheets of an earlier plan. */
-export function hang(
-  group: readonly [Supplied, ...Supplied[]],
-  { joints, sheets }: Cutting,
-  kept: readonly CutPiece['from'][] = [],
-): HungSurface[] {
+/** From the search's runs and sheets to each surface's pieces. */
+export function hang(group: readonly [Supplied, ...Supplied[]], { joints, sheets }: Cutting): HungSurface[] {
   const [
     {
       surface: { board },
@@ -57,7 +53,7 @@ export function hang(
     },
   ] = group;
   const placed = sheets.flatMap(({ length, opened, placed: own }) => {
-    const from = (opened && kept[opened.number]) ?? {
+    const from = opened?.from ?? {
       board: boardOf(board.type, board.sizes, supply.width, length),
     };
     return own.map((each) => ({ ...each, from }));

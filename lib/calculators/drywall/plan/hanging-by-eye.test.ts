@@ -1,8 +1,8 @@
 import { seededHouses } from '@/bench/drywall-houses';
 import { seededRandom } from '@/bench/drywall-rooms';
-import { calculate } from '@/testing/calculate';
+import { boxRoom, startJob } from '@/lib/projects/testing/houses';
+import { startApp } from '@/lib/projects/testing/jobs';
 
-import { roomPlanOf } from '../room-plan';
 import { sheetsShort } from './testing/hanger';
 
 const SEED = Number(process.env.SEED ?? 20_270_106);
@@ -23,24 +23,17 @@ function leastJoints(length, courses) {
 const leastIn = ({ length, width }) =>
   leastJoints(length, Math.ceil((width - 0.5) / 48)) + 2 * leastJoints(length, 2) + 2 * leastJoints(width, 2);
 
+/** The project's own order, with its spares, once the whole job is planned. */
 async function orderFor(rooms) {
-  const stack = { 96: 0, 120: 0, 144: 0 };
-  let buttJoints = 0;
-  for (const { length, width } of rooms) {
-    const room = calculate('drywall', {
-      length: `${length}"`,
-      width: `${width}"`,
-      height: `${HEIGHT}"`,
-      ceiling: 'yes',
-      sheet: 'mixed',
-      stock: '8,10,12',
-    });
-    for (const { id, amount } of room.results.materials)
-      if (id.startsWith('board:')) stack[12 * id.split('x').at(-1)] += Number(amount);
-    buttJoints += roomPlanOf(room).hanging.plan.buttJoints;
-  }
-  for (const length in stack) stack[length] += Math.ceil(stack[length] / 40);
-  return { stack, buttJoints };
+  const job = await startJob(await startApp());
+  await job.plan({ stock: '8,10,12' });
+  for (const { label, length, width } of rooms)
+    await job.add(label, boxRoom(`${length}"`, `${width}"`, { height: `${HEIGHT}"` }));
+  const sheets = Object.entries(job.ordered()).map(([id, count]) => [12 * id.split('x').at(-1), count]);
+  return {
+    stack: { 96: 0, 120: 0, 144: 0, ...Object.fromEntries(sheets) },
+    buttJoints: job.job().board.buttJoints,
+  };
 }
 
 describe('the hanger who works by eye', () => {

@@ -1,9 +1,9 @@
 import { total } from '@/lib/lists';
-import type { StepsWithProgress } from '@/lib/steps';
 
 import { crowdingAt, faultAt, jointRun, tooSmallIn, type Joints } from './joints';
 import { pack, type Opened, type Packed } from './packing';
 import { blanksOf, leastJoints, type Blank, type Run, type Supply } from './runs';
+import type { Steps } from './steps';
 
 /** The butt joints of some runs, and the sheets that their pieces come out of. */
 export type Cutting = { joints: Joints; sheets: Packed[] };
@@ -23,16 +23,12 @@ const gathered = (sheets: readonly Packed[]) => total(sheets, ({ spare }) => spa
 const largestFirst = (a: Blank, b: Blank) => b.length * b.height - a.length * a.height;
 
 /** Cuts every piece afresh, a batch at a time so that the cost stays in step with the job. */
-function* packAll(
-  blanks: readonly Blank[],
-  supply: Supply,
-  opened: readonly Opened[],
-): StepsWithProgress<Packed[]> {
+function* packAll(blanks: readonly Blank[], supply: Supply, opened: readonly Opened[]): Steps<Packed[]> {
   const sheets: Packed[] = [];
   for (let at = 0; at < blanks.length; at += PACKED_AT_ONCE) {
     const batch = blanks.slice(at, at + PACKED_AT_ONCE).sort(largestFirst);
     sheets.push(...(pack(batch, supply, at ? [] : opened) ?? []));
-    yield 0;
+    yield;
   }
   return sheets;
 }
@@ -72,14 +68,14 @@ function moveJoint(run: Run, all: Joints, random: Random): Move | null {
 
 /**
  * Takes the one of `starts` that needs the least board, or the first of equals. Then, again and again, cuts a few sheets' pieces another way, perhaps with one joint moved. A try is kept if it takes
- * less board, or the same board with fewer joints or a wider stagger. Yields the share that is done.
+ * less board, or the same board with fewer joints or a wider stagger.
  */
 export function* improve(
   runs: readonly Run[],
   starts: readonly Joints[],
   supply: Supply,
   opened: readonly Opened[],
-): StepsWithProgress<Cutting> {
+): Steps<Cutting> {
   const cuttings: Cutting[] = [];
   for (const joints of starts) {
     const blanks = runs.flatMap((run) => blanksOf(run, joints.get(run)));
@@ -161,7 +157,7 @@ export function* improve(
   for (let at = 1; at <= tries; at++) {
     const moves = random(2) ? moveIn(jointed) : [];
     if (!recut(moves)) undo(moves);
-    if (at % TRIES_PER_STEP === 0) yield at / tries;
+    if (at % TRIES_PER_STEP === 0) yield;
   }
 
   // A joint that a course can do without stays only where it saves a sheet.
@@ -172,7 +168,7 @@ export function* improve(
     const moves = [{ run, was, blanks: blanksOf(run, fewer), crowding: 0 }];
     joints.set(run, fewer);
     if (!Array.from({ length: SPARE_JOINT_TRIES }).some(() => recut(moves))) undo(moves);
-    yield 1;
+    yield;
   }
 
   // Two crowded joints often have to move together, so that their offcuts still pair up.
@@ -180,10 +176,13 @@ export function* improve(
   const crowded = jointed.filter(isCrowded).slice(0, MAX_TRIES / STAGGER_TRIES);
   for (const run of crowded) {
     for (let left = STAGGER_TRIES * (crowded.length > 4 ? 1 : 4); left > 0 && isCrowded(run); left--) {
-      const moves = [...moveIn([run]), ...(random(3) ? moveIn(run.beside.filter((other) => holding.has(other))) : [])];
+      const moves = [
+        ...moveIn([run]),
+        ...(random(3) ? moveIn(run.beside.filter((other) => holding.has(other))) : []),
+      ];
       if (total(moves, ({ crowding }) => crowding) >= 0 || !recut(moves)) undo(moves);
     }
-    yield 1;
+    yield;
   }
   return { joints, sheets };
 }

@@ -4,16 +4,14 @@ import { heightOf, INCH, largestBoard, sheetsByArea, type Surface } from './surf
 
 export const MAX_SURFACE_SHEETS = 400;
 export const MAX_ROOM_SHEETS = 2000;
-export const MAX_JOB_SHEETS = 20_000;
 
-/** Sets aside the surfaces that are too large to plan, or that come after a room or the job has reached its limit. */
+/** Sets aside the surfaces that are too large to plan, or that come after the room has reached its limit. */
 export function withinLimits(all: readonly Surface[]): {
   surfaces: Surface[];
   tooLarge: HangingPlan['tooLarge'];
 } {
   const tooLarge: HangingPlan['tooLarge'] = [];
-  const inRoom = new Map<string, number>();
-  let inJob = 0;
+  let inRoom = 0;
   const surfaces = all.filter((surface) => {
     const sheets = sheetsByArea(surface);
     const { length, width } = SHEETS[largestBoard(surface).size];
@@ -22,16 +20,10 @@ export function withinLimits(all: readonly Surface[]): {
       : [surface.length, heightOf(surface)];
     // A long sliver takes few sheets but many pieces.
     const size = Math.max(sheets, (Math.max(along / length, across / width) / INCH) * surface.layers);
-    const room = (inRoom.get(surface.roomId) ?? 0) + size;
-    const full = room > MAX_ROOM_SHEETS || inJob + size > MAX_JOB_SHEETS;
-    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : full ? 'plan' : null;
-    if (limit) {
-      tooLarge.push({ surface, limit });
-      return false;
-    }
-    inRoom.set(surface.roomId, room);
-    inJob += size;
-    return true;
+    const limit = sheets > MAX_SURFACE_SHEETS ? 'surface' : inRoom + size > MAX_ROOM_SHEETS ? 'plan' : null;
+    if (limit) tooLarge.push({ surface, limit });
+    else inRoom += size;
+    return !limit;
   });
   return { surfaces, tooLarge };
 }

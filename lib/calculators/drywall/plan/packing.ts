@@ -1,10 +1,11 @@
+import type { CutPiece } from './assemble';
 import type { Blank, Supply } from './runs';
 
 /** A rectangle of board, and where it lies in its sheet. */
 export type Space = { x: number; y: number; length: number; height: number };
 
 /** A sheet of an earlier plan that is already cut into. `spaces` is what is left of it. */
-export type Opened = { number: number; spaces: readonly Space[] };
+export type Opened = { from: CutPiece['from']; spaces: readonly Space[] };
 
 export type Placed = { blank: Blank; x: number; y: number };
 

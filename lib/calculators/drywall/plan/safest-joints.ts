@@ -1,7 +1,6 @@
-import type { Steps } from '@/lib/steps';
-
 import { AT_CORNER, faultsIn, LINED_UP, longestPieces, type Joints } from './joints';
 import type { Run } from './runs';
+import type { Steps } from './steps';
 
 type Trail = { run: Run; x: number; before: Trail | null };
 /** `last` holds each run's latest joint, or its start. */

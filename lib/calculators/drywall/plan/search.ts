@@ -1,10 +1,10 @@
 import { total } from '@/lib/lists';
-import type { Steps } from '@/lib/steps';
 
 import { faultsIn, jointRun, tooSmallIn, type Joints } from './joints';
 import type { Offcuts } from './offcuts';
 import { blanksOf, leastJoints, type Run, type Supply } from './runs';
 import { safestJoints } from './safest-joints';
+import type { Steps } from './steps';
 
 // Work is bounded by count, never by the clock, so that a room always gets the same plan.
 const SWEEP_BUDGET = 1_000_000;

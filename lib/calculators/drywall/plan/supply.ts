@@ -1,10 +1,10 @@
 import { total } from '@/lib/lists';
-import type { Steps } from '@/lib/steps';
 
 import { SHEETS } from '../boards';
 import type { HungSurface } from './assemble';
 import { leastJoints, runsOf, type Run, type Supply } from './runs';
 import { ascending } from './shape';
+import type { Steps } from './steps';
 import { INCH, type Surface } from './surfaces';
 
 /** A surface with the width of board that it takes, and its runs in that width. */

@@ -19,10 +19,8 @@ export type Opening = Rectangle & { label: string };
 
 /** One flat face, as the hanger looks at it, in sixteenths. Its studs or joists always run up it. */
 export type Surface = {
-  /** Unique in its room, and the same after a rename or a new measurement: ticks and stored plans go by it. */
+  /** Unique in its room, and the same after a rename or a new measurement: ticks go by it. */
   id: string;
-  /** The id of the room that it is in, so that one plan can cover several rooms. */
-  roomId: string;
   name: string;
   kind: 'wall' | 'ceiling' | 'slope';
   /**
@@ -33,8 +31,6 @@ export type Surface = {
   layers: number;
   /** The sheets go up with their length along the studs. Only a wall can be stood up. */
   standUp: boolean;
-  /** It is hung last, from the offcuts of the other surfaces. */
-  closet: boolean;
   length: number;
   /** The heights of its ends. On a ceiling, both are its size along the joists. */
   left: number;

@@ -4,7 +4,7 @@ import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/mea
 import { BOARD_TYPES, boardName, SHEETS } from '../boards';
 import { type MarkedJoint, type Piece, type HangingPlan } from './assemble';
 import type { Block } from './blocking';
-import { MAX_JOB_SHEETS, MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
+import { MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
 import { largestBoard, toInches, topAt, type Corner, type Rectangle, type Surface } from './surfaces';
 
@@ -187,6 +187,6 @@ export function tooLargeText(tooLarge: HangingPlan['tooLarge']): string[] {
     names('surface') &&
       `${names('surface')}: not drawn, as a surface of over ${MAX_SURFACE_SHEETS} sheets is too large to plan. The order still counts it.`,
     names('plan') &&
-      `${names('plan')}: not drawn, as a plan stops at about ${formatAmount(MAX_ROOM_SHEETS)} sheets in a room, or ${formatAmount(MAX_JOB_SHEETS)} in a job. The order still counts them.`,
+      `${names('plan')}: not drawn, as a plan stops at about ${formatAmount(MAX_ROOM_SHEETS)} sheets in a room. The order still counts them.`,
   ].filter(Boolean);
 }

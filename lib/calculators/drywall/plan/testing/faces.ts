@@ -15,7 +15,7 @@ const cornersOf = ({ length, tops: [left, middle, right] }) => [
 ];
 
 /** In the order of hanging. `gap` may be left bare at the floor. */
-export function facesOf({ ceiling, walls, covering, closet = false }) {
+export function facesOf({ ceiling, walls, covering }) {
   const faces = [];
   if (ceiling) {
     const flat = (kind, length, height, fromRight) =>
@@ -62,7 +62,6 @@ export function facesOf({ ceiling, walls, covering, closet = false }) {
   }
   return faces.map((face) => ({
     ...face,
-    closet,
     sizes: face.sizes ?? [face.size],
     corners: face.outline ?? cornersOf(face),
   }));

@@ -4,18 +4,16 @@ import { planSurfaces } from '..';
 import { areaOf, facesOf } from './faces';
 
 /** What the planner is given for a room in plain inches. */
-export const surfacesFor = (room, roomId = '') =>
+export const surfacesFor = (room) =>
   facesOf(room).map((face, at) => {
     const [left, middle, right] = face.tops.map((top) => top * 16);
     return {
       id: `face:${at}`,
-      roomId,
       name: face.name ?? `Face ${at + 1}`,
       kind: face.kind,
       board: { type: face.type, sizes: face.sizes },
       layers: face.layers,
       standUp: Boolean(face.standUp),
-      closet: face.closet,
       length: face.length * 16,
       left,
       right,
@@ -33,8 +31,6 @@ export const surfacesFor = (room, roomId = '') =>
       area: exact(Math.round(areaOf(face.corners)), 144),
     };
   });
-
-export const surfacesForAll = (rooms) => rooms.flatMap((room, at) => surfacesFor(room, `room:${at}`));
 
 export const planOf = (room) => planSurfaces(surfacesFor(room));
 
