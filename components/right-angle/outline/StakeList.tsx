@@ -40,13 +40,13 @@ function useRowsDrawn(total: number): number {
   return drawn;
 }
 
-const AGAIN: Caution = { tone: 'warning', message: 'Pull it again.' };
+const AGAIN = { tone: 'warning', brief: 'Pull it again.' } as const;
 
-const SmallCaution = ({ tone, message }: Caution) => (
+const SmallCaution = ({ tone, brief }: Pick<Caution, 'tone' | 'brief'>) => (
   <View style={styles.caution}>
     {tone === 'warning' && <Icon name="warning-outline" size={18} tint={colour.warning} />}
     <AppText variant="small" tint={tone === 'warning' ? colour.warning : undefined} style={styles.pull}>
-      {message}
+      {brief}
     </AppText>
   </View>
 );
@@ -69,7 +69,7 @@ const StakeRow = memo(function StakeRow({ plan, step, standing, inHand, pick, to
     <View style={[styles.row, inHand && { backgroundColor: tintedFill(accent) }]}>
       <Touch
         testID={`stake-${stake.name}`}
-        label={[title, pullWords(plan, step), place, ...cautions.map(({ message }) => message)]
+        label={[title, pullWords(plan, step), place, ...cautions.map(({ brief }) => brief)]
           .filter(Boolean)
           .join(', ')}
         onPress={() => pick(step, true)}
@@ -98,7 +98,7 @@ const StakeRow = memo(function StakeRow({ plan, step, standing, inHand, pick, to
           </AppText>
         ) : null}
         {cautions.map((caution) => (
-          <SmallCaution key={caution.message} {...caution} />
+          <SmallCaution key={caution.brief} {...caution} />
         ))}
         <PassedOver plan={plan} step={step} />
       </Touch>

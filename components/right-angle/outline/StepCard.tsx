@@ -12,7 +12,6 @@ import { slopeLength } from '@/lib/calculators/right-angle/outline/rods';
 import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
 import {
   cautionsAt,
-  cautionWords,
   placeWords,
   pullWords,
   stakeTitle,
@@ -36,12 +35,13 @@ function pullFigure(plan: StakePlan, stake: Stake, { from, length }: Pull): Row 
 function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
   const askForReadings = useStakeCheck(plan, work);
   const { stake, pulls } = step;
+  const cautions = cautionsAt(plan, step);
   const set = work.isSet(step);
   const checked = plan.checks.some((check) => check.stake === stake);
   useAnnouncement(
     stale
       ? null
-      : `${stakeTitle(stake, plan)}: ${[pullWords(plan, step), ...cautionWords(plan, step)].join('. ')}`,
+      : `${stakeTitle(stake, plan)}: ${[pullWords(plan, step), ...cautions.map(({ message }) => message)].join('. ')}`,
   );
 
   function setAndGoOn() {
@@ -83,8 +83,8 @@ function Pulls({ plan, work, stale, step }: Props & { step: Step }) {
           />
         )}
       </ButtonRow>
-      {cautionsAt(plan, step).map((caution) => (
-        <Callout key={caution.message} testID="stake-caution" {...caution} />
+      {cautions.map(({ tone, message }) => (
+        <Callout key={message} testID="stake-caution" tone={tone} message={message} />
       ))}
     </>
   );

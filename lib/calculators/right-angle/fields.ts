@@ -5,8 +5,10 @@ export const MAX_READINGS = 30;
 const MAX_SIDES = 40;
 export const MAX_PIERS = 100;
 const MAX_OFFSETS = 4;
-/** Corners, offset stakes and piers, with room for the extra stakes that a short tape takes. */
-export const MAX_STAKES = MAX_SIDES * (1 + MAX_OFFSETS) + 2 * MAX_PIERS;
+/** Corners, offset stakes and piers together. More would not fit in a saved record. */
+export const MAX_STAKES = 180;
+/** For lists that hold the extra stakes of a short tape too. */
+export const MAX_STEPS = 2 * MAX_STAKES;
 
 const LENGTH = {
   kind: 'length',
@@ -243,7 +245,7 @@ export const FIELDS = {
     label: 'Rod readings',
     itemLabel: 'Rod',
     fields: { spot: SPOT, rod: { ...ROD, optional: false } },
-    max: MAX_STAKES,
+    max: MAX_STEPS,
     when: staking,
   },
   rows: {
@@ -325,7 +327,7 @@ export const FIELDS = {
     label: 'Checked stakes',
     itemLabel: 'Check',
     fields: CHECK_FIELDS,
-    max: MAX_STAKES,
+    max: MAX_STEPS,
     when: staking,
   },
   /** A stake's spot for each time that it was found out of place and then checked again. */
@@ -335,7 +337,7 @@ export const FIELDS = {
     label: 'Moved stakes',
     itemLabel: 'Move',
     fields: { spot: SPOT },
-    max: MAX_STAKES,
+    max: MAX_STEPS,
     when: staking,
   },
   /** Angled sides that close as they were entered are left so, which keeps an earlier version's stakes where they are. */

@@ -1,5 +1,6 @@
 import { alongLine, distance, leftOf } from '@/lib/drawing/geometry';
 import type { Point } from '@/lib/drawing/scene';
+import { total } from '@/lib/lists';
 
 import type { Step } from './order';
 import { fallOf, type Ground } from './rods';
@@ -31,8 +32,10 @@ const unit = (from: Point, to: Point): Point => {
   return { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
 };
 
-/** The farthest that the errors can add up to, in any direction. */
-function reachOf(errors: Errors<Point>): number {
+/** The farthest that the errors can add up to, in any direction. Under `small`, a rough figure that errs high will do. */
+function reachOf(errors: Errors<Point>, small: number): number {
+  const allOneWay = total([...errors.values()], ({ x, y }) => Math.sqrt(x * x + y * y));
+  if (allOneWay < small) return allOneWay;
   let most = 0;
   for (let step = 0; step < WAYS_TRIED; step++) {
     const [cos, sin] = [Math.cos((step * Math.PI) / WAYS_TRIED), Math.sin((step * Math.PI) / WAYS_TRIED)];
@@ -44,10 +47,11 @@ function reachOf(errors: Errors<Point>): number {
 }
 
 /**
- * For each step's stake: every pull rounded as it is written and then misread, from stakes that were
- * set in the same way. Infinite where the tapes don't fix the stake at all.
+ * The stakes that can land past the tolerance, with every pull rounded as it is written and then misread, from stakes
+ * that were set in the same way. The miss is infinite where the tapes don't fix the stake at all.
+ * An extra stake's miss shows only in those that are pulled from it.
  */
-export function worstMisses(ground: Ground, steps: Step[], baseline: Baseline): Map<Stake, Miss> {
+export function unsureStakes(ground: Ground, steps: Step[], baseline: Baseline, tolerance: number): Map<Stake, Miss> {
   const errorsAt = new Map<Stake, Errors<Point>>();
   const misses = new Map<Stake, number>();
   let sources = ROUNDING;
@@ -107,7 +111,7 @@ export function worstMisses(ground: Ground, steps: Step[], baseline: Baseline): 
     // Tapes swing in arcs, which shows when the miss is not small beside the triangle that they make.
     const [first, second] = step.pulls;
     const room = first && second ? Math.abs(leftOf(first.from.at, second.from.at, step.stake.at)) : Infinity;
-    const reach = reachOf(errors);
+    const reach = reachOf(errors, Math.min(0.8 * tolerance, room / 4));
     const miss = reach + reach ** 2 / room;
     const fromLostStake = step.pulls.some(({ from }) => misses.get(from) === Infinity);
     misses.set(step.stake, reach < room / 4 && !fromLostStake ? miss : Infinity);
@@ -128,9 +132,9 @@ export function worstMisses(ground: Ground, steps: Step[], baseline: Baseline): 
   }
   const isPlaced = misses.has(baseline[0]);
   return new Map(
-    [...misses].map(([stake, onGround]) => [
+    [...misses].filter(([{ kind }, miss]) => kind !== 'extra' && miss > tolerance).map(([stake, onGround]) => [
       stake,
-      { onGround, inShape: isPlaced && onGround < Infinity ? reachOf(besideBaseline(stake)) : onGround },
+      { onGround, inShape: isPlaced && onGround < Infinity ? reachOf(besideBaseline(stake), tolerance) : onGround },
     ]),
   );
 }

@@ -5,7 +5,7 @@ import type { Form } from '@/lib/forms/fields';
 import { itemsAt, type Changes } from '@/lib/forms/form';
 import { fromFloat, ZERO } from '@/lib/measure/exact';
 
-import { MAX_STAKES, type CheckInput } from '../fields';
+import { MAX_STEPS, type CheckInput } from '../fields';
 import { errorIn, type Shift, type Verdict } from '../judging';
 import type { Ruler } from '../ruler';
 import { alongSlope, levelOf } from '../slope';
@@ -142,7 +142,7 @@ export function withCheck(
     const isSpoiled = other.waitsFor === stake || (wasOut && pulledFrom(plan.steps, other.stake).has(stake));
     return [isSpoiled ? { ...item, spot: ANCHOR_MOVED } : item];
   });
-  const moves = [...itemsAt(form, 'moves'), ...(wasOut ? [{ spot: spotOf(stake) }] : [])].slice(-MAX_STAKES);
+  const moves = [...itemsAt(form, 'moves'), ...(wasOut ? [{ spot: spotOf(stake) }] : [])].slice(-MAX_STEPS);
   return { checks: [...others, check], moves };
 }
 

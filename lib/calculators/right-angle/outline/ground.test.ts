@@ -304,3 +304,16 @@ it('lays out several offsets at once, each by its name', () => {
   expect(lines(calculation, 'Footing, 8" outside')[0]).toBe(`Line A out to B out: 33' 4"`);
   expect(solve(outline(SLAB, { ...offsets, offset: 4 })).errors[0].path).toBe('offsets.0.by');
 });
+
+it('keeps the largest layout inside the 64 kB that a record may take, and refuses a larger one', () => {
+  const rows = [2, 10, 18, 26, 34].flatMap((setback, at) =>
+    Object.entries({ side: 1, count: 20, setback, inset: 1 }).map(([name, value]) => [`rows.${at}.${name}`, value]),
+  );
+  const comb = outline(`95 left 40 left ${'5 left 4 right 5 right 4 left '.repeat(9)}5 left 40 left`, {
+    ...Object.fromEntries(rows),
+    ...rods(...Array.from({ length: 40 }, (_, at) => 2 + (at % 5))),
+    ...{ offset: 1, tape: '25', tolerance: '1/8', pins: 200, fromPin: 10, setbackA: 20 },
+  });
+  expect(Buffer.byteLength(JSON.stringify(solve(comb)))).toBeLessThan(63_000);
+  expect(solve({ ...comb, 'offsets.0.by': 2 }).errors[0].message).toContain('at most 180');
+});

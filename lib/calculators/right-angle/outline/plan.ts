@@ -6,7 +6,7 @@ import { fromFloat } from '@/lib/measure/exact';
 import { tapeLength, type RightAngleInput } from '../fields';
 import { toleranceFor } from '../judging';
 import type { Ruler } from '../ruler';
-import { worstMisses, type Miss } from './accuracy';
+import { unsureStakes, type Miss } from './accuracy';
 import { judgeChecks, type StakeCheck } from './checks';
 import { onLot } from './lot';
 import { orderWork, stringStep, type Step } from './order';
@@ -26,7 +26,7 @@ export type StakePlan = Plot &
     levelLine: Fraction | null;
     longest: Line;
     steps: Step[];
-    /** The stakes that may land past the tolerance. An extra stake's miss shows in those that are pulled from it. */
+    /** The stakes that may land past the tolerance. */
     unsure: Map<Stake, Miss>;
     proofs: Proofs;
     checks: StakeCheck[];
@@ -91,11 +91,7 @@ export function planStakes(input: RightAngleInput, ruler: Ruler): StakePlan | Re
     longest,
     stakes,
     steps,
-    unsure: new Map(
-      [...worstMisses(ground, steps, baseline)].filter(
-        ([{ kind }, { onGround }]) => kind !== 'extra' && onGround > tolerance.valueOf(),
-      ),
-    ),
+    unsure: unsureStakes(ground, steps, baseline, tolerance.valueOf()),
     proofs: findProofs(corners, steps, tape),
     checks,
     outdated: [...new Set(input.checks.map(({ stake }) => stake))].filter((name) => !counted.has(name)),

@@ -4,7 +4,7 @@ import { fitAngledSides, isClosed } from '@/lib/outline/fit';
 import type { Side } from '@/lib/outline/outline';
 import { radiusPerSide, regularSides } from '@/lib/outline/shapes';
 
-import type { RightAngleInput } from '../fields';
+import { MAX_STAKES, type RightAngleInput } from '../fields';
 import type { Ruler } from '../ruler';
 import { layOutLot, type Lot } from './lot';
 import { layOutOffsets, type Offset } from './offset';
@@ -58,6 +58,9 @@ export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal
   if ('errors' in laid) return laid;
   const offsets = layOutOffsets(input, outline, ruler);
   if ('errors' in offsets) return offsets;
+  const count = outline.corners.length * (1 + offsets.length) + laid.piers.length;
+  if (count > MAX_STAKES)
+    return refuse('offsets', `That makes ${count} stakes, and one layout takes at most ${MAX_STAKES}. Remove an offset`);
   return {
     ...outline,
     ruler,

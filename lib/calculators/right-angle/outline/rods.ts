@@ -5,7 +5,7 @@ import type { Form } from '@/lib/forms/fields';
 import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
 import { fromFloat } from '@/lib/measure/exact';
 
-import { MAX_STAKES, type RightAngleInput } from '../fields';
+import { MAX_STEPS, type RightAngleInput } from '../fields';
 import type { Ruler } from '../ruler';
 import { alongSlope, fallBetween } from '../slope';
 import { spotOf, type Stake } from './stakes';
@@ -42,7 +42,7 @@ export function withRod(form: Form, corners: Stake[], stake: Stake, rod: string)
   const [side, spot] = [sideOf(form.mode, corners, stake), rodSpot(stake)];
   if (side >= 0) return { [`sides.${side}.rod`]: rod };
   const others = itemsAt(form, 'rods').filter((item) => item.spot !== spot);
-  return { rods: rod ? [...others, { spot, rod }].slice(-MAX_STAKES) : others };
+  return { rods: rod ? [...others, { spot, rod }].slice(-MAX_STEPS) : others };
 }
 
 export const fallOf = ({ rods }: Ground, one: Stake, other: Stake): Fraction | null =>

@@ -99,33 +99,32 @@ const FAR_OFF = 3;
 const isHarmless = ({ tolerance }: StakePlan, { onGround, inShape }: Miss) =>
   inShape <= tolerance.valueOf() && onGround <= 1;
 
+function howFar({ ruler: { finest, write } }: StakePlan, { onGround }: Miss): string {
+  return onGround > FAR_OFF ? 'far off' : `up to ${write(finest.mul(fromFloat(onGround).div(finest).ceil()))} off`;
+}
+
 function missWords(plan: StakePlan, names: string, miss: Miss): string {
   const { ruler, tolerance, choices } = plan;
-  const roundedUp = ruler.finest.mul(fromFloat(Math.min(miss.onGround, FAR_OFF)).div(ruler.finest).ceil());
-  const off = `Read to 1/16", the pulls can put ${names} ${miss.onGround > FAR_OFF ? 'far' : `up to ${ruler.write(roundedUp)}`} off`;
-  if (isHarmless(plan, miss))
-    return `${off} on the lot. The outline itself stays within ${ruler.write(tolerance)}.`;
-  const advice =
-    choices.tape === 'any' ? 'Check against the sides' : 'Use a longer tape, or check against the sides';
+  const off = `Read to 1/16", the pulls can put ${names} ${howFar(plan, miss)}`;
+  if (isHarmless(plan, miss)) return `${off} on the lot. The outline itself stays within ${ruler.write(tolerance)}.`;
+  const advice = choices.tape === 'any' ? 'Check against the sides' : 'Use a longer tape, or check against the sides';
   return `${off}, past the ${ruler.write(tolerance)} tolerance. ${advice}.`;
 }
 
-export type Caution = { tone: 'warning' | 'note'; message: string };
+/** `brief` is for a list of every stake, and `message` for the stake in hand. */
+export type Caution = { tone: 'warning' | 'note'; brief: string; message: string };
 
-/** What to say at the stake itself. */
 export function cautionsAt(plan: StakePlan, { stake, flaw }: Step): Caution[] {
+  const cautions: Caution[] = [];
+  if (flaw)
+    cautions.push({ tone: 'warning', brief: `Careful: ${FLAW_WORDS[flaw]}.`, message: flawWords(plan, flaw, stake.name) });
   const miss = plan.unsure.get(stake);
-  const cautions: Caution[] = flaw ? [{ tone: 'warning', message: flawWords(plan, flaw, stake.name) }] : [];
-  if (miss)
-    cautions.push({
-      tone: isHarmless(plan, miss) ? 'note' : 'warning',
-      message: missWords(plan, stake.name, miss),
-    });
+  if (miss) {
+    const [tone, where] = isHarmless(plan, miss) ? (['note', ' on the lot'] as const) : (['warning', ''] as const);
+    cautions.push({ tone, brief: `Can land ${howFar(plan, miss)}${where}.`, message: missWords(plan, stake.name, miss) });
+  }
   return cautions;
 }
-
-export const cautionWords = (plan: StakePlan, step: Step): string[] =>
-  cautionsAt(plan, step).map(({ message }) => message);
 
 export function stepWarnings(plan: StakePlan): string[] {
   const flaws = (['tape', 'angle', 'house'] as const).flatMap((flaw) => {

@@ -98,6 +98,8 @@ export const angledFootprints = fc
   .map(walked)
   .filter(({ fields }) => !Object.values(fields).some((text) => /^(left|right)0\./.test(text)));
 
+const nameIn = (label) => label.endsWith('Lot pins') ? 'Pin 2' : /(\w+(?: (?:out|in)(?: \d)?)?)$/.exec(label)[1];
+
 /**
  * Sets every stake as the list says, each from the stakes as they were really set. The first two lie along x.
  * `misread` is added to each pull, and a pull that is given for the slope lies along it, between the `heights`.
@@ -106,7 +108,7 @@ export function followList(calculation, { misread = () => 0, heights = {} } = {}
   const stakes = {};
   const inside = /on your (left|right) facing from A to B/.exec(calculation.results.sentence)[1];
   for (const { label, value } of rowsOf(calculation, 'Stake-out')) {
-    const name = label.endsWith('Lot pins') ? 'Pin 2' : /(\w+(?: (?:out|in)(?: \d)?)?)$/.exec(label)[1];
+    const name = nameIn(label);
     const [first, second] = value
       .split(/\. /)[0]
       .split(', ')
@@ -135,6 +137,4 @@ export function followList(calculation, { misread = () => 0, heights = {} } = {}
 
 /** The stakes whose own step says that they may land past the tolerance. */
 export const flaggedIn = (calculation) =>
-  rowsOf(calculation, 'Stake-out').flatMap(
-    ({ value }) => /the pulls can put (.+?) (?:far|up to .+?) off/.exec(value)?.[1] ?? [],
-  );
+  rowsOf(calculation, 'Stake-out').flatMap(({ label, value }) => (value.includes('Can land') ? nameIn(label) : []));
