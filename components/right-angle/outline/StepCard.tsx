@@ -10,12 +10,7 @@ import type { Pull, Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
 import { slopeLength } from '@/lib/calculators/right-angle/outline/rods';
 import type { Stake } from '@/lib/calculators/right-angle/outline/stakes';
-import {
-  cautionsAt,
-  placeWords,
-  pullWords,
-  stakeTitle,
-} from '@/lib/calculators/right-angle/outline/wording';
+import { cautionsAt, placeWords, pullWords, stakeTitle } from '@/lib/calculators/right-angle/outline/wording';
 import { vibrate } from '@/stores/app/vibrate';
 
 import { Proofs } from './Proofs';

@@ -51,7 +51,12 @@ function reachOf(errors: Errors<Point>, small: number): number {
  * that were set in the same way. The miss is infinite where the tapes don't fix the stake at all.
  * An extra stake's miss shows only in those that are pulled from it.
  */
-export function unsureStakes(ground: Ground, steps: Step[], baseline: Baseline, tolerance: number): Map<Stake, Miss> {
+export function unsureStakes(
+  ground: Ground,
+  steps: Step[],
+  baseline: Baseline,
+  tolerance: number,
+): Map<Stake, Miss> {
   const errorsAt = new Map<Stake, Errors<Point>>();
   const misses = new Map<Stake, number>();
   let sources = ROUNDING;
@@ -132,9 +137,14 @@ export function unsureStakes(ground: Ground, steps: Step[], baseline: Baseline, 
   }
   const isPlaced = misses.has(baseline[0]);
   return new Map(
-    [...misses].filter(([{ kind }, miss]) => kind !== 'extra' && miss > tolerance).map(([stake, onGround]) => [
-      stake,
-      { onGround, inShape: isPlaced && onGround < Infinity ? reachOf(besideBaseline(stake), tolerance) : onGround },
-    ]),
+    [...misses]
+      .filter(([{ kind }, miss]) => kind !== 'extra' && miss > tolerance)
+      .map(([stake, onGround]) => [
+        stake,
+        {
+          onGround,
+          inShape: isPlaced && onGround < Infinity ? reachOf(besideBaseline(stake), tolerance) : onGround,
+        },
+      ]),
   );
 }

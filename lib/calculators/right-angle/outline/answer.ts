@@ -34,7 +34,11 @@ import {
 const FAR_PAST_BASELINE = 3;
 
 function stepRow(plan: StakePlan, step: Step, at: number) {
-  const remarks = [unusualPlace(plan, step), ...cautionsAt(plan, step).map(({ brief }) => brief), ...passedOverParts(plan, step)];
+  const remarks = [
+    unusualPlace(plan, step),
+    ...cautionsAt(plan, step).map(({ brief }) => brief),
+    ...passedOverParts(plan, step),
+  ];
   return {
     label: `${at + 1}. ${stakeTitle(step.stake, plan)}`,
     value: [pullWords(plan, step), remarks.filter(Boolean).join(' ')].filter(Boolean).join('. '),

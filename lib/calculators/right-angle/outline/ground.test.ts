@@ -307,7 +307,10 @@ it('lays out several offsets at once, each by its name', () => {
 
 it('keeps the largest layout inside the 64 kB that a record may take, and refuses a larger one', () => {
   const rows = [2, 10, 18, 26, 34].flatMap((setback, at) =>
-    Object.entries({ side: 1, count: 20, setback, inset: 1 }).map(([name, value]) => [`rows.${at}.${name}`, value]),
+    Object.entries({ side: 1, count: 20, setback, inset: 1 }).map(([name, value]) => [
+      `rows.${at}.${name}`,
+      value,
+    ]),
   );
   const comb = outline(`95 left 40 left ${'5 left 4 right 5 right 4 left '.repeat(9)}5 left 40 left`, {
     ...Object.fromEntries(rows),

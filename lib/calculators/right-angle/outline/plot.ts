@@ -60,7 +60,10 @@ export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal
   if ('errors' in offsets) return offsets;
   const count = outline.corners.length * (1 + offsets.length) + laid.piers.length;
   if (count > MAX_STAKES)
-    return refuse('offsets', `That makes ${count} stakes, and one layout takes at most ${MAX_STAKES}. Remove an offset`);
+    return refuse(
+      'offsets',
+      `That makes ${count} stakes, and one layout takes at most ${MAX_STAKES}. Remove an offset`,
+    );
   return {
     ...outline,
     ruler,

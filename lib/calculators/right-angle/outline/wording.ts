@@ -100,14 +100,18 @@ const isHarmless = ({ tolerance }: StakePlan, { onGround, inShape }: Miss) =>
   inShape <= tolerance.valueOf() && onGround <= 1;
 
 function howFar({ ruler: { finest, write } }: StakePlan, { onGround }: Miss): string {
-  return onGround > FAR_OFF ? 'far off' : `up to ${write(finest.mul(fromFloat(onGround).div(finest).ceil()))} off`;
+  return onGround > FAR_OFF
+    ? 'far off'
+    : `up to ${write(finest.mul(fromFloat(onGround).div(finest).ceil()))} off`;
 }
 
 function missWords(plan: StakePlan, names: string, miss: Miss): string {
   const { ruler, tolerance, choices } = plan;
   const off = `Read to 1/16", the pulls can put ${names} ${howFar(plan, miss)}`;
-  if (isHarmless(plan, miss)) return `${off} on the lot. The outline itself stays within ${ruler.write(tolerance)}.`;
-  const advice = choices.tape === 'any' ? 'Check against the sides' : 'Use a longer tape, or check against the sides';
+  if (isHarmless(plan, miss))
+    return `${off} on the lot. The outline itself stays within ${ruler.write(tolerance)}.`;
+  const advice =
+    choices.tape === 'any' ? 'Check against the sides' : 'Use a longer tape, or check against the sides';
   return `${off}, past the ${ruler.write(tolerance)} tolerance. ${advice}.`;
 }
 
@@ -117,11 +121,21 @@ export type Caution = { tone: 'warning' | 'note'; brief: string; message: string
 export function cautionsAt(plan: StakePlan, { stake, flaw }: Step): Caution[] {
   const cautions: Caution[] = [];
   if (flaw)
-    cautions.push({ tone: 'warning', brief: `Careful: ${FLAW_WORDS[flaw]}.`, message: flawWords(plan, flaw, stake.name) });
+    cautions.push({
+      tone: 'warning',
+      brief: `Careful: ${FLAW_WORDS[flaw]}.`,
+      message: flawWords(plan, flaw, stake.name),
+    });
   const miss = plan.unsure.get(stake);
   if (miss) {
-    const [tone, where] = isHarmless(plan, miss) ? (['note', ' on the lot'] as const) : (['warning', ''] as const);
-    cautions.push({ tone, brief: `Can land ${howFar(plan, miss)}${where}.`, message: missWords(plan, stake.name, miss) });
+    const [tone, where] = isHarmless(plan, miss)
+      ? (['note', ' on the lot'] as const)
+      : (['warning', ''] as const);
+    cautions.push({
+      tone,
+      brief: `Can land ${howFar(plan, miss)}${where}.`,
+      message: missWords(plan, stake.name, miss),
+    });
   }
   return cautions;
 }

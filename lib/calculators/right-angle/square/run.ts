@@ -75,8 +75,10 @@ function runsOf(form: Form, previous: Form | null): Form[] {
  */
 export function followEdit(form: Form, after: Form, { changes, previous }: Edit): Changes {
   const names = ['a', 'b', ...DIAGONALS, ...OPPOSITE_SIDES];
-  if (names.some((name) => name in changes))
-    return { keyed: names.filter((name) => name in changes || wasKeyed(form, name)).join(' ') };
+  if (names.some((name) => name in changes)) {
+    const keyed = names.filter((name) => name in changes || wasKeyed(form, name)).join(' ');
+    return sameSides(form, after) ? { keyed } : { keyed, halfRead: [] };
+  }
   if (after.mode === form.mode || wasKeyed(form, 'a') || wasKeyed(form, 'b')) return {};
   const run = runsOf(form, previous()).find(({ mode }) => mode === after.mode);
   if (!run || (inUse(run, DIAGONALS).length && !isMeasured(run))) return {};

@@ -98,7 +98,8 @@ export const angledFootprints = fc
   .map(walked)
   .filter(({ fields }) => !Object.values(fields).some((text) => /^(left|right)0\./.test(text)));
 
-const nameIn = (label) => label.endsWith('Lot pins') ? 'Pin 2' : /(\w+(?: (?:out|in)(?: \d)?)?)$/.exec(label)[1];
+const nameIn = (label) =>
+  label.endsWith('Lot pins') ? 'Pin 2' : /(\w+(?: (?:out|in)(?: \d)?)?)$/.exec(label)[1];
 
 /**
  * Sets every stake as the list says, each from the stakes as they were really set. The first two lie along x.
@@ -137,4 +138,6 @@ export function followList(calculation, { misread = () => 0, heights = {} } = {}
 
 /** The stakes whose own step says that they may land past the tolerance. */
 export const flaggedIn = (calculation) =>
-  rowsOf(calculation, 'Stake-out').flatMap(({ label, value }) => (value.includes('Can land') ? nameIn(label) : []));
+  rowsOf(calculation, 'Stake-out').flatMap(({ label, value }) =>
+    value.includes('Can land') ? nameIn(label) : [],
+  );
