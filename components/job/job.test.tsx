@@ -28,16 +28,19 @@ it("plans a job, changes its rooms and shares the client's bid", async () => {
   await operations.setRate(projectId, 'hanging', 500);
   await operations.setRate(projectId, 'markup', 20_000);
   await openApp(`/projects/${projectId}`);
+  await tap('section-order');
   await tap('plan-job');
   await shows('job-plan', /2 rooms planned/);
-  await shows('job-sheets', '17');
+  await shows('order-sheets', '17');
 
+  await tap('section-rooms');
   await tap('change-rooms');
   await tap('height-other');
   await tapKeys(['1', '2', 'done']);
   // 8 more sheets are 384 sq ft at $0.50, and 20%.
   await shows('apply-change', /Change 2 rooms\+8 sheets, \+\$230\.40/);
   await tap('apply-change');
+  await tap('section-bid');
   await shows('job-price', '$691.20');
 
   await act(async () => router.push(`/projects/${projectId}/pdf?for=client`));
@@ -72,12 +75,13 @@ it("carries a change into a room's unsaved edit, and takes it back with the Undo
 it('keeps a planned job in its lengths when the last one is unchecked', async () => {
   const { projectId } = await startJob('Cedar Way');
   await openApp(`/projects/${projectId}`);
+  await tap('section-order');
   await tap('plan-job');
   await screen.findByTestId('job-plan');
   await tap('plan-options');
   await tap('field-stock-4x12');
   await shows('notice', /at least one length/);
-  await shows('job-sheets', '17');
+  await shows('order-sheets', '17');
 });
 
 it('keeps a half-keyed room to finish, and warns of a unit slip', async () => {

@@ -17,6 +17,7 @@ it('saves a room, shares its order, and restores it from a shared backup after a
   expect(screen.getByTestId('field-length')).not.toHaveTextContent("12'");
 
   await tap('notice-action');
+  await tap('section-order');
   await tap('share-order');
   await waitFor(() => expect(shareText).toHaveBeenCalled());
   // 396 sq ft and 10% is 13.6 sheets.

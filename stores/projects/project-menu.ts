@@ -41,7 +41,7 @@ export async function createProject(): Promise<void> {
   const id = await askForNewProject();
   if (!id) return;
   chooseForSaving(id);
-  notify({ message: 'Project created', action: { label: 'Open', run: () => openProject(id) } });
+  openProject(id);
 }
 
 export async function addCalculation(projectId: string): Promise<void> {

@@ -79,7 +79,7 @@ export async function walk(phone: Phone, step: (move: string) => void) {
   await tap('save-confirm', 'notice-action', 'calculation-row');
   await expectResult(room.primary);
   await tap('back', 'add-calculation', 'pick-rooms', 'next-Bedroom');
-  await tap('key-9', 'key-next', 'key-8', 'key-next', 'rooms-done', 'plan-job');
+  await tap('key-9', 'key-next', 'key-8', 'key-next', 'rooms-done', 'section-order', 'plan-job');
   await phone.waitFor('job-plan');
   await tap('export-pdf');
   await phone.waitFor('pdf-preview');

@@ -1,1 +1,1 @@
-export { SuppliersScreen as default } from '@/components/job/SuppliersScreen';
+export { SuppliersScreen as default } from '@/components/order/SuppliersScreen';

@@ -16,9 +16,9 @@ import { requirePro } from '@/stores/account/billing';
 import { operations } from '@/stores/projects/library';
 import { sendLines } from '@/stores/projects/order';
 
-import { ProjectGate } from './ProjectGate';
-import { TickRow } from './TickRow';
-import { useJob } from './use-job';
+import { ProjectGate } from '@/components/job/ProjectGate';
+import { TickRow } from '@/components/job/TickRow';
+import { useJob } from '@/components/job/use-job';
 
 const TITLE = 'Send to supplier';
 

@@ -1,27 +1,26 @@
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Button, ButtonRow } from '@/components/ui/Button';
+import { ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Fold } from '@/components/ui/Fold';
-import { formatCount } from '@/lib/measure/format';
 import type { Job } from '@/lib/projects/job/job';
 import { formatMoney, formatThousandths } from '@/lib/projects/money';
 import { missingFromOrder, orderNotes } from '@/lib/projects/order-notes';
-import { editExtraLine, editPrices, sendToSupplier, shareCsv, TAX_STOP } from '@/stores/projects/order';
+import { editExtraLine, editPrices, shareCsv, TAX_STOP } from '@/stores/projects/order';
 
-import { MoneyRow, TotalRow } from './MoneyRows';
+import { MoneyRow, TotalRow } from '@/components/projects/MoneyRows';
 import { OrderLineRow } from './OrderLineRow';
 
-function Lines({ job }: { job: Job }) {
+export function OrderCard({ job }: { job: Job }) {
   const { project, order } = job;
   const { lines, cost, unreadable } = order;
   const editable = project.standing === 'ordinary';
   const priceFrom = (stop?: string) => () => editable && editPrices(job, stop);
 
   return (
-    <>
+    <Card testID="order-list" title="Order list">
       {unreadable > 0 && (
         <Callout tone="warning" message={missingFromOrder({ unreadable, incomplete: false })} />
       )}
@@ -57,18 +56,6 @@ function Lines({ job }: { job: Job }) {
         </AppText>
       ))}
       <ButtonRow>
-        {lines.length > 0 && (
-          <>
-            <Button
-              testID="share-order"
-              icon="paper-plane-outline"
-              label="Send to supplier"
-              grow
-              onPress={() => sendToSupplier(job)}
-            />
-            <Button testID="share-csv" icon="grid-outline" label="CSV" grow onPress={() => shareCsv(job)} />
-          </>
-        )}
         {editable && lines.length > 0 && (
           <Chip testID="edit-prices" icon="pricetag-outline" label="Prices" grow onPress={priceFrom()} />
         )}
@@ -81,20 +68,10 @@ function Lines({ job }: { job: Job }) {
             onPress={() => editExtraLine(project.id)}
           />
         )}
+        {lines.length > 0 && (
+          <Chip testID="share-csv" icon="grid-outline" label="CSV" grow onPress={() => shareCsv(job)} />
+        )}
       </ButtonRow>
-    </>
-  );
-}
-
-/** It folds away, so that a long order needn't be scrolled past to reach the calculations. */
-export function OrderCard({ job }: { job: Job }) {
-  const { lines, cost } = job.order;
-  const summary = [formatCount(lines.length, 'line'), cost && formatMoney(cost.total)];
-  return (
-    <View testID="order-list">
-      <Fold testID="order-fold" title="Order list" summary={summary.filter(Boolean).join(', ')} startOpen>
-        <Lines job={job} />
-      </Fold>
-    </View>
+    </Card>
   );
 }

@@ -1,10 +1,12 @@
 import { View } from 'react-native';
 
+import { Figure } from '@/components/projects/Figures';
 import { MoneyRow, TotalRow } from '@/components/projects/MoneyRows';
 import { ButtonRow, Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
-import { Fold } from '@/components/ui/Fold';
-import { addsToOrder, type BidLine } from '@/lib/projects/bid';
+import { colour } from '@/constants/tokens';
+import type { BidLine } from '@/lib/projects/bid';
 import type { Job } from '@/lib/projects/job/job';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText } from '@/lib/projects/order';
@@ -17,12 +19,12 @@ function detailOf(line: BidLine): string {
   return `${quantityText(line)}${where}${line.each ? ` at ${line.each}` : ''}`;
 }
 
-function Lines({ job }: { job: Job }) {
+function BidCard({ job }: { job: Job }) {
   const { project, order, bid } = job;
   const editable = project.standing === 'ordinary';
   const ifEditable = (edit: () => void) => () => editable && edit();
   return (
-    <>
+    <Card>
       <View>
         <MoneyRow
           label="Materials and tax"
@@ -72,26 +74,33 @@ function Lines({ job }: { job: Job }) {
           />
         )}
       </ButtonRow>
-      <Button
-        testID="client-bid"
-        icon="document-text-outline"
-        label="Bid for the client"
-        onPress={() => goTo({ pathname: '/projects/[id]/pdf', params: { id: project.id, for: 'client' } })}
-      />
+    </Card>
+  );
+}
+
+export function BidSection({ job }: { job: Job }) {
+  const { price, unpriced } = job.bid;
+  return (
+    <>
+      <Card>
+        <Figure
+          testID="job-price"
+          label={price !== null && unpriced ? 'Price so far' : 'Price'}
+          value={price === null ? 'Not set' : formatMoney(price)}
+          tint={price === null ? colour.muted : undefined}
+        />
+      </Card>
+      <BidCard job={job} />
     </>
   );
 }
 
-export function BidCard({ job }: { job: Job }) {
-  const { bid } = job;
-  return (
-    <Fold
-      testID="bid-fold"
-      title="Bid"
-      summary={addsToOrder(bid) && bid.price !== null ? formatMoney(bid.price) : 'Add labor and markup'}
-      demandsOpen={bid.lines.some(({ typed }) => typed)}
-    >
-      <Lines job={job} />
-    </Fold>
-  );
-}
+export const BidAction = ({ job: { project } }: { job: Job }) => (
+  <Button
+    testID="client-bid"
+    look="filled"
+    label="Bid for the client"
+    grow
+    onPress={() => goTo({ pathname: '/projects/[id]/pdf', params: { id: project.id, for: 'client' } })}
+  />
+);
