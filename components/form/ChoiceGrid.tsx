@@ -77,7 +77,7 @@ export function ChoiceGrid({
                 style={[
                   styles.cell,
                   width,
-                  tabs && styles.tab,
+                  tabs && [styles.tab, tabPadding],
                   chosen && { backgroundColor: accent, borderColor: accent },
                 ]}
               >
