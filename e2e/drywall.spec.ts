@@ -171,8 +171,13 @@ test('an L-shaped room with a vault is walked in 17 taps', async ({ page }) => {
 
 test('a tap on the sketch puts a window at that spot', async ({ page }) => {
   await page.goto(linkTo('drywall', { mode: 'walls' }));
-  await tap(page, 'add-wall', 'key-2', 'key-0', 'turn-right', 'key-8', 'turn-right', 'turn-close');
+  await tap(page, 'add-wall', 'key-2', 'key-0', 'turn-right', 'key-8', 'turn-right');
+  // A tape is never exact.
+  await tapKeys(page, ['2', '0', "'", '1/8']);
+  await tap(page, 'turn-right', 'turn-close');
   await expect(page.getByTestId('keypad')).toHaveCount(0);
+  await expect(page.getByTestId('item-walls.3')).toContainText("8' × 8'");
+  await expect(page.getByTestId('item-walls.4')).toHaveCount(0);
   await page.getByTestId('floor-sketch').click({ trial: true });
   const { x, y, width } = await page.getByTestId('floor-sketch').locator('path').first().boundingBox();
   await page.mouse.click(x + width / 4, y);

@@ -51,11 +51,20 @@ export function defineCalculator<const F extends Fields>({
     return { ...calculation, results: { ...calculation.results, materials }, plan };
   }
 
+  /** A check that was added after a room was saved must not keep it out of its job's changes. */
+  function newFaults(input: Values<F>, saved?: Calculation): Refusal | null {
+    const faults = check?.(input)?.errors ?? [];
+    const before = saved && faults.length > 0 && inputOf(saved);
+    const known = (before && check?.(before)?.errors) || [];
+    const errors = faults.filter((fault) => !known.some((other) => sameData(other, fault)));
+    return errors.length ? { errors } : null;
+  }
+
   function start(type: string, form: Form, allSettings: CalculationSettings, site: OnSite = {}) {
     // Parsing drops the settings that can't change a result, such as vibration.
     const settings = v.parse(CalculationSettings, allSettings);
     const { input: read, stored, errors, slips, shown } = readForm(fields, form, settings);
-    const refusal = errors.length ? { errors } : check?.(read);
+    const refusal = errors.length ? { errors } : newFaults(read, site.saved);
     if (refusal) return refusal;
     const hung = hungFor({ ...read, hung: site.hung }, site.ticks);
     const input = hung ? { ...read, hung } : read;
@@ -144,7 +153,7 @@ export function defineCalculator<const F extends Fields>({
       const differing = Object.entries(changes).filter(([name, text]) => !sameData(before[name], text));
       const form = editedForm(fields, before, Object.fromEntries(differing));
       const { type, settings, hung } = calculation;
-      return work(type, form, settings, { ticks, hung });
+      return work(type, form, settings, { ticks, hung, saved: calculation });
     },
     async refresh(calculation, ticks) {
       const before = !isCurrent(calculation, ticks) && inputOf(calculation);
@@ -153,7 +162,7 @@ export function defineCalculator<const F extends Fields>({
       const hung = hungFor(before, ticks);
       const again =
         [before, { ...before, hung }].some((input) => planning?.decidesAnswer(input)) &&
-        (await work(type, formOf(calculation), settings, { ticks, hung }));
+        (await work(type, formOf(calculation), settings, { ticks, hung, saved: calculation }));
       return again && !('errors' in again) ? again : withPlan({ ...calculation, hung, plan: undefined });
     },
     lostTicks(calculation, ticks) {

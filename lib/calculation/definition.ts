@@ -118,7 +118,12 @@ export type Definition<F extends Fields> = Shared<F, Input<F>> & {
 };
 
 /** What is checked off, and which of it the result before was worked around. */
-export type OnSite = { ticks?: Ticks; hung?: Layout[] };
+export type OnSite = {
+  ticks?: Ticks;
+  hung?: Layout[];
+  /** The saved calculation that is being worked again. A fault that it was saved with does not stop that. */
+  saved?: Calculation;
+};
 
 type Request = [type: string, form: Form, settings: CalculationSettings, site?: OnSite];
 

@@ -64,3 +64,27 @@ it('leaves a room with no shape in its own sheet when the rest go to mixed lengt
   );
   expect(changed.results.materials[0]).toMatchObject({ id: 'board:regular:4x8', amount: '10' });
 });
+
+it('keeps the sheets added for the plan under a new finish level', async () => {
+  const saved = run({
+    mode: 'walls',
+    walls: [{ length: '8', height: '8' }, { length: '8' }],
+    doors: '2',
+    planSheets: '1',
+  });
+  expect((await changeRoom(saved, { finish: '5' }, NO_TICKS)).primaryQty).toBe(4);
+});
+
+it('still changes a room that was saved with a door in its tub', async () => {
+  const door = { wall: '2', width: '30"', height: '80"', position: '1' };
+  const bath = { length: '8', width: '5', extras: [{ kind: 'tub', length: '5', depth: '30"' }] };
+  const form = { ...bath, openings: [door] };
+  expect(run(form).errors).toHaveLength(1);
+  const saved = {
+    ...run(bath),
+    inputs: readForm(drywall.fields, form, INSTALLED_SETTINGS).stored,
+    inputVersion: 2,
+  };
+  expect((await changeRoom(saved, { sheet: 'mixed' }, NO_TICKS)).inputs.sheet).toBe('mixed');
+  expect((await changeRoom(saved, { height: "6'" }, NO_TICKS)).errors[0].message).toContain('Height is more');
+});

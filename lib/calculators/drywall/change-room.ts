@@ -41,7 +41,9 @@ export async function changeRoom(
   const after = { ...before, ...changesFor(before, changes) };
   // Working a room from release 1 again rewords it, so its result can't tell whether anything changed.
   const inputs = (from: Form) => readForm(drywall.fields, from, calculation.settings).stored;
-  return sameData(inputs(before), inputs(after)) ? null : drywall.change(calculation, after, ticks);
+  if (sameData(inputs(before), inputs(after))) return null;
+  // The walls are rewritten only for a new height, since any change to them drops the sheets added for the plan.
+  return drywall.change(calculation, changes.height ? after : changesFor(before, changes), ticks);
 }
 
 export const changesText = ({ height, board, sheet, waste, finish }: RoomChanges): string[] =>

@@ -11,12 +11,14 @@ import { boardFromId } from './order';
 import { surfacesIn } from './planning';
 import { isWide, lengthLabel, readStock } from './stock';
 import { boardWeight } from './supplies';
+import { measureRoom } from './takeoff';
 
 /** In inches. From here up, the top course is out of reach from a bench or stilts. */
 export const HIGH_WORK = 120;
 
 /** In inches: each wall's top, and each ridge, which may have no gable under it. */
 function topsOf(room: RoomInput): number[] {
+  if (room.cutHeight && measureRoom(room).ceiling.equals(0)) return [room.cutHeight.valueOf()];
   if (room.mode === 'perimeter') return [room.height.valueOf()];
   const ceilings = ceilingsOf(room);
   const walls = wallsOf(room, ceilings);
