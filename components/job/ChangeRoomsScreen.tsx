@@ -1,81 +1,31 @@
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card, ValueRow } from '@/components/ui/Card';
-import { Fold } from '@/components/ui/Fold';
+import { Card } from '@/components/ui/Card';
 import { Frame } from '@/components/ui/Frame';
 import { ShowMore } from '@/components/ui/ShowMore';
 import { useSubmit } from '@/components/ui/use-submit';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { summaryOf } from '@/lib/calculators/describe';
 import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
-import { changesText, type RoomChanges } from '@/lib/calculators/drywall/change-room';
+import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { roomOf } from '@/lib/calculators/drywall/room-plan';
 import { causeOf } from '@/lib/failure';
 import { formatCount } from '@/lib/measure/format';
 import { byFloor } from '@/lib/projects/floors';
-import { changeOrderText, differencesOf, type Revision } from '@/lib/projects/job/revision';
-import { formatMoneyChange } from '@/lib/projects/money';
-import { compareJobs } from '@/lib/projects/order-changes';
 import { isReadable, titleOf, type Project, type Readable } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
 import { reportUnexplained } from '@/stores/app/failures';
-import { signature } from '@/stores/projects/branding';
 import { applyRevision, workOutRevision } from '@/stores/projects/job';
-import { shareMessage } from '@/stores/projects/order';
 
 import { ChangeChoices } from './ChangeChoices';
+import { ChangeSummary, shortDifference } from './ChangeSummary';
 import { ProjectGate } from './ProjectGate';
 import { TickRow } from './TickRow';
 
 const TITLE = 'Change rooms';
-
-function ChangeSummary({ revision, changes }: { revision: Revision; changes: RoomChanges }) {
-  const { before, after } = revision;
-  return (
-    <Card testID="difference" title="The difference">
-      {differencesOf(revision).map(({ label, change, from, to }) => (
-        <View key={label}>
-          <ValueRow label={label} value={change} />
-          <AppText variant="small">{`From ${from} to ${to}`}</AppText>
-        </View>
-      ))}
-      {after.bid.price !== null && after.bid.unpriced > 0 && (
-        <Callout
-          tone="warning"
-          message={`The new price leaves out ${formatCount(after.bid.unpriced, 'line')} with no price.`}
-        />
-      )}
-      <Fold inset testID="difference-lines" title="Line by line">
-        {compareJobs(before, after).map((line) => (
-          <ValueRow key={line.name} label={line.name} value={`${line.before} to ${line.after}`} />
-        ))}
-      </Fold>
-      <Button
-        testID="share-change"
-        icon="share-outline"
-        label="Share as a change order"
-        onPress={() =>
-          shareMessage(
-            changeOrderText(revision, changesText(changes), signature()),
-            'The change order is copied.',
-          )
-        }
-      />
-    </Card>
-  );
-}
-
-function shortDifference({ before, after, ...revision }: Revision): string {
-  const [sheets] = differencesOf({ before, after, ...revision });
-  const [from, to] = [before.bid.price, after.bid.price];
-  return [`${sheets?.change} sheets`, from !== null && to !== null && formatMoneyChange(to - from)]
-    .filter(Boolean)
-    .join(', ');
-}
 
 /** With its board, so that a bath or a garage is not given the house's by oversight. */
 function detailOf({ floor, calculation }: Readable): string {

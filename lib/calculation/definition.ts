@@ -63,6 +63,7 @@ type Planning<Room> = {
   shortage: (materials: MaterialLine[]) => string;
   /** The ticked layouts that its plan must be worked around. */
   hung(input: Room, ticks: Ticks): Layout[];
+  isAllTicked(input: Room, ticks: Ticks): boolean;
   /** The fields that choose its sheets, and the changes that put it in a yard's lengths. Null when it needs none. */
   sheetFields: readonly string[];
   inLengths(input: Room, lengths: string): Form | null;

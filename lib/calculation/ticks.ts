@@ -8,6 +8,8 @@ export type Layout = v.InferOutput<typeof Layout>;
 export const Ticks = v.object({
   layouts: v.optional(v.array(Layout), () => []),
   marks: v.optional(v.array(v.looseObject({ id: v.string() })), () => []),
+  /** What was said of the whole room in one tap, and when: `hung`, `finished`. */
+  stages: v.optional(v.array(v.looseObject({ id: v.string(), at: v.number() }))),
 });
 export type Ticks = v.InferOutput<typeof Ticks>;
 
@@ -20,13 +22,14 @@ const byId = <Item extends { id: string }>(items: Item[]) => [
 ];
 
 export const withTicks = (ticks: Ticks, more: Ticks): Ticks => ({
+  ...ticks,
   layouts: byId([...ticks.layouts, ...more.layouts]),
   marks: byId([...ticks.marks, ...more.marks]),
 });
 
-export const withoutMarks = ({ layouts, marks }: Ticks, gone: readonly string[]): Ticks => ({
-  layouts,
-  marks: marks.filter(({ id }) => !gone.includes(id)),
+export const withoutMarks = (ticks: Ticks, gone: readonly string[]): Ticks => ({
+  ...ticks,
+  marks: ticks.marks.filter(({ id }) => !gone.includes(id)),
 });
 
 export const toggled = (ticks: Ticks, mark: string, layout?: Layout): Ticks =>

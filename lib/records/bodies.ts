@@ -143,7 +143,7 @@ export const KINDS = {
   ticks: kind(
     { label: 'Ticks', parent: 'calculation', fixedId: true, partOfParent: true },
     { calculationId: v.string(), ...Ticks.entries },
-    { calculationId: {}, layouts: { key: 'id' }, marks: { key: 'id' } },
+    { calculationId: {}, layouts: { key: 'id' }, marks: { key: 'id' }, stages: { key: 'id' } },
   ),
   branding: kind(
     { label: 'Branding', fixedId: true },

@@ -41,8 +41,8 @@ export async function changeTicks(owner: string, change: (ticks: Ticks) => Ticks
   await Promise.all([useUnsavedTicks.load(), records.load()]);
   if (!library.calculation(owner)) return void (await keepUnsaved(owner, change(ticksOf(owner))));
   await records.edit((batch) => {
-    const { layouts, marks } = change(ticksOf(owner));
-    batch.put('ticks', ticksId(owner), { calculationId: owner, layouts, marks }, { automatic });
+    const { layouts, marks, stages } = change(ticksOf(owner));
+    batch.put('ticks', ticksId(owner), { calculationId: owner, layouts, marks, stages }, { automatic });
   });
 }
 
@@ -73,7 +73,7 @@ async function bringOver(owners: readonly Owner[]): Promise<void> {
       groups: groupsOf.get(id),
       share: shareIn(records.get(id)?.body),
     });
-    if (found.marks.length) await changeTicks(id, (ticks) => withTicks(found, ticks), true);
+    if (found.marks.length) await changeTicks(id, (ticks) => withTicks({ ...ticks, ...found }, ticks), true);
     await useUnsavedTicks.update({ broughtOver: [...useUnsavedTicks.getState().broughtOver, id] });
   });
 }

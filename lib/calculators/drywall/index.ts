@@ -20,7 +20,7 @@ import { summariseRoom } from './item-text';
 import { inYardLengths, JOB_FACTS } from './job-facts';
 import { boardsToHang, orderByArea, orderByCount, tallied, withPlanned } from './order';
 import { planDrawings } from './plan/scenes';
-import { lostMarks } from './plan/ticks';
+import { isAllTicked, lostMarks } from './plan/ticks';
 import {
   canPlan,
   findPlanAhead,
@@ -79,6 +79,7 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
     },
     shortage: shortageText,
     hung: hungIn,
+    isAllTicked: (room, ticks) => isAllTicked(surfacesIn(room), ticks),
     sheetFields: ['sheet', 'stock', 'waste'],
     inLengths: inYardLengths,
   },

@@ -9,6 +9,7 @@ import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
 
 import { calculatorOf, hasPlan, type Project, type Readable, type SavedCalculation } from '../project';
+import { isHung } from './progress';
 
 export type TicksOf = (calculationId: string) => Ticks;
 
@@ -42,9 +43,9 @@ function inLengths(calculation: Calculation, lengths: string): Form | null {
   return (input ? calculator?.planning?.inLengths(input, lengths) : null) ?? null;
 }
 
-/** The changes that put a room in its job's lengths, or back in its own sheets once the job has none. */
-function sheetChanges({ standing, lengths }: Project, saved: Readable): Form | null {
-  if (standing !== 'ordinary') return null;
+/** The changes that put a room in its job's lengths, or back in its own sheets once the job has none. A hung room takes none. */
+function sheetChanges({ standing, lengths }: Project, saved: Readable, ticks: Ticks): Form | null {
+  if (standing !== 'ordinary' || isHung(saved, ticks)) return null;
   if (!lengths) return saved.beforePlan ?? null;
   return saved.ownLengths ? null : inLengths(saved.calculation, lengths);
 }
@@ -55,7 +56,7 @@ const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
     .filter(
       (saved) =>
         !calculatorOf(saved.calculation)?.isCurrent(saved.calculation, ticksOf(saved.id)) ||
-        sheetChanges(project, saved),
+        sheetChanges(project, saved, ticksOf(saved.id)),
     );
 
 export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
@@ -64,7 +65,7 @@ export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
 async function catchUpRoom(project: Project, saved: Readable, ticks: Ticks): Promise<RoomEdit | null> {
   const was = saved.calculation;
   const calculator = calculatorOf(was);
-  const changes = sheetChanges(project, saved);
+  const changes = sheetChanges(project, saved, ticks);
   const changed = changes && (await calculator?.change(was, changes, ticks));
   if (changed && !('errors' in changed)) {
     const beforePlan = project.lengths ? (saved.beforePlan ?? partInputs(was).sheets) : undefined;

@@ -6,7 +6,7 @@ import { hashOf } from '@/lib/same-data';
 
 import { SHEETS, type SheetSize } from '../boards';
 import type { CutPiece, HangingPlan, HungSurface, Piece, SurfacePlan } from './assemble';
-import type { Rectangle, Surface } from './surfaces';
+import { heightOf, type Rectangle, type Surface } from './surfaces';
 
 const Numbers = v.array(v.pipe(v.number(), v.integer()));
 
@@ -104,6 +104,22 @@ export function standingMarks(surfaces: readonly Surface[], ticks: Ticks): strin
   return tickedLayouts(surfaces, ticks)
     .flatMap(marksOn)
     .filter((mark) => marks.has(mark));
+}
+
+/** A wall that is one opening from end to end has no piece to tick. */
+const isAllOpening = (surface: Surface) =>
+  surface.openings.some(
+    ({ x0, x1, y0, y1 }) => x0 <= 0 && x1 >= surface.length && y0 <= 0 && y1 >= heightOf(surface),
+  );
+
+export function isAllTicked(surfaces: readonly Surface[], ticks: Ticks): boolean {
+  const marks = marksIn(ticks);
+  const toHang = surfaces.filter((surface) => !isAllOpening(surface));
+  const isTicked = (surface: Surface) => {
+    const layout = layoutFor(surface, ticks.layouts);
+    return !!layout && marksOn(layout).every((mark) => marks.has(mark));
+  };
+  return toHang.length > 0 && toHang.every(isTicked);
 }
 
 /** The marks that no longer stand, and the names of the surfaces that they were on. */
