@@ -24,6 +24,10 @@ const MOVES_A_SCREEN = {
   selector: ':matches(Identifier, JSXIdentifier)[name=/^(dangerouslySingular|getId)$/]',
   message: 'This moves a screen within the stack, and iOS then freezes the one that it passed.',
 };
+const oneTrade = {
+  regex: '^@/lib/calculators/(?!(catalogue|describe)$)',
+  message: "A project knows no one trade: ask the calculator's definition.",
+};
 const forbid = (files, patterns, ignores = []) => ({
   files,
   ignores: [...tests, ...ignores],
@@ -60,6 +64,9 @@ module.exports = defineConfig([
   forbid(['stores/**'], [above('app', 'components')]),
   forbid(['lib/device/**'], [above('app', 'components', 'stores')]),
   forbid(['lib/**'], [above('app', 'components', 'stores'), platform], ['lib/device/**']),
+  forbid(['lib/projects/**'], [above('app', 'components', 'stores'), platform, oneTrade]),
+  forbid(['lib/records/**'], [above('app', 'components', 'stores', 'lib/projects'), platform]),
+  forbid(['lib/room/**'], [above('app', 'components', 'stores', 'lib/calculators'), platform]),
   forbid(['server/**', 'contract/**'], [{ group: ['@/*'], message: 'The server shares only contract/.' }]),
   { files: ['stores/**'], rules: { 'no-restricted-syntax': ['error', MOVES_A_SCREEN] } },
   {

@@ -5,13 +5,13 @@ import { Identifier, Instant } from './values';
 /** How long an entitlement is trusted past its expiry. */
 export const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
-const Plan = v.picklist(['monthly', 'yearly'], 'The plan must be monthly or yearly.');
+const PlanId = v.picklist(['monthly', 'yearly'], 'The plan must be monthly or yearly.');
 
-export const Receipt = v.object({ id: Identifier, plan: Plan, expiresAt: Instant });
+export const Receipt = v.object({ id: Identifier, plan: PlanId, expiresAt: Instant });
 export type Receipt = v.InferOutput<typeof Receipt>;
 
 /** The account's latest subscription, ended or not; null if it never had one. */
-export const AccountEntitlement = v.nullable(v.object({ plan: Plan, expiresAt: Instant }));
+export const AccountEntitlement = v.nullable(v.object({ plan: PlanId, expiresAt: Instant }));
 export type AccountEntitlement = v.InferOutput<typeof AccountEntitlement>;
 
 /** A null receipt only asks; it never clears. */

@@ -10,14 +10,14 @@ import { groupBy, total } from '@/lib/lists';
 import { catchUp, withEdits, type RoomEdit, type TicksOf } from '@/lib/projects/job/catch-up';
 import { jobOf } from '@/lib/projects/job/job';
 import { boardFor, squareFeetIn } from '@/lib/projects/job/sheets';
-import { hasPlan, isInOrder, type Project, type Readable } from '@/lib/projects/project';
+import { hasPlan, isInOrder, type Project } from '@/lib/projects/project';
 import type { Body } from '@/lib/records/bodies';
 
 import { isAsPlanned, shareIn, type Share } from './release-2-plan';
 
 export type Upgrade = { changes: Partial<Body<'project'>>; edits: RoomEdit[] };
 
-const isEarlier = ({ calculation }: Readable) => (calculation.plan?.planner ?? 0) < PLANNER_VERSION;
+const isEarlier = ({ plan }: Calculation) => (plan?.planner ?? 0) < PLANNER_VERSION;
 
 /** Release 1 did not store what a plan takes, so its room has no order to hold to until it is planned. */
 const hasCounts = ({ results }: Calculation) =>
@@ -71,7 +71,7 @@ type Context = { ticksOf: TicksOf; bodyOf: (id: string) => unknown; yardStock: s
 
 /** As `catchUp`, for a project that may hold an earlier release's rooms. */
 export async function upgrade(project: Project, { ticksOf, bodyOf, yardStock }: Context): Promise<Upgrade> {
-  const earlier = project.calculations.filter(hasPlan).filter(isEarlier);
+  const earlier = project.calculations.filter(hasPlan).filter(({ calculation }) => isEarlier(calculation));
   if (!earlier.length) return { changes: {}, edits: await catchUp(project, ticksOf) };
 
   const shares = new Map<string, Share>();
@@ -90,7 +90,7 @@ export async function upgrade(project: Project, { ticksOf, bodyOf, yardStock }: 
   const edits = await catchUp({ ...project, ...changes }, ticksOf);
   for (const edit of edits) {
     const [was, now] = [edit.saved.calculation, edit.changes.calculation];
-    if (!was || !now || was.plan || shares.has(edit.saved.id) || areaOf(now) >= areaOf(was)) continue;
+    if (!was || !now || !isEarlier(was) || shares.has(edit.saved.id) || areaOf(now) >= areaOf(was)) continue;
     // A room that joins a job already planned here takes its lengths, as any new room does.
     if (project.lengths && edit.changes.beforePlan) continue;
     const ownLengths = edit.changes.beforePlan && true;

@@ -8,6 +8,7 @@ import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
 import { fillForm, keepFields, withChanges } from '@/lib/forms/form';
 import { mergeForms, sideOf, type Clash } from '@/lib/forms/merge';
+import { onceEach } from '@/lib/once-each';
 import { canReopen, titleOf, type SavedCalculation } from '@/lib/projects/project';
 import { sameData } from '@/lib/same-data';
 import { persisted } from '@/stores/app/persisted';
@@ -54,16 +55,11 @@ function createSavedEdits(item: CatalogueItem) {
   }
 
   // Until it is changed, a saved calculation is shown straight from its record, so it follows sync and Undo.
-  const untouched = new WeakMap<SavedCalculation, FormDraft>();
-  function asSaved(saved: SavedCalculation | null): FormDraft {
-    if (!saved?.calculation) return NOTHING;
-    const known = untouched.get(saved);
-    if (known) return known;
-    const form = calculator.formOf(saved.calculation);
-    const draft = { form, base: form, shown: saved.calculation, savedId: saved.id, refused: false };
-    untouched.set(saved, draft);
-    return draft;
-  }
+  const untouched = onceEach(({ id, calculation }: SavedCalculation): FormDraft => {
+    const form = calculation && calculator.formOf(calculation);
+    return form ? { form, base: form, shown: calculation, savedId: id, refused: false } : NOTHING;
+  });
+  const asSaved = (saved: SavedCalculation | null) => (saved ? untouched(saved) : NOTHING);
 
   /** The edit, with whatever its record has gained since in the fields that it left alone. */
   function mergedWith(edit: Edit, saved: Calculation): MergedDraft {
