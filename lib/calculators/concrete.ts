@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { defineCalculator } from '@/lib/calculation/calculator';
+import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import {
   BAGS,
   BY_THE_YARD,
@@ -12,11 +13,18 @@ import {
   wasteWords,
   yardsToOrder,
 } from '@/lib/calculation/materials';
+import { sizeText } from '@/lib/calculation/scope';
 import { namingMode } from '@/lib/forms/describe';
 import { inMode, type Values } from '@/lib/forms/fields';
 import { unitSlip } from '@/lib/forms/read-field';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatAmount, formatCount, markThousands } from '@/lib/measure/format';
+import {
+  formatAmount,
+  formatCount,
+  formatExactInches,
+  formatMeasured,
+  markThousands,
+} from '@/lib/measure/format';
 
 const PI = '3.14159265358979323846';
 
@@ -105,11 +113,31 @@ function widthSlips({ mode, width }: Pour): string[] {
   return slip ? [slip] : [];
 }
 
+const PLACING = { name: 'placing concrete', label: 'Placing concrete', unit: 'yd³' };
+
+const yardsIn = (pour: Pour): Fraction => cubicYards(cubicInches(pour).div(1728));
+
+function pourWords({ mode, length, width, thickness, depth, diameter, height, count }: Pour): string {
+  if (mode === 'slab') return `a slab ${sizeText([length, width])}, ${formatExactInches(thickness)} thick`;
+  if (mode === 'footing')
+    return `a footing ${formatMeasured(length)} long, ${formatMeasured(width)} wide and ${formatExactInches(depth)} deep`;
+  return `${formatCount(count, 'pier')}, ${formatExactInches(diameter)} across and ${formatMeasured(height)} tall`;
+}
+
+const JOB: JobFacts<Pour> = {
+  ...PLAIN_TRADE,
+  labor: (pour) => [{ rate: PLACING, quantity: yardsIn(pour) }],
+  scope: (pour) => ({ size: '', work: `Supply and place concrete for ${pourWords(pour)}.` }),
+  measures: (pour) => ({ yards: yardsIn(pour).valueOf() }),
+  buying: ['waste', 'bag', 'orderAs'],
+};
+
 export const concrete = defineCalculator({
   version: 1,
   labels: { names: ['Pour', 'Slab', 'Footing', 'Piers'] },
   summary: namingMode(FIELDS.mode),
   fields: FIELDS,
+  job: JOB,
   compute(pour) {
     const { bag, waste } = pour;
     const cubicFeet = withWaste(cubicInches(pour).div(1728), waste);

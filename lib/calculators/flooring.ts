@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { defineCalculator } from '@/lib/calculation/calculator';
+import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import { type Answer, type Refusal } from '@/lib/calculation/definition';
 import {
   materialLine,
@@ -10,6 +11,7 @@ import {
   wasteWords,
   WASTE,
 } from '@/lib/calculation/materials';
+import { inBrackets, sizeText } from '@/lib/calculation/scope';
 import { formatArea, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import { AREA, inMode, type Form, type Values } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
@@ -102,12 +104,34 @@ function byTile({ tileLength, tileWidth, perBox, product }: Floor, needed: Fract
   };
 }
 
+const floorArea = ({ area, length, width }: Floor): Fraction => area ?? squareFeet(length, width);
+
+const LAYING = {
+  tile: { name: 'laying tile', label: 'Laying tile', unit: 'sq ft' },
+  box: { name: 'laying flooring', label: 'Laying flooring', unit: 'sq ft' },
+};
+
+const JOB: JobFacts<Floor> = {
+  ...PLAIN_TRADE,
+  labor: (floor) => [{ rate: LAYING[floor.mode], quantity: floorArea(floor) }],
+  scope(floor) {
+    const { mode, area, length, width, tileLength, tileWidth, product } = floor;
+    const what =
+      mode === 'tile' ? `${[tileLength, tileWidth].map(formatExactInches).join(' × ')} tile` : 'flooring';
+    return {
+      size: area ? '' : sizeText([length, width]),
+      work: `Supply and lay ${what}${inBrackets(product)} on ${formatArea(floorArea(floor).round())} of floor.`,
+    };
+  },
+};
+
 export const flooring = defineCalculator({
   version: 1,
   labels: ROOM_LABELS,
   fields: FIELDS,
+  job: JOB,
   compute(floor) {
-    const area = floor.area ?? squareFeet(floor.length, floor.width);
+    const area = floorArea(floor);
     const needed = withWaste(area, floor.waste);
     const answer = (floor.mode === 'tile' ? byTile : byBox)(floor, needed);
     if ('errors' in answer) return answer;

@@ -1,10 +1,12 @@
 import { defineCalculator } from '@/lib/calculation/calculator';
+import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords, WASTE } from '@/lib/calculation/materials';
+import { inBrackets } from '@/lib/calculation/scope';
 import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { namingMode } from '@/lib/forms/describe';
-import { AREA } from '@/lib/forms/fields';
+import { AREA, type Values } from '@/lib/forms/fields';
 import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
-import { formatAmount } from '@/lib/measure/format';
+import { formatAmount, formatMeasured } from '@/lib/measure/format';
 
 const UNITS = {
   block: {
@@ -40,22 +42,46 @@ const MODE = {
   ],
 } as const;
 
+const FIELDS = {
+  mode: MODE,
+  length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [16, 1000 * 12] },
+  height: { kind: 'length', label: 'Wall height', bare: 'ft', usual: [8, 30 * 12], carry: true },
+  openingArea: { ...AREA, label: 'Openings', allowZero: true, optional: true },
+  waste: WASTE,
+  product: {
+    ...PRODUCT,
+    label: 'Product',
+    hint: 'Such as 12" split-face. Each name gets its own order line.',
+  },
+} as const;
+
+type Wall = Values<typeof FIELDS>;
+
+const netArea = ({ length, height, openingArea }: Wall) =>
+  squareFeet(length, height).sub(openingArea ?? ZERO);
+
+const LAYING = {
+  block: { name: 'laying block', label: 'Laying block', unit: 'block', units: 'blocks' },
+  brick: { name: 'laying brick', label: 'Laying brick', unit: 'brick', units: 'bricks' },
+};
+
+const JOB: JobFacts<Wall> = {
+  ...PLAIN_TRADE,
+  labor: (wall) => [
+    { rate: LAYING[wall.mode], quantity: netArea(wall).mul(exact(UNITS[wall.mode].perSquareFoot)).ceil() },
+  ],
+  scope: ({ mode, length, height, product }) => ({
+    size: '',
+    work: `Supply and lay a ${mode} wall${inBrackets(product)}, ${formatMeasured(length)} long and ${formatMeasured(height)} high.`,
+  }),
+};
+
 export const masonry = defineCalculator({
   version: 1,
   labels: { names: ['Wall'] },
   summary: namingMode(MODE),
-  fields: {
-    mode: MODE,
-    length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [16, 1000 * 12] },
-    height: { kind: 'length', label: 'Wall height', bare: 'ft', usual: [8, 30 * 12], carry: true },
-    openingArea: { ...AREA, label: 'Openings', allowZero: true, optional: true },
-    waste: WASTE,
-    product: {
-      ...PRODUCT,
-      label: 'Product',
-      hint: 'Such as 12" split-face. Each name gets its own order line.',
-    },
-  },
+  fields: FIELDS,
+  job: JOB,
   compute({ mode, length, height, openingArea, waste, product }, settings) {
     const wall = squareFeet(length, height);
     const openings = openingArea ?? ZERO;

@@ -1,4 +1,5 @@
 import { defineCalculator } from '@/lib/calculation/calculator';
+import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import {
   materialLine,
   piecesToOrder,
@@ -6,8 +7,16 @@ import {
   refuseTinySize,
   wasteWords,
 } from '@/lib/calculation/materials';
+import { inBrackets } from '@/lib/calculation/scope';
+import type { Values } from '@/lib/forms/fields';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
-import { formatAmount, formatLength } from '@/lib/measure/format';
+import {
+  formatAmount,
+  formatCount,
+  formatExactInches,
+  formatLength,
+  formatMeasured,
+} from '@/lib/measure/format';
 
 const COUNT = { kind: 'count', initial: '0', stepper: true } as const;
 
@@ -24,43 +33,65 @@ const PLATES = {
   pooling: 'bulk',
 } as const;
 
+const FIELDS = {
+  length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [18, 1000 * 12] },
+  spacing: {
+    kind: 'length',
+    label: 'Spacing',
+    brief: 'spacing',
+    hint: 'On center',
+    bare: 'in',
+    inchesOnly: true,
+    initial: '16"',
+    quick: ['12"', '16"', '24"'],
+    usual: [6, 48],
+    carry: true,
+  },
+  corners: { ...COUNT, label: 'Corners' },
+  tees: { ...COUNT, label: 'T-walls' },
+  openings: { ...COUNT, label: 'Openings' },
+  waste: {
+    kind: 'choice',
+    label: 'Waste',
+    carry: true,
+    initial: ({ wastePct }: { wastePct: number }) =>
+      String(Math.min(15, Math.max(5, Math.round(wastePct / 5) * 5))),
+    options: [
+      { value: '5', label: '5%' },
+      { value: '10', label: '10%' },
+      { value: '15', label: '15%' },
+    ],
+  },
+  product: {
+    ...PRODUCT,
+    label: 'Lumber',
+    hint: 'Such as 2×6, 9 ft wall. Each name gets its own order line.',
+  },
+} as const;
+
+type Wall = Values<typeof FIELDS>;
+
+const FRAMING = { name: 'framing', label: 'Framing walls', unit: 'ft' };
+
+const JOB: JobFacts<Wall> = {
+  ...PLAIN_TRADE,
+  labor: ({ length }) => [{ rate: FRAMING, quantity: length.div(12) }],
+  scope: ({ length, spacing, openings, product }) => ({
+    size: '',
+    work: `Supply lumber${inBrackets(product)}, and frame ${formatMeasured(length)} of wall at ${formatExactInches(spacing)} on center${openings ? `, with ${formatCount(openings, 'opening')}` : ''}.`,
+  }),
+  measures: ({ length, spacing, corners, tees, openings, product }) => ({
+    [`wall ${product}`]: length.valueOf(),
+    bays: length.div(spacing).valueOf(),
+    ...{ corners, tees, openings },
+  }),
+};
+
 export const studs = defineCalculator({
   version: 1,
   labels: { names: ['Wall'] },
-  fields: {
-    length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [18, 1000 * 12] },
-    spacing: {
-      kind: 'length',
-      label: 'Spacing',
-      brief: 'spacing',
-      hint: 'On center',
-      bare: 'in',
-      inchesOnly: true,
-      initial: '16"',
-      quick: ['12"', '16"', '24"'],
-      usual: [6, 48],
-      carry: true,
-    },
-    corners: { ...COUNT, label: 'Corners' },
-    tees: { ...COUNT, label: 'T-walls' },
-    openings: { ...COUNT, label: 'Openings' },
-    waste: {
-      kind: 'choice',
-      label: 'Waste',
-      carry: true,
-      initial: ({ wastePct }) => String(Math.min(15, Math.max(5, Math.round(wastePct / 5) * 5))),
-      options: [
-        { value: '5', label: '5%' },
-        { value: '10', label: '10%' },
-        { value: '15', label: '15%' },
-      ],
-    },
-    product: {
-      ...PRODUCT,
-      label: 'Lumber',
-      hint: 'Such as 2×6, 9 ft wall. Each name gets its own order line.',
-    },
-  },
+  fields: FIELDS,
+  job: JOB,
   compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }, shown) {
     const bays = length.div(spacing);
     const refusal = refuseTinySize(bays, 'spacing', 'Spacing');

@@ -4,7 +4,6 @@ import { total } from '@/lib/lists';
 import { exact } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
 
-import { squareFeetIn } from './job/sheets';
 import { boardsIn, type Stocking } from './job/stocking';
 import { formatMoney, percentOf } from './money';
 import { isBought, typedLine, type Order } from './order';
@@ -43,12 +42,14 @@ function laborAreas({ boards, floors }: Stocking): [RateName, number][] {
     .map(({ saved: { calculation }, sheets }) => {
       const calculator = calculatorOf(calculation);
       const input = calculator?.inputOf(calculation);
-      const rates = input ? calculator?.job?.labor(input) : ['hanging', 'finishing'];
-      return { rates, area: squareFeetIn(boardsIn(boards, sheets)) };
-    });
+      return (input ? calculator?.job?.labor(input, boardsIn(boards, sheets)) : undefined) ?? [];
+    })
+    .flat();
   return RATE_NAMES.map((name) => [
     name,
-    total(rooms, ({ rates, area }) => (rates?.includes(name) ? area : 0)),
+    total(rooms, ({ rate, quantity }) =>
+      (rate.estimate?.from ?? rate).name === name ? quantity.valueOf() : 0,
+    ),
   ]);
 }
 

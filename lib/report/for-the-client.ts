@@ -23,7 +23,7 @@ function scopeRow(saved: Readable): Markup {
   const work = [
     label && typeTitle(saved),
     canReopen(saved) && summaryOf(calculation),
-    ...((input ? calculator?.job?.scope(input) : undefined) ?? []),
+    !!input && calculator?.job?.scope(input).work,
   ];
   // prettier-ignore
   return html`<tr>

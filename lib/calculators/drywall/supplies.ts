@@ -23,7 +23,7 @@ const SCREWS = [
 const COMPOUND_GALLONS = { pail: '4.5', carton: '3.5' } as const;
 
 /** The compound for each finish level, in percent of level 4's. All but that one are estimates. */
-const FINISH_COMPOUND = { 0: 0, 1: 30, 2: 50, 3: 75, 4: 100, 5: 150 } as const;
+export const FINISH_COMPOUND = { 0: 0, 1: 30, 2: 50, 3: 75, 4: 100, 5: 150 } as const;
 
 /** Estimates for each 3×5 sheet: screws 8" apart on 16" framing, and tape for one edge and one end. */
 const PER_BACKER_SHEET = { screws: 30, tapeFeet: 8 };
