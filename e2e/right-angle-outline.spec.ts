@@ -181,6 +181,16 @@ test('lays out six piers for a deck on a house wall', async ({ page }) => {
   await expectAccessible(page);
 });
 
+test('stakes a hexagon from its center, and keeps its ticks through a check', async ({ page }) => {
+  await calculate(page, 'right-angle', { mode: 'polygon', size: `14' 8"`, sizeBy: 'corners' });
+  await page.getByTestId('stake-set').click();
+  await expect(page.getByTestId('stake-step')).toContainText(`7' 4"From Center7' 4"From A`);
+  await page.getByTestId('stake-check').click();
+  await tapKeys(page, [..."7'4", 'next', ..."7'4", 'next']);
+  await expect(page.getByTestId('verdict')).toHaveText('Square so far');
+  await expect(page.getByTestId('tick-A')).toBeChecked();
+});
+
 test('works down the list to its checks, and starts over when the marks are cleared', async ({ page }) => {
   await calculate(page, 'right-angle', outline('40 left 30 left 40 left 30 left'));
   await page.getByTestId('tick-B').click();

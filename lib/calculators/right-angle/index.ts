@@ -13,6 +13,7 @@ import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
 import { planStakes, type StakePlan } from './outline/plan';
+import { enteredSides } from './outline/plot';
 import { spotTicked } from './outline/progress';
 import { spotOf } from './outline/stakes';
 import { rulerFor } from './ruler';
@@ -58,7 +59,7 @@ export const rightAngle = defineCalculator({
     },
   },
   ticking: {
-    sides: ({ sides }) => sides.map(({ length }) => length.valueOf()),
+    sides: (input) => enteredSides(input).map(({ length }) => length.valueOf()),
     lost(input, ticks, settings) {
       const solved = solve(input, settings);
       const spots = 'errors' in solved || solved.mode !== 'outline' ? [] : solved.stakes.map(spotOf);

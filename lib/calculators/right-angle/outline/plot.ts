@@ -27,6 +27,9 @@ export type Plot = StakedOutline & {
   stakes: Stake[];
 };
 
+export const enteredSides = (input: RightAngleInput): readonly Side[] =>
+  input.mode === 'polygon' ? regularSides(input.sideCount, input.sizeBy, input.size) : input.sides;
+
 function closedWalk({ sides, exactSides }: RightAngleInput, ruler: Ruler): readonly Side[] | Refusal {
   if (!sides.length) return refuse('sides', 'Add the sides of the outline, starting with AB');
   const rules = outlineRules(ruler);
@@ -44,7 +47,8 @@ function centerOf({ sides }: StakedOutline): Stake {
 
 export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal {
   const regular = input.mode === 'polygon';
-  const walk = regular ? regularSides(input.sideCount, input.sizeBy, input.size) : closedWalk(input, ruler);
+  const entered = enteredSides(input);
+  const walk = regular ? entered : closedWalk(input, ruler);
   if ('errors' in walk) return walk;
   const outline = stakeOutline(walk, input.house);
   const [A, B] = outline.corners;
@@ -68,7 +72,7 @@ export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal
     ...outline,
     ruler,
     walk,
-    entered: regular ? walk : input.sides,
+    entered,
     center,
     lot,
     baseline: hub ? [hub, A] : [A, B],
