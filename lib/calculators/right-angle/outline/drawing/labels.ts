@@ -5,9 +5,9 @@ import type { Bounds, Point, Segment, Shape } from '@/lib/drawing/scene';
 
 import type { Shift } from '../../judging';
 import type { Ruler } from '../../ruler';
-import type { Plot } from '../plot';
+import { slopeLength } from '../rods';
 import type { Stake } from '../stakes';
-import { isBaseline, type Mark, type Picture, type Stretch } from './picture';
+import { isBaseline, type Drawable, type Mark, type Picture, type Stretch } from './picture';
 import type { View } from './view';
 
 // From the stake that the tape is hooked on, where two tapes are still far apart.
@@ -37,7 +37,7 @@ const gapTo = ({ x, y, width, height }: Bounds, at: Point) =>
  * `unnamed` are the stakes whose names or moves found no room beside them. A corner's then stands off, on a leader.
  */
 export function labelPicture(
-  { ruler, inward, house }: Plot,
+  { ruler, inward, house, rods }: Drawable,
   view: View,
   { marks, sides, tapes, strings, lotLine, hatching, arrows }: Picture,
 ): { labels: Shape[]; leaders: Segment[]; unnamed: Stake[] } {
@@ -69,15 +69,18 @@ export function labelPicture(
 
   function measureTape(tape: Stretch): void {
     const { from: hook, length } = tape.line;
+    // The step gives the length on the slope first, so this one must not pass for it.
+    const text =
+      ruler.read(length) + (rods && slopeLength({ rods, ruler }, hook, tape.line.to) ? ' level' : '');
     const other = tapes.find((one) => one !== tape);
     const outside = other && leftOf(tape.from, tape.to, other.from) > 0 ? -1 : 1;
     const wordings = marks.some(({ stake }) => stake === hook)
-      ? [ruler.read(length)]
-      : [`${ruler.read(length)} from ${hook.name}`, `From ${hook.name}`];
+      ? [text]
+      : [`${text} from ${hook.name}`, `From ${hook.name}`];
     wordings.some(
-      (text) =>
-        hasRoom(tape, text) &&
-        placeAlong({ text, tone: 'accent', size: 14 }, tape, ALONG_A_TAPE, [outside, -outside]),
+      (words) =>
+        hasRoom(tape, words) &&
+        placeAlong({ text: words, tone: 'accent', size: 14 }, tape, ALONG_A_TAPE, [outside, -outside]),
     );
   }
 

@@ -10,7 +10,7 @@ import type { Stake } from '../stakes';
 import { elbowRoom, onView, type View } from './view';
 
 /** A plot, with as much of the work on it as has been planned. */
-export type Drawable = Plot & Partial<Pick<StakePlan, 'steps' | 'proofs' | 'checks'>>;
+export type Drawable = Plot & Partial<Pick<StakePlan, 'steps' | 'proofs' | 'checks' | 'rods'>>;
 
 /** A step of the list, or the checks that end it. */
 export type Focus = Step | 'proofs';
