@@ -6,6 +6,7 @@ import { dataOf, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
 import { positionOf } from './floors';
+import { inNumberOrder } from './numbered';
 import { RECOVERED_ID, type Project, type SavedCalculation } from './project';
 
 /** A field of a body that this release can't otherwise read. */
@@ -28,13 +29,20 @@ export function savedFrom(stored: StoredRecord): SavedCalculation {
   return { ...data, id, updatedAt, syncState };
 }
 
+const ofKind = <K extends Kind>(kind: K, children: readonly StoredRecord[]): (Body<K> & { id: string })[] =>
+  children.flatMap((child) => {
+    const data = dataOf(kind, child);
+    return data ? [{ ...data, id: child.id }] : [];
+  });
+
 export function projectFrom(
   stored: StoredRecord | null,
   members: Iterable<SavedCalculation>,
   incomplete = false,
+  children: readonly StoredRecord[] = [],
 ): Project {
   const calculations = [...members].sort((a, b) => positionOf(a) - positionOf(b) || (a.id < b.id ? -1 : 1));
-  const parts = stored ? [stored, ...calculations] : calculations;
+  const parts = stored ? [stored, ...calculations, ...children] : calculations;
   const states = new Set(parts.map((part) => part.syncState));
   const data = stored && dataOf('project', stored);
   const name = stored ? peek(stored, 'name') || 'Project' : 'Recovered';
@@ -43,6 +51,7 @@ export function projectFrom(
     id: stored?.id ?? RECOVERED_ID,
     standing: data ? 'ordinary' : stored ? 'newer' : 'recovered',
     calculations,
+    orders: inNumberOrder(ofKind('order', children)),
     editedAt: parts.reduce((latest, part) => Math.max(latest, part.updatedAt), 0),
     syncState: states.has('error') ? 'error' : states.has('pending') || incomplete ? 'pending' : 'synced',
     incomplete,
@@ -88,7 +97,7 @@ export function createLibrary(records: RecordStore) {
   function build(id: string): Project | null {
     const head = heads.get(id);
     const members = records.children(id).flatMap((child) => saved.get(child.id) ?? []);
-    if (head) return projectFrom(head, members, records.incomplete().has(id));
+    if (head) return projectFrom(head, members, records.incomplete().has(id), records.children(id));
     if (id !== RECOVERED_ID) return null;
     const strays = [...saved.values()].filter(({ projectId }) => !heads.has(projectId));
     return strays.length ? projectFrom(null, strays, records.incomplete().size > 0) : null;
@@ -115,10 +124,7 @@ export function createLibrary(records: RecordStore) {
     ticks: (calculationId: string): Body<'ticks'> | null => records.read('ticks', ticksId(calculationId)),
     /** A project's records of one kind, in no particular order. A change to any of them rebuilds the project. */
     children: <K extends Kind>(projectId: string, kind: K): (Body<K> & { id: string })[] =>
-      records.children(projectId).flatMap((child) => {
-        const data = dataOf(kind, child);
-        return data ? [{ ...data, id: child.id }] : [];
-      }),
+      ofKind(kind, records.children(projectId)),
   };
 }
 

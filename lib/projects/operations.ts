@@ -1,7 +1,7 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { groupBy } from '@/lib/lists';
 import type { Parsed } from '@/lib/measure/parsed';
-import type { Body, TypedLine } from '@/lib/records/bodies';
+import type { Body, NumberedKind, TypedLine } from '@/lib/records/bodies';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
@@ -10,6 +10,7 @@ import { sameData } from '@/lib/same-data';
 import { positionOf } from './floors';
 import type { RoomEdit } from './job/catch-up';
 import type { Library } from './library';
+import { nextNumber, stands } from './numbered';
 import { titleOf, type Project, type SavedCalculation } from './project';
 import type { RateName } from './rates';
 import { readText, TEXT_RULES, withSuffix } from './text';
@@ -62,7 +63,12 @@ function lastPrices(projects: readonly Project[]): Partial<Body<'project'>> {
 }
 
 /** Everything that a user can do to projects. Each resolves once it is stored, or rejects with a RecordError. */
-export function createOperations(records: RecordStore, library: Library, { now, newId }: Stamper) {
+export function createOperations(
+  records: RecordStore,
+  library: Library,
+  { now, newId }: Stamper,
+  deviceMark = () => 'A2A',
+) {
   function projectAt(id: string): Project {
     const project = library.project(id);
     if (project?.standing === 'ordinary') return project;
@@ -79,7 +85,12 @@ export function createOperations(records: RecordStore, library: Library, { now, 
 
   function create(batch: WriteBatch, details: Details): string {
     const id = newId();
-    batch.put('project', id, { ...cleaned(details), createdAt: now(), ...lastPrices(library.projects()) });
+    batch.put('project', id, {
+      ...cleaned(details),
+      createdAt: now(),
+      createdOn: deviceMark(),
+      ...lastPrices(library.projects()),
+    });
     return id;
   }
 
@@ -116,7 +127,40 @@ export function createOperations(records: RecordStore, library: Library, { now, 
       .flatMap(({ prices, rates, taxedAt }) => [taxedAt, ...[...prices, ...rates].map(({ at }) => at)])
       .reduce((latest, at) => Math.max(latest, at + 1), now());
 
+  const numberFor = (kind: NumberedKind, project: Project) =>
+    nextNumber(library.children(project.id, kind), project, deviceMark());
+
   return {
+    /** The number that the project's next record of this kind will take. */
+    nextNumber: numberFor,
+
+    /** Resolves to its id. It keeps a `number` that has been shown to someone, and a repeat of that is not stored. */
+    addNumbered: <K extends NumberedKind>(
+      kind: K,
+      id: string,
+      content: Body<K>['content'],
+      number?: string,
+    ) =>
+      records.edit((batch) => {
+        const project = projectAt(id);
+        const stored = library.children<NumberedKind>(id, kind).find((other) => other.number === number);
+        if (stored && stands(stored) && sameData(stored.content, content)) return stored.id;
+        const recordId = newId();
+        const numbered = {
+          projectId: id,
+          number: (!stored && number) || numberFor(kind, project),
+          date: now(),
+        };
+        batch.put<NumberedKind>(kind, recordId, { ...numbered, content });
+        return recordId;
+      }),
+
+    setWithdrawn: (kind: NumberedKind, id: string, withdrawn: boolean) =>
+      records.edit((batch) => {
+        if (!records.read(kind, id)) throw new RecordError('That project has been deleted.');
+        batch.put(kind, id, { withdrawnAt: withdrawn ? now() : undefined });
+      }),
+
     createProject: (details: Details & { name: string }) => records.edit((batch) => create(batch, details)),
 
     editProject: (id: string, details: Details) => changeProject(id, () => cleaned(details)),
@@ -128,6 +172,7 @@ export function createOperations(records: RecordStore, library: Library, { now, 
         batch.copy('project', id, {
           name: withSuffix(projectAt(id).name, 'copy'),
           createdAt: now(),
+          createdOn: deviceMark(),
           archived: false,
         }),
       ),

@@ -47,7 +47,7 @@ export function orderChanges(
       ...project.calculations.filter((saved) => !edits.has(saved.id)),
       ...edited.map(savedFrom),
     ];
-    const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members);
+    const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members, false, records.children(id));
     const changes = compareJobs(jobOf(project), jobOf(after));
     return changes.length ? { id, name: project.name, changes } : [];
   });

@@ -14,12 +14,16 @@ export type SavedCalculation = Omit<Body<'calculation'>, 'calculation'> & {
 
 export type Readable = SavedCalculation & { calculation: Calculation };
 
+export type SentOrder = Body<'order'> & { id: string };
+
 export type Project = Body<'project'> & {
   id: string;
   /** A `newer` project was saved by a later release. `recovered` holds calculations whose project is gone. */
   standing: 'ordinary' | 'newer' | 'recovered';
   /** In the user's order, or else as they were saved. */
   calculations: SavedCalculation[];
+  /** Those marked as ordered, oldest first, withdrawn ones included. */
+  orders: SentOrder[];
   /** The latest edit of the project or of any of its calculations. */
   editedAt: number;
   /** The worst of the project's and its calculations'. */

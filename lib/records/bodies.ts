@@ -5,6 +5,8 @@ import { Calculation } from '@/lib/calculation/calculation';
 import { Ticks } from '@/lib/calculation/ticks';
 import { StoredForm } from '@/lib/forms/stored';
 
+import { OrderContent } from './order-content';
+
 /** Raise it only for a change that older releases would misread; a new optional field needs none. */
 export const RECORD_VERSION = 1;
 
@@ -60,6 +62,14 @@ const kind = <Entries extends v.ObjectEntries>(
   rules: { [Name in keyof Entries]: Rule },
 ) => ({ ...traits, schema: v.object(entries), rules });
 
+/** What every order, agreed bid and change order has. Only `withdrawnAt` ever changes. */
+const NUMBERED = { projectId: v.string(), number: v.string(), date: Time, withdrawnAt: v.optional(Time) };
+const NUMBERED_RULES = { projectId: {}, number: {}, date: {}, withdrawnAt: { label: 'Withdrawn' } };
+
+/** A numbered record of a project, whose `content` is stored as it was and never edited. */
+const numberedKind = <Content extends v.GenericSchema>(label: string, content: Content) =>
+  kind({ label, parent: 'project' }, { ...NUMBERED, content }, { ...NUMBERED_RULES, content: {} });
+
 /** Every kind of record: how it stands to the others, the schema of its body, and how each part merges. */
 export const KINDS = {
   project: kind(
@@ -67,6 +77,8 @@ export const KINDS = {
     {
       name: v.string(),
       createdAt: Time,
+      /** The mark of the device that created it, whose orders and bids need none in their numbers. */
+      createdOn: v.optional(v.string()),
       client: text,
       address: text,
       phone: text,
@@ -90,6 +102,7 @@ export const KINDS = {
     {
       name: { label: 'Name' },
       createdAt: { label: 'Date created' },
+      createdOn: {},
       client: { label: 'Client' },
       address: { label: 'Address' },
       phone: { label: 'Phone' },
@@ -145,6 +158,7 @@ export const KINDS = {
     { calculationId: v.string(), ...Ticks.entries },
     { calculationId: {}, layouts: { key: 'id' }, marks: { key: 'id' }, stages: { key: 'id' } },
   ),
+  order: numberedKind('Order', OrderContent),
   branding: kind(
     { label: 'Branding', fixedId: true },
     {
@@ -165,6 +179,8 @@ export const KINDS = {
 
 export type Kind = keyof typeof KINDS;
 export type Body<K extends Kind> = v.InferOutput<(typeof KINDS)[K]['schema']>;
+
+export type NumberedKind = { [K in Kind]: Body<K> extends { number: string } ? K : never }[Kind];
 
 export const isKind = (name: string): name is Kind => Object.hasOwn(KINDS, name);
 

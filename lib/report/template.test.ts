@@ -106,7 +106,7 @@ describe('the report', () => {
 
   it('keeps the date in the name of the longest project', () => {
     expect(reportName(reportOf(priced))).toBe('Maple Street 2027-01-06');
-    expect(reportName(reportOf({ name: '🏠'.repeat(60) }))).toBe(`${'🏠'.repeat(49)} 2027-01-06`);
+    expect(reportName(reportOf({ ...priced, name: '🏠'.repeat(60) }))).toBe(`${'🏠'.repeat(49)} 2027-01-06`);
   });
 });
 

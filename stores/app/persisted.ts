@@ -15,7 +15,7 @@ const MESSAGES: Record<Trouble, (what: string) => string> = {
 };
 
 /** Every other value belongs to the profile in use, so that one account's never shows to the next. */
-const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list'];
+const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list', 'device-mark'];
 
 /** A zustand hook over one stored object. `what` is its plural name in messages; `schema` must accept `{}`. */
 export function persisted<T extends object>(key: string, what: string, schema: GenericSchema<unknown, T>) {

@@ -5,13 +5,14 @@ import { followCoverage } from '@/stores/calculator/coverage';
 import { loadAllTicks } from '@/stores/calculator/stored-ticks';
 import { preloadRecords } from '@/stores/projects/records';
 
+import { useDeviceMark } from './device-mark';
 import { useFavourites } from './favourites';
 import { runWhenIdle } from './idle';
 import { useSettings } from './settings';
 
 /** The few small values that the first screen needs. */
 export const loadEssentials = () =>
-  Promise.all([useSettings.load(), useBilling.load(), useFavourites.load()]);
+  Promise.all([useSettings.load(), useBilling.load(), useFavourites.load(), useDeviceMark.load()]);
 
 /** Everything that can wait until the first screen has painted. Returns how to stop it. */
 export function startBackgroundWork(): () => void {

@@ -6,12 +6,13 @@ import { createLibrary } from '@/lib/projects/library';
 import { createOperations } from '@/lib/projects/operations';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { SORT_NAMES } from '@/lib/projects/search';
+import { deviceMark } from '@/stores/app/device-mark';
 import { persisted } from '@/stores/app/persisted';
 
 import { loadRecords, records, stamper } from './records';
 
 export const library = createLibrary(records);
-export const operations = createOperations(records, library, stamper);
+export const operations = createOperations(records, library, stamper, deviceMark);
 
 // Subscribed after the library, so that selectors read what it has just learnt.
 const useRevision = create(() => 0);

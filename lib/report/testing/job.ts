@@ -9,6 +9,7 @@ import { reportHtml } from '../template';
 export const projectOf = (entries, details = {}) => ({
   ...v.parse(KINDS.project.schema, { name: 'Maple Street', createdAt: 0 }),
   id: 'job',
+  orders: [],
   calculations: entries.map(([label, type, fields, more], at) => ({
     id: String(at),
     label,
