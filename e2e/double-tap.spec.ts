@@ -25,7 +25,7 @@ const WALKS = [
   ['a layout', null, linkTo('right-angle', { a: 16, b: 12 }), ['field-measured', '=key-2', '=key-0', 'key-next', 'measure-again', 'key-done', 'swap-held']],
   ['lists and folds', null, linkTo('drywall', ROOM), ['field-ceiling', /^Bead and openings/, 'add-opening', 'pick-other', 'remove-opening', 'room-to-walls', 'item-walls.1', 'duplicate-wall', 'remove-wall', 'add-wall', 'key-done']],
   ['saving', withProject, linkTo('drywall', ROOM), ['calculate', 'save-to-project', 'sheet-close', 'save-to-project', 'save-confirm', 'notice-action', 'back', 'save-to-project', 'save-next']],
-  ['a project', withProject, '/projects', ['project-row', 'edit-prices', 'key-done', 'add-line', /^Cancel$/, 'export-pdf', 'back', 'add-calculation', 'pick-stairs', 'back', 'order-fold', 'calculation-row', 'back']],
+  ['a project', withProject, '/projects', ['project-row', 'section-order', 'edit-prices', 'key-done', 'add-line', /^Cancel$/, 'export-pdf', 'back', 'section-rooms', 'add-calculation', 'pick-stairs', 'back', 'calculation-row', 'back']],
   ['menus', withProject, '/projects', ['project-menu', 'pick-rename', 'prompt-confirm', 'project-menu', 'pick-details', 'form-save', 'project-menu', 'pick-duplicate', 'project-menu', 'pick-delete', 'prompt-confirm', 'notice-action', 'project-sort', 'pick-name', 'create-project', 'prompt-cancel', 'backup-menu', 'sheet-close']],
   ['Home', null, '/', [/^Settings$/, 'back', /^Account$/, 'back', /^Projects$/, 'back', 'credit-badge', 'paywall-close']],
   ['jobs in hand', withProject, '/', ['job-in-hand', 'calculation-row', 'hanging-plan', 'back', 'back', 'back']],

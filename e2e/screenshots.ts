@@ -57,14 +57,13 @@ test('the whole job', async ({ page }) => {
   await page.goto(`/projects/${id}/rooms`);
   await shoot(page, 'rooms');
   await page.goto(`/projects/${id}`);
+  await page.getByTestId('section-order').click();
   await page.getByTestId('plan-job').click();
   await page.getByTestId('job-plan').waitFor();
   await page.reload();
   await shoot(page, 'project');
-  for (const fold of ['bid', 'stocking']) {
-    await page.getByTestId(`${fold}-fold`).click();
-    await page.waitForTimeout(400);
-    await page.getByTestId(`${fold}-fold`).evaluate((head) => head.scrollIntoView());
-    await shoot(page, fold);
-  }
+  await page.getByTestId('section-bid').click();
+  await shoot(page, 'bid');
+  await page.getByTestId('section-order').click();
+  await shoot(page, 'order');
 });

@@ -63,6 +63,6 @@ test('after the server is restored, sign-ins have ended, and later deletes and e
     await expectSync(device, 'Everything is synced');
     await device.goto(`/projects/${id}`);
     await expect(device.getByTestId('calculation-row')).toHaveText([/Entry/]);
-    await expect(device.getByTestId('order-quantity').first()).toHaveText('11 sheets');
+    await expect(device.getByTestId('job-sheets')).toHaveText('11');
   }
 });

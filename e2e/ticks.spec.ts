@@ -55,7 +55,7 @@ test("a room's ticks stay with it through Recent, edits, planning, a move and a 
   await signIn(tablet, email);
   await expectSync(tablet, 'Everything is synced');
   await openSmith(tablet);
-  await tap(tablet, 'plan-job', 'plan-options', 'field-stock-4x14');
+  await tap(tablet, 'section-order', 'plan-job', 'plan-options', 'field-stock-4x14', 'section-rooms');
   await expect(row(tablet, 'Study')).toContainText("@ 14'");
   await expectHung(tablet, 2, () => fromMenu(tablet, 'calculation', 'Den', 'plan'));
   await tablet.goto('/account');
@@ -71,7 +71,7 @@ test("a room's ticks stay with it through Recent, edits, planning, a move and a 
   await expect(page.getByTestId('plan-progress')).toHaveText(/^2 of/);
 
   await openSmith(page);
-  await tap(page, 'plan-options', 'drop-plan');
+  await tap(page, 'section-order', 'plan-options', 'drop-plan', 'section-rooms');
   await expect(row(page, 'Study')).toContainText('4×8');
   await fromMenu(page, 'calculation', 'Den', 'move');
   await tap(page, 'choose-new-project');
@@ -109,7 +109,9 @@ test("release 2's job opens planned and ticked, and says once how its order grew
   await expectAccessible(page);
   await tap(page, 'order-grew-seen');
   await page.reload();
+  await tap(page, 'section-order');
   await expect(page.getByTestId('job-plan')).toContainText('14 rooms planned');
   await expect(page.getByTestId('order-grew')).toHaveCount(0);
+  await tap(page, 'section-rooms');
   await expectHung(page, 4, () => fromMenu(page, 'calculation', 'Kitchen', 'plan'));
 });

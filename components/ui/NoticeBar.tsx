@@ -1,10 +1,10 @@
-import { useIsFocused } from 'expo-router';
-import { useEffect } from 'react';
+import { useIsFocused, useRoute } from 'expo-router';
+import { useEffect, useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colour, corner, gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
-import { dismissNotice, useNotice, type Notice } from '@/stores/app/notice';
+import { dismissNotice, settleNotice, showNoticeOn, useNotice, type Notice } from '@/stores/app/notice';
 
 import { AppText } from './AppText';
 import { Button, IconButton } from './Button';
@@ -14,10 +14,19 @@ import { Icon } from './Icon';
 // A notice's time runs from its first showing, so that changing screens does not restart it.
 const shownUntil = new WeakMap<Notice, number>();
 
+/** A screen that its own action closes is gone by then. A tap settles the notice sooner. */
+const SETTLING_MS = 500;
+
 function Bar({ notice }: { notice: Notice }) {
   const { message, tone, action, testID = 'notice' } = notice;
   const problem = tone === 'problem';
+  const screen = useRoute().key;
   useAnnouncement(message);
+  useLayoutEffect(() => {
+    showNoticeOn(screen);
+    const timer = setTimeout(settleNotice, SETTLING_MS);
+    return () => clearTimeout(timer);
+  }, [notice, screen]);
   useEffect(() => {
     if (notice.tone === 'problem') return;
     const until = shownUntil.get(notice) ?? Date.now() + (notice.action ? 10_000 : 4000);

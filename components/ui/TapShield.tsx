@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import { Platform, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 
 import { attempt } from '@/stores/app/failures';
+import { settleNotice } from '@/stores/app/notice';
 import { acceptTap, holdShield, SHIELD_REACH, useTapShield, type Cover } from '@/stores/app/tap-shield';
 
 import { clippedCover } from './clipped-cover';
@@ -14,7 +15,9 @@ export function handleTap(
   onTap: () => unknown,
 ): void {
   const { pageX: x = 0, pageY: y = 0 } = event?.nativeEvent ?? {};
-  if (acceptTap(x || y ? { x, y } : null, cover)) void attempt(onTap);
+  if (!acceptTap(x || y ? { x, y } : null, cover)) return;
+  settleNotice();
+  void attempt(onTap);
 }
 
 /** Spread into a view whose clicks, in a browser, must not take the focus from a text input. */
