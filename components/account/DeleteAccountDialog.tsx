@@ -1,24 +1,38 @@
 import { DeleteAccountRequest } from '@calc/contract';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
+import { Heading } from '@/components/ui/Card';
 import { Dialog } from '@/components/ui/Dialog';
-import type { Session } from '@/lib/account/account';
+import { Icon } from '@/components/ui/Icon';
+import { Touch } from '@/components/ui/Touch';
+import { colour, gap } from '@/constants/tokens';
+import type { AfterDelete, Session } from '@/lib/account/account';
 import { account, useAccount } from '@/stores/account/account';
 import { goBack } from '@/stores/app/navigation';
-import { notify } from '@/stores/app/notice';
 
 import { PasswordField } from './fields';
 import { useForm } from './use-form';
 
+const CHOICES = [
+  { value: 'keep', title: 'Keep them for me', detail: 'Only an account with this address can take them.' },
+  {
+    value: 'hand-on',
+    title: 'Keep them for the next account',
+    detail: 'Whoever signs in here can take them.',
+  },
+  { value: 'erase', title: 'Erase them too', detail: 'With their drafts and your company details.' },
+] as const;
+
 function Confirmation({ session }: { session: Session }) {
+  const [after, setAfter] = useState<AfterDelete>('keep');
   const form = useForm(DeleteAccountRequest, { password: '' }, async ({ password }) => {
-    await account.erase(session, password);
+    await account.erase(session, password, after);
     goBack();
-    notify({ message: 'Account deleted. Your projects are still on this device.' });
   });
   const close = () => form.busy || goBack();
   const buttons = (
@@ -43,10 +57,33 @@ function Confirmation({ session }: { session: Session }) {
       testID="delete-account"
     >
       <AppText>
-        This erases your account and everything synced to it, and can’t be undone. Projects on this device
-        stay. It does not cancel your subscription.
+        This erases your account and everything synced to it, and can’t be undone. It does not cancel your
+        subscription.
       </AppText>
-      <PasswordField {...form.field('password')} autoFocus />
+      <View role="radiogroup" aria-label="Projects on this device">
+        <Heading>Projects on this device</Heading>
+        {CHOICES.map(({ value, title, detail }) => (
+          <Touch
+            key={value}
+            testID={`after-delete-${value}`}
+            role="radio"
+            aria-checked={value === after}
+            label={`${title}. ${detail}`}
+            onPress={() => setAfter(value)}
+            style={styles.choice}
+          >
+            <Icon
+              name={value === after ? 'radio-button-on' : 'radio-button-off'}
+              tint={value === after ? colour.accent : colour.muted}
+            />
+            <View style={styles.words}>
+              <AppText tint={colour.text}>{title}</AppText>
+              <AppText variant="small">{detail}</AppText>
+            </View>
+          </Touch>
+        ))}
+      </View>
+      <PasswordField {...form.field('password')} />
       {form.failure && <Callout tone="error" message={form.failure} testID="account-failure" />}
     </Dialog>
   );
@@ -57,3 +94,8 @@ export function DeleteAccountDialog() {
   const [session] = useState(() => useAccount.getState().session);
   return session ? <Confirmation session={session} /> : <Redirect href="/account" />;
 }
+
+const styles = StyleSheet.create({
+  choice: { flexDirection: 'row', alignItems: 'center', gap: gap.md, paddingVertical: gap.xs },
+  words: { flex: 1 },
+});

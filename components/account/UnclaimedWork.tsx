@@ -1,11 +1,12 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
+import { IconButton } from '@/components/ui/Button';
 import { ListRow } from '@/components/ui/ListRow';
 import { colour } from '@/constants/tokens';
-import type { Unclaimed } from '@/lib/records/ownership';
+import type { Unclaimed } from '@/lib/records/unclaimed';
 import { account, takeFreshSignIn } from '@/stores/account/account';
-import { describeUnclaimed, offerToClaim } from '@/stores/account/profile';
+import { describeUnclaimed, offerToClaim, offerToDiscard } from '@/stores/account/unclaimed';
 import { attempt } from '@/stores/app/failures';
 
 /** Work on this device that has no account. It is offered once after a sign-in, and stays listed here. */
@@ -42,6 +43,14 @@ export function UnclaimedWork({ email }: { email: string }) {
       title="Add earlier work"
       detail={describeUnclaimed(work)}
       onPress={() => offer(work)}
+      trailing={
+        <IconButton
+          testID="discard-work"
+          icon="close"
+          label="Don't add it"
+          onPress={() => offerToDiscard(work).then(account.findUnclaimed).then(setFound)}
+        />
+      }
     />
   ));
 }

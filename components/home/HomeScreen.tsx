@@ -2,6 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { SignedOutNotice } from '@/components/account/SignedOutNotice';
 import { warmUpCalculators } from '@/components/calculator/warm-up';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { Heading } from '@/components/ui/Card';
@@ -82,6 +83,7 @@ function Calculators() {
         </View>
         <CreditBadge />
       </View>
+      <SignedOutNotice />
       <JobsInHand hidden={query !== ''} />
       {sections.slice(0, FIRST_GROUPS)}
       <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>

@@ -1,4 +1,4 @@
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,6 +14,7 @@ import { FREE_USES, isUpgrade, type PlanId } from '@/lib/billing/entitlement';
 import type { Plan } from '@/lib/billing/service';
 import { formatDateOrTime } from '@/lib/dates';
 import { causeOf, ExplainedError } from '@/lib/failure';
+import { loadAccount, useAccount } from '@/stores/account/account';
 import {
   billingService,
   buy,
@@ -62,6 +63,29 @@ function Standing() {
       .join(' ');
   });
   return <AppText>{standing}</AppText>;
+}
+
+/** Someone whose Pro comes with their account must not be led to pay twice. */
+function SignInOffer() {
+  const { status, session, expired } = useAccount();
+  const pro = useBilling(isPro);
+  useEffect(() => void loadAccount(), []);
+  if (status === 'loading' || session || pro) return null;
+  const signIn = (
+    <Button
+      testID="paywall-sign-in"
+      icon="person-outline"
+      label={expired ? 'Sign in' : 'Already have Pro? Sign in'}
+      onPress={() => router.replace('/account')}
+    />
+  );
+  return expired ? (
+    <Callout tone="warning" message="You were signed out. If your account has Pro, sign in to get it back.">
+      {signIn}
+    </Callout>
+  ) : (
+    signIn
+  );
 }
 
 async function purchase(plan: PlanId): Promise<void> {
@@ -127,6 +151,7 @@ export function PaywallScreen() {
       }
     >
       <Standing />
+      <SignInOffer />
       <View role="radiogroup" aria-label="Plan" style={styles.plans}>
         {plans?.map((offer) => (
           <PlanCard

@@ -1,5 +1,5 @@
 import { OrderGrew } from '@/components/order/JobPlan';
-import { SyncNews } from '@/components/sync/SyncNews';
+import { ProjectSync } from '@/components/sync/ProjectSync';
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { INCOMPLETE } from '@/lib/projects/order-notes';
@@ -27,7 +27,7 @@ export function ProjectNotes({ project }: { project: Project }) {
           />
         </Callout>
       )}
-      <SyncNews projectId={id} />
+      <ProjectSync project={project} />
       {incomplete && <Callout testID="project-incomplete" tone="warning" message={INCOMPLETE} />}
       <OrderGrew project={project} />
     </>

@@ -8,29 +8,48 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Touch } from '@/components/ui/Touch';
 import { colour, gap } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
-import type { Difference, ProjectPlan } from '@/lib/projects/restore';
+import type { ProjectPlan } from '@/lib/projects/restore';
+import type { RestoreChoice } from '@/lib/projects/restore-choices';
+import { clip } from '@/lib/projects/text';
 
 const LISTED_AT_A_TIME = 20;
 
 type Ticks = { ticked: ReadonlySet<string>; onTick: (keys: string[], on: boolean) => void };
 
-function wordsFor(difference: Difference): { title: string; lines: string[] } {
-  const { title } = difference;
-  if (difference.type === 'missing')
-    return { title: `Bring back ${title}`, lines: ['Missing on this device'] };
-  if (difference.type === 'order') return { title: `Count ${title} in the order`, lines: [] };
-  if (difference.type === 'part') return { title, lines: ['The backup has some that this device lacks'] };
-  const { here, inBackup, newer } = difference;
-  if (here === inBackup) return { title, lines: [newer === 'backup' ? 'Newer in the backup' : 'Newer here'] };
-  const line = (side: string, value: string | null, isNewer: boolean) =>
-    `${side}${isNewer ? ' (newer)' : ''}: ${value ?? 'has one'}`;
-  return {
-    title,
-    lines: [line('Backup', inBackup, newer === 'backup'), line('Here', here, newer === 'here')],
-  };
+const WORDS_SHOWN = 60;
+
+function brief(words: string | null): string {
+  const text = (words ?? 'another').replace(/\s+/g, ' ');
+  const start = clip(text, WORDS_SHOWN);
+  return start === text ? text : `${start}…`;
 }
 
-function TickRow({ difference, ticked, onTick }: Ticks & { difference: Difference }) {
+function wordsFor(difference: RestoreChoice): { title: string; lines: string[] } {
+  const { title } = difference;
+  if (difference.type === 'missing') {
+    const namesake = `This project now has another ${title}, which may be the same room`;
+    return {
+      title: `Bring back ${title}`,
+      lines: [difference.namesake ? namesake : 'Missing on this device'],
+    };
+  }
+  if (difference.type === 'order')
+    return {
+      title: `Count ${title} in the order`,
+      lines: difference.namesake ? [`Both would be counted`] : [],
+    };
+  if (difference.type === 'part') return { title, lines: ['The backup has some that this device lacks'] };
+  const { values, newer } = difference;
+  const lines = values
+    .filter(({ here, there }) => here !== there)
+    .map(
+      ({ label, here, there }) =>
+        `${values.length > 1 ? `${label}: ` : ''}${brief(here)} here, ${brief(there)} in the backup`,
+    );
+  return { title, lines: [...lines, newer === 'backup' ? 'Newer in the backup' : 'Newer here'] };
+}
+
+function TickRow({ difference, ticked, onTick }: Ticks & { difference: RestoreChoice }) {
   const { key, type } = difference;
   const { title, lines } = wordsFor(difference);
   const on = ticked.has(key);
@@ -58,7 +77,9 @@ export function RestoreDifferences({ project, ...ticks }: Ticks & { project: Pro
   const [listed, setListed] = useState(LISTED_AT_A_TIME);
   const offered = differences.filter((each) => each.type !== 'order' || ticks.ticked.has(each.needs));
   const keys = differences.map(({ key }) => key);
-  const all = keys.every((key) => ticks.ticked.has(key));
+  // All never counts a room twice: that takes a tick of its own.
+  const safe = differences.flatMap((each) => (each.type === 'order' && each.namesake ? [] : each.key));
+  const all = safe.every((key) => ticks.ticked.has(key));
   const gain = added ? `, adds ${formatCount(added, 'calculation')}` : '';
   return (
     <View>
@@ -73,7 +94,7 @@ export function RestoreDifferences({ project, ...ticks }: Ticks & { project: Pro
               testID="restore-all"
               look="plain"
               label={all ? 'None' : 'All'}
-              onPress={() => ticks.onTick(keys, !all)}
+              onPress={() => ticks.onTick(all ? keys : safe, !all)}
             />
           )
         }

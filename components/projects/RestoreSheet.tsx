@@ -1,5 +1,5 @@
 import { Redirect } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -9,6 +9,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Heading, ValueRow } from '@/components/ui/Card';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSubmit } from '@/components/ui/use-submit';
+import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { gap } from '@/constants/tokens';
 import { formatDateOrTime } from '@/lib/dates';
 import { formatCount } from '@/lib/measure/format';
@@ -24,7 +25,7 @@ import { RestoreDifferences } from './RestoreDifferences';
 const PROJECTS_LISTED = 20;
 
 /** What the ticks would do to the orders on this device, before and after. */
-function OrderChanges({ changed }: { changed: ReturnType<typeof orderChanges> }) {
+function OrderChanges({ changed }: { changed: Awaited<ReturnType<typeof orderChanges>> }) {
   return changed.map(({ id, name, changes }) => (
     <View key={id} testID="restore-order" style={styles.order}>
       <Heading>{`Order for ${name}`}</Heading>
@@ -40,7 +41,8 @@ function Preview({ backup, plan }: { backup: Backup; plan: RestorePlan }) {
   const [settings] = useState(() => planSettings(backup, useSettings.getState()).outcome);
   const [ticked, setTicked] = useState(() => defaultTicks(plan));
   const [listed, setListed] = useState(PROJECTS_LISTED);
-  const changed = useMemo(() => orderChangesOf(plan, ticked), [plan, ticked]);
+  const outcome = useWorkedOut(useCallback(() => orderChangesOf(plan, ticked), [plan, ticked]));
+  const { changed = [], refusal } = outcome ?? {};
   const tick = (keys: string[], on: boolean) =>
     setTicked((before) => {
       const next = new Set(before);
@@ -60,23 +62,20 @@ function Preview({ backup, plan }: { backup: Backup; plan: RestorePlan }) {
       'The settings and branding that you have set on this device are kept.',
   ].filter((note) => typeof note === 'string');
 
+  const counted = changed.length ? `Changes ${formatCount(changed.length, 'order')}` : 'No order changes';
+  const effect = outcome ? counted : 'Checking the order…';
+
   const footer = (
     <>
-      {failure && <Callout tone="error" message={failure} />}
+      {(refusal ?? failure) && <Callout tone="error" message={refusal ?? failure ?? ''} />}
       {changes ? (
         <Button
           testID="restore-confirm"
           look="filled"
           large
           label="Restore"
-          caption={
-            hasChoices
-              ? changed.length
-                ? `Changes ${formatCount(changed.length, 'order')}`
-                : 'No order changes'
-              : undefined
-          }
-          disabled={!adds && !ticked.size}
+          caption={hasChoices ? effect : undefined}
+          disabled={(hasChoices && !outcome) || refusal !== undefined || (!adds && !ticked.size)}
           busy={busy}
           onPress={() => submit(() => restore(backup, ticked))}
         />

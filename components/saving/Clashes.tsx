@@ -4,11 +4,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout, useAnnouncement } from '@/components/ui/Callout';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
-import { summariseForm } from '@/lib/forms/describe';
-import type { Form } from '@/lib/forms/fields';
-import { fieldAt, itemsAt, labelAt } from '@/lib/forms/form';
+import { describeContent } from '@/lib/forms/describe';
+import { labelAt } from '@/lib/forms/form';
 import type { Clash } from '@/lib/forms/merge';
-import { showField } from '@/lib/forms/read-field';
 import { savedEditsFor } from '@/stores/calculator/saved-edits';
 
 const MESSAGE = 'The saved copy has changed since you began, and so has yours. Which is right?';
@@ -20,22 +18,12 @@ export function Clashes({ item, savedId, clashes }: Props) {
   const { calculator, settle } = savedEditsFor(item).worksheetFor(savedId);
   const { fields } = calculator;
   useAnnouncement(MESSAGE);
-  function inWords(path: string, content: Form[string]) {
-    const field = fieldAt(fields, path);
-    const words =
-      field?.kind === 'list'
-        ? itemsAt({ content }, 'content')
-            .map((one) => summariseForm(field.fields, one))
-            .join('; ')
-        : field && showField(field, String(content));
-    return words || 'none';
-  }
   return (
     <View style={{ width: '100%' }}>
       <Callout testID="clashes" tone="warning" message={MESSAGE}>
         {clashes.map(({ path, mine, theirs }) => (
           <AppText key={path} variant="strong">
-            {`${labelAt(fields, path)}: yours ${inWords(path, mine)}, saved ${inWords(path, theirs)}`}
+            {`${labelAt(fields, path)}: yours ${describeContent(fields, path, mine)}, saved ${describeContent(fields, path, theirs)}`}
           </AppText>
         ))}
         <ButtonRow>

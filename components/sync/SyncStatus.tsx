@@ -38,8 +38,8 @@ function readUnsynced() {
   };
 }
 
-/** Where sync stands, with the way forward. Opening a screen that shows it starts a sync. */
-export function SyncStatus() {
+/** Where sync stands, with the way forward. Opening a screen that shows it starts a sync. `slim` is one line while all is well. */
+export function SyncStatus({ slim = false }) {
   const { status, session, expired } = useAccount();
   const unsynced = useRecords(useShallow(readUnsynced));
   const { state, title, detail, offer } = summariseSync({
@@ -53,12 +53,14 @@ export function SyncStatus() {
   if (status === 'loading') return <View style={styles.bar} />;
 
   return (
-    <View testID="sync-status" style={styles.bar}>
+    <View testID="sync-status" style={[styles.bar, slim && !offer && styles.slim]}>
       <View role="status" style={styles.summary}>
         <Icon {...MARKS[state]} />
         <View style={styles.words}>
-          <AppText tint={colour.text}>{title}</AppText>
-          {detail !== undefined && <AppText variant="small">{detail}</AppText>}
+          <AppText variant={slim ? 'small' : undefined} tint={colour.text}>
+            {title}
+          </AppText>
+          {detail !== undefined && (offer || !slim) && <AppText variant="small">{detail}</AppText>}
         </View>
       </View>
       {offer && <Button {...OFFERS[offer]} testID={`sync-${offer}`} />}
@@ -83,6 +85,7 @@ const styles = StyleSheet.create({
     borderColor: colour.edge,
     backgroundColor: colour.bar,
   },
+  slim: { minHeight: 0, padding: 0, borderWidth: 0, backgroundColor: 'transparent' },
   summary: {
     flexDirection: 'row',
     alignItems: 'center',

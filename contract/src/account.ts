@@ -67,3 +67,6 @@ export const DeletedAccountsRequest = v.object({
   uids: v.pipe(v.array(Identifier), v.minLength(1), v.maxLength(100)),
 });
 export const DeletedAccountsReply = v.object({ deleted: v.array(v.string()) });
+
+export const WasDeletedRequest = v.object({ uid: Identifier });
+export const WasDeletedReply = v.object({ deleted: v.boolean() });

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { Identifier, Instant } from './values';
+import { Identifier, Instant, Protocol } from './values';
 
 /** How long an entitlement is trusted past its expiry. */
 export const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
@@ -15,7 +15,7 @@ export const AccountEntitlement = v.nullable(v.object({ plan: PlanId, expiresAt:
 export type AccountEntitlement = v.InferOutput<typeof AccountEntitlement>;
 
 /** A null receipt only asks; it never clears. */
-export const EntitlementRequest = v.object({ receipt: v.nullable(Receipt) });
+export const EntitlementRequest = v.object({ receipt: v.nullable(Receipt), protocol: Protocol });
 
 export const EntitlementReply = v.object({ entitlement: AccountEntitlement });
 export type EntitlementReply = v.InferOutput<typeof EntitlementReply>;

@@ -4,3 +4,4 @@ export * from './entitlement';
 export * from './limits';
 export * from './problem';
 export * from './sync';
+export { PROTOCOL } from './values';

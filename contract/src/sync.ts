@@ -2,7 +2,7 @@ import * as v from 'valibot';
 
 import { AccountEntitlement } from './entitlement';
 import { LIMITS } from './limits';
-import { Identifier, Instant } from './values';
+import { Identifier, Instant, Protocol } from './values';
 
 /** `kind` is open, so that a server or a device can hold what a later release wrote. */
 const Fields = v.object({
@@ -24,7 +24,8 @@ export type WireRecord = v.InferOutput<typeof WireRecord>;
 
 /**
  * `base` is the edit that the sender last had from the server, or null for none. If the server holds another,
- * it writes nothing and answers with that. Without `base`, the newer record wins whole.
+ * it writes nothing and answers with that. If it holds that one, it writes whatever the times say.
+ * Without `base`, the newer record wins whole.
  */
 export const PushedRecord = v.pipe(v.object({ ...Fields.entries, base: v.nullish(Identifier) }), hasBody());
 export type PushedRecord = v.InferOutput<typeof PushedRecord>;
@@ -46,6 +47,7 @@ export const PushRequest = v.object({
     v.maxLength(LIMITS.pushRecords, `A push holds at most ${LIMITS.pushRecords} records.`),
   ),
   unfinished: v.optional(UnfinishedUpload),
+  protocol: Protocol,
 });
 
 export type RefusalCode = 'invalid_record' | 'record_too_large' | 'account_full';

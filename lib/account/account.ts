@@ -1,10 +1,10 @@
 import type { AccountEntitlement, Credentials, SignedIn } from '@calc/contract';
 import * as v from 'valibot';
 
-import type { Unclaimed } from '@/lib/records/ownership';
 import { ACCOUNT_KEY } from '@/lib/records/profiles';
 import { parseJson } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
+import type { Unclaimed } from '@/lib/records/unclaimed';
 import type { KeyValue } from '@/lib/storage/key-value';
 import { createQueue } from '@/lib/storage/queue';
 
@@ -19,11 +19,20 @@ export type Session = v.InferOutput<typeof Session>;
 const Ended = v.object({ ended: v.array(v.string()) });
 const ENDED_KEPT = 10;
 
+/** What becomes of a deleted account's work on this device: kept for the same address, offered to the next account, or erased. */
+const AfterDelete = v.picklist(['keep', 'hand-on', 'erase']);
+export type AfterDelete = v.InferOutput<typeof AfterDelete>;
+
 const LastAccount = v.object({
   uid: v.string(),
   email: v.string(),
   /** Each sign-in earns one whole download, even without a subscription. */
   downloadOwed: v.boolean(),
+  expired: v.optional(v.boolean()),
+  /** The server ended the session, and has not yet said whether that was because the account is gone. */
+  mayBeDeleted: v.optional(v.boolean()),
+  /** A delete was asked for here, and its reply has not come. */
+  deleting: v.optional(AfterDelete),
 });
 type LastAccount = v.InferOutput<typeof LastAccount>;
 
@@ -50,6 +59,10 @@ export type AccountOptions = {
   onChange: (state: AccountState) => void;
   /** What the server says of the signed-in account; null once nobody is signed in. */
   onEntitlement: (entitlement: AccountEntitlement) => void;
+  /** The server has just ended the session. */
+  onExpired?: () => void;
+  /** The account is gone, whichever device deleted it. `logoHash` is of a logo that was erased with it. */
+  onDeleted?: (after: AfterDelete, logoHash: string | null) => void;
 };
 
 function readStored<Schema extends v.GenericSchema>(schema: Schema, text: string | null) {
@@ -58,7 +71,16 @@ function readStored<Schema extends v.GenericSchema>(schema: Schema, text: string
 }
 
 /** Who is signed in on this device, kept in step with whose records are in use. */
-export function createAccount({ backend, records, storage, vault, onChange, onEntitlement }: AccountOptions) {
+export function createAccount({
+  backend,
+  records,
+  storage,
+  vault,
+  onChange,
+  onEntitlement,
+  onExpired,
+  onDeleted,
+}: AccountOptions) {
   const inTurn = createQueue();
   let state: AccountState | null = null;
   let ended: string[] = [];
@@ -72,6 +94,12 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     return next;
   }
 
+  async function leaveSignedOut(): Promise<void> {
+    onEntitlement(null);
+    // A full store must not keep anyone signed in. The next start notes it again.
+    await records.noteSignedOut().catch(() => undefined);
+  }
+
   async function readState(): Promise<AccountState> {
     const last = readStored(LastAccount, await storage.getItem(ACCOUNT_KEY));
     const secrets = last && (await vault.read());
@@ -80,8 +108,8 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
     // The iOS keychain outlives the app, so a token counts only beside the account that it was for.
     const session = kept && kept.uid === last?.uid ? kept : null;
     if (session) await records.join(session.uid, last?.email);
-    else if (last) onEntitlement(null);
-    return change({ session, last, expired: false });
+    else if (last) await leaveSignedOut();
+    return change({ session, last, expired: !session && !!last?.expired });
   }
 
   const loaded = <T>(job: (current: AccountState) => Promise<T>): Promise<T> =>
@@ -102,14 +130,49 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
 
   async function end({ session, last }: AccountState, expired = false): Promise<void> {
     if (session && last && !expired) ended = [...ended, session.token].slice(-ENDED_KEPT);
+    const noted = last && expired ? { ...last, expired, mayBeDeleted: true } : last;
+    if (noted && expired) await remember(noted).catch(() => undefined);
     await keepSecrets(null);
-    onEntitlement(null);
-    change({ session: null, last, expired });
+    await leaveSignedOut();
+    change({ session: null, last: noted, expired });
+    if (expired) onExpired?.();
   }
 
   /** Runs only if that session is still the current one. */
   const during = ({ token }: Session, job: (current: AccountState) => Promise<void>) =>
     loaded(async (current) => (current.session?.token === token ? job(current) : undefined));
+
+  const amend = (uid: string, changes: Partial<LastAccount>) =>
+    loaded(async (current) => {
+      if (current.last?.uid !== uid) return;
+      const last = { ...current.last, ...changes };
+      await remember(last);
+      change({ ...current, last });
+    });
+
+  const finishDelete = (uid: string, after: AfterDelete) =>
+    loaded(async (current) => {
+      const logoHash = after === 'erase' ? await records.erase(uid) : null;
+      if (after !== 'erase') await records.leave(uid, after === 'hand-on');
+      if (current.last?.uid !== uid) return;
+      await storage.removeItem(ACCOUNT_KEY);
+      await end({ ...current, last: null });
+      onDeleted?.(after, logoHash);
+    });
+
+  /** Resolves to whether the last account has turned out to be gone. Never rejects: it is asked again with the next sync. */
+  async function checkDeleted(): Promise<boolean> {
+    try {
+      const { last } = await loaded(async (current) => current);
+      if (!last?.mayBeDeleted && !last?.deleting) return false;
+      const { deleted } = await backend.wasDeleted(last.uid);
+      if (deleted) await finishDelete(last.uid, last.deleting ?? 'keep');
+      else if (last.mayBeDeleted) await amend(last.uid, { mayBeDeleted: undefined, deleting: undefined });
+      return deleted;
+    } catch {
+      return false;
+    }
+  }
 
   const expire = (session: Session) => during(session, (current) => end(current, true));
 
@@ -152,31 +215,31 @@ export function createAccount({ backend, records, storage, vault, onChange, onEn
       return records.unclaimed();
     },
 
-    /** Deletes the account and its copies on the server. The records stay, and another account can claim them. */
-    async erase(session: Session, password: string): Promise<void> {
-      await backend.deleteAccount(session, password).catch(async (error: unknown) => {
+    /** Deletes the account and its copies on the server. The choice is stored first, in case the reply is lost. */
+    async erase(session: Session, password: string, after: AfterDelete = 'keep'): Promise<void> {
+      await amend(session.uid, { deleting: after }).catch(() => undefined);
+      try {
+        await backend.deleteAccount(session, password);
+      } catch (error) {
+        if (hasStatus(error, 400, 403, 429)) await amend(session.uid, { deleting: undefined });
+        else if (await checkDeleted()) return;
         if (hasStatus(error, 401)) await expire(session);
         throw error;
-      });
-      await loaded(async (current) => {
-        await records.leave(session.uid);
-        if (current.last?.uid !== session.uid) return;
-        await storage.removeItem(ACCOUNT_KEY);
-        await end({ ...current, last: null });
-      });
+      }
+      await finishDelete(session.uid, after);
     },
+    checkDeleted,
 
     /** For a 401. */
     expire,
     takeEntitlement: (session: Session, entitlement: AccountEntitlement): Promise<void> =>
       during(session, async () => onEntitlement(entitlement)),
-    noteDownloaded: (session: Session): Promise<void> =>
-      during(session, async (current) => {
-        if (!current.last?.downloadOwed) return;
-        const last = { ...current.last, downloadOwed: false };
-        await remember(last);
-        change({ ...current, last });
-      }),
+    /** After a whole sync, which also shows that the account was not deleted. */
+    async noteDownloaded({ uid, token }: Session): Promise<void> {
+      const { session, last } = await loaded(async (current) => current);
+      if (session?.token === token && (last?.downloadOwed || last?.deleting))
+        await amend(uid, { downloadOwed: false, deleting: undefined });
+    },
   };
 }
 

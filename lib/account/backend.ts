@@ -5,6 +5,7 @@ import {
   EntitlementReply,
   LogoReply,
   Problem,
+  PROTOCOL,
   PullReply,
   type PushedRecord,
   PushReply,
@@ -12,6 +13,7 @@ import {
   type ResetConfirmRequest,
   SignedIn,
   type UnfinishedUpload,
+  WasDeletedReply,
 } from '@calc/contract';
 import axios, { type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import * as v from 'valibot';
@@ -74,15 +76,22 @@ export function createBackend(address: () => string, { brief, transfer } = TIMEO
       call(NoContent, { ...caller, method: 'DELETE', url: '/account', data: { password } }),
     deletedAccounts: (caller: Caller, uids: string[]) =>
       call(DeletedAccountsReply, { ...caller, method: 'POST', url: '/accounts/deleted', data: { uids } }),
+    wasDeleted: (uid: string) =>
+      call(WasDeletedReply, { method: 'POST', url: '/auth/deleted', data: { uid } }),
 
     sendReceipt: (caller: Caller, receipt: Receipt | null) =>
-      call(EntitlementReply, { ...caller, method: 'PUT', url: '/entitlement', data: { receipt } }),
+      call(EntitlementReply, {
+        ...caller,
+        method: 'PUT',
+        url: '/entitlement',
+        data: { receipt, protocol: PROTOCOL },
+      }),
     push: (caller: Caller, records: PushedRecord[], unfinished?: UnfinishedUpload) =>
       call(PushReply, {
         ...caller,
         method: 'POST',
         url: '/sync/push',
-        data: { records, unfinished },
+        data: { records, unfinished, protocol: PROTOCOL },
         timeout: transfer,
       }),
     pull: (caller: Caller, since: string) =>

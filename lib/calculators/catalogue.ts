@@ -49,6 +49,8 @@ export type CatalogueItem = Listing & { type: CalculatorType; icon: (typeof CATA
 export const findCalculator = (type: string): CatalogueItem | undefined =>
   CATALOGUE.find((item) => item.type === type);
 
+export const calculatorFor = (type: string): Calculator | undefined => findCalculator(type)?.load();
+
 /** For a type that is named in the code, and so can't be missing. */
 export const catalogueItem = (type: CalculatorType): CatalogueItem => findCalculator(type) as CatalogueItem;
 

@@ -13,3 +13,8 @@ export async function writeLogoFile(hash: string, bytes: Uint8Array<ArrayBuffer>
   file.create({ intermediates: true, overwrite: true });
   await file.write(bytes);
 }
+
+export async function removeLogoFile(hash: string): Promise<void> {
+  const file = logoFile(hash);
+  if (file.exists) file.delete();
+}

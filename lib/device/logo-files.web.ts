@@ -9,3 +9,7 @@ export async function readLogoFile(hash: string): Promise<Uint8Array<ArrayBuffer
 export async function writeLogoFile(hash: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   await (await logos()).put(`/logos/${hash}`, new Response(bytes));
 }
+
+export async function removeLogoFile(hash: string): Promise<void> {
+  await (await logos()).delete(`/logos/${hash}`);
+}

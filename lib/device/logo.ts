@@ -4,7 +4,7 @@ import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import { ExplainedError } from '@/lib/failure';
 import { logoType } from '@/lib/report/logo-image';
 
-import { readLogoFile, writeLogoFile } from './logo-files';
+import { readLogoFile, removeLogoFile, writeLogoFile } from './logo-files';
 
 // A logo is kept under the SHA-256 of its bytes, so its name holds on every device and in every backup.
 
@@ -34,6 +34,10 @@ export async function writeLogo(image: Uint8Array): Promise<string> {
   });
   listeners.forEach((listener) => listener(hash));
   return hash;
+}
+
+export async function eraseLogo(hash: string | null): Promise<void> {
+  if (hash && (await readLogo(hash))) await removeLogoFile(hash);
 }
 
 /** Sync can bring a logo after the record that names it. */

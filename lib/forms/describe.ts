@@ -3,7 +3,7 @@ import type { CalculationSettings } from '@/lib/settings';
 
 import { ownDisplay } from './entry';
 import type { ChoiceField, Field, Fields, Form, SingleField } from './fields';
-import { activeFields, initialText, itemsAt, textAt } from './form';
+import { activeFields, fieldAt, initialText, itemsAt, textAt, type Path } from './form';
 import { showField } from './read-field';
 
 /** A field's value in words, or nothing for a quiet one that still holds its initial text. */
@@ -63,6 +63,18 @@ export function summariseForm(fields: Fields, form: Form): string {
     afterLength = field.kind === 'length';
   }
   return parts.join(', ');
+}
+
+/** What one field of a form holds, in a few words, for setting beside another version of it. */
+export function describeContent(fields: Fields, path: Path, content: Form[string] = ''): string {
+  const field = fieldAt(fields, path);
+  const words =
+    field?.kind === 'list'
+      ? itemsAt({ content }, 'content')
+          .map((item) => summariseForm(field.fields, item) || field.itemLabel)
+          .join('; ')
+      : field && showField(field, String(content));
+  return words || 'none';
 }
 
 /** A summary that starts with the mode, for modes that are measured alike: Hip, run 10', 6/12. */

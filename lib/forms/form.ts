@@ -7,7 +7,7 @@ import { readChoice, readToggle, showField } from './read-field';
 export type Path = string;
 export type Changes = Record<Path, string | Form[]>;
 
-function contentAt(form: Form, path: Path): string | Form[] | undefined {
+export function contentAt(form: Form, path: Path): string | Form[] | undefined {
   const [name = '', index, ...rest] = path.split('.');
   const content = form[name];
   if (index === undefined) return content;

@@ -80,3 +80,15 @@ export function mergeForms(fields: Fields, forms: Versions<Form>, prefix = ''): 
 /** One side's values at the clashes, as changes to a form. */
 export const sideOf = (clashes: readonly Clash[], side: keyof Versions<Content>): Form =>
   Object.fromEntries(clashes.map((clash) => [clash.path, clash[side]]));
+
+/** Where two filled forms differ. A list that has gained or lost an item differs as a whole. */
+export const differingPaths = (fields: Fields, one: Form, other: Form, prefix = ''): Path[] =>
+  Object.entries(fields).flatMap(([name, field]) => {
+    if (sameData(one[name], other[name])) return [];
+    const [items, others] = [itemsAt(one, name), itemsAt(other, name)];
+    return field.kind === 'list' && items.length === others.length && serials(items) === serials(others)
+      ? items.flatMap((item, at) =>
+          differingPaths(field.fields, item, others[at] ?? {}, `${prefix}${name}.${at}.`),
+        )
+      : prefix + name;
+  });

@@ -17,7 +17,7 @@ test('a new device gets the same records, with their ids and stamps', async () =
   const { app } = await smith();
   const fresh = await startApp();
   const backup = backupOf(app);
-  expect(planRestore(backup, fresh.records.get).projects).toMatchObject([
+  expect(planRestore(backup, fresh.records).projects).toMatchObject([
     { name: 'Smith 🏠', isNew: true, added: 2 },
   ]);
   expect(fresh.storage.data.size).toBe(0);
@@ -49,7 +49,7 @@ test.each([
   ['its keys in another order', (text) => JSON.stringify(JSON.parse(text), reversed)],
 ])('a file saved again with %s is the same backup', async (_, resave) => {
   const { app } = await smith();
-  expect(planRestore(readBackup(resave(fileOf(app))).value, app.records.get)).toMatchObject({
+  expect(planRestore(readBackup(resave(fileOf(app))).value, app.records)).toMatchObject({
     records: [],
     identical: 3,
   });

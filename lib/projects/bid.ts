@@ -72,7 +72,7 @@ export function bidFor({ rates, extras }: Project, order: Order, stocking: Stock
     };
   });
   const typed = extras
-    .filter((extra) => !isBought(extra))
+    .filter((extra) => !isBought(extra) && !extra.excluded)
     .map(typedLine)
     .map((line): BidLine => ({
       id: line.id,

@@ -1,16 +1,17 @@
-import { goldQuantity } from '@/lib/calculation/calculation';
+import { describeContent } from '@/lib/forms/describe';
+import type { Fields, Form } from '@/lib/forms/fields';
+import { contentAt, fieldAt, labelAt, type Changes } from '@/lib/forms/form';
+import { differingPaths } from '@/lib/forms/merge';
+import { groupBy } from '@/lib/lists';
 import type { Body } from '@/lib/records/bodies';
-import { stampOf } from '@/lib/records/field-stamps';
-import { asPlain, joinBody, ruleFor, splitBody, type BodyField, type Plain } from '@/lib/records/fields';
+import { asPlain, ruleFor, splitBody, type BodyField } from '@/lib/records/fields';
+import { CALCULATION } from '@/lib/records/inputs';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import { sameData } from '@/lib/same-data';
 
 import { formatMoney, formatThousandths } from './money';
 import { rateText } from './rates';
 import { supplierName } from './suppliers';
-import { clip } from './text';
-
-const WORDS_SHOWN = 60;
 
 type Item<Value> = Value extends readonly (infer Each)[] ? Each : Value;
 
@@ -20,8 +21,10 @@ const priceText = (cents: number | null) => (cents === null ? 'no price' : forma
 const PROJECT_WORDS: { [Name in keyof Body<'project'>]?: (value: Item<Body<'project'>[Name]>) => string } = {
   prices: ({ cents }) => priceText(cents),
   taxRate: (rate) => `${formatThousandths(rate)}%`,
-  extras: ({ name, kind, quantity, unit, cents }) =>
-    [name, `${quantity} ${unit}`.trim(), priceText(cents), kind].filter(Boolean).join(', '),
+  extras: ({ name, kind, quantity, unit, cents, excluded }) =>
+    [name, `${quantity} ${unit}`.trim(), priceText(cents), kind, excluded && 'left out']
+      .filter(Boolean)
+      .join(', '),
   rates: rateText,
   spareEvery: (every) => (every ? `1 in ${every}` : 'none'),
   sentTo: ({ supplier }) => (supplier ? supplierName(supplier) : 'nobody'),
@@ -30,72 +33,82 @@ const PROJECT_WORDS: { [Name in keyof Body<'project'>]?: (value: Item<Body<'proj
 const wordsFor = (kind: string, name: string) =>
   kind === 'project' ? (asPlain(PROJECT_WORDS)[name] as ((value: unknown) => string) | undefined) : undefined;
 
-/** One field of a record that a backup has otherwise than this device. */
-export type FieldDifference = {
-  path: string;
-  label: string;
-  /** The two values in a few words. Null when they can't be put so. */
-  here: string | null;
-  inBackup: string | null;
-  newer: 'here' | 'backup';
-};
+/** One value as this device has it, and as another copy does. The words are null where it can't be put in any. */
+export type Compared = { label: string; here: string | null; there: string | null };
 
 /** What to call an id that a field holds: a project's, or a material's. */
 export type Names = (id: string) => string | undefined;
 
-function inWords(stored: StoredRecord, name: string, field: BodyField | undefined, names: Names) {
-  if (!field) return name === 'sentTo' ? 'the usual one' : 'none';
-  const value = field.item ?? field.values?.[name];
-  const saved = name === 'calculation' && dataOf('calculation', stored);
-  if (saved) return goldQuantity(saved.calculation);
-  if (name === 'position') return null;
-  const shown = wordsFor(stored.kind, name)?.(value) ?? value;
-  if (typeof shown === 'boolean') return shown ? 'yes' : 'no';
-  if (typeof shown === 'number') return String(shown);
-  if (typeof shown !== 'string') return null;
-  const text = (names(shown) ?? shown).replace(/\s+/g, ' ');
-  const start = clip(text, WORDS_SHOWN);
-  return start === text ? text || 'none' : `${start}…`;
+/** The names of the projects, typed lines and materials in these records. */
+export function namesIn(records: readonly StoredRecord[]): Names {
+  const names = new Map<string, string>();
+  for (const stored of records) {
+    const project = dataOf('project', stored);
+    if (project) names.set(stored.id, project.name);
+    const lines = project?.extras ?? dataOf('calculation', stored)?.calculation.results.materials ?? [];
+    for (const { id, name } of lines) names.set(id, name);
+  }
+  return (id) => names.get(id);
 }
 
-/** Both records must be readable. */
-export function fieldDifferences(own: StoredRecord, backed: StoredRecord, names: Names): FieldDifference[] {
-  const { kind } = own;
-  const [here, inBackup] = [splitBody(kind, own.data), splitBody(kind, backed.data)];
-  return [...new Map([...inBackup, ...here])].flatMap(([path, { name, item }]) => {
-    const { label = name, key } = ruleFor(kind, name);
+function inWords(kind: string, name: string, field: BodyField | undefined, names: Names): string | null {
+  if (!field) return name === 'sentTo' ? 'the usual one' : 'none';
+  if (name === 'position') return null;
+  const value = field.item ?? field.values?.[name];
+  const shown = wordsFor(kind, name)?.(value) ?? value;
+  if (typeof shown === 'boolean') return shown ? 'yes' : 'no';
+  if (typeof shown === 'number') return String(shown);
+  return typeof shown === 'string' ? (names(shown) ?? shown) || 'none' : null;
+}
+
+/** The fields that users know by a name, apart from a calculation's inputs. Both bodies must have been checked. */
+export function fieldDifferences(
+  kind: string,
+  own: unknown,
+  other: unknown,
+  names: Names,
+): (Compared & { path: string })[] {
+  const [here, there] = [splitBody(kind, own), splitBody(kind, other)];
+  return [...new Map([...there, ...here])].flatMap(([path, { name, item }]) => {
+    const { label, key } = ruleFor(kind, name);
     const show = wordsFor(kind, name);
     // What only goes along with a field, such as when a price was typed, is no difference.
-    const [a, b] = [here, inBackup].map((fields) => {
+    const [a, b] = [here, there].map((fields) => {
       const value = fields.get(path)?.item ?? fields.get(path)?.values?.[name];
       return show && value !== undefined ? show(value) : value;
     });
-    if (sameData(a, b)) return [];
+    if (!label || path === CALCULATION || sameData(a, b)) return [];
     const itemName = item && key && (names(String(item[key])) ?? item.name);
-    const lead = stampOf(backed.body, path) - stampOf(own.body, path) || backed.updatedAt - own.updatedAt;
     return {
       path,
       label: typeof itemName === 'string' ? `${label}: ${itemName}` : label,
-      here: inWords(own, name, here.get(path), names),
-      inBackup: inWords(backed, name, inBackup.get(path), names),
-      newer: lead > 0 ? 'backup' : 'here',
-    } as const;
+      here: inWords(kind, name, here.get(path), names),
+      there: inWords(kind, name, there.get(path), names),
+    };
   });
 }
 
-/** The top-level values to put in `own`, so that one field is as the backup has it. */
-export function takingField(own: StoredRecord, backed: StoredRecord, path: string): Plain {
-  const [fields, inBackup] = [own, backed].map(({ kind, body, data }) =>
-    splitBody(kind, { ...data, ...asPlain(body) }),
+/** Each input in words, as it is in a form and as some changes would leave it. */
+export function compareInputs(fields: Fields, form: Form, changes: Changes): Compared[] {
+  const paths = Object.keys(changes);
+  const shown = paths.filter((path) => !fieldAt(fields, path)?.hidden);
+  return (shown.length ? shown : paths).map((path) => ({
+    label: labelAt(fields, path),
+    here: describeContent(fields, path, contentAt(form, path)),
+    there: describeContent(fields, path, changes[path]),
+  }));
+}
+
+/** The changes that make one form the other, in groups that can each be taken without the rest. */
+export function inputChanges(fields: Fields, own: Form, other: Form): Changes[] {
+  const paths = differingPaths(fields, own, other);
+  const isInList = (path: string) => fields[path.split('.')[0] ?? '']?.kind === 'list';
+  // A mode decides which inputs apply, and the items of one list can be numbered by another.
+  const listResized = paths.some((path) => fields[path]?.kind === 'list');
+  const groups = groupBy(paths, (path) =>
+    paths.includes('mode') || (listResized && isInList(path)) ? '' : path,
   );
-  const [mine, taken] = [fields?.get(path), inBackup?.get(path)];
-  const name = (taken ?? mine)?.name;
-  if (!fields || name === undefined) return {};
-  if (taken) fields.set(path, taken);
-  else fields.delete(path);
-  const emptied = Object.keys(mine?.values ?? { [name]: null }).map((part) => [part, undefined]);
-  return {
-    ...Object.fromEntries(emptied),
-    ...joinBody([...fields.values()].filter((field) => field.name === name)),
-  };
+  return [...groups.values()].map((group) =>
+    Object.fromEntries(group.map((path) => [path, contentAt(other, path) ?? ''])),
+  );
 }

@@ -6,12 +6,13 @@ import { jobOf, type Job } from './job/job';
 import { projectFrom, savedFrom, type Library } from './library';
 import { formatMoney } from './money';
 import { quantityText } from './order';
+import type { Project } from './project';
 
 export type OrderChange = { name: string; before: string; after: string };
 
 function rowsOf({ order: { lines }, bid: { price } }: Job): Map<string, { name: string; text: string }> {
   const rows = new Map(lines.map((line) => [line.id, { name: line.name, text: quantityText(line) }]));
-  return price === null ? rows : rows.set('', { name: 'Total', text: formatMoney(price) });
+  return price === null ? rows : rows.set('', { name: 'Bid price', text: formatMoney(price) });
 }
 
 /** Each quantity that differs, and then the price. */
@@ -27,11 +28,15 @@ export function compareJobs(before: Job, after: Job): OrderChange[] {
     .filter((change) => change.before !== change.after);
 }
 
-/** What some edits would do to the order of each project that is here. A project whose order stays is left out. */
-export function orderChanges(
+/**
+ * What some edits would do to the order of each project that is here. A project whose order stays is left out.
+ * `current` gives a project as it will be once its rooms have been worked again.
+ */
+export async function orderChanges(
   records: RecordStore,
   library: Library,
   edits: ReadonlyMap<string, StoredRecord>,
+  current: (project: Project) => Promise<Project>,
 ) {
   const arriving = new Map<string, StoredRecord[]>();
   for (const stored of edits.values()) {
@@ -40,15 +45,17 @@ export function orderChanges(
     }
     if (stored.kind === 'calculation' && !stored.deleted) arriving.get(projectIdOf(stored))?.push(stored);
   }
-  return [...arriving].flatMap(([id, edited]) => {
+  const changed: { id: string; name: string; changes: OrderChange[] }[] = [];
+  for (const [id, edited] of arriving) {
     const project = library.project(id);
-    if (!project) return [];
+    if (!project) continue;
     const members = [
       ...project.calculations.filter((saved) => !edits.has(saved.id)),
       ...edited.map(savedFrom),
     ];
     const after = projectFrom(edits.get(id) ?? records.get(id) ?? null, members, false, records.children(id));
-    const changes = compareJobs(jobOf(project), jobOf(after));
-    return changes.length ? { id, name: project.name, changes } : [];
-  });
+    const changes = compareJobs(jobOf(await current(project)), jobOf(await current(after)));
+    if (changes.length) changed.push({ id, name: project.name, changes });
+  }
+  return changed;
 }

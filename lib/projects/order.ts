@@ -201,7 +201,7 @@ export function orderFor(project: Project): Order {
       ...priced(quantity, centsOf.get(id) ?? byArea),
     };
   });
-  lines.push(...extras.filter(isBought).map(typedLine));
+  lines.push(...extras.filter((extra) => isBought(extra) && !extra.excluded).map(typedLine));
 
   const totals = lines.flatMap((line) => line.totalCents ?? []);
   const subtotal = total(totals, Number);

@@ -3,7 +3,7 @@ import { orderChanges } from './order-changes';
 import { deletedCalculations, deletedProjects } from './recently-deleted';
 import { applyRestore, planRestore, restoreRecords } from './restore';
 import { boxRoom, startJob } from './testing/houses';
-import { addJob, backupOf, contents, ordering, startApp } from './testing/jobs';
+import { addJob, backupOf, contents, ordering, room, startApp } from './testing/jobs';
 
 const sheets = (count) => ordering(['board', String(count)]);
 const DELIVERY = { id: 'delivery', name: 'Delivery', quantity: '1', unit: '', cents: 7500 };
@@ -15,7 +15,8 @@ const order = (id, on = app) =>
     orderFor(on.library.project(id)).lines.map((line) => [line.name, line.quantity.valueOf()]),
   );
 const offered = (backup, on = app) =>
-  planRestore(backup, on.records.get).projects.flatMap((each) => each.differences);
+  planRestore(backup, on.records).projects.flatMap((each) => each.differences);
+const inWords = ({ title, values: [{ here, there }] }) => [title, here, there];
 const everything = (backup, on = app) => new Set(offered(backup, on).map(({ key }) => key));
 
 beforeEach(async () => {
@@ -32,14 +33,16 @@ test('a room moved since the backup stays where it is, unless it is ticked', asy
   await restoreRecords(app.records, backup);
   expect([order(smith).board, order(jones).board]).toEqual([20, 22]);
   expect(offered(backup)).toMatchObject([
-    { title: 'Den · Project', here: 'Jones', inBackup: 'Smith', newer: 'here' },
+    { title: 'Den · Project', values: [{ here: 'Jones', there: 'Smith' }], newer: 'here' },
   ]);
 
   const edits = app.records.preview((batch) =>
-    applyRestore(batch, planRestore(backup, batch.get), everything(backup)),
+    applyRestore(batch, planRestore(backup, app.records), everything(backup)),
   );
   expect(
-    orderChanges(app.records, app.library, edits).map(({ name, changes }) => [name, changes[0]]),
+    (await orderChanges(app.records, app.library, edits, async (project) => project)).map(
+      ({ name, changes }) => [name, changes[0]],
+    ),
   ).toEqual([
     ['Smith', { name: 'board', before: '20 units', after: '42 units' }],
     ['Jones', { name: 'board', before: '22 units', after: 'none' }],
@@ -55,11 +58,7 @@ test('a changed price or an archived project makes no second project', async () 
   const before = app.records.all();
   await restoreRecords(app.records, backup);
   expect(app.records.all()).toEqual(before);
-  expect(
-    offered(backup)
-      .map(({ title, here, inBackup }) => [title, here, inBackup])
-      .sort(),
-  ).toEqual([
+  expect(offered(backup).map(inWords).sort()).toEqual([
     ['Archived', 'yes', 'no'],
     ['Price: board', '$12.00', '$10.00'],
   ]);
@@ -80,7 +79,7 @@ test("after an older backup, a newer one's prices, rooms and lines are offered",
   expect(offered(newer, phone).map((each) => [each.title, each.newer ?? each.type])).toEqual([
     ['Price: board', 'backup'],
     ['Line: Delivery', 'backup'],
-    ['Hall · Measurements', 'backup'],
+    ['Hall · Result', 'backup'],
     ['Loft', 'missing'],
     ['Loft', 'order'],
   ]);
@@ -93,6 +92,10 @@ test('a room that was deleted and measured again comes back marked and left out,
   const backup = backupOf(app);
   await app.deleteCalculation(den);
   await app.save({ projectId: smith }, 'Den', sheets(23));
+  expect(offered(backup)).toMatchObject([
+    { type: 'missing', namesake: true },
+    { type: 'order', namesake: true },
+  ]);
   for (let times = 0; times < 2; times++) await restoreRecords(app.records, backup);
   expect([contents(app), order(smith).board]).toEqual([{ Smith: ['Den', 'Hall', 'Den'] }, 43]);
   expect(app.library.calculation(den)).toMatchObject({ excluded: true, leftOutBy: 'backup' });
@@ -123,20 +126,28 @@ test("the job's lengths and the list's order are each one difference, and a supp
   await later(() => job.plan({ stock: '8' }));
   await app.swapCalculations(job.room('Den').id, job.room('Hall').id);
   await app.sendLineTo(job.id, 'board:regular:4x12', '');
-  expect(offered(backup).map(({ title, here, inBackup }) => [title, here, inBackup])).toEqual([
+  expect(offered(backup).map(inWords)).toEqual([
     ['Board lengths', '8', '8,10,12,14,16'],
     ['Supplier: Drywall, 1/2" regular 4×12', 'nobody', 'the usual one'],
-    ...['Den', 'Hall', 'Loft'].map((room) => [
-      `${room} · Measurements`,
-      expect.any(String),
-      expect.any(String),
-    ]),
     ['The order of the list, for 2 rooms', null, 'none'],
   ]);
   await restoreRecords(app.records, backup, everything(backup));
+  await job.bringUpToDate();
   expect([job.ordered(), contents(app).Jones, offered(backup)]).toEqual([
     planned,
     ['Den', 'Hall', 'Loft'],
     [],
   ]);
+});
+
+test('each input that differs is named with its values, and can be taken without the others', async () => {
+  await app.editCalculation(den, { calculation: room(12, { height: 10 }) });
+  const backup = backupOf(app);
+  await later(() => app.editCalculation(den, { calculation: room(20, { height: 9 }) }));
+  expect(offered(backup).map(inWords)).toEqual([
+    ['Den · Length', "20'", "12'"],
+    ['Den · Height', "9'", "10'"],
+  ]);
+  await restoreRecords(app.records, backup, new Set([offered(backup)[1].key]));
+  expect(app.library.calculation(den).calculation).toEqual(room(20, { height: 10 }));
 });

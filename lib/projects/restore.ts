@@ -1,32 +1,22 @@
-import { formatCount } from '@/lib/measure/format';
+import type { Changes } from '@/lib/forms/form';
+import { groupBy } from '@/lib/lists';
 import { BRANDING_ID, isKind, traitsOf, type Body } from '@/lib/records/bodies';
 import { parentIdOf, projectIdOf } from '@/lib/records/deleted';
 import { blanksFilled, stampOf, withStamps } from '@/lib/records/field-stamps';
-import { asPlain, joinBody, splitBody } from '@/lib/records/fields';
-import { dataOf, portable, type StoredRecord } from '@/lib/records/record';
+import { asPlain, joinBody, splitBody, withField } from '@/lib/records/fields';
+import { CALCULATION, inputsOf, withInputsTaken } from '@/lib/records/inputs';
+import { dataOf, filledBody, portable, type StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch } from '@/lib/records/write-batch';
 import { sameData } from '@/lib/same-data';
 import { INSTALLED_SETTINGS, type Settings } from '@/lib/settings';
 
 import type { Backup } from './backup-file';
-import { fieldDifferences, takingField, type FieldDifference } from './differences';
-import { savedFrom } from './library';
-import { titleOf } from './project';
+import { namesIn, type Names } from './differences';
+import { changed, foldPositions, missing, titleOfRecord, type RestoreChoice } from './restore-choices';
 
 /** `kept` is for what there can be only one of: the device's own differs from the backup's, and stays. */
 type Single = 'none' | 'restored' | 'kept';
-
-/** Something that the user can tick. `record` is the backup's. */
-export type Difference = { key: string; title: string; record: StoredRecord } & (
-  | { type: 'missing' }
-  /** Ticks that a calculation here lacks. Taking them removes none. */
-  | { type: 'part' }
-  /** Counts a missing calculation in the order, once `needs` is ticked too. */
-  | { type: 'order'; needs: string }
-  /** `others` are the further rooms of something that is taken for a whole project at once. */
-  | ({ type: 'field'; others?: StoredRecord[] } & FieldDifference)
-);
 
 export type ProjectPlan = {
   id: string;
@@ -34,7 +24,7 @@ export type ProjectPlan = {
   isNew: boolean;
   /** The calculations that come back with a new project. */
   added: number;
-  differences: Difference[];
+  differences: RestoreChoice[];
 };
 
 export type RestorePlan = {
@@ -48,62 +38,6 @@ export type RestorePlan = {
   /** What the backup has of the branding and coverage rates that are not set here. */
   blanks: Partial<Body<'branding'>>;
 };
-
-type Find = (id: string) => StoredRecord | undefined;
-
-function namesIn(backup: Backup, live: Find) {
-  const names = new Map<string, string>();
-  for (const stored of backup.records) {
-    const project = dataOf('project', stored);
-    if (project) names.set(stored.id, project.name);
-    for (const copy of [stored, live(stored.id)]) {
-      for (const { id, name } of dataOf('project', copy)?.extras ?? []) names.set(id, name);
-      for (const { id, name } of dataOf('calculation', copy)?.calculation.results.materials ?? [])
-        names.set(id, name);
-    }
-  }
-  return (id: string) => dataOf('project', live(id))?.name ?? names.get(id);
-}
-
-/** Each room holds a part of these, and a part means nothing by itself. */
-const OF_THE_PROJECT = ['position'];
-
-function foldRooms({ id, differences }: ProjectPlan): Difference[] {
-  const fields = differences.filter((each) => each.type === 'field');
-  const folded = OF_THE_PROJECT.flatMap((path): Difference | [] => {
-    const parts = fields.filter((each) => each.path === path);
-    const [first, ...others] = parts;
-    if (!first) return [];
-    const rooms = formatCount(parts.length, 'room');
-    const words = (side: 'here' | 'inBackup') =>
-      parts.every((part) => part[side] === 'none') ? 'none' : null;
-    return {
-      ...first,
-      key: `${id} ${path} of its rooms`,
-      title: `${first.label}, for ${rooms}`,
-      here: words('here'),
-      inBackup: words('inBackup'),
-      others: others.map(({ record }) => record),
-    };
-  });
-  // They come last, so that a room is back in its project before it takes its part.
-  return [
-    ...differences.filter((each) => each.type !== 'field' || !OF_THE_PROJECT.includes(each.path)),
-    ...folded,
-  ];
-}
-
-function missing(record: StoredRecord): Difference[] {
-  const saved = savedFrom(record);
-  const title = record.kind === 'calculation' ? titleOf(saved) : traitsOf(record.kind).label;
-  const ordered = !saved.excluded && !!saved.calculation?.results.materials.length;
-  return [
-    { type: 'missing', key: record.id, title, record },
-    ...(ordered
-      ? [{ type: 'order', key: `${record.id} order`, needs: record.id, title, record } as const]
-      : []),
-  ];
-}
 
 /** Every field and item of a part that is here, and those of the backup's that it lacks. */
 const withItemsOf = (own: StoredRecord | undefined, backed: StoredRecord) =>
@@ -119,9 +53,13 @@ function brandingBlanks(own: StoredRecord | undefined, backed: StoredRecord): Re
   };
 }
 
-export function planRestore(backup: Backup, find: Find): RestorePlan {
-  const live: Find = (id) => (find(id)?.deleted ? undefined : find(id));
-  const names = namesIn(backup, live);
+export function planRestore(
+  backup: Backup,
+  device: Pick<RecordStore, 'get' | 'children' | 'calculatorFor'>,
+): RestorePlan {
+  const live = (id: string) => (device.get(id)?.deleted ? undefined : device.get(id));
+  const named = namesIn(backup.records.flatMap((stored) => [stored, live(stored.id) ?? []].flat()));
+  const names: Names = (id) => dataOf('project', live(id))?.name ?? named(id);
   const inBackup = new Set(backup.records.map(({ id }) => id));
   const plan: RestorePlan = {
     records: [],
@@ -132,6 +70,11 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
     blanks: {},
   };
   const projects = new Map<string, ProjectPlan>();
+  const plannedInBackup = new Set(
+    backup.records.flatMap((stored) => (dataOf('project', stored)?.lengths ? stored.id : [])),
+  );
+  const isInPlannedJob = (stored: StoredRecord) =>
+    plannedInBackup.has(parentIdOf(stored)) || !!dataOf('project', live(parentIdOf(stored)))?.lengths;
 
   function projectOf(stored: StoredRecord): ProjectPlan {
     const id = projectIdOf(stored, live);
@@ -139,23 +82,6 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
     const project = projects.get(id) ?? { id, name, isNew: !live(id), added: 0, differences: [] };
     projects.set(id, project);
     return project;
-  }
-
-  function changed(own: StoredRecord, record: StoredRecord): Difference[] {
-    if (!own.data || !record.data || own.kind !== record.kind || own.editId === record.editId) return [];
-    const room = own.kind === 'calculation' && titleOf(savedFrom(own));
-    return (
-      fieldDifferences(own, record, names)
-        // A room can't go back to a project that is nowhere.
-        .filter(({ path }) => path !== 'projectId' || names(projectIdOf(record)) !== undefined)
-        .map((field) => ({
-          ...field,
-          type: 'field',
-          key: `${record.id} ${field.path}`,
-          title: room ? `${room} · ${field.label}` : field.label,
-          record,
-        }))
-    );
   }
 
   for (const stored of backup.records) {
@@ -167,16 +93,17 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
       else if (!sameData(own.data, stored.data)) plan.branding = 'kept';
     } else if (traitsOf(stored.kind).partOfParent) {
       const parent = live(parentIdOf(stored));
-      const title = parent && `${titleOf(savedFrom(parent))} · ${traitsOf(stored.kind).label}`;
+      const title = parent && `${titleOfRecord(parent)} · ${traitsOf(stored.kind).label}`;
       if (!title) plan.parts.push(stored);
       else if (withItemsOf(own, stored).size > Math.max(1, splitBody(stored.kind, own?.data).size))
         projectOf(stored).differences.push({ type: 'part', key: stored.id, title, record: stored });
     } else if (own) {
-      const differences = changed(own, stored);
+      const differences = changed(device, own, stored, names, [own, stored].some(isInPlannedJob));
       if (differences.length) projectOf(stored).differences.push(...differences);
       else plan.identical++;
     } else if (traitsOf(stored.kind).parent && !projectOf(stored).isNew) {
-      projectOf(stored).differences.push(...missing(stored));
+      const newcomers = device.children(parentIdOf(stored)).filter(({ id }) => !inBackup.has(id));
+      projectOf(stored).differences.push(...missing(stored, newcomers));
     } else {
       plan.records.push(stored);
       if (isKind(stored.kind)) projectOf(stored).added += Number(stored.kind === 'calculation');
@@ -184,7 +111,10 @@ export function planRestore(backup: Backup, find: Find): RestorePlan {
   }
   return {
     ...plan,
-    projects: [...projects.values()].map((project) => ({ ...project, differences: foldRooms(project) })),
+    projects: [...projects.values()].map((project) => ({
+      ...project,
+      differences: foldPositions(project.id, project.differences),
+    })),
   };
 }
 
@@ -192,7 +122,11 @@ const differencesIn = ({ projects }: RestorePlan) => projects.flatMap(({ differe
 
 /** Only missing calculations, which come back left out, so that no order changes. */
 export const defaultTicks = (plan: RestorePlan): ReadonlySet<string> =>
-  new Set(differencesIn(plan).flatMap(({ type, key }) => (type === 'missing' ? key : [])));
+  new Set(
+    differencesIn(plan).flatMap(({ type, key, record }) =>
+      type === 'missing' && record.kind === 'calculation' ? key : [],
+    ),
+  );
 
 /** As an edit of the backup's record, so that it holds against a copy that is still to be downloaded. */
 const leftOut = (record: StoredRecord) => ({
@@ -203,6 +137,24 @@ const leftOut = (record: StoredRecord) => ({
     { excluded: stampOf(record.body, 'excluded') + 1 },
   ),
 });
+
+/** With every difference taken, the backup's result comes back as it was. With only some, the room is worked again. */
+function takeInputs(
+  batch: WriteBatch,
+  choices: (RestoreChoice & { changes: Changes })[],
+  ticked: ReadonlySet<string>,
+) {
+  const taken = choices.filter(({ key }) => ticked.has(key));
+  const record = taken[0]?.record;
+  const own = record && batch.get(record.id);
+  const here = own && inputsOf(batch, asPlain(own.body)[CALCULATION]);
+  if (!here) return;
+  const calculation =
+    taken.length === choices.length
+      ? dataOf('calculation', record)?.calculation
+      : withInputsTaken(here, Object.assign({}, ...taken.map(({ changes }) => changes)), titleOfRecord(own));
+  batch.put('calculation', own.id, { calculation });
+}
 
 export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: ReadonlySet<string>): void {
   plan.records.forEach((record) => batch.restore(record));
@@ -221,9 +173,16 @@ export function applyRestore(batch: WriteBatch, plan: RestorePlan, ticked: Reado
     for (const backed of [record, ...(others ?? [])]) {
       const own = batch.get(backed.id);
       if (!own || !isKind(own.kind) || (others && projectIdOf(own) !== projectIdOf(backed))) continue;
-      batch.put(own.kind, own.id, takingField(own, backed, path));
+      batch.put(
+        own.kind,
+        own.id,
+        withField(own.kind, filledBody(own), path, splitBody(own.kind, filledBody(backed)).get(path)),
+      );
     }
   }
+  const inputs = differences.flatMap((each) => (each.type === 'inputs' ? each : []));
+  for (const choices of groupBy(inputs, ({ record }) => record.id).values())
+    takeInputs(batch, choices, ticked);
   for (const part of plan.parts) if (batch.edits.has(parentIdOf(part))) batch.restore(part);
 }
 
@@ -234,7 +193,7 @@ export const restoreRecords = (
   ticked?: ReadonlySet<string>,
 ): Promise<RestorePlan> =>
   records.edit((batch) => {
-    const plan = planRestore(backup, batch.get);
+    const plan = planRestore(backup, records);
     applyRestore(batch, plan, ticked ?? defaultTicks(plan));
     return plan;
   });

@@ -33,6 +33,8 @@ const TypedLine = v.looseObject({
   quantity: v.pipe(v.string(), v.regex(/^\d{1,9}(?:\.\d{1,3})?$/)),
   unit: v.string(),
   cents: v.nullable(whole),
+  /** Left out of the order and the bid, since one device deleted it and another then edited it. */
+  excluded: v.optional(v.boolean()),
 });
 export type TypedLine = v.InferOutput<typeof TypedLine>;
 
@@ -42,7 +44,15 @@ const BoardTotal = v.object({ sheets: whole, squareFeet: whole });
  * How one part of a body merges. With `key` it is a list, and the item with each key is a field of its own.
  * A part `with` another changes only together with that one. `label` names it to the user.
  */
-export type Rule = { label?: string; key?: string; with?: string };
+export type Rule = {
+  label?: string;
+  key?: string;
+  with?: string;
+  /** Each property of an item is a field too, and an item that is edited after its delete comes back `excluded`. */
+  byProperty?: boolean;
+  /** When two devices change it, the later stands with no notice. */
+  quiet?: boolean;
+};
 
 type Traits = {
   label: string;
@@ -111,7 +121,7 @@ export const KINDS = {
       prices: { label: 'Price', key: 'material' },
       taxRate: { label: 'Sales tax' },
       taxedAt: { with: 'taxRate' },
-      extras: { label: 'Line', key: 'id' },
+      extras: { label: 'Line', key: 'id', byProperty: true },
       rates: { label: 'Bid', key: 'name' },
       lengths: { label: 'Board lengths' },
       orderGrew: {},
@@ -147,7 +157,7 @@ export const KINDS = {
       excluded: { label: 'Left out of the order' },
       leftOutBy: { with: 'excluded' },
       floor: { label: 'Floor' },
-      position: { label: 'The order of the list' },
+      position: { label: 'The order of the list', quiet: true },
       calculation: { label: 'Measurements' },
       beforePlan: {},
       ownLengths: { label: 'Keeps its own sheet size' },
@@ -171,7 +181,7 @@ export const KINDS = {
     {
       companyName: { label: 'Company name' },
       companyPhone: { label: 'Company phone' },
-      logoHash: { label: 'Logo' },
+      logoHash: { label: 'Logo', quiet: true },
       coverage: { label: 'Coverage', key: 'field' },
     },
   ),

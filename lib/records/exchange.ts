@@ -23,6 +23,7 @@ const asAcked = (stored: StoredRecord): StoredRecord => ({
   syncState: 'synced',
   syncError: undefined,
   base: undefined,
+  unsent: undefined,
   restored: undefined,
 });
 
@@ -32,7 +33,7 @@ export function createExchange({ options, state, find, everything, commit, annou
   let lookForReturns = true;
   table.subscribe(({ cause }) => (lookForReturns ||= cause === 'switch'));
 
-  function merge(records: readonly WireRecord[]): Map<string, StoredRecord> {
+  async function merge(records: readonly WireRecord[]): Promise<Map<string, StoredRecord>> {
     const writes = new Map<string, StoredRecord>();
     for (const record of records) {
       const body = record.deleted ? null : parseJson(record.body ?? '');
@@ -43,6 +44,8 @@ export function createExchange({ options, state, find, everything, commit, annou
       const own = writes.get(record.id) ?? find(record.id);
       if (!own && record.deleted && isForgotten(record.updatedAt, options.now())) continue;
       const merged = mergeRecord(options, own, theirs);
+      // A merge can work a room again, which takes a while on a phone.
+      if (merged.syncState === 'pending') await options.yieldToUi?.();
       if (merged === own) continue;
       writes.set(record.id, merged);
       lookForReturns ||=
@@ -58,7 +61,7 @@ export function createExchange({ options, state, find, everything, commit, annou
       for (const back of returningRecords(options, afterwards)) writes.set(back.id, back);
     }
     const records = [...writes.values()];
-    const news = records.flatMap((stored) => newsOf(find(stored.id), stored) ?? []);
+    const news = records.flatMap((stored) => newsOf(find(stored.id), stored));
     await commit(current, records, { cause: 'sync', news });
     lookForReturns = false;
   }
@@ -83,7 +86,8 @@ export function createExchange({ options, state, find, everything, commit, annou
     /** The pending records that fit, and at least one. If they end part-way through a project, it says so. */
     nextPush(uid: string, mostRecords = Infinity, mostCharacters = Infinity): Push {
       const records: PushedRecord[] = [];
-      if (state.profiles?.[0].uid !== uid) return { records };
+      // A sync can outlive its sign-in, and what is made after that may be someone else's.
+      if (state.profiles?.[0].uid !== uid || state.profiles[0].signedOut) return { records };
       let characters = 0;
       let projectId = '';
       for (const stored of state.pending.inOrder()) {
@@ -103,7 +107,7 @@ export function createExchange({ options, state, find, everything, commit, annou
     /** Applies a push's reply. An ack or a refusal counts only while the record is still at that edit. */
     settle: (uid: string, { sent, newer = [] }: PushOutcome): Promise<void> =>
       table.pinned(uid, async (current) => {
-        const writes = merge(newer);
+        const writes = await merge(newer);
         for (const { id, editId, refusal } of sent) {
           const stored = state.pending.get(id);
           if (stored?.editId !== editId || writes.has(id)) continue;
@@ -121,7 +125,7 @@ export function createExchange({ options, state, find, everything, commit, annou
       unfinished: readonly UnfinishedUpload[] = [],
     ): Promise<void> =>
       table.pinned(uid, async (current) => {
-        const writes = merge(records);
+        const writes = await merge(records);
         const touched = [...writes.values()].flatMap((stored) => projectIdOf(stored, find) || []);
         // The device that has still to send the rest has all of it.
         const halfSent = unfinished.flatMap(({ projectId, nextId }) =>

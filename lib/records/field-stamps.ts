@@ -1,6 +1,8 @@
 import { sameData } from '@/lib/same-data';
 
-import { asPlain, joinBody, splitBody, STAMPS, type Plain } from './fields';
+import { asPlain, differingNames, isBookkeeping, ruleFor, splitBody, STAMPS, type Plain } from './fields';
+import { CALCULATION, inputsOf, replacedInputs, RESULT, type Calculators } from './inputs';
+import type { Portable } from './record';
 
 /** Among the stamps, the time of the latest delete that the user took back, and that a newer edit overruled. */
 export const UNDELETED = '!undeleted';
@@ -8,63 +10,74 @@ export const RETURNED = '!returned';
 /** The same for a delete of the record's parent. That says nothing of a delete of its own. */
 export const OUTLIVED_PARENT = '!outlivedProject';
 
+/** When a user last edited this very record, where that is earlier than its `updatedAt`. */
+export const EDITED = '!edited';
+
 export function stampOf(body: unknown, path: string): number {
   const stamp = asPlain(asPlain(body)[STAMPS])[path];
   return typeof stamp === 'number' ? stamp : 0;
 }
 
-export const withStamps = (body: unknown, stamps: Plain): Plain =>
-  Object.keys(stamps).length
-    ? { ...asPlain(body), [STAMPS]: { ...asPlain(asPlain(body)[STAMPS]), ...stamps } }
-    : asPlain(body);
+/** An undefined stamp removes that path's. */
+export function withStamps(body: unknown, stamps: Plain): Plain {
+  const all = Object.entries({ ...asPlain(asPlain(body)[STAMPS]), ...stamps }).filter(
+    ([, stamp]) => stamp !== undefined,
+  );
+  const { [STAMPS]: _earlier, ...fields } = asPlain(body);
+  return all.length ? { ...fields, [STAMPS]: Object.fromEntries(all) } : fields;
+}
 
-/** A stamp for each field that differs. It is above the last one, so an edit beats what it replaced on any clock. */
-export function stampsForChanges(kind: string, before: unknown, after: unknown, now: number): Plain {
+/** What a delete is weighed against. Merges, the app's own writes and changes to many rooms don't move it. */
+export const editedAt = ({ body, updatedAt }: Pick<Portable, 'body' | 'updatedAt'>): number =>
+  asPlain(asPlain(body)[STAMPS])[EDITED] === undefined ? updatedAt : stampOf(body, EDITED);
+
+/** What each field that differs held before, by path. Null is nothing. */
+export function replacedValues(
+  calculators: Calculators,
+  kind: string,
+  before: unknown,
+  after: unknown,
+): Plain {
   const [old, next] = [splitBody(kind, before), splitBody(kind, after)];
-  return Object.fromEntries(
-    [...new Set([...old.keys(), ...next.keys()])]
-      .filter((path) => !sameData(old.get(path), next.get(path)))
-      .map((path) => [path, Math.max(now, stampOf(before, path) + 1)]),
-  );
-}
-
-/** Each field from the side that changed it last. `preferred` settles a tie, as between bodies with no stamps. */
-export function mergeBodies(kind: string, preferred: unknown, other: unknown): Plain {
-  const fields = splitBody(kind, preferred);
-  const others = splitBody(kind, other);
-  const later = Object.keys(asPlain(asPlain(other)[STAMPS])).filter(
-    (path) => stampOf(other, path) > stampOf(preferred, path),
-  );
-  for (const [path, field] of others) if (!field.item && !fields.has(path)) fields.set(path, field);
-  for (const path of later) {
-    const field = others.get(path);
-    if (field) fields.set(path, field);
-    else fields.delete(path);
+  const replaced: Plain = {};
+  for (const path of new Set([...old.keys(), ...next.keys()])) {
+    const [was, is] = [old.get(path), next.get(path)];
+    if (sameData(was, is)) continue;
+    if (was?.item && is?.item && ruleFor(kind, was.name).byProperty) {
+      for (const name of differingNames(was.item, is.item))
+        replaced[`${path}/${name}`] = was.item[name] ?? null;
+    } else if (path !== CALCULATION) replaced[path] = was ?? null;
+    else {
+      const [one, other] = [was, is].map((field) => inputsOf(calculators, field?.values?.[path]));
+      if (one && other) Object.assign(replaced, replacedInputs(one, other));
+      // A result is too large to keep, and is never shown as a value that lost.
+      replaced[RESULT] = null;
+    }
   }
-  return withStamps(joinBody(fields.values()), {
-    ...asPlain(asPlain(preferred)[STAMPS]),
-    ...Object.fromEntries(later.map((path) => [path, stampOf(other, path)])),
-  });
+  return replaced;
 }
 
-/** Whether two bodies hold the same fields and stamps. */
-export const sameBody = (kind: string, a: unknown, b: unknown): boolean =>
-  sameData(mergeBodies(kind, a, {}), mergeBodies(kind, b, {}));
+/** The app's own write is stamped a fraction of a millisecond on, so that any user's edit of that field is later. */
+const AUTOMATIC_STEP = 1 / 256;
+
+export const isAutomatic = (stamp: number): boolean => !Number.isInteger(stamp);
+
+/** Each is above the last one, so that an edit beats what it replaced on any clock. */
+export const newStamps = (before: unknown, paths: readonly string[], at: number | 'automatic'): Plain =>
+  Object.fromEntries(
+    paths.map((path) => {
+      const last = stampOf(before, path);
+      return [path, at === 'automatic' ? last + AUTOMATIC_STEP : Math.max(at, Math.floor(last) + 1)];
+    }),
+  );
 
 /** What `filler` has and `body` leaves empty. */
 export const blanksFilled = (body: unknown, filler: unknown): Plain =>
   Object.fromEntries(
     Object.entries(asPlain(filler)).filter(
-      ([name, value]) => name !== STAMPS && value && !asPlain(body)[name],
+      ([name, value]) => !isBookkeeping(name) && value && !asPlain(body)[name],
     ),
   );
 
-export function fillBlanks(kind: string, body: unknown, filler: unknown, now: number): Plain {
-  const filled = { ...asPlain(body), ...blanksFilled(body, filler) };
-  return withStamps(filled, stampsForChanges(kind, body, filled, now));
-}
-
-export function withoutStamps(body: unknown): Plain {
-  const { [STAMPS]: _stamps, ...fields } = asPlain(body);
-  return fields;
-}
+export const withoutBookkeeping = (body: unknown): Plain =>
+  Object.fromEntries(Object.entries(asPlain(body)).filter(([name]) => !isBookkeeping(name)));

@@ -2,36 +2,53 @@ import { isNewer } from '@calc/contract';
 
 import { RECORD_VERSION } from './bodies';
 import { parentIdOf, wasDeletedAlone, wasDeletedWith } from './deleted';
+import { earlierEdit } from './earlier-edits';
 import {
-  fillBlanks,
-  mergeBodies,
+  blanksFilled,
+  EDITED,
+  editedAt,
+  newStamps,
   OUTLIVED_PARENT,
+  replacedValues,
   RETURNED,
-  sameBody,
   stampOf,
   UNDELETED,
   withStamps,
 } from './field-stamps';
+import type { Plain } from './fields';
+import { builtUpon, unseenBy } from './history';
+import { addsNothing, mergeFields } from './merge-fields';
 import { baseOf, portable, readRecord, type StoredRecord } from './record';
-import type { Stamper } from './write-batch';
+import type { Stamper, Tools } from './write-batch';
 
 // What becomes of this device's copy of a record when the server's differs. `theirs` is the server's.
 
-/** A pending edit on top of the server's copy. It takes no time from the clock, so merging alone beats no delete. */
+/** A pending edit on top of the server's copy. It keeps the time of the last edit, so that a merge can't bring a deleted record back. */
 export function editOver(
-  { newId }: Stamper,
+  tools: Tools,
   theirs: StoredRecord,
   own: StoredRecord,
   body: unknown,
 ): StoredRecord | null {
+  const editId = tools.newId();
+  const edited = Math.max(...[own, theirs].map((side) => (side.deleted ? 0 : editedAt(side))));
+  const named = builtUpon(withStamps(body, { [EDITED]: edited }), { ...theirs, body: theirs.body ?? body });
   return readRecord({
     ...portable(own.deleted ? theirs : own),
     deleted: false,
-    body,
+    body: (own.deleted ? theirs : own).data ? named : body,
     updatedAt: Math.max(own.updatedAt, theirs.updatedAt + 1),
-    editId: newId(),
+    editId,
     syncState: 'pending',
     base: baseOf(theirs),
+    unsent: [
+      {
+        editId,
+        replaced: theirs.deleted
+          ? unseenBy(theirs, own)
+          : replacedValues(tools, theirs.kind, theirs.body, body),
+      },
+    ],
   });
 }
 
@@ -42,17 +59,28 @@ const sentAgain = (own: StoredRecord, theirs: StoredRecord): StoredRecord => ({
   base: theirs.editId,
 });
 
-function bothLive(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+function withBlanksFilled(body: Plain, filler: unknown, now: number): Plain {
+  const blanks = blanksFilled(body, filler);
+  return withStamps({ ...body, ...blanks }, newStamps(body, Object.keys(blanks), now));
+}
+
+/** `own` may be a tombstone, which still has its last body. */
+export function mergedBody(tools: Tools, own: StoredRecord, theirs: StoredRecord): Plain {
+  const mine = own.body ?? own.lastBody ?? theirs.body;
+  const logged = own.unsent || own.restored || own.syncState === 'synced';
+  // Every edit made over a known base is stamped, so a difference under one stamp is then the other side's.
+  const tiesToMine =
+    !own.deleted && !own.base && !(own.kind === 'branding' && own.restored) && isNewer(own, theirs);
+  const known = logged ? { tiesToMine, replaced: unseenBy(theirs, own) } : earlierEdit(own, theirs);
+  const body = mergeFields(tools, own.kind, { mine, theirs: theirs.body, ...known });
+  return own.kind === 'branding' && own.restored ? withBlanksFilled(body, mine, tools.now()) : body;
+}
+
+function bothLive(tools: Tools, own: StoredRecord, theirs: StoredRecord): StoredRecord {
   const whole = isNewer(own, theirs) ? sentAgain(own, theirs) : theirs;
   if (!own.data || !theirs.data || own.kind !== theirs.kind) return whole;
-  const { kind } = own;
-  // Every edit made over a known base is stamped, so an unstamped difference is then the other side's.
-  const [preferred, other] = !own.base && isNewer(own, theirs) ? [own, theirs] : [theirs, own];
-  const body =
-    kind === 'branding' && own.restored
-      ? fillBlanks(kind, mergeBodies(kind, theirs.body, own.body), own.body, stamper.now())
-      : mergeBodies(kind, preferred.body, other.body);
-  return sameBody(kind, body, theirs.body) ? theirs : (editOver(stamper, theirs, own, body) ?? whole);
+  const body = mergedBody(tools, own, theirs);
+  return addsNothing(own.kind, body, theirs.body) ? theirs : (editOver(tools, theirs, own, body) ?? whole);
 }
 
 function hasOutlived(body: unknown, tombstone: StoredRecord): boolean {
@@ -64,7 +92,7 @@ function hasOutlived(body: unknown, tombstone: StoredRecord): boolean {
 function survivor(live: StoredRecord, tombstone: StoredRecord, body: unknown, now: number): unknown {
   if (hasOutlived(live.body, tombstone)) return body;
   // Stamps tie when a wrong clock has run the record's ahead, and then the work is kept.
-  const editedSince = live.updatedAt >= tombstone.updatedAt;
+  const editedSince = editedAt(live) >= tombstone.updatedAt;
   if (!wasDeletedAlone(tombstone)) {
     const movedOut = !wasDeletedWith(tombstone, parentIdOf(live));
     return movedOut || editedSince ? withStamps(body, { [OUTLIVED_PARENT]: tombstone.updatedAt }) : null;
@@ -77,23 +105,22 @@ export function returnedBody(tombstone: StoredRecord, body: unknown, now: number
   const returned = withStamps(body, { [RETURNED]: tombstone.updatedAt });
   if (tombstone.kind !== 'calculation' || tombstone.v > RECORD_VERSION) return returned;
   // Whoever deleted the room may have measured it again.
-  return withStamps(
-    { ...returned, excluded: true, leftOutBy: 'sync' },
-    { excluded: Math.max(now, stampOf(body, 'excluded') + 1) },
-  );
+  return withStamps({ ...returned, excluded: true, leftOutBy: 'sync' }, newStamps(body, ['excluded'], now));
 }
 
-function deletedHere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
-  const body = theirs.data ? mergeBodies(theirs.kind, theirs.body, own.lastBody) : theirs.body;
-  const kept = survivor(theirs, own, body, stamper.now());
+function deletedHere(tools: Tools, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+  const body = theirs.data ? mergedBody(tools, own, theirs) : theirs.body;
+  const kept = survivor(theirs, own, body, tools.now());
   if (kept === null) return { ...sentAgain(own, theirs), lastBody: body };
-  return sameBody(theirs.kind, kept, theirs.body) ? theirs : (editOver(stamper, theirs, own, kept) ?? theirs);
+  return addsNothing(theirs.kind, kept, theirs.body)
+    ? theirs
+    : (editOver(tools, theirs, own, kept) ?? theirs);
 }
 
-function deletedThere(stamper: Stamper, own: StoredRecord, theirs: StoredRecord): StoredRecord {
+function deletedThere(tools: Tools, own: StoredRecord, theirs: StoredRecord): StoredRecord {
   const yields = own.syncState === 'synced' || (own.restored && !hasOutlived(own.body, theirs));
-  const kept = yields ? null : survivor(own, theirs, own.body, stamper.now());
-  return (kept !== null && editOver(stamper, theirs, own, kept)) || { ...theirs, lastBody: own.body };
+  const kept = yields ? null : survivor(own, theirs, own.body, tools.now());
+  return (kept !== null && editOver(tools, theirs, own, kept)) || { ...theirs, lastBody: own.body };
 }
 
 /** A calculation's own delete outranks its project's, so that it doesn't return with the project. */
@@ -106,18 +133,13 @@ function bothDeleted({ newId }: Stamper, own: StoredRecord, theirs: StoredRecord
 }
 
 /** Returns `own` itself when nothing changes. */
-export function mergeRecord(
-  stamper: Stamper,
-  own: StoredRecord | undefined,
-  theirs: StoredRecord,
-): StoredRecord {
+export function mergeRecord(tools: Tools, own: StoredRecord | undefined, theirs: StoredRecord): StoredRecord {
   if (!own) return theirs;
   const synced = own.syncState === 'synced';
   if (own.editId === theirs.editId) return synced ? own : { ...theirs, lastBody: own.lastBody };
   if (own.base === theirs.editId) return own;
-  if (own.deleted && theirs.deleted) return bothDeleted(stamper, own, theirs);
-  if (own.deleted) return deletedHere(stamper, own, theirs);
-  if (synced && !isNewer(theirs, own)) return own;
-  if (theirs.deleted) return deletedThere(stamper, own, theirs);
-  return synced ? theirs : bothLive(stamper, own, theirs);
+  if (own.deleted && theirs.deleted) return bothDeleted(tools, own, theirs);
+  if (own.deleted) return deletedHere(tools, own, theirs);
+  if (theirs.deleted) return deletedThere(tools, own, theirs);
+  return synced ? theirs : bothLive(tools, own, theirs);
 }

@@ -1,13 +1,10 @@
-import { isNewer } from '@calc/contract';
-
 import type { KeyWrites } from '@/lib/storage/write-together';
 
 import { BRANDING_ID } from './bodies';
-import { blanksFilled } from './field-stamps';
+import { projectIdOf } from './deleted';
 import {
   cursorKey,
   cursorText,
-  deletedPrefix,
   keepPlainKeys,
   neverJoined,
   profilesChange,
@@ -15,15 +12,14 @@ import {
   type Profile,
   type Profiles,
 } from './profiles';
-import { asUnsent, readProfile } from './read-profile';
-import { recordText, type StoredRecord } from './record';
+import { asUnsent, keyFor, readProfile } from './read-profile';
+import { recordText } from './record';
 import type { Table } from './table';
-import { createWriteBatch, fromOutside } from './write-batch';
+import { fromOutside } from './write-batch';
 
-/** Work on this device whose account is gone, or is not known. */
-export type Unclaimed = { profileId: string; email?: string; calculations: number; projects: number };
+const offeredAgain = (profile: Profile): Profile => ({ ...profile, declined: undefined });
 
-/** Whose the records are: joining an account, switching to another, and taking in work that has none. */
+/** Whose the records are: joining an account, leaving it, and switching to another. */
 export function createOwnership({ options, state, find, everything, show, loaded, pinned, ...table }: Table) {
   const { storage, newId } = options;
 
@@ -47,87 +43,90 @@ export function createOwnership({ options, state, find, everything, show, loaded
     show(next, { records, cursor: '', incomplete, damaged: state.setAside });
   }
 
+  /** The projects made since signing out may be anyone's, so they leave the last account for a profile of their own. */
+  function splitOffGuests(
+    last: Profile,
+    spell: string | undefined,
+  ): { guests: Profile[]; changes: KeyWrites } {
+    const moving = everything().filter(
+      (stored) => spell && find(projectIdOf(stored, find))?.madeIn === spell,
+    );
+    if (!moving.length) return { guests: [], changes: [] };
+    const guest: Profile = { id: newId(), uid: null, round: newId(), guest: true };
+    // A room that was moved into one of them is still the last account's on the server, and a full pull brings it back.
+    const pullAgain = moving.some(({ base }) => base) ? [last] : [];
+    const changes = moving.flatMap((stored): KeyWrites => [
+      [keyFor(guest.id, stored), recordText(stored)],
+      [keyFor(last.id, stored), null],
+    ]);
+    const cursors = [guest, ...pullAgain].map(
+      (each) => [cursorKey(each.id), cursorText(each, '', [])] as const,
+    );
+    return { guests: [guest], changes: [...changes, ...cursors] };
+  }
+
   async function switchTo(uid: string, email: string | undefined, current: Profiles) {
+    const [last] = current;
     const known = current.find((profile) => profile.uid === uid);
-    const target = known
-      ? { ...known, email: email ?? known.email }
-      : { id: newId(), uid, email, round: newId() };
-    const next: Profiles = [target, ...current.filter((other) => other !== known)];
+    const target = {
+      id: newId(),
+      round: newId(),
+      ...known,
+      uid,
+      email: email ?? known?.email,
+      signedOut: undefined,
+    };
+    const sameOwner = last.uid === null && last.email === email;
+    const { guests, changes } = splitOffGuests(last, sameOwner ? undefined : last.signedOut);
+    const next: Profiles = [
+      target,
+      ...guests,
+      ...current.filter((other) => other !== known).map(offeredAgain),
+    ];
     const contents = await readProfile(options, target);
-    await keepPlainKeys(storage, current[0]);
-    await table.writeTogether(known ? [profilesChange(next)] : startChanges(next));
+    await keepPlainKeys(storage, last);
+    await table.writeTogether([...changes, ...(known ? [profilesChange(next)] : startChanges(next))]);
     show(next, contents);
   }
-
-  function takenIn(records: readonly StoredRecord[]): StoredRecord[] {
-    const batch = createWriteBatch(options, { find, ...table });
-    const taken = records.filter((stored) => {
-      const own = find(stored.id);
-      if (stored.deleted) return false;
-      if (stored.id !== BRANDING_ID || !own) return !own || isNewer(stored, own);
-      batch.put('branding', BRANDING_ID, blanksFilled(own.body, stored.body));
-      return false;
-    });
-    return [...taken.map((stored) => fromOutside(asUnsent(stored))), ...batch.edits.values()];
-  }
-
-  const putAway = (): Profile[] => state.profiles?.slice(1) ?? [];
 
   return {
     profileId: (): string | null => state.profiles?.[0].id ?? null,
     /** The account that the profile in use belongs to, signed in or not. */
     owner: (): string | null => state.profiles?.[0].uid ?? null,
     /** The accounts whose work is put away on this device. */
-    otherOwners: (): string[] => putAway().flatMap(({ uid }) => uid ?? []),
+    otherOwners: (): string[] => state.profiles?.slice(1).flatMap(({ uid }) => uid ?? []) ?? [],
 
-    /** On sign-in. Only work from before any sign-in joins unasked. Signing out needs no call. */
+    /** On sign-in. Only work from before any sign-in, or since this account signed out, joins unasked. */
     join: (uid: string, email?: string): Promise<void> =>
       loaded(async (current) => {
-        if (current[0].uid === uid) return;
-        return neverJoined(current[0]) ? startRound(current, { uid, email }) : switchTo(uid, email, current);
+        const [active, ...others] = current;
+        if (active.uid !== uid)
+          return neverJoined(active) ? startRound(current, { uid, email }) : switchTo(uid, email, current);
+        if (active.signedOut || (email && !active.email))
+          await table.keepProfiles([
+            { ...active, email: email ?? active.email, signedOut: undefined },
+            ...others.map(offeredAgain),
+          ]);
       }),
 
-    /** When an account no longer exists. Every record of it stays, for `claim`. */
-    leave: (uid: string): Promise<void> =>
+    /** The records stay in use, for this account's return. */
+    noteSignedOut: (): Promise<void> =>
+      loaded(async ([active, ...others]) => {
+        if (!active.signedOut && !neverJoined(active))
+          await table.keepProfiles([{ ...active, signedOut: newId() }, ...others]);
+      }),
+
+    /** When an account no longer exists. Its records stay, for the same address to claim, or with `forAnyone` any account. */
+    leave: (uid: string, forAnyone = false): Promise<void> =>
       loaded(async (current) => {
         const [active, ...others] = current;
-        if (active.uid === uid) return startRound(current, { uid: null });
-        const next: Profiles = [
+        const ownerless = { uid: null, ...(forAnyone && { email: undefined }) };
+        if (active.uid === uid)
+          return startRound(current, { ...ownerless, signedOut: active.signedOut ?? newId() });
+        await table.keepProfiles([
           active,
-          ...others.map((each) => (each.uid === uid ? { ...each, uid: null } : each)),
-        ];
-        await table.writeTogether([profilesChange(next)]);
-        state.profiles = next;
-      }),
-
-    unclaimed: (): Promise<Unclaimed[]> =>
-      loaded(async () => {
-        const found: Unclaimed[] = [];
-        for (const profile of putAway().filter(({ uid }) => uid === null)) {
-          const live = (await readProfile(options, profile)).records.filter(({ deleted }) => !deleted);
-          const count = (wanted: string) => live.filter(({ kind }) => kind === wanted).length;
-          const [projects, calculations] = [count('project'), count('calculation')];
-          if (live.length)
-            found.push({ profileId: profile.id, email: profile.email, projects, calculations });
-        }
-        return found;
-      }),
-
-    /** Moves unclaimed work into the profile in use. Call it only once the user has agreed. */
-    claim: (profileId: string): Promise<void> =>
-      loaded(async (current) => {
-        const [active, ...others] = current;
-        const source = others.find(({ id, uid }) => id === profileId && uid === null);
-        if (!source) return;
-        const next: Profiles = [active, ...others.filter((other) => other !== source)];
-        const { records } = await readProfile(options, source);
-        await table.commit(next, takenIn(records), { cause: 'edit', together: [profilesChange(next)] });
-        state.profiles = next;
-        const keys = records.flatMap(({ id }) => [
-          recordPrefix(source.id) + id,
-          deletedPrefix(source.id) + id,
+          ...others.map((each) => (each.uid === uid ? { ...each, ...ownerless } : each)),
         ]);
-        await storage.multiRemove([...keys, cursorKey(source.id)]);
       }),
 
     /** Clears the cursor too. */

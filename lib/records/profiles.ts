@@ -20,6 +20,12 @@ const Profile = v.looseObject({
   round: v.string(),
   /** Of the account that it belongs, or last belonged, to. */
   email: v.optional(v.string()),
+  /** While nobody is signed in to it: an id for this spell, which marks the projects made during it. */
+  signedOut: v.optional(v.string()),
+  /** It holds only projects that were made while signed out, and nobody has yet said whose they are. */
+  guest: v.optional(v.boolean()),
+  /** Whoever is signed in has said that it is not theirs. */
+  declined: v.optional(v.boolean()),
 });
 export type Profile = v.InferOutput<typeof Profile>;
 
@@ -79,15 +85,36 @@ export async function readProfiles(storage: KeyValue): Promise<Profiles> {
   return [inUse, ...found.filter((profile) => profile !== inUse)];
 }
 
+const prefixFor = (id: string, plainKeysOwner: string | null): string =>
+  id === (plainKeysOwner ?? id) ? '' : `profile/${id}/`;
+
 /** What goes before the keys of the drafts and lists of the profile in use. Those of one profile have nothing. */
 export async function readKeyPrefix(storage: KeyValue): Promise<string> {
   const owner = await storage.getItem(PLAIN_KEYS_OWNER);
   if (owner === null) return '';
   const [{ id }] = await readProfiles(storage);
-  return id === owner ? '' : `profile/${id}/`;
+  return prefixFor(id, owner);
 }
 
 /** Before the first switch, the plain keys go for good to the profile that has been using them. */
 export async function keepPlainKeys(storage: KeyValue, { id }: Profile): Promise<void> {
   if ((await storage.getItem(PLAIN_KEYS_OWNER)) === null) await storage.setItem(PLAIN_KEYS_OWNER, id);
+}
+
+/** The `calc:` values that are the whole device's. Every other belongs to a profile, so that one account's never shows to the next. */
+export const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list', 'device-mark'];
+
+/** Where a profile keeps its drafts, unsaved edits and Recent lists: the prefix, and each key without it. */
+export async function sideKeys(
+  storage: KeyValue,
+  { id }: Profile,
+): Promise<{ prefix: string; names: string[] }> {
+  const prefix = prefixFor(id, await storage.getItem(PLAIN_KEYS_OWNER));
+  const names = (await storage.getAllKeys())
+    .flatMap((key) => (key.startsWith(prefix) ? key.slice(prefix.length) : []))
+    .filter(
+      (name) =>
+        /^(?:calc:|recent\/|plan-counts$)/.test(name) && !DEVICE_WIDE.includes(name.split(':')[1] ?? ''),
+    );
+  return { prefix, names };
 }

@@ -1,7 +1,7 @@
 import { isNewer } from '@calc/contract';
 
 import type { KeyValue } from '@/lib/storage/key-value';
-import { writeMany, type KeyWrites } from '@/lib/storage/write-together';
+import { isJournalPart, writeMany, type KeyWrites } from '@/lib/storage/write-together';
 
 import { aged } from './deleted';
 import {
@@ -22,7 +22,14 @@ const KEYS_A_READ = 500;
 export const asUnsent = (stored: StoredRecord): StoredRecord =>
   isSettledDelete(stored)
     ? stored
-    : { ...stored, syncState: 'pending', syncError: undefined, round: undefined, base: undefined };
+    : {
+        ...stored,
+        syncState: 'pending',
+        syncError: undefined,
+        round: undefined,
+        base: undefined,
+        unsent: stored.syncState === 'synced' ? [] : stored.unsent,
+      };
 
 export const isSettledDelete = ({ deleted, syncState }: StoredRecord): boolean =>
   deleted && syncState === 'synced';
@@ -40,10 +47,12 @@ export type Reader = {
 /** Reads every record of a profile, and its remembered deletes. Damaged records are moved out of the way, never dropped. */
 export async function readProfile({ storage, now, yieldToUi }: Reader, profile: Profile) {
   const [live, deleted] = [recordPrefix(profile.id), deletedPrefix(profile.id)];
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(live) || key.startsWith(deleted));
+  const allKeys = await storage.getAllKeys();
+  const keys = allKeys.filter((key) => key.startsWith(live) || key.startsWith(deleted));
   const byId = new Map<string, StoredRecord>();
   const damaged: [key: string, text: string][] = [];
-  const tidying = new Map<string, string | null>();
+  // The journal has been recovered by now, so any part of it was left by a write that was cut short.
+  const tidying = new Map<string, string | null>(allKeys.filter(isJournalPart).map((key) => [key, null]));
 
   function take(key: string, text: string) {
     const read = readRecord(parseJson(text));

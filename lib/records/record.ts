@@ -2,6 +2,7 @@ import { LIMITS, WireRecord } from '@calc/contract';
 import * as v from 'valibot';
 
 import { isKind, KINDS, RECORD_VERSION, type Body, type Kind } from './bodies';
+import { asPlain, type Plain } from './fields';
 
 /** A record as it is on every device and in a backup. */
 export const Portable = v.object({
@@ -20,6 +21,10 @@ export const DeviceRecord = v.object({
   round: v.optional(v.string()),
   /** The edit on the server that a pending record was made from. */
   base: v.optional(v.string()),
+  /** Each edit since `base`, with what the fields that it changed held before. Earlier releases kept no such log. */
+  unsent: v.optional(v.array(v.object({ editId: v.string(), replaced: v.record(v.string(), v.unknown()) }))),
+  /** Of a project: the spell of being signed out in which it was made. */
+  madeIn: v.optional(v.string()),
   /** From outside the account, as from a backup, and not yet acked. It yields to the account's deletes and branding. */
   restored: v.optional(v.boolean()),
   /** In a tombstone: the body that was deleted, and when this device learnt of the delete. */
@@ -45,6 +50,9 @@ export const portable = ({ id, kind, v, updatedAt, editId, deleted, body }: Port
 /** The server's edit that a change to this record builds on. */
 export const baseOf = (stored: DeviceRecord | undefined): string | undefined =>
   stored?.syncState === 'synced' ? stored.editId : stored?.base;
+
+/** Its body with the defaults filled in. */
+export const filledBody = ({ body, data }: StoredRecord): Plain => ({ ...data, ...asPlain(body) });
 
 export const toWire = (record: Portable): WireRecord => ({
   ...portable(record),

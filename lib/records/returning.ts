@@ -1,15 +1,15 @@
 import { traitsOf } from './bodies';
 import { beforeDelete, parentIdOf, wasDeletedAlone, wasDeletedWith } from './deleted';
-import { OUTLIVED_PARENT, RETURNED, stampOf, UNDELETED, withStamps } from './field-stamps';
+import { editedAt, OUTLIVED_PARENT, RETURNED, stampOf, UNDELETED, withStamps } from './field-stamps';
 import { editOver, returnedBody } from './merge';
 import type { StoredRecord } from './record';
-import type { Stamper } from './write-batch';
+import type { Tools } from './write-batch';
 
 /**
  * A record that was edited after its delete comes back whole, and an edit of anything in it counts.
  * It reads only what is stored, so it can be run again at any time, on any device that kept the bodies.
  */
-export function returningRecords(stamper: Stamper, records: readonly StoredRecord[]): StoredRecord[] {
+export function returningRecords(tools: Tools, records: readonly StoredRecord[]): StoredRecord[] {
   const byId = new Map(records.map((each) => [each.id, each]));
   const back = new Map<string, StoredRecord>();
   const parentOf = (child: StoredRecord) => back.get(parentIdOf(child)) ?? byId.get(parentIdOf(child));
@@ -18,19 +18,18 @@ export function returningRecords(stamper: Stamper, records: readonly StoredRecor
     const { lastBody, updatedAt } = tombstone;
     const last = beforeDelete(tombstone);
     const body = wasDeletedAlone(tombstone)
-      ? returnedBody(tombstone, lastBody, stamper.now())
+      ? returnedBody(tombstone, lastBody, tools.now())
       : withStamps(lastBody, { [OUTLIVED_PARENT]: updatedAt });
-    const live = last && editOver(stamper, tombstone, last, body);
+    // Coming back is no edit, so the time of the last one is left behind.
+    const live = last && editOver(tools, tombstone, { ...last, updatedAt: 0, body: undefined }, body);
     if (live) back.set(live.id, live);
   }
 
   for (const child of records) {
-    // What came back only because its parent did is no edit.
-    const justFollowed = child.updatedAt === stampOf(child.body, OUTLIVED_PARENT) + 1;
-    if (child.deleted || child.restored || justFollowed) continue;
+    if (child.deleted || child.restored) continue;
     const parent = parentOf(child);
     for (const holder of [parent, parent && parentOf(parent)])
-      if (holder?.deleted && child.updatedAt > holder.updatedAt) bringBack(holder);
+      if (holder?.deleted && editedAt(child) > holder.updatedAt) bringBack(holder);
   }
   for (const parentKind of ['project', 'calculation']) {
     for (const child of records) {

@@ -42,6 +42,7 @@ describe('edits', () => {
       name: 'New',
       createdAt: 1,
       colour: 'red',
+      builtOn: [expect.any(String)],
       changedAt: { name: NOW },
     });
   });
@@ -219,4 +220,18 @@ describe('profiles', () => {
     const next = (await startDevice(storage)).records;
     expect([names(next), next.owner()]).toEqual([["Ann's"], 'ann']);
   });
+});
+
+test('a kill early in a large change leaves no part of its journal for good', async () => {
+  const { records, storage } = await startDevice();
+  const change = (notes) =>
+    records.edit((batch) => {
+      for (let at = 0; at < 70; at++) batch.put('project', `p${at}`, { name: 'Lot', createdAt: 1, notes });
+    });
+  await change('x'.repeat(4000));
+  storage.faults.writesLeft = 1;
+  await expect(change('')).rejects.toThrow();
+  expect(storage.data.has('unfinished/0')).toBe(true);
+  const restarted = await startDevice(memoryStorage(storage.data));
+  expect([...restarted.storage.data.keys()].filter((key) => !key.startsWith('record/'))).toEqual([]);
 });

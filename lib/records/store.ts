@@ -4,6 +4,7 @@ import { createOwnership } from './ownership';
 import type { Profiles } from './profiles';
 import { dataOf, type StoredRecord } from './record';
 import { createTable, type RecordStoreOptions } from './table';
+import { createUnclaimed } from './unclaimed';
 import { createWriteBatch, type WriteBatch } from './write-batch';
 
 /**
@@ -41,6 +42,7 @@ export function createRecordStore(options: RecordStoreOptions) {
     read: <K extends Kind>(kind: K, id: string): Body<K> | null => dataOf(kind, state.byId.get(id)),
     /** The live records that a project or a calculation holds directly. */
     children: table.children,
+    calculatorFor: options.calculatorFor,
     /** Every delete that this device remembers. */
     tombstones: (): StoredRecord[] => table.everything().filter(({ deleted }) => deleted),
 
@@ -49,7 +51,11 @@ export function createRecordStore(options: RecordStoreOptions) {
       loaded(async (current) => {
         const batch = createWriteBatch(options, table);
         const result = plan(batch);
-        await commitEdits(current, [...batch.edits.values()]);
+        const madeIn = current[0].signedOut;
+        const edits = [...batch.edits.values()].map((edit) =>
+          edit.kind === 'project' && !table.find(edit.id) ? { ...edit, madeIn } : edit,
+        );
+        await commitEdits(current, edits);
         return result;
       }),
 
@@ -61,6 +67,7 @@ export function createRecordStore(options: RecordStoreOptions) {
     },
 
     ...createOwnership(table),
+    ...createUnclaimed(table),
     ...createExchange(table),
   };
 }

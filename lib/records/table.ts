@@ -5,12 +5,12 @@ import { parentIdOf } from './deleted';
 import { NOT_READ, NOT_WRITTEN, RecordError } from './errors';
 import type { News } from './news';
 import { createOutbox } from './outbox';
-import { readProfiles, type Profiles } from './profiles';
+import { profilesChange, readProfiles, type Profiles } from './profiles';
 import { isSettledDelete, keyFor, readProfile, type Reader } from './read-profile';
 import { recordText, type StoredRecord } from './record';
-import type { Stamper } from './write-batch';
+import type { Tools } from './write-batch';
 
-export type RecordStoreOptions = Stamper & Reader;
+export type RecordStoreOptions = Tools & Reader;
 
 /**
  * After a `load`, or a `switch` to another profile, any record may have changed.
@@ -121,6 +121,11 @@ export function createTable(options: RecordStoreOptions) {
     loaded,
     commit,
     writeTogether: journal.writeTogether,
+    /** For a change that leaves the same profile in use. */
+    async keepProfiles(profiles: Profiles): Promise<void> {
+      await journal.writeTogether([profilesChange(profiles)]);
+      state.profiles = profiles;
+    },
     /** A sync that outlives a switch of accounts must not touch the other account's records. */
     pinned: (uid: string, job: (profiles: Profiles) => Promise<void>): Promise<void> =>
       loaded(async (current) => (current[0].uid === uid ? job(current) : undefined)),

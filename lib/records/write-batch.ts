@@ -3,8 +3,20 @@ import { LIMITS } from '@calc/contract';
 import { isKind, KINDS, RECORD_VERSION, type Body, type Kind } from './bodies';
 import { editIdWithParent, parentIdOf } from './deleted';
 import { NEEDS_UPDATE, RecordError } from './errors';
-import { mergeBodies, stampsForChanges, UNDELETED, withoutStamps, withStamps } from './field-stamps';
-import { asPlain, STAMPS } from './fields';
+import {
+  EDITED,
+  editedAt,
+  newStamps,
+  replacedValues,
+  UNDELETED,
+  withoutBookkeeping,
+  withStamps,
+} from './field-stamps';
+import { asPlain, STAMPS, type Plain } from './fields';
+import { builtUpon, logEdit } from './history';
+import type { Calculators } from './inputs';
+import { mergeFields } from './merge-fields';
+import { keepOverruled, overruledIn } from './overruled';
 import {
   baseOf,
   fitsRecord,
@@ -17,10 +29,16 @@ import {
 
 export type Stamper = { now: () => number; newId: () => string };
 
+/** What making and merging edits needs. */
+export type Tools = Stamper & Calculators;
+
 /** What undoing a delete needs, even when storage was too full to keep the body. */
 export type Removed = { record: Portable; deletedAt: number };
 
-/** A write that the app makes by itself, or that one step of the user's makes in many rooms, never beats a delete. */
+/**
+ * A write that the app makes by itself, or that one step of the user's makes in many rooms, never beats a delete.
+ * The app's own also gives way, with no notice, to any user's edit of the same field.
+ */
 export type WriteOptions = { automatic?: boolean; manyRooms?: boolean };
 
 type Lookup = { find: (id: string) => StoredRecord | undefined; children: (id: string) => StoredRecord[] };
@@ -31,17 +49,28 @@ const stampAbove = ({ now, newId }: Stamper, previous = -1) => ({
 });
 
 /** The edits of one action, checked as they are made. `find` must give remembered tombstones too. */
-export function createWriteBatch(stamper: Stamper, { find, children }: Lookup) {
+export function createWriteBatch(stamper: Tools, { find, children }: Lookup) {
   const edits = new Map<string, StoredRecord>();
   const get = (id: string) => edits.get(id) ?? find(id);
 
-  function stage(record: Portable & Partial<DeviceRecord>) {
+  function stage(edit: Portable & Partial<DeviceRecord>, replaced: Plain = {}) {
+    const before = get(edit.id);
+    const fromServer = before?.syncState === 'synced' && !edit.deleted && edit.v <= RECORD_VERSION;
+    const record = fromServer
+      ? { ...edit, body: builtUpon(edit.body, { ...before, body: before.body ?? edit.body }) }
+      : edit;
     if (!fitsRecord(record.body)) {
       throw new RecordError(
         `Not saved: it is larger than the ${LIMITS.recordBytes / 1024} kB that a record can hold.`,
       );
     }
-    const stored = readRecord({ ...record, syncState: 'pending', base: baseOf(get(record.id)) });
+    const stored = readRecord({
+      ...record,
+      syncState: 'pending',
+      base: baseOf(before),
+      unsent: logEdit(before, record.editId, replaced),
+      madeIn: before?.madeIn,
+    });
     if (!stored) throw new RecordError('Not saved: part of it is missing or out of range.');
     edits.set(stored.id, stored);
   }
@@ -53,17 +82,28 @@ export function createWriteBatch(stamper: Stamper, { find, children }: Lookup) {
     return stored;
   }
 
-  function write(kind: Kind, id: string, body: unknown, { automatic, manyRooms }: WriteOptions = {}) {
+  function write(
+    kind: Kind,
+    id: string,
+    fields: Plain,
+    replaced?: Plain,
+    { automatic, manyRooms }: WriteOptions = {},
+  ) {
     const before = get(id);
-    const stamp = stampAbove(stamper, before?.updatedAt);
-    if (automatic || manyRooms) stamp.updatedAt = (before?.updatedAt ?? 0) + 1;
-    stage({ id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body, restored: before?.restored });
+    // The app's own write takes no time from the clock, so that a project's last-edited date stays.
+    const stamp = stampAbove(automatic ? { ...stamper, now: () => 0 } : stamper, before?.updatedAt);
+    const edited = automatic || manyRooms ? (before?.data ? editedAt(before) : 0) : undefined;
+    const body = withStamps(fields, { [EDITED]: edited });
+    stage(
+      { id, kind, v: RECORD_VERSION, ...stamp, deleted: false, body, restored: before?.restored },
+      replaced,
+    );
   }
 
   /** Copies what it holds too, where that kind is duplicated. Returns the copy's id. */
   function copy<K extends Kind>(kind: K, fromId: string, fields: Partial<Body<K>>): string {
     const id = stamper.newId();
-    write(kind, id, { ...withoutStamps(editable(fromId)?.body), ...fields });
+    write(kind, id, { ...withoutBookkeeping(editable(fromId)?.body), ...fields });
     for (const child of children(fromId))
       if (isKind(child.kind) && KINDS[child.kind].duplicated)
         copy(child.kind, child.id, { [`${kind}Id`]: id });
@@ -100,22 +140,40 @@ export function createWriteBatch(stamper: Stamper, { find, children }: Lookup) {
     if (current && !current.deleted) return;
     const latest = Math.max(deletedAt, current?.updatedAt ?? 0);
     // Sync may since have brought the tombstone edits that were made elsewhere before the delete.
-    const merged = current?.lastBody ? mergeBodies(record.kind, record.body, current.lastBody) : record.body;
-    const body = withStamps(merged, { [UNDELETED]: latest });
+    const merged =
+      current?.lastBody && readRecord({ ...record, syncState: 'pending' })?.data
+        ? mergeFields(stamper, record.kind, {
+            mine: record.body,
+            theirs: current.lastBody,
+            tiesToMine: true,
+          })
+        : record.body;
+    const body = withStamps(merged, { [UNDELETED]: latest, [EDITED]: undefined });
     stage({ ...portable(record), body, ...stampAbove(stamper, Math.max(latest, record.updatedAt)) });
   }
 
   return {
     edits,
     get,
+    calculatorFor: stamper.calculatorFor,
 
     /** Creates a record, or changes the given fields of one and keeps the rest. Only those that differ count as edited. */
     put<K extends Kind>(kind: K, id: string, fields: Partial<Body<K>>, options?: WriteOptions): void {
       const before = editable(id);
       const shown = { ...asPlain(before?.body), ...before?.data };
-      const shared = before?.data || KINDS[kind].fixedId;
-      const stamps = shared ? stampsForChanges(kind, shown, { ...shown, ...fields }, stamper.now()) : {};
-      write(kind, id, withStamps({ ...asPlain(before?.body), ...fields }, stamps), options);
+      const body = {
+        ...asPlain(before?.body),
+        ...fields,
+        ...keepOverruled(overruledIn(before?.body), stamper.now()),
+      };
+      if (!before?.data && !KINDS[kind].fixedId) return write(kind, id, body, {}, options);
+      const replaced = replacedValues(stamper, kind, shown, { ...shown, ...fields });
+      const stamps = newStamps(
+        shown,
+        Object.keys(replaced),
+        options?.automatic ? 'automatic' : stamper.now(),
+      );
+      write(kind, id, withStamps(body, stamps), KINDS[kind].partOfParent ? {} : replaced, options);
     },
 
     copy,
@@ -128,7 +186,11 @@ export function createWriteBatch(stamper: Stamper, { find, children }: Lookup) {
       if (!current) return stage(fromOutside(portable(record)));
       // The server may still hold the body that was deleted here, and the backup's must win over that.
       const last = current.lastBody ?? record.body;
-      const changed = stampsForChanges(record.kind, last, record.body, stamper.now());
+      const changed = newStamps(
+        last,
+        Object.keys(replacedValues(stamper, record.kind, last, record.body)),
+        stamper.now(),
+      );
       const body = withStamps(record.body, { ...asPlain(asPlain(last)[STAMPS]), ...changed });
       undo({ record: { ...record, body }, deletedAt: current.updatedAt });
     },
@@ -140,7 +202,10 @@ export type WriteBatch = ReturnType<typeof createWriteBatch>;
 /** Marks a record as from outside the account. Branding loses its stamps, so that it only fills what the account lacks. */
 export function fromOutside<Stored extends Portable>(record: Stored): Stored {
   const stamped = record.kind === 'branding' && STAMPS in asPlain(record.body);
-  // Another body is another edit.
-  const bare = stamped && { body: withoutStamps(record.body), editId: `${record.editId.slice(0, 90)}.in` };
+  // A changed body needs a new edit id, or the server takes it for a repeat.
+  const bare = stamped && {
+    body: withoutBookkeeping(record.body),
+    editId: `${record.editId.slice(0, 90)}.in`,
+  };
   return { ...record, ...bare, restored: true };
 }

@@ -17,6 +17,8 @@ const Part = v.pipe(
 
 const partKeys = (count: number) => Array.from({ length: count }, (_, index) => `${JOURNAL}/${index}`);
 
+export const isJournalPart = (key: string): boolean => key.startsWith(`${JOURNAL}/`);
+
 /** In two calls however many keys there are. It can stop part-way; a moved value is written before it is removed. */
 export async function writeMany(storage: KeyValue, changes: KeyWrites): Promise<void> {
   const set = changes.flatMap(([key, text]): [string, string][] => (text === null ? [] : [[key, text]]));

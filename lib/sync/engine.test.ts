@@ -4,7 +4,9 @@ import { setTimeout as pause } from 'node:timers/promises';
 
 import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';
-import { BRANDING_ID } from '@/lib/records/bodies';
+import { contents, room } from '@/lib/projects/testing/jobs';
+import { BRANDING_ID, ticksId } from '@/lib/records/bodies';
+import { readKeyPrefix } from '@/lib/records/profiles';
 import { startNewEpoch } from '@/server/src/database/backup';
 import { DAY, PASSWORD, pngOf, startStandIn, wireRecord } from '@/server/src/testing/stand-in';
 
@@ -253,22 +255,55 @@ describe('the logo', () => {
   });
 });
 
+test('a logo that its device has not sent yet is not called synced', async () => {
+  await phone.records.edit((batch) => batch.put('branding', BRANDING_ID, { logoHash: 'a'.repeat(64) }));
+  await phone.engine.sync();
+  expect(phone.status.problem).toMatch(/logo hasn't arrived/);
+});
+
 describe('accounts on one device', () => {
   test('the next person gets none of the last one, who loses nothing', async () => {
     const other = await server.register();
     await setLogo(phone, 'first');
-    await phone.account.logOut();
     await phone.putProject('Oak');
+    await phone.account.logOut();
+    await phone.save({ projectId: 'Oak' }, 'Den', room());
     await phone.account.logIn(credentials(other));
     await phone.engine.sync();
-    expect([phone.records.all(), (await other.pull()).body]).toMatchObject([
+    expect([
+      phone.records.all(),
+      await phone.account.findUnclaimed(),
+      (await other.pull()).body,
+    ]).toMatchObject([[], [], { records: [], logoHash: null }]);
+
+    await phone.account.logIn(credentials(user));
+    expect(contents(phone)).toEqual({ Oak: ['Den'] });
+  });
+
+  test('a project made while signed out joins the last account if that returns, and anyone else is asked', async () => {
+    const other = await server.register();
+    await phone.account.logOut();
+    await phone.putProject('Oak');
+    await phone.account.logIn(credentials(user));
+    await phone.account.logOut();
+    phone = startPhone({ backend, storage: phone.storage });
+    await phone.save({ newName: 'Elm' }, 'Den', room());
+
+    await phone.account.logIn(credentials(other));
+    const [work] = await phone.account.findUnclaimed();
+    expect([work, phone.projects()]).toMatchObject([
+      { from: 'signed-out', projects: 1, calculations: 1 },
       [],
-      { records: [], logoHash: null },
     ]);
+    await phone.records.decline(work.profileId);
+    expect(await phone.account.findUnclaimed()).toEqual([]);
 
     await phone.account.logIn(credentials(user));
     await phone.engine.sync();
-    expect(await namesOnServer()).toEqual(['Oak']);
+    expect([await namesOnServer(), await phone.account.findUnclaimed()]).toEqual([['Oak'], [work]]);
+    await phone.account.logIn(credentials(other));
+    await phone.records.claim(work.profileId);
+    expect(contents(phone)).toEqual({ Elm: ['Den'] });
   });
 
   test('a wrong password does not delete the account or sign it out', async () => {
@@ -276,13 +311,13 @@ describe('accounts on one device', () => {
     expect(phone.session.uid).toBe(user.uid);
   });
 
-  test("a deleted account's records stay, and go to the next account only when claimed", async () => {
+  test("a deleted account's records that its owner handed on go to the next account, when claimed", async () => {
     await phone.putProject('Oak');
     await phone.records.edit((batch) =>
       batch.put('branding', BRANDING_ID, { companyName: 'Ana', companyPhone: '1' }),
     );
     await phone.engine.sync();
-    await phone.account.erase(phone.session, PASSWORD);
+    await phone.account.erase(phone.session, PASSWORD, 'hand-on');
     expect([phone.projects(), phone.session, phone.last]).toEqual([['Oak: pending'], null, null]);
     const next = await server.register();
     await next.push(wireRecord({ id: BRANDING_ID, kind: 'branding', body: '{"companyName":"Ben"}' }));
@@ -291,7 +326,7 @@ describe('accounts on one device', () => {
     expect([phone.projects(), await namesOnServer(next)]).toEqual([[], []]);
 
     const [work] = await phone.account.findUnclaimed();
-    expect(work).toMatchObject({ email: user.email, projects: 1 });
+    expect(work).toMatchObject({ from: 'earlier-account', projects: 1 });
     await phone.records.claim(work.profileId);
     await phone.engine.sync();
     expect([await namesOnServer(next), await phone.account.findUnclaimed()]).toEqual([['Oak'], []]);
@@ -301,16 +336,73 @@ describe('accounts on one device', () => {
     });
   });
 
-  test('work can be claimed once its account is deleted elsewhere, and not while that exists', async () => {
-    await phone.putProject('Oak');
-    const next = await server.register();
-    await phone.account.logIn(credentials(next));
-    expect(await phone.account.findUnclaimed()).toEqual([]);
-    await user.call('DELETE /account', { json: { password: PASSWORD } });
-    const [work] = await phone.account.findUnclaimed();
-    await phone.records.claim(work.profileId);
+  test("a deleted account's work is offered only to its address, and merges with drafts and unsent edits", async () => {
+    const { id: den, projectId } = await phone.save({ newName: 'Oak' }, 'Den', room());
     await phone.engine.sync();
-    expect(await namesOnServer(next)).toEqual(['Oak']);
+    const tablet = startPhone({ backend });
+    await tablet.account.logIn(credentials(user));
+    await tablet.engine.sync();
+    await tablet.editProject(projectId, { notes: 'Dog' });
+    await phone.editProject(projectId, { client: 'Ortiz' });
+    await phone.records.edit((batch) =>
+      batch.put('ticks', ticksId(den), { calculationId: den, marks: [{ id: 'A1' }] }),
+    );
+    const draft = '{"v":1,"data":{"form":{"length":"12"}}}';
+    await phone.storage.setItem('calc:draft:drywall', draft);
+    await phone.account.erase(phone.session, PASSWORD);
+
+    const stranger = credentials(await server.register());
+    for (const device of [phone, tablet]) {
+      await device.account.logIn(stranger);
+      expect([device.projects(), await device.account.findUnclaimed()]).toEqual([[], []]);
+    }
+
+    phone.receipt = { id: 'again', plan: 'monthly', expiresAt: Date.now() + DAY };
+    await phone.account.register(credentials(user));
+    await tablet.account.logIn(credentials(user));
+    for (const device of [phone, tablet]) {
+      await device.engine.sync();
+      const [work] = await device.account.findUnclaimed();
+      await device.records.claim(work.profileId);
+      await device.engine.sync();
+    }
+    await phone.engine.sync();
+    for (const device of [phone, tablet]) {
+      expect(device.library.projects()).toMatchObject([
+        { client: 'Ortiz', notes: 'Dog', syncState: 'synced' },
+      ]);
+      expect([device.library.ticks(den).marks, device.news]).toEqual([[{ id: 'A1' }], []]);
+    }
+    expect(await phone.storage.getItem(`${await readKeyPrefix(phone.storage)}calc:draft:drywall`)).toBe(
+      draft,
+    );
+  });
+
+  test("a delete whose reply is lost is confirmed after a restart, and erases the device's copy as asked", async () => {
+    await phone.putProject('Oak');
+    await phone.storage.setItem('recent/drywall', 'Oak');
+    await phone.storage.setItem('calc:settings', 'kept');
+    const lost = () => Promise.reject(new ServerError(null, 'Lost'));
+    const deleteAccount = (...request) => backend.deleteAccount(...request).then(lost);
+    const cutOff = startPhone({
+      backend: { ...backend, deleteAccount, wasDeleted: lost },
+      storage: phone.storage,
+    });
+    await expect(cutOff.account.erase(phone.session, PASSWORD, 'erase')).rejects.toThrow('Lost');
+
+    const restarted = startPhone({ backend, storage: phone.storage });
+    await restarted.engine.sync();
+    expect([restarted.deleted, restarted.last, restarted.projects()]).toEqual(['erase', null, []]);
+    expect([...phone.storage.data].join()).not.toMatch(new RegExp(`Oak|${user.email}`));
+    expect(phone.storage.data.get('calc:settings')).toBe('kept');
+  });
+
+  test('being signed out by the server outlasts a restart', async () => {
+    await server.as(phone.session.token).call('POST /auth/logout');
+    await phone.engine.sync();
+    const restarted = startPhone({ backend, storage: phone.storage });
+    expect(await restarted.account.load()).toMatchObject({ session: null, expired: true });
+    expect(phone.deleted).toBeUndefined();
   });
 
   test('with the list of profiles lost, the next account still gets nothing', async () => {

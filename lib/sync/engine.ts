@@ -53,7 +53,10 @@ export function createSyncEngine(options: EngineOptions) {
   async function syncAccount(signal: AbortSignal): Promise<SyncProgress> {
     const { session, last } = await account.load();
     void account.finishSignOuts();
-    if (!session) return { phase: 'idle', problem: null };
+    if (!session) {
+      await account.checkDeleted();
+      return { phase: 'idle', problem: null };
+    }
     if (!(await options.isOnline())) return { phase: 'offline', problem: null };
     // A problem stays on show through the automatic tries, so that it doesn't blink.
     if (failures === 0) onProgress({ phase: 'syncing', problem: null });
@@ -74,6 +77,7 @@ export function createSyncEngine(options: EngineOptions) {
     } catch (error) {
       if (!hasStatus(error, 401)) throw error;
       await account.expire(session);
+      askedAgain = true;
       return { phase: 'idle', problem: null };
     }
   }

@@ -3,6 +3,9 @@ import { BRANDING_ID } from '@/lib/records/bodies';
 
 import type { Link } from './link';
 
+const NOT_ARRIVED =
+  "Your logo hasn't arrived. Open the app where you chose it, with a signal, or choose it again.";
+
 /** The device's logos, each under the SHA-256 of its bytes. */
 export type LogoFiles = {
   read(hash: string): Promise<Uint8Array | null>;
@@ -32,13 +35,14 @@ export function createLogoSync(files: LogoFiles) {
   }
 
   return {
-    /** Returns why the server refused the logo, if it did. */
+    /** Returns why the logo is not in step, if it is not. */
     async reconcile(link: Link, onServer: string | null, mayUpload: boolean): Promise<string | null> {
       const { backend, records, uid, caller } = link;
       const branding = records.owner() === uid && records.read('branding', BRANDING_ID);
       if (!branding) return null;
       const wanted = branding.logoHash;
       if (wanted !== onServer) {
+        if (wanted !== null && !(await files.read(wanted))) return NOT_ARRIVED;
         return mayUpload && records.get(BRANDING_ID)?.syncState === 'synced' ? upload(link, wanted) : null;
       }
       if (wanted !== null && wanted !== onDevice) {

@@ -5,11 +5,13 @@ import { orderFor } from '@/lib/projects/order';
 import { orderCsv, supplierText } from '@/lib/projects/order-export';
 import { deletedCalculations, deletedProjects } from '@/lib/projects/recently-deleted';
 import { restoreRecords } from '@/lib/projects/restore';
-import { addJob, backupOf, contents, ordering } from '@/lib/projects/testing/jobs';
+import { jobOn } from '@/lib/projects/testing/houses';
+import { addJob, backupOf, contents, ordering, room } from '@/lib/projects/testing/jobs';
 import { BRANDING_ID, ticksId } from '@/lib/records/bodies';
 import { reportHtml } from '@/lib/report/template';
 import { DAY, PASSWORD, startStandIn } from '@/server/src/testing/stand-in';
 
+import { conflictOf } from './conflicts';
 import { tellNews } from './news';
 import { startPhone } from './testing/phone';
 
@@ -50,6 +52,12 @@ const tick = (phone, id) =>
       marks: [...(phone.library.ticks(den)?.marks ?? []), { id }],
     }),
   );
+const conflicts = (phone) => phone.news.flatMap((news) => conflictOf(phone.records, news) ?? []);
+const shown = (phone) =>
+  conflicts(phone).flatMap(({ values }) => values.map(({ label, here, there }) => [label, here, there]));
+const measure = (phone, calculation, options?) =>
+  phone.records.edit((batch) => batch.put('calculation', den, { calculation }, options));
+const measured = (phone) => phone.library.calculation(den).calculation;
 const told = (phone) => tellNews(phone.news)?.message;
 
 beforeAll(async () => {
@@ -71,6 +79,104 @@ describe.each([
   ['A', () => sync(a, b)],
   ['B', () => sync(b, a)],
 ])('when %s syncs first', (_, syncBoth) => {
+  test("one room's length and a change to all rooms are both kept, and the result is worked again", async () => {
+    await measure(a, room(25));
+    await measure(b, room(12, { finish: 5, height: 9 }), { manyRooms: true });
+    await syncBoth();
+    expect([measured(a), measured(b)]).toEqual(Array(2).fill(room(25, { finish: 5, height: 9 })));
+    expect([a.news, b.news]).toEqual([[], []]);
+  });
+
+  test('of one input the later stands, and both devices can take the other back', async () => {
+    await measure(a, room(25, { height: 9 }));
+    await measure(b, room(20));
+    await syncBoth();
+    expect(measured(a)).toEqual(room(20, { height: 9 }));
+    expect([shown(a), shown(b)]).toEqual(Array(2).fill([['Length', "20'", "25'"]]));
+    await a.records.edit((batch) => batch.put('calculation', den, conflicts(a)[0].takeBack()));
+    await syncBoth();
+    expect([measured(b), shown(b)]).toEqual([room(25, { height: 9 }), []]);
+  });
+
+  test("inputs that can't be built together are a conflict", async () => {
+    await measure(a, room(12, { doors: 12 }));
+    await measure(b, room(3));
+    await syncBoth();
+    expect([measured(a), shown(a)]).toEqual([
+      room(3),
+      [
+        ['Length', "3'", "12'"],
+        ['Doors', '0', '12'],
+      ],
+    ]);
+  });
+
+  test("the app's own write gives way to a user's earlier edit, and two of them raise no notice", async () => {
+    await measure(a, room(25, { sheet: '4x10' }));
+    await measure(b, room(12, { sheet: '4x12' }), { automatic: true });
+    await syncBoth();
+    expect(measured(b)).toEqual(room(25, { sheet: '4x10' }));
+    await measure(a, room(25, { sheet: '4x8' }), { automatic: true });
+    await measure(b, room(25, { sheet: '4x12' }), { automatic: true });
+    await syncBoth();
+    expect([measured(a), a.news, b.news]).toEqual([measured(b), [], []]);
+  });
+
+  test("planning the job raises no notice over another's waste and length", async () => {
+    await measure(a, room(25, { waste: 15 }));
+    await jobOn(b, smith).plan();
+    await syncBoth();
+    await jobOn(a, smith).bringUpToDate();
+    await syncBoth();
+    expect([measured(b).inputs, a.news, b.news]).toMatchObject([
+      { length: { ratio: '300' }, sheet: 'mixed' },
+      [],
+      [],
+    ]);
+  });
+
+  test('a change to many rooms brings back neither a room nor its project', async () => {
+    await a.deleteProject(smith);
+    await measure(b, room(12, { height: 9 }), { manyRooms: true });
+    await syncBoth();
+    expect([contents(a), contents(b), b.status.problem, b.records.counts()]).toEqual([
+      {},
+      {},
+      null,
+      { pending: 0, error: 0 },
+    ]);
+  });
+
+  test("a typed line's quantity and price are both kept, and a priced line that was deleted returns left out", async () => {
+    await a.putExtra(smith, DELIVERY);
+    await syncBoth();
+    await a.putExtra(smith, DELIVERY, { quantity: '40' });
+    await b.setPrice(smith, 'delivery', 600);
+    await syncBoth();
+    expect([orderFor(a.library.project(smith)).cost.total, a.news, b.news]).toEqual([40 * 600, [], []]);
+
+    await a.removeExtra(smith, 'delivery');
+    await b.setPrice(smith, 'delivery', 700);
+    await syncBoth();
+    for (const phone of [a, b]) {
+      const project = phone.library.project(smith);
+      expect([project.extras, orderFor(project).cost]).toEqual([
+        [{ ...DELIVERY, quantity: '40', cents: 700, excluded: true }],
+        null,
+      ]);
+    }
+  });
+
+  test('of two notes the later stands, and the other is shown on both devices', async () => {
+    await a.editProject(smith, { notes: 'Dog' });
+    await b.editProject(smith, { notes: 'Gate 4412' });
+    await syncBoth();
+    expect([shown(a), shown(b)]).toEqual(Array(2).fill([['Notes', 'Gate 4412', 'Dog']]));
+    await a.editProject(smith, conflicts(a)[0].keepBoth());
+    await syncBoth();
+    expect([b.library.project(smith).notes, shown(b)]).toEqual(['Gate 4412\nDog', []]);
+  });
+
   test('the first ticks of two phones are both kept, and a later tick brings back a deleted project', async () => {
     await tick(a, 'A1');
     await tick(b, 'B2');
@@ -308,4 +414,24 @@ test('ticks go through a delete, Recently deleted and a backup with their room, 
   await restoreRecords(b.records, backup, new Set([ticksId(den)]));
   expect(ticked(b)).toEqual(['A1', 'B2']);
   expect((await restoreRecords(b.records, backup)).projects).toEqual([]);
+});
+
+test('a lost reply makes no conflict of an edit that was typed over knowingly', async () => {
+  const push = (...request) =>
+    backend.push(...request).then(() => Promise.reject(new ServerError(null, 'Lost')));
+  const cutOff = startPhone({ backend: { ...backend, push }, storage: a.storage, now: a.now });
+  await cutOff.editProject(smith, { notes: 'Dog', client: 'Ortis' });
+  await cutOff.engine.sync();
+  await cutOff.editProject(smith, { client: 'Ortiz' });
+  await b.engine.sync();
+  await b.editProject(smith, { notes: 'Dog bites' });
+  await b.engine.sync();
+
+  a = startPhone({ backend, storage: a.storage, now: a.now });
+  await sync(a, b);
+  expect([b.library.project(smith), a.news, b.news]).toMatchObject([
+    { notes: 'Dog bites', client: 'Ortiz' },
+    [],
+    [],
+  ]);
 });

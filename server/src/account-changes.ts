@@ -30,6 +30,15 @@ export async function noteChange(
   await keepChange(db, { uid_hash, password_hash, changed_at: now });
 }
 
+export async function wasDeleted(db: Database, uid: string): Promise<boolean> {
+  const change = await db
+    .selectFrom('account_changes')
+    .select('password_hash')
+    .where('uid_hash', '=', sha256(uid))
+    .executeTakeFirst();
+  return change?.password_hash === null;
+}
+
 export async function repeatChanges(db: Database): Promise<void> {
   const changes = await db.selectFrom('account_changes').selectAll().execute();
   const passwords = new Map(changes.map(({ uid_hash, password_hash }) => [uid_hash, password_hash]));

@@ -50,6 +50,7 @@ export const insertUser = (db: Database, email: string, passwordHash: string): P
       counter: 0,
       record_count: 0,
       stored_bytes: 0,
+      protocol: 1,
     })
     .onConflict((conflict) => conflict.column('email').doNothing())
     .returningAll()

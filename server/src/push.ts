@@ -12,6 +12,7 @@ import * as v from 'valibot';
 import { fromRow, toRow } from './database/record-row';
 import type { Database, RecordRow } from './database/schema';
 import { withUserLocked } from './database/user-lock';
+import { refuseEarlier, UNNAMED_PROTOCOL } from './protocol';
 import { noteUpload } from './unfinished-uploads';
 
 const bytesOf = ({ body }: WireRecord): number => (body === null ? 0 : Buffer.byteLength(body));
@@ -55,20 +56,30 @@ const upsert = (trx: Database, rows: RecordRow[]) =>
     )
     .execute();
 
-/** Writes each record that is newer than the stored one and based on it, and resolves only once that has committed. */
+/** Writes each record that is based on the stored one, and resolves only once that has committed. */
 export function pushRecords(
   db: Database,
   uid: string,
-  { records: offered, unfinished }: { records: unknown[]; unfinished?: UnfinishedUpload },
+  {
+    records: offered,
+    unfinished,
+    protocol: named,
+  }: { records: unknown[]; unfinished?: UnfinishedUpload; protocol?: number },
   now: number,
 ): Promise<PushReply> {
   const checked = offered.map(check);
   const ids = checked.flatMap((record) => (typeof record === 'string' ? [] : [record.id]));
+  const protocol =
+    named ??
+    (checked.some((record) => typeof record !== 'string' && record.base === undefined)
+      ? 1
+      : UNNAMED_PROTOCOL);
 
   return withUserLocked(
     db,
     uid,
-    async (trx, { counter, record_count, stored_bytes }) => {
+    async (trx, { counter, record_count, stored_bytes, protocol: accountProtocol }) => {
+      refuseEarlier(protocol, accountProtocol);
       const stored = await storedById(trx, uid, ids);
       const reply: PushReply = { acked: [], newer: [], rejected: [] };
       const written = new Map<string, RecordRow>();
@@ -79,11 +90,12 @@ export function pushRecords(
           continue;
         }
         const held = stored.get(record.id);
-        if (held && (isNewer(held, record) || isUnseen(held, record))) {
+        const follows = record.base === held?.editId && held?.editId !== record.editId;
+        if (held && !follows && (isNewer(held, record) || isUnseen(held, record))) {
           reply.newer.push(held);
           continue;
         }
-        if (!held || isNewer(record, held)) {
+        if (!held || follows || isNewer(record, held)) {
           const bytes = bytesOf(record);
           const growth = bytes - (held ? bytesOf(held) : 0);
           const tooMany = !held && record_count >= LIMITS.accountRecords;
@@ -102,7 +114,11 @@ export function pushRecords(
 
       if (written.size > 0) {
         await upsert(trx, [...written.values()]);
-        await trx.updateTable('users').set({ record_count, stored_bytes }).where('uid', '=', uid).execute();
+        await trx
+          .updateTable('users')
+          .set({ record_count, stored_bytes, protocol })
+          .where('uid', '=', uid)
+          .execute();
       }
       await noteUpload(trx, uid, ids, unfinished, now);
       return reply;

@@ -3,12 +3,14 @@ import { create } from 'zustand';
 
 import { type AccountState, createAccount } from '@/lib/account/account';
 import { backend } from '@/lib/device/backend';
+import { eraseLogo } from '@/lib/device/logo';
 import { deviceStorage } from '@/lib/device/storage';
 import { tokenVault } from '@/lib/device/token';
+import { attempt } from '@/stores/app/failures';
 import { notify } from '@/stores/app/notice';
 import { records } from '@/stores/projects/records';
 
-import { forgetRefusedReceipt, setAccountTerm } from './billing';
+import { forgetRefusedReceipt, setAccountTerm, showSignedOut } from './billing';
 import { watchProfile } from './profile';
 
 export const useAccount = create<AccountState & { status: 'loading' | 'ready' | 'failed' }>(() => ({
@@ -39,10 +41,20 @@ export const account = createAccount({
     const { last: before, session, status } = useAccount.getState();
     freshSignIn ||= status === 'ready' && !session && !!state.session;
     useAccount.setState({ ...state, status: 'ready' });
+    if (!state.expired) void showSignedOut(false);
     if (before && !state.session) void forgetRefusedReceipt();
     if (before && state.last && before.email !== state.last.email) {
       notify({ message: "The last account's work is put away until it signs in again." });
     }
+  },
+  onExpired: () => void showSignedOut(true),
+  onDeleted(after, logoHash) {
+    void attempt(() => eraseLogo(logoHash));
+    const projects =
+      after === 'erase'
+        ? 'Its projects are erased from this device.'
+        : 'Your projects are still on this device.';
+    notify({ message: `Account deleted. ${projects}`, testID: 'account-deleted' });
   },
   onEntitlement: (entitlement) => void setAccountTerm(entitlement),
 });

@@ -23,6 +23,8 @@ const Billing = v.object({
   receipt: v.optional(v.nullable(Receipt), null),
   /** The id of a receipt that serves another account than the one signed in, so it brings no Pro for now. */
   refusedReceipt: v.optional(v.nullable(v.string()), null),
+  /** The server ended the sign-in, which may have taken Pro with it. It is kept here so that Home has it at first paint. */
+  signedOut: v.optional(v.boolean(), false),
   fromStore: v.optional(Entitlement, NO_ENTITLEMENT),
   fromAccount: v.optional(Entitlement, NO_ENTITLEMENT),
 });
@@ -75,6 +77,10 @@ const keepReceipt = (receipt: Receipt | null) =>
 /** What the server has just said of the signed-in account; null when it has none, or on signing out. */
 export const setAccountTerm = (term: PaidTerm | null) =>
   useBilling.update({ fromAccount: checked(term, Date.now()) });
+
+export async function showSignedOut(signedOut: boolean): Promise<void> {
+  if (useBilling.getState().signedOut !== signedOut) await useBilling.update({ signedOut });
+}
 
 export const forgetRefusedReceipt = () => useBilling.update({ refusedReceipt: null });
 

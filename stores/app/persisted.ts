@@ -2,6 +2,7 @@ import type { GenericSchema } from 'valibot';
 import { create } from 'zustand';
 
 import { deviceStorage } from '@/lib/device/storage';
+import { DEVICE_WIDE } from '@/lib/records/profiles';
 import { savedValue, type Trouble } from '@/lib/storage/saved-value';
 
 import { notify } from './notice';
@@ -13,9 +14,6 @@ const MESSAGES: Record<Trouble, (what: string) => string> = {
   newer: (what) => `Your ${what} were stored by a newer version. Update the app to use them.`,
   unsaved: (what) => `Your ${what} could not be saved. The device's storage may be full.`,
 };
-
-/** Every other value belongs to the profile in use, so that one account's never shows to the next. */
-const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list', 'device-mark'];
 
 /** A zustand hook over one stored object. `what` is its plural name in messages; `schema` must accept `{}`. */
 export function persisted<T extends object>(key: string, what: string, schema: GenericSchema<unknown, T>) {

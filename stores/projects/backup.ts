@@ -21,6 +21,7 @@ import {
   type RestorePlan,
 } from '@/lib/projects/restore';
 import { BRANDING_ID } from '@/lib/records/bodies';
+import { RecordError } from '@/lib/records/errors';
 import type { StoredRecord } from '@/lib/records/record';
 import { fromBase64, toBase64 } from '@/lib/report/logo-image';
 import { attempt, showError } from '@/stores/app/failures';
@@ -29,6 +30,7 @@ import { dismissNotice, notify } from '@/stores/app/notice';
 import { useSettings } from '@/stores/app/settings';
 import { changeDefaults } from '@/stores/calculator/defaults';
 
+import { currentProject } from './catch-up';
 import { library } from './library';
 import { records } from './records';
 
@@ -75,19 +77,22 @@ export const restoreFromFile = (): Promise<void> =>
       file.size > MAX_BACKUP_BYTES ? { error: TOO_LARGE } : readBackup(await file.text());
     if (!value) return showError(`${error} Nothing was changed.`);
     await records.load();
-    const plan = planRestore(value, records.get);
+    const plan = planRestore(value, records);
     dismissNotice();
     useRestoring.setState({ file: { backup: value, plan } });
     goTo('/restore');
   }, "That file couldn't be read. Nothing was changed.");
 
-/** New projects change no order that is here, so only the ticks are tried. */
-export const orderChangesOf = (plan: RestorePlan, ticked: ReadonlySet<string>) =>
-  orderChanges(
-    records,
-    library,
-    records.preview((batch) => applyRestore(batch, { ...plan, records: [] }, ticked)),
-  );
+/** New projects change no order that is here, so only the ticks are tried. Some inputs can't be taken without others. */
+export async function orderChangesOf(plan: RestorePlan, ticked: ReadonlySet<string>) {
+  try {
+    const edits = records.preview((batch) => applyRestore(batch, { ...plan, records: [] }, ticked));
+    return { changed: await orderChanges(records, library, edits, currentProject) };
+  } catch (failure) {
+    if (!(failure instanceof RecordError)) throw failure;
+    return { changed: [], refusal: failure.message };
+  }
+}
 
 async function restoreLogo(logo: string): Promise<boolean> {
   try {

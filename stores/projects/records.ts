@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 
+import { calculatorFor } from '@/lib/calculators/catalogue';
 import { deviceStorage } from '@/lib/device/storage';
 import { formatCount } from '@/lib/measure/format';
 import { createRecordStore } from '@/lib/records/store';
@@ -24,7 +25,7 @@ function yieldToUi(): Promise<void> | undefined {
   return turn.then(() => void (sliceStart = performance.now()));
 }
 
-export const records = createRecordStore({ ...stamper, storage: deviceStorage, yieldToUi });
+export const records = createRecordStore({ ...stamper, storage: deviceStorage, yieldToUi, calculatorFor });
 
 /** `revision` rises with every change, so that a selector that reads `records` runs again. */
 export const useRecords = create<{ status: 'loading' | 'ready' | 'failed'; revision: number }>(() => ({

@@ -1,3 +1,5 @@
+import { calculatorFor } from '@/lib/calculators/catalogue';
+
 import { createRecordStore } from '../store';
 
 /** A key-value store in memory that can be made to fail. */
@@ -51,7 +53,7 @@ export const newId = () => `00000000-0000-4000-9000-${String(++ids).padStart(12,
 
 /** A loaded store. Pass the same storage again to restart the app. */
 export async function startDevice(storage = memoryStorage(), clock = { time: 1_800_000_000_000 }) {
-  const options = { storage, now: () => clock.time, newId };
+  const options = { storage, now: () => clock.time, newId, calculatorFor };
   const records = createRecordStore(options);
   await records.load();
   return { ...options, clock, records };

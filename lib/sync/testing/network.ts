@@ -1,3 +1,4 @@
+import { PROTOCOL } from '@calc/contract';
 import { setMaxListeners } from 'node:events';
 
 import { ServerError } from '@/lib/account/server-error';
@@ -47,11 +48,12 @@ export function createNetwork(db, uidsByEmail) {
       return { uid, email, token, entitlement: await entitlementOf(db, uid) };
     },
     logOut: route(async (_uid, _nothing, token) => sessions.delete(token)),
+    wasDeleted: async () => ({ deleted: false }),
     sendReceipt: route(async (uid, receipt) => {
       if (receipt) await keepReceipt(db, uid, receipt);
       return { entitlement: await entitlementOf(db, uid) };
     }),
-    push: route((uid, records) => pushRecords(db, uid, { records }, Date.now())),
+    push: route((uid, records) => pushRecords(db, uid, { records, protocol: PROTOCOL }, Date.now())),
     pull: route((uid, since) => pullRecords(db, uid, since, Date.now())),
     putLogo: route(async (uid, image) => keepLogo(db, uid, Buffer.from(image))),
     getLogo: route(async (uid) => (await logoOf(db, uid)).image),

@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 
 import { createAccount } from '@/lib/account/account';
+import { calculatorFor } from '@/lib/calculators/catalogue';
 import { createLibrary } from '@/lib/projects/library';
 import { createOperations } from '@/lib/projects/operations';
 import { createRecordStore } from '@/lib/records/store';
@@ -18,7 +19,7 @@ export function startPhone({
   newId = randomUUID,
   tamper = (records) => records,
 }) {
-  const records = createRecordStore({ storage, now, newId });
+  const records = createRecordStore({ storage, now, newId, calculatorFor });
   const logos = {
     read: (hash) => storage.getItem(`logo/${hash}`).then((hex) => hex && Buffer.from(hex, 'hex')),
     write: (image) =>
@@ -49,6 +50,7 @@ export function startPhone({
       clear: () => storage.removeItem('vault'),
     },
     onChange: (state) => Object.assign(phone, state),
+    onDeleted: (after) => (phone.deleted = after),
     onEntitlement: (entitlement) => (phone.entitlement = entitlement),
   });
   const engine = createSyncEngine({

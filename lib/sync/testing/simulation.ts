@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as settle } from 'node:timers/promises';
 
 import { BRANDING_ID } from '@/lib/records/bodies';
+import { projectIdOf } from '@/lib/records/deleted';
 import { toWire } from '@/lib/records/record';
 import { memoryStorage } from '@/lib/records/testing/device';
 import { insertUser } from '@/server/src/accounts';
@@ -11,6 +12,7 @@ import { keepReceipt } from '@/server/src/entitlements';
 import { logoOf } from '@/server/src/logos';
 import { pullRecords } from '@/server/src/pull';
 
+import { startEarlierPhones } from './earlier-releases';
 import { createLedger } from './ledger';
 import { createNetwork } from './network';
 import { startPhone } from './phone';
@@ -29,6 +31,8 @@ const WEIGHTS = {
   logOut: 1,
   revoke: 1,
   resetClock: 1,
+  pushFromEarlierRelease: 4,
+  updateEarlierRelease: 2,
   backUpOrRestoreServer: 2,
 };
 const HOUR = 3_600_000;
@@ -42,7 +46,7 @@ function seededDice(seed) {
 }
 
 /**
- * Three devices and two accounts go through one seeded run of edits and faults, and are then left to
+ * Three devices, two more on earlier releases, and two accounts go through one seeded run of edits and faults, and are then left to
  * sync in peace. Throws if they differ, or if a field was erased, an order moved, an action
  * was left half done or anything leaked. `tamper`
  * wraps the record store that the engine sees, to take a rule out.
@@ -64,6 +68,8 @@ export async function simulate(db, seed, tamper?) {
     return records;
   };
   const ledger = createLedger();
+  const earlier = await startEarlierPhones(db, uids.ana, ledger);
+  const newsOfEachStart = [];
   let time = 1_800_000_000_000;
   let made = 0;
   const unique = () => `${(++made * 7919 + seed) % 10_007}-${made}`;
@@ -73,6 +79,7 @@ export async function simulate(db, seed, tamper?) {
     const storage = memoryStorage(device.phone?.storage.data);
     if (device.phone) Object.assign(device.phone, { online: false }).storage.faults.writesLeft = 0;
     device.phone = startPhone({ backend, storage, now: () => time + device.skew, newId: unique, tamper });
+    newsOfEachStart.push(device.phone.news);
     device.removed = null;
     await device.phone.records.load();
     await device.phone.account.load();
@@ -81,7 +88,12 @@ export async function simulate(db, seed, tamper?) {
 
   async function logIn(device, email) {
     await device.phone.account.logIn({ email });
+    const last = device.owner;
     device.owner = uids[email];
+    for (const { profileId } of await device.phone.records.unclaimed())
+      await device.phone.records.claim(profileId);
+    if (last !== device.owner) ledger.handOver(last, device, device.madeSignedOut);
+    device.madeSignedOut.clear();
     device.removed = null;
     ledger.join(device);
     void device.phone.engine.restart();
@@ -93,12 +105,20 @@ export async function simulate(db, seed, tamper?) {
 
   /** Does one thing as a user, and notes what it changed. */
   async function work(device) {
-    const { act, deed } = pick(jobs);
+    const { act, deed, indirect } = pick(jobs);
     const before = snapshot(device);
     await act(device);
-    for (const [id, { body, editId }] of snapshot(device)) {
+    for (const [id, stored] of snapshot(device)) {
+      const { body, editId } = stored;
       const old = before.get(id);
       if (old?.editId === editId) continue;
+      const { records, session } = device.phone;
+      const inNewProject =
+        !before.has(id) &&
+        deed !== 'undone' &&
+        (stored.kind === 'project' || device.madeSignedOut.has(projectIdOf(stored, records.get)));
+      if (device.owner && !session && inNewProject) device.madeSignedOut.add(id);
+      if (body && !indirect && (old || stored.kind === 'ticks')) ledger.noteDeed(device, id, 'edited');
       if (deed) ledger.noteDeed(device, id, deed);
       if (body?.projectId) ledger.noteDeed(device, id, `in ${body.projectId}`);
       if (body?.excluded && !old) ledger.noteDeed(device, id, 'left out');
@@ -117,6 +137,15 @@ export async function simulate(db, seed, tamper?) {
   const ownRows = (query) => query.where('uid', 'in', Object.values(uids)).execute();
   let serverBackup = null;
   let serverRestored = false;
+
+  async function updateEarlierRelease() {
+    const [old] = earlier.splice(below(earlier.length || 1), 1);
+    if (!old) return;
+    const device = { owner: uids.ana, skew: 0, madeSignedOut: new Set(), phone: { storage: old.storage } };
+    devices.push(device);
+    await boot(device);
+    await logIn(device, 'ana');
+  }
 
   const actions = {
     deliver: () => deliverSome(1 + below(5)),
@@ -145,6 +174,8 @@ export async function simulate(db, seed, tamper?) {
     logOut: ({ phone }) => phone.account.logOut(),
     revoke: ({ phone }) => sessions.delete(phone.session?.token),
     resetClock: (device) => (device.skew = (below(5) - 2) * HOUR),
+    pushFromEarlierRelease: () => pick(earlier)?.push(),
+    updateEarlierRelease,
     async backUpOrRestoreServer() {
       if (!serverBackup) return void (serverBackup = await ownRows(db.selectFrom('records').selectAll()));
       await ownRows(db.deleteFrom('records'));
@@ -158,7 +189,11 @@ export async function simulate(db, seed, tamper?) {
   };
   const weighted = Object.entries(WEIGHTS).flatMap(([name, weight]) => Array(weight).fill(actions[name]));
 
-  const devices = [0, 1, 2].map(() => ({ owner: null, skew: (below(3) - 1) * HOUR }));
+  const devices = [0, 1, 2].map(() => ({
+    owner: null,
+    madeSignedOut: new Set(),
+    skew: (below(3) - 1) * HOUR,
+  }));
   for (const device of devices) await boot(device);
   for (const device of devices.slice(1)) await logIn(device, 'ana');
 
@@ -171,6 +206,8 @@ export async function simulate(db, seed, tamper?) {
     device.phone.records.all().forEach((entry) => ledger.assertOwned(device.owner ?? device, entry));
   }
 
+  while (earlier.length) await updateEarlierRelease();
+
   async function syncInPeace(device, email) {
     await logIn(device, email);
     await settle();
@@ -180,7 +217,7 @@ export async function simulate(db, seed, tamper?) {
     // Three rounds spread every record and what merging made of it; the last looks at what each device ended with.
     for (const device of [...devices, ...devices, ...devices]) await syncInPeace(device, email);
     const held = await onServer(uid);
-    ledger.assertEnding(uid, held, serverRestored);
+    ledger.assertEnding(uid, held, serverRestored, JSON.stringify(newsOfEachStart));
     for (const device of devices) {
       await syncInPeace(device, email);
       const { records, logos, status } = device.phone;

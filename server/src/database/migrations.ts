@@ -1,4 +1,4 @@
-import type { ColumnDefinitionBuilder, Kysely, Migration } from 'kysely';
+import { type ColumnDefinitionBuilder, type Kysely, type Migration, sql } from 'kysely';
 
 const required = (column: ColumnDefinitionBuilder) => column.notNull();
 const key = (column: ColumnDefinitionBuilder) => column.notNull().primaryKey();
@@ -91,10 +91,24 @@ async function accountChanges({ schema }: Kysely<unknown>): Promise<void> {
     .execute();
 }
 
+async function accountProtocols(db: Kysely<unknown>): Promise<void> {
+  const users = (await db.introspection.getTables()).find(({ name }) => name === 'users');
+  if (!users?.columns.some(({ name }) => name === 'protocol'))
+    await db.schema
+      .alterTable('users')
+      .addColumn('protocol', 'integer', (column) => required(column).defaultTo(1))
+      .execute();
+  // Only release 2 stamps the fields of a body, so this finds the accounts that it has edited.
+  await sql`update users set protocol = 2 where uid in (select uid from records where quoted_body like '%changedAt%')`.execute(
+    db,
+  );
+}
+
 /** Applied in name order at start. Add new ones; never edit one that has shipped. */
 export const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': { up: accountsAndRecords },
   '002-health-check': { up: healthCheck },
   '003-unfinished-uploads': { up: unfinishedUploads },
   '004-account-changes': { up: accountChanges },
+  '005-account-protocols': { up: accountProtocols },
 };

@@ -11,6 +11,8 @@ export type UserRow = {
   counter: number;
   record_count: number;
   stored_bytes: number;
+  /** The highest that has written to the account. */
+  protocol: number;
 };
 
 export type RecordRow = {

@@ -5,9 +5,11 @@ import {
   RegisterRequest,
   ResetConfirmRequest,
   ResetRequest,
+  WasDeletedRequest,
 } from '@calc/contract';
 import type { FastifyInstance, RouteShorthandOptions } from 'fastify';
 
+import { wasDeleted } from '../account-changes';
 import { deleteAccount, deletedAmong, findUser, logIn, logOut, register } from '../accounts';
 import { mailResetCode, resetPassword } from '../password-reset';
 import { read } from '../refusal';
@@ -53,6 +55,11 @@ export function accountRoutes(app: FastifyInstance, context: RouteContext): void
     await resetPassword(db, request, now());
     return reply.code(204).send();
   });
+
+  // A delete ends every token, so a device whose reply was lost can only ask by the account's random id.
+  app.post('/auth/deleted', guarded, async ({ body }) => ({
+    deleted: await wasDeleted(db, read(WasDeletedRequest, body).uid),
+  }));
 
   // A device asks this of the accounts whose work it holds, so that work without an owner can be reached.
   app.post('/accounts/deleted', { onRequest: signedIn(context) }, async ({ body }) => ({

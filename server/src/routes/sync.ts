@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { entitlementOf, keepReceipt } from '../entitlements';
 import { keepLogo, logoOf } from '../logos';
+import { protocolOf, refuseEarlier, UNNAMED_PROTOCOL } from '../protocol';
 import { pullRecords } from '../pull';
 import { pushRecords } from '../push';
 import { read } from '../refusal';
@@ -14,8 +15,10 @@ export function syncRoutes(app: FastifyInstance, context: RouteContext): void {
   const writer = { onRequest: [signedIn(context), subscribed(context)] };
 
   app.put('/entitlement', reader, async ({ uid, body }): Promise<EntitlementReply> => {
-    const { receipt } = read(EntitlementRequest, body);
+    const { receipt, protocol = UNNAMED_PROTOCOL } = read(EntitlementRequest, body);
     if (receipt) await keepReceipt(db, uid, await verifyReceipt(receipt, now()));
+    // Every sync starts here. An earlier release that went on to pull would replace its own unsent edits.
+    refuseEarlier(protocol, await protocolOf(db, uid));
     return { entitlement: await entitlementOf(db, uid) };
   });
 
