@@ -33,6 +33,8 @@ async function checkPromises(model, phone) {
   expect(`${claimed.inputs.length.totalInches / 12}'`).toBe(phone.form().length);
 }
 
+const reached = new Set();
+
 const command = (name, values, run, check = () => true) =>
   fc.tuple(...values).map((given) => ({
     check,
@@ -40,6 +42,7 @@ const command = (name, values, run, check = () => true) =>
       phone.dismissNotice();
       await run(model, phone, ...given);
       await checkPromises(model, phone);
+      reached.add(name);
     },
     toString: () => `${name}(${given.map((value) => JSON.stringify(value))})`,
   }));
@@ -163,4 +166,5 @@ it('never loses unsaved input, changes a record unasked or says "Saved as" false
     }),
     { seed: 11, numRuns: 60 },
   );
+  expect(reached.size).toBe(new Set(COMMANDS).size);
 });

@@ -33,15 +33,20 @@ it("adds to a wall's own board", () => {
 });
 
 it('ends every shortage with the sheets that it offers', () => {
+  const reached = new Set();
   fc.assert(
     fc.property(anyRoom, (room) => {
       const form = { ...formOf(room), waste: '0' };
       const outcome = drywall.run('drywall', form, INSTALLED_SETTINGS);
       fc.pre(!outcome.errors);
+      reached
+        .add(coverOf(form).shortages.length ? 'short' : 'covered')
+        .add(room.ceiling ? 'ceiling' : 'walls only');
       expect(coverOf(withChanges(form, coverOf(form).topUp)).shortages).toEqual([]);
     }),
     { seed: 5, numRuns: 40 },
   );
+  expect(reached).toEqual(new Set(['short', 'covered', 'ceiling', 'walls only']));
 });
 
 it('keeps the sheets added for the plan until something changes the board', () => {

@@ -48,6 +48,7 @@ function centerOf({ sides }: StakedOutline): Stake {
 export function layOutPlot(input: RightAngleInput, ruler: Ruler): Plot | Refusal {
   const regular = input.mode === 'polygon';
   const entered = enteredSides(input);
+  if (regular && entered[0]?.length.lt(1)) return refuse('size', 'Each side must be at least 1"');
   const walk = regular ? entered : closedWalk(input, ruler);
   if ('errors' in walk) return walk;
   const outline = stakeOutline(walk, input.house);

@@ -46,8 +46,9 @@ describe('labels', () => {
     fc.integer({ min: 0, max: 1e6 }).map((at) => sixteenths(12 * 100 ** (at / 1e6))),
   );
   const slip = fc.oneof(fc.constant(0), fc.integer({ min: -100, max: 100 }));
+  const KINDS = ['layout', 'corner', 'batter', 'diagonals', 'sides', 'missing'];
   const site = fc.record({
-    kind: fc.constantFrom('layout', 'corner', 'batter', 'diagonals', 'sides', 'missing'),
+    kind: fc.constantFrom(...KINDS),
     held: fc.constantFrom('a', 'b'),
     a: side,
     b: side,
@@ -78,15 +79,18 @@ describe('labels', () => {
   }
 
   it("never collide or leave the frame, from 1' × 100' to a square", () => {
+    const reached = new Set();
     const clear = fc.property(site, (one) => {
       const calculation = calculate('right-angle', fieldsFor(one));
       fc.pre(!calculation.errors);
+      reached.add(one.kind);
       const drawing = drawLayout(layoutOf(calculation));
       expect([...faults(drawing), ...collisions(figureScene(drawing, ''))]).toEqual([]);
       // A wider frame would shrink the text on a small phone.
       expect(drawing.view.width).toBeLessThanOrEqual(340.001);
     });
     fc.assert(clear, { seed: 345, numRuns: 1000 });
+    expect(reached).toEqual(new Set(KINDS));
   });
 
   it.each(['corner', 'rectangle', 'side'])('are clear in the %s sketch', (mode) => {

@@ -75,6 +75,7 @@ describe('tile', () => {
     const off = fc.integer({ min: -8, max: 8 }).map((at) => at / 8);
     const side = fc.integer({ min: 60, max: 300 });
     const [size, joints] = [fc.constantFrom(4.25, 6, 12, 18, 24), fc.constantFrom(0, 1 / 8, 1 / 4)];
+    const reached = new Set();
     const fits = fc.property(side, side, off, off, size, joints, (a, b, cx, dx, tile, joint) => {
       const calculation = tiled(room(a, b, [cx, 0, dx, 0]), {
         tileLength: tile,
@@ -98,7 +99,9 @@ describe('tile', () => {
         ...found([a - line - joint, a + cx - line - joint]),
       ];
       [...near, ...far].forEach((cut, at) => expect(Math.abs(cut - real[at])).toBeLessThanOrEqual(1 / 16));
-      if (Math.min(...near, ...far) >= tile / 2 - 1 / 16) return;
+      const hasSliver = Math.min(...near, ...far) < tile / 2 - 1 / 16;
+      reached.add(hasSliver);
+      if (!hasSliver) return;
       expect(calculation.warnings).toContainEqual(expect.stringContaining('No shift'));
       // No other place for the line would have done.
       for (let shift = 0; shift < pitch; shift += 1 / 16) {
@@ -111,6 +114,7 @@ describe('tile', () => {
       }
     });
     fc.assert(fits, { seed: 28, numRuns: 150 });
+    expect(reached).toEqual(new Set([true, false]));
   });
 
   it('refuses a tile that spans the room', () => {
