@@ -22,7 +22,7 @@ type Listing = {
   category: Category;
   /** An Ionicons name. */
   icon: string;
-  /** Other words that people search for. */
+  /** Words that people search for, besides the calculator's own modes and fields. */
   keywords: string;
   /** A function, so that a calculator's code first runs when it is opened. */
   load: () => Calculator;
@@ -53,22 +53,3 @@ export const calculatorFor = (type: string): Calculator | undefined => findCalcu
 
 /** For a type that is named in the code, and so can't be missing. */
 export const catalogueItem = (type: CalculatorType): CatalogueItem => findCalculator(type) as CatalogueItem;
-
-/** Words that fit every calculator, and "calculator" as far as it has been typed. */
-const FILLER = /^(?:a|an|the|for|of|to|and|my|how|many|much|estimat\w*|cal|calc\w*)$/;
-
-/** "Slabs" finds slab, and "roofing" roof. */
-const stem = (word: string) => word.replace(/^(.{3,}?)(?:ing|es|s)$/, '$1');
-
-export function searchCalculators(query: string): CatalogueItem[] {
-  const stems = query
-    .toLowerCase()
-    .replace(/×/g, 'x')
-    .split(/[\s,.?&/\-‐-―]+/)
-    .filter((word) => !FILLER.test(word))
-    .map(stem);
-  return CATALOGUE.filter(({ title, blurb, category, keywords }) => {
-    const text = `${title} ${blurb} ${category} ${keywords}`.toLowerCase();
-    return stems.every((word) => text.includes(word));
-  });
-}
