@@ -36,6 +36,8 @@ test('every written length can be pasted', async ({ page }) => {
     150: `12' 6"`,
     84.5: `7' 0 1/2"`,
     190: `15' 10"`,
+    92.5: `7' 8 1/2"`,
+    222: `18' 6"`,
   };
   for (const { text, inches, error } of lengths) {
     await tapKeys(page, ['clear']);
@@ -91,6 +93,32 @@ test('the converter carries on exactly, after a restart too, and keeps its direc
   await expect(page.getByTestId('field-mode-toFraction')).toBeChecked();
   await calculate(page, 'fraction', { value: 3 });
   await expect(page.getByTestId('result-primary')).toHaveText('3 in');
+});
+
+test('the scratch pad gives an area and a volume, and keeps its results through a restart', async ({
+  page,
+}) => {
+  const preview = page.getByTestId('keypad-preview');
+  await page.goto('/calc/fraction');
+  await page.getByTestId('field-value').click();
+  await tapKeys(page, [..."12'66"]);
+  await expect(page.getByTestId('keypad-caution')).toContainText('66" is a foot or more');
+  await tapKeys(page, ['back', 'times', ..."10'3", 'equals']);
+  await expect(preview).toHaveText('128.13 sq ft');
+  await page.keyboard.type(`*4''=`);
+  await expect(preview).toHaveText('42.71 ft³ = 1.58 yd³');
+  await expectAccessible(page);
+  await tapKeys(page, ['next']);
+  await expect(page.getByTestId('result-primary')).toHaveText('42.71 ft³');
+
+  await page.reload();
+  await page.getByTestId('field-value').click();
+  const results = page.getByTestId('last-result');
+  await expect(results).toHaveText(['42.71 ft³', '128.13 sq ft']);
+  await results.first().click();
+  await tapKeys(page, ['divide']);
+  await results.last().click();
+  await expect(preview).toHaveText('4"');
 });
 
 test('the gold number stays on one line on a small phone', async ({ page }) => {

@@ -40,7 +40,13 @@ export function ActionKeys({ actions }: { actions: readonly KeypadAction[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: KEY_GAP, marginHorizontal: PAD_MARGIN, marginBottom: KEY_GAP },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: KEY_GAP,
+    marginHorizontal: PAD_MARGIN,
+    marginBottom: KEY_GAP,
+  },
   shielded: { pointerEvents: 'box-only' },
   action: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { splitAtLengths } from '@/lib/measure/typeset';
 import { openApp, tap } from '@/testing/screens';
@@ -11,40 +11,33 @@ jest.mock('@/lib/measure/typeset', () => {
   return { ...actual, splitAtLengths: jest.fn(actual.splitAtLengths) };
 });
 
-// On a pad 356 wide, keys are 60 apart each way. These are their columns and rows.
-const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3] };
+// On a pad 356 wide, keys are 60 apart each way. These are their columns and rows, and the readout's above them.
+const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3], readout: [2, -1] };
 
 /** Sends touches as each platform's own dispatcher does: on Android, every finger goes to the first one's view. */
 function thumbs() {
   let down = [];
   let first;
-  const send = (name, touch) =>
-    fireEvent(screen.getByTestId(`key-${touch.target}`), name, {
-      nativeEvent: { ...touch, changedTouches: [touch], touches: down },
+  const send = (handler, touch) =>
+    act(() => {
+      const event = { nativeEvent: { ...touch, changedTouches: [touch], touches: down } };
+      const testID = touch.target === 'readout' ? 'keypad-expression' : `key-${touch.target}`;
+      for (let view = screen.getByTestId(testID); view; view = view.parent) view.props[handler]?.(event);
     });
   return {
     async press(key) {
       if (!down.length) first = key;
       const target = Platform.OS === 'android' ? first : key;
       const [x, y] = PLACES[key].map((place) => place * 60 + 20);
-      const [left, top] = PLACES[target].map((place) => place * 60);
       const identifier = [0, 1].find((id) => !down.some((touch) => touch.identifier === id));
-      const touch = {
-        key,
-        identifier,
-        target,
-        pageX: x + 6,
-        pageY: y + 500,
-        locationX: x - left,
-        locationY: y - top,
-      };
+      const touch = { key, identifier, target, pageX: x + 6, pageY: y + 500 };
       down = [...down, touch];
-      await send('touchStart', touch);
+      await send('onTouchStart', touch);
     },
-    async lift(key) {
+    async lift(key, { cancelled = false, slid = 0 } = {}) {
       const touch = down.find((each) => each.key === key);
       down = down.filter((each) => each !== touch);
-      await send('touchEnd', touch);
+      await send(cancelled ? 'onTouchCancel' : 'onTouchEnd', { ...touch, pageY: touch.pageY - slid });
     },
   };
 }
@@ -52,9 +45,8 @@ function thumbs() {
 async function openKeys() {
   await openApp('/calc/concrete');
   await tap('field-length');
-  await fireEvent(await screen.findByTestId('keypad-keys'), 'layout', {
-    nativeEvent: { layout: { width: 356 } },
-  });
+  await screen.findByTestId('keypad-keys');
+  View.prototype.measure.mockImplementation((answer) => answer(0, 0, 356, 296, 6, 500));
 }
 
 it('takes overlapping thumbs in the order that they land, Next among them', async () => {
@@ -74,6 +66,43 @@ it('takes overlapping thumbs in the order that they land, Next among them', asyn
   expect(field('length')).toHaveTextContent("12'");
   expect(field('width')).toHaveTextContent("8'");
   expect(screen.getByTestId('keypad-input')).toHaveProp('value', '');
+});
+
+it('takes keys while another finger rests on the sheet', async () => {
+  await openKeys();
+  const { press, lift } = thumbs();
+  await press('readout');
+  for (const key of ['2', '8', 'next', '1']) {
+    await press(key);
+    await lift(key);
+  }
+  expect(screen.getByTestId('field-length', { includeHiddenElements: true })).toHaveTextContent("28'");
+  expect(screen.getByTestId('keypad-preview')).toHaveTextContent("1'");
+});
+
+it('takes back a touch that is cancelled or slides away, and keeps what the other thumb keyed', async () => {
+  await openKeys();
+  const { press, lift } = thumbs();
+  const typed = () => screen.getByTestId('keypad-expression');
+  await press('8');
+  await lift('8', { slid: 80 });
+  expect(typed()).toHaveTextContent('Type feet');
+
+  await press('1');
+  await lift('1', { slid: 20 });
+  await press('8');
+  await press('2');
+  await lift('2');
+  await lift('8', { cancelled: true });
+  expect(typed()).toHaveTextContent('12');
+
+  await press('8');
+  await press('1');
+  await lift('8', { cancelled: true });
+  await lift('1', { cancelled: true });
+  await press('next');
+  await lift('next', { cancelled: true });
+  expect(typed()).toHaveTextContent('12');
 });
 
 it('draws three texts again for a key, however long the sum', async () => {

@@ -1,16 +1,17 @@
-import { memo, useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, useEffect, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, Text, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
 import { Icon } from '@/components/ui/Icon';
 import { absorbTouches, keepFocus } from '@/components/ui/TapShield';
+import type { ViewHandle } from '@/components/ui/Touch';
 import { colour, corner, size, tintedEdge, tintedFill, typeface } from '@/constants/tokens';
 import { OPERATORS } from '@/lib/measure/sums';
 import { useTapShield } from '@/stores/app/tap-shield';
 
 import { forgetFingers, isOperator, pressCap, useFingers } from './fingers';
-import { keyEvents, type FindKey } from './key-events';
-import { KEY_GAP, keyFrom, PAD_MARGIN, PADS, type Cap, type Pad } from './pads';
+import { keyEvents } from './key-events';
+import { KEY_GAP, PAD_MARGIN, PADS, type Cap, type Pad } from './pads';
 
 const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
   ft: ["ft '", 'ft, feet'],
@@ -25,29 +26,30 @@ const FACES: Partial<Record<Cap, [face: string, spoken: string]>> = {
   minus: [OPERATORS.minus, 'Minus'],
   times: [OPERATORS.times, 'Times'],
   divide: [OPERATORS.divide, 'Divided by'],
+  equals: ['=', 'Equals'],
   back: ['', 'Backspace'],
   clear: ['C', 'C, clear'],
   done: ['Done', 'Done'],
 };
 
 const isDigit = (cap: Cap) => /^\d$|dot/.test(cap);
+const isArithmetic = (cap: Cap) => isOperator(cap) || cap === 'equals';
 
 function fillOf(cap: Cap, accent: string) {
   if (cap === 'done') return { backgroundColor: accent, borderColor: accent };
   if (isDigit(cap) || cap === 'back') return styles.digit;
-  if (isOperator(cap)) return { backgroundColor: colour.well, borderColor: tintedEdge(accent) };
+  if (isArithmetic(cap)) return { backgroundColor: colour.well, borderColor: tintedEdge(accent) };
   const tint = cap === 'clear' ? colour.error : accent;
   return { backgroundColor: tintedFill(tint), borderColor: cap === 'next' ? accent : tintedEdge(tint) };
 }
 
-type KeyProps = { cap: Cap; columns: number; label?: string; findKey: FindKey };
+type KeyProps = { cap: Cap; columns: number; label?: string };
 
 /** The part of a key that a press draws again. Its face comes in ready made. */
 function KeyBody({
   cap,
   columns,
   label,
-  findKey,
   onPress,
   children,
 }: KeyProps & { onPress: () => void; children: ReactNode }) {
@@ -57,7 +59,7 @@ function KeyBody({
   const width = { flexGrow: columns, flexBasis: columns * (size.target + KEY_GAP) - KEY_GAP };
   return (
     <View
-      {...keyEvents(cap, findKey, onPress)}
+      {...keyEvents(cap, onPress)}
       testID={`key-${cap}`}
       role="button"
       aria-label={label}
@@ -71,7 +73,7 @@ function KeyBody({
 const KeyCap = memo(function KeyCap({ cap, label = cap, ...rest }: KeyProps) {
   const accent = useAccent();
   const [face, spoken] = FACES[cap] ?? [label, label];
-  const color = cap === 'done' ? colour.ink : isOperator(cap) ? accent : colour.text;
+  const color = cap === 'done' ? colour.ink : isArithmetic(cap) ? accent : colour.text;
   return (
     <KeyBody {...rest} cap={cap} label={spoken} onPress={() => pressCap(cap, null)}>
       {cap === 'back' ? (
@@ -81,7 +83,7 @@ const KeyCap = memo(function KeyCap({ cap, label = cap, ...rest }: KeyProps) {
           aria-hidden
           numberOfLines={1}
           allowFontScaling={false}
-          style={[isDigit(cap) || isOperator(cap) ? styles.largeFace : styles.face, { color }]}
+          style={[isDigit(cap) || isArithmetic(cap) ? styles.largeFace : styles.face, { color }]}
         >
           {face}
         </Text>
@@ -90,19 +92,12 @@ const KeyCap = memo(function KeyCap({ cap, label = cap, ...rest }: KeyProps) {
   );
 });
 
-export const Keys = memo(function Keys({ pad, nextLabel }: { pad: Pad; nextLabel: string }) {
-  const width = useRef(0);
-  const findKey = useCallback<FindKey>((from, point) => keyFrom(pad, width.current, from, point), [pad]);
+type Props = { pad: Pad; nextLabel: string; ref: Ref<ViewHandle> };
+
+export const Keys = memo(function Keys({ pad, nextLabel, ref }: Props) {
   useEffect(() => forgetFingers, [pad]);
   return (
-    <View
-      {...keepFocus}
-      testID="keypad-keys"
-      style={styles.pad}
-      onLayout={({ nativeEvent }) => {
-        width.current = nativeEvent.layout.width;
-      }}
-    >
+    <View ref={ref} collapsable={false} {...keepFocus} testID="keypad-keys" style={styles.pad}>
       {PADS[pad].map((caps) => (
         <View key={caps[0]} ref={absorbTouches} style={styles.row}>
           {[...new Set(caps)].map((cap) => (
@@ -111,7 +106,6 @@ export const Keys = memo(function Keys({ pad, nextLabel }: { pad: Pad; nextLabel
               cap={cap}
               columns={caps.filter((other) => other === cap).length}
               label={cap === 'next' ? nextLabel : undefined}
-              findKey={findKey}
             />
           ))}
         </View>
@@ -121,7 +115,8 @@ export const Keys = memo(function Keys({ pad, nextLabel }: { pad: Pad; nextLabel
 });
 
 const styles = StyleSheet.create({
-  pad: { gap: KEY_GAP, marginHorizontal: PAD_MARGIN },
+  // A browser would take a glove's small slide for a scroll, and cancel the key.
+  pad: { gap: KEY_GAP, marginHorizontal: PAD_MARGIN, ...(Platform.OS === 'web' && { touchAction: 'none' }) },
   row: { flexDirection: 'row', gap: KEY_GAP },
   key: {
     height: size.key,

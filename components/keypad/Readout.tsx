@@ -1,15 +1,14 @@
 import { memo } from 'react';
-import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { useAccent } from '@/components/ui/accent';
-import { AppText, pointsToFit, textStyles } from '@/components/ui/AppText';
+import { AppText, pointsToFit } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
-import { FieldError, useAnnouncement } from '@/components/ui/Callout';
+import { useAnnouncement } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
 import { keepFocus } from '@/components/ui/TapShield';
-import { colour, gap, size } from '@/constants/tokens';
-import { textScale } from '@/lib/device/text-scale';
+import { colour, gap, size, typeSize } from '@/constants/tokens';
 import { measureOf, previewEntry } from '@/lib/forms/entry';
 import { chooseReading, typedText } from '@/lib/forms/keyed-text';
 import { readKeyed } from '@/lib/forms/read-field';
@@ -17,15 +16,17 @@ import type { KeyedValue } from '@/lib/forms/read-keyed-text';
 import { formatExactLength } from '@/lib/measure/format';
 import { changeKeyed, closeKeypad, displayOf, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
+import { useFit, type Fit } from './fit';
 import { TextCatcher } from './TextCatcher';
 
-type Props = { stop: KeypadStop };
+type Props = { stop: KeypadStop; fit: Fit };
 
 const PROMPTS = {
   ft: 'Type feet',
   in: 'Type inches',
   area: `Type sq ft, or 12' × 10'`,
   number: 'Type a number',
+  any: 'Type inches, or a sum',
 };
 
 /** A longer expression is set smaller, so that the sheet grows less. */
@@ -36,17 +37,19 @@ const PREVIEW_POINTS = 26;
 const PREVIEW_GROWTH = 1.4;
 /** The margins and the Cancel button beside the readout's words. */
 const BESIDE_WORDS = 3 * gap.sm + size.target;
-/** The title bar, the field, the rest of the readout and five rows of keys. The expression has what is left. */
-const BESIDE_EXPRESSION = 484;
 
-const TWO_LINES = 44;
+/** The words follow the text size only as far as there is room, so their size is set here and not by the system. */
+function sized(points: number, leading: number) {
+  const fontSize = Math.round(points);
+  return { fontSize, lineHeight: Math.round(fontSize * leading) };
+}
 
 const hasOffers = (reading: KeyedValue): reading is Extract<KeyedValue, { offers: unknown }> =>
   'offers' in reading && reading.offers.length > 0;
 
 // Each part follows only its own text, so that a key draws two texts again and nothing else.
 
-function Preview({ stop: { field }, room }: Props & { room: number }) {
+function Preview({ stop: { field }, fit }: Props) {
   const preview = useKeypad((keypad) => {
     const { reading, fieldText } = keypad;
     if (reading.kind === 'error' || reading.kind === 'ask') return null;
@@ -56,8 +59,8 @@ function Preview({ stop: { field }, room }: Props & { room: number }) {
   });
   const touched = useKeypad(({ keyed }) => keyed.length > 0);
   useAnnouncement(preview);
-  const largest = Math.round(PREVIEW_POINTS * Math.min(textScale(), PREVIEW_GROWTH));
-  const fontSize = Math.min(largest, pointsToFit(preview ?? '', room));
+  const largest = Math.round(PREVIEW_POINTS * Math.min(fit.textGrowth, PREVIEW_GROWTH));
+  const fontSize = Math.min(largest, pointsToFit(preview ?? '', fit.readoutWidth - BESIDE_WORDS));
   const { lineHeight } = sized(largest, 1.15);
   return (
     <AppText
@@ -76,35 +79,56 @@ function Preview({ stop: { field }, room }: Props & { room: number }) {
   );
 }
 
-function Expression({ stop }: Props) {
+/** Where a long expression has no room, its first lines go out at the top, and the keys and the field stay in view. */
+function Expression({ stop, fit }: Props) {
   const typed = useKeypad(({ keyed }) => typedText(keyed));
+  const measure = measureOf(stop.field);
+  const ownButtons = Boolean(stop.actions) || measure === 'any';
+  const buttonRows = useKeypad(({ reading }) => Number(hasOffers(reading)) + Number(ownButtons));
+  const type = sized((typed.length > FITS_ONE_LINE ? typeSize.body : typeSize.title) * fit.textGrowth, 1.2);
+  const room = fit.roomForExpression - buttonRows * (size.target + gap.xs);
+  const lines = Math.max(1, Math.floor(room / type.lineHeight));
   return (
-    <AppText
-      testID="keypad-expression"
-      tint={typed ? colour.second : colour.muted}
-      style={typed.length > FITS_ONE_LINE ? styles.longExpression : styles.expression}
-    >
-      {typed || PROMPTS[measureOf(stop.field)]}
-    </AppText>
-  );
-}
-
-/** Where a long expression has no room, its start goes out at the top, and the keys and the field stay in view. */
-function ExpressionWindow({ stop }: Props) {
-  const { top, bottom } = useSafeAreaInsets();
-  const buttonRows = useKeypad(({ reading }) => Number(hasOffers(reading)) + Number(Boolean(stop.actions)));
-  const left =
-    useWindowDimensions().height - top - bottom - BESIDE_EXPRESSION - buttonRows * (size.target + gap.xs);
-  return (
-    <View style={[styles.window, { maxHeight: Math.max(left, TWO_LINES * textScale()) }]}>
-      <Expression stop={stop} />
+    <View style={[styles.window, { maxHeight: lines * type.lineHeight }]}>
+      <AppText
+        testID="keypad-expression"
+        tint={typed ? colour.second : colour.muted}
+        maxFontSizeMultiplier={1}
+        style={type}
+      >
+        {typed || PROMPTS[measure]}
+      </AppText>
     </View>
   );
 }
 
-function Cause() {
-  const error = useKeypad(({ reading }) => reading.kind === 'error' && reading.error);
-  return error ? <FieldError testID="keypad-error" message={error} /> : null;
+const REMARKS = {
+  error: { testID: 'keypad-error', icon: 'alert-circle-outline', tint: colour.error },
+  caution: { testID: 'keypad-caution', icon: 'warning-outline', tint: colour.warning },
+} as const;
+
+/** Why what was keyed can't be read, or a likely slip in what can. */
+function Remark({ fit }: Pick<Props, 'fit'>) {
+  const error = useKeypad(({ reading }) => (reading.kind === 'error' ? reading.error : undefined));
+  const caution = useKeypad(({ reading }) => (reading.kind === 'value' ? reading.caution : undefined));
+  const message = error ?? caution;
+  useAnnouncement(message);
+  if (!message) return null;
+  const { testID, icon, tint } = REMARKS[error ? 'error' : 'caution'];
+  return (
+    <View role="alert" style={styles.remark}>
+      <Icon name={icon} size={18} tint={tint} />
+      <AppText
+        testID={testID}
+        variant="small"
+        tint={tint}
+        maxFontSizeMultiplier={1}
+        style={[styles.remarkWords, sized(typeSize.small * fit.textGrowth, 1.35)]}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
 }
 
 function Offers() {
@@ -129,9 +153,9 @@ function Offers() {
 }
 
 /** The field's name, the value so far, what was typed, and the way out that changes nothing. */
-export const Readout = memo(function Readout({ stop }: Props) {
+export const Readout = memo(function Readout({ stop }: Pick<Props, 'stop'>) {
   const accent = useAccent();
-  const room = useWindowDimensions().width - BESIDE_WORDS;
+  const fit = useFit();
   return (
     <View style={styles.readout}>
       <View style={styles.top}>
@@ -139,13 +163,20 @@ export const Readout = memo(function Readout({ stop }: Props) {
           <TextCatcher stop={stop} />
           <View style={styles.lines}>
             <View style={styles.firstLine}>
-              <AppText variant="label" role="heading" aria-level={1} tint={accent} style={styles.name}>
+              <AppText
+                variant="label"
+                role="heading"
+                aria-level={1}
+                tint={accent}
+                maxFontSizeMultiplier={1}
+                style={[styles.name, sized(typeSize.label * fit.textGrowth, 1.35)]}
+              >
                 {stop.label}
               </AppText>
-              <Preview stop={stop} room={room} />
+              <Preview stop={stop} fit={fit} />
             </View>
-            <ExpressionWindow stop={stop} />
-            <Cause />
+            <Expression stop={stop} fit={fit} />
+            <Remark fit={fit} />
           </View>
         </View>
         <IconButton testID="keypad-cancel" look="plain" icon="close" label="Cancel" onPress={closeKeypad} />
@@ -153,11 +184,6 @@ export const Readout = memo(function Readout({ stop }: Props) {
       <Offers />
     </View>
   );
-});
-
-const sized = (points: number, leading: number) => ({
-  fontSize: points,
-  lineHeight: Math.round(points * leading),
 });
 
 const styles = StyleSheet.create({
@@ -173,7 +199,7 @@ const styles = StyleSheet.create({
   // On a phone `scroll` only clips, and lets the text keep its full height. With `hidden` it would lose its end.
   window: { justifyContent: 'flex-end', overflow: Platform.OS === 'web' ? 'hidden' : 'scroll' },
   gone: { display: 'none' },
-  expression: sized(textStyles.title.fontSize, 1.2),
-  longExpression: sized(textStyles.body.fontSize, 1.2),
+  remark: { flexDirection: 'row', gap: gap.sm },
+  remarkWords: { flex: 1, minWidth: 0 },
   offers: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
 });

@@ -4,8 +4,9 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colour } from '@/constants/tokens';
 import { measureOf } from '@/lib/forms/entry';
 import { backspace, CLEARED, typeText, type KeyedText } from '@/lib/forms/keyed-text';
+import { MAX_TEXT_LENGTH } from '@/lib/measure/parsed';
 import { attempt } from '@/stores/app/failures';
-import { changeKeyed, confirmKeyed, useKeypad, type KeypadStop } from '@/stores/app/keypad';
+import { changeKeyed, confirmKeyed, totalKeyed, useKeypad, type KeypadStop } from '@/stores/app/keypad';
 
 /**
  * An unseen input behind the readout, for a hardware keyboard and paste. It holds only what came through it since
@@ -17,10 +18,19 @@ export const TextCatcher = memo(function TextCatcher({ stop }: { stop: KeypadSto
 
   function take(next: string) {
     const measure = measureOf(stop.field);
-    changeKeyed((keyed, old) => {
-      if (next.startsWith(text)) return typeText(keyed, next.slice(text.length), measure, old);
-      return next === text.slice(0, -1) ? backspace(keyed, old) : typeText(CLEARED, next, measure);
-    });
+    if (next.startsWith(text)) {
+      for (const [at, part] of next
+        .slice(text.length, text.length + MAX_TEXT_LENGTH + 1)
+        .split('=')
+        .entries()) {
+        if (at) totalKeyed();
+        if (part) changeKeyed((keyed, old) => typeText(keyed, part, measure, old));
+      }
+    } else {
+      changeKeyed((keyed, old) =>
+        next === text.slice(0, -1) ? backspace(keyed, old) : typeText(CLEARED, next, measure),
+      );
+    }
     setCaught({ text: next, keyed: useKeypad.getState().keyed });
   }
 

@@ -1,20 +1,22 @@
 import { create } from 'zustand';
 
 import type { Point } from '@/lib/drawing/scene';
-import { backspace, CLEARED, pressKey, pressOperator } from '@/lib/forms/keyed-text';
+import { backspace, CLEARED, pressKey, pressOperator, type KeyedText } from '@/lib/forms/keyed-text';
 import { OPERATORS, type Operator } from '@/lib/measure/sums';
 import { attempt } from '@/stores/app/failures';
-import { changeKeyed, confirmKeyed, useKeypad } from '@/stores/app/keypad';
+import { changeKeyed, confirmKeyed, totalKeyed, useKeypad } from '@/stores/app/keypad';
 import { acceptTap } from '@/stores/app/tap-shield';
 
 import type { Cap } from './pads';
 
 // Keys take raw touches. A Pressable holds React Native's one responder, and so loses a second thumb's tap.
+// A key acts as it goes down, and is taken back if the touch is cancelled or slides away.
 
-/** Each finger that is down, by its id. Next and Done are `waiting` until it lifts, so that it can slide off them. */
-export const useFingers = create<{ down: { id: number; cap: Cap; at: Point; waiting: boolean }[] }>(() => ({
-  down: [],
-}));
+/** Next, Done and = can't be taken back, so their finger is `waiting` until it lifts. */
+type Finger = { id: number; cap: Cap; at: Point; waiting: boolean };
+
+/** Each finger that is down. */
+export const useFingers = create<{ down: Finger[] }>(() => ({ down: [] }));
 
 const SLID_OFF = 48;
 
@@ -22,22 +24,42 @@ export const isOperator = (cap: Cap): cap is Operator => cap in OPERATORS;
 
 const confirms = (cap: Cap) => cap === 'next' || cap === 'done';
 
+/** The keys that led to `now`, each with the spot of its touch and what stood before it. */
+let edits: { cap: Cap; at: Point | null; before: KeyedText }[] = [];
+let now: KeyedText | undefined;
+
+function act(cap: Cap, at: Point | null): void {
+  if (confirms(cap)) return confirmKeyed(cap);
+  if (cap === 'equals') return totalKeyed();
+  const before = useKeypad.getState().keyed;
+  if (cap === 'back') changeKeyed(backspace);
+  else if (cap === 'clear') changeKeyed(() => CLEARED);
+  else if (isOperator(cap)) changeKeyed((keyed, old) => pressOperator(keyed, cap, old));
+  else changeKeyed((keyed) => pressKey(keyed, cap));
+  edits = [...(before === now ? edits : []), { cap, at, before }];
+  now = useKeypad.getState().keyed;
+}
+
+/** Undoes one finger's key, and presses again those that other fingers have pressed since. */
+function takeBack(finger: Finger): void {
+  const place = edits.findIndex(({ at }) => at === finger.at);
+  const [undone, ...later] = place < 0 || now !== useKeypad.getState().keyed ? [] : edits.splice(place);
+  if (!undone) return;
+  now = undone.before;
+  changeKeyed(() => undone.before);
+  for (const { cap, at } of later) act(cap, at);
+}
+
 /** `at` is null for a keyboard or a screen reader. */
 export function pressCap(cap: Cap, at: Point | null): void {
   // A key on a sheet that is closing would only lower the shield.
   if (!useKeypad.getState().sequence || !acceptTap(at, confirms(cap) ? { key: cap } : 'nothing')) return;
-  void attempt(() => {
-    if (confirms(cap)) confirmKeyed(cap);
-    else if (cap === 'back') changeKeyed(backspace);
-    else if (cap === 'clear') changeKeyed(() => CLEARED);
-    else if (isOperator(cap)) changeKeyed((keyed, old) => pressOperator(keyed, cap, old));
-    else changeKeyed((keyed) => pressKey(keyed, cap));
-  });
+  void attempt(() => act(cap, at));
 }
 
 export function fingerDown(id: number, cap: Cap, at: Point): void {
   const others = useFingers.getState().down.filter((finger) => finger.id !== id);
-  const waiting = confirms(cap);
+  const waiting = confirms(cap) || cap === 'equals';
   useFingers.setState({
     down: [...others.map((finger) => ({ ...finger, waiting: false })), { id, cap, at, waiting }],
   });
@@ -52,8 +74,8 @@ export function fingerUp(id: number, at: Point | null): void {
   const lifted = down.find((finger) => finger.id === id);
   if (!lifted) return;
   useFingers.setState({ down: down.filter((finger) => finger !== lifted) });
-  if (lifted.waiting && at && Math.hypot(at.x - lifted.at.x, at.y - lifted.at.y) < SLID_OFF)
-    pressCap(lifted.cap, lifted.at);
+  if (!at || Math.hypot(at.x - lifted.at.x, at.y - lifted.at.y) >= SLID_OFF) takeBack(lifted);
+  else if (lifted.waiting) pressCap(lifted.cap, lifted.at);
 }
 
 /** A key that is taken away under a finger never hears it lift. */

@@ -16,8 +16,11 @@ function lift(event: PointerEvent): void {
 
 const cancel = ({ nativeEvent }: PointerEvent) => fingerUp(nativeEvent.pointerId, null);
 
-/** What makes a view a key in a browser, which sends each finger to its own key. */
-export const keyEvents = (cap: Cap, _findKey: unknown, activate: () => void): ViewProps => ({
+/** A browser sends each finger to its own key. */
+export const useStageEvents = (): ViewProps => ({});
+
+/** What makes a view a key in a browser. */
+export const keyEvents = (cap: Cap, activate: () => void): ViewProps => ({
   onPointerDown(event) {
     if (event.nativeEvent.button === 0) fingerDown(event.nativeEvent.pointerId, cap, placeOf(event));
   },

@@ -1,10 +1,9 @@
-import { size } from '@/constants/tokens';
 import type { Point } from '@/lib/drawing/scene';
 import type { KeyedField } from '@/lib/forms/fields';
 import type { Key } from '@/lib/measure/keyed-length';
 import type { Operator } from '@/lib/measure/sums';
 
-export type Cap = Key | Operator | 'back' | 'clear' | 'next' | 'done';
+export type Cap = Key | Operator | 'equals' | 'back' | 'clear' | 'next' | 'done';
 export type Pad = KeyedField['kind'];
 
 const COLUMNS = 6;
@@ -20,28 +19,26 @@ export const PADS: Record<Pad, Cap[][]> = {
     ['7', '8', '9', 'divide', 'ft', 'back'],
     ['4', '5', '6', 'times', 'in', 'clear'],
     ['1', '2', '3', 'minus', 'next', 'next'],
-    ['0', '0', 'dot', 'plus', 'done', 'done'],
+    ['0', 'dot', 'equals', 'plus', 'done', 'done'],
   ],
   decimal: [
     ['7', '8', '9', 'divide', 'back', 'back'],
     ['4', '5', '6', 'times', 'clear', 'clear'],
     ['1', '2', '3', 'minus', 'next', 'next'],
-    ['0', '0', 'dot', 'plus', 'done', 'done'],
+    ['0', 'dot', 'equals', 'plus', 'done', 'done'],
   ],
   count: [
     ['7', '8', '9', 'divide', 'back', 'back'],
     ['4', '5', '6', 'times', 'clear', 'clear'],
     ['1', '2', '3', 'minus', 'next', 'next'],
-    ['0', '0', '0', 'plus', 'done', 'done'],
+    ['0', '0', 'equals', 'plus', 'done', 'done'],
   ],
 };
 
-/** The key at a point that is measured from the top left corner of another key. */
-export function keyFrom(pad: Pad, width: number, from: Cap, { x, y }: Point): Cap | undefined {
+/** The key at a point that is measured from the pad's top left corner. A gap belongs to the keys beside it. */
+export function keyAt(pad: Pad, width: number, height: number, { x, y }: Point): Cap | undefined {
+  const place = (along: number, length: number, count: number) =>
+    Math.floor(((along + KEY_GAP / 2) * count) / (length + KEY_GAP));
   const rows = PADS[pad];
-  const row = rows.findIndex((caps) => caps.includes(from));
-  const column = rows[row]?.indexOf(from) ?? 0;
-  const down = Math.floor((y + KEY_GAP / 2) / (size.key + KEY_GAP));
-  const across = Math.floor((x + KEY_GAP / 2) / ((width + KEY_GAP) / COLUMNS));
-  return rows[row + down]?.[column + across];
+  return rows[place(y, height, rows.length)]?.[place(x, width, COLUMNS)];
 }

@@ -1,7 +1,7 @@
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
-import { BottomSheet } from '@/components/ui/BottomSheet';
+import { SheetStage } from '@/components/ui/sheet-parts';
 
 import { Keys } from './Keys';
 import { Readout } from './Readout';
@@ -11,5 +11,5 @@ export const warmUpKeypad = (): (() => unknown)[] => [
   () => useSharedValue,
   () => [Animated.View, useAnimatedStyle, withTiming],
   () => [GestureDetector, usePanGesture],
-  () => [BottomSheet, Readout, Keys],
+  () => [SheetStage, Readout, Keys],
 ];

@@ -18,6 +18,7 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
   const scroll = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const column = useRef<ViewHandle>(null);
   const offset = useRef(0);
+  const marginRight = useKeypad((keypad) => keypad.widthTaken);
 
   const reveal = useCallback<Reveal>((view, where) => {
     // A frame later, what has just been rendered has its place.
@@ -36,7 +37,7 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
   }, []);
 
   return (
-    <View ref={port} collapsable={false} style={styles.port}>
+    <View ref={port} collapsable={false} style={[styles.port, { marginRight }]}>
       <ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"

@@ -1,3 +1,6 @@
+import * as v from 'valibot';
+
+import { Calculation } from '@/lib/calculation/calculation';
 import { calculate, shownText } from '@/testing/calculate';
 
 import { summaryOf } from './describe';
@@ -40,4 +43,17 @@ it('continues from the result on show', () => {
   });
   const { value } = continueFrom(calculate('fraction', { value: "1' ÷ 97" }));
   expect(calculate('fraction', { value: `${value} × 97` }).primaryQty).toBe(12);
+});
+
+it.each([
+  [`12' 6 × 10' 3`, '128.13', 'sq ft', '14.24'],
+  [`12' 6 × 10' 3 × 4"`, '42.71', 'ft³', '1.58 yd³'],
+  [`120 SF x 4"`, '40.00', 'ft³', '1.48 yd³'],
+  [`20' ÷ 14"`, '17.1429', 'times', '18'],
+])('works %s, stores it, and continues from it unrounded', (value, gold, unit, lastFigure) => {
+  const result = v.parse(Calculation, JSON.parse(JSON.stringify(calculate('fraction', { value }))));
+  const { goldText, figures } = result.results;
+  expect([goldText, result.primaryUnit, figures.at(-1).value]).toEqual([gold, unit, lastFigure]);
+  expect(summaryOf(result)).toBe(`${gold} ${unit}`);
+  expect(calculate('fraction', continueFrom(result)).primaryQty).toBe(result.primaryQty);
 });

@@ -7,7 +7,16 @@ import { ownDisplay, textForEntry, workedEntry } from '@/lib/forms/entry';
 import { inMode, type Form } from '@/lib/forms/fields';
 import { textAt, type Changes } from '@/lib/forms/form';
 import { rangeError, showField } from '@/lib/forms/read-field';
-import { formatAmount, formatInches, formatLength, isOnATape, roundLength } from '@/lib/measure/format';
+import {
+  formatAmount,
+  formatFixed,
+  formatInches,
+  formatLength,
+  isOnATape,
+  markThousands,
+  roundLength,
+} from '@/lib/measure/format';
+import { isProduct, type Product } from '@/lib/measure/sums';
 
 // Six places write every 64th in full.
 const PLACES = 6;
@@ -15,8 +24,9 @@ const FEET_PLACES = 4;
 
 const LENGTH = {
   kind: 'length',
-  label: 'Length',
-  hint: `Or a sum, such as 12' 6" + 3' 4"`,
+  label: 'Length or sum',
+  hint: `Such as 12' 6" + 3' 4", 12' × 10' × 4" or 20' ÷ 16"`,
+  scratchPad: true,
   bare: 'in',
   when: inMode('toDecimal'),
   precision: (whole: Form) => [8, 16, 32, 64].find((per) => String(per) === whole.precision),
@@ -86,6 +96,35 @@ function toFraction(inches: Fraction, entered: string, precision: number): Answe
   };
 }
 
+/** What lengths multiply and divide to. */
+const PRODUCT_ANSWERS: Record<Product, (value: Fraction) => Answer> = {
+  area: (squareFeet) => ({
+    gold: { label: 'Area', text: formatAmount(squareFeet), quantity: squareFeet.valueOf(), unit: 'sq ft' },
+    sentence: 'Multiply by a depth for cubic feet and yards.',
+    figures: [
+      { label: 'Square inches', value: formatAmount(squareFeet.mul(144)) },
+      { label: 'Square yards', value: formatAmount(squareFeet.div(9)) },
+    ],
+  }),
+  volume(cubicFeet) {
+    const feet = markThousands(formatFixed(cubicFeet, 2));
+    const yards = markThousands(formatFixed(cubicFeet.div(27), 2));
+    return {
+      gold: { label: 'Volume', text: feet, quantity: cubicFeet.valueOf(), unit: 'ft³' },
+      sentence: `${feet} cubic feet is ${yards} cubic yards, with no waste.`,
+      figures: [{ label: 'Cubic yards', value: `${yards} yd³` }],
+    };
+  },
+  times: (times) => ({
+    gold: { label: 'Goes in', text: formatAmount(times, 4), quantity: times.valueOf(), unit: 'times' },
+    sentence: times.d === 1n ? 'It goes in evenly.' : 'It does not go in evenly.',
+    figures: [
+      { label: 'Whole pieces', value: formatAmount(times.floor()) },
+      { label: 'Rounded up', value: formatAmount(times.ceil()) },
+    ],
+  }),
+};
+
 /** Direction and unit outlast Clear, since they are how the user is working and not what was measured. */
 const KEPT = { carry: true, remember: true, linkResets: true } as const;
 
@@ -137,19 +176,23 @@ export const fraction = defineCalculator({
     return decimal && `${decimal} ${form.unit === 'ft' ? 'ft' : 'in'}`;
   },
   compute({ mode, value, decimal, unit, precision }) {
-    if (mode === 'toDecimal') return toDecimal(value, Number(precision));
+    if (mode === 'toDecimal')
+      return isProduct(value.style)
+        ? PRODUCT_ANSWERS[value.style](value.value)
+        : toDecimal(value.value, Number(precision));
     const inches = inchesOf(decimal, unit);
     const error = rangeError({ ...LENGTH, label: DECIMAL.label }, inches);
     return error ? refuse('decimal', error) : toFraction(inches, inWords(decimal, unit), Number(precision));
   },
 });
 
-/** The changes that put a result in the Length field, for a sum to continue from. */
+/** The changes that put a result in the sum's field, for a sum to continue from. */
 export function continueFrom(calculation: Calculation): Changes {
   const input = fraction.inputOf(calculation);
   if (!input) return {};
   const { mode, value, decimal, unit, precision } = input;
-  const inches = mode === 'toDecimal' ? value : roundLength(inchesOf(decimal, unit), Number(precision));
+  if (mode === 'toDecimal' && isProduct(value.style)) return { value: textForEntry(LENGTH, value) };
+  const inches = mode === 'toDecimal' ? value.value : roundLength(inchesOf(decimal, unit), Number(precision));
   const entry = isOnATape(inches) ? { value: inches } : workedEntry(LENGTH, inches);
   return { mode: 'toDecimal', value: textForEntry(LENGTH, entry) };
 }

@@ -1,6 +1,8 @@
 import type Fraction from 'fraction.js';
 
+import type { DecimalStyle } from '@/lib/measure/format';
 import type { BareUnit } from '@/lib/measure/parse';
+import type { Product } from '@/lib/measure/sums';
 import type { CalculationSettings } from '@/lib/settings';
 
 /** What the user has entered, as text. A list field holds one form for each of its items. */
@@ -46,6 +48,8 @@ export type LengthField = Keyed & {
   offset?: boolean;
   /** Shown as 16", never 1' 4". */
   inchesOnly?: boolean;
+  /** Also takes what lengths multiply and divide to, and keeps its last results. It reads as an `Entry`. */
+  scratchPad?: boolean;
   /** While true of the whole form, it is shown as 46.65'. The value stays exact. */
   decimalFeet?: (whole: Form) => boolean;
   /** What a sum's result is shown to, in place of the precision in Settings. */
@@ -104,17 +108,25 @@ export type Fields = { readonly [name: string]: Field };
 
 type OrEmpty<F, Value> = F extends { optional: true } ? Value | null : Value;
 
-type ValueOf<F> = F extends { kind: 'length' | 'decimal' }
-  ? OrEmpty<F, Fraction>
-  : F extends { kind: 'count' }
-    ? OrEmpty<F, number>
-    : F extends { kind: 'choice'; options: readonly Option<infer Value>[] }
-      ? Value
-      : F extends { kind: 'toggle' }
-        ? boolean
-        : F extends { kind: 'list'; fields: infer Item }
-          ? Values<Item>[]
-          : string;
+/**
+ * An exact value and how it came: `worked` by a sum that left it uneven, or typed as a decimal length.
+ * On the scratch pad it may be a product of lengths, and no length itself.
+ */
+export type Entry = { value: Fraction; style?: 'worked' | DecimalStyle | Product };
+
+type ValueOf<F> = F extends { scratchPad: true }
+  ? Entry
+  : F extends { kind: 'length' | 'decimal' }
+    ? OrEmpty<F, Fraction>
+    : F extends { kind: 'count' }
+      ? OrEmpty<F, number>
+      : F extends { kind: 'choice'; options: readonly Option<infer Value>[] }
+        ? Value
+        : F extends { kind: 'toggle' }
+          ? boolean
+          : F extends { kind: 'list'; fields: infer Item }
+            ? Values<Item>[]
+            : string;
 
 /**
  * A form once it is read; lengths are in inches. A field that does not apply holds its initial value,
@@ -143,3 +155,15 @@ export const AREA = {
   unit: 'sq ft',
   written: /(?:sq(?:uare)?\.? ?(?:feet|foot|ft)\.?|s\.?f\.?|ft\^?2)$/,
 } as const;
+
+/** The rules for each thing that the scratch pad can give besides a length. */
+export const PRODUCTS: Record<Product, DecimalField> = {
+  area: { ...AREA, label: 'An area', written: /(?:sq(?:uare)?\.? ?(?:feet|foot|ft)\.?|s\.?f\.?|ft²)\s*$/i },
+  volume: {
+    ...AREA,
+    label: 'A volume',
+    unit: 'ft³',
+    written: /(?:cu(?:bic)?\.? ?(?:feet|foot|ft)\.?|ft³)\s*$/i,
+  },
+  times: { ...AREA, label: 'The result', unit: 'times', written: /times\s*$/i },
+};

@@ -4,11 +4,27 @@ import { tidy } from '@/lib/measure/amount';
 import { formatAmount, formatExactInches, formatExactLength, formatInches } from '@/lib/measure/format';
 import { DASH_FOR_MINUS, decimalStyleOf, markOf, parseLength, parseNumber } from '@/lib/measure/parse';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from '@/lib/measure/parsed';
-import { isLength, missingNumber, splitSum, workSum, type Operand, type Term } from '@/lib/measure/sums';
+import {
+  isLength,
+  isProduct,
+  missingNumber,
+  splitSum,
+  workSum,
+  type Operand,
+  type Term,
+} from '@/lib/measure/sums';
 import { onceEach } from '@/lib/once-each';
 
-import { measureOf, showEntry, withUnit, workedEntry, type Display, type Entry } from './entry';
-import { isKeyed, type ChoiceField, type KeyedField, type LengthField, type SingleField } from './fields';
+import { entryOf, measureOf, showEntry, withUnit, type Display } from './entry';
+import {
+  isKeyed,
+  PRODUCTS,
+  type ChoiceField,
+  type Entry,
+  type KeyedField,
+  type LengthField,
+  type SingleField,
+} from './fields';
 
 const MAX_FEET = 1000;
 const MAX_COUNT = 999;
@@ -38,8 +54,17 @@ export function rangeError(field: KeyedField, value: Fraction): string | null {
     : null;
 }
 
-/** One written number of a sum. */
-export function readOperand(field: KeyedField, text: string): Parsed<Operand> {
+/** 120 sq ft, 40 ft³ or 7 times. Null for any other text. */
+function readProduct(text: string): Parsed<Operand> | null {
+  for (const [mark, { written }] of Object.entries(PRODUCTS)) {
+    if (!isProduct(mark) || !written?.test(text)) continue;
+    const amount = parseNumber(text.replace(written, ''));
+    return amount.value ? { value: { amount: amount.value, mark } } : amount;
+  }
+  return null;
+}
+
+function readWritten(field: KeyedField, text: string): Parsed<Operand> {
   const unit =
     field.kind === 'decimal'
       ? field.written
@@ -54,15 +79,28 @@ export function readOperand(field: KeyedField, text: string): Parsed<Operand> {
   return amount.value ? { value: { amount: amount.value, mark } } : amount;
 }
 
-/** Works a sum, of one term or many. Only its final value is held to the field's range. */
-export function readSum(field: KeyedField, terms: readonly Term[]): Parsed<Fraction> {
-  if (terms.length > 1 && terms.some(({ amount }) => amount.s < 0n)) return { error: DASH_FOR_MINUS };
-  const total = workSum(terms, measureOf(field));
-  const error = total.value && rangeError(field, total.value);
-  return error ? { error } : total;
+/** One written number of a sum. A sign is for the range check to name, so it can't stand among other numbers. */
+export function readOperand(field: KeyedField, text: string, alone: boolean): Parsed<Operand> {
+  const operand = (measureOf(field) === 'any' && readProduct(text)) || readWritten(field, text);
+  return !alone && operand.value?.amount.lt(0) ? { error: DASH_FOR_MINUS } : operand;
 }
 
 type Reading = Parsed<Fraction> & Pick<Entry, 'style'>;
+
+/** Works a sum, of one term or many. Only its final value is held to the field's range. */
+export function readSum(field: KeyedField, terms: readonly Term[]): Reading {
+  const total = workSum(terms, measureOf(field));
+  if (!total.value) return { error: total.error };
+  const entry = entryOf(field, total.value);
+  const error = rangeError(isProduct(entry.style) ? PRODUCTS[entry.style] : field, entry.value);
+  return error ? { error } : entry;
+}
+
+/** A lone number is shown as it was written, however uneven. */
+export function asWritten(field: KeyedField, { value, style }: Entry, text: string): Entry {
+  if (isProduct(style)) return { value, style };
+  return field.kind === 'length' ? { value, style: decimalStyleOf(text, field.bare) } : { value };
+}
 
 function parseKeyed(field: KeyedField, text: string): Reading {
   if (text.length > MAX_TEXT_LENGTH) return { error: TOO_LONG };
@@ -71,14 +109,12 @@ function parseKeyed(field: KeyedField, text: string): Reading {
   for (const [at, { operator, text: number }] of written.entries()) {
     if (written.length > 1 && !number.trim())
       return { error: missingNumber((written[at || 1] ?? { operator }).operator) };
-    const operand = readOperand(field, number);
+    const operand = readOperand(field, number, written.length === 1);
     if (!operand.value) return operand;
     terms.push({ ...operand.value, operator });
   }
   const total = readSum(field, terms);
-  if (!total.value) return total;
-  if (terms.length > 1) return workedEntry(field, total.value);
-  return field.kind === 'length' ? { ...total, style: decimalStyleOf(text, field.bare) } : total;
+  return total.value && terms.length === 1 ? asWritten(field, total, text) : total;
 }
 
 // A job of 40 walls has hundreds of entries, and every edit reads them all again.
@@ -96,7 +132,7 @@ export function readKeyed(field: KeyedField, text: string): Reading {
 /** The entry as a record keeps it: a sum is still marked as worked, but a typed decimal is only its value. */
 export function storedEntry(field: KeyedField, text: string): Entry | undefined {
   const { value, style } = readKeyed(field, text);
-  return value && (style === 'worked' ? { value, style } : { value });
+  return value && (style === 'worked' || isProduct(style) ? { value, style } : { value });
 }
 
 /** 4×8, "4 x 8", toDecimal and to-decimal are each one spelling. */

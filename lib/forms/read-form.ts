@@ -2,6 +2,7 @@ import Fraction from 'fraction.js';
 
 import { toRatio } from '@/lib/measure/exact';
 import { roundLength } from '@/lib/measure/format';
+import { isProduct } from '@/lib/measure/sums';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { showEntry, textForEntry } from './entry';
@@ -72,7 +73,8 @@ export function readForm<F extends Fields>(
           if (common > FINEST_TOGETHER) errors.push({ path, message: TOO_FINE_TOGETHER });
           else denominator = common;
         }
-        if (field.kind === 'length') {
+        if (field.kind === 'length' && field.scratchPad) input[name] = entry;
+        if (field.kind === 'length' && !isProduct(entry.style)) {
           stored[name] = {
             totalInches: value.valueOf(),
             ratio: toRatio(value),

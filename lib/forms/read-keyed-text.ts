@@ -1,24 +1,25 @@
 import type Fraction from 'fraction.js';
 
 import { hasFraction, readKeyedLength, type Key } from '@/lib/measure/keyed-length';
-import { decimalStyleOf } from '@/lib/measure/parse';
+import { excessInches } from '@/lib/measure/parse';
 import { TOO_LONG, type Parsed } from '@/lib/measure/parsed';
-import { missingNumber, type Operand, type Term } from '@/lib/measure/sums';
+import { missingNumber, subtotal, type Operand, type Term } from '@/lib/measure/sums';
 import { onceEach } from '@/lib/once-each';
 
-import { measureOf, workedEntry, type Entry } from './entry';
-import type { KeyedField } from './fields';
-import { isTooLong, termText, type KeyedTerm, type KeyedText } from './keyed-text';
-import { readOperand, readSum } from './read-field';
+import { measureOf, operandOf, showTotal, type Display } from './entry';
+import type { Entry, KeyedField } from './fields';
+import { CLEARED, isTooLong, termText, withTotal, type KeyedTerm, type KeyedText } from './keyed-text';
+import { asWritten, readOperand, readSum } from './read-field';
 
 /** Another way to read the digits of one term. `chooseReading` takes it. */
 export type Offer = { term: number; index: number; length: Fraction };
 
+type NoValue =
+  { kind: 'untouched' | 'empty' } | { kind: 'error'; error: string } | { kind: 'ask'; offers: Offer[] };
+
+/** `summed` is false for a lone number. A `caution` names a likely slip in a value that is valid. */
 export type KeyedValue =
-  | { kind: 'untouched' | 'empty' }
-  | { kind: 'error'; error: string }
-  | { kind: 'ask'; offers: Offer[] }
-  | ({ kind: 'value'; offers: Offer[] } & Entry);
+  NoValue | ({ kind: 'value'; offers: Offer[]; summed: boolean; caution?: string } & Entry);
 
 function markOfKeys(keys: readonly Key[]): Operand['mark'] {
   if (keys.includes('ft')) return 'feet';
@@ -26,19 +27,18 @@ function markOfKeys(keys: readonly Key[]): Operand['mark'] {
   return hasFraction(keys) ? 'fraction' : 'none';
 }
 
+type TermReading = Parsed<{ operands: Operand[]; ask: boolean }>;
+
+const only = (operand: Operand): TermReading => ({ value: { operands: [operand], ask: false } });
+
 /** Every operand that a term can mean. With `ask`, none is the obvious one. */
-function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operand[]; ask: boolean }> {
-  const { keys, text, exact } = term;
-  if (exact)
-    return {
-      value: {
-        operands: [{ amount: exact.value, mark: field.kind === 'length' ? 'feet' : 'none' }],
-        ask: false,
-      },
-    };
+function readTerm(term: KeyedTerm, field: KeyedField, alone: boolean): TermReading {
+  const { keys, text, exact, total } = term;
+  if (total) return only(total);
+  if (exact) return only(operandOf(field, exact));
   if (text !== null || measureOf(field) === 'number') {
-    const operand = readOperand(field, termText(term));
-    return operand.value ? { value: { operands: [operand.value], ask: false } } : operand;
+    const operand = readOperand(field, termText(term), alone);
+    return operand.value ? only(operand.value) : operand;
   }
   // Read as inches, a number with no unit keeps the amount that was typed.
   const reading = readKeyedLength(keys, 'in');
@@ -49,9 +49,13 @@ function readTerm(term: KeyedTerm, field: KeyedField): Parsed<{ operands: Operan
   };
 }
 
-const termReaderFor = onceEach((field: KeyedField) => onceEach((term: KeyedTerm) => readTerm(term, field)));
+const termReaderFor = onceEach((field: KeyedField) =>
+  onceEach((term: KeyedTerm) => readTerm(term, field, false)),
+);
 
-export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
+type Terms = { kind: 'terms'; first: KeyedTerm; terms: Term[]; offers: Offer[]; caution?: string };
+
+function readTerms(field: KeyedField, keyed: KeyedText): NoValue | Terms {
   const last = keyed.at(-1);
   if (!last) return { kind: 'untouched' };
   if (isTooLong(keyed)) return { kind: 'error', error: TOO_LONG };
@@ -63,8 +67,9 @@ export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
 
   const terms: Term[] = [];
   let offers: Offer[] = [];
+  let caution: string | undefined;
   for (const [at, term] of typed.entries()) {
-    const reading = termReaderFor(field)(term);
+    const reading = typed.length > 1 ? termReaderFor(field)(term) : readTerm(term, field, true);
     if (!reading.value) return { kind: 'error', error: reading.error };
     const { operands, ask } = reading.value;
     const taken = term.chosen ?? (ask ? -1 : 0);
@@ -75,12 +80,26 @@ export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
     if (!operand) return { kind: 'ask', offers: others };
     terms.push({ ...operand, operator: term.operator });
     offers = others;
+    if (operand.mark === 'feet' && !term.old) caution ??= excessInches(termText(term), operand.amount);
   }
+  return { kind: 'terms', first, terms, offers, caution };
+}
 
-  const { value, error } = readSum(field, terms);
-  if (!value) return { kind: 'error', error };
-  if (terms.length > 1) return { kind: 'value', offers, ...workedEntry(field, value) };
-  if (first.exact) return { kind: 'value', offers, ...first.exact };
-  const style = field.kind === 'length' ? decimalStyleOf(termText(first), field.bare) : undefined;
-  return { kind: 'value', offers, value, style };
+export function readKeyedText(field: KeyedField, keyed: KeyedText): KeyedValue {
+  const read = readTerms(field, keyed);
+  if (read.kind !== 'terms') return read;
+  const { first, terms, offers, caution } = read;
+  const total = readSum(field, terms);
+  if (!total.value) return { kind: 'error', error: total.error };
+  const summed = terms.length > 1 || Boolean(first.total);
+  const entry = summed ? total : (first.exact ?? asWritten(field, total, termText(first)));
+  return { kind: 'value', offers, summed, caution, value: entry.value, style: entry.style };
+}
+
+/** The = key. Its total may be out of the field's range, for the sum to go on from. With nothing to work, it changes nothing. */
+export function pressEquals(field: KeyedField, keyed: KeyedText, display: Display): KeyedText {
+  const read = readTerms(field, keyed);
+  const total =
+    read.kind === 'terms' && read.terms.length > 1 && subtotal(read.terms, measureOf(field)).value;
+  return total ? withTotal(CLEARED, total, showTotal(field, total, display)) : keyed;
 }

@@ -19,6 +19,7 @@ import { keyed, length } from './testing/keys';
 const FIELDS = {
   ft: length('ft'),
   in: length('in'),
+  any: { ...length('in'), scratchPad: true },
   area: { ...AREA, label: 'Area' },
   count: { kind: 'count', label: 'Doors' },
   price: { kind: 'decimal', label: 'Price', max: 1000, places: 2 },
@@ -50,13 +51,40 @@ const MORE = [
   { bare: 'area', keys: '1 0 0 divide 3', preview: '33.33 sq ft' },
   { bare: 'area', keys: '1 2 ft', error: 'That is a length' },
   { bare: 'area', keys: '2 ft times 2 ft times 2 ft', error: 'two lengths' },
+  { keys: '1 2 plus 1 0 plus 1 3 plus 1 0 equals divide 4', preview: `11' 3"` },
+  { keys: '1 2 ft 6 plus 3 in equals times 2', preview: `25' 6"` },
+  { keys: '1 0 ft divide 7 equals times 7', preview: "10'" },
+  { keys: '9 0 0 plus 9 0 0 equals divide 4', preview: "450'" },
+  { keys: '3 ft minus 4 ft equals plus 2', preview: "1'" },
+  { keys: '2 plus 3 equals times 8 in', preview: `3' 4"` },
+  { keys: '2 plus 3 plus equals equals', preview: "5'" },
+  { keys: '2 plus 3 equals 7', preview: "7'" },
+  { keys: '2 ft plus 3 in equals back', preview: "2'" },
+  { keys: '2 divide 0 equals', error: 'zero' },
+  { bare: 'area', keys: '1 2 ft plus 1 0 ft equals times 8 ft', preview: '176 sq ft' },
+  { bare: 'area', keys: '1 2 ft times 1 0 ft minus 2 0 equals times 2', preview: '200 sq ft' },
+  { bare: 'area', keys: '1 2 ft times 1 0 ft equals times 8 ft', error: 'two lengths' },
+  { bare: 'count', keys: '3 plus 4 equals times 2', preview: '14' },
+  { bare: 'any', keys: '1 2 ft 6 times 1 0 ft 3', preview: '128.13 sq ft' },
+  { bare: 'any', keys: '1 2 ft 6 times 1 0 ft 3 equals times 4 in', preview: '42.71 ft³ = 1.58 yd³' },
+  { bare: 'any', keys: '1 2 ft times 1 0 ft times 2 minus 2 0', preview: '220 sq ft' },
+  { bare: 'any', keys: '1 2 ft times 1 0', preview: "120'" },
+  { bare: 'any', keys: '1 0 ft divide 1 6 in', preview: '7.5 times' },
+  { bare: 'any', keys: '9 6 divide 1 6 in plus 1 equals times 8 ft', preview: "56'" },
+  { bare: 'any', keys: '1 2 ft times 1 0 ft divide 4 ft', preview: "30'" },
+  { bare: 'any', keys: '1 2 ft times 1 0 ft divide 4 ft divide 8 ft', preview: '3.75 times' },
+  { bare: 'any', keys: '3 1/2 plus 2 1/4 equals times 2 ft', preview: '0.96 sq ft' },
+  { bare: 'any', keys: '2 ft times 2 ft plus 2 ft', error: 'like to like' },
+  { bare: 'any', keys: '2 ft times 2 ft times 2 ft times 2 ft', error: 'three lengths' },
+  { bare: 'any', keys: '2 ft divide 2 ft divide 2 ft', error: 'too many lengths' },
+  { bare: 'any', keys: '2 ft times 2 ft minus 5', error: 'An area must be greater than 0' },
   { bare: 'count', keys: '2 times 3 plus 1', preview: '7' },
   { bare: 'count', keys: '7 divide 2', error: 'whole number' },
   { bare: 'price', keys: '1 0 divide 3', error: '2 decimals' },
 ].map((row) => ({ bare: 'ft', ...row, keys: row.keys.split(' ') }));
 
 it.each([...cases, ...MORE])('works the keys of case %#', ({ keys, bare, preview, error }) => {
-  const reading = readKeyedText(FIELDS[bare], keyed(keys));
+  const reading = readKeyedText(FIELDS[bare], keyed(keys, undefined, FIELDS[bare]));
   if (error) expect(reading.error).toContain(error);
   else expect(previewEntry(FIELDS[bare], reading, {})).toBe(preview);
 });
@@ -110,12 +138,35 @@ it.each([
   [`24' 6 3/4"`, 'back back back', '', undefined],
   [`24' 0 3/4"`, 'back', "24'", 288],
   [`24' 3/4"`, 'back', "24'", 288],
-  ["57.23'", 'back', "57'", 684],
+  ["57.23'", 'back', "57.2'", 686.4],
+  ["46.65'", 'back back 7 5', "46.75'", 561],
+  ["46.65'", 'back dot 7 5', "46.75'", 561],
+  ["46.65'", 'back back back ft 9', "46' 9", 561],
+  ["6.5'", 'back back back', '', undefined],
+  ['3.6"', 'back 7', '3.7"', 3.7],
+  [`5' 2.5"`, 'back 2 5', `5' 2.25"`, 62.25],
+  [`5' 2.5"`, 'back back back 3 1/2', "5' 3 1/2", 63.5],
   [`24' 6 3/4"`, 'plus 3 in', `24' 6 3/4" + 3"`, 297.75],
   [`24' 6 3/4"`, '9', '9', 108],
 ])('mends %s with %s', (text, keys, typed, inches) => {
   const entry = keyed(keys.split(' '), { text, exact: readKeyed(length(), text) });
   expect([typedText(entry), readKeyedText(length(), entry).value?.valueOf()]).toEqual([typed, inches]);
+});
+
+it('keeps the point when a plain decimal loses its last digit', () => {
+  const old = { text: '12.5', exact: readKeyed(FIELDS.price, '12.5') };
+  expect(readKeyedText(FIELDS.price, keyed(['back', '7'], old)).value.valueOf()).toBe(12.7);
+});
+
+it.each([
+  ['1 2 ft 6 6', '66" is a foot or more. Check the inches'],
+  ['3 ft 1 2 1/2 plus 4', '12 1/2" is a foot or more. Check the inches'],
+  ['1 2 ft 1 1 1/2', undefined],
+  ['3 ft 5 3 slash 8', undefined],
+  ['1 dot 5 ft', undefined],
+  ['6 6 in', undefined],
+])('cautions, or not, at %s', (keys, caution) => {
+  expect(readKeyedText(length(), keyed(keys.split(' ')))).toMatchObject({ kind: 'value', caution });
 });
 
 it('continues from the exact value, not the rounded one on show', () => {

@@ -2,7 +2,7 @@ import type Fraction from 'fraction.js';
 
 import { DECIMAL_WITH_FRACTION, readAmount, tidy } from './amount';
 import { ZERO } from './exact';
-import type { DecimalStyle } from './format';
+import { formatExactInches, type DecimalStyle } from './format';
 import { MAX_TEXT_LENGTH, TOO_LONG, type Parsed } from './parsed';
 import type { Operand } from './sums';
 
@@ -35,9 +35,10 @@ function readInches(text: string): Parsed<Fraction> {
   return readAmount(joined) ?? NOT_A_LENGTH;
 }
 
-/** Turns unit words into marks. */
+/** Turns unit words into marks, and drops the brackets that plans put around a length. */
 const withMarks = (tidied: string) =>
   tidied
+    .replace(/^[([] ?(.*?) ?[)\]]$/, '$1')
     .replace(/ ?(?:feet|foot|ft)(?![a-z])\.?/, "'")
     .replace(/ ?(?:inches|inch|ins?)(?![a-z])\.?/, '"')
     .replace(/(['"])[.,;]$/, '$1');
@@ -57,6 +58,7 @@ function readUnmarked(feet: string, written: string): Parsed<Fraction> {
 function readLength(tidied: string, bare: BareUnit): Parsed<Fraction> {
   if (OTHER_UNIT.test(tidied)) return { error: 'Only feet and inches are understood here' };
   const text = withMarks(tidied);
+  if (/[()[\]]/.test(text)) return { error: 'Brackets go around one length only. Use = to total first' };
   if (TAKES_AWAY.test(text)) return { error: DASH_FOR_MINUS };
   const [, unmarkedFeet, unmarkedInches] = UNMARKED.exec(text) ?? [];
   if (unmarkedFeet && unmarkedInches) return readUnmarked(unmarkedFeet, unmarkedInches);
@@ -100,6 +102,13 @@ export function decimalStyleOf(written: string, bare: BareUnit): DecimalStyle | 
   if (!/\.\d/.test(text)) return undefined;
   if (/'.*\d/.test(text) || UNMARKED.test(text)) return 'feet and inches';
   return text.includes("'") || (bare === 'ft' && !text.includes('"')) ? 'feet' : 'inches';
+}
+
+/** A caution for a foot or more of inches after the feet, as when a glove doubles the 6 of 12' 6. */
+export function excessInches(written: string, inches: Fraction): string | undefined {
+  const [, feet] = /^(\d+) ?'/.exec(withMarks(tidy(written))) ?? [];
+  const rest = feet === undefined ? ZERO : inches.sub(BigInt(feet) * 12n);
+  return rest.gte(12) ? `${formatExactInches(rest)} is a foot or more. Check the inches` : undefined;
 }
 
 /** A plain number. `unit` matches the words that people add to it, such as "sq ft" or "%". */

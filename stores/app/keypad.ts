@@ -1,13 +1,14 @@
 import { create } from 'zustand';
 
 import type { IconName } from '@/constants/icons';
-import { showEntry, textForEntry, type Display } from '@/lib/forms/entry';
+import { measureOf, showEntry, textForEntry, type Display } from '@/lib/forms/entry';
 import type { KeyedField } from '@/lib/forms/fields';
 import { UNTOUCHED, type KeyedText, type OldValue } from '@/lib/forms/keyed-text';
 import { readKeyed } from '@/lib/forms/read-field';
-import { readKeyedText, type KeyedValue } from '@/lib/forms/read-keyed-text';
+import { pressEquals, readKeyedText, type KeyedValue } from '@/lib/forms/read-keyed-text';
 
 import { attempt } from './failures';
+import { keepResult } from './last-results';
 import { goBack, goTo } from './navigation';
 import { useSettings } from './settings';
 import { shieldUnderKey } from './tap-shield';
@@ -51,13 +52,16 @@ type Keypad = {
   keyed: KeyedText;
   /** What `keyed` means, read once for the sheet and the field behind it. */
   reading: KeyedValue;
+  /** How much of the screen's foot the sheet covers, where the fields are. */
   height: number;
+  /** The same for its right side, on a phone that is turned. */
+  widthTaken: number;
   /** How the field on the screen behind shows its lengths. */
   display: Display;
 };
 
 const NOTHING_KEYED = { keyed: UNTOUCHED, reading: { kind: 'untouched' } } as const;
-const CLOSED = { ...NOTHING_KEYED, sequence: null, height: 0, display: {} };
+const CLOSED = { ...NOTHING_KEYED, sequence: null, height: 0, widthTaken: 0, display: {} };
 
 export const useKeypad = create<Keypad>(() => ({ ...CLOSED, at: 0, fieldText: '' }));
 
@@ -94,6 +98,22 @@ export function changeKeyed(change: (keyed: KeyedText, old?: OldValue) => KeyedT
   useKeypad.setState({ keyed, reading: readKeyedText(field, keyed) });
 }
 
+function keepScratchResult(): void {
+  const keypad = useKeypad.getState();
+  const field = activeStop(keypad)?.field;
+  if (field && measureOf(field) === 'any' && keypad.reading.kind === 'value' && keypad.reading.summed)
+    void keepResult(textForEntry(field, keypad.reading));
+}
+
+/** The = key. */
+export function totalKeyed(): void {
+  const keypad = useKeypad.getState();
+  const field = activeStop(keypad)?.field;
+  if (!field) return;
+  changeKeyed((keyed) => pressEquals(field, keyed, displayOf(keypad)));
+  keepScratchResult();
+}
+
 /** Gives the field what the preview shows. False when what was keyed is invalid or ambiguous. */
 function commitKeyed(): boolean {
   const keypad = useKeypad.getState();
@@ -102,6 +122,7 @@ function commitKeyed(): boolean {
   if (!stop || reading.kind === 'error' || reading.kind === 'ask') return false;
   if (reading.kind === 'untouched') return true;
   const fieldText = reading.kind === 'value' ? textForEntry(stop.field, reading) : '';
+  keepScratchResult();
   stop.commit(fieldText);
   useKeypad.setState({ ...NOTHING_KEYED, fieldText });
   return true;
