@@ -1,5 +1,7 @@
 const expo = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 
 const tests = ['**/*.test.*', '**/testing/**'];
 const above = (...folders) => ({
@@ -34,6 +36,37 @@ const forbid = (files, patterns, ignores = []) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 
+/** Each folder may import only those before it, so that no cycle can pass through it. A group counts as one folder. */
+const inOrder = (root, folders) =>
+  folders.slice(0, -1).map((folder, at) => ({
+    target: [folder].flat().map((name) => `./${root}/${name}`),
+    from: folders
+      .slice(at + 1)
+      .flat()
+      .map((name) => `./${root}/${name}`),
+    message: 'That could make a cycle between folders. Their order is in eslint.config.js.',
+  }));
+const LIB = [
+  'measure',
+  'storage',
+  'billing',
+  'drawing',
+  'forms',
+  'outline',
+  'calculation',
+  'room',
+  'records',
+  'account',
+  ['calculators', 'migrations', 'projects'],
+  'report',
+  'sync',
+  'device',
+];
+const SHARED_COMPONENTS = ['ui', 'keypad', 'drawing', 'form', 'outline'];
+const FEATURES = readdirSync(join(__dirname, 'components')).filter(
+  (name) => !SHARED_COMPONENTS.includes(name),
+);
+
 module.exports = defineConfig([
   { ignores: ['dist/', 'dist-phones/', '.expo/', 'test-results/', 'ios/', 'android/'] },
   expo,
@@ -57,6 +90,16 @@ module.exports = defineConfig([
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+    },
+  },
+  {
+    files: ['lib/**', 'components/**'],
+    ignores: tests,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...inOrder('lib', LIB), ...inOrder('components', [...SHARED_COMPONENTS, FEATURES])] },
+      ],
     },
   },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
