@@ -68,10 +68,16 @@ class Emitter {
   }
 }
 
-type Setup = { platform: Platform; config: object; stored: Map<string, string>; loop: EventLoop };
+type Setup = {
+  platform: Platform;
+  config: object;
+  stored: Map<string, string>;
+  loop: EventLoop;
+  dom: object;
+};
 
 /** React Native's and Expo's native modules, with no more in them than the app's screens ask for. */
-export function nativeModules({ platform, config, stored, loop }: Setup) {
+export function nativeModules({ platform, config, stored, loop, dom }: Setup) {
   const size = { ...SCREEN, scale: 3, fontScale: 1 };
   const turbo = byName({
     PlatformConstants: {
@@ -86,6 +92,7 @@ export function nativeModules({ platform, config, stored, loop }: Setup) {
     AppState: { initialAppState: 'active' },
     I18nManager: { isRTL: false },
     Appearance: { getColorScheme: () => 'dark' },
+    NativeDOMCxx: dom,
     NativeMicrotasksCxx: { queueMicrotask },
     NativeIdleCallbacksCxx: loop.idleCallbacks,
     NativePerformanceCxx: { now: loop.now, timeOrigin: () => 0, getSupportedPerformanceEntryTypes: () => [] },

@@ -25,7 +25,7 @@ export function createPhone(platform: Platform, config: object) {
   const routesShown = new Set<string>();
   let stack: View[] = [];
   const screens = () => stack.filter(({ props }) => props.activityState !== 0);
-  const { root, manager, send } = createViews(loop, (committed) => {
+  const { root, manager, dom, send } = createViews(loop, (committed) => {
     const before = stack;
     stack = screensIn(committed);
     const change = changeOfPlaces(before, stack);
@@ -36,7 +36,7 @@ export function createPhone(platform: Platform, config: object) {
 
   const engine = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
     ...loop.globals,
-    ...nativeModules({ platform, config, stored, loop }),
+    ...nativeModules({ platform, config, stored, loop, dom }),
     nativeFabricUIManager: lenient(manager),
     nativeLoggingHook: (message: string, level: number) => level >= ERROR_LEVEL && fail(new Error(message)),
     RN$Bridgeless: true,

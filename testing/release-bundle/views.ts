@@ -16,6 +16,7 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
   let awaitingLayout: View[] = [];
   let dispatch: (fiber: unknown, type: string, event: object) => void;
   let priority = 0;
+  const parentFibers = new Map<number, unknown>();
 
   function send({ fiber, tag }: View, type: string, event: object) {
     priority = type === 'topLayout' ? 0 : 1;
@@ -38,7 +39,10 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
     cloneNodeWithNewProps: (view: View, props: Props) => clone(view, props, view.children),
     cloneNodeWithNewChildren: (view: View) => clone(view, {}, []),
     cloneNodeWithNewChildrenAndProps: (view: View, props: Props) => clone(view, props, []),
-    appendChild: (parent: View, child: View) => parent.children.push(child),
+    appendChild(parent: View, child: View) {
+      parent.children.push(child);
+      parentFibers.set(child.tag, parent.fiber);
+    },
     createChildSet: () => [],
     appendChildToSet: (set: View[], child: View) => set.push(child),
     completeRoot(_root: number, children: View[]) {
@@ -62,5 +66,8 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
     else send(view, 'topInsetsChange', { frame: SCREEN, insets: { top: 47, right: 0, bottom: 34, left: 0 } });
   }
 
-  return { root, manager, send };
+  // Events bubble by asking the native side for each view's parent.
+  const dom = { getParentNode: ({ tag }: View) => parentFibers.get(tag) };
+
+  return { root, manager, dom, send };
 }
