@@ -42,6 +42,14 @@ it.each(cases)('passes the case $fields', ({ fields, primary, shows = [], mostBo
   expect(roomPlanOf(outcome).hanging.plan.buttJoints).toBe(buttJoints);
 });
 
+it("stands 4×10s up whole on every 9' wall", () => {
+  for (let length = 8; length <= 18; length++)
+    for (let width = 8; width <= length; width++) {
+      const { plan } = roomPlanOf(calculate('drywall', { length, width, height: 9, sheet: '4x10' })).hanging;
+      expect([length, width, plan.buttJoints]).toEqual([length, width, 0]);
+    }
+});
+
 describe('an outline', () => {
   it.each([
     ['an L walked to the right', L_SHAPE, 360, '1'],

@@ -1,6 +1,7 @@
 import { total } from '@/lib/lists';
 
 import { crowdingAt, faultAt, jointRun, tooSmallIn, type Joints } from './joints';
+import { mayStartFromOffcut } from './offcuts';
 import { pack, type Opened, type Packed } from './packing';
 import { blanksOf, leastJoints, type Blank, type Run, type Supply } from './runs';
 import type { Steps } from './steps';
@@ -97,7 +98,7 @@ export function* improve(
   const anySheet = () => sheets[random(sheets.length)];
 
   /** Cuts the moved runs' sheets again, with a few wasteful others. True when that is kept. */
-  function recut(moves: readonly Move[]): boolean {
+  function recut(moves: readonly Move[], atAnyCost = false): boolean {
     const moved: Run[] = [];
     const taken: Packed[] = [];
     const blanks: Blank[] = [];
@@ -126,7 +127,7 @@ export function* improve(
       blanks,
       supply,
       opened.length ? taken.flatMap((sheet) => sheet.opened ?? []) : opened,
-      before,
+      atAnyCost ? Infinity : before,
     );
     if (!cut) return false;
     const worse =
@@ -134,7 +135,7 @@ export function* improve(
       total(moves, ({ was, blanks: own }) => own.length - 1 - was.length) ||
       total(moves, ({ crowding }) => crowding) ||
       gathered(taken) - gathered(cut);
-    if (worse > 0) return false;
+    if (worse > 0 && !atAnyCost) return false;
     taken.forEach((sheet) => sheets.splice(sheets.indexOf(sheet), 1));
     note('delete', taken);
     note('add', cut);
@@ -160,17 +161,6 @@ export function* improve(
     if (at % TRIES_PER_STEP === 0) yield;
   }
 
-  // A joint that a course can do without stays only where it saves a sheet.
-  for (const run of jointed) {
-    const was = joints.get(run) ?? [];
-    const fewer = was.length > leastJoints(run) ? jointRun(run, joints).chosen : was;
-    if (fewer.length >= was.length) continue;
-    const moves = [{ run, was, blanks: blanksOf(run, fewer), crowding: 0 }];
-    joints.set(run, fewer);
-    if (!Array.from({ length: SPARE_JOINT_TRIES }).some(() => recut(moves))) undo(moves);
-    yield;
-  }
-
   // Two crowded joints often have to move together, so that their offcuts still pair up.
   const isCrowded = (run: Run) => joints.get(run)?.some((x) => crowdingAt(run, x, joints) > 0);
   const crowded = jointed.filter(isCrowded).slice(0, MAX_TRIES / STAGGER_TRIES);
@@ -182,6 +172,19 @@ export function* improve(
       ];
       if (total(moves, ({ crowding }) => crowding) >= 0 || !recut(moves)) undo(moves);
     }
+    yield;
+  }
+
+  // A joint that a course can do without goes. In one size, laid across, it may stay to save a sheet.
+  for (const run of jointed) {
+    const was = joints.get(run) ?? [];
+    const fewer = was.length > leastJoints(run) ? jointRun(run, joints).chosen : was;
+    if (fewer.length >= was.length) continue;
+    const moves = [{ run, was, blanks: blanksOf(run, fewer), crowding: 0 }];
+    joints.set(run, fewer);
+    const isFree = Array.from({ length: SPARE_JOINT_TRIES }).some(() => recut(moves));
+    if (!isFree && mayStartFromOffcut(run)) undo(moves);
+    else if (!isFree) recut(moves, true);
     yield;
   }
   return { joints, sheets };

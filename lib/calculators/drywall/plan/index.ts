@@ -35,8 +35,7 @@ function* hangGroup(group: [Supplied, ...Supplied[]], opened: readonly Opened[])
   const [{ supply }] = group;
   const runs = group.flatMap((each) => each.runs);
   const fewest = yield* findJoints(group.map((each) => each.runs));
-  const isMixed = group.some(({ surface }) => surface.board.sizes.length > 1);
-  const others = isMixed ? [] : yield* jointsFromOffcuts(runs, fewest, supply);
+  const others = yield* jointsFromOffcuts(runs, fewest, supply);
   return hang(group, yield* improve(runs, [fewest, ...others], supply, opened));
 }
 

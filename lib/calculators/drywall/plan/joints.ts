@@ -1,11 +1,13 @@
+import { total } from '@/lib/lists';
+
 import { afterCutting, boardUsed, type Offcuts } from './offcuts';
-import { STAGGER } from './rules';
+import { HIDDEN_GAP, STAGGER } from './rules';
 import { leastJoints, type Blank, type Run } from './runs';
 
 /** The butt joints of each run, left to right. */
 export type Joints = Map<Run, readonly number[]>;
 
-// Each cost outweighs any number of those below it that a run can have.
+// A broken rule costs more than a joint, a joint more than a small piece, and that more than a short stagger.
 export const AT_CORNER = 1e7;
 export const LINED_UP = 1e3;
 const JOINT = 20;
@@ -14,15 +16,19 @@ const CROWDED = 0.05;
 // In sheets, for a joint that lets a course start from an offcut.
 const SPARE_JOINT = 0.02;
 
-/** Whether a joint leaves a piece that is too small to hang well. One between two joints should span two bays. */
-function isTooSmall(run: Run, x0: number, x1: number, height: number): boolean {
-  if (x0 === run.x0 && x1 === run.x1) return false;
+/**
+ * 1 when a joint leaves a piece too small to hang well, and 2 for a mere sliver at the tip of a rake. A piece between
+ * two joints should span two bays.
+ */
+function smallness(run: Run, x0: number, x1: number, height: number): number {
+  if (x0 === run.x0 && x1 === run.x1) return 0;
+  if (height <= HIDDEN_GAP) return 2;
   const least = x0 > run.x0 && x1 < run.x1 ? 2 * run.bay : run.leastLength;
-  return x1 - x0 < least || height < run.leastHeight;
+  return x1 - x0 < least || height < run.leastHeight ? 1 : 0;
 }
 
 export const tooSmallIn = (blanks: readonly Blank[]): number =>
-  blanks.filter(({ run, x0, x1, height }) => isTooSmall(run, x0, x1, height)).length;
+  total(blanks, ({ run, x0, x1, height }) => smallness(run, x0, x1, height));
 
 /** How far a joint falls short of a full stagger from those beside it, from 0 to 1 for each. */
 export function crowdingAt(run: Run, x: number, joints: Joints): number {
@@ -98,7 +104,7 @@ export function jointRun(run: Run, joints: Joints, offcuts?: Offcuts) {
         before.offcuts && before.pieces + piecesLeft <= least + 1
           ? SPARE_JOINT + boardUsed(before.offcuts, x - before.x)
           : JOINT;
-      const cost = before.cost + forPiece + (isTooSmall(run, before.x, x, high - low) ? TOO_SMALL : 0);
+      const cost = before.cost + forPiece + TOO_SMALL * smallness(run, before.x, x, high - low);
       // A tie goes to the longer first piece, as a hanger would start.
       if (cost < stop.cost - 1e-6) [stop.cost, stop.before] = [cost, before];
     }

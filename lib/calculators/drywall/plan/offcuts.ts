@@ -1,3 +1,9 @@
+import type { Run } from './runs';
+import { INCH } from './surfaces';
+
+/** Only in one size is an offcut worth one more joint, and not in stood-up sheets, where a joint takes blocking. */
+export const mayStartFromOffcut = ({ surface }: Run): boolean => surface.board.sizes.length === 1 && !surface.standUp;
+
 /**
  * The ends that are left over from sheets of one size, shortest first. `shortLoss` is how much less a short end is
  * worth than its length: no one figure suits every room, so the search tries a few.
@@ -6,7 +12,7 @@ export type Offcuts = { ends: readonly number[]; sheet: number; shortLoss: numbe
 
 // Keeps the cost of a large room in step with its size.
 const MAX_ENDS = 12;
-const SCRAP = 12 * 16;
+const SCRAP = 12 * INCH;
 
 const worthOf = ({ sheet, shortLoss }: Offcuts, length: number) =>
   length < SCRAP ? 0 : (0.95 * (1 - shortLoss * (1 - length / sheet)) * length) / sheet;

@@ -1,7 +1,7 @@
 import { total } from '@/lib/lists';
 
 import { faultsIn, jointRun, tooSmallIn, type Joints } from './joints';
-import type { Offcuts } from './offcuts';
+import { mayStartFromOffcut, type Offcuts } from './offcuts';
 import { blanksOf, leastJoints, type Run, type Supply } from './runs';
 import { safestJoints } from './safest-joints';
 import type { Steps } from './steps';
@@ -54,14 +54,14 @@ const TACTICS = [
 
 /**
  * Other joints for runs in one size, where each course may start from an end that those before it left. None breaks
- * more rules than `fewest`. A stood-up sheet is left alone, since each of its joints takes blocking.
+ * more rules than `fewest`.
  */
 export function* jointsFromOffcuts(
   runs: readonly Run[],
   fewest: Joints,
   { width, longest }: Supply,
 ): Steps<Joints[]> {
-  const wide = runs.filter(({ y0, y1, surface }) => y1 - y0 > width / 2 && !surface.standUp);
+  const wide = runs.filter((run) => run.y1 - run.y0 > width / 2 && mayStartFromOffcut(run));
   const [whole, long] = [wide.filter((run) => !leastJoints(run)), wide.filter(leastJoints)];
   const trouble = (joints: Joints) =>
     faultsIn(runs, joints) + tooSmallIn(long.flatMap((run) => blanksOf(run, joints.get(run))));
