@@ -54,6 +54,18 @@ test("a stairwell's ceiling runs up the slope", async ({ page }) => {
   expect(total(await listedPieces(page), ({ length }) => length)).toBe(180);
 });
 
+test("Type X takes its own lengths, and stood up in 8s it is blocked until the yard has 10s", async ({ page }) => {
+  const room = { length: 8, width: 8, height: 10, board: 'typeX', hang: 'upright' };
+  await calculate(page, 'drywall', { ...room, sheet: 'mixed', stock: '8,10' });
+  await tap(page, 'hanging-plan');
+  await expect(page.getByTestId('plan-blocking')).toContainText(/3 blocks centered .* above the floor, 0" to 48"/);
+
+  await page.goBack();
+  await tap(page, 'specialty-stock', 'stock-of-typeX', 'typeX-stock-4x10', 'calculate', 'hanging-plan');
+  await expect(planScreen(page)).toContainText('8 sheets · 0 butt joints');
+  await expect(page.getByTestId('plan-blocking')).toBeHidden();
+});
+
 const BEDROOM = { mode: 'walls', sheet: '4x12', ...wallsOf([12, 11, 10, 9]) };
 const hung = (page) => page.getByTestId('plan-progress');
 

@@ -2,7 +2,7 @@ import { groupBy, joinWithAnd } from '@/lib/lists';
 import { formatAmount, formatCount, formatInches, formatLength } from '@/lib/measure/format';
 
 import { BOARD_TYPES, boardName, SHEETS } from '../boards';
-import { type MarkedJoint, type Piece, type HangingPlan } from './assemble';
+import type { HangingPlan, MarkedJoint, Piece } from './assemble';
 import type { Block } from './blocking';
 import { MAX_ROOM_SHEETS, MAX_SURFACE_SHEETS } from './limits';
 import { sidesOf, type Side } from './shape';
@@ -58,8 +58,9 @@ function across([from, to]: Side, { x0, x1, y0, y1 }: Rectangle): Side | null {
 }
 
 function spotOn({ x0, x1, y0, y1 }: Rectangle, { x, y }: Corner): string {
-  const end = x <= 0 ? 'left' : x >= x1 - x0 ? 'right' : null;
-  const edge = y <= 0 ? 'bottom' : y >= y1 - y0 ? 'top' : null;
+  // A piece is rounded out to whole sixteenths, so a cut to its corner can fall one short of it.
+  const end = x <= 1 ? 'left' : x >= x1 - x0 - 1 ? 'right' : null;
+  const edge = y <= 1 ? 'bottom' : y >= y1 - y0 - 1 ? 'top' : null;
   if (end)
     return edge
       ? `the ${edge === 'top' ? 'upper' : 'lower'} ${end} corner`

@@ -24,15 +24,10 @@ const turned = ({ left, right, bottom, top, ...rest }) => ({
 /** Whether bare framing would show here: over the baseboard, and more than 1/2" from any edge or opening. */
 const shows = (face, x, y) =>
   y > face.gap &&
-  [
-    [0, 0],
-    [0.51, 0],
-    [-0.51, 0],
-    [0, 0.51],
-    [0, -0.51],
-  ].every(
-    ([dx, dy]) =>
-      isInside(face.corners, x + dx, y + dy) && !face.holes.some((hole) => holds(hole, x + dx, y + dy)),
+  [0, 0.51, -0.51].every((dx) =>
+    [0, 0.51, -0.51].every(
+      (dy) => isInside(face.corners, x + dx, y + dy) && !face.holes.some((hole) => holds(hole, x + dx, y + dy)),
+    ),
   );
 
 const samples = (from, to) => [from + 0.001, (from + to) / 2, to - 0.001];
