@@ -54,11 +54,15 @@ test("a stairwell's ceiling runs up the slope", async ({ page }) => {
   expect(total(await listedPieces(page), ({ length }) => length)).toBe(180);
 });
 
-test("Type X takes its own lengths, and stood up in 8s it is blocked until the yard has 10s", async ({ page }) => {
+test('Type X takes its own lengths, and stood up in 8s it is blocked until the yard has 10s', async ({
+  page,
+}) => {
   const room = { length: 8, width: 8, height: 10, board: 'typeX', hang: 'upright' };
   await calculate(page, 'drywall', { ...room, sheet: 'mixed', stock: '8,10' });
   await tap(page, 'hanging-plan');
-  await expect(page.getByTestId('plan-blocking')).toContainText(/3 blocks centered .* above the floor, 0" to 48"/);
+  await expect(page.getByTestId('plan-blocking')).toContainText(
+    /3 blocks centered .* above the floor, 0" to 48"/,
+  );
 
   await page.goBack();
   await tap(page, 'specialty-stock', 'stock-of-typeX', 'typeX-stock-4x10', 'calculate', 'hanging-plan');

@@ -2,7 +2,8 @@ import type { Run } from './runs';
 import { INCH } from './surfaces';
 
 /** Only in one size is an offcut worth one more joint, and not in stood-up sheets, where a joint takes blocking. */
-export const mayStartFromOffcut = ({ surface }: Run): boolean => surface.board.sizes.length === 1 && !surface.standUp;
+export const mayStartFromOffcut = ({ surface }: Run): boolean =>
+  surface.board.sizes.length === 1 && !surface.standUp;
 
 /**
  * The ends that are left over from sheets of one size, shortest first. `shortLoss` is how much less a short end is

@@ -52,11 +52,31 @@ describe('any plan', () => {
 });
 
 describe('rooms that a long search once faulted', () => {
-  const notched = [[0, 0], [0, 102], [260, 102], [260, 62.25], [370, 62.25], [370, 0], [196.25, 0], [196.25, 48.0625], [173.75, 48.0625], [173.75, 0]];
+  const notched = [
+    [0, 0],
+    [0, 102],
+    [260, 102],
+    [260, 62.25],
+    [370, 62.25],
+    [370, 0],
+    [196.25, 0],
+    [196.25, 48.0625],
+    [173.75, 48.0625],
+    [173.75, 0],
+  ];
 
   it.each([
-    ['keep no joint that a moved neighbour made needless', oneCeiling({ length: 370, width: 102, outline: notched }, { sizes: ['4x10', '4x16'], bay: 24 })],
-    ['end a shallow rake without a sliver', oneWall({ length: 256, height: 29.75, rightHeight: 37.5625, bothFaces: true }, { type: 'backer', size: '3x5' })],
+    [
+      'keep no joint that a moved neighbour made needless',
+      oneCeiling({ length: 370, width: 102, outline: notched }, { sizes: ['4x10', '4x16'], bay: 24 }),
+    ],
+    [
+      'end a shallow rake without a sliver',
+      oneWall(
+        { length: 256, height: 29.75, rightHeight: 37.5625, bothFaces: true },
+        { type: 'backer', size: '3x5' },
+      ),
+    ],
   ])('%s', (_, room) => {
     expect(planFaults(room, planOf(room))).toEqual([]);
   });

@@ -26,7 +26,8 @@ const shows = (face, x, y) =>
   y > face.gap &&
   [0, 0.51, -0.51].every((dx) =>
     [0, 0.51, -0.51].every(
-      (dy) => isInside(face.corners, x + dx, y + dy) && !face.holes.some((hole) => holds(hole, x + dx, y + dy)),
+      (dy) =>
+        isInside(face.corners, x + dx, y + dy) && !face.holes.some((hole) => holds(hole, x + dx, y + dy)),
     ),
   );
 
