@@ -5,5 +5,8 @@ import { isSameDay } from 'date-fns/isSameDay';
 export const formatDateOrTime = (time: number, now = Date.now()): string =>
   format(time, isSameDay(time, now) ? "'Today,' h:mm a" : 'MMM d, yyyy');
 
+/** "Jan 5, 2027". */
+export const formatDate = (time: number | Date): string => format(time, 'MMM d, yyyy');
+
 /** "2027-01-05", which sorts among file names. */
 export const formatFileDate = (time: number | Date): string => format(time, 'yyyy-MM-dd');

@@ -126,7 +126,7 @@ function ChangeRooms({ project }: { project: Project }) {
           </ShowMore>
         </View>
       </Card>
-      {ready && <ChangeSummary revision={ready} changes={changes} />}
+      {ready && <ChangeSummary revision={ready} />}
     </Frame>
   );
 }

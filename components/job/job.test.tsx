@@ -33,6 +33,9 @@ it("plans a job, changes its rooms and shares the client's bid", async () => {
   await shows('job-plan', /2 rooms planned/);
   await shows('order-sheets', '17');
 
+  await tap('section-bid');
+  await tap('not-charged');
+  await tap('pick-all');
   await tap('section-rooms');
   await tap('change-rooms');
   await tap('height-other');

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { MoneyRow, TotalRow } from '@/components/projects/MoneyRows';
 import { AppText } from '@/components/ui/AppText';
 import { ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
@@ -8,9 +9,9 @@ import { Chip } from '@/components/ui/Chip';
 import type { Job } from '@/lib/projects/job/job';
 import { formatMoney, formatThousandths } from '@/lib/projects/money';
 import { missingFromOrder, orderNotes } from '@/lib/projects/order-notes';
-import { editExtraLine, editPrices, shareCsv, TAX_STOP } from '@/stores/projects/order';
+import { shareCsv } from '@/stores/projects/order';
+import { editExtraLine, editPrices, TAX_STOP } from '@/stores/projects/prices';
 
-import { MoneyRow, TotalRow } from '@/components/projects/MoneyRows';
 import { OrderLineRow } from './OrderLineRow';
 
 export function OrderCard({ job }: { job: Job }) {

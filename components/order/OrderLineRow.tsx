@@ -8,9 +8,8 @@ import { Icon } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap } from '@/constants/tokens';
 import { exact } from '@/lib/measure/exact';
-import { formatMoney } from '@/lib/projects/money';
 import { quantityText, shareText, type OrderLine, type Source } from '@/lib/projects/order';
-import { additionsText } from '@/lib/projects/order-notes';
+import { additionsText, priceNote } from '@/lib/projects/order-notes';
 import { openSaved } from '@/stores/calculator/editing';
 
 const SOURCES_AT_ONCE = 40;
@@ -68,14 +67,9 @@ type Props = {
 /** A material opens to the calculations behind it; a typed line opens its editor. */
 export function OrderLineRow({ line, onPrice, onEdit }: Props) {
   const [open, setOpen] = useState(false);
-  const { name, kind, cents, totalCents, byArea } = line;
+  const { name, kind } = line;
   const extra = kind === 'extra';
-  const notes = [
-    additionsText(line),
-    cents !== null &&
-      totalCents !== null &&
-      `${formatMoney(totalCents)} at ${formatMoney(cents)} ${byArea ? 'by area' : 'each'}`,
-  ].filter((note): note is string => Boolean(note));
+  const notes = [additionsText(line), priceNote(line)].filter(Boolean);
   return (
     <View testID="order-line" style={styles.line}>
       <Touch

@@ -11,13 +11,15 @@ type Props = {
   label: string;
   detail?: string;
   cents: number | null;
+  /** In place of an amount, when there is none. */
+  unset?: string;
   onPress: () => unknown;
   testID?: string;
 };
 
 /** An amount that a tap changes. */
-export function MoneyRow({ label, detail, cents, onPress, testID }: Props) {
-  const value = cents === null ? 'Not set' : formatMoney(cents);
+export function MoneyRow({ label, detail, cents, unset = 'Not set', onPress, testID }: Props) {
+  const value = cents === null ? unset : formatMoney(cents);
   return (
     <Touch
       testID={testID}

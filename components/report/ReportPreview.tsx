@@ -18,6 +18,7 @@ import { missingFromBid } from '@/lib/projects/bid';
 import type { Job } from '@/lib/projects/job/job';
 import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
+import { clientCopy } from '@/lib/report/client-copy';
 import { forTheCrew } from '@/lib/report/for-the-crew';
 import { reportHtml, reportName, type Reader } from '@/lib/report/template';
 import { goTo } from '@/stores/app/navigation';
@@ -55,35 +56,43 @@ function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader:
       />
     );
   }
-  const missing = reader.for === 'client' && missingFromBid(bid);
-  return missing ? <Callout testID="pdf-unpriced" tone="warning" message={missing} /> : null;
+  const missing = reader.for === 'client' && reader.copy.paper.price === null && missingFromBid(bid);
+  return missing ? (
+    <Callout
+      testID="pdf-unpriced"
+      tone="warning"
+      message={`${missing} It prints without a price until that is settled in Bid.`}
+    />
+  ) : null;
 }
 
 /** The crew's document draws every wall, so it is made between taps, and is undefined until then. */
 function useReader(job: Job | undefined, withPrices: boolean): Reader | undefined {
-  const params = useLocalSearchParams<{ for?: string; supplier?: string }>();
-  const { supplier } = params;
+  const params = useLocalSearchParams<{ for?: string; paper?: string; supplier?: string }>();
+  const { supplier, paper } = params;
+  const branding = useBranding();
   const wanted = READERS.find(({ value }) => value === params.for)?.value ?? 'file';
   const work = useCallback(
     async (isWanted: () => boolean) => (job ? forTheCrew(job, isWanted) : null),
     [job],
   );
   const pages = useWorkedOut(wanted === 'crew' ? work : null);
-  return useMemo(
-    () => (wanted === 'crew' ? pages && { for: wanted, pages } : { for: wanted, withPrices, supplier }),
-    [wanted, pages, withPrices, supplier],
-  );
+  return useMemo(() => {
+    if (wanted === 'crew') return pages && { for: wanted, pages };
+    if (wanted === 'client') return job && { for: wanted, copy: clientCopy(job, branding, paper) };
+    return { for: wanted, withPrices, supplier };
+  }, [wanted, pages, job, branding, paper, withPrices, supplier]);
 }
 
 export function ReportPreview({ project }: { project: Project }) {
   const { companyName: name, companyPhone: phone, logoHash } = useBranding();
-  const logo = useLogo(logoHash);
   const [date] = useState(() => new Date());
   // Off at every opening, so that costs never leave the office by oversight.
   const [withPrices, setWithPrices] = useState(false);
   const { submit, busy, failure } = useSubmit({ explain });
   const job = useJob(project);
   const reader = useReader(job, withPrices);
+  const logo = useLogo(reader?.for === 'client' ? reader.copy.paper.from.logoHash : logoHash);
 
   const html = useMemo(
     () =>

@@ -1,8 +1,8 @@
 import type Fraction from 'fraction.js';
 
 import { defineCalculator } from '@/lib/calculation/calculator';
-import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import { type Answer, type Refusal } from '@/lib/calculation/definition';
+import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import {
   materialLine,
   piecesToOrder,

@@ -1,125 +1,85 @@
-import type Fraction from 'fraction.js';
+import { centsIn, laborLine, typedBidLine, type BidLine } from './bid-lines';
+import { gapsIn, gapsText, pricesMissing, type Gap } from './gaps';
+import { laborFor, pooledLabor } from './labor';
+import { percentOf } from './money';
+import type { Order } from './order';
+import { missingFromOrder } from './order-notes';
+import { canReopen, isInOrder, type Project } from './project';
+import { isBySheet, MARKUP, minimumOf, paidRate, rateOf } from './rates';
+import { boardInRooms, isBought, isDiscount, quantityFor, typedLinesOf } from './typed-lines';
 
-import { total } from '@/lib/lists';
-import { exact } from '@/lib/measure/exact';
-import { formatCount } from '@/lib/measure/format';
-
-import { boardsIn, type Stocking } from './job/stocking';
-import { formatMoney, percentOf } from './money';
-import { isBought, typedLine, type Order } from './order';
-import { calculatorOf, type Project } from './project';
-import { RATE_NAMES, rateOf, RATES, rateText, type RateName } from './rates';
-
-export type BidLine = {
-  /** A rate's name, or a typed line's id. */
-  id: string;
-  typed: boolean;
-  name: string;
-  quantity: Fraction;
-  unit: string;
-  /** Null for a line with no rate or price, as is `cents`. */
-  each: string | null;
-  cents: number | null;
-};
-
+/** Amounts are in cents, and rates in thousandths of a percent. */
 export type Bid = {
   /** Labor and other lines. The materials and their tax are the order's. */
   lines: BidLine[];
-  /** All in cents. */
   cost: number;
   markupRate: number;
   markup: number;
+  /** What the minimum charge adds. */
+  toMinimum: number;
+  /** The percentage comes off first, and then the lines. */
+  discountRate: number;
+  discount: number;
+  discountLines: BidLine[];
   /** Null until something has a price. */
+  worked: number | null;
+  /** The typed price, or else the worked one. */
   price: number | null;
-  /** Materials and typed lines that the price leaves out. */
+  isTyped: boolean;
+  /** Materials and typed lines that the worked price leaves out. */
   unpriced: number;
+  gaps: Gap[];
+  /** Why some of the job is not in the price at all. Empty when it all is. */
+  unread: string;
 };
 
-/** Square feet of the rooms' own board that each rate is paid on. Spares earn none. */
-function laborAreas({ boards, floors }: Stocking): [RateName, number][] {
-  const rooms = floors
-    .flatMap((floor) => floor.rooms)
-    .map(({ saved: { calculation }, sheets }) => {
-      const calculator = calculatorOf(calculation);
-      const input = calculator?.inputOf(calculation);
-      return (input ? calculator?.job?.labor(input, boardsIn(boards, sheets)) : undefined) ?? [];
-    })
-    .flat();
-  return RATE_NAMES.map((name) => [
-    name,
-    total(rooms, ({ rate, quantity }) =>
-      (rate.estimate?.from ?? rate).name === name ? quantity.valueOf() : 0,
-    ),
-  ]);
-}
-
-export function bidFor({ rates, extras }: Project, order: Order, stocking: Stocking): Bid {
-  const labor = laborAreas(stocking).flatMap(([name, area]): BidLine | [] => {
-    const thousandths = rateOf(rates, name);
-    if (!area) return [];
-    return {
-      id: name,
-      typed: false,
-      name: RATES[name].label,
-      quantity: exact(area),
-      unit: 'sq ft',
-      each: thousandths ? rateText({ name, thousandths }) : null,
-      cents: thousandths
-        ? exact(area * thousandths, 10)
-            .round()
-            .valueOf()
-        : null,
-    };
-  });
-  const typed = extras
-    .filter((extra) => !isBought(extra) && !extra.excluded)
-    .map(typedLine)
-    .map((line): BidLine => ({
-      id: line.id,
-      typed: true,
-      name: line.name,
-      quantity: line.quantity,
-      unit: line.unit,
-      each: line.cents === null ? null : formatMoney(line.cents),
-      cents: line.totalCents,
-    }));
-  const lines = [...labor, ...typed];
-  const amounts = [order.cost?.total ?? null, ...lines.map(({ cents }) => cents)].filter(
-    (each) => each !== null,
+export function bidFor(project: Project, order: Order): Bid {
+  const { rates, notCharged, discountRate, typedPrice } = project;
+  const counted = project.calculations.filter(isInOrder);
+  const labor = pooledLabor(counted.flatMap(({ calculation }) => laborFor(calculation))).map((each) =>
+    laborLine(each, paidRate(rates, each.rate), isBySheet(rates, each.rate)),
   );
-  const cost = total(amounts, Number);
-  const markupRate = rateOf(rates, 'markup');
+  const typedLines = (wanted: boolean) =>
+    typedLinesOf(project)
+      .filter((line) => !isBought(line) && isDiscount(line) === wanted)
+      .map((line) => typedBidLine(line, quantityFor(line, boardInRooms(project))));
+  const [lines, discountLines] = [[...labor, ...typedLines(false)], typedLines(true)];
+
+  const cost = (order.cost?.total ?? 0) + centsIn(lines);
+  const markupRate = rateOf(rates, MARKUP);
   const markup = percentOf(cost, markupRate);
+  const isPriced = order.cost !== null || lines.some(({ cents }) => cents !== null);
+  const toMinimum = isPriced ? Math.max(0, minimumOf(rates) - cost - markup) : 0;
+  const full = cost + markup + toMinimum;
+  const discount = percentOf(full, discountRate);
+  const worked = isPriced ? Math.max(0, full - discount + centsIn(discountLines)) : null;
+
+  const goods = order.lines.map(({ id, name, board, totalCents }) => ({
+    id,
+    name,
+    kindOfBoard: board?.kind,
+    cents: totalCents,
+  }));
+  const gaps = gapsIn({ goods, lines, above: markup + toMinimum }, notCharged);
+  const newer = counted.filter((saved) => !canReopen(saved)).length;
   return {
-    lines,
-    cost,
-    markupRate,
-    markup,
-    price: amounts.length ? cost + markup : null,
-    unpriced: [...order.lines, ...typed].filter(({ cents }) => cents === null).length,
+    ...{ lines, cost, markupRate, markup, toMinimum, discountRate, discount, discountLines, worked, gaps },
+    price: typedPrice ?? worked,
+    isTyped: typedPrice !== undefined,
+    unpriced: pricesMissing(gaps),
+    unread: missingFromOrder({ ...order, unreadable: order.unreadable + newer }),
   };
 }
 
-/** Whether the price is more than the materials and their tax. */
-export const addsToOrder = ({ lines, markup }: Bid): boolean =>
-  markup > 0 || lines.some(({ typed, cents }) => typed || cents !== null);
+/** Whether the price is anything but the materials and their tax. */
+export const addsToOrder = ({ lines, price, cost }: Bid): boolean =>
+  (price ?? 0) !== cost || lines.some(({ rate, cents }) => !rate || cents !== null);
 
-/** What to know before the price goes to a client. Empty when nothing is missing from it. */
-export function missingFromBid({ lines, price, markup, unpriced }: Bid): string {
-  if (price === null) return 'There is no price yet. Set prices and rates in the project.';
-  const priced = lines.filter(({ cents }) => cents !== null);
-  // Typed lines may be the labor, in place of rates.
-  const unrated = priced.some(({ typed }) => typed)
-    ? []
-    : lines.filter(({ id, cents }) => cents === null && (id === 'hanging' || id === 'finishing'));
-  const left = [
-    ...unrated.map(({ id }) => id),
-    ...(unpriced ? [`${formatCount(unpriced, 'line')} with no price`] : []),
-  ];
-  return [
-    !priced.length && !markup && 'This is your own cost, with no labor or markup.',
-    left.length > 0 && `The price leaves out ${left.join(left.length > 2 ? ', ' : ' and ')}.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
+/** Why the price can't go to a client. Empty when it can. */
+export function missingFromBid({ price, isTyped, gaps, unread }: Bid): string {
+  if (price === null) return 'There is no price yet. Set prices and rates, or type a price.';
+  return unread || (isTyped ? '' : gapsText(gaps));
 }
+
+/** Null while it may not go to a client. */
+export const clientPrice = (bid: Bid): number | null => (missingFromBid(bid) ? null : bid.price);

@@ -10,8 +10,10 @@ import { dataOf, type StoredRecord } from '@/lib/records/record';
 import { sameData } from '@/lib/same-data';
 
 import { formatMoney, formatThousandths } from './money';
+import { perThousandText } from './order-notes';
 import { rateText } from './rates';
 import { supplierName } from './suppliers';
+import { priceEach } from './typed-lines';
 
 type Item<Value> = Value extends readonly (infer Each)[] ? Each : Value;
 
@@ -21,8 +23,19 @@ const priceText = (cents: number | null) => (cents === null ? 'no price' : forma
 const PROJECT_WORDS: { [Name in keyof Body<'project'>]?: (value: Item<Body<'project'>[Name]>) => string } = {
   prices: ({ cents }) => priceText(cents),
   taxRate: (rate) => `${formatThousandths(rate)}%`,
-  extras: ({ name, kind, quantity, unit, cents, excluded }) =>
-    [name, `${quantity} ${unit}`.trim(), priceText(cents), kind, excluded && 'left out']
+  discountRate: (rate) => `${formatThousandths(rate)}%`,
+  typedPrice: (cents) => priceText(cents ?? null),
+  notCharged: () => 'yes',
+  terms: (terms) =>
+    [terms?.exclusions, terms?.payment, `holds for ${terms?.days} days`].filter(Boolean).join('; '),
+  extras: (line) =>
+    [
+      line.name,
+      line.perThousand ? perThousandText(line.perThousand) : `${line.quantity} ${line.unit}`.trim(),
+      priceText(priceEach(line)),
+      line.kind,
+      line.excluded && 'left out',
+    ]
       .filter(Boolean)
       .join(', '),
   rates: rateText,

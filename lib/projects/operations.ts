@@ -1,27 +1,24 @@
 import type { Calculation } from '@/lib/calculation/calculation';
-import { groupBy } from '@/lib/lists';
 import type { Parsed } from '@/lib/measure/parsed';
-import type { Body, NumberedKind, TypedLine } from '@/lib/records/bodies';
+import type { Body, NumberedKind } from '@/lib/records/bodies';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
 import type { RecordStore } from '@/lib/records/store';
 import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 import { sameData } from '@/lib/same-data';
 
+import { carriedOver, nextPriceTime } from './carried-over';
 import { positionOf } from './floors';
 import type { RoomEdit } from './job/catch-up';
 import type { Library } from './library';
 import { nextNumber, stands } from './numbered';
+import { pricingOperations } from './pricing-operations';
 import { titleOf, type Project, type SavedCalculation } from './project';
-import type { RateName } from './rates';
 import { readText, TEXT_RULES, withSuffix } from './text';
 
 export type Details = Partial<Pick<Project, 'name' | 'client' | 'address' | 'phone' | 'notes'>>;
 
 /** A project that exists, or one to create in the same action. */
 export type Destination = { projectId: string } | { newName: string };
-
-/** Enough for any trade's list, and well inside a record's size. */
-const PRICES_CARRIED = 200;
 
 function valid<T>({ value, error }: Parsed<T>): T {
   if (error !== undefined) throw new RecordError(error);
@@ -34,33 +31,6 @@ const cleaned = <Field extends keyof typeof TEXT_RULES>(texts: Partial<Record<Fi
       typed === undefined ? [] : [[field, valid(readText(TEXT_RULES[field as Field], typed))]],
     ),
   );
-
-function latestOfEach<Typed extends { at: number }>(all: Typed[], keyOf: (typed: Typed) => string): Typed[] {
-  return [
-    ...groupBy(
-      all.sort((a, b) => b.at - a.at),
-      keyOf,
-    ).values(),
-  ].map(([latest]) => latest);
-}
-
-/** The price last typed for each material, and the last tax and bid rates, in any project. */
-function lastPrices(projects: readonly Project[]): Partial<Body<'project'>> {
-  const prices = latestOfEach(
-    projects.flatMap((project) => project.prices),
-    ({ material }) => material,
-  );
-  const [taxed] = [...projects].sort((a, b) => b.taxedAt - a.taxedAt);
-  return {
-    prices: prices.filter(({ cents }) => cents !== null).slice(0, PRICES_CARRIED),
-    rates: latestOfEach(
-      projects.flatMap((project) => project.rates),
-      ({ name }) => name,
-    ),
-    taxRate: taxed?.taxRate ?? 0,
-    taxedAt: taxed?.taxedAt ?? 0,
-  };
-}
 
 /** Everything that a user can do to projects. Each resolves once it is stored, or rejects with a RecordError. */
 export function createOperations(
@@ -89,7 +59,7 @@ export function createOperations(
       ...cleaned(details),
       createdAt: now(),
       createdOn: deviceMark(),
-      ...lastPrices(library.projects()),
+      ...carriedOver(library.projects()),
     });
     return id;
   }
@@ -120,13 +90,6 @@ export function createOperations(
   const changeProject = (id: string, changes: (project: Project) => Partial<Body<'project'>>) =>
     records.edit((batch) => batch.put('project', id, changes(projectAt(id))));
 
-  /** Later than every price typed so far, whatever the clock said then. */
-  const nextPriceTime = () =>
-    library
-      .projects()
-      .flatMap(({ prices, rates, taxedAt }) => [taxedAt, ...[...prices, ...rates].map(({ at }) => at)])
-      .reduce((latest, at) => Math.max(latest, at + 1), now());
-
   const numberFor = (kind: NumberedKind, project: Project) =>
     nextNumber(library.children(project.id, kind), project, deviceMark());
 
@@ -151,7 +114,8 @@ export function createOperations(
           number: (!stored && number) || numberFor(kind, project),
           date: now(),
         };
-        batch.put<NumberedKind>(kind, recordId, { ...numbered, content });
+        // TypeScript can't see that `content` goes with `kind`.
+        batch.put(kind, recordId, { ...numbered, content } as Partial<Body<K>>);
         return recordId;
       }),
 
@@ -290,26 +254,7 @@ export function createOperations(
         return placed.projectId;
       }),
 
-    /** For a material or an extra line. */
-    setPrice: (id: string, line: string, cents: number | null) =>
-      changeProject(id, ({ prices, extras }) =>
-        extras.some((extra) => extra.id === line)
-          ? { extras: extras.map((extra) => (extra.id === line ? { ...extra, cents } : extra)) }
-          : {
-              prices: [
-                ...prices.filter(({ material }) => material !== line),
-                { material: line, cents, at: nextPriceTime() },
-              ],
-            },
-      ),
-
-    setTaxRate: (id: string, taxRate: number) =>
-      changeProject(id, () => ({ taxRate, taxedAt: nextPriceTime() })),
-
-    setRate: (id: string, name: RateName, thousandths: number) =>
-      changeProject(id, ({ rates }) => ({
-        rates: [...rates.filter((rate) => rate.name !== name), { name, thousandths, at: nextPriceTime() }],
-      })),
+    ...pricingOperations(records, projectAt, () => nextPriceTime(library.projects(), now())),
 
     setSpares: (id: string, spareEvery: number) => changeProject(id, () => ({ spareEvery })),
 
@@ -318,16 +263,5 @@ export function createOperations(
       changeProject(id, ({ sentTo }) => ({
         sentTo: [...sentTo.filter((other) => other.line !== line), { line, supplier }],
       })),
-
-    /** Adds the line, or makes `changes` to the one with the same id. */
-    putExtra: (id: string, extra: TypedLine, changes: Partial<TypedLine> = extra) =>
-      changeProject(id, ({ extras }) => ({
-        extras: extras.some((other) => other.id === extra.id)
-          ? extras.map((other) => (other.id === extra.id ? { ...other, ...changes } : other))
-          : [...extras, extra],
-      })),
-
-    removeExtra: (id: string, extraId: string) =>
-      changeProject(id, ({ extras }) => ({ extras: extras.filter((extra) => extra.id !== extraId) })),
   };
 }

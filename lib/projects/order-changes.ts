@@ -10,9 +10,11 @@ import type { Project } from './project';
 
 export type OrderChange = { name: string; before: string; after: string };
 
+export const BID_PRICE = 'Bid price';
+
 function rowsOf({ order: { lines }, bid: { price } }: Job): Map<string, { name: string; text: string }> {
   const rows = new Map(lines.map((line) => [line.id, { name: line.name, text: quantityText(line) }]));
-  return price === null ? rows : rows.set('', { name: 'Bid price', text: formatMoney(price) });
+  return price === null ? rows : rows.set('', { name: BID_PRICE, text: formatMoney(price) });
 }
 
 /** Each quantity that differs, and then the price. */

@@ -2,7 +2,9 @@ import Papa from 'papaparse';
 
 import { formatDecimal } from '@/lib/measure/format';
 
+import { agreedRows } from './agreement/history';
 import { addsToOrder } from './bid';
+import { bidSums } from './bid-sums';
 import type { Job } from './job/job';
 import { boardsText } from './job/sheets';
 import { boardsIn, stockingOf } from './job/stocking';
@@ -54,7 +56,9 @@ function sourcesCell({ sources }: OrderLine): string {
   return [...named.map(({ title }) => title), ...(rest ? [`and ${rest} more`] : [])].join('; ');
 }
 
-const dollars = (cents: number | null) => (cents === null ? '' : plainDollars(cents));
+/** A credit is given as a number, since text that starts with a minus sign is escaped. */
+const dollars = (cents: number | null) =>
+  cents === null ? '' : cents < 0 ? cents / 100 : plainDollars(cents);
 
 /** The user's own copy, with every cost and the bid. */
 export function orderCsv({ project, order, bid }: Job): string {
@@ -87,10 +91,10 @@ export function orderCsv({ project, order, bid }: Job): string {
             dollars(cents),
             '',
           ]),
-          sumRow(`Markup ${formatThousandths(bid.markupRate)}%`, bid.markup),
-          sumRow(`Price${leavesOut(bid.unpriced)}`, bid.price),
+          ...bidSums(bid).map(({ label, cents }) => sumRow(label, cents)),
         ]
       : []),
+    ...agreedRows(project).map(({ title, detail, cents }) => [title, '', '', '', dollars(cents), detail]),
     ...(missingFromOrder(order) ? [sumRow(missingFromOrder(order), null)] : []),
   ];
   const table = [

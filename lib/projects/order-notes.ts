@@ -1,7 +1,9 @@
 import { catalogueItem } from '@/lib/calculators/catalogue';
-import { total } from '@/lib/lists';
+import { formatDate } from '@/lib/dates';
+import { joinWithAnd, total } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 
+import { formatMoney } from './money';
 import type { Order, OrderLine } from './order';
 import { titleOf, type Project, type SavedCalculation } from './project';
 
@@ -25,14 +27,28 @@ export const missingFromOrder = ({
     .join(' ');
 
 /** "Den, Hall and 3 more". */
-export function nameSome(calculations: readonly SavedCalculation[]): string {
-  const names = calculations.slice(0, NAMES_SHOWN).map(titleOf);
-  const last = calculations.length > NAMES_SHOWN ? `${calculations.length - NAMES_SHOWN} more` : names.pop();
-  return [names.join(', '), last].filter(Boolean).join(' and ');
+export const listSome = (names: readonly string[]): string =>
+  joinWithAnd(
+    names.length > NAMES_SHOWN
+      ? [...names.slice(0, NAMES_SHOWN), `${names.length - NAMES_SHOWN} more`]
+      : names,
+  );
+
+export const nameSome = (calculations: readonly SavedCalculation[]): string =>
+  listSome(calculations.map(titleOf));
+
+export const perThousandText = (amount: string): string => `${amount} for each 1,000 sq ft of board`;
+
+/** "$1,380.00 at $15.00 each, the price on Jan 5, 2027". Empty when it has no price. */
+export function priceNote({ cents, totalCents, byArea, carriedFrom }: OrderLine): string {
+  if (cents === null || totalCents === null) return '';
+  const since = carriedFrom === undefined ? '' : `, the price on ${formatDate(carriedFrom)}`;
+  return `${formatMoney(totalCents)} at ${formatMoney(cents)} ${byArea ? 'by area' : 'each'}${since}`;
 }
 
 /** "Includes 4 added to cover the plans". Empty when the line is just its calculations' own figures. */
-export function additionsText({ sources, spares }: OrderLine): string {
+export function additionsText({ sources, spares, perThousand }: OrderLine): string {
+  if (perThousand) return perThousandText(perThousand);
   const added = total(sources, (source) => source.added);
   const parts = [added && `${added} added to cover the plans`, spares && formatCount(spares, 'spare')];
   return added || spares ? `Includes ${parts.filter(Boolean).join(' and ')}` : '';

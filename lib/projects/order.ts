@@ -2,14 +2,14 @@ import type Fraction from 'fraction.js';
 
 import type { MaterialLine } from '@/lib/calculation/calculation';
 import type { SheetGoods } from '@/lib/calculation/job-facts';
-import { findCalculator } from '@/lib/calculators/catalogue';
 import { total } from '@/lib/lists';
 import { exact, ONE, sum, ZERO } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
-import type { TypedLine, Price } from '@/lib/records/bodies';
+import type { TypedLine } from '@/lib/records/bodies';
 
 import { addedByPlan } from './job/sheets';
-import { percentOf } from './money';
+import { percentOf, taxRateOf } from './money';
+import { priceOf } from './prices';
 import {
   calculatorOf,
   hasPlan,
@@ -19,6 +19,7 @@ import {
   type Readable,
   type SavedCalculation,
 } from './project';
+import { boardInRooms, isBought, quantityFor, typedLinesOf } from './typed-lines';
 
 export type Source = {
   saved: Readable;
@@ -52,6 +53,10 @@ export type OrderLine = {
   cents: number | null;
   /** The price is another length's, by the square foot. */
   byArea?: boolean;
+  /** When the price was typed, if that was in an earlier job. */
+  carriedFrom?: number;
+  /** For a typed line that goes by the board, how many to 1,000 sq ft. */
+  perThousand?: string;
   totalCents: number | null;
 };
 
@@ -71,6 +76,12 @@ export type Order = {
 function roundToStep(amount: Fraction, { step }: MaterialLine): Fraction {
   const size = step && exact(step).gt(0) ? exact(step) : ONE;
   return amount.div(size).ceil().mul(size);
+}
+
+/** One calculation's share of a line, in buying units: whole for counted pieces, unrounded for bulk goods. */
+export function amountOf(material: MaterialLine): Fraction {
+  const needed = exact(material.amount);
+  return (material.pooling === 'counted' ? roundToStep(needed, material) : needed).add(addedByPlan(material));
 }
 
 const priced = (quantity: Fraction, cents: number | null) => ({
@@ -106,11 +117,9 @@ function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
   for (const saved of calculations.filter(isInOrder)) {
     const { calculation } = saved;
     for (const material of calculation.results.materials) {
-      const { id, pooling } = material;
-      const needed = exact(material.amount);
-      const own = pooling === 'counted' ? roundToStep(needed, material) : needed;
-      const added = addedByPlan(material);
-      if (!own.gt(0) && !added) continue;
+      const { id } = material;
+      const amount = amountOf(material);
+      if (!amount.gt(0)) continue;
       const pool = pools.get(id) ?? {
         material,
         trade: calculation.type,
@@ -119,28 +128,11 @@ function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
         needed: ZERO,
       };
       pools.set(id, pool);
-      pool.needed = pool.needed.add(needed);
-      pool.sources.push({ saved, title: titleOf(saved), amount: own.add(added), added });
+      pool.needed = pool.needed.add(exact(material.amount));
+      pool.sources.push({ saved, title: titleOf(saved), amount, added: addedByPlan(material) });
     }
   }
   return inListOrder([...pools.values()]);
-}
-
-/** Board sells by the square foot, so a length with no price of its own follows the last one typed for its kind. */
-function priceByArea(
-  { board, trade }: Pick<Pool, 'board' | 'trade'>,
-  prices: readonly Price[],
-): number | null {
-  const [latest] = prices
-    .flatMap(({ material, cents, at }) => {
-      const other = findCalculator(trade)?.load().job?.sheetGoods(material);
-      return other && other.kind === board?.kind && cents !== null ? { other, cents, at } : [];
-    })
-    .sort((a, b) => b.at - a.at);
-  if (!board || !latest) return null;
-  return exact(latest.cents * board.squareFeet, latest.other.squareFeet)
-    .round()
-    .valueOf();
 }
 
 /** A planned job has no allowance for waste, so each length gets spares, rounded up. */
@@ -154,11 +146,11 @@ function sparesFor(
   );
 }
 
-/** Release 1's lines have no kind. They were taxed with the materials, and still are. */
-export const isBought = ({ kind = 'material' }: TypedLine): boolean => kind === 'material';
+const carried = ({ createdAt }: Project, at = Infinity) => (at < createdAt ? at : undefined);
 
-export function typedLine({ id, name, unit, cents, ...extra }: TypedLine): OrderLine {
-  const quantity = exact(extra.quantity);
+function typedLine(project: Project, line: TypedLine): OrderLine {
+  const { id, name, unit, cents, perThousand, at } = line;
+  const quantity = quantityFor(line, boardInRooms(project));
   return {
     id,
     name,
@@ -171,13 +163,15 @@ export function typedLine({ id, name, unit, cents, ...extra }: TypedLine): Order
     needed: quantity,
     sources: [],
     spares: 0,
+    perThousand,
+    carriedFrom: carried(project, at),
     ...priced(quantity, cents),
   };
 }
 
 export function orderFor(project: Project): Order {
-  const { calculations, prices, taxRate, extras, incomplete = false } = project;
-  const centsOf = new Map(prices.map(({ material, cents }) => [material, cents]));
+  const { calculations, prices, incomplete = false } = project;
+  const taxRate = taxRateOf(project);
 
   const lines = poolMaterials(calculations).map(({ material, ...pool }): OrderLine => {
     const { id, name, pooling, unit, holds } = material;
@@ -186,7 +180,7 @@ export function orderFor(project: Project): Order {
       pooling === 'bulk'
         ? roundToStep(pool.needed, material)
         : sum(pool.sources.map(({ amount }) => amount)).add(spares);
-    const byArea = pool.board && !centsOf.has(id) ? priceByArea(pool, prices) : null;
+    const price = priceOf(prices, { id, trade: pool.trade });
     return {
       ...pool,
       id,
@@ -197,11 +191,16 @@ export function orderFor(project: Project): Order {
       units: unit,
       holds,
       spares,
-      byArea: byArea !== null,
-      ...priced(quantity, centsOf.get(id) ?? byArea),
+      byArea: price?.byArea,
+      carriedFrom: carried(project, price?.at),
+      ...priced(quantity, price?.cents ?? null),
     };
   });
-  lines.push(...extras.filter((extra) => isBought(extra) && !extra.excluded).map(typedLine));
+  lines.push(
+    ...typedLinesOf(project)
+      .filter(isBought)
+      .map((line) => typedLine(project, line)),
+  );
 
   const totals = lines.flatMap((line) => line.totalCents ?? []);
   const subtotal = total(totals, Number);

@@ -15,6 +15,9 @@ export type SavedCalculation = Omit<Body<'calculation'>, 'calculation'> & {
 export type Readable = SavedCalculation & { calculation: Calculation };
 
 export type SentOrder = Body<'order'> & { id: string };
+export type AgreedBid = Body<'bid'> & { id: string };
+export type ChangeOrder = Body<'changeOrder'> & { id: string };
+export type OwnCost = Body<'ownCost'> & { id: string };
 
 export type Project = Body<'project'> & {
   id: string;
@@ -24,6 +27,10 @@ export type Project = Body<'project'> & {
   calculations: SavedCalculation[];
   /** Those marked as ordered, oldest first, withdrawn ones included. */
   orders: SentOrder[];
+  /** The same for what was agreed with its client. */
+  bids: AgreedBid[];
+  changeOrders: ChangeOrder[];
+  ownCosts: OwnCost[];
   /** The latest edit of the project or of any of its calculations. */
   editedAt: number;
   /** The worst of the project's and its calculations'. */

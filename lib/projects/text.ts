@@ -38,6 +38,9 @@ export const TEXT_RULES = {
   floor: { label: 'Floor', max: 30 },
   note: { label: 'Note', max: 2000, multiline: true },
   item: { label: 'Item', max: MAX_NAME, required: true },
+  exclusions: { label: 'Not included', max: 1000, multiline: true },
+  payment: { label: 'Payment terms', max: 1000, multiline: true },
+  license: { label: 'License number', max: 60 },
   unit: { label: 'Unit', max: 20 },
 } satisfies Record<string, TextRule>;
 

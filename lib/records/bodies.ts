@@ -5,7 +5,11 @@ import { Calculation } from '@/lib/calculation/calculation';
 import { Ticks } from '@/lib/calculation/ticks';
 import { StoredForm } from '@/lib/forms/stored';
 
+import { BidContent, ChangeOrderContent, OwnCostContent } from './agreement-content';
 import { OrderContent } from './order-content';
+import { Price, Rate, Terms, TypedLine } from './pricing';
+
+export type { Price, Rate, Terms, TypedLine };
 
 /** Raise it only for a change that older releases would misread; a new optional field needs none. */
 export const RECORD_VERSION = 1;
@@ -15,28 +19,6 @@ export const Time = WireRecord.entries.updatedAt;
 
 const text = v.optional(v.string(), '');
 const whole = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
-
-/** For one buying unit of a material. `at` is when it was typed, so that the latest can be carried on. */
-const Price = v.looseObject({ material: v.string(), cents: v.nullable(whole), at: Time });
-export type Price = v.InferOutput<typeof Price>;
-
-/** A labor rate in thousandths of a dollar a square foot, or the markup in thousandths of a percent. */
-const Rate = v.looseObject({ name: v.string(), thousandths: whole, at: Time });
-export type Rate = v.InferOutput<typeof Rate>;
-
-const TypedLine = v.looseObject({
-  id: v.string(),
-  /** `material`, `labor` or `other`. Release 1 had no kinds. */
-  kind: v.optional(v.string()),
-  name: v.string(),
-  /** A decimal, as text. */
-  quantity: v.pipe(v.string(), v.regex(/^\d{1,9}(?:\.\d{1,3})?$/)),
-  unit: v.string(),
-  cents: v.nullable(whole),
-  /** Left out of the order and the bid, since one device deleted it and another then edited it. */
-  excluded: v.optional(v.boolean()),
-});
-export type TypedLine = v.InferOutput<typeof TypedLine>;
 
 const BoardTotal = v.object({ sheets: whole, squareFeet: whole });
 
@@ -97,7 +79,17 @@ export const KINDS = {
       prices: v.optional(v.array(Price), () => []),
       /** In thousandths of a percent: 8.875% is 8875. */
       taxRate: v.optional(whole, 0),
+      /** With its fourth decimal, which release 2 can't hold: 8187.5. It counts while it rounds to `taxRate`. */
+      exactTaxRate: v.optional(v.pipe(v.number(), v.minValue(0), v.maxValue(100_000))),
       taxedAt: v.optional(Time, 0),
+      /** In thousandths of a percent, off the price. */
+      discountRate: v.optional(whole, 0),
+      /** In cents, in place of the worked price. */
+      typedPrice: v.optional(whole),
+      /** The lines and rates that its price leaves out on purpose. */
+      notCharged: v.optional(v.array(v.looseObject({ id: v.string(), name: v.string() })), () => []),
+      /** Its own, once they have been edited here. */
+      terms: v.optional(Terms),
       extras: v.optional(v.array(TypedLine), () => []),
       rates: v.optional(v.array(Rate), () => []),
       /** The yard's lengths that its rooms are planned in. Empty once the user has gone back to room by room. */
@@ -120,7 +112,12 @@ export const KINDS = {
       archived: { label: 'Archived' },
       prices: { label: 'Price', key: 'material' },
       taxRate: { label: 'Sales tax' },
+      exactTaxRate: { with: 'taxRate' },
       taxedAt: { with: 'taxRate' },
+      discountRate: { label: 'Discount' },
+      typedPrice: { label: 'Typed price' },
+      notCharged: { label: 'Not charged', key: 'id' },
+      terms: { label: 'Terms of the bid' },
       extras: { label: 'Line', key: 'id', byProperty: true },
       rates: { label: 'Bid', key: 'name' },
       lengths: { label: 'Board lengths' },
@@ -169,11 +166,17 @@ export const KINDS = {
     { calculationId: {}, layouts: { key: 'id' }, marks: { key: 'id' }, stages: { key: 'id' } },
   ),
   order: numberedKind('Order', OrderContent),
+  bid: numberedKind('Agreed bid', BidContent),
+  changeOrder: numberedKind('Change order', ChangeOrderContent),
+  ownCost: numberedKind('Own cost', OwnCostContent),
   branding: kind(
     { label: 'Branding', fixedId: true },
     {
       companyName: text,
       companyPhone: text,
+      license: text,
+      /** The terms last typed, for any bid that has none of its own. */
+      terms: v.optional(Terms),
       logoHash: v.optional(v.nullable(v.string()), null),
       /** The user's own drywall coverage rates and the yard's lengths, by field, as typed. */
       coverage: v.optional(v.array(v.looseObject({ field: v.string(), text: v.string() })), () => []),
@@ -181,6 +184,8 @@ export const KINDS = {
     {
       companyName: { label: 'Company name' },
       companyPhone: { label: 'Company phone' },
+      license: { label: 'License number' },
+      terms: { label: 'Terms of a bid' },
       logoHash: { label: 'Logo', quiet: true },
       coverage: { label: 'Coverage', key: 'field' },
     },

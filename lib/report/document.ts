@@ -8,7 +8,7 @@ import { paperStyle } from './paper';
 import { warningList } from './parts';
 
 /** The logo is a data address. */
-export type Company = { name: string; phone: string; logo: string | null };
+export type Company = { name: string; phone: string; logo: string | null; license?: string };
 
 /** All that one paper says. One that was stored fills this from its record, and so prints as it first did. */
 export type Document = {
@@ -20,7 +20,7 @@ export type Document = {
   /** The lines under the name. Empty ones are left out. */
   details: string[];
   /** The company as it was then. */
-  from?: Pick<Company, 'name' | 'phone'>;
+  from?: Pick<Company, 'name' | 'phone' | 'license'>;
   warning?: string;
   body: Markup;
 };
@@ -29,12 +29,12 @@ export type Document = {
 export const fileName = ({ name, kind, date }: Document): string =>
   withSuffix(name, `${kind.replace(/^./, (first) => first.toLowerCase())} ${formatFileDate(date)}`.trim());
 
-function letterhead({ name, phone, logo }: Company): Markup | null {
-  if (!name && !phone && !logo) return null;
+function letterhead({ name, phone, logo, license }: Company): Markup | null {
+  if (!name && !phone && !logo && !license) return null;
   return html`<header class="letterhead across">
     <div>
       <p class="company">${name}</p>
-      <p class="soft">${phone}</p>
+      <p class="soft">${[phone, license && `License ${license}`].filter(Boolean).join(' · ')}</p>
     </div>
     ${logo && html`<img class="logo" alt="Company logo" src="${logo}" />`}
   </header>`;

@@ -1,11 +1,13 @@
 import type { Row } from '@/lib/calculation/calculation';
 import { formatCount } from '@/lib/measure/format';
+import { agreedRows } from '@/lib/projects/agreement/history';
 import { addsToOrder, type Bid } from '@/lib/projects/bid';
+import { bidSums } from '@/lib/projects/bid-sums';
 import type { Job } from '@/lib/projects/job/job';
 import { addedByPlan, roomWords } from '@/lib/projects/job/sheets';
 import { formatThousandths } from '@/lib/projects/money';
 import { quantityText, type Order } from '@/lib/projects/order';
-import type { SavedCalculation } from '@/lib/projects/project';
+import type { Project, SavedCalculation } from '@/lib/projects/project';
 
 import { calculationCard } from './calculation-card';
 import { html, words, type Markup } from './markup';
@@ -27,23 +29,30 @@ function orderTotals({ subtotal, taxRate, tax, total, unpriced }: NonNullable<Or
 }
 
 // prettier-ignore
-const bidTable = ({ lines, cost, markupRate, markup, price, unpriced }: Bid, materials: number | null) => html`<section>
-  <h2>Bid</h2>
+const bidTable = (bid: Bid, materials: number | null) => html`<section>
+  <h2>The price, as it works out today</h2>
   <table>
     <thead><tr><th>Item</th><th>Quantity</th><th>Each</th><th>Amount</th></tr></thead>
     <tbody>
       <tr><th scope="row">Materials and tax</th><td></td><td></td><td>${money(materials)}</td></tr>
-      ${lines.filter(({ typed, cents }) => typed || cents !== null).map((line) => html`<tr>
-        <th scope="row">${words(line.name)}</th><td>${quantityText(line)}</td><td>${line.each ?? '–'}</td><td>${money(line.cents)}</td>
+      ${bid.lines.filter(({ rate, cents }) => !rate?.premium || cents !== null).map((line) => html`<tr>
+        <th scope="row">${words(line.name)}${!!line.estimated && ' (estimated rate)'}</th><td>${quantityText(line)}</td><td>${line.each ?? '–'}</td><td>${money(line.cents)}</td>
       </tr>`)}
     </tbody>
   </table>
-  ${totals([
-    { label: 'Cost', value: money(cost) },
-    { label: `Markup ${formatThousandths(markupRate)}%`, value: money(markup) },
-    { label: 'Price', value: money(price) },
-  ], unpriced)}
+  ${totals([{ label: 'Cost', cents: bid.cost }, ...bidSums(bid)].map(({ label, cents }) => ({ label, value: money(cents) })), bid.unpriced)}
 </section>`;
+
+// prettier-ignore
+function agreedTable(project: Project): Markup | false {
+  const rows = agreedRows(project);
+  return rows.length > 0 && html`<section>
+    <h2>Agreed</h2>
+    <table><tbody>${rows.map(({ title, detail, cents }) => html`<tr class="${!detail && 'total'}">
+      <th scope="row">${title}${detail && html`<p class="note">${words(detail)}</p>`}</th><td>${money(cents)}</td>
+    </tr>`)}</tbody></table>
+  </section>`;
+}
 
 /** Why the order list has another count for a room than its formula gave. Empty when it hasn't. */
 function orderedFor({ calculation, excluded }: SavedCalculation): string {
@@ -62,6 +71,7 @@ export function forTheFile(job: Job, withPrices: boolean): Markup {
   return html`${lines.length > 0 && html`<h2>Order list</h2>
     ${orderTable(lines, !!cost)}
     ${cost && orderTotals(cost)}`}
+    ${withPrices && agreedTable(project)}
     ${withPrices && addsToOrder(bid) && bidTable(bid, order.cost?.total ?? null)}
     ${!!project.lengths && stockingTable(stocking)}
     ${calculations.length > 0 && html`<h2>Calculations</h2>`} ${calculations.map((saved, at) => calculationCard(saved, at, { ordered: orderedFor(saved) }))}`;

@@ -79,6 +79,16 @@ tr.floor > *, tr.total > * { background: ${BAND}; font-weight: bold; }
 tr.floor { break-after: avoid; }
 tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { padding-left: 4pt; }
 .price { margin-top: 16pt; padding: 10pt 12pt; border: 2pt solid ${NAVY}; border-radius: 8pt; font-size: 1.6em; font-weight: bold; break-inside: avoid; break-before: avoid; }
+.under-price { margin-top: 6pt; }
+.scope th, .scope td { text-align: left; vertical-align: top; white-space: normal; }
+.scope th[scope] { width: 42%; }
+.scope .amount { text-align: right; white-space: nowrap; font-weight: bold; }
+.terms p { white-space: pre-line; }
+.terms h2 { margin: 12pt 0 3pt; }
+.signing { margin-top: 16pt; break-inside: avoid; page-break-inside: avoid; }
+.signing .across { align-items: flex-start; margin-top: 30pt; }
+.signing .across p { flex: 1; padding-top: 2pt; border-top: 1pt solid ${NAVY}; font-size: 0.9em; color: ${GREY}; }
+.signing .across p:first-child { flex: 3; }
 .stocking { break-inside: avoid; page-break-inside: avoid; }
 .stocking th, .stocking td { padding: 2.5pt 4pt; border: 1px solid ${RULE}; text-align: center; }
 .stocking tr > :first-child { text-align: left; }

@@ -5,7 +5,7 @@ import type { Project } from '@/lib/projects/project';
 import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 
 import { documentHtml, fileName, type Company, type Document } from './document';
-import { forTheClient } from './for-the-client';
+import { forTheClient, type ClientCopy } from './for-the-client';
 import { forTheFile } from './for-the-file';
 import { html, type Markup } from './markup';
 import { orderTable, stockingTable } from './tables';
@@ -13,7 +13,7 @@ import { orderTable, stockingTable } from './tables';
 /** Who a document is for, with what only that document needs. */
 export type Reader =
   | { for: 'file'; withPrices: boolean }
-  | { for: 'client' }
+  | { for: 'client'; copy: ClientCopy }
   | { for: 'supplier'; supplier?: string }
   | { for: 'crew'; pages: Markup };
 
@@ -27,7 +27,7 @@ function documentFor({ project, date, reader }: Omit<Report, 'company'>): Docume
     case 'file':
       return { ...today, kind: '', details: [client, address], body: forTheFile(job, reader.withPrices) };
     case 'client':
-      return { ...today, kind: 'Bid', details: [client, address], body: forTheClient(job) };
+      return forTheClient(reader.copy, date);
     case 'supplier':
       return {
         ...today,

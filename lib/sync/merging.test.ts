@@ -9,6 +9,7 @@ import { jobOn } from '@/lib/projects/testing/houses';
 import { addJob, backupOf, contents, ordering, room } from '@/lib/projects/testing/jobs';
 import { BRANDING_ID, ticksId } from '@/lib/records/bodies';
 import { reportHtml } from '@/lib/report/template';
+import { forClient } from '@/lib/report/testing/job';
 import { DAY, PASSWORD, startStandIn } from '@/server/src/testing/stand-in';
 
 import { conflictOf } from './conflicts';
@@ -307,6 +308,7 @@ test('branding typed before a sign-in fills only what the account lacks', async 
     expect(records.read('branding', BRANDING_ID)).toEqual({
       companyName: 'Acme',
       companyPhone: '555 0142',
+      license: '',
       logoHash: 'ab',
       coverage: [],
     });
@@ -340,7 +342,7 @@ test('a download that is cut short marks the job and its exports, through a rest
       project,
       company: { name: '', phone: '', logo: null },
       date: new Date(),
-      reader: { for: 'client' },
+      reader: forClient(project),
     });
     const exports = [supplierText(jobOf(project), []), orderCsv(jobOf(project)), paper];
     return [project.syncState, ...exports.map((text) => text.includes('Incomplete'))];

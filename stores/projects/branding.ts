@@ -11,14 +11,15 @@ import { records, useRecords } from './records';
 
 export type Branding = Body<'branding'>;
 
-const UNBRANDED: Branding = { companyName: '', companyPhone: '', logoHash: null, coverage: [] };
+const UNBRANDED: Branding = { companyName: '', companyPhone: '', license: '', logoHash: null, coverage: [] };
 
-export const useBranding = (): Branding =>
-  useRecords(() => records.read('branding', BRANDING_ID) ?? UNBRANDED);
+export const useBranding = (): Branding => useRecords(currentBranding);
+
+export const currentBranding = (): Branding => records.read('branding', BRANDING_ID) ?? UNBRANDED;
 
 /** The company's name and phone, to sign a message with. */
 export function signature(): string[] {
-  const { companyName, companyPhone } = records.read('branding', BRANDING_ID) ?? UNBRANDED;
+  const { companyName, companyPhone } = currentBranding();
   return [companyName, companyPhone];
 }
 

@@ -40,7 +40,7 @@ export const jobOf = onceEach((project: Project): Job => {
     project,
     order,
     stocking,
-    bid: bidFor(project, order, stocking),
+    bid: bidFor(project, order),
     board: {
       sheets: sheetsIn(boards),
       squareFeet: squareFeetIn(boards),

@@ -1,13 +1,13 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Refusal } from '@/lib/calculation/definition';
 import type { Ticks } from '@/lib/calculation/ticks';
-import { formatAmount, formatCount } from '@/lib/measure/format';
+import { formatAmount } from '@/lib/measure/format';
 import { mapBetweenTaps } from '@/lib/pace';
 
+import { agreementOf } from '../agreement/agreement';
+import { gapsText } from '../gaps';
 import { formatMoney, formatMoneyChange } from '../money';
-import { paragraphs } from '../order-export';
-import { missingFromOrder } from '../order-notes';
-import { calculatorOf, isReadable, titleOf, type Project, type Readable } from '../project';
+import { calculatorOf, isReadable, type Project, type Readable } from '../project';
 import { userEdit, withEdits, type RoomEdit, type TicksOf } from './catch-up';
 import { jobOf, type Job } from './job';
 
@@ -57,8 +57,18 @@ const signed = (count: number) => (count < 0 ? '−' : '+') + formatAmount(Math.
 
 export type FigureChange = { label: string; change: string; from: string; to: string };
 
-/** Board and price only, so that it can go to a client. */
-export function differencesOf({ before, after }: Revision): FigureChange[] {
+/** Why it shows no price. Empty when it does, or when the job has none yet. */
+export function whyNoPrice({ before, after }: Revision): string {
+  if (agreementOf(before.project))
+    return 'The agreed price stays. The change will be listed in Bid, to make a change order of.';
+  if (before.bid.price === null) return '';
+  if (before.bid.isTyped) return 'The price that you typed stays.';
+  const gaps = gapsText(after.bid.gaps) || gapsText(before.bid.gaps);
+  return gaps && `The difference has no price yet. ${gaps}`;
+}
+
+export function differencesOf(revision: Revision): FigureChange[] {
+  const { before, after } = revision;
   const count = (label: string, from: number, to: number) => ({
     label,
     change: signed(to - from),
@@ -69,7 +79,7 @@ export function differencesOf({ before, after }: Revision): FigureChange[] {
   return [
     count('Sheets', before.board.sheets, after.board.sheets),
     count('Board sq ft', before.board.squareFeet, after.board.squareFeet),
-    ...(from === null || to === null
+    ...(from === null || to === null || whyNoPrice(revision)
       ? []
       : [
           {
@@ -80,23 +90,4 @@ export function differencesOf({ before, after }: Revision): FigureChange[] {
           },
         ]),
   ];
-}
-
-export function changeOrderText(
-  revision: Revision,
-  changes: readonly string[],
-  from: readonly string[] = [],
-): string {
-  const { edits, before } = revision;
-  const { name, address } = before.project;
-  return paragraphs([
-    [`Change order for ${name}`, address],
-    [
-      ...changes,
-      `In ${formatCount(edits.length, 'room')}: ${edits.map(({ saved }) => titleOf(saved)).join(', ')}`,
-    ],
-    differencesOf(revision).map((each) => `${each.label}: ${each.change}, from ${each.from} to ${each.to}`),
-    [missingFromOrder(before.order)],
-    from,
-  ]);
 }

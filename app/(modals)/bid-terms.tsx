@@ -1,0 +1,1 @@
+export { TermsDialog as default } from '@/components/bid/TermsDialog';

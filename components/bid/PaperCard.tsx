@@ -1,0 +1,59 @@
+import { View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card, ValueRow } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { colour } from '@/constants/tokens';
+import { formatCount } from '@/lib/measure/format';
+import { optionsOf, termsOf } from '@/lib/projects/agreement/offer';
+import { onceEachGap } from '@/lib/projects/gaps';
+import { formatMoneyChange } from '@/lib/projects/money';
+import type { Project } from '@/lib/projects/project';
+import { requirePro } from '@/stores/account/billing';
+import { goTo } from '@/stores/app/navigation';
+import { useBranding } from '@/stores/projects/branding';
+
+import { GapsNote } from './GapsNote';
+
+/** What the client reads besides the scope and the price. */
+export function PaperCard({ project }: { project: Project }) {
+  const branding = useBranding();
+  const { days, exclusions, payment } = termsOf(project, branding);
+  const options = optionsOf(project);
+  const lacking = [
+    !exclusions && 'exclusions',
+    !payment && 'payment terms',
+    !branding.license && 'license number',
+  ].filter(Boolean);
+  return (
+    <Card title="On the client's bid">
+      <ListRow
+        inset
+        testID="edit-terms"
+        title="Terms"
+        detail={`Holds for ${formatCount(days, 'day')}.${lacking.length ? ` Add your ${lacking.join(', ')}.` : ''}`}
+        mark={<Icon name="create-outline" size={18} tint={colour.muted} />}
+        onPress={() => requirePro() && goTo({ pathname: '/bid-terms', params: { project: project.id } })}
+      />
+      {options.length > 0 && (
+        <View testID="bid-options">
+          <AppText variant="strong">Options</AppText>
+          <AppText variant="small">What you left out of the order is offered at its own price.</AppText>
+          {options.map(({ room, price, gaps }) => (
+            <ValueRow
+              key={room.id}
+              label={room.title}
+              value={gaps.length ? 'No price yet' : formatMoneyChange(price)}
+            />
+          ))}
+        </View>
+      )}
+      <GapsNote
+        project={project}
+        gaps={onceEachGap(options.flatMap(({ gaps }) => gaps))}
+        outcome="The option is printed without one."
+      />
+    </Card>
+  );
+}
