@@ -10,3 +10,6 @@ export const formatDate = (time: number | Date): string => format(time, 'MMM d, 
 
 /** "2027-01-05", which sorts among file names. */
 export const formatFileDate = (time: number | Date): string => format(time, 'yyyy-MM-dd');
+
+/** "January 5, 2027". */
+export const formatLongDate = (time: number | Date): string => format(time, 'MMMM d, yyyy');

@@ -11,12 +11,14 @@ import { useSubmit } from '@/components/ui/use-submit';
 import { readStock, sizesText } from '@/lib/calculators/drywall/stock';
 import { ExplainedError } from '@/lib/failure';
 import { formatAmount, formatCount } from '@/lib/measure/format';
+import { isSettled } from '@/lib/projects/job/catch-up';
 import type { Job } from '@/lib/projects/job/job';
 import { nameSome } from '@/lib/projects/order-notes';
 import { hasPlan, isInOrder, type Project } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
 import { attempt } from '@/stores/app/failures';
 import { recordCoverage, yardStock } from '@/stores/calculator/coverage-record';
+import { ticksOf } from '@/stores/calculator/stored-ticks';
 import { planWholeJob } from '@/stores/projects/catch-up';
 import { operations } from '@/stores/projects/library';
 import { useRecords } from '@/stores/projects/records';
@@ -55,7 +57,8 @@ export function JobPlan({ job: { project, board } }: { job: Job }) {
   const rooms = project.calculations.filter(isInOrder).filter(hasPlan);
   if (!lengths && rooms.length < 2) return null;
   const stock = tapped ?? (lengths || yard);
-  const own = rooms.filter(({ ownLengths }) => ownLengths);
+  const settled = rooms.filter((saved) => isSettled(project, saved, ticksOf(saved.id)));
+  const own = rooms.filter((saved) => saved.ownLengths && !settled.includes(saved));
 
   async function chooseStock(next: string) {
     if (!lengths) return recordCoverage({ stock: next });
@@ -74,6 +77,8 @@ export function JobPlan({ job: { project, board } }: { job: Job }) {
           {`${formatCount(rooms.length, 'room')} planned, with ${formatCount(board.buttJoints, 'butt joint')}. Rooms that you add take the same lengths.`}
           {own.length > 0 &&
             ` ${nameSome(own)} ${own.length > 1 ? 'keep their' : 'keeps its'} own sheet size.`}
+          {settled.length > 0 &&
+            ` Other lengths won't change the ${formatCount(settled.length, 'room')} already ordered or hung.`}
         </AppText>
       ) : (
         <Button

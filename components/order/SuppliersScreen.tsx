@@ -1,55 +1,77 @@
-import { useLocalSearchParams, router } from 'expo-router';
-import { View } from 'react-native';
+import { router, useLocalSearchParams } from 'expo-router';
 
+import { ProjectGate } from '@/components/job/ProjectGate';
+import { useJob } from '@/components/job/use-job';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Frame } from '@/components/ui/Frame';
 import { Spinner } from '@/components/ui/Spinner';
-import { formatCount } from '@/lib/measure/format';
-import type { Job } from '@/lib/projects/job/job';
-import { quantityText, type OrderLine } from '@/lib/projects/order';
+import { useSubmit } from '@/components/ui/use-submit';
+import { floorsFor } from '@/lib/projects/orders/draft';
+import { earlierOrders } from '@/lib/projects/orders/due';
+import { linesOf } from '@/lib/projects/orders/wording';
 import type { Project } from '@/lib/projects/project';
-import { chosenSupplier, suppliersOf, unsentLines } from '@/lib/projects/suppliers';
+import { suppliersOf } from '@/lib/projects/suppliers';
+import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { requirePro } from '@/stores/account/billing';
-import { operations } from '@/stores/projects/library';
-import { sendLines } from '@/stores/projects/order';
+import { goTo } from '@/stores/app/navigation';
+import { choose, markOrdered, sendAsText } from '@/stores/projects/sending';
 
-import { ProjectGate } from '@/components/job/ProjectGate';
-import { TickRow } from '@/components/job/TickRow';
-import { useJob } from '@/components/job/use-job';
+import { Delivery } from './Delivery';
+import { SupplierLines } from './SupplierLines';
+import { useNextOrder } from './use-next-order';
 
 const TITLE = 'Send to supplier';
 
-function Suppliers({ job }: { job: Job }) {
-  const { project, order } = job;
-  const suppliers = suppliersOf(project, order);
-  const chosen = chosenSupplier(suppliers, useLocalSearchParams<{ supplier?: string }>().supplier);
-  const unsent = unsentLines(suppliers, order);
-  const elsewhere = (line: OrderLine) =>
-    suppliers.find((supplier) => supplier !== chosen && supplier.lines.includes(line))?.name;
-  const params = { id: project.id, for: 'supplier', supplier: chosen.id };
+function Suppliers({ project }: { project: Project }) {
+  const job = useJob(project);
+  const next = useNextOrder(job, useLocalSearchParams<{ supplier?: string }>().supplier);
+  const { submit, busy, failure } = useSubmit({ closes: true });
+  if (!job || !next)
+    return (
+      <Frame title={TITLE}>
+        <Spinner label="Adding up the order" />
+      </Frame>
+    );
+
+  const { supplier, choices, order } = next;
+  const suppliers = suppliersOf(project, job.order);
+  const disabled = !linesOf(order.content).length || !!readText(TEXT_RULES.note, choices.note).error;
+  const params = { id: project.id, for: 'supplier', supplier: supplier.id };
   const footer = (
-    <ButtonRow>
-      <Button
-        testID="supplier-pdf"
-        icon="document-text-outline"
-        label="PDF"
-        grow
-        disabled={!chosen.lines.length}
-        onPress={() => router.dismissTo({ pathname: '/projects/[id]/pdf', params })}
-      />
-      <Button
-        testID="supplier-text"
-        look="filled"
-        icon="paper-plane-outline"
-        label="Send as text"
-        grow
-        disabled={!chosen.lines.length}
-        onPress={() => sendLines(job, chosen.lines)}
-      />
-    </ButtonRow>
+    <>
+      {failure ? <Callout tone="error" message={failure} /> : null}
+      <ButtonRow>
+        <Button
+          testID="supplier-pdf"
+          icon="document-text-outline"
+          label="PDF"
+          grow
+          disabled={disabled}
+          onPress={() => goTo({ pathname: '/projects/[id]/pdf', params })}
+        />
+        <Button
+          testID="supplier-text"
+          look="filled"
+          icon="paper-plane-outline"
+          label="Send as text"
+          grow
+          disabled={disabled}
+          onPress={() => sendAsText(order)}
+        />
+      </ButtonRow>
+      {project.standing === 'ordinary' && (
+        <Button
+          testID="mark-ordered"
+          icon="checkmark-circle-outline"
+          label="Mark as ordered"
+          busy={busy}
+          disabled={disabled}
+          onPress={() => requirePro() && submit(() => markOrdered(job, supplier, order))}
+        />
+      )}
+    </>
   );
   return (
     <Frame title={TITLE} footer={footer}>
@@ -58,50 +80,21 @@ function Suppliers({ job }: { job: Job }) {
           testID="supplier"
           label="Supplier"
           options={suppliers.map(({ id, name }) => ({ value: id, label: name }))}
-          value={chosen.id}
-          onChange={(supplier) => router.setParams({ supplier })}
+          value={supplier.id}
+          onChange={(id) => router.setParams({ supplier: id })}
         />
       )}
-      {unsent.length > 0 && (
-        <Callout
-          testID="unsent-lines"
-          tone="note"
-          message={`${formatCount(unsent.length, 'line goes', 'lines go')} to no supplier.`}
-        />
-      )}
-      <Card title={`For: ${chosen.name}`}>
-        <View>
-          {order.lines.map((line) => {
-            const ticked = chosen.lines.includes(line);
-            return (
-              <TickRow
-                key={line.id}
-                testID="supplier-line"
-                title={line.name}
-                detail={[quantityText(line), elsewhere(line)].filter(Boolean).join(' · ')}
-                ticked={ticked}
-                onPress={() =>
-                  requirePro() && operations.sendLineTo(project.id, line.id, ticked ? '' : chosen.id)
-                }
-              />
-            );
-          })}
-        </View>
-      </Card>
-    </Frame>
-  );
-}
-
-function AddedUp({ project }: { project: Project }) {
-  const job = useJob(project);
-  if (job) return <Suppliers job={job} />;
-  return (
-    <Frame title={TITLE}>
-      <Spinner label="Adding up the order" />
+      <Delivery
+        floors={floorsFor(job, supplier)}
+        begun={earlierOrders(job, supplier).length > 0}
+        choices={choices}
+        onChange={(changes) => choose(job, supplier, changes)}
+      />
+      <SupplierLines job={job} supplier={supplier} order={order} />
     </Frame>
   );
 }
 
 export const SuppliersScreen = () => (
-  <ProjectGate title={TITLE}>{(project) => <AddedUp project={project} />}</ProjectGate>
+  <ProjectGate title={TITLE}>{(project) => <Suppliers project={project} />}</ProjectGate>
 );

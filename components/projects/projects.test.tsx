@@ -21,7 +21,7 @@ it('saves a room, shares its order, and restores it from a shared backup after a
   await tap('share-order');
   await waitFor(() => expect(shareText).toHaveBeenCalled());
   // 396 sq ft and 10% is 13.6 sheets.
-  expect(shareText.mock.calls[0][0].message).toMatch(/^Order for Smith \/ 2 🏠\n\n14 sheets: /);
+  expect(shareText.mock.calls[0][0].message).toMatch(/^Order for Smith \/ 2 🏠\nNo\. 1 · .*\n\n14 sheets: /);
 
   await tap('project-actions');
   await tap('pick-backup');

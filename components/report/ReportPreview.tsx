@@ -3,6 +3,8 @@ import { useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { useJob } from '@/components/job/use-job';
+import { ChooseLines } from '@/components/order/ChooseLines';
+import { useOrderToPrint } from '@/components/order/use-next-order';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
@@ -13,11 +15,9 @@ import { useSubmit } from '@/components/ui/use-submit';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { corner, gap, size } from '@/constants/tokens';
 import { sharePdf } from '@/lib/device/print';
-import { formatCount } from '@/lib/measure/format';
 import { missingFromBid } from '@/lib/projects/bid';
 import type { Job } from '@/lib/projects/job/job';
 import type { Project } from '@/lib/projects/project';
-import { chosenSupplier, suppliersOf } from '@/lib/projects/suppliers';
 import { clientCopy } from '@/lib/report/client-copy';
 import { forTheCrew } from '@/lib/report/for-the-crew';
 import { reportHtml, reportName, type Reader } from '@/lib/report/template';
@@ -41,22 +41,9 @@ const READERS = [
 ] as const;
 
 /** What the user should know or choose before this reader gets the document. */
-function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader: Reader }) {
-  if (reader.for === 'supplier') {
-    const suppliers = suppliersOf(project, order);
-    const chosen = chosenSupplier(suppliers, reader.supplier);
-    const params = { id: project.id, supplier: chosen.id };
-    return (
-      <Button
-        testID="choose-lines"
-        icon="checkbox-outline"
-        label={chosen.name}
-        caption={`${chosen.lines.length} of ${formatCount(order.lines.length, 'line')}`}
-        onPress={() => goTo({ pathname: '/projects/[id]/suppliers', params })}
-      />
-    );
-  }
-  const missing = reader.for === 'client' && reader.copy.paper.price === null && missingFromBid(bid);
+function ForReader({ job, reader }: { job: Job; reader: Reader }) {
+  if (reader.for === 'supplier') return <ChooseLines job={job} order={reader.order} />;
+  const missing = reader.for === 'client' && reader.copy.paper.price === null && missingFromBid(job.bid);
   return missing ? (
     <Callout
       testID="pdf-unpriced"
@@ -68,8 +55,8 @@ function ForReader({ job: { project, order, bid }, reader }: { job: Job; reader:
 
 /** The crew's document draws every wall, so it is made between taps, and is undefined until then. */
 function useReader(job: Job | undefined, withPrices: boolean): Reader | undefined {
-  const params = useLocalSearchParams<{ for?: string; paper?: string; supplier?: string }>();
-  const { supplier, paper } = params;
+  const params = useLocalSearchParams<{ for?: string; paper?: string; supplier?: string; order?: string }>();
+  const { paper } = params;
   const branding = useBranding();
   const wanted = READERS.find(({ value }) => value === params.for)?.value ?? 'file';
   const work = useCallback(
@@ -77,11 +64,13 @@ function useReader(job: Job | undefined, withPrices: boolean): Reader | undefine
     [job],
   );
   const pages = useWorkedOut(wanted === 'crew' ? work : null);
+  const order = useOrderToPrint(wanted === 'supplier' ? job : undefined, params);
   return useMemo(() => {
     if (wanted === 'crew') return pages && { for: wanted, pages };
     if (wanted === 'client') return job && { for: wanted, copy: clientCopy(job, branding, paper) };
-    return { for: wanted, withPrices, supplier };
-  }, [wanted, pages, job, branding, paper, withPrices, supplier]);
+    if (wanted === 'supplier') return order && { for: wanted, order };
+    return { for: wanted, withPrices };
+  }, [wanted, pages, job, branding, paper, withPrices, order]);
 }
 
 export function ReportPreview({ project }: { project: Project }) {

@@ -8,7 +8,7 @@ import { ReportPreview, TITLE } from './ReportPreview';
 export const ReportScreen = () => (
   <ProjectGate title={TITLE}>
     {(project) =>
-      project.calculations.length || project.extras.length || project.bids.length ? (
+      project.calculations.length || project.extras.length || project.bids.length || project.orders.length ? (
         <ReportPreview project={project} />
       ) : (
         <Frame title={TITLE}>

@@ -53,6 +53,8 @@ export type JobFacts<Input> = {
   /** The fields that say how it is bought, which are no part of an agreement, and those of them that add spares. */
   buying: readonly string[];
   spares?: readonly string[];
+  /** The materials that don't keep, so that what one order leaves over is no use to the next. */
+  spoils?: readonly string[];
 };
 
 /** For a trade with no sheet goods, whose waste is all that it chooses in buying. */

@@ -130,6 +130,7 @@ const JOB: JobFacts<Pour> = {
   scope: (pour) => ({ size: '', work: `Supply and place concrete for ${pourWords(pour)}.` }),
   measures: (pour) => ({ yards: yardsIn(pour).valueOf() }),
   buying: ['waste', 'bag', 'orderAs'],
+  spoils: [READY_MIX.id],
 };
 
 export const concrete = defineCalculator({

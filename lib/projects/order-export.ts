@@ -6,45 +6,10 @@ import { agreedRows } from './agreement/history';
 import { addsToOrder } from './bid';
 import { bidSums } from './bid-sums';
 import type { Job } from './job/job';
-import { boardsText } from './job/sheets';
-import { boardsIn, stockingOf } from './job/stocking';
 import { formatThousandths, plainDollars } from './money';
-import { quantityText, type OrderLine } from './order';
+import type { OrderLine } from './order';
 import { missingFromOrder } from './order-notes';
-import { titleOf } from './project';
-
-/** Blocks of lines, with an empty line between them. */
-export const paragraphs = (blocks: readonly (readonly (string | false)[])[]): string =>
-  blocks
-    .map((block) => block.filter(Boolean).join('\n'))
-    .filter(Boolean)
-    .join('\n\n');
-
-function stockingText({ project }: Job, lines: readonly OrderLine[]): string[][] {
-  const { boards, floors, spares } = stockingOf(project, lines);
-  if (floors.flatMap(({ rooms }) => rooms).length < 2) return [];
-  const place = (name: string, sheets: typeof spares) =>
-    `${name}: ${boardsText(boardsIn(boards, sheets)).join('; ')}`;
-  return [
-    ...floors.map(({ floor, rooms }) => [
-      floor ? `Stock on ${floor}` : 'Stock by room',
-      ...rooms.map(({ saved, sheets }) => place(titleOf(saved), sheets)),
-    ]),
-    spares.size ? [place('Spares', spares)] : [],
-  ];
-}
-
-/** A message with one supplier's lines: no prices, and none of the client's details but where to deliver. */
-export function supplierText(job: Job, lines: readonly OrderLine[], from: readonly string[] = []): string {
-  const { name, address } = job.project;
-  return paragraphs([
-    [`Order for ${name}`, address && `Deliver to: ${address}`],
-    lines.map((line) => `${quantityText(line)}: ${line.name}`),
-    [missingFromOrder(job.order)],
-    ...stockingText(job, lines),
-    from,
-  ]);
-}
+import { sentOrderRows } from './orders/csv';
 
 /** Under a spreadsheet's 32,767 characters, with room for the count of the rest. */
 const LONGEST_CELL = 32_000;
@@ -61,7 +26,8 @@ const dollars = (cents: number | null) =>
   cents === null ? '' : cents < 0 ? cents / 100 : plainDollars(cents);
 
 /** The user's own copy, with every cost and the bid. */
-export function orderCsv({ project, order, bid }: Job): string {
+export function orderCsv(job: Job): string {
+  const { project, order, bid } = job;
   const { lines, cost } = order;
   const sumRow = (label: string, cents: number | null) => [label, '', '', '', dollars(cents), ''];
   const leavesOut = (unpriced: number) => (unpriced ? ' of the priced lines' : '');
@@ -94,6 +60,7 @@ export function orderCsv({ project, order, bid }: Job): string {
           ...bidSums(bid).map(({ label, cents }) => sumRow(label, cents)),
         ]
       : []),
+    ...sentOrderRows(job),
     ...agreedRows(project).map(({ title, detail, cents }) => [title, '', '', '', dollars(cents), detail]),
     ...(missingFromOrder(order) ? [sumRow(missingFromOrder(order), null)] : []),
   ];

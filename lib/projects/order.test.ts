@@ -6,9 +6,11 @@ import { calculate } from '@/testing/calculate';
 
 import { jobOf } from './job/job';
 import { orderFor, quantityText } from './order';
-import { orderCsv, supplierText } from './order-export';
+import { orderCsv } from './order-export';
 import { additionsText, orderNotes } from './order-notes';
+import { supplierText } from './orders/wording';
 import { addJob, ordering, room, startApp } from './testing/jobs';
+import { nextOrder } from './testing/orders';
 
 async function job(calculations, name = 'Smith') {
   const app = await startApp();
@@ -99,10 +101,11 @@ test('each line and the tax round half up to a cent', async () => {
 });
 
 test("the supplier's text has no prices and no client", async () => {
-  const { app, id, project, order } = await pricedJob();
+  const { app, id, project } = await pricedJob();
+  await app.sendLineTo(id, project().extras[0].id, 'drywall');
   await app.editProject(id, { client: 'Ann', phone: '555 0100', address: '12 Elm St' });
-  expect(supplierText(jobOf(project()), order().lines, ['Acme Drywall', ''])).toBe(
-    'Order for Smith\nDeliver to: 12 Elm St\n\n55 units: board\n2.25 units: paint\n1 unit: tape\n1: @Delivery, "rear"\n\nAcme Drywall',
+  expect(supplierText(nextOrder(jobOf(project()), { from: { name: 'Acme Drywall', phone: '' } }))).toBe(
+    'Order for Smith\nNo. 1 · January 6, 2027\nDeliver to: 12 Elm St\n\n55 units: board\n2.25 units: paint\n1 unit: tape\n1: @Delivery, "rear"\n\nAcme Drywall',
   );
 });
 

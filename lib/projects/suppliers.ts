@@ -40,8 +40,5 @@ export function suppliersOf({ extras, sentTo }: Project, { lines }: Order): [Sup
   return [supplier(first), ...others.map(supplier)];
 }
 
-export const chosenSupplier = (suppliers: readonly [Supplier, ...Supplier[]], id?: string): Supplier =>
-  suppliers.find((supplier) => supplier.id === id) ?? suppliers[0];
-
 export const unsentLines = (suppliers: readonly Supplier[], { lines }: Order): OrderLine[] =>
   lines.filter((line) => !suppliers.some((supplier) => supplier.lines.includes(line)));

@@ -73,3 +73,10 @@ export function safeFileName(name: string, extension: string): string {
   const stem = clip(plain.replace(/^[. ]+/, ''), MAX_NAME).replace(/[. ]+$/, '') || 'Project';
   return `${stem.replace(/^(?:con|prn|aux|nul|com\d|lpt\d)(?=\.|$)/i, '$&_')}.${extension}`;
 }
+
+/** Blocks of lines, with an empty line between them. */
+export const paragraphs = (blocks: readonly (readonly (string | false)[])[]): string =>
+  blocks
+    .map((block) => block.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');

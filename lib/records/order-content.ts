@@ -27,8 +27,10 @@ export const OrderContent = v.object({
   deliverOn: v.pipe(v.string(), v.regex(/^(?:\d{4}-\d\d-\d\d)?$/)),
   note: v.string(),
   warning: v.string(),
-  /** It is for the job from its start, and for all of it. */
+  /** It is the supplier's first, and is for every room. */
   whole: v.boolean(),
+  /** The numbers of the orders that this supplier already had. */
+  addsTo: v.array(v.string()),
   /** The yard's lengths that its rooms were planned in, and stay in. Empty for a job that was not planned. */
   lengths: v.string(),
   lines: v.array(Line),

@@ -1,6 +1,4 @@
-import { format } from 'date-fns/format';
-
-import { formatFileDate } from '@/lib/dates';
+import { formatFileDate, formatLongDate } from '@/lib/dates';
 import { withSuffix } from '@/lib/projects/text';
 
 import { html, type Markup } from './markup';
@@ -43,7 +41,7 @@ function letterhead({ name, phone, logo, license }: Company): Markup | null {
 /** The one template behind the preview and every PDF. It runs no script and fetches nothing. */
 export function documentHtml(document: Document, company: Company, reader: string): string {
   const { name, kind, date, warning = '', body } = document;
-  const details = [...document.details, [kind, format(date, 'MMMM d, yyyy')].filter(Boolean).join(' · ')];
+  const details = [...document.details, [kind, formatLongDate(date)].filter(Boolean).join(' · ')];
   return html`<!doctype html>
     <html lang="en">
       <head>

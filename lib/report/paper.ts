@@ -89,6 +89,8 @@ tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { 
 .signing .across { align-items: flex-start; margin-top: 30pt; }
 .signing .across p { flex: 1; padding-top: 2pt; border-top: 1pt solid ${NAVY}; font-size: 0.9em; color: ${GREY}; }
 .signing .across p:first-child { flex: 3; }
+.delivery { margin-top: 4pt; font-size: 1.15em; font-weight: bold; }
+.delivery.typed { font-weight: normal; white-space: pre-line; }
 .stocking { break-inside: avoid; page-break-inside: avoid; }
 .stocking th, .stocking td { padding: 2.5pt 4pt; border: 1px solid ${RULE}; text-align: center; }
 .stocking tr > :first-child { text-align: left; }

@@ -2,10 +2,11 @@ import fc from 'fast-check';
 import Papa from 'papaparse';
 
 import { outline } from '@/lib/calculators/right-angle/testing/site';
-import { orderCsv, supplierText } from '@/lib/projects/order-export';
-import { suppliersOf } from '@/lib/projects/suppliers';
+import { orderCsv } from '@/lib/projects/order-export';
+import { supplierText } from '@/lib/projects/orders/wording';
 import { anyRoom, boxRoom, startJob } from '@/lib/projects/testing/houses';
 import { startApp } from '@/lib/projects/testing/jobs';
+import { nextOrder } from '@/lib/projects/testing/orders';
 import { calculate } from '@/testing/calculate';
 
 import { forTheCrew } from './for-the-crew';
@@ -74,8 +75,8 @@ test('the screen, the CSV and the PDFs agree to the cent, and no cost reaches a 
       const client = read(forClient(job.project));
       expect(client.match(/\$[\d,.]+/g)).toEqual([dollars(price)]);
       expect(client).not.toMatch(/Z(?!client|demo)|markup|hanging|sheets/i);
-      const [yard] = suppliersOf(job.project, job.order);
-      for (const text of [read({ for: 'supplier', supplier: 'drywall' }), supplierText(job, yard.lines)]) {
+      const order = nextOrder(job, { supplier: 'drywall' });
+      for (const text of [read({ for: 'supplier', order }), supplierText(order)]) {
         expect(text).toContain('Zblades');
         expect(text).not.toMatch(/\$|Z(?!blades)|Ready-mix|[Mm]arkup|Hanging/);
       }
@@ -133,7 +134,9 @@ test('a stocking list with more boards than a page is wide is split between type
           'tally.0.count': 1,
         }),
       );
-  const paper = reportHtml(reportOf(house.project(), { reader: { for: 'supplier' } }));
+  const paper = reportHtml(
+    reportOf(house.project(), { reader: { for: 'supplier', order: nextOrder(house.job()) } }),
+  );
   const totals = [...paper.matchAll(/<tr class="total">.*?<td>(\d+)<\/td>\s*<\/tr>/gs)];
   expect(totals.map(([, sheets]) => sheets)).toEqual(['15', '5']);
 });

@@ -1,6 +1,11 @@
-import type { SheetGoods } from '@/lib/calculation/job-facts';
 import { groupBy, total } from '@/lib/lists';
-import { stockingRows, type Stocking, type StockingRow } from '@/lib/projects/job/stocking';
+import type { BoardHeading } from '@/lib/projects/job/sheets';
+import {
+  isWorthListing,
+  stockingRows,
+  type StockingList,
+  type StockingRow,
+} from '@/lib/projects/job/stocking';
 import { formatMoney } from '@/lib/projects/money';
 import { quantityText, type OrderLine } from '@/lib/projects/order';
 import { additionsText } from '@/lib/projects/order-notes';
@@ -30,8 +35,8 @@ const [ROOMY_ROWS, ROOMY_COLUMNS] = [32, 10];
 const MOST_COLUMNS = 18;
 
 /** The boards of each table. A type's sizes stay together. */
-function inTables(boards: readonly SheetGoods[]): SheetGoods[][] {
-  const tables: SheetGoods[][] = [];
+function inTables(boards: readonly BoardHeading[]): BoardHeading[][] {
+  const tables: BoardHeading[][] = [];
   for (const own of groupBy(boards, ({ kind }) => kind).values()) {
     const last = tables.at(-1);
     if (last && last.length + own.length <= MOST_COLUMNS) last.push(...own);
@@ -41,7 +46,7 @@ function inTables(boards: readonly SheetGoods[]): SheetGoods[][] {
 }
 
 // prettier-ignore
-function roomsAgainst(boards: readonly SheetGoods[], rows: readonly StockingRow[]): Markup {
+function roomsAgainst(boards: readonly BoardHeading[], rows: readonly StockingRow[]): Markup {
   const types = [...groupBy(boards, ({ kind }) => kind)];
   return html`<div class="wide"><table>
     <thead>
@@ -54,10 +59,10 @@ function roomsAgainst(boards: readonly SheetGoods[], rows: readonly StockingRow[
   </table></div>`;
 }
 
-/** Rooms against board and length. Null for a single room, where it would only repeat the order. */
+/** Rooms against board and length. */
 // prettier-ignore
-export function stockingTable(stocking: Stocking): Markup | null {
-  if (stocking.floors.flatMap(({ rooms }) => rooms).length < 2) return null;
+export function stockingTable(stocking: StockingList): Markup | null {
+  if (!isWorthListing(stocking)) return null;
   const tables = inTables(stocking.boards).map((boards) => ({ boards, rows: stockingRows(stocking, boards) }));
   const isFine = total(tables, ({ rows }) => rows.length) > ROOMY_ROWS || stocking.boards.length > ROOMY_COLUMNS;
   return html`<section class="stocking${isFine && ' fine'}">

@@ -2,11 +2,13 @@ import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';
 import { jobOf } from '@/lib/projects/job/job';
 import { orderFor } from '@/lib/projects/order';
-import { orderCsv, supplierText } from '@/lib/projects/order-export';
+import { orderCsv } from '@/lib/projects/order-export';
+import { supplierText } from '@/lib/projects/orders/wording';
 import { deletedCalculations, deletedProjects } from '@/lib/projects/recently-deleted';
 import { restoreRecords } from '@/lib/projects/restore';
 import { jobOn } from '@/lib/projects/testing/houses';
 import { addJob, backupOf, contents, ordering, room } from '@/lib/projects/testing/jobs';
+import { nextOrder } from '@/lib/projects/testing/orders';
 import { BRANDING_ID, ticksId } from '@/lib/records/bodies';
 import { reportHtml } from '@/lib/report/template';
 import { forClient } from '@/lib/report/testing/job';
@@ -344,7 +346,7 @@ test('a download that is cut short marks the job and its exports, through a rest
       date: new Date(),
       reader: forClient(project),
     });
-    const exports = [supplierText(jobOf(project), []), orderCsv(jobOf(project)), paper];
+    const exports = [supplierText(nextOrder(jobOf(project))), orderCsv(jobOf(project)), paper];
     return [project.syncState, ...exports.map((text) => text.includes('Incomplete'))];
   };
   expect(warnings()).toEqual(['pending', true, true, true]);

@@ -1,7 +1,9 @@
 import { createBackend } from '@/lib/account/backend';
+import { supplierText } from '@/lib/projects/orders/wording';
 import { restoreRecords } from '@/lib/projects/restore';
 import { boxRoom, jobOn, startJob } from '@/lib/projects/testing/houses';
 import { backupOf, startApp } from '@/lib/projects/testing/jobs';
+import { markOrdered } from '@/lib/projects/testing/orders';
 import { BRANDING_ID } from '@/lib/records/bodies';
 import { PASSWORD, startStandIn } from '@/server/src/testing/stand-in';
 
@@ -125,4 +127,35 @@ test('a 300-room job plans and syncs', async () => {
     .calculations.filter(({ calculation }) => calculation.inputs.sheet === 'mixed');
   expect([mixed.length, there.project().syncState]).toEqual([300, 'synced']);
   expect(there.ordered()).toEqual(job.ordered());
+});
+
+test('orders made apart are both kept under their own numbers, in a backup too, and hold their rooms in their lengths', async () => {
+  const a = await signedIn();
+  const onA = await house(a);
+  await onA.plan({ stock: '8,14' });
+  await sync(a);
+  const b = await signedIn();
+  const onB = jobOn(b, onA.id);
+  const den = onA.room('Den').calculation.results.materials;
+
+  const downstairs = await markOrdered(a, onA, { floors: ['1st floor'] });
+  await onB.plan({ stock: '8,12' });
+  const attic = await markOrdered(b, onB, { floors: ['Attic'] });
+  expect(attic.number).toMatch(/^1-/);
+  await sync(a, b);
+  await onB.bringUpToDate();
+  await sync(a, b);
+
+  const fresh = await startApp();
+  await restoreRecords(fresh.records, backupOf(a));
+  for (const job of [onA, onB, jobOn(fresh, onA.id)]) {
+    expect(job.project().orders.map(supplierText).sort()).toEqual(
+      [downstairs, attic].map(supplierText).sort(),
+    );
+    expect(job.room('Den').calculation.results.materials).toEqual(den);
+  }
+  await b.setWithdrawn('order', downstairs.id, true);
+  await sync(b, a);
+  expect(onA.project().orders.filter(({ withdrawnAt }) => withdrawnAt)).toMatchObject([{ number: '1' }]);
+  expect(a.nextNumber('order', onA.project())).toBe('2');
 });

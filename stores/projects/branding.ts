@@ -17,12 +17,6 @@ export const useBranding = (): Branding => useRecords(currentBranding);
 
 export const currentBranding = (): Branding => records.read('branding', BRANDING_ID) ?? UNBRANDED;
 
-/** The company's name and phone, to sign a message with. */
-export function signature(): string[] {
-  const { companyName, companyPhone } = currentBranding();
-  return [companyName, companyPhone];
-}
-
 /** Rejects with a message for the user. */
 export const saveBranding = (changes: Partial<Branding>): Promise<void> =>
   records.edit((batch) => batch.put('branding', BRANDING_ID, changes));

@@ -1,6 +1,6 @@
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import { upgrade } from '@/lib/migrations/orders';
-import { catchUp, isBehind, withEdits } from '@/lib/projects/job/catch-up';
+import { catchUp, isBehind, isSettled, withEdits } from '@/lib/projects/job/catch-up';
 import { jobOf } from '@/lib/projects/job/job';
 import { hasPlan, isInOrder, type Project } from '@/lib/projects/project';
 import { createQueue } from '@/lib/storage/queue';
@@ -51,9 +51,13 @@ export async function setLengths(id: string, lengths: string) {
 export async function planWholeJob(id: string, lengths: string): Promise<void> {
   const { before, after } = (await setLengths(id, lengths)) ?? {};
   if (!before || !after) return;
-  const rooms = formatCount(after.project.calculations.filter(isInOrder).filter(hasPlan).length, 'room');
+  const drawn = after.project.calculations.filter(isInOrder).filter(hasPlan);
+  const settled = drawn.filter((saved) => isSettled(after.project, saved, ticksOf(saved.id))).length;
+  const rooms = formatCount(drawn.length - settled, 'room');
+  const which = settled ? ' not yet ordered or hung' : '';
   const less = before.board.squareFeet - after.board.squareFeet;
   const saving = less ? `: ${formatAmount(Math.abs(less))} sq ft ${less > 0 ? 'less' : 'more'} board` : '';
-  const message = (lengths ? `Planned ${rooms}` : 'Each room is back in its own sheet size') + saving;
+  const message =
+    (lengths ? `Planned ${rooms}${which}` : `Each room${which} is back in its own sheet size`) + saving;
   offerUndo(message, () => setLengths(id, before.project.lengths ?? ''), 'rooms-changed');
 }

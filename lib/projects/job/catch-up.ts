@@ -8,6 +8,7 @@ import { mapBetweenTaps } from '@/lib/pace';
 import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
 
+import { isOrdered, lengthsFor } from '../orders/ordered';
 import { calculatorOf, hasPlan, type Project, type Readable, type SavedCalculation } from '../project';
 import { isHung } from './progress';
 
@@ -43,12 +44,20 @@ function inLengths(calculation: Calculation, lengths: string): Form | null {
   return (input ? calculator?.planning?.inLengths(input, lengths) : null) ?? null;
 }
 
-/** The changes that put a room in its job's lengths, or back in its own sheets once the job has none. A hung room takes none. */
-function sheetChanges({ standing, lengths }: Project, saved: Readable, ticks: Ticks): Form | null {
-  if (standing !== 'ordinary' || isHung(saved, ticks)) return null;
+/**
+ * The changes that put a room in its job's lengths, or back in its own sheets once the job has none. A hung room takes
+ * none, and an ordered one stays as it was ordered.
+ */
+function sheetChanges(project: Project, saved: Readable, ticks: Ticks): Form | null {
+  if (project.standing !== 'ordinary' || isHung(saved, ticks)) return null;
+  const lengths = lengthsFor(project, saved);
   if (!lengths) return saved.beforePlan ?? null;
   return saved.ownLengths ? null : inLengths(saved.calculation, lengths);
 }
+
+/** Its board is on its way or on the wall, so the job's lengths no longer move it. */
+export const isSettled = (project: Project, saved: SavedCalculation, ticks: Ticks): boolean =>
+  isOrdered(project, saved) || isHung(saved, ticks);
 
 const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
   project.calculations
@@ -68,7 +77,7 @@ async function catchUpRoom(project: Project, saved: Readable, ticks: Ticks): Pro
   const changes = sheetChanges(project, saved, ticks);
   const changed = changes && (await calculator?.change(was, changes, ticks));
   if (changed && !('errors' in changed)) {
-    const beforePlan = project.lengths ? (saved.beforePlan ?? partInputs(was).sheets) : undefined;
+    const beforePlan = lengthsFor(project, saved) ? (saved.beforePlan ?? partInputs(was).sheets) : undefined;
     return { saved, changes: { calculation: changed, beforePlan } };
   }
   const calculation = await calculator?.refresh(was, ticks);
@@ -85,8 +94,9 @@ export async function catchUp(project: Project, ticksOf: TicksOf): Promise<RoomE
 
 /** A user's own change to a room. In a planned job, other sheets chosen for it on purpose stay its own. */
 export function userEdit(project: Project | null, saved: Readable, calculation: Calculation): RoomEdit {
-  if (!project?.lengths || sameData(partInputs(saved.calculation).sheets, partInputs(calculation).sheets))
+  const lengths = project && lengthsFor(project, saved);
+  if (!lengths || sameData(partInputs(saved.calculation).sheets, partInputs(calculation).sheets))
     return { saved, changes: { calculation } };
-  const ownLengths = inLengths(calculation, project.lengths) ? true : undefined;
+  const ownLengths = inLengths(calculation, lengths) ? true : undefined;
   return { saved, changes: { calculation, ownLengths, ...(ownLengths && { beforePlan: undefined }) } };
 }

@@ -6,9 +6,13 @@ import { formatCount } from '@/lib/measure/format';
 
 import { calculatorOf } from '../project';
 
-export type BoardCount = { board: SheetGoods; sheets: number };
+/** As much of a board as a list of sheets shows. */
+export type BoardHeading = Pick<SheetGoods, 'id' | 'kind' | 'size'>;
 
-export const sheetsIn = (counts: readonly BoardCount[]): number => total(counts, ({ sheets }) => sheets);
+export type BoardCount<Board = SheetGoods> = { board: Board; sheets: number };
+
+export const sheetsIn = (counts: readonly BoardCount<BoardHeading>[]): number =>
+  total(counts, ({ sheets }) => sheets);
 
 export const squareFeetIn = (counts: readonly BoardCount[]): number =>
   total(counts, ({ board, sheets }) => sheets * board.squareFeet);
@@ -29,7 +33,7 @@ export const boardFor = (calculation: Calculation): (BoardCount & { added: numbe
     .sort((a, b) => a.board.rank - b.board.rank);
 
 /** `1/2" regular 6 @ 12', 3 @ 10'`, for each kind. */
-export const boardsText = (counts: readonly BoardCount[]): string[] =>
+export const boardsText = (counts: readonly BoardCount<BoardHeading>[]): string[] =>
   [...groupBy(counts, ({ board }) => board.kind)].map(
     ([kind, own]) => `${kind} ${own.map(({ board, sheets }) => `${sheets} @ ${board.size}`).join(', ')}`,
   );

@@ -1,25 +1,37 @@
 import type { SheetGoods } from '@/lib/calculation/job-facts';
+import { total } from '@/lib/lists';
 
 import { byFloor, floorTitle } from '../floors';
 import type { OrderLine } from '../order';
 import { titleOf, type Project, type Readable } from '../project';
-import type { BoardCount } from './sheets';
+import type { BoardCount, BoardHeading } from './sheets';
 
 /** Sheets by board id. */
 export type SheetCounts = Map<string, number>;
 
-export type StockedRoom = { saved: Readable; sheets: SheetCounts };
+type ListedRoom = { key: string; title: string; sheets: SheetCounts };
 
-/** Which board goes into which room. It is read off the order's own lines, so the two can't differ. */
-export type Stocking = {
-  boards: SheetGoods[];
-  floors: { floor: string; rooms: StockedRoom[]; sheets: SheetCounts }[];
+/** Which board goes into which room, for a whole job or for one order. */
+export type StockingList<Board = BoardHeading, Room = ListedRoom> = {
+  boards: Board[];
+  floors: { floor: string; rooms: Room[]; sheets: SheetCounts }[];
   spares: SheetCounts;
+  /** What the rooms take from board that an earlier order left over. */
+  onSite?: SheetCounts;
   sheets: SheetCounts;
 };
 
-const countsOf = (boards: readonly SheetGoods[], count: (id: string) => number): SheetCounts =>
-  new Map(boards.map(({ id }) => [id, count(id)]));
+export type StockedRoom = ListedRoom & { saved: Readable };
+
+/** A job's. It is read off the order's own lines, so the two can't differ. */
+export type Stocking = StockingList<SheetGoods, StockedRoom>;
+
+export const countsIn = (boards: readonly BoardHeading[], rooms: readonly ListedRoom[]): SheetCounts =>
+  new Map(boards.map(({ id }) => [id, total(rooms, ({ sheets }) => sheets.get(id) ?? 0)]));
+
+/** A single room's list would only repeat the order. */
+export const isWorthListing = ({ floors }: StockingList): boolean =>
+  total(floors, ({ rooms }) => rooms.length) > 1;
 
 export function stockingOf({ calculations }: Project, lines: readonly OrderLine[]): Stocking {
   const boardLines = lines.filter(({ board }) => board);
@@ -28,7 +40,12 @@ export function stockingOf({ calculations }: Project, lines: readonly OrderLine[
   for (const { id, sources } of boardLines) {
     for (const { saved, amount } of sources) {
       const sheets: SheetCounts = stocked.get(saved.id)?.sheets ?? new Map();
-      stocked.set(saved.id, { saved, sheets: sheets.set(id, amount.valueOf()) });
+      stocked.set(saved.id, {
+        saved,
+        key: saved.id,
+        title: titleOf(saved),
+        sheets: sheets.set(id, amount.valueOf()),
+      });
     }
   }
   const rooms = calculations.flatMap(({ id }) => stocked.get(id) ?? []);
@@ -37,14 +54,17 @@ export function stockingOf({ calculations }: Project, lines: readonly OrderLine[
     floors: byFloor(rooms, ({ saved }) => saved.floor).map(({ floor, items }) => ({
       floor,
       rooms: items,
-      sheets: countsOf(boards, (id) => items.reduce((sum, { sheets }) => sum + (sheets.get(id) ?? 0), 0)),
+      sheets: countsIn(boards, items),
     })),
     spares: new Map(boardLines.flatMap(({ id, spares }) => (spares ? [[id, spares] as const] : []))),
     sheets: new Map(boardLines.map(({ id, quantity }) => [id, quantity.valueOf()])),
   };
 }
 
-export const boardsIn = (boards: readonly SheetGoods[], sheets: SheetCounts): BoardCount[] =>
+export const boardsIn = <Board extends BoardHeading>(
+  boards: readonly Board[],
+  sheets: SheetCounts,
+): BoardCount<Board>[] =>
   boards.flatMap((board) => {
     const count = sheets.get(board.id);
     return count ? { board, sheets: count } : [];
@@ -60,8 +80,8 @@ export type StockingRow = {
 
 /** The table for some of the boards, for the screen and for paper. A floor's row leads its rooms, with their total. */
 export function stockingRows(
-  { floors, spares, sheets }: Stocking,
-  boards: readonly SheetGoods[],
+  { floors, spares, onSite = new Map(), sheets }: StockingList,
+  boards: readonly BoardHeading[],
 ): StockingRow[] {
   const row = (key: string, kind: StockingRow['kind'], title: string, counts: SheetCounts): StockingRow => ({
     key,
@@ -73,9 +93,10 @@ export function stockingRows(
   return [
     ...floors.flatMap(({ floor, rooms, sheets: own }) => [
       ...(named ? [row(`floor ${floor}`, 'floor', floorTitle(floor), own)] : []),
-      ...rooms.map(({ saved, sheets: its }) => row(saved.id, 'room', titleOf(saved), its)),
+      ...rooms.map(({ key, title, sheets: its }) => row(key, 'room', title, its)),
     ]),
     row('spares', named ? 'floor' : 'room', 'Spares', spares),
+    row('on site', named ? 'floor' : 'room', 'Less what is already on site', onSite),
     row('total', 'total', 'Total', sheets),
   ].filter(({ cells }) => cells.some(Boolean));
 }

@@ -11,6 +11,8 @@ import { createSyncEngine } from '../engine';
 
 const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
+let phones = 0;
+
 /** The app's records, account and sync engine, as stores/ wires them, on a device held in memory. */
 export function startPhone({
   backend,
@@ -26,6 +28,7 @@ export function startPhone({
       storage.setItem(`logo/${sha256(image)}`, Buffer.from(image).toString('hex')).then(() => sha256(image)),
   };
   const library = createLibrary(records);
+  const mark = `P${++phones}`;
   const news = [];
   records.subscribe((change) => news.push(...(change.news ?? [])));
   const phone = {
@@ -73,7 +76,7 @@ export function startPhone({
   return Object.assign(phone, {
     account,
     engine,
-    ...createOperations(records, library, { now, newId }),
+    ...createOperations(records, library, { now, newId }, () => mark),
     putProject: (id, name = id) => records.edit((batch) => batch.put('project', id, { name, createdAt: 1 })),
     remove: (id) => records.edit((batch) => batch.remove(id)),
     /** Each project's name and sync state, such as "Oak Street: synced". */
