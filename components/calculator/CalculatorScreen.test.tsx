@@ -31,7 +31,7 @@ it('goes from Home to a gold sheet count on the keypad, with haptics, and copies
 
 it('pre-fills from a link and reads lengths aloud as words', async () => {
   await openApp(`/calc/fraction?value=${encodeURIComponent(`3' 5 3/8"`)}`);
-  expect(await screen.findByLabelText('Length, 3 feet 5 and 3 eighths inches')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Length or sum, 3 feet 5 and 3 eighths inches')).toBeOnTheScreen();
   expect(screen.queryByTestId('result-panel')).toBeNull();
   await tap('calculate');
   expect(await screen.findByTestId('result-primary')).toHaveTextContent('41.375 in');
