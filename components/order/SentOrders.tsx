@@ -1,25 +1,18 @@
-import { View } from 'react-native';
-
 import { AppText } from '@/components/ui/AppText';
 import { Button, ButtonRow } from '@/components/ui/Button';
-import { Card, ValueRow } from '@/components/ui/Card';
+import { Card } from '@/components/ui/Card';
 import { Fold } from '@/components/ui/Fold';
 import { formatDateOrTime } from '@/lib/dates';
 import { total } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
 import { stands } from '@/lib/projects/numbered';
-import {
-  amountText,
-  dayText,
-  deliveryDetails,
-  linesOf,
-  orderTitle,
-  placesOf,
-} from '@/lib/projects/orders/wording';
+import { dayText, deliveryDetails, linesOf, orderTitle, placesOf } from '@/lib/projects/orders/wording';
 import type { Project, SentOrder } from '@/lib/projects/project';
 import { supplierName } from '@/lib/projects/suppliers';
 import { goTo } from '@/stores/app/navigation';
 import { sendAsText, withdrawOrder } from '@/stores/projects/sending';
+
+import { QuantityRows } from './QuantityRows';
 
 function summaryOf({ date, content }: SentOrder): string {
   const lines = linesOf(content);
@@ -41,11 +34,7 @@ function Contents({ order }: { order: SentOrder }) {
   return (
     <>
       {details.length > 0 && <AppText variant="small">{details.join('\n')}</AppText>}
-      <View>
-        {linesOf(content).map((line) => (
-          <ValueRow key={line.id} label={line.name} value={amountText(line.quantity, line.units)} />
-        ))}
-      </View>
+      <QuantityRows lines={linesOf(content)} />
       <ButtonRow>
         <Button testID="sent-order-text" label="Send again" grow onPress={() => sendAsText(order)} />
         <Button

@@ -1,7 +1,7 @@
 import { Callout } from '@/components/ui/Callout';
 import { boardName } from '@/lib/calculators/drywall/boards';
+import { isAtYard } from '@/lib/calculators/drywall/job-facts';
 import { boardFromId } from '@/lib/calculators/drywall/order';
-import { stockedSizes } from '@/lib/calculators/drywall/stock';
 import { joinWithAnd } from '@/lib/lists';
 import type { Project } from '@/lib/projects/project';
 
@@ -10,7 +10,7 @@ export function YardWarning({ project: { lengths }, lines }: { project: Project;
   if (!lengths) return null;
   const missing = lines
     .flatMap(({ id }) => boardFromId(id) ?? [])
-    .filter(({ type, size }) => !stockedSizes(lengths, type).includes(size));
+    .filter((board) => !isAtYard(board, lengths));
   if (!missing.length) return null;
   return (
     <Callout

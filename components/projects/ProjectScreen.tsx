@@ -13,7 +13,7 @@ import { Spinner } from '@/components/ui/Spinner';
 import { gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import type { Job } from '@/lib/projects/job/job';
-import type { Project } from '@/lib/projects/project';
+import { hasPaper, type Project } from '@/lib/projects/project';
 import { goTo } from '@/stores/app/navigation';
 import { endVisit } from '@/stores/projects/destination';
 import { showProjectMenu } from '@/stores/projects/project-menu';
@@ -47,7 +47,7 @@ function JobAction({ section, job }: JobSectionProps) {
 }
 
 function OpenProject({ project }: { project: Project }) {
-  const { id, name, calculations, extras } = project;
+  const { id, name } = project;
   const job = useJob(project);
   const section = useSection(id);
   const sideBySide = useWindowDimensions().width >= size.tablet * textScale();
@@ -62,7 +62,7 @@ function OpenProject({ project }: { project: Project }) {
       testID="export-pdf"
       label="Export PDF"
       grow
-      disabled={!calculations.length && !extras.length}
+      disabled={!hasPaper(project)}
       onPress={() => goTo(`/projects/${id}/pdf`)}
     />
   );
@@ -98,11 +98,11 @@ function OpenProject({ project }: { project: Project }) {
       {sideBySide ? (
         <View style={styles.columns}>
           <View style={styles.column}>
-            <SectionTabs sections={['rooms']} shown="rooms" />
+            <SectionTabs inset sections={['rooms']} shown="rooms" />
             {rooms}
           </View>
           <View style={styles.column}>
-            <SectionTabs sections={['order', 'bid']} shown={second} onChoose={choose} />
+            <SectionTabs inset sections={['order', 'bid']} shown={second} onChoose={choose} />
             <JobSection section={second} job={job} />
           </View>
         </View>

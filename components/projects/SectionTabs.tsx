@@ -8,11 +8,11 @@ import type { Section } from '@/stores/projects/section';
 
 const TITLES: Record<Section, string> = { rooms: 'Rooms', order: 'Order', bid: 'Bid' };
 
-type Props = { sections: Section[]; shown: Section; onChoose?: (section: Section) => void };
+type Props = { sections: Section[]; shown: Section; onChoose?: (section: Section) => void; inset?: boolean };
 
-export function SectionTabs({ sections, shown, onChoose }: Props) {
+export function SectionTabs({ sections, shown, onChoose, inset }: Props) {
   return (
-    <View role="tablist" style={styles.tabs}>
+    <View role="tablist" style={[styles.tabs, inset && styles.inset]}>
       {sections.map((section) => (
         <Touch
           key={section}
@@ -37,6 +37,7 @@ export function SectionTabs({ sections, shown, onChoose }: Props) {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', backgroundColor: colour.bar },
+  inset: { marginHorizontal: gap.lg },
   tab: {
     flexGrow: 1,
     flexBasis: 'auto',

@@ -1,6 +1,7 @@
 import { ProjectGate } from '@/components/job/ProjectGate';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
+import { hasPaper } from '@/lib/projects/project';
 import { goBack } from '@/stores/app/navigation';
 
 import { ReportPreview, TITLE } from './ReportPreview';
@@ -8,7 +9,7 @@ import { ReportPreview, TITLE } from './ReportPreview';
 export const ReportScreen = () => (
   <ProjectGate title={TITLE}>
     {(project) =>
-      project.calculations.length || project.extras.length || project.bids.length || project.orders.length ? (
+      hasPaper(project) ? (
         <ReportPreview project={project} />
       ) : (
         <Frame title={TITLE}>

@@ -67,6 +67,8 @@ type Planning<Room> = {
   /** The fields that choose its sheets, and the changes that put it in a yard's lengths. Null when it needs none. */
   sheetFields: readonly string[];
   inLengths(input: Room, lengths: string): Form | null;
+  /** The same for its extra sheets alone, if the yard has run out of one of the materials that it is `lacking`. */
+  extrasInLengths(input: Room, lengths: string, lacking: readonly string[]): Form | null;
 };
 
 /** The marks that an edit has left with no piece or stake, and how to say so. */

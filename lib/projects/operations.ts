@@ -8,7 +8,7 @@ import { sameData } from '@/lib/same-data';
 
 import { carriedOver, nextPriceTime } from './carried-over';
 import { positionOf } from './floors';
-import type { RoomEdit } from './job/catch-up';
+import { partInputs, type RoomEdit } from './job/catch-up';
 import type { Library } from './library';
 import { nextNumber, stands } from './numbered';
 import { pricingOperations } from './pricing-operations';
@@ -74,11 +74,15 @@ export function createOperations(
     return { projectId, createdAt, position: undefined };
   }
 
-  /** A result that has only been worked again since is still the same room. */
+  /** A result that has only been worked again since, as in other lengths, is still the same room. */
   const holds = (
     saved: SavedCalculation | null,
     { calculation, label = saved?.label }: RoomEdit['changes'],
-  ) => saved?.label === label && (!calculation || sameData(saved?.calculation?.inputs, calculation.inputs));
+  ) =>
+    saved?.label === label &&
+    (!calculation ||
+      (!!saved?.calculation &&
+        sameData(partInputs(saved.calculation).others, partInputs(calculation).others)));
 
   /** The app's own edits give way to any that was made meanwhile. */
   function workAgain(batch: WriteBatch, edits: readonly RoomEdit[]) {

@@ -60,3 +60,7 @@ export const hasPlan = (saved: SavedCalculation): saved is Readable =>
 /** Whether this release has the calculator that made it, at that version. */
 export const canReopen = ({ calculation }: SavedCalculation): boolean =>
   !!calculation && calculation.inputVersion <= (calculatorOf(calculation)?.version ?? 0);
+
+/** Whether there is anything to print. */
+export const hasPaper = ({ calculations, extras, bids, orders }: Project): boolean =>
+  [calculations, extras, bids, orders].some(({ length }) => length > 0);

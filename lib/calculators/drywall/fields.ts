@@ -140,6 +140,17 @@ export const DRYWALL_FIELDS = {
   joists: { ...ROOM_FIELDS.joists, picker: true, fold: FOLD.board },
   extraSheets: { ...SPARE, label: 'Extra sheets', when: isMeasured },
   extraCeilingSheets: { ...SPARE, label: 'Extra ceiling sheets', when: ceilingDiffers },
+  /** The yard's lengths, where it ran out of one of the room's before its extra sheets were ordered. */
+  extraStock: {
+    kind: 'text',
+    label: 'Lengths for extra sheets',
+    maxLength: 500,
+    hidden: true,
+    quiet: true,
+    keepsChoices: true,
+    when: (form: Form) =>
+      form.sheet === 'mixed' && Number(form.extraSheets) + Number(form.extraCeilingSheets) > 0,
+  },
   planSheets: { ...PLAN_SHEETS, label: 'Sheets added for the plan' },
   planCeilingSheets: { ...PLAN_SHEETS, label: 'Ceiling sheets added for the plan', when: ceilingDiffers },
   planOthers: { ...FOR_THE_PLAN, ...COUNTS, label: 'Other boards added for the plan' },

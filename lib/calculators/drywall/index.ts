@@ -17,7 +17,7 @@ import { checkBoard } from './check-board';
 import { shortageText } from './cover';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
 import { summariseRoom } from './item-text';
-import { inYardLengths, JOB_FACTS } from './job-facts';
+import { extrasInYardLengths, inYardLengths, JOB_FACTS } from './job-facts';
 import { boardsToHang, orderByArea, orderByCount, tallied, withPlanned } from './order';
 import { planDrawings } from './plan/scenes';
 import { isAllTicked, lostMarks } from './plan/ticks';
@@ -80,8 +80,9 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
     shortage: shortageText,
     hung: hungIn,
     isAllTicked: (room, ticks) => isAllTicked(surfacesIn(room), ticks),
-    sheetFields: ['sheet', 'stock', 'waste'],
+    sheetFields: ['sheet', 'stock', 'extraStock', 'waste'],
     inLengths: inYardLengths,
+    extrasInLengths: extrasInYardLengths,
   },
   ticking: {
     sides: (room) => wallsOf(room).map(({ length }) => length.valueOf()),

@@ -2,14 +2,14 @@ import type { JobFacts, SheetGoods } from '@/lib/calculation/job-facts';
 import type { Form } from '@/lib/forms/fields';
 import { ZERO } from '@/lib/measure/exact';
 
-import { BOARD_TYPES, boardName, sheetArea, SHEETS, type SheetSize } from './boards';
+import { BOARD_TYPES, boardName, sheetArea, SHEETS, type Board, type SheetSize } from './boards';
 import { COVERAGE_FIELDS } from './coverage-fields';
 import type { RoomInput } from './fields';
 import { laborIn, measuresOf } from './labor';
 import { boardFromId } from './order';
 import { surfacesIn } from './planning';
 import { scopeOf } from './scope';
-import { isWide, lengthLabel, readStock } from './stock';
+import { isWide, lengthLabel, readStock, stockedSizes } from './stock';
 import { boardWeight } from './supplies';
 
 /** 12', or the whole size where it is not 4' wide. */
@@ -44,6 +44,7 @@ export const JOB_FACTS: JobFacts<RoomInput> = {
   buying: [
     'sheet',
     'stock',
+    'extraStock',
     'waste',
     'ceilingSheet',
     'hang',
@@ -60,4 +61,13 @@ export function inYardLengths(room: RoomInput, stock: string): Form | null {
   const lacksWidth = isWide(room.sheet) && !readStock(stock).sizes.some(isWide);
   const standsUp = room.hang === 'auto' && surfacesIn(room).some(({ standUp }) => standUp);
   return lacksWidth || standsUp ? null : { sheet: 'mixed', stock };
+}
+
+export const isAtYard = ({ type, size }: Board, stock: string): boolean =>
+  stockedSizes(stock, type).includes(size);
+
+export function extrasInYardLengths(room: RoomInput, stock: string, lacking: readonly string[]): Form | null {
+  const hasExtras = room.sheet === 'mixed' && (room.extraSheets > 0 || room.extraCeilingSheets > 0);
+  const isGone = lacking.flatMap((id) => boardFromId(id) ?? []).some((board) => !isAtYard(board, stock));
+  return hasExtras && isGone && room.extraStock !== stock ? { extraStock: stock } : null;
 }

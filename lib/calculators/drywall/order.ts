@@ -18,7 +18,7 @@ import { boardOf, coveredSurfaces, coveringsOf, type Covering } from './covering
 import type { RoomInput } from './fields';
 import { sheetsForPatch } from './patches';
 import type { HangingPlan } from './plan';
-import { isWide } from './stock';
+import { isWide, stockedSizes } from './stock';
 import { areaHung, measureRoom, type CoveredArea, type Takeoff } from './takeoff';
 
 export const SHEET = { one: 'sheet', many: 'sheets' };
@@ -100,10 +100,16 @@ export function orderByArea(room: RoomInput, { parts }: Takeoff): BoardLine[] {
 /** Just these sheets, and any extras in the length that is used most. */
 export function orderByCount(room: RoomInput, counts: readonly BoardCount[]): BoardLine[] {
   const { walls, ceiling } = coveringsOf(room);
-  const mostUsed = (covering: Covering) =>
-    counts
-      .filter(({ board }) => board.type === covering.type && covering.sizes.includes(board.size))
-      .sort((a, b) => b.sheets - a.sheets)[0]?.board ?? boardOf(covering);
+  function mostUsed(covering: Covering): Board {
+    const { type } = covering;
+    const atYard = room.extraStock ? stockedSizes(room.extraStock, type) : [];
+    const sizes = atYard.length ? atYard : covering.sizes;
+    const [used] = counts
+      .filter(({ board }) => board.type === type && sizes.includes(board.size))
+      .sort((a, b) => b.sheets - a.sheets);
+    const [longest] = atYard.flatMap((size) => (isWide(size) ? [] : { type, size })).sort(longestFirst);
+    return used?.board ?? longest ?? boardOf(covering);
+  }
   const needs = counts.map(({ board, sheets }) => ({ board, amount: exact(sheets) }));
   return linesFor(room, needs, mostUsed(walls), mostUsed(ceiling));
 }

@@ -8,9 +8,10 @@ import { mapBetweenTaps } from '@/lib/pace';
 import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
 
-import { isOrdered, lengthsFor } from '../orders/ordered';
+import { isOrdered, lengthsFor, orderedFor } from '../orders/ordered';
 import { calculatorOf, hasPlan, type Project, type Readable, type SavedCalculation } from '../project';
 import { isHung } from './progress';
+import { boardFor } from './sheets';
 
 export type TicksOf = (calculationId: string) => Ticks;
 
@@ -55,6 +56,20 @@ function sheetChanges(project: Project, saved: Readable, ticks: Ticks): Form | n
   return saved.ownLengths ? null : inLengths(saved.calculation, lengths);
 }
 
+/** An ordered room that has come up short takes its extra sheets in a length that the yard still has. */
+function extraChanges(project: Project, saved: Readable): Form | null {
+  if (!project.lengths || !isOrdered(project, saved)) return null;
+  const lacking = boardFor(saved.calculation).flatMap(({ board: { id }, sheets }) =>
+    sheets > orderedFor(project, saved, id) ? id : [],
+  );
+  const calculator = calculatorOf(saved.calculation);
+  const input = calculator?.inputOf(saved.calculation);
+  return (input ? calculator?.planning?.extrasInLengths(input, project.lengths, lacking) : null) ?? null;
+}
+
+const changesDue = (project: Project, saved: Readable, ticks: Ticks) =>
+  sheetChanges(project, saved, ticks) ?? extraChanges(project, saved);
+
 /** Its board is on its way or on the wall, so the job's lengths no longer move it. */
 export const isSettled = (project: Project, saved: SavedCalculation, ticks: Ticks): boolean =>
   isOrdered(project, saved) || isHung(saved, ticks);
@@ -65,7 +80,7 @@ const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
     .filter(
       (saved) =>
         !calculatorOf(saved.calculation)?.isCurrent(saved.calculation, ticksOf(saved.id)) ||
-        sheetChanges(project, saved, ticksOf(saved.id)),
+        changesDue(project, saved, ticksOf(saved.id)),
     );
 
 export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
@@ -74,7 +89,7 @@ export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
 async function catchUpRoom(project: Project, saved: Readable, ticks: Ticks): Promise<RoomEdit | null> {
   const was = saved.calculation;
   const calculator = calculatorOf(was);
-  const changes = sheetChanges(project, saved, ticks);
+  const changes = changesDue(project, saved, ticks);
   const changed = changes && (await calculator?.change(was, changes, ticks));
   if (changed && !('errors' in changed)) {
     const beforePlan = lengthsFor(project, saved) ? (saved.beforePlan ?? partInputs(was).sheets) : undefined;

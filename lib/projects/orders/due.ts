@@ -13,7 +13,7 @@ import { orderFor, type OrderLine } from '../order';
 import type { Readable, SavedCalculation } from '../project';
 import { suppliersOf, type Supplier } from '../suppliers';
 import { folded } from '../text';
-import { orderedSoFar, roomKey } from './ordered';
+import { orderedFor, orderedSoFar, roomKey } from './ordered';
 
 export type DueLine = {
   line: OrderLine;
@@ -67,7 +67,7 @@ export function dueLines(job: Job, supplier: Supplier, floors: readonly string[]
     const quantity = larger(together(id).quantity.sub(setAside), spoils(line) ? fresh(id).quantity : ZERO);
     if (!board) return { line, quantity, rooms: [] };
 
-    const stocked = (saved: Readable) => ordered.rooms.get(roomKey(saved))?.sheets.get(id) ?? 0;
+    const stocked = (saved: Readable) => orderedFor(project, saved, id);
     const rooms = sources
       .filter(({ saved }) => isChosen(saved))
       .map(({ saved, amount }) => ({ saved, sheets: amount.valueOf() - stocked(saved) }))

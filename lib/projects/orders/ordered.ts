@@ -51,5 +51,8 @@ export const orderedSoFar = onceEach((orders: Project['orders']): Ordered => {
 export const lengthsFor = ({ orders, lengths = '' }: Project, saved: SavedCalculation): string =>
   orderedSoFar(orders).rooms.get(roomKey(saved))?.lengths ?? lengths;
 
+export const orderedFor = ({ orders }: Project, saved: SavedCalculation, material: string): number =>
+  orderedSoFar(orders).rooms.get(roomKey(saved))?.sheets.get(material) ?? 0;
+
 export const isOrdered = ({ orders }: Project, saved: SavedCalculation): boolean =>
   orderedSoFar(orders).rooms.has(roomKey(saved));

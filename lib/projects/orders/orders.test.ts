@@ -22,8 +22,10 @@ const TWELVES = 'board:regular:4x12';
 async function change(app, house, label, changes) {
   const saved = house.room(label);
   const calculation = await findCalculator('drywall').load().change(saved.calculation, changes, NO_TICKS);
-  await app.editRooms([userEdit(house.project(), saved, calculation)]);
+  const edits = [userEdit(house.project(), saved, calculation)];
+  await app.editRooms(edits);
   await house.bringUpToDate();
+  return edits;
 }
 
 /** A 12×12 room is 528 sq ft, or 11 sheets of 4×12 with no waste. */
@@ -111,6 +113,25 @@ it('changes only the rooms not yet ordered when the yard runs out, and the rest 
   expect(byId(stillToOrder(house.job()))).toEqual(byId(house.job().order.lines));
   expect((await markOrdered(app, house)).number).toBe('2');
   expect(supplierText(house.project().orders[0])).toMatch(/^Withdrawn on .*Do not deliver/);
+});
+
+it('takes three more sheets for an ordered room in a length that the yard still has, until that is undone', async () => {
+  const { app, house } = await twoFloors();
+  await app.setSpares(house.id, 0);
+  await change(app, house, 'Den', { extraSheets: '1' });
+  await markOrdered(app, house);
+  await house.plan({ stock: '8,10' });
+  expect(stillToOrder(house.job())).toEqual([]);
+  const edits = await change(app, house, 'Kitchen', { extraSheets: '3' });
+  expect([byId(stillToOrder(house.job())), overOrdered(house.job())]).toEqual([
+    { 'board:regular:4x10': 3 },
+    [],
+  ]);
+  const order = await markOrdered(app, house);
+  await house.plan({ stock: '8,12' });
+  expect([stillToOrder(house.job()), overOrdered(house.job())]).toEqual([[], []]);
+  await app.undoRoomEdits(edits);
+  expect(byId(overOrdered(house.job()))).toEqual(sent(order));
 });
 
 it('gives each pour all its ready-mix, since what is left of the last has set', async () => {
