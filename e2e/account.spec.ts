@@ -50,6 +50,17 @@ test('a forgotten password is reset with the mailed code, which signs out the ot
 
   await secondDevice.reload();
   await expect(secondDevice.getByTestId('account')).toContainText('You were signed out');
+  await secondDevice.goto('/');
+  await expect(secondDevice.getByTestId('signed-out')).toContainText('You were signed out');
+  await expectAccessible(secondDevice);
+  await secondDevice.getByTestId('signed-out-dismiss').click();
+  await secondDevice.reload();
+  await secondDevice.getByTestId('credit-badge').click();
+  await expect(secondDevice.getByTestId('signed-out')).toHaveCount(0);
+  await expectAccessible(secondDevice);
+  await secondDevice.getByTestId('paywall-sign-in').click();
+  await submitAccountForm(secondDevice, { password: 'a new password' });
+  await expect(secondDevice.getByTestId('account-name')).toContainText(email);
 });
 
 test('"expire now" ends Pro on every device of the account', async ({ page, secondDevice }) => {

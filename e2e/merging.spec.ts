@@ -1,4 +1,5 @@
-import { expectSync, register, signIn } from './support/account';
+import { expectAccessible } from './support/access';
+import { expectSync, inFront, register, signIn } from './support/account';
 import { expect, keyIn, startAsPro, tapKeys, test } from './support/app';
 import {
   downloadedBy,
@@ -17,17 +18,17 @@ const ROOMS = [
 ];
 const sheets = (page) => page.getByTestId('job-sheets');
 
-async function startSynced(page, rooms = ROOMS) {
+async function startSynced(page, rooms = ROOMS, details = {}) {
   await startAsPro(page);
-  const id = await startWithProject(page, 'Smith', rooms);
+  const id = await startWithProject(page, 'Smith', rooms, details);
   const email = await register(page);
   await expectSync(page, 'Everything is synced');
   return { email, job: `/projects/${id}` };
 }
 
 /** Both have the job open, and can't sync until `sync` is called. */
-async function startApart(a, b, rooms) {
-  const { email, job } = await startSynced(a, rooms);
+async function startApart(a, b, rooms?, details?) {
+  const { email, job } = await startSynced(a, rooms, details);
   await signIn(b, email);
   await expectSync(b, 'Everything is synced');
   for (const device of [a, b]) {
@@ -84,6 +85,72 @@ test('edits to different things on two devices are all kept', async ({ page: a, 
     await openSection(device, 'order');
     await expect(device.getByTestId('order-list')).toContainText(/11 sheets.*Delivery/);
   }
+});
+
+test('two people on one job erase nothing of each other, and are shown what both changed', async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  const typed = (name) => ({ id: name, name, kind: 'material', quantity: '10', unit: '', cents: null });
+  const job = await startApart(a, b, ['Den', 'Loft'].map((label) => [label, 'drywall', { length: 15, width: 10 }]), {
+    extras: ['Blades', 'Delivery'].map(typed),
+  });
+  const line = (page, name) => page.getByTestId('order-line').filter({ hasText: name });
+
+  await a.getByTestId('calculation-row').first().click();
+  await keyIn(a, 'length', '25');
+  await a.getByTestId('calculate').click();
+  await saveResult(a);
+  await a.goto(job);
+  await openDetails(a);
+  await submit(a, { notes: 'Dog in the yard' });
+  await openSection(a, 'order');
+  await line(a, 'Blades').click();
+  await submit(a, { quantity: '40' });
+  await line(a, 'Delivery').click();
+  await a.getByTestId('delete-line').click();
+  await expect(line(a, 'Delivery')).toHaveCount(0);
+
+  await b.getByTestId('change-rooms').click();
+  await b.getByTestId('height-9').click();
+  await b.getByTestId('apply-change').click();
+  await openDetails(b);
+  await submit(b, { notes: 'Gate code 4412' });
+  await openSection(b, 'order');
+  for (const [name, cents] of [
+    ['Blades', '6'],
+    ['Delivery', '7'],
+  ]) {
+    await line(b, name).click();
+    await submit(b, { cents });
+  }
+
+  for (const device of [a, b]) await sync(device);
+  // Opening the job from Home is enough to sync it.
+  await a.getByTestId('back').click();
+  await a.getByTestId('job-in-hand').click();
+  await b.goto(job);
+  for (const device of [a, b]) {
+    await expect(device.getByTestId('calculation-row').first()).toContainText("25' × 10' × 9'");
+    await expectSync(device, 'Everything is synced');
+    await expect(device.getByTestId('left-out-line')).toContainText('Delivery came back, left out');
+    await expect(inFront(device, 'sync-conflict')).toContainText(
+      /Now: Gate code 4412\s+Other: Dog in the yard/,
+    );
+    await expectAccessible(device);
+    // 70' and 50' of 9' wall, with 10% waste, are 22 and 16 sheets.
+    await expect(sheets(device)).toHaveText('38');
+    await openSection(device, 'order');
+    await expect(device.getByTestId('order-total')).toHaveText('$240.00');
+  }
+
+  await inFront(a, 'conflict-keep-both').dblclick();
+  await a.getByTestId('count-line').click();
+  await expect(a.getByTestId('order-total')).toHaveText('$310.00');
+  await expectSync(a, 'Everything is synced');
+  await b.reload();
+  await expect(b.getByTestId('project-client')).toContainText(/Gate code 4412\s+Dog in the yard$/);
+  await expect(b.getByTestId('sync-conflict').or(b.getByTestId('left-out-line'))).toHaveCount(0);
 });
 
 test('a client that syncs in under an open dialog is kept', async ({ page: a, secondDevice: b }) => {

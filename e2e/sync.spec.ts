@@ -186,8 +186,9 @@ test('a logo from one device and a phone number from another are both kept', asy
 });
 
 for (const [fate, loseOwner] of Object.entries({
-  async 'is deleted here'(page) {
+  async 'is deleted here and hands its work on'(page) {
     await page.getByTestId('open-delete-account').click();
+    await page.getByTestId('after-delete-hand-on').click();
     await submitAccountForm(page, { password: PASSWORD });
     await page.getByTestId('open-register').waitFor();
   },
@@ -214,7 +215,7 @@ for (const [fate, loseOwner] of Object.entries({
     await loseOwner(page);
 
     await signIn(page, next);
-    await expect(page.getByText('Add this work to your account?')).toBeVisible();
+    await expect(page.getByText('Is this work yours?')).toBeVisible();
     await secondDevice.goto('/projects');
     await expectSync(secondDevice, 'Everything is synced');
     await expect(secondDevice.getByText('No projects yet')).toBeVisible();
@@ -228,28 +229,87 @@ for (const [fate, loseOwner] of Object.entries({
     await expect(secondDevice.getByTestId('setting-companyName')).toHaveValue('Ben Drywall');
   });
 
-test('after the account is deleted on another device, a new one is asked about the projects', async ({
+test("a deleted account's work goes only to its owner, with a second device's unsent note", async ({
   page,
   secondDevice,
 }) => {
-  await signIn(secondDevice, await startSynced(page));
-  await secondDevice.getByTestId('open-delete-account').click();
-  await submitAccountForm(secondDevice, { password: PASSWORD });
-  await secondDevice.getByTestId('open-register').waitFor();
+  const email = await startSynced(page);
+  await signIn(secondDevice, email);
+  await expectSync(secondDevice, 'Everything is synced');
+  await secondDevice.route('**/sync/**', (route) => route.abort());
+  await secondDevice.goto('/projects');
+  await rows(secondDevice).click();
+  await fromMenu(secondDevice, 'calculation', 'Kitchen', 'note');
+  await secondDevice.getByRole('textbox').fill('Skylight');
+  await secondDevice.getByTestId('prompt-confirm').click();
+  await expectSync(secondDevice, '1 change waiting');
+  await calculate(page, 'paint', { length: 17, width: 10, height: 8 });
+
+  // The reply to the delete is lost.
+  await page.route('**/account', async (route) =>
+    route.request().method() === 'DELETE' ? route.fetch().then(() => route.abort()) : route.fallback(),
+  );
+  await page.goto('/account');
+  await page.getByTestId('open-delete-account').click();
+  await expectAccessible(page);
+  await submitAccountForm(page, { password: PASSWORD });
+  await expect(page.getByTestId('account-deleted')).toContainText('still on this device');
 
   await register(page);
-  await expect(page.getByText('Add this work to your account?')).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('button', { name: 'Cancel' }).click();
-  await expect(page).toHaveURL(/account/);
-  await page.goto('/projects');
-  await expect(page.getByText('No projects yet')).toBeVisible();
+  await expectSync(page, /synced|Pro/);
+  await expect(page.getByTestId('unclaimed-work').or(page.getByText(email))).toHaveCount(0);
+  await page.getByTestId('sign-out').click();
 
-  await page.goto('/account');
-  await page.getByTestId('unclaimed-work').click();
+  await page.getByTestId('open-register').click();
+  await submitAccountForm(page, { email, password: PASSWORD });
+  await expectAccessible(page);
   await page.getByTestId('prompt-confirm').click();
   await expect(page.getByTestId('notice')).toContainText('Added to');
-  await expect(page.getByTestId('unclaimed-work')).toHaveCount(0);
+  await page.getByTestId('sync-plans').click();
+  await page.getByTestId('paywall-buy').click();
+  await expectSync(page, 'Everything is synced');
+
+  await secondDevice.unrouteAll();
+  await secondDevice.goto('/account');
+  await expect(secondDevice.getByTestId('account-deleted')).toBeVisible();
+  await signIn(secondDevice, email);
+  await secondDevice.getByRole('button', { name: 'Cancel' }).click();
+  await expectAccessible(secondDevice);
+  await secondDevice.getByTestId('unclaimed-work').click();
+  await secondDevice.getByTestId('prompt-confirm').click();
+  await expect(secondDevice.getByTestId('unclaimed-work')).toHaveCount(0);
+  await expectSync(secondDevice, 'Everything is synced');
+
   await page.goto('/projects');
-  await expect(rows(page)).toContainText('Oak Street');
+  await rows(page).click();
+  await expect(page.getByTestId('calculation-row')).toContainText('Skylight');
+  await page.goto('/calc/paint');
+  await expect(page.getByTestId('field-length')).toContainText('17');
+});
+
+test('a project made after someone signed out goes to its maker, who can erase it with their account', async ({
+  page,
+}) => {
+  const first = await startSynced(page);
+  await page.getByTestId('sign-out').click();
+  await page.getByTestId('open-register').waitFor();
+  await calculate(page, 'drywall', ROOM);
+  await saveResult(page, { project: 'Elm Street' });
+
+  await register(page);
+  await expect(page.getByText(/1 project made while signed out/).last()).toBeVisible();
+  await page.getByTestId('prompt-confirm').click();
+  await expect(page.getByTestId('notice')).toContainText('Added to');
+  await page.goto('/projects');
+  await expect(rows(page)).toHaveText([/Elm Street/]);
+
+  await page.goto('/account');
+  await page.getByTestId('open-delete-account').click();
+  await page.getByTestId('after-delete-erase').click();
+  await submitAccountForm(page, { password: PASSWORD });
+  await expect(page.getByTestId('account-deleted')).toContainText('erased from this device');
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Elm Street');
+  await signIn(page, first);
+  await page.goto('/projects');
+  await expect(rows(page)).toHaveText([/Oak Street/]);
 });
