@@ -92,9 +92,14 @@ test('two people on one job erase nothing of each other, and are shown what both
   secondDevice: b,
 }) => {
   const typed = (name) => ({ id: name, name, kind: 'material', quantity: '10', unit: '', cents: null });
-  const job = await startApart(a, b, ['Den', 'Loft'].map((label) => [label, 'drywall', { length: 15, width: 10 }]), {
-    extras: ['Blades', 'Delivery'].map(typed),
-  });
+  const job = await startApart(
+    a,
+    b,
+    ['Den', 'Loft'].map((label) => [label, 'drywall', { length: 15, width: 10 }]),
+    {
+      extras: ['Blades', 'Delivery'].map(typed),
+    },
+  );
   const line = (page, name) => page.getByTestId('order-line').filter({ hasText: name });
 
   await a.getByTestId('calculation-row').first().click();

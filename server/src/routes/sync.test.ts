@@ -13,6 +13,28 @@ describe.each(DATABASES)('sync routes on %s', (_, open) => {
   afterEach(() => (server.clock.ahead = 0));
   afterAll(() => server.close());
 
+  test('a release is refused once a later one has written to the account, and a pull never is', async () => {
+    const push = async (fields, protocol?) =>
+      (await user.call('POST /sync/push', { json: { records: [wireRecord(fields)], protocol } })).status;
+    const start = async (protocol?) =>
+      (await user.call('PUT /entitlement', { json: { receipt: null, protocol } })).status;
+    const [release1, release2] = [{}, { base: null }];
+    expect([await push(release1), await push(release2), await push(release1), await start()]).toEqual([
+      200, 200, 426, 200,
+    ]);
+    expect([await push(release2, 3), await push(release2), await start(), await start(3)]).toEqual([
+      200, 426, 426, 200,
+    ]);
+    expect((await user.pullAll()).records).toHaveLength(3);
+  });
+
+  test('a delete that is based on the stored edit is written, though its time is earlier', async () => {
+    const held = wireRecord({ updatedAt: 2000 });
+    await user.push(held);
+    await user.push(wireRecord({ id: held.id, base: held.editId, deleted: true, body: null }));
+    expect((await user.pullAll()).records).toMatchObject([{ deleted: true, updatedAt: 1000 }]);
+  });
+
   test('a body comes back exactly as it was sent', async () => {
     const bodies = [
       '{"name":"屋根 🏠 \'; drop table records --"}',
