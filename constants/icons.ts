@@ -84,6 +84,7 @@ export const GLYPHS = {
   'key-outline': '\uf3a4',
   'keypad': '\uf3a6',
   'keypad-outline': '\uf3a7',
+  'layers': '\uf3af',
   'layers-outline': '\uf3b0',
   'list': '\uf3bb',
   'lock-closed-outline': '\uf3c8',

@@ -9,6 +9,7 @@ import { ShowMore } from '@/components/ui/ShowMore';
 import { byFloor, floorTitle } from '@/lib/projects/floors';
 import { titleOf, type Project } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
+import { moveToFloor } from '@/stores/projects/job';
 import { operations } from '@/stores/projects/library';
 
 import { FloorChips } from './FloorChips';
@@ -32,7 +33,7 @@ function Arrange({ project }: { project: Project }) {
       <FloorChips
         project={project}
         floor={chosen.floor}
-        onChange={(floor) => requirePro() && operations.editCalculation(chosen.id, { floor })}
+        onChange={(floor) => requirePro() && moveToFloor(chosen.id, floor)}
       />
       <ButtonRow>
         <Button

@@ -1,7 +1,10 @@
+import type { ReactNode } from 'react';
+
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { DRYWALL_FIELDS } from '@/lib/calculators/drywall/fields';
+import { choiceLabel, FLOOR_FIELDS, floorOptions } from '@/lib/calculators/drywall/floor-board';
 import { textScale } from '@/lib/device/text-scale';
 import type { Option } from '@/lib/forms/fields';
 import { pick } from '@/stores/app/prompts';
@@ -9,15 +12,17 @@ import { pick } from '@/stores/app/prompts';
 import { HeightChips } from './HeightChips';
 
 const UNCHANGED = { value: 'unchanged', label: 'As they are' };
-const { board, sheet, finish } = DRYWALL_FIELDS;
 
-/** Backer and its small sheet are for a surround, never a whole room. */
-const forRooms = (options: readonly Option[]) =>
-  options.filter(({ value }) => value !== 'backer' && value !== '3x5');
+type Choice = { name: keyof RoomChanges; title: string; options: readonly Option[] };
 
-const CHOICES = [
-  { name: 'board', title: 'Board', options: forRooms(board.options) },
-  { name: 'sheet', title: 'Sheet', options: forRooms(sheet.options) },
+const CHOICES: readonly Choice[] = [
+  ...FLOOR_FIELDS.map((name) => ({ name, title: choiceLabel(name), options: floorOptions(name) })),
+  // The small sheet is for a surround, never a whole room.
+  {
+    name: 'sheet',
+    title: 'Sheet',
+    options: DRYWALL_FIELDS.sheet.options.filter(({ value }) => value !== '3x5'),
+  },
   {
     name: 'waste',
     title: 'Waste',
@@ -26,17 +31,16 @@ const CHOICES = [
       label: `${value}%`,
     })),
   },
-  {
-    name: 'finish',
-    title: 'Finish level',
-    options: finish.options.map(({ value }) => ({ value, label: `Level ${value}` })),
-  },
-] as const;
+];
 
-type Props = { changes: RoomChanges; onChange: (change: (before: RoomChanges) => RoomChanges) => void };
+type Props = {
+  changes: RoomChanges;
+  onChange: (change: (before: RoomChanges) => RoomChanges) => void;
+  children: ReactNode;
+};
 
-export function ChangeChoices({ changes, onChange }: Props) {
-  async function choose({ name, title, options }: (typeof CHOICES)[number]) {
+export function ChangeChoices({ changes, onChange, children }: Props) {
+  async function choose({ name, title, options }: Choice) {
     const value = await pick({
       title,
       options: [UNCHANGED, ...options],
@@ -66,6 +70,7 @@ export function ChangeChoices({ changes, onChange }: Props) {
           );
         })}
       </ButtonRow>
+      {children}
     </Card>
   );
 }

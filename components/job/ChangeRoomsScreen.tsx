@@ -1,133 +1,87 @@
-import { useCallback, useState } from 'react';
-import { View } from 'react-native';
+import { useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { Callout } from '@/components/ui/Callout';
-import { Card } from '@/components/ui/Card';
-import { Frame } from '@/components/ui/Frame';
-import { ShowMore } from '@/components/ui/ShowMore';
-import { useSubmit } from '@/components/ui/use-submit';
-import { useWorkedOut } from '@/components/ui/use-worked-out';
-import { summaryOf } from '@/lib/calculators/describe';
-import { BOARD_TYPES } from '@/lib/calculators/drywall/boards';
-import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
-import { roomOf } from '@/lib/calculators/drywall/room-plan';
-import { causeOf } from '@/lib/failure';
-import { formatCount } from '@/lib/measure/format';
+import { Toggle } from '@/components/ui/Toggle';
+import { boardChanges, type RoomChanges } from '@/lib/calculators/drywall/change-room';
+import { isOrdinaryRoom, lostChoices } from '@/lib/calculators/drywall/floor-board';
+import type { Form } from '@/lib/forms/fields';
+import { joinWithAnd } from '@/lib/lists';
+import { choicesOn, departureText, floorEdit, roomForm } from '@/lib/projects/floor-choices';
 import { byFloor } from '@/lib/projects/floors';
-import { isReadable, titleOf, type Project, type Readable } from '@/lib/projects/project';
-import { requirePro } from '@/stores/account/billing';
-import { reportUnexplained } from '@/stores/app/failures';
-import { applyRevision, workOutRevision } from '@/stores/projects/job';
+import { titleOf, type Project, type Readable } from '@/lib/projects/project';
 
 import { ChangeChoices } from './ChangeChoices';
-import { ChangeSummary, shortDifference } from './ChangeSummary';
 import { ProjectGate } from './ProjectGate';
-import { TickRow } from './TickRow';
+import { RevisionFrame } from './RevisionFrame';
+import { RoomChecklist } from './RoomChecklist';
+import { drywallRooms, roomDetail, startsChecked } from './rooms-to-change';
 
 const TITLE = 'Change rooms';
 
-/** With its board, so that a bath or a garage is not given the house's by oversight. */
-function detailOf({ floor, calculation }: Readable): string {
-  const room = roomOf(calculation);
-  const board = room && room.mode !== 'tally' && room.board !== 'regular' && BOARD_TYPES[room.board].label;
-  return [floor, summaryOf(calculation), board].filter(Boolean).join(' · ');
+/** The floors that are checked as a whole, but for their baths, garages and hung rooms. One room makes no floor. */
+const wholeFloors = (rooms: readonly Readable[], ids: ReadonlySet<string>): string[] =>
+  byFloor(rooms, ({ floor }) => floor).flatMap(({ floor, items }) => {
+    const ordinary = items.filter(
+      (saved) => startsChecked(saved) && isOrdinaryRoom(roomForm(saved.calculation)),
+    );
+    const isWhole = ordinary.length > 0 && ordinary.every(({ id }) => ids.has(id));
+    return isWhole && items.filter(({ id }) => ids.has(id)).length > 1 ? floor : [];
+  });
+
+function lossText(project: Project, rooms: readonly Readable[], changes: Form): string {
+  const [first, ...others] = rooms.flatMap((saved) => {
+    const lost = lostChoices(
+      roomForm(saved.calculation),
+      choicesOn(project, saved.floor, 'drywall'),
+      changes,
+    );
+    return lost ? { title: titleOf(saved), lost } : [];
+  });
+  const more = others.length > 2 ? [`${others.length} more rooms`] : others.map(({ title }) => title);
+  const also = more.length ? ` It replaces the board chosen for ${joinWithAnd(more)} too.` : '';
+  return first ? `This replaces ${first.title}'s own ${first.lost}.${also}` : '';
 }
 
 function ChangeRooms({ project }: { project: Project }) {
-  const rooms = byFloor(
-    project.calculations.filter(isReadable).filter(({ calculation }) => roomOf(calculation)),
-    ({ floor }) => floor,
-  ).flatMap(({ items }) => items);
-  const [ids, setIds] = useState(() => new Set(rooms.flatMap(({ id, excluded }) => (excluded ? [] : id))));
+  const rooms = drywallRooms(project);
+  const [ids, setIds] = useState<ReadonlySet<string>>(
+    () => new Set(rooms.filter(startsChecked).map(({ id }) => id)),
+  );
   const [changes, setChanges] = useState<RoomChanges>({});
-  const { submit, busy, failure } = useSubmit({ closes: true });
-
-  const work = useCallback(
-    (wanted: () => boolean) =>
-      workOutRevision(project.id, ids, changes, wanted).catch((cause: unknown) => {
-        reportUnexplained(cause);
-        return causeOf(cause);
-      }),
-    [project, ids, changes],
-  );
-  const isAsked = ids.size > 0 && Object.values(changes).some(Boolean);
-  const found = useWorkedOut(isAsked && !busy ? work : null);
-  const [revision, problem] = typeof found === 'string' ? [undefined, found] : [found, failure];
-  const [refused] = revision?.refused ?? [];
-  const ready = revision?.edits.length && !refused ? revision : null;
-
-  const toggle = (id: string) =>
-    setIds(
-      (before) => new Set(before.has(id) ? [...before].filter((other) => other !== id) : [...before, id]),
-    );
-  const working = isAsked && !found && !busy;
-  const hasAll = rooms.every(({ id }) => ids.has(id));
-  const [warned] = ready?.warned ?? [];
-  const waiting = !isAsked
-    ? 'Choose a change'
-    : !found
-      ? 'Working it out'
-      : revision && !refused
-        ? 'Nothing to change'
-        : "Can't be changed";
-  const footer = (
-    <>
-      {problem && <Callout testID="change-failed" tone="error" message={problem} />}
-      {warned && (
-        <Callout
-          testID="change-warning"
-          tone="warning"
-          message={`${titleOf(warned.saved)}: ${warned.message}`}
-        />
-      )}
-      {refused && (
-        <Callout
-          testID="change-refused"
-          tone="error"
-          message={`${titleOf(refused.saved)}: ${refused.message}. Uncheck it to go on.`}
-        />
-      )}
-      <Button
-        testID="apply-change"
-        look="filled"
-        large
-        label={ready ? `Change ${formatCount(ready.edits.length, 'room')}` : waiting}
-        caption={ready ? shortDifference(ready) : undefined}
-        disabled={!ready}
-        busy={busy || working}
-        onPress={() => ready && requirePro() && submit(() => applyRevision(ready))}
-      />
-    </>
-  );
+  const [forNewRooms, setForNewRooms] = useState(true);
+  const board = boardChanges(changes);
+  const floors = Object.keys(board).length ? wholeFloors(rooms, ids) : [];
+  const named = joinWithAnd(floors.filter(Boolean));
   return (
-    <Frame title={TITLE} footer={footer}>
-      <ChangeChoices changes={changes} onChange={setChanges} />
-      <Card>
-        <View>
-          <TickRow
-            testID="change-all"
-            title="All rooms"
-            detail={`${ids.size} of ${rooms.length} checked`}
-            ticked={hasAll}
-            onPress={() => setIds(new Set(hasAll ? [] : rooms.map(({ id }) => id)))}
+    <RevisionFrame
+      title={TITLE}
+      project={project}
+      ids={ids}
+      changes={changes}
+      floors={floorEdit(project, forNewRooms ? floors : [], 'drywall', board)}
+      warning={lossText(
+        project,
+        rooms.filter(({ id }) => ids.has(id)),
+        board,
+      )}
+    >
+      <ChangeChoices changes={changes} onChange={setChanges}>
+        {floors.length > 0 && (
+          <Toggle
+            testID="change-new-rooms"
+            label={`New rooms ${named && `on ${named} `}take it too`}
+            value={forNewRooms}
+            onChange={setForNewRooms}
           />
-          <ShowMore items={rooms} step={20} noun="rooms">
-            {(saved) => (
-              <TickRow
-                key={saved.id}
-                testID="change-row"
-                title={titleOf(saved)}
-                detail={detailOf(saved)}
-                ticked={ids.has(saved.id)}
-                onPress={() => toggle(saved.id)}
-              />
-            )}
-          </ShowMore>
-        </View>
-      </Card>
-      {ready && <ChangeSummary revision={ready} />}
-    </Frame>
+        )}
+      </ChangeChoices>
+      <RoomChecklist
+        testID="change"
+        rooms={rooms}
+        ids={ids}
+        onChange={setIds}
+        detailOf={(saved) => roomDetail(saved, departureText(project, saved))}
+      />
+    </RevisionFrame>
   );
 }
 

@@ -54,6 +54,9 @@ it("plans a job, changes its rooms and shares the client's bid", async () => {
   expect(Print.printToFileAsync.mock.lastCall[0].html.match(/\$[\d,.]+/g)).toEqual(['$691.20']);
 
   await tap('pdf-for-crew');
+  await tap('choose-drawings');
+  await tap('drawing-all');
+  await tap('drawings-done');
   await waitFor(() =>
     expect(screen.getByTestId('pdf-preview').props.source.html).toContain('Study · Wall 4'),
   );

@@ -1,16 +1,19 @@
 import { useCallback, useMemo } from 'react';
 
+import { RoomProgress } from '@/components/job/RoomProgress';
 import { Callout } from '@/components/ui/Callout';
 import { StayAwake } from '@/components/ui/StayAwake';
-import { toggled } from '@/lib/calculation/ticks';
+import { toggled, withTicks, type Ticks } from '@/lib/calculation/ticks';
 import type { RoomInput } from '@/lib/calculators/drywall/fields';
 import type { HangingPlan, Piece } from '@/lib/calculators/drywall/plan';
 import { markOf, tickedPieces } from '@/lib/calculators/drywall/plan/ticks';
 import { tooLargeText } from '@/lib/calculators/drywall/plan/wording';
-import { layoutUnder } from '@/lib/calculators/drywall/planning';
+import { allTicks, layoutUnder } from '@/lib/calculators/drywall/planning';
+import { isMarkedHung, withoutStages } from '@/lib/projects/job/progress';
 import { vibrate } from '@/stores/app/vibrate';
 import type { Editing } from '@/stores/calculator/editing';
 import { useTicks } from '@/stores/calculator/ticks';
+import { useSavedCalculation } from '@/stores/projects/library';
 
 import { CutList } from './CutList';
 import { Progress } from './Progress';
@@ -22,14 +25,20 @@ type Props = { plan: HangingPlan; room: RoomInput; editing: Editing };
 export function HangingPlanCard({ plan, room, editing }: Props) {
   const { sheets } = plan;
   const surfacePlans = useMemo(() => plan.surfacePlans.filter(({ pieces }) => pieces.length), [plan]);
-  const { ticks, change, clear } = useTicks(editing);
-  const ticked = useMemo(() => tickedPieces(plan, ticks), [plan, ticks]);
+  const { owner, ticks, change, clear } = useTicks(editing);
+  const saved = useSavedCalculation(owner);
+  // Room hung stands for a tick on every piece, and becomes those ticks once one is taken off.
+  const pieceByPiece = useCallback(
+    (own: Ticks) => (isMarkedHung(own) ? withoutStages(withTicks(own, allTicks(room, plan)), ['hung']) : own),
+    [plan, room],
+  );
+  const ticked = useMemo(() => tickedPieces(plan, pieceByPiece(ticks)), [pieceByPiece, plan, ticks]);
   const onToggle = useCallback(
     (piece: Piece) => {
       vibrate('choice');
-      change((before) => toggled(before, markOf(piece), layoutUnder(piece, room, plan)));
+      change((before) => toggled(pieceByPiece(before), markOf(piece), layoutUnder(piece, room, plan)));
     },
-    [change, plan, room],
+    [change, pieceByPiece, plan, room],
   );
   const notes = tooLargeText(plan.tooLarge);
   if (!notes.length && !sheets.length)
@@ -45,6 +54,7 @@ export function HangingPlanCard({ plan, room, editing }: Props) {
           <StayAwake />
           <Progress surfacePlans={surfacePlans} sheets={sheets.length} done={ticked.size} />
           <SurfacePlans surfacePlans={surfacePlans} room={room} ticked={ticked} onToggle={onToggle} />
+          {saved && <RoomProgress saved={saved} />}
           <CutList sheets={sheets} ticked={ticked} onToggle={onToggle} onClear={() => clear()} />
         </>
       )}

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RoomProgress } from '@/components/job/RoomProgress';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
@@ -10,6 +11,7 @@ import { goldQuantity } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { summaryOf, verdictOf } from '@/lib/calculators/describe';
 import { formatCount } from '@/lib/measure/format';
+import { departureText } from '@/lib/projects/floor-choices';
 import { roomWords } from '@/lib/projects/job/sheets';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
@@ -17,6 +19,7 @@ import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { openSaved } from '@/stores/calculator/editing';
 import { useHasUnsavedChanges } from '@/stores/calculator/saved-edits';
 import { showCalculationMenu } from '@/stores/projects/calculation-menu';
+import { library, useLibrary } from '@/stores/projects/library';
 
 const NOTE_SHOWN = 120;
 
@@ -30,10 +33,13 @@ function noteLine(note: string): string {
   return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
 }
 
-export const CalculationRow = memo(function CalculationRow({ saved }: { saved: SavedCalculation }) {
+type Props = { saved: SavedCalculation; withProgress?: boolean };
+
+export const CalculationRow = memo(function CalculationRow({ saved, withProgress }: Props) {
   const { calculation, excluded, note } = saved;
   const item = findCalculator(calculation?.type ?? '');
   const unsaved = useHasUnsavedChanges(item, saved.id);
+  const departure = useLibrary(() => departureText(library.project(saved.projectId), saved));
   const warnings = calculation?.warnings.length ?? 0;
   const title = titleOf(saved);
   const { quantity = calculation && goldQuantity(calculation), board } = roomWords(calculation);
@@ -46,6 +52,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
       .filter(Boolean)
       .join(' · '),
     board,
+    departure,
     calculation && verdictOf(calculation),
     unsaved && 'Has unsaved changes',
     excluded && (LEFT_OUT_BY[saved.leftOutBy ?? ''] ?? 'Left out of the order'),
@@ -82,6 +89,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
         label={`Actions for ${title}`}
         onPress={() => showCalculationMenu(saved)}
       />
+      {withProgress && <RoomProgress saved={saved} style={styles.progress} />}
     </View>
   );
 });
@@ -89,6 +97,7 @@ export const CalculationRow = memo(function CalculationRow({ saved }: { saved: S
 const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     borderRadius: corner.button,
     borderWidth: 1,
@@ -100,4 +109,5 @@ const styles = StyleSheet.create({
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   title: { flexGrow: 1, flexShrink: 1 },
   quantity: { flexShrink: 1 },
+  progress: { width: '100%', paddingHorizontal: gap.md, paddingBottom: gap.sm },
 });

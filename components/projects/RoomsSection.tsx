@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { FloorHeading } from '@/components/job/FloorHeading';
 import { Button, ButtonRow } from '@/components/ui/Button';
 import { Card, Heading } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { colour, gap } from '@/constants/tokens';
 import { formatAmount } from '@/lib/measure/format';
-import { byFloor, floorTitle } from '@/lib/projects/floors';
+import { byFloor } from '@/lib/projects/floors';
 import type { Job } from '@/lib/projects/job/job';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
@@ -19,6 +20,8 @@ import { CardList } from './CardList';
 import { ClientRow } from './ClientRow';
 import { Figure, Figures } from './Figures';
 import { projectSummary } from './ProjectRow';
+
+const isDrywall = ({ calculation }: SavedCalculation) => calculation?.type === 'drywall';
 
 function RoomsTotal({ job: { board, stocking } }: { job: Job }) {
   if (!board.sheets) return null;
@@ -36,7 +39,7 @@ function RoomsTotal({ job: { board, stocking } }: { job: Job }) {
 
 function ListHeading({ project }: { project: Project }) {
   const { id, standing, calculations } = project;
-  const rooms = calculations.filter(({ calculation }) => calculation?.type === 'drywall');
+  const rooms = calculations.filter(isDrywall);
   const open = (screen: 'change' | 'arrange') => () => requirePro() && goTo(`/projects/${id}/${screen}`);
   if (!calculations.length) return null;
   return (
@@ -66,11 +69,11 @@ function ListHeading({ project }: { project: Project }) {
   );
 }
 
-/** Each floor's name, where any has one, and then its calculations. */
+/** Each floor's heading, where it has a name or takes board, and then its calculations. */
 function listItems({ calculations }: Project): (string | SavedCalculation)[] {
   const floors = byFloor(calculations, ({ floor }) => floor);
   const named = floors.some(({ floor }) => floor);
-  return floors.flatMap(({ floor, items }) => (named ? [floor, ...items] : items));
+  return floors.flatMap(({ floor, items }) => (named || items.some(isDrywall) ? [floor, ...items] : items));
 }
 
 /** The list shows at once, while `job` is still being worked out. */
@@ -81,11 +84,13 @@ export function RoomsSection({ project, job, notes }: { project: Project; job?: 
       keyExtractor={(item) => (typeof item === 'string' ? `floor ${item}` : item.id)}
       renderItem={({ item }) =>
         typeof item === 'string' ? (
-          <Heading tint={colour.accent}>{floorTitle(item)}</Heading>
+          <FloorHeading project={job?.project ?? project} floor={item} />
         ) : (
-          <CalculationRow saved={item} />
+          <CalculationRow saved={item} withProgress />
         )
       }
+      // A house is several screens long, and the next floor must be there for a flick.
+      onEndReachedThreshold={5}
       ListHeaderComponent={
         <View style={styles.header}>
           {notes}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import { useCallback, useMemo, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { DrawingsButton } from '@/components/job/DrawingsScreen';
 import { useJob } from '@/components/job/use-job';
 import { ChooseLines } from '@/components/order/ChooseLines';
 import { useOrderToPrint } from '@/components/order/use-next-order';
@@ -22,7 +23,9 @@ import { clientCopy } from '@/lib/report/client-copy';
 import { forTheCrew } from '@/lib/report/for-the-crew';
 import { reportHtml, reportName, type Reader } from '@/lib/report/template';
 import { goTo } from '@/stores/app/navigation';
+import { ticksOf } from '@/stores/calculator/stored-ticks';
 import { useBranding, useLogo } from '@/stores/projects/branding';
+import { useDrawnRooms } from '@/stores/projects/drawn-rooms';
 
 import { DocumentView } from './DocumentView';
 
@@ -43,6 +46,7 @@ const READERS = [
 /** What the user should know or choose before this reader gets the document. */
 function ForReader({ job, reader }: { job: Job; reader: Reader }) {
   if (reader.for === 'supplier') return <ChooseLines job={job} order={reader.order} />;
+  if (reader.for === 'crew') return <DrawingsButton project={job.project} />;
   const missing = reader.for === 'client' && reader.copy.paper.price === null && missingFromBid(job.bid);
   return missing ? (
     <Callout
@@ -53,15 +57,19 @@ function ForReader({ job, reader }: { job: Job; reader: Reader }) {
   ) : null;
 }
 
-/** The crew's document draws every wall, so it is made between taps, and is undefined until then. */
-function useReader(job: Job | undefined, withPrices: boolean): Reader | undefined {
+/** The crew's document may draw every wall, so it is made between taps, and is undefined until then. */
+function useReader(
+  job: Job | undefined,
+  drawn: ReadonlySet<string>,
+  withPrices: boolean,
+): Reader | undefined {
   const params = useLocalSearchParams<{ for?: string; paper?: string; supplier?: string; order?: string }>();
   const { paper } = params;
   const branding = useBranding();
   const wanted = READERS.find(({ value }) => value === params.for)?.value ?? 'file';
   const work = useCallback(
-    async (isWanted: () => boolean) => (job ? forTheCrew(job, isWanted) : null),
-    [job],
+    async (isWanted: () => boolean) => (job ? forTheCrew(job, { ticksOf, drawn, wanted: isWanted }) : null),
+    [job, drawn],
   );
   const pages = useWorkedOut(wanted === 'crew' ? work : null);
   const order = useOrderToPrint(wanted === 'supplier' ? job : undefined, params);
@@ -80,7 +88,7 @@ export function ReportPreview({ project }: { project: Project }) {
   const [withPrices, setWithPrices] = useState(false);
   const { submit, busy, failure } = useSubmit({ explain });
   const job = useJob(project);
-  const reader = useReader(job, withPrices);
+  const reader = useReader(job, useDrawnRooms(project), withPrices);
   const logo = useLogo(reader?.for === 'client' ? reader.copy.paper.from.logoHash : logoHash);
 
   const html = useMemo(

@@ -13,21 +13,25 @@ import { TextField } from '@/components/ui/TextField';
 import { useSubmit } from '@/components/ui/use-submit';
 import { categoryColour, corner, gap } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
+import { choicesOn, departureText } from '@/lib/projects/floor-choices';
 import { freeLabel, labelInUse, quickLabels } from '@/lib/projects/labels';
 import { titleOf, type Project } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
+import { isEmpty } from '@/lib/projects/ways-onto-floor';
 import { requirePro } from '@/stores/account/billing';
 import {
   save,
   saveChoice,
   typeLabel,
   useTypedLabels,
-  type SaveMode,
+  type Picked,
   type Saving,
 } from '@/stores/calculator/editing';
 import { askForProject, chooseForSaving, useDestination } from '@/stores/projects/destination';
 import { library } from '@/stores/projects/library';
 import { checkProjectName } from '@/stores/projects/project-menu';
+
+import { WayOntoFloorRow } from './WayOntoFloorRow';
 
 const PROJECTS_OFFERED = 3;
 
@@ -74,10 +78,10 @@ export function SaveForm({ saving }: { saving: Saving }) {
   const { item } = editing;
   const { type } = item;
   const { submit, busy, failure } = useSubmit({ closes: true });
-  const [picked, setPicked] = useState<SaveMode>();
+  const [picked, setPicked] = useState<Picked>({});
   const [tried, setTried] = useState(false);
   const choice = saveChoice(saving, picked, useTypedLabels(), useDestination());
-  const { label, replaces, project: chosen, newName } = choice;
+  const { label, replaces, project: chosen, newName, ways, way } = choice;
 
   const name = chosen || replaces ? {} : checkProjectName(newName);
   const labelError = readText(TEXT_RULES.label, label).error;
@@ -85,6 +89,8 @@ export function SaveForm({ saving }: { saving: Saving }) {
     label !== replaces?.label &&
     labelInUse(replaces ? library.project(replaces.projectId) : chosen, type, label);
   const home = library.project(original?.projectId ?? '')?.name ?? 'Recovered';
+
+  const unlike = replaces && departureText(library.project(replaces.projectId), { ...replaces, calculation });
 
   function confirm(then?: 'next') {
     setTried(true);
@@ -100,6 +106,10 @@ export function SaveForm({ saving }: { saving: Saving }) {
   const offersNext = !editing.savedId && calculation.results.materials.length > 0;
   const footer = (
     <>
+      {/* It stays in sight however far the sheet is scrolled, so that no board is taken unseen. */}
+      {way && (ways.length > 1 || !isEmpty(choicesOn(chosen, choice.floor, type))) && (
+        <WayOntoFloorRow ways={ways} way={way} onPick={(value) => setPicked({ ...picked, way: value })} />
+      )}
       {failure && <Callout testID="save-failed" tone="error" message={failure} />}
       <ButtonRow>
         {offersNext && (
@@ -127,7 +137,8 @@ export function SaveForm({ saving }: { saving: Saving }) {
 
   return (
     <BottomSheet
-      title={`Save ${goldQuantity(calculation)}`}
+      // A room that takes its floor's board is worked again, and its count may change.
+      title={way && !isEmpty(way.changes) ? 'Save to project' : `Save ${goldQuantity(calculation)}`}
       accent={categoryColour[item.category]}
       footer={footer}
       testID="save-sheet"
@@ -138,13 +149,13 @@ export function SaveForm({ saving }: { saving: Saving }) {
             testID="save-as-update"
             label={`${alreadySaved ? 'Keep as' : 'Update'} ${titleOf(original)}`}
             selected={replaces !== null}
-            onPress={() => setPicked('update')}
+            onPress={() => setPicked({ mode: 'update' })}
           />
           <Option
             testID="save-as-new"
             label="Save as new"
             selected={!replaces}
-            onPress={() => setPicked('new')}
+            onPress={() => setPicked({ mode: 'new' })}
           />
         </ButtonRow>
       )}
@@ -153,6 +164,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
           {alreadySaved
             ? `Already saved as ${titleOf(replaces)} in ${home}.`
             : `Replaces ${replaces.calculation ? goldQuantity(replaces.calculation) : 'the saved result'} in ${home}.`}
+          {unlike && ` ${unlike}.`}
         </AppText>
       ) : (
         <>

@@ -7,6 +7,7 @@ import type { StoredInputs } from '@/lib/forms/stored';
 import type { CalculationSettings } from '@/lib/settings';
 
 import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
+import type { FloorRules } from './floor-rules';
 import type { JobFacts } from './job-facts';
 import type { Layout, Ticks } from './ticks';
 
@@ -99,6 +100,7 @@ type Shared<F extends Fields, Room> = {
   planning?: Planning<Room>;
   ticking?: Ticking<Room>;
   job?: JobFacts<Room>;
+  floor?: FloorRules;
 };
 
 export type Definition<F extends Fields> = Shared<F, Input<F>> & {

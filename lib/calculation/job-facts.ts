@@ -16,6 +16,8 @@ export type SheetGoods = {
   rank: number;
 };
 
+export type Stage = 'hung' | 'finished';
+
 /** A kind of work that is paid by its own unit. */
 export type LaborRate = {
   /** The rate is stored under it, so it never changes. */
@@ -28,6 +30,8 @@ export type LaborRate = {
   estimate?: { from: LaborRate; percent: number };
   /** It is paid on top of other rates, so a price is whole without it. */
   premium?: true;
+  /** It is earned once the room has reached this stage. */
+  stage?: Stage;
 };
 
 /** With `sheets`, it can be paid by the sheet instead. */

@@ -5,7 +5,20 @@ import { formatAmount } from '@/lib/measure/format';
 import { refuse, type Labels, type Refusal } from './definition';
 
 export const ROOM_LABELS: Labels = {
-  names: ['Room', 'Bedroom', 'Bath', 'Closet', 'Kitchen', 'Living', 'Hall', 'Garage'],
+  names: [
+    'Room',
+    'Bedroom',
+    'Bath',
+    'Closet',
+    'Kitchen',
+    'Living',
+    'Hall',
+    'Garage',
+    'Dining',
+    'Office',
+    'Laundry',
+    'Stairwell',
+  ],
   saveAndNext: 'Save and next room',
 };
 

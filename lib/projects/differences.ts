@@ -9,6 +9,7 @@ import { CALCULATION } from '@/lib/records/inputs';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
 import { sameData } from '@/lib/same-data';
 
+import { floorChoiceText } from './floor-choices';
 import { formatMoney, formatThousandths } from './money';
 import { perThousandText } from './order-notes';
 import { rateText } from './rates';
@@ -39,6 +40,7 @@ const PROJECT_WORDS: { [Name in keyof Body<'project'>]?: (value: Item<Body<'proj
       .filter(Boolean)
       .join(', '),
   rates: rateText,
+  floorChoices: floorChoiceText,
   spareEvery: (every) => (every ? `1 in ${every}` : 'none'),
   sentTo: ({ supplier }) => (supplier ? supplierName(supplier) : 'nobody'),
 };

@@ -22,13 +22,28 @@ export function byFloor<Item>(
 
 /** The project's own floors and the usual ones, and any `other` that has just been typed. */
 export const floorsToOffer = (project: Project | null, other = ''): string[] =>
-  byFloor([other, ...(project?.calculations ?? []).map(({ floor }) => floor), ...USUAL_FLOORS], String)
+  byFloor(
+    [
+      other,
+      ...[...(project?.calculations ?? []), ...(project?.floorChoices ?? [])].map(({ floor }) => floor),
+      ...USUAL_FLOORS,
+    ],
+    String,
+  )
     .map(({ floor }) => floor)
     .filter(Boolean);
 
 export const floorTitle = (floor: string): string => floor || 'No floor';
 
+/** Whom a floor's choices are for. In a job with no floors, that is all of it. */
+export const floorOrJob = (project: Project | null, floor: string): string =>
+  floor || (project?.calculations.some((saved) => saved.floor) ? 'rooms with no floor' : 'the job');
+
 export const positionOf = ({ position, createdAt }: SavedCalculation): number => position ?? createdAt;
+
+/** Where a project's next room most likely is. */
+export const lastFloor = (project: Project | null, type: string): string =>
+  latestFirst(project, type)[0]?.floor ?? '';
 
 export const latestFirst = (project: Project | null, type: string): SavedCalculation[] =>
   (project?.calculations ?? [])

@@ -7,6 +7,7 @@ import type { WriteBatch, Removed, Stamper } from '@/lib/records/write-batch';
 import { sameData } from '@/lib/same-data';
 
 import { carriedOver, nextPriceTime } from './carried-over';
+import { withFloorEdit, withoutFloorEdit, type FloorEdit } from './floor-choices';
 import { positionOf } from './floors';
 import { partInputs, type RoomEdit } from './job/catch-up';
 import type { Library } from './library';
@@ -204,8 +205,12 @@ export function createOperations(
       }),
 
     /** All of the edits, or none if a room is no longer as they found it. */
-    editRooms: (edits: readonly RoomEdit[]) =>
+    editRooms: (edits: readonly RoomEdit[], floors?: FloorEdit) =>
       records.edit((batch) => {
+        if (floors?.choices.length)
+          batch.put('project', floors.projectId, {
+            floorChoices: withFloorEdit(projectAt(floors.projectId), floors),
+          });
         for (const { saved, changes } of edits) {
           const { calculation, projectId } = savedAt(saved.id);
           if (projectId !== saved.projectId || !sameData(calculation?.inputs, saved.calculation?.inputs))
@@ -222,8 +227,12 @@ export function createOperations(
       }),
 
     /** A room that has been edited or deleted since stays as it now is. */
-    undoRoomEdits: (edits: readonly RoomEdit[]) =>
+    undoRoomEdits: (edits: readonly RoomEdit[], floors?: FloorEdit) =>
       records.edit((batch) => {
+        if (floors?.choices.length)
+          batch.put('project', floors.projectId, {
+            floorChoices: withoutFloorEdit(projectAt(floors.projectId), floors),
+          });
         for (const { saved, changes } of edits) {
           const before = Object.keys(changes).map((name) => [name, saved[name as keyof typeof changes]]);
           if (library.calculation(saved.id) && holds(library.calculation(saved.id), changes))

@@ -20,6 +20,16 @@ export const Time = WireRecord.entries.updatedAt;
 const text = v.optional(v.string(), '');
 const whole = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 
+/** One choice for the rooms of a floor. Only the calculator of that `type` reads its `field` and `text`. */
+const FloorChoice = v.looseObject({
+  id: v.string(),
+  floor: v.string(),
+  type: v.string(),
+  field: v.string(),
+  text: v.string(),
+});
+export type FloorChoice = v.InferOutput<typeof FloorChoice>;
+
 const BoardTotal = v.object({ sheets: whole, squareFeet: whole });
 
 /**
@@ -94,6 +104,7 @@ export const KINDS = {
       rates: v.optional(v.array(Rate), () => []),
       /** The yard's lengths that its rooms are planned in. Empty once the user has gone back to room by room. */
       lengths: v.optional(v.string()),
+      floorChoices: v.optional(v.array(FloorChoice), () => []),
       /** What an upgrade added to its order, until the user has seen that. */
       orderGrew: v.optional(v.object({ from: BoardTotal, to: BoardTotal })),
       /** In a planned job, one spare for this many sheets of a length. 0 is none. */
@@ -121,6 +132,7 @@ export const KINDS = {
       extras: { label: 'Line', key: 'id', byProperty: true },
       rates: { label: 'Bid', key: 'name' },
       lengths: { label: 'Board lengths' },
+      floorChoices: { label: "A floor's board", key: 'id' },
       orderGrew: {},
       spareEvery: { label: 'Spares' },
       sentTo: { label: 'Supplier', key: 'line' },

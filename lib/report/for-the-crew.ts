@@ -1,24 +1,32 @@
+import { NO_TICKS } from '@/lib/calculation/ticks';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { summaryOf } from '@/lib/calculators/describe';
+import { standsSheetsUp } from '@/lib/calculators/drywall/crew-notes';
 import type { Piece, HangingPlan, SurfacePlan } from '@/lib/calculators/drywall/plan';
 import { planDrawings } from '@/lib/calculators/drywall/plan/scenes';
 import { INCH } from '@/lib/calculators/drywall/plan/surfaces';
 import { cutNotes, sheetText, sizeOf, tooLargeText } from '@/lib/calculators/drywall/plan/wording';
-import { findRoomPlan } from '@/lib/calculators/drywall/room-plan';
+import { findRoomPlan, roomOf } from '@/lib/calculators/drywall/room-plan';
 import { mapBetweenTaps } from '@/lib/pace';
-import { byFloor } from '@/lib/projects/floors';
+import { byFloor, floorTitle } from '@/lib/projects/floors';
+import type { TicksOf } from '@/lib/projects/job/catch-up';
 import type { Job } from '@/lib/projects/job/job';
 import { boardFor, boardsText } from '@/lib/projects/job/sheets';
+import { boardsIn } from '@/lib/projects/job/stocking';
 import { isInOrder, titleOf, type Readable } from '@/lib/projects/project';
+import { folded } from '@/lib/projects/text';
 
 import { calculationCard } from './calculation-card';
+import { floorPage, type CrewRoom } from './crew-floor';
 import { drawingFigure } from './drawing';
 import { html, words, type Markup } from './markup';
 import { noteList, warningList } from './parts';
-import { stockingTable } from './tables';
 
 /** In pixels. A drawing is made at the size that it prints, so that its labels keep theirs. */
-const [LEAST_WIDTH, CAPTION_WIDTH, PAGE_WIDTH, PIXELS_AN_INCH] = [70, 300, 680, 1.6];
+const [LEAST_WIDTH, CAPTION_WIDTH, PAGE_WIDTH, PIXELS_AN_INCH] = [48, 300, 680, 1.6];
+
+/** In pixels. Two surfaces that are no wider than this share a line with their cut lists. */
+const NARROW = 120;
 
 /** Where a piece's board comes from, and which piece is waiting for the rest of it. */
 function sourceOf(piece: Piece, plan: HangingPlan): string {
@@ -32,7 +40,7 @@ function surfaceBlock(surfacePlan: SurfacePlan, plan: HangingPlan, title: string
   const width = Math.min(PAGE_WIDTH, Math.max(LEAST_WIDTH, (surfacePlan.surface.length / INCH) * PIXELS_AN_INCH));
   const drawings = planDrawings({ ...plan, surfacePlans: [surfacePlan] }, width);
   const notesOf = (piece: Piece) => [piece.narrow ? 'Narrow piece' : '', ...cutNotes(piece)];
-  return html`<section class="surface">
+  return html`<section class="surface${width <= NARROW && drawings.length === 1 && ' narrow'}">
     <div class="drawn" style="width: ${String(Math.round(Math.max(width, CAPTION_WIDTH)))}px">${drawings.map((drawing, at) => html`<h3>${words(`${title} · ${drawing.title}`)}</h3>${drawingFigure(drawing, `${id}-${at}`)}`)}</div>
     <table class="cuts">
       <thead><tr><th>Piece</th><th>Cut to</th></tr></thead>
@@ -64,18 +72,43 @@ function roomPages(saved: Readable, plan: HangingPlan, at: number): Markup {
   </article>`;
 }
 
-/** What to hang and stake from, with no money in it. It is made a room at a time, for as long as it is `wanted`. */
-export async function forTheCrew({ project, stocking }: Job, wanted?: () => boolean): Promise<Markup> {
+type Options = { ticksOf?: TicksOf; drawn?: ReadonlySet<string>; wanted?: () => boolean };
+
+/**
+ * What to hang and stake from, with no money in it: a page for each floor, and then the walls of the rooms that are
+ * `drawn`. It is made a room at a time, for as long as it is `wanted`.
+ */
+export async function forTheCrew(
+  { project, stocking }: Job,
+  { ticksOf = () => NO_TICKS, drawn = new Set(), wanted }: Options = {},
+): Promise<Markup> {
   const work = byFloor(project.calculations.filter(isInOrder), ({ floor }) => floor).flatMap(
     ({ items }) => items,
   );
   const cards: Markup[] = [];
-  const rooms: Markup[] = [];
-  async function addPages(saved: Readable, at: number) {
-    const plan = (await findRoomPlan(saved.calculation, wanted))?.hanging?.plan;
-    if (plan) rooms.push(roomPages(saved, plan, at));
-    else cards.push(calculationCard(saved, at, { toWorkFrom: true }));
+  const drawings: Markup[] = [];
+  const rooms: CrewRoom[] = [];
+  async function add(saved: Readable, at: number) {
+    const room = roomOf(saved.calculation);
+    if (!room) return cards.push(calculationCard(saved, at, { toWorkFrom: true }));
+    const needsPlan = drawn.has(saved.id) || standsSheetsUp(room);
+    const plan = needsPlan ? (await findRoomPlan(saved.calculation, wanted))?.hanging?.plan : undefined;
+    if (plan && drawn.has(saved.id)) drawings.push(roomPages(saved, plan, at));
+    return rooms.push({ saved, room, plan });
   }
-  await mapBetweenTaps(work, addPages, wanted);
-  return html`${stockingTable(stocking)} ${cards} ${rooms}`;
+  await mapBetweenTaps(work, add, wanted);
+  const floors = byFloor(rooms, ({ saved }) => saved.floor);
+  const pages = floors.map(({ floor, items }, at) => {
+    const sheets = stocking.floors.find((each) => folded(each.floor) === folded(floor))?.sheets;
+    return floorPage(
+      {
+        title: floors.length > 1 || floor ? floorTitle(floor) : 'Rooms',
+        rooms: items,
+        boards: sheets ? boardsIn(stocking.boards, sheets) : [],
+        spares: at === floors.length - 1 ? boardsIn(stocking.boards, stocking.spares) : [],
+      },
+      ticksOf,
+    );
+  });
+  return html`${pages} ${cards} ${drawings}`;
 }

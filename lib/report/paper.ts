@@ -104,11 +104,29 @@ tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { 
 .for-crew .calculation { margin-top: 10pt; }
 .for-crew .gold { padding: 0; background: none; color: black; }
 .room-head { align-items: flex-start; break-inside: avoid; }
-.room-head h2 { font-size: 1.6em; }
-.room-head figure { flex: none; max-width: 40%; margin-top: 12pt; }
+.room-head h2 { margin-top: 0; font-size: 1.6em; }
+.room-head figure { flex: none; max-width: 40%; margin-bottom: -12pt; }
 .room-pages { break-before: page; page-break-before: always; }
-h1 ~ p + .room-pages { break-before: auto; page-break-before: auto; }
+.floor-page + * { break-before: page; page-break-before: always; }
+.floor-page { font-size: 0.9em; line-height: 1.25; }
+.floor-page.fine { font-size: 0.72em; line-height: 1.15; }
+.floor-page .across { margin: 10pt 0 4pt; align-items: baseline; }
+.floor-page h2 { margin: 0; font-size: 16pt; }
+.floor-page tbody { border-top: 1px solid ${NAVY}; break-inside: avoid; page-break-inside: avoid; }
+.floor-page th, .floor-page td { padding: 0.25em 0 0.25em 0.7em; border: 0; text-align: left; vertical-align: top; white-space: normal; }
+.floor-page tr > :first-child { width: 18%; padding-left: 0; }
+.floor-page tr > :nth-child(2) { width: 28%; }
+.floor-page tr > :nth-child(n + 5) { width: 1%; text-align: center; white-space: nowrap; }
+.floor-page tr.remarks > td { width: auto; padding: 0 0 0.3em 1.5em; }
+.floor-page tr.total > td { font-weight: normal; }
+.floor-page .remarks .note, .floor-page > .note { color: inherit; font-size: 1em; }
+.floor-page > .note { margin-top: 4pt; }
+.box.done { background: black; }
 .surface { display: flex; flex-wrap: wrap; align-items: flex-start; gap: 4pt 12pt; margin-top: 8pt; padding-top: 6pt; border-top: 1pt solid ${NAVY}; break-inside: avoid; page-break-inside: avoid; }
+.surface.narrow { display: inline-grid; grid-template-columns: auto 1fr; width: 47%; margin-right: 2%; vertical-align: top; gap: 2pt 8pt; }
+.narrow .drawn, .narrow figure { display: contents; }
+.narrow h3, .narrow figure > .note { grid-column: 1 / -1; }
+.narrow figure > .note { order: 1; font-size: 0.8em; }
 .drawn { max-width: 100%; }
 .drawn figure { text-align: left; }
 .cuts { flex: 1 1 2.4in; width: auto; }
@@ -117,7 +135,7 @@ h1 ~ p + .room-pages { break-before: auto; page-break-before: auto; }
 .box { display: inline-block; width: 8pt; height: 8pt; border: 1px solid black; }
 /* Small enough for two rooms to a page. */
 @media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
-@media screen { .room-pages { margin-top: 24pt; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
+@media screen { .room-pages, .floor-page + .floor-page { margin-top: 24pt; } .floor-page table { min-width: 620px; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
   .across { flex-wrap: wrap; gap: 6pt; }
@@ -128,5 +146,7 @@ h1 ~ p + .room-pages { break-before: auto; page-break-before: auto; }
   th, td { padding-left: 6pt; }
   .totals { width: auto; }
   .room-head figure { max-width: 100%; }
+  .surface.narrow { width: 100%; }
+  .remarks p { max-width: 85vw; }
 }`,
 });

@@ -89,11 +89,29 @@ test('the screen, the CSV and the PDFs agree to the cent, and no cost reaches a 
   );
 });
 
-test("the crew gets every piece of every room, and a layout's drawing and pulls", async () => {
+test("the crew gets a page a floor, with each room's board, lid, level and code notes", async () => {
   const house = await startJob(await startApp());
-  await house.add('Den', boxRoom(8, 8));
-  await house.add('Slab', calculate('right-angle', { a: 16, b: 12 }));
+  const cube = (more) => boxRoom(8, 8, { waste: 0, ...more });
+  await house.add('<Den>', cube({ ceilingBoard: 'typeX', ceilingFraming: 24, finish: 5 }), '2nd floor');
+  await house.add('Garage', cube({ use: 'garageUnder', ceilingBoard: 'typeX', finish: 1 }), '1st floor');
+  await house.add('Store', cube({ ceiling: 'no', finish: 0 }), '1st floor');
   const report = reportOf(house.project(), { reader: { for: 'crew', pages: await forTheCrew(house.job()) } });
+  const [first, second] = textOf(report).split('2nd floor');
+  expect(first).toMatch(/1st floor 2 rooms, 18 sheets, 576 sq ft/);
+  expect(first).toMatch(
+    /Garage .* regular 8 @ 8' 5\/8" Type X 2 @ 8' .* Type X on 16" 1 320 .*fastened every 6".* Store .* None 0 256/,
+  );
+  expect(second).toMatch(/Den.* 1\/2" regular on 16" 5\/8" Type X on 24" 5 320 .*1 5\/8" for 5\/8" board/);
+  expect(reportHtml(report)).not.toMatch(/<svg|<Den>/);
+});
+
+test("the crew gets every piece of a room that is ticked for it, and a layout's drawing and pulls", async () => {
+  const house = await startJob(await startApp());
+  const drawn = new Set([(await house.add('Den', boxRoom(8, 8))).id]);
+  await house.add('Hall', boxRoom(8, 8));
+  await house.add('Slab', calculate('right-angle', { a: 16, b: 12 }));
+  const pages = await forTheCrew(house.job(), { drawn });
+  const report = reportOf(house.project(), { reader: { for: 'crew', pages } });
   // An 8' cube with no floor is ten whole sheets.
   expect(textOf(report).match(/[A-Z] 96" × 48" Sheet \d+/g)).toHaveLength(10);
   expect(textOf(report)).toMatch(/Slab.*BD 20'/);

@@ -1,5 +1,6 @@
 import { createBackend } from '@/lib/account/backend';
 import { ServerError } from '@/lib/account/server-error';
+import { choicesOn, floorEdit } from '@/lib/projects/floor-choices';
 import { jobOf } from '@/lib/projects/job/job';
 import { orderFor } from '@/lib/projects/order';
 import { orderCsv } from '@/lib/projects/order-export';
@@ -438,4 +439,27 @@ test('a lost reply makes no conflict of an edit that was typed over knowingly', 
     [],
     [],
   ]);
+});
+
+test('each choice of a floor, and each stage of a room, merges on its own and is in a backup', async () => {
+  const choose = (phone, floor, changes) =>
+    phone.editRooms([], floorEdit(phone.library.project(smith), [floor], 'drywall', changes));
+  const mark = (phone, fields) =>
+    phone.records.edit((batch) => batch.put('ticks', ticksId(den), { calculationId: den, ...fields }));
+  await choose(a, 'Upstairs', { ceilingBoard: 'typeX', finish: '3' });
+  await choose(b, 'upstairs', { ceilingFraming: '24', finish: '5' });
+  await mark(a, { stages: [{ id: 'hung', at: 1 }] });
+  await mark(b, { marks: [{ id: 'A' }] });
+  await sync(a, b);
+  const restored = newPhone();
+  await restored.records.load();
+  await restoreRecords(restored.records, backupOf(b));
+  for (const { library } of [a, b, restored]) {
+    expect(choicesOn(library.project(smith), 'Upstairs', 'drywall')).toEqual({
+      ceilingBoard: 'typeX',
+      ceilingFraming: '24',
+      finish: '5',
+    });
+    expect(library.ticks(den)).toMatchObject({ stages: [{ id: 'hung' }], marks: [{ id: 'A' }] });
+  }
 });

@@ -1,14 +1,19 @@
 import { create } from 'zustand';
 
+import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { sameCalculation } from '@/lib/calculation/compare';
 import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
 import { ExplainedError } from '@/lib/failure';
-import { latestFirst } from '@/lib/projects/floors';
+import type { Form } from '@/lib/forms/fields';
+import { choicesOn, floorEdit, roomForm } from '@/lib/projects/floor-choices';
+import { lastFloor } from '@/lib/projects/floors';
 import { userEdit, type RoomEdit } from '@/lib/projects/job/catch-up';
+import { roomWords } from '@/lib/projects/job/sheets';
 import { suggestLabel } from '@/lib/projects/labels';
 import { canReopen, isReadable, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
 import { openProjects } from '@/lib/projects/search';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
+import { isEmpty, waysOntoFloor, type WayOntoFloor } from '@/lib/projects/ways-onto-floor';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { sameData } from '@/lib/same-data';
 import { attempt } from '@/stores/app/failures';
@@ -89,6 +94,10 @@ export function startSaving(editing: Editing) {
     /** It is still the room that was saved and ticked, whatever has been edited. */
     isOriginal: worksheet.owner() === savedId && ticksOf(savedId).marks.length > 0,
     projects: openProjects(library.projects()),
+    floorChoices:
+      editing.savedId && original
+        ? choicesOn(library.project(original.projectId), original.floor, editing.item.type)
+        : newWorkFor(editing.item).useDraft.getState().floorChoices,
   };
 }
 export type Saving = NonNullable<ReturnType<typeof startSaving>>;
@@ -102,19 +111,36 @@ export type SaveChoice = {
   project: Project | null;
   newName: string;
   floor: string;
+  /** The ways that a new room can go onto that floor, and the one that it will. */
+  ways: WayOntoFloor[];
+  way?: WayOntoFloor;
 };
 
-/** `picked` is the user's own choice between Update and Save as new, if they made one. */
+function waysFor({ editing, calculation, floorChoices }: Saving, project: Project | null, floor: string) {
+  const worksheet = worksheetFor(editing);
+  const rules = worksheet.calculator.floor;
+  const to = choicesOn(project, floor, editing.item.type);
+  // Board that is already on the wall follows no floor.
+  const from =
+    ticksOf(worksheet.owner()).marks.length && !library.calculation(worksheet.owner()) ? to : floorChoices;
+  return rules ? waysOntoFloor(rules, { room: roomForm(calculation), from, to, floorName: floor }) : [];
+}
+
+/** What the user has picked in the sheet, if anything: Update or Save as new, and the way onto the floor. */
+export type Picked = { mode?: SaveMode; way?: WayOntoFloor['value'] };
+
 export function saveChoice(
-  { editing, original, alreadySaved, isOriginal, projects }: Saving,
-  picked?: SaveMode,
+  saving: Saving,
+  picked: Picked = {},
   typed = useTypedLabels.getState(),
   { projectId, newName, cameFrom, floor } = useDestination.getState(),
 ): SaveChoice {
+  const { editing, original, alreadySaved, isOriginal, projects } = saving;
   const typedLabel = typed[labelKey(editing)];
   // Another label means another room. So do new numbers in new work, which are most often the next room's.
   const relabelled = typedLabel !== undefined && typedLabel.trim() !== original?.label;
-  const mode = picked ?? ((editing.savedId || alreadySaved || isOriginal) && !relabelled ? 'update' : 'new');
+  const mode =
+    picked.mode ?? ((editing.savedId || alreadySaved || isOriginal) && !relabelled ? 'update' : 'new');
   const replaces = mode === 'update' ? original : null;
 
   const last = library.project(projectId ?? original?.projectId ?? '');
@@ -122,11 +148,16 @@ export function saveChoice(
   const offered =
     last?.standing === 'ordinary' && (!last.archived || cameFrom === last.id) ? last : projects[0];
   const project = newName.trim() ? null : (offered ?? null);
+  const onFloor =
+    floor ?? (editing.savedId ? (original?.floor ?? '') : lastFloor(project, editing.item.type));
+  const ways = replaces ? [] : waysFor(saving, project, onFloor);
   return {
     replaces,
     project,
     newName,
-    floor: floor ?? (editing.savedId ? original : latestFirst(project, editing.item.type)[0])?.floor ?? '',
+    floor: onFloor,
+    ways,
+    way: ways.find(({ value }) => value === picked.way) ?? ways[0],
     label: typedLabel ?? replaces?.label ?? suggestLabel(project, editing.item.type),
   };
 }
@@ -139,10 +170,25 @@ const describe = (id: string) => {
   };
 };
 
+function quantityOf(id: string): string {
+  const calculation = library.calculation(id)?.calculation ?? null;
+  return roomWords(calculation).quantity ?? (calculation ? goldQuantity(calculation) : '');
+}
+
+/** The result as it is saved: with its plan, and worked again if it takes anything from its floor. */
+async function toSave(worksheet: Worksheet, shown: Calculation, changes: Form): Promise<Calculation> {
+  if (isEmpty(changes)) return worksheet.calculator.withPlan(shown);
+  const changed = await worksheet.calculator.change(shown, changes, ticksOf(worksheet.owner()));
+  if (!('errors' in changed)) return changed;
+  throw new ExplainedError(
+    `It can't take the floor's board. ${changed.errors[0]?.message}. Change that, or save it as calculated.`,
+  );
+}
+
 /** Resolves, once it is stored, to the saved calculation's id. */
 export async function save(
   { editing, calculation: shown, alreadySaved, overtaken }: Saving,
-  { replaces, project, newName, label, floor }: SaveChoice,
+  { replaces, project, newName, label, floor, way }: SaveChoice,
   then?: 'next',
 ): Promise<string> {
   const worksheet = worksheetFor(editing);
@@ -154,7 +200,8 @@ export async function save(
     );
   }
 
-  const calculation = await worksheet.calculator.withPlan(shown);
+  const { changes = {}, shared = {} } = way ?? {};
+  const calculation = await toSave(worksheet, shown, changes);
 
   // Only what the user changed is written, so that a name that has just arrived stays.
   const edits: RoomEdit[] = [];
@@ -166,10 +213,14 @@ export async function save(
   const workId = owner === editing.item.type ? undefined : owner;
   const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor, workId));
   await attempt(() => saveTicks(owner, id));
+  const home = library.project(projectId);
+  if (home && !isEmpty(shared))
+    await attempt(() => operations.editRooms([], floorEdit(home, [floor], editing.item.type, shared)));
   useDestination.setState({ floor: null });
   typeLabel(editing, undefined);
   // The sheet can be closed during the write, and what was keyed since is not saved.
   const untouched = worksheet.draft().form === form;
+  if (untouched && !isEmpty(changes)) await worksheet.applyResultChoice(changes);
   const markUnsaved = untouched ? worksheet.markSaved(id, projectId) : undefined;
   if (untouched && then === 'next') newWorkFor(editing.item).startNext();
 
@@ -181,9 +232,10 @@ export async function save(
     offerUndo(`Updated ${title}`, undo, 'save-done');
   } else {
     chooseForSaving(projectId);
+    const took = isEmpty(changes) ? '' : `: ${quantityOf(id)} in ${floor || 'the job'}'s board`;
     const message = replaces
       ? `Already saved as ${title} in ${projectName}`
-      : `Saved ${title} to ${projectName}`;
+      : `Saved ${title} to ${projectName}${took}`;
     notify({ testID: 'save-done', message, action: { label: 'Open', run: () => openProject(projectId) } });
   }
   return id;

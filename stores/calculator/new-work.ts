@@ -8,6 +8,8 @@ import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Field, Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
 import { StoredForm } from '@/lib/forms/stored';
+import { choicesOn } from '@/lib/projects/floor-choices';
+import { lastFloor } from '@/lib/projects/floors';
 import { partInputs } from '@/lib/projects/job/catch-up';
 import type { Recent } from '@/lib/records/recent';
 import { sameData } from '@/lib/same-data';
@@ -36,6 +38,8 @@ const Work = v.object({
   projectId: v.optional(v.nullable(v.string()), null),
   /** The id of the room or layout, which its ticks go by and which it keeps when saved. Release 1's work has none. */
   tickOwner: v.optional(v.nullable(v.string()), null),
+  /** The floor's choices that the form began with. Whatever else it holds was chosen for this room. */
+  floorChoices: v.optional(StoredForm, {}),
 });
 type Work = v.InferOutput<typeof Work>;
 
@@ -116,6 +120,7 @@ function createNewWork(item: CatalogueItem) {
     refused: false,
     projectId: null,
     tickOwner: randomUUID(),
+    floorChoices: {},
     source,
     ...rest,
   });
@@ -138,6 +143,25 @@ function createNewWork(item: CatalogueItem) {
       offerUndo(message, () => replace(before, 'Your earlier inputs are back'));
   }
 
+  /** A fresh form for the project's next room, with the choices of the floor that its last room is on. */
+  function nextIn(projectId: string | null, carried: Form): Work {
+    const project = library.project(projectId ?? '');
+    const floorChoices = choicesOn(project, lastFloor(project, item.type), item.type);
+    const form = { ...carried, ...calculator.floor?.start(carried, floorChoices) };
+    return workOn(form, 'fresh', { projectId, floorChoices });
+  }
+
+  /** Choices that were made before any result are for the room to come. After one, they were the last room's. */
+  function presetWork(preset: Preset): Work {
+    const { form, shown, floorChoices } = draft();
+    const next = preset.form(form);
+    const chosen = {
+      ...floorChoices,
+      ...(!shown && calculator.floor?.share(worksheet.filled(), floorChoices)),
+    };
+    return workOn({ ...next, ...calculator.floor?.start(next, chosen) }, 'filled', { floorChoices });
+  }
+
   /** Keeps the choices that suit the next room of the same project, and clears the measurements. */
   function startNext(): void {
     const { form, projectId } = draft();
@@ -145,7 +169,7 @@ function createNewWork(item: CatalogueItem) {
       ...keepFields(fields, form, (field) => field.carry),
       ...calculator.carryOver?.(worksheet.filled()),
     };
-    replace(workOn(carried, 'fresh', { projectId }), 'Started the next one');
+    replace(nextIn(projectId, carried), 'Started the next one');
   }
 
   const savedCopyOf = (calculation: Calculation) =>
@@ -155,8 +179,12 @@ function createNewWork(item: CatalogueItem) {
       .find((saved) => saved.calculation && sameCalculation(calculator, calculation, saved.calculation));
 
   function savedAs(savedId: string | null) {
-    const calculation = savedId && library.calculation(savedId)?.calculation;
-    return { savedId, base: calculation ? calculator.formOf(calculation) : null };
+    const saved = library.calculation(savedId ?? '');
+    return {
+      savedId,
+      base: saved?.calculation ? calculator.formOf(saved.calculation) : null,
+      floorChoices: saved ? choicesOn(library.project(saved.projectId), saved.floor, item.type) : {},
+    };
   }
 
   /** A room has one count, so work that is just as it was saved follows its record into the job's lengths. */
@@ -178,8 +206,7 @@ function createNewWork(item: CatalogueItem) {
 
     openLink: (form: Form) => replace(workOn(form, 'filled'), 'The link replaced your inputs'),
 
-    applyPreset: ({ label, form }: Preset) =>
-      replace(workOn(form(draft().form), 'filled'), `${label} replaced your inputs`),
+    applyPreset: (preset: Preset) => replace(presetWork(preset), `${preset.label} replaced your inputs`),
 
     /** Shows a result from Recent with its inputs and ticks, at no cost. One that was saved says where. */
     restore({ calculation, owner: id }: Pick<Recent, 'calculation' | 'owner'>): void {
@@ -200,8 +227,8 @@ function createNewWork(item: CatalogueItem) {
     /** Readies the form for a project. Unsaved input stays, and one project's choices never reach another. */
     startFor(projectId: string): void {
       if (isUnsaved(draft())) return;
-      if (draft().projectId !== projectId) replace(workOn({}, 'fresh'), 'Started afresh');
-      else if (draft().source === 'saved') startNext();
+      if (draft().projectId !== projectId) replace(nextIn(projectId, {}), 'Started afresh');
+      else if (draft().source === 'saved' || calculator.floor) startNext();
     },
 
     /** Lets these fields follow Settings again. Returns how to undo it, when that dropped an unsaved choice. */

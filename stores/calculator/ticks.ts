@@ -8,11 +8,18 @@ import { offerUndo } from '@/stores/projects/undo';
 import { worksheetFor, type Editing } from './editing';
 import { changeTicks, ticksOf, useUnsavedTicks } from './stored-ticks';
 
-/** Takes these marks off, and offers Undo. */
-export async function clearTicks(owner: string, marks = [...marksIn(ticksOf(owner))]): Promise<void> {
-  await changeTicks(owner, (ticks) => withoutMarks(ticks, marks));
+/** Takes these marks off, or else all of them along with Room hung, and offers Undo. */
+export async function clearTicks(owner: string, only?: string[]): Promise<void> {
+  const { stages } = ticksOf(owner);
+  const marks = only ?? [...marksIn(ticksOf(owner))];
+  await changeTicks(owner, (ticks) => ({
+    ...withoutMarks(ticks, marks),
+    ...(!only && { stages: undefined }),
+  }));
   const cleared = { layouts: [], marks: marks.map((id) => ({ id })) };
-  offerUndo('Check marks cleared', () => changeTicks(owner, (ticks) => withTicks(ticks, cleared)));
+  offerUndo('Check marks cleared', () =>
+    changeTicks(owner, (ticks) => ({ ...withTicks(ticks, cleared), ...(!only && { stages }) })),
+  );
 }
 
 /** The ticks of the room or layout on a worksheet. They outlast its edits, so a mark must hold all that would make it untrue. */

@@ -1,3 +1,4 @@
+import { changesToMatchFloor } from '@/lib/projects/floor-choices';
 import { canReopen, hasPlan, titleOf, type SavedCalculation } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { showMenu } from '@/stores/app/menu';
@@ -6,6 +7,7 @@ import { notify } from '@/stores/app/notice';
 import { askText } from '@/stores/app/prompts';
 
 import { askForProject, openProject } from './destination';
+import { matchFloor } from './job';
 import { library, operations } from './library';
 import { offerUndo } from './undo';
 
@@ -49,6 +51,12 @@ export function showCalculationMenu(saved: SavedCalculation): Promise<void> {
         free: true,
         run: () => goTo({ pathname: '/plan', params: { saved: id } }),
       },
+    changesToMatchFloor(library.project(projectId), saved) !== null && {
+      value: 'match-floor',
+      label: `Use the ${saved.floor ? 'floor' : 'job'}'s board`,
+      icon: 'layers-outline',
+      run: () => matchFloor(id),
+    },
     editable && { value: 'rename', label: 'Rename', icon: 'create-outline', run: edit('label', 'Rename') },
     editable && { value: 'note', label: noteTitle, icon: 'chatbox-outline', run: edit('note', noteTitle) },
     editable &&

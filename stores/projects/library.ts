@@ -18,7 +18,7 @@ export const operations = createOperations(records, library, stamper, deviceMark
 const useRevision = create(() => 0);
 records.subscribe(() => useRevision.setState((revision) => revision + 1, true));
 
-function useLibrary<T>(read: () => T): T {
+export function useLibrary<T>(read: () => T): T {
   useEffect(() => void loadRecords(), []);
   return useRevision(read);
 }

@@ -7,19 +7,11 @@ import { followingTheRoom } from '@/lib/room/edits';
 import { sameData } from '@/lib/same-data';
 
 import { drywall } from '.';
-import { BOARD_TYPES, SHEETS, type BoardType } from './boards';
-import type { RoomInput } from './fields';
+import { FLOOR_FIELDS, type FloorField } from './floor-board';
 import { canPlan } from './planning';
 
 /** Each as a link gives it: `height: "9'"`, `waste: '15'`, `stock: '8,12'`. */
-export type RoomChanges = {
-  height?: string;
-  board?: BoardType;
-  sheet?: RoomInput['sheet'];
-  stock?: string;
-  waste?: string;
-  finish?: RoomInput['finish'];
-};
+export type RoomChanges = Partial<Record<'height' | 'sheet' | 'stock' | 'waste' | FloorField, string>>;
 
 /** Those of the changes that this room can take, as its fields. */
 const changesFor = (form: Form, changes: RoomChanges): Form =>
@@ -46,11 +38,6 @@ export async function changeRoom(
   return drywall.change(calculation, changes.height ? after : changesFor(before, changes), ticks);
 }
 
-export const changesText = ({ height, board, sheet, waste, finish }: RoomChanges): string[] =>
-  [
-    height && `Walls ${height} high`,
-    board && `Board: ${BOARD_TYPES[board].label}`,
-    sheet && `Sheets: ${sheet === 'mixed' ? 'mixed lengths' : SHEETS[sheet].label}`,
-    waste && `Waste: ${waste}%`,
-    finish && `Finish level ${finish}`,
-  ].filter((text): text is string => Boolean(text));
+/** Those of the changes that a floor can take too. */
+export const boardChanges = (changes: RoomChanges): Form =>
+  Object.fromEntries(FLOOR_FIELDS.flatMap((name) => (changes[name] ? [[name, changes[name]]] : [])));

@@ -52,7 +52,7 @@ export const COUNT_FIELDS = {
   count: { kind: 'count', label: 'Sheets', initial: '0', stepper: true },
 } as const;
 
-const BOARD = { kind: 'choice', picker: true, fold: FOLD.board, carry: true, when: isMeasured } as const;
+const BOARD = { kind: 'choice', picker: true, fold: FOLD.board, when: isMeasured } as const;
 const OF_CEILING = { ...BOARD, quiet: true, when: hasCeiling } as const;
 const SPARE = {
   kind: 'count',
@@ -103,7 +103,7 @@ export const DRYWALL_FIELDS = {
   layers: { ...BOARD, label: 'Wall layers', quiet: true, options: LAYERS },
   framing: { ...BOARD, label: 'Wall framing', options: SPACINGS, when: undefined },
   ceilingBoard: { ...OF_CEILING, label: 'Ceiling board', options: [SAME, ...optionsOf(BOARD_TYPES)] },
-  ceilingSheet: { ...OF_CEILING, label: 'Ceiling sheet', options: [SAME, ...optionsOf(SHEETS)] },
+  ceilingSheet: { ...OF_CEILING, label: 'Ceiling sheet', carry: true, options: [SAME, ...optionsOf(SHEETS)] },
   ceilingLayers: {
     ...OF_CEILING,
     label: 'Ceiling layers',
@@ -129,6 +129,7 @@ export const DRYWALL_FIELDS = {
   hang: {
     ...BOARD,
     label: 'Wall sheets',
+    carry: true,
     quiet: true,
     when: isDrawn,
     options: [

@@ -1,7 +1,6 @@
 import { defineCalculator } from '@/lib/calculation/calculator';
 import { type Answer, type Calculator, type Refusal } from '@/lib/calculation/definition';
 import { refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
-import type { Form } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
 import { joinWithAnd } from '@/lib/lists';
 import { formatCount } from '@/lib/measure/format';
@@ -16,6 +15,7 @@ import { answerFor } from './answer';
 import { checkBoard } from './check-board';
 import { shortageText } from './cover';
 import { DRYWALL_FIELDS, type RoomInput } from './fields';
+import { FLOOR_BOARD } from './floor-board';
 import { summariseRoom } from './item-text';
 import { extrasInYardLengths, inYardLengths, JOB_FACTS } from './job-facts';
 import { boardsToHang, orderByArea, orderByCount, tallied, withPlanned } from './order';
@@ -59,11 +59,8 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
   presets: PRESETS,
   follow: followWalls,
   summary: summariseRoom,
-  carryOver: (form): Form => ({
-    height: textAt(followingTheRoom(form), 'height'),
-    // A bath's board is not the next room's.
-    ...(form.use === 'bath' && form.board === 'moisture' && { board: 'regular' }),
-  }),
+  carryOver: (form) => ({ height: textAt(followingTheRoom(form), 'height') }),
+  floor: FLOOR_BOARD,
   migrate: { form: migrateForm, results: migrateResults },
   drawings: { sketch: floorDrawings, plan: (room) => (canPlan(room) ? planDrawings(planOf(room)) : []) },
   check,

@@ -16,8 +16,13 @@ import { measureRoom } from './takeoff';
 /** In inches. From here up, the top course is out of reach from a bench or stilts. */
 export const HIGH_WORK = 120;
 
-export const HANGING: LaborRate = { name: 'hanging', label: 'Hanging', unit: 'sq ft' };
-export const FINISHING: LaborRate = { name: 'finishing', label: 'Finishing, level 4', unit: 'sq ft' };
+export const HANGING: LaborRate = { name: 'hanging', label: 'Hanging', unit: 'sq ft', stage: 'hung' };
+export const FINISHING: LaborRate = {
+  name: 'finishing',
+  label: 'Finishing, level 4',
+  unit: 'sq ft',
+  stage: 'finished',
+};
 const HIGH: LaborRate = { name: 'high work', label: "High work, 10' and up", unit: 'sq ft', premium: true };
 
 const finishingAt = (level: RoomInput['finish']): LaborRate =>
@@ -27,6 +32,7 @@ const finishingAt = (level: RoomInput['finish']): LaborRate =>
         name: `finishing level ${level}`,
         label: `Finishing, level ${level}`,
         unit: 'sq ft',
+        stage: 'finished',
         estimate: { from: FINISHING, percent: FINISH_COMPOUND[level] },
       };
 

@@ -5,7 +5,7 @@ import { hashOf, sameData } from '@/lib/same-data';
 
 import type { RoomInput } from './fields';
 import { planInSteps, type HangingPlan, type Piece } from './plan';
-import { asHung, layoutOf, shapeOf, tickedLayouts } from './plan/ticks';
+import { asHung, layoutOf, markOf, shapeOf, tickedLayouts } from './plan/ticks';
 import { surfacesOf } from './surfaces';
 
 /** Raise it when a room would get another plan. Saved rooms are then planned again, and their orders never shrink. */
@@ -79,6 +79,15 @@ export function layoutUnder({ surface }: Piece, room: RoomInput, plan: HangingPl
     room.hung?.find(({ id }) => id === shapeOf(surface)) ??
     (surfacePlan && layoutOf(surfacePlan, plan, planKey(room)))
   );
+}
+
+/** A tick on every piece of the plan. */
+export function allTicks(room: RoomInput, plan: HangingPlan): Ticks {
+  const drawn = plan.surfacePlans.filter(({ pieces }) => pieces.length);
+  return {
+    layouts: drawn.flatMap(({ pieces: [first] }) => (first && layoutUnder(first, room, plan)) ?? []),
+    marks: drawn.flatMap(({ pieces }) => pieces.map((piece) => ({ id: markOf(piece) }))),
+  };
 }
 
 /** In mixed lengths there is no formula. That includes a room that was part hung in another size than its own. */

@@ -1,15 +1,12 @@
 import type { Preset } from '@/lib/calculation/definition';
 import type { Form } from '@/lib/forms/fields';
 
-/** What holds for a whole house. All else belongs to one room, and a preset starts it afresh. */
+/** A hanger's habits, which hold for a whole house. The board is the floor's, and all else belongs to one room. */
 const HOUSE_FIELDS = [
   'height',
   'sheet',
   'waste',
-  'framing',
   'hang',
-  'finish',
-  'ceilingFraming',
   'deduct',
   'doorArea',
   'windowArea',
@@ -17,13 +14,9 @@ const HOUSE_FIELDS = [
   'returnDepth',
 ];
 
-/** Lightweight board is a hanger's habit. Type X and moisture-resistant board are for particular rooms. */
 export const houseChoices = (form: Form): Form =>
   Object.fromEntries(
-    Object.entries(form).filter(
-      ([name, text]) =>
-        (HOUSE_FIELDS.includes(name) && text !== '3x5') || (name === 'board' && text === 'lightweight'),
-    ),
+    Object.entries(form).filter(([name, text]) => HOUSE_FIELDS.includes(name) && text !== '3x5'),
   );
 
 const preset = (label: string, icon: Preset['icon'], length: string, width: string, rest: Form): Preset => ({
@@ -35,7 +28,7 @@ const preset = (label: string, icon: Preset['icon'], length: string, width: stri
 
 export const PRESETS = [
   preset('Bedroom', 'bed-outline', "12'", "12'", { doors: '2', windows: '1' }),
-  preset('Bath', 'water-outline', "8'", "5'", { doors: '1', board: 'moisture', use: 'bath' }),
+  preset('Bath', 'water-outline', "8'", "5'", { doors: '1', use: 'bath' }),
   preset('Closet', 'shirt-outline', "6'", "2'", { doors: '1' }),
   preset('Garage', 'car-outline', "22'", "22'", { doors: '1', use: 'garage' }),
   // It is open at the top and at the foot.

@@ -1,8 +1,7 @@
+import type { Stage } from '@/lib/calculation/job-facts';
 import { withoutMarks, type Ticks } from '@/lib/calculation/ticks';
 
 import { calculatorOf, hasPlan, type SavedCalculation } from '../project';
-
-export type Stage = 'hung' | 'finished';
 
 const hasStage = ({ stages = [] }: Ticks, stage: Stage) => stages.some(({ id }) => id === stage);
 

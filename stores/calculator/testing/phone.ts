@@ -54,6 +54,7 @@ async function launch() {
       '@/stores/projects/destination',
       '@/stores/projects/job',
       '@/stores/projects/library',
+      '@/stores/projects/progress',
       '@/stores/projects/records',
     ].map((name) => jest.requireActual(name)),
   );
@@ -136,7 +137,7 @@ export async function startPhone(stored = {}) {
     changeSettings: (changes) => app.changeDefaults(changes),
 
     /** Opens the save sheet, does what is given, and presses its main button. Null when there is nothing to save. */
-    async save({ label, floor, pick, newProject, then, meanwhile } = {}) {
+    async save({ label, floor, pick, way, newProject, then, meanwhile } = {}) {
       const saving = app.startSaving(editing);
       if (!saving) return null;
       await meanwhile?.();
@@ -144,7 +145,7 @@ export async function startPhone(stored = {}) {
       if (floor) app.useDestination.setState({ floor });
       if (newProject || !saving.projects.length)
         app.useDestination.setState({ newName: newProject ?? 'Job' });
-      const id = await app.save(saving, app.saveChoice(saving, pick), then);
+      const id = await app.save(saving, app.saveChoice(saving, { mode: pick, way }), then);
       if (editing.savedId) await show(editing.item.type, id);
       return id;
     },

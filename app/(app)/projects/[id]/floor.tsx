@@ -1,0 +1,1 @@
+export { FloorBoardScreen as default } from '@/components/job/FloorBoardScreen';
