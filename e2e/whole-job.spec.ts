@@ -162,14 +162,12 @@ test("a saved room's screen has the project's count, and offers no sheets to add
 
 test("eleven rooms go from 8' to 9' in at most 8 taps, with the difference first and one Undo", async ({
   page,
-  context,
 }) => {
-  await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await startAsPro(page);
   await page.goto(`/projects/${await startWithHouse(page, PRICED)}`);
   const [sheets, price] = [page.getByTestId('job-sheets'), page.getByTestId('job-price')];
   const before = { sheets: await numberIn(sheets) };
-  await tap(page, 'section-bid');
+  await tap(page, 'section-bid', 'not-charged', 'pick-all');
   before.price = await price.textContent();
   await tap(page, 'section-rooms');
   const taps = await countTaps(page);
@@ -204,8 +202,8 @@ test('rooms are arranged, a move is undone, and each supplier is sent only its o
   ]);
   await tap(page, 'unarchive', 'add-line');
   await page.getByTestId('edit-name').fill('Labor, demo');
-  await expect(page.getByTestId('line-kind-labor')).toBeChecked();
-  await tap(page, 'form-save', 'section-bid');
+  await expect(page.getByTestId('line-kind-material')).toBeChecked();
+  await tap(page, 'line-kind-labor', 'form-save', 'section-bid');
   await expect(page.getByTestId('bid-line').last()).toContainText('Labor, demo');
 
   await tap(page, 'section-order', 'share-order');

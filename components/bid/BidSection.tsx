@@ -50,7 +50,7 @@ function NotYetAgreed({ job }: { job: Job }) {
       <Card>
         <BidWorking job={job} />
       </Card>
-      {project.standing === 'ordinary' && <PaperCard project={project} />}
+      {project.standing === 'ordinary' && <PaperCard project={project} shownGaps={gaps} />}
       <AgreedList project={project} />
     </>
   );

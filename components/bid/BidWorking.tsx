@@ -159,7 +159,7 @@ export function BidWorking({ job, agreed }: Props) {
         {bid.discountLines.map(lineRow)}
         {bid.worked !== null && (
           <TotalRow
-            testID="bid-price"
+            testID={agreed ? 'job-price' : 'bid-price'}
             label={agreed ? 'If it were bid today' : bid.isTyped ? 'Worked price' : 'Price'}
             cents={bid.worked}
             unpriced={bid.unpriced}

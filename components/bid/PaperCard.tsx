@@ -7,7 +7,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { colour } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { optionsOf, termsOf } from '@/lib/projects/agreement/offer';
-import { onceEachGap } from '@/lib/projects/gaps';
+import { onceEachGap, type Gap } from '@/lib/projects/gaps';
 import { formatMoneyChange } from '@/lib/projects/money';
 import type { Project } from '@/lib/projects/project';
 import { requirePro } from '@/stores/account/billing';
@@ -16,8 +16,8 @@ import { useBranding } from '@/stores/projects/branding';
 
 import { GapsNote } from './GapsNote';
 
-/** What the client reads besides the scope and the price. */
-export function PaperCard({ project }: { project: Project }) {
+/** What the client reads besides the scope and the price. `shownGaps` are the price's own, which it need not repeat. */
+export function PaperCard({ project, shownGaps }: { project: Project; shownGaps: readonly Gap[] }) {
   const branding = useBranding();
   const { days, exclusions, payment } = termsOf(project, branding);
   const options = optionsOf(project);
@@ -40,7 +40,7 @@ export function PaperCard({ project }: { project: Project }) {
         <View testID="bid-options">
           <AppText variant="strong">Options</AppText>
           <AppText variant="small">What you left out of the order is offered at its own price.</AppText>
-          {options.map(({ room, price, gaps }) => (
+          {options.map(({ rooms: [room], price, gaps }) => (
             <ValueRow
               key={room.id}
               label={room.title}
@@ -51,7 +51,9 @@ export function PaperCard({ project }: { project: Project }) {
       )}
       <GapsNote
         project={project}
-        gaps={onceEachGap(options.flatMap(({ gaps }) => gaps))}
+        gaps={onceEachGap(options.flatMap(({ gaps }) => gaps)).filter(
+          ({ id }) => !shownGaps.some((gap) => gap.id === id),
+        )}
         outcome="The option is printed without one."
       />
     </Card>

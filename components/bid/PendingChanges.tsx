@@ -16,7 +16,7 @@ import type { Agreement } from '@/lib/projects/agreement/agreement';
 import { asAgreed } from '@/lib/projects/agreement/as-agreed';
 import { basisOf, workingOf } from '@/lib/projects/agreement/change-order';
 import { priceChanges } from '@/lib/projects/agreement/change-price';
-import { pendingChanges, type PendingChange } from '@/lib/projects/agreement/pending';
+import { areAll, pendingChanges, type PendingChange } from '@/lib/projects/agreement/pending';
 import { describeChange } from '@/lib/projects/agreement/scope';
 import type { Project } from '@/lib/projects/project';
 import { hashOf } from '@/lib/same-data';
@@ -36,7 +36,7 @@ function Settle({ project, agreement, changes, typed, onType }: Props & SettlePr
   const basis = basisOf(project, agreement);
   const priced = priceChanges(changes, basis);
   const gaps = typed === null ? priced.gaps : [];
-  const isCredit = changes.every(({ after }) => !after) || (!priced.gaps.length && priced.price < 0);
+  const isCredit = priced.gaps.length ? areAll('less', changes) : priced.price < 0;
   const typeOver = () =>
     askForPrice(
       isCredit ? 'Credit to the client, $' : 'Price of this change, $',

@@ -24,6 +24,8 @@ export type BidLine = {
   rate?: LaborRate;
   canGoBySheet?: boolean;
   estimated?: boolean;
+  /** Set on a material: what its price is for one of. */
+  per?: string;
   /** Set on board, whose lengths all follow one price. */
   kindOfBoard?: string;
 };

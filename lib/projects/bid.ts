@@ -54,9 +54,10 @@ export function bidFor(project: Project, order: Order): Bid {
   const discount = percentOf(full, discountRate);
   const worked = isPriced ? Math.max(0, full - discount + centsIn(discountLines)) : null;
 
-  const goods = order.lines.map(({ id, name, board, totalCents }) => ({
+  const goods = order.lines.map(({ id, name, units, board, totalCents }) => ({
     id,
     name,
+    per: units.one,
     kindOfBoard: board?.kind,
     cents: totalCents,
   }));

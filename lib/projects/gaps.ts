@@ -6,9 +6,9 @@ import type { BidLine } from './bid-lines';
 import { baseOf, MARKUP } from './rates';
 
 /** Something that keeps a price from a client: a `line` with no price, a `rate` that is not set, or else bare cost. */
-export type Gap = { id: string; name: string; line?: { id: string; name: string }; rate?: LaborRate };
+export type Gap = { id: string; name: string; line?: Pick<BidLine, 'id' | 'name' | 'per'>; rate?: LaborRate };
 
-type Line = Pick<BidLine, 'id' | 'name' | 'cents' | 'rate' | 'kindOfBoard'>;
+type Line = Pick<BidLine, 'id' | 'name' | 'cents' | 'rate' | 'per' | 'kindOfBoard'>;
 
 type Working = {
   goods: readonly Line[];
@@ -18,10 +18,10 @@ type Working = {
   above: number;
 };
 
-function gapFor({ id, name, cents, rate, kindOfBoard }: Line): Gap | [] {
+function gapFor({ id, name, cents, rate, per, kindOfBoard }: Line): Gap | [] {
   if (cents !== null || rate?.premium) return [];
   if (rate) return { id: baseOf(rate).name, name: baseOf(rate).label, rate: baseOf(rate) };
-  return { id: kindOfBoard ?? id, name: kindOfBoard ?? name, line: { id, name } };
+  return { id: kindOfBoard ?? id, name: kindOfBoard ?? name, line: { id, name, per } };
 }
 
 export const onceEachGap = (gaps: readonly Gap[]): Gap[] =>

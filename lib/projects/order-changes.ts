@@ -2,6 +2,7 @@ import { projectIdOf } from '@/lib/records/deleted';
 import type { StoredRecord } from '@/lib/records/record';
 import type { RecordStore } from '@/lib/records/store';
 
+import { agreementOf } from './agreement/agreement';
 import { jobOf, type Job } from './job/job';
 import { projectFrom, savedFrom, type Library } from './library';
 import { formatMoney } from './money';
@@ -20,6 +21,8 @@ function rowsOf({ order: { lines }, bid: { price } }: Job): Map<string, { name: 
 /** Each quantity that differs, and then the price. */
 export function compareJobs(before: Job, after: Job): OrderChange[] {
   const [old, next] = [rowsOf(before), rowsOf(after)];
+  // An agreed price moves only by a change order.
+  if (agreementOf(before.project)) [old, next].forEach((rows) => rows.delete(''));
   return [...new Map([...next, ...old])]
     .sort(([a], [b]) => Number(a === '') - Number(b === ''))
     .map(([id, { name }]) => ({

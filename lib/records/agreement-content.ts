@@ -46,17 +46,17 @@ const BaseRate = v.object({
 const PackedRooms = v.object({
   words: v.array(text),
   buying: v.array(StoredForm),
-  goods: v.array(v.object({ id: text, name: text, unit: text })),
+  goods: v.array(v.object({ id: text, name: text, units: v.object({ one: text, many: text }) })),
   rates: v.array(
     v.object({ ...BaseRate.entries, estimate: v.optional(v.object({ from: BaseRate, percent: amount })) }),
   ),
-  /** Id, name and size; the places of its type, floor, work and buying; its measures, goods, and labor with sheets. */
+  /** Id, name and size; the places of its source, type, floor, work and buying; its measures, goods and labor. */
   rooms: v.array(
     v.tuple([
       text,
       text,
       text,
-      v.tuple([place, place, place, place]),
+      v.tuple([place, place, place, place, place]),
       v.array(v.tuple([place, amount])),
       v.array(v.tuple([place, amount])),
       v.array(v.tuple([place, amount, v.nullable(amount)])),

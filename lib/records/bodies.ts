@@ -197,7 +197,7 @@ export const KINDS = {
       companyName: { label: 'Company name' },
       companyPhone: { label: 'Company phone' },
       license: { label: 'License number' },
-      terms: { label: 'Terms of a bid' },
+      terms: { label: 'Terms of a bid', quiet: true },
       logoHash: { label: 'Logo', quiet: true },
       coverage: { label: 'Coverage', key: 'field' },
     },

@@ -67,7 +67,7 @@ test('it names each room once, lists only what the price covers, and ends with l
     },
   );
   expect(paper).toMatch(
-    /License CA 1234 .* Bid \d{5}-1 · January 6, 2027 Price \$5,000.00 .* 14 days, until January 20, 2027\. Scope of work Kitchen .* Closet .* Closet 2 .* Tear out the plaster Options .* Garage .* Ask for a price Not included Permits Payment Half down .* Client: José Date Contractor: Acme Date $/,
+    /License CA 1234 .* Bid \d{5}-1 · January 6, 2027 Price \$5,000.00 .* 14 days, until January 20, 2027\. Scope of work Kitchen: .* Closet: .* Closet 2: .* Tear out the plaster Options .* Garage: .* Ask for a price Not included Permits Payment Half down .* Client: José Date Contractor: Acme Date $/,
   );
   expect(paper.match(/Kitchen|Stair|Restored|My fee/g)).toEqual(['Kitchen']);
 });

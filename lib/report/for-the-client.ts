@@ -12,15 +12,18 @@ import { html, words, type Markup } from './markup';
 /** A bid, or with `changeOrder` that change order. `notice` says why a stored one does not count. */
 export type ClientCopy = { paper: DraftPaper; date?: number; changeOrder?: string; notice?: string };
 
+/** A row of more rooms may run on to the next page. */
+const MOST_KEPT_TOGETHER = 8;
+
 // prettier-ignore
 const roomCells = ({ rooms, work }: ScopeRow): Markup => html`
-  <th scope="row" colspan="${work ? '1' : '2'}">${rooms.map(([title, size]) => html`<p><strong>${words(title)}</strong> <span class="soft">${words(size)}</span></p>`)}</th>
+  <th scope="row" colspan="${work ? '1' : '2'}">${rooms.map(([title, size]) => html`<p><strong>${words(title)}${size && ':'}</strong> <span class="soft">${words(size)}</span></p>`)}</th>
   ${work && html`<td>${words(work)}</td>`}`;
 
 // prettier-ignore
 const scopeTable = (rows: readonly ScopeRow[]): Markup => html`<table class="scope"><tbody>${rows.map((row, at) => html`
   ${row.floor !== (rows[at - 1]?.floor ?? '') && html`<tr class="floor"><th colspan="2">${row.floor}</th></tr>`}
-  <tr>${roomCells(row)}</tr>`)}
+  <tr class="${row.rooms.length > MOST_KEPT_TOGETHER && 'many'}">${roomCells(row)}</tr>`)}
 </tbody></table>`;
 
 // prettier-ignore
@@ -50,7 +53,7 @@ function bidBody(paper: DraftPaper, date: Date | number): Markup {
   const { price, discount, scope, options, terms: { days, exclusions, payment } } = paper;
   const holds = `This price holds for ${formatCount(days, 'day')}, until ${format(addDays(date, days), 'MMMM d, yyyy')}.`;
   return html`${priceBox('Price', price === null ? 'To follow' : formatMoney(price))}
-    ${price !== null && html`<p class="under-price">It covers the work below, with materials and tax${discount > 0 && `, and is after a discount of ${formatMoney(discount)}`}. ${holds}</p>`}
+    ${price !== null && html`<p class="under-price">It covers the work below, with any sales tax${discount > 0 && `, and is after a discount of ${formatMoney(discount)}`}. ${holds}</p>`}
     ${scope.length > 0 && html`<h2>Scope of work</h2>${scopeTable(scope)}`}
     ${options.length > 0 && optionTable(options)}
     ${paragraph('Not included', exclusions)} ${paragraph('Payment', payment)}

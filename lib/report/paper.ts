@@ -82,10 +82,11 @@ tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { 
 .under-price { margin-top: 6pt; }
 .scope th, .scope td { text-align: left; vertical-align: top; white-space: normal; }
 .scope th[scope] { width: 42%; }
+.scope .many { break-inside: auto; page-break-inside: auto; }
 .scope .amount { text-align: right; white-space: nowrap; font-weight: bold; }
 .terms p { white-space: pre-line; }
 .terms h2 { margin: 12pt 0 3pt; }
-.signing { margin-top: 16pt; break-inside: avoid; page-break-inside: avoid; }
+.signing { margin-top: 16pt; break-before: avoid; break-inside: avoid; page-break-inside: avoid; }
 .signing .across { align-items: flex-start; margin-top: 30pt; }
 .signing .across p { flex: 1; padding-top: 2pt; border-top: 1pt solid ${NAVY}; font-size: 0.9em; color: ${GREY}; }
 .signing .across p:first-child { flex: 3; }

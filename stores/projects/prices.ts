@@ -66,6 +66,8 @@ const priceStop = (
   commit: (text) => keep(readPrice(text, field), store),
 });
 
+const priceLabel = (name: string, per?: string) => `${name}: $ ${per ? `per ${per}` : 'each'}`;
+
 function runDown(stops: KeypadStop[], startAt?: string): void {
   const at = stops.findIndex(({ id }) => id === startAt);
   if (requirePro()) openKeypad({ accent: colour.accent, stops }, Math.max(0, at));
@@ -90,7 +92,7 @@ export function editPrices({ project, order: { lines } }: Job, startAt?: string)
     .filter((line) => !line.board || isAlone(line) || speaksForKind(line))
     .map((line) => {
       const notes = [
-        `${line.name}: $ ${line.units.one ? `per ${line.units.one}` : 'each'}`,
+        priceLabel(line.name, line.units.one),
         line.board && (isAlone(line) ? 'this length only' : 'other lengths follow'),
         line.carriedFrom && `as of ${formatDate(line.carriedFrom)}`,
       ];
@@ -131,7 +133,7 @@ export const fillGaps = (project: Project, gaps: readonly Gap[]): void =>
     gaps.map(({ line, rate }) => {
       if (rate) return laborStop(project, rate);
       if (!line) return markupStop(project);
-      return priceStop(line.id, `${line.name}: $ each`, PRICE_FIELD, null, (cents) =>
+      return priceStop(line.id, priceLabel(line.name, line.per), PRICE_FIELD, null, (cents) =>
         operations.setPrice(project.id, line.id, cents),
       );
     }),

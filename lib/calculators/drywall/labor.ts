@@ -72,7 +72,7 @@ const faceSheets = (room: RoomInput, all: Sheets): Sheets =>
   all.flatMap(({ board, sheets }) => {
     const type = boardFromId(board.id)?.type;
     if (!type || type === 'backer') return [];
-    const areas = areasByType(room).get(type);
+    const areas = [room.layers, room.ceilingLayers].includes('2') ? areasByType(room).get(type) : undefined;
     return { board, sheets: areas?.hung.gt(0) ? roundUp(areas.face.div(areas.hung).mul(sheets)) : sheets };
   });
 

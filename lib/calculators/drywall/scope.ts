@@ -15,12 +15,12 @@ import { patchCount } from './patches';
 import { measureRoom } from './takeoff';
 
 const FINISHES = {
-  0: 'No taping (finish level 0).',
-  1: 'Fire tape only (finish level 1).',
-  2: 'Tape and coat to finish level 2.',
-  3: 'Tape and sand to finish level 3.',
-  4: 'Tape and sand to finish level 4.',
-  5: 'Tape, skim coat and sand to finish level 5.',
+  0: 'No taping (finish level\u00a00).',
+  1: 'Fire tape only (finish level\u00a01).',
+  2: 'Tape and coat to finish level\u00a02.',
+  3: 'Tape and sand to finish level\u00a03.',
+  4: 'Tape and sand to finish level\u00a04.',
+  5: 'Tape, skim coat and sand to finish level\u00a05.',
 };
 
 const EXTRAS = { closet: 'closet', soffit: 'soffit', tub: 'tub surround', area: 'extra area' };

@@ -68,7 +68,7 @@ test("a change order is priced in the agreed sheets and prices, whatever the yar
   const first = await job.changeOrder();
   expect(job.total()).toBe(48 * SHEET);
   expect(job.paper(first)).toMatch(
-    /Change order 1 .*\+\$1,574.40 It changes bid \d{5}-1, .* from \$2,204.16 to \$3,778.56.*Basement 16' × 24', 8' high Added: Supply and hang/,
+    /Change order 1 .*\+\$1,574.40 It changes bid \d{5}-1, .* from \$2,204.16 to \$3,778.56.*Basement: 16' × 24', 8' high Added: Supply and hang/,
   );
 
   await job.edit('Den', { finish: '5' });

@@ -12,8 +12,8 @@ import { priceOf, sheetsOf } from '../prices';
 import { isBySheet, MARKUP, paidRate, rateOf } from '../rates';
 import { isBought, isDiscount, neededFor, priceEach } from '../typed-lines';
 import type { JobState } from './agreement';
-import type { LineChange, PendingChange } from './pending';
-import { compareWork, sheetsAmong, type RoomWork } from './room-work';
+import { areAll, type LineChange, type PendingChange } from './pending';
+import { sheetsAmong, type RoomWork } from './room-work';
 
 /** What a change is priced against. Rates are in thousandths of a percent. */
 export type Basis = {
@@ -59,7 +59,9 @@ function goodsLines(sides: readonly Side[], { priceLists }: Basis): BidLine[] {
     const [goods] = all;
     const quantity = sum(all.map(({ amount, sign }) => exact(sign * Math.round(amount * 1000), 1000)));
     const cents = firstOf(priceLists, ({ prices }) => priceOf(prices, goods))?.cents ?? null;
-    return { ...pricedLine(goods, quantity, cents), kindOfBoard: sheetsOf(goods)?.kind };
+    const { one, many } = goods.units;
+    const line = pricedLine({ ...goods, unit: quantity.abs().equals(1) ? one : many }, quantity, cents);
+    return { ...line, per: one, kindOfBoard: sheetsOf(goods)?.kind };
   });
 }
 
@@ -122,10 +124,8 @@ export function priceChanges(changes: readonly PendingChange[], basis: Basis): C
   const discount = percentOf(cost + markup, basis.discountRate);
   const worked = cost + markup - discount + centsIn(discountLines);
 
-  const isAll = (way: string) =>
-    changes.every((change) => change.of === 'room' && compareWork(change.before, change.after) === way);
-  const least = isAll('more') ? 0 : -basis.mostCredit;
-  const price = Math.min(Math.max(worked, least), isAll('less') ? 0 : Infinity) || 0;
+  const least = areAll('more', changes) ? 0 : -basis.mostCredit;
+  const price = Math.min(Math.max(worked, least), areAll('less', changes) ? 0 : Infinity) || 0;
   const gaps = gapsIn({ goods, lines, above: markupRate }, basis.notCharged);
   return { goods, tax, lines, markup, discount, discountLines, held: price - worked, price, gaps };
 }

@@ -37,7 +37,9 @@ export function historyOf(project: Project): Entry[] {
   return [
     ...project.bids.map((bid): Entry => {
       const { paper } = bid.content;
-      const title = `Bid ${bidNumber(project, bid.number)}`;
+      // Two devices can each accept the same paper.
+      const isTwin = project.bids.some((other) => other !== bid && other.content.paper.bid === paper.bid);
+      const title = `Bid ${isTwin ? bidNumber(project, bid.number) : paper.bid}`;
       return {
         ...bid,
         kind: 'bid',

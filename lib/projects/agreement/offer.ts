@@ -18,7 +18,7 @@ import { stateOf } from './agreement';
 import { priceChanges, type Basis, type ChangePrice } from './change-price';
 import { packRooms } from './packing';
 import { workOf, type RoomWork } from './room-work';
-import { scopeRows, typedRow } from './scope';
+import { scopeRows, typedRow, withTheirTrades } from './scope';
 
 type Branding = Body<'branding'>;
 
@@ -50,23 +50,25 @@ const roomsOf = ({ calculations }: Project): RoomWork[] =>
   calculations.filter(isInOrder).flatMap((saved) => workOf(saved) ?? []);
 
 /** The alternatives that the user left out, each at what its change order would be. */
-export const optionsOf = onceEach((project: Project): (ChangePrice & { room: RoomWork })[] => {
-  const basis: Basis = {
-    ...project,
-    board: boardInRooms(project),
-    lines: stateOf([], countedLines(project)).lines,
-    priceLists: [project],
-    taxRate: taxRateOf(project),
-    mostCredit: 0,
-  };
-  return project.calculations
-    .filter(isReadable)
-    .flatMap((saved) => (saved.excluded && !saved.leftOutBy && workOf(saved)) || [])
-    .map((room) => ({
-      room,
-      ...priceChanges([{ id: room.id, of: 'room', before: null, after: room }], basis),
-    }));
-});
+export const optionsOf = onceEach(
+  (project: Project): (ChangePrice & { rooms: [RoomWork, ...RoomWork[]] })[] => {
+    const basis: Basis = {
+      ...project,
+      board: boardInRooms(project),
+      lines: stateOf([], countedLines(project)).lines,
+      priceLists: [project],
+      taxRate: taxRateOf(project),
+      mostCredit: 0,
+    };
+    const leftOut = project.calculations
+      .filter(isReadable)
+      .flatMap((saved) => (saved.excluded && !saved.leftOutBy && workOf(saved)) || []);
+    return withTheirTrades(leftOut).map((rooms) => {
+      const added = rooms.map((room) => ({ id: room.id, of: 'room' as const, before: null, after: room }));
+      return { rooms, ...priceChanges(added, basis) };
+    });
+  },
+);
 
 export const offerOf = ({ project, bid }: Job, branding: Branding): DraftPaper => ({
   ...headingOf(project, branding),
@@ -77,8 +79,8 @@ export const offerOf = ({ project, bid }: Job, branding: Branding): DraftPaper =
     ...scopeRows(roomsOf(project)),
     ...typedLinesOf(project).flatMap(({ kind, name }) => (kind === 'labor' ? typedRow(name) : [])),
   ],
-  options: optionsOf(project).flatMap(({ room, price, gaps }) =>
-    scopeRows([room]).map((row) => ({ ...row, price: gaps.length ? null : price })),
+  options: optionsOf(project).flatMap(({ rooms, price, gaps }) =>
+    scopeRows(rooms).map((row) => ({ ...row, price: gaps.length ? null : price })),
   ),
   terms: termsOf(project, branding),
 });
@@ -108,7 +110,7 @@ export function acceptedBid(job: Job, branding: Branding): BidContent {
   const { project, bid } = job;
   const { price, ...paper } = offerOf(job, branding);
   if (price === null) throw new RecordError(missingFromBid(bid));
-  const options = optionsOf(project).map(({ room }) => room);
+  const options = optionsOf(project).flatMap(({ rooms }) => rooms);
   const rooms = [...roomsOf(project), ...options];
   const content = {
     paper: { ...paper, price },

@@ -19,7 +19,13 @@ export function packRooms(all: readonly RoomWork[]): PackedRooms {
     room.id,
     room.title,
     room.size,
-    [word(room.type), word(room.floor), word(room.work), placeIn(lists.buying, room.buying)],
+    [
+      word(room.sourceId),
+      word(room.type),
+      word(room.floor),
+      word(room.work),
+      placeIn(lists.buying, room.buying),
+    ],
     Object.entries(room.measures).map(([name, size]) => [word(name), size]),
     room.goods.map(({ amount, ...goods }) => [placeIn(lists.goods, goods), amount]),
     room.labor.map(({ rate, quantity, sheets }) => [
@@ -33,8 +39,8 @@ export function packRooms(all: readonly RoomWork[]): PackedRooms {
 
 export function unpackRooms({ words, buying, goods, rates, rooms }: PackedRooms): RoomWork[] {
   const word = (at: number) => words[at] ?? '';
-  return rooms.map(([id, title, size, [type, floor, work, bought], measures, used, labor]) => ({
-    ...{ id, title, size, type: word(type), floor: word(floor), work: word(work) },
+  return rooms.map(([id, title, size, [source, type, floor, work, bought], measures, used, labor]) => ({
+    ...{ id, title, size, sourceId: word(source), type: word(type), floor: word(floor), work: word(work) },
     buying: buying[bought] ?? {},
     measures: Object.fromEntries(measures.map(([name, amount]) => [word(name), amount])),
     goods: used.flatMap(([at, amount]) => (goods[at] ? { ...goods[at], amount } : [])),

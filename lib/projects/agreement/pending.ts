@@ -2,7 +2,7 @@ import { onceEach } from '@/lib/once-each';
 import type { TypedLine } from '@/lib/records/bodies';
 
 import { canReopen, isInOrder, type Project } from '../project';
-import { countedLines } from '../typed-lines';
+import { countedLines, isDiscount } from '../typed-lines';
 import { agreementOf } from './agreement';
 import { compareWork, workOf, type RoomWork } from './room-work';
 
@@ -10,6 +10,18 @@ import { compareWork, workOf, type RoomWork } from './room-work';
 export type RoomChange = { id: string; of: 'room'; before: RoomWork | null; after: RoomWork | null };
 export type LineChange = { id: string; of: 'line'; before: TypedLine | null; after: TypedLine | null };
 export type PendingChange = RoomChange | LineChange;
+
+/** Whether every one of them is more work, or every one less. A discount is neither. */
+export const areAll = (way: 'more' | 'less', changes: readonly PendingChange[]): boolean =>
+  changes.every(({ of, before, after }) => {
+    if (of === 'room') return compareWork(before, after) === way;
+    const [was = 0, now = 0] = [before, after].map((line) =>
+      Number(line?.perThousand ?? line?.quantity ?? 0),
+    );
+    return (
+      ![before, after].some((line) => line && isDiscount(line)) && (way === 'more' ? now > was : now < was)
+    );
+  });
 
 /** A line's price is the contractor's affair, as any other price is. */
 const isSameLine = (one: TypedLine | null, other: TypedLine | null) =>

@@ -1,4 +1,4 @@
-import type { Calculation } from '@/lib/calculation/calculation';
+import type { Calculation, MaterialLine } from '@/lib/calculation/calculation';
 import type { Labor } from '@/lib/calculation/job-facts';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
@@ -10,11 +10,13 @@ import { amountOf } from '../order';
 import { titleOf, type Readable } from '../project';
 
 /** `amount` is in buying units, to a thousandth: whole sheets, or part of a pail. */
-export type GoodsUsed = { id: string; name: string; unit: string; amount: number };
+export type GoodsUsed = { id: string; name: string; units: MaterialLine['unit']; amount: number };
 
 /** One calculation as an agreement holds it: enough to describe and price it once it has changed or gone. */
 export type RoomWork = {
   id: string;
+  /** The calculation that it was worked from, or else empty. */
+  sourceId: string;
   title: string;
   floor: string;
   type: string;
@@ -31,7 +33,7 @@ export const goodsIn = ({ results }: Calculation): GoodsUsed[] =>
     .map((line) => ({
       id: line.id,
       name: line.name,
-      unit: line.unit.many,
+      units: line.unit,
       amount: amountOf(line).round(3).valueOf(),
     }))
     .filter(({ amount }) => amount > 0);
@@ -69,7 +71,7 @@ const measured = onceEach((calculation: Calculation) => {
 /** Null for what is in no bid. */
 export function workOf(saved: Readable): RoomWork | null {
   const own = measured(saved.calculation);
-  return own && { id: saved.id, title: titleOf(saved), floor: saved.floor, ...own };
+  return own && { id: saved.id, sourceId: '', title: titleOf(saved), floor: saved.floor, ...own };
 }
 
 /** `other` when it is more in one way and less in another, as with a change of board. */

@@ -1,5 +1,6 @@
 // The words of a client's paper: what is done, and where.
 
+import { findCalculator } from '@/lib/calculators/catalogue';
 import { groupBy } from '@/lib/lists';
 import { exact } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
@@ -11,15 +12,26 @@ import { folded } from '../text';
 import type { PendingChange, RoomChange } from './pending';
 import { compareWork, type RoomWork } from './room-work';
 
-type Entry = Pick<RoomWork, 'title' | 'floor' | 'type' | 'size' | 'work'>;
+type Entry = Pick<RoomWork, 'id' | 'sourceId' | 'title' | 'floor' | 'type' | 'size' | 'work'>;
 
-/** A room's trades are one entry. Two of one trade under the same name are two rooms. */
+/** Each room first, and then the trades that were worked from it. */
+export const withTheirTrades = <Room extends Pick<Entry, 'id' | 'sourceId'>>(all: readonly Room[]) =>
+  [...groupBy(all, ({ id, sourceId }) => sourceId || id).values()].map((own) =>
+    own.sort((a, b) => Number(!!a.sourceId) - Number(!!b.sourceId)),
+  );
+
+const asOne = (trades: readonly [Entry, ...Entry[]]): Entry => ({
+  ...trades[0],
+  size: trades.find(({ size }) => size)?.size ?? '',
+  work: trades.map(({ work }) => work).join(' '),
+});
+
+/** Trades that were measured apart under one name are one room too, but two of one trade are two rooms. */
 function onceForEachRoom(entries: readonly Entry[]): Entry[] {
-  return [...groupBy(entries, ({ title }) => folded(title)).values()].flatMap((named) => {
-    if (new Set(named.map(({ type }) => type)).size < named.length) return named;
-    const size = named.find((entry) => entry.size)?.size ?? '';
-    return { ...named[0], size, work: named.map(({ work }) => work).join(' ') };
-  });
+  const rooms = withTheirTrades(entries).map(asOne);
+  return [...groupBy(rooms, ({ title }) => folded(title)).values()].flatMap((named) =>
+    new Set(named.map(({ type }) => type)).size < named.length ? named : asOne(named),
+  );
 }
 
 /** Floor by floor, with the rooms that get the same work in one row. */
@@ -41,35 +53,32 @@ export const typedRow = (name: string, work = ''): ScopeRow => ({
   work,
 });
 
-const sentencesOf = (work: string) => work.replace(/\. (?=[A-Z])/g, '.\n').split('\n');
+const sentencesOf = ({ work }: RoomWork) => work.replace(/\. (?=[A-Z])/g, '.\n').split('\n');
+const sizesOf = ({ size }: RoomWork) => size.split(', ');
 
-const REMEASURED = {
-  more: 'Measured again: more work.',
-  less: 'Measured again: less work.',
-  other: 'Measured again.',
-};
+/** The parts that the first has and the other lacks. */
+const only = (one: RoomWork, other: RoomWork, partsOf: (room: RoomWork) => string[]) =>
+  partsOf(one).filter((part) => !partsOf(other).includes(part));
+
+/** For a change that its words don't show, such as one door fewer. */
+function sameWorkWords(before: RoomWork, after: RoomWork): string {
+  const trade = findCalculator(after.type)?.title;
+  const way = compareWork(before, after);
+  if (way === 'same') return `${trade}: back to what was agreed.`;
+  if (before.size !== after.size) return `${trade}: the same work, at its new size.`;
+  return `${trade}: measured again${way === 'other' ? '' : `, and there is ${way} of it`}.`;
+}
 
 function roomWords({ before, after }: RoomChange): Pick<Entry, 'size' | 'work'> {
   if (!after)
     return { size: before?.size ?? '', work: `Taken out of the job.${before ? ` Was: ${before.work}` : ''}` };
   if (!before) return { size: after.size, work: `Added: ${after.work}` };
-  const only = (one: RoomWork, other: RoomWork) =>
-    sentencesOf(one.work)
-      .filter((sentence) => !sentencesOf(other.work).includes(sentence))
-      .join(' ');
-  const [now, was] = [only(after, before), only(before, after)];
-  const way = compareWork(before, after);
-  const resized = before.size !== after.size;
-  const words = [now && `Now: ${now}`, was && `Was: ${was}`].filter(Boolean).join(' ');
+  const [now, was] = [only(after, before, sentencesOf).join(' '), only(before, after, sentencesOf).join(' ')];
+  const oldSize = only(before, after, sizesOf).join(', ');
   return {
-    size: resized ? `${after.size} (was ${before.size})` : after.size,
+    size: after.size + (oldSize && ` (was ${oldSize})`),
     work:
-      words ||
-      (way === 'same'
-        ? 'Back to what was agreed.'
-        : resized
-          ? 'The same work, at its new size.'
-          : REMEASURED[way]),
+      [now && `Now: ${now}`, was && `Was: ${was}`].filter(Boolean).join(' ') || sameWorkWords(before, after),
   };
 }
 
@@ -80,8 +89,8 @@ const amountText = ({ quantity, perThousand, unit }: TypedLine) =>
 /** A change as its client would read it. */
 export function describeChange(change: PendingChange): Entry {
   if (change.of === 'room') {
-    const { title = 'A room', floor = '', type = '' } = change.after ?? change.before ?? {};
-    return { title, floor, type, ...roomWords(change) };
+    const { sourceId = '', title = 'A room', floor = '', type = '' } = change.after ?? change.before ?? {};
+    return { id: change.id, sourceId, title, floor, type, ...roomWords(change) };
   }
   const { before, after } = change;
   const line = after ?? before;
@@ -91,7 +100,15 @@ export function describeChange(change: PendingChange): Entry {
       ? `Now ${amountText(after)}, in place of ${amountText(before)}.`
       : 'Added.';
   // A line typed in release 1 may be "Markup 20%", whose very name is a price.
-  return { title: line?.kind ? line.name : 'Other charges', floor: '', type: '', size: '', work };
+  return {
+    id: change.id,
+    sourceId: '',
+    title: line?.kind ? line.name : 'Other charges',
+    floor: '',
+    type: '',
+    size: '',
+    work,
+  };
 }
 
 export const changeRows = (changes: readonly PendingChange[]): ScopeRow[] => [
