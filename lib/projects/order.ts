@@ -12,7 +12,6 @@ import { percentOf, taxRateOf } from './money';
 import { priceOf } from './prices';
 import {
   calculatorOf,
-  hasPlan,
   isInOrder,
   titleOf,
   type Project,
@@ -135,15 +134,15 @@ function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
   return inListOrder([...pools.values()]);
 }
 
-/** A planned job has no allowance for waste, so each length gets spares, rounded up. */
+/** A planned job has no allowance for waste, so each length gets spares, rounded up. Extra sheets are spares already. */
 function sparesFor(
   { board, sources }: Pick<Pool, 'board' | 'sources'>,
   { lengths, spareEvery }: Project,
 ): number {
   if (!board || !lengths || !spareEvery) return 0;
-  return Math.ceil(
-    total(sources, ({ saved, amount }) => (hasPlan(saved) ? amount.valueOf() : 0)) / spareEvery,
-  );
+  const planned = ({ saved }: Source) =>
+    saved.calculation.results.materials.find(({ id }) => id === board.id)?.planned ?? 0;
+  return Math.ceil(total(sources, planned) / spareEvery);
 }
 
 const carried = ({ createdAt }: Project, at = Infinity) => (at < createdAt ? at : undefined);
