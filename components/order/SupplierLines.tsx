@@ -27,6 +27,9 @@ export function SupplierLines({
 }) {
   /** A line that has just been checked stays in the list, even with none of it due. */
   const [tapped, setTapped] = useState<string[]>([]);
+  /** The supplier's own lines come first, and none moves under the finger. */
+  const [own] = useState(() => supplier.lines.map(({ id }) => id));
+  const lines = [...job.order.lines].sort((a, b) => Number(own.includes(b.id)) - Number(own.includes(a.id)));
   const suppliers = suppliersOf(job.project, job.order);
   const unsent = unsentLines(suppliers, job.order);
   const due = linesOf(order.content);
@@ -41,10 +44,10 @@ export function SupplierLines({
       {!due.length && <AppText testID="nothing-due">Nothing here is left to order.</AppText>}
       <YardWarning project={job.project} lines={due} />
       <View>
-        {job.order.lines.map((line) => {
+        {lines.map((line) => {
           const { id, name, units } = line;
           const quantity = due.find((each) => each.id === id)?.quantity;
-          const goesTo = suppliers.find(({ lines }) => lines.includes(line));
+          const goesTo = suppliers.find((each) => each.lines.includes(line));
           const ticked = goesTo?.id === supplier.id;
           if (ticked && !quantity && !tapped.includes(id)) return null;
           const otherwise = ticked ? 'None needed' : (goesTo?.name ?? 'No supplier');

@@ -1,4 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { ProjectGate } from '@/components/job/ProjectGate';
 import { useJob } from '@/components/job/use-job';
@@ -26,7 +27,10 @@ const TITLE = 'Send to supplier';
 
 function Suppliers({ project }: { project: Project }) {
   const job = useJob(project);
-  const next = useNextOrder(job, useLocalSearchParams<{ supplier?: string }>().supplier);
+  /** The one that it opened on stays, even when nothing more is due from it. */
+  const [first, setFirst] = useState<string>();
+  const next = useNextOrder(job, useLocalSearchParams<{ supplier?: string }>().supplier ?? first);
+  if (next && !first) setFirst(next.supplier.id);
   const { submit, busy, failure } = useSubmit({ closes: true });
   if (!job || !next)
     return (
@@ -90,7 +94,7 @@ function Suppliers({ project }: { project: Project }) {
         choices={choices}
         onChange={(changes) => choose(job, supplier, changes)}
       />
-      <SupplierLines job={job} supplier={supplier} order={order} />
+      <SupplierLines key={supplier.id} job={job} supplier={supplier} order={order} />
     </Frame>
   );
 }

@@ -14,7 +14,7 @@ const STANDING = {
 
 /** What must be known about a project before any of its figures is trusted. */
 export function ProjectNotes({ project }: { project: Project }) {
-  const { id, standing, archived, incomplete } = project;
+  const { standing, archived, incomplete } = project;
   return (
     <>
       {standing !== 'ordinary' && <Callout tone="warning" message={STANDING[standing]} />}

@@ -45,8 +45,11 @@ export function foldPositions(id: string, differences: RestoreChoice[]): Restore
   ];
 }
 
-export const titleOfRecord = (stored: StoredRecord): string =>
-  stored.kind === 'calculation' ? titleOf(savedFrom(stored)) : traitsOf(stored.kind).label;
+export function titleOfRecord(stored: StoredRecord): string {
+  if (stored.kind === 'calculation') return titleOf(savedFrom(stored));
+  const { label } = traitsOf(stored.kind);
+  return stored.data && 'number' in stored.data ? `${label} ${stored.data.number}` : label;
+}
 
 /** `newcomers` are the project's records that the backup knows nothing of. */
 export function missing(record: StoredRecord, newcomers: StoredRecord[]): RestoreChoice[] {
