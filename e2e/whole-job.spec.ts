@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/access';
-import { calculate, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { calculate, countTaps, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
 import { HOUSE, startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { fromMenu, saveResult, shownOrder } from './support/projects';
@@ -17,14 +17,6 @@ const PRICED = {
 };
 const SLAB = ['Patio', 'concrete', { length: 10, width: 10, thickness: 4 }];
 const LAYOUT = ['Patio forms', 'right-angle', { a: 16, b: 12 }];
-
-async function countTaps(page) {
-  await page.evaluate(() => {
-    window.taps = 0;
-    addEventListener('pointerdown', () => window.taps++, true);
-  });
-  return () => page.evaluate(() => window.taps);
-}
 
 async function planJob(page, rooms = HOUSE.length) {
   await tap(page, 'section-order', 'plan-job');

@@ -18,6 +18,7 @@ import { notify } from '@/stores/app/notice';
 import { GoldQuantity } from './GoldQuantity';
 import { LostTicks } from './LostTicks';
 import { Summary } from './Summary';
+import { TodaysSettings } from './TodaysSettings';
 import type { DeepViews, ResultViewProps } from './views';
 
 async function copy(calculator: Calculator, shown: Calculation): Promise<void> {
@@ -101,6 +102,7 @@ export const ResultPanel = memo(function ResultPanel({
         <GoldQuantity calculation={calculation} stale={stale} />
         <UnderGold calculation={calculation} stale={stale} editing={editing} />
         {calculator.ticking && settled && <LostTicks editing={editing} calculation={calculation} />}
+        {editing.savedId && <TodaysSettings editing={editing} />}
         {warnings.map((warning) => (
           <Callout key={warning} testID="result-warning" tone="warning" message={warning} />
         ))}

@@ -20,9 +20,9 @@ import {
   buy,
   entitlement,
   freeUsesLeft,
-  isPro,
   receiptIsAnothers,
   restorePurchase,
+  isPro,
   runningPlan,
   useBilling,
 } from '@/stores/account/billing';
@@ -110,7 +110,9 @@ export function PaywallScreen() {
   // Null when the store could not be asked for them.
   const [plans, setPlans] = useState<Plan[] | null>([]);
   // Read once, so that a purchase doesn't change the button as the screen closes.
-  const [current] = useState(() => runningPlan());
+  const [atOpening] = useState(() => runningPlan());
+  // A plan can still end while the screen is open.
+  const current = useBilling(runningPlan) && atOpening;
   const [chosen, setChosen] = useState<PlanId>(current ?? 'monthly');
   const keeps = current !== null && !isUpgrade(current, chosen);
   const { submit, busy, failure } = useSubmit({ closes: true, explain: (cause) => causeOf(cause, NO_STORE) });

@@ -15,6 +15,7 @@ import { departureText } from '@/lib/projects/floor-choices';
 import { roomWords } from '@/lib/projects/job/sheets';
 import { canReopen, titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
 import { clip } from '@/lib/projects/text';
+import { MEASURED_ONLY, NO_SIZE } from '@/lib/projects/trades';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { openSaved } from '@/stores/calculator/editing';
 import { useHasUnsavedChanges } from '@/stores/calculator/saved-edits';
@@ -26,6 +27,8 @@ const NOTE_SHOWN = 120;
 const LEFT_OUT_BY: Partial<Record<string, string>> = {
   backup: 'Restored · Left out of the order',
   sync: 'Back after a delete · Left out of the order',
+  [MEASURED_ONLY]: 'Measured for other trades · Orders nothing itself',
+  [NO_SIZE]: 'Left out of the order: its room no longer gives this size',
 };
 
 function noteLine(note: string): string {
@@ -33,19 +36,24 @@ function noteLine(note: string): string {
   return note && `“${start.replace(/\s+/g, ' ')}${start === note ? '' : '…'}”`;
 }
 
-type Props = { saved: SavedCalculation; withProgress?: boolean };
+/** A trade that stands `underRoom` goes by its own name, since the room's is just above. */
+type Props = { saved: SavedCalculation; withProgress?: boolean; underRoom?: boolean };
 
-export const CalculationRow = memo(function CalculationRow({ saved, withProgress }: Props) {
+export const CalculationRow = memo(function CalculationRow({ saved, withProgress, underRoom }: Props) {
   const { calculation, excluded, note } = saved;
   const item = findCalculator(calculation?.type ?? '');
   const unsaved = useHasUnsavedChanges(item, saved.id);
   const departure = useLibrary(() => departureText(library.project(saved.projectId), saved));
   const warnings = calculation?.warnings.length ?? 0;
-  const title = titleOf(saved);
-  const { quantity = calculation && goldQuantity(calculation), board } = roomWords(calculation);
+  const title = underRoom ? typeTitle(saved) : titleOf(saved);
+  const where = underRoom ? `in ${titleOf(saved)}` : '';
+  const {
+    quantity = calculation && saved.leftOutBy !== MEASURED_ONLY ? goldQuantity(calculation) : '',
+    board,
+  } = roomWords(saved.leftOutBy === MEASURED_ONLY ? null : calculation);
   const detail = [
     [
-      typeTitle(saved),
+      !underRoom && typeTitle(saved),
       calculation && canReopen(saved) && summaryOf(calculation),
       warnings && formatCount(warnings, 'warning'),
     ]
@@ -63,9 +71,12 @@ export const CalculationRow = memo(function CalculationRow({ saved, withProgress
     .join('\n');
   const tint = item && !excluded ? categoryColour[item.category] : colour.muted;
   return (
-    <View testID="calculation-row" style={[styles.card, { borderLeftColor: tint }]}>
+    <View
+      testID="calculation-row"
+      style={[styles.card, underRoom && styles.underRoom, { borderLeftColor: tint }]}
+    >
       <Touch
-        label={[title, quantity, detail].filter(Boolean).join(', ')}
+        label={[title, quantity, detail, where].filter(Boolean).join(', ')}
         onPress={() => openSaved(saved)}
         style={styles.main}
       >
@@ -86,7 +97,7 @@ export const CalculationRow = memo(function CalculationRow({ saved, withProgress
         testID="calculation-menu"
         look="plain"
         icon="ellipsis-vertical"
-        label={`Actions for ${title}`}
+        label={`Actions for ${title} ${where}`.trim()}
         onPress={() => showCalculationMenu(saved)}
       />
       {withProgress && <RoomProgress saved={saved} style={styles.progress} />}
@@ -105,6 +116,7 @@ const styles = StyleSheet.create({
     borderColor: colour.edge,
     backgroundColor: colour.card,
   },
+  underRoom: { marginLeft: gap.xl },
   main: { flex: 1, justifyContent: 'center', paddingVertical: gap.sm, paddingLeft: gap.md },
   head: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: gap.sm },
   title: { flexGrow: 1, flexShrink: 1 },

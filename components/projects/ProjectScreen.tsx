@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -117,7 +116,6 @@ function OpenProject({ project }: { project: Project }) {
 }
 
 export function ProjectScreen() {
-  useFocusEffect(endVisit);
   useEffect(() => endVisit, []);
   return <ProjectGate title="Project">{(project) => <OpenProject project={project} />}</ProjectGate>;
 }

@@ -11,6 +11,7 @@ import { formatAmount } from '@/lib/measure/format';
 import { byFloor } from '@/lib/projects/floors';
 import type { Job } from '@/lib/projects/job/job';
 import type { Project, SavedCalculation } from '@/lib/projects/project';
+import { followsSource, withTradesUnder } from '@/lib/projects/trades';
 import { requirePro } from '@/stores/account/billing';
 import { goTo } from '@/stores/app/navigation';
 import { addCalculation } from '@/stores/projects/project-menu';
@@ -70,8 +71,8 @@ function ListHeading({ project }: { project: Project }) {
 }
 
 /** Each floor's heading, where it has a name or takes board, and then its calculations. */
-function listItems({ calculations }: Project): (string | SavedCalculation)[] {
-  const floors = byFloor(calculations, ({ floor }) => floor);
+function listItems(project: Project): (string | SavedCalculation)[] {
+  const floors = byFloor(withTradesUnder(project), ({ floor }) => floor);
   const named = floors.some(({ floor }) => floor);
   return floors.flatMap(({ floor, items }) => (named || items.some(isDrywall) ? [floor, ...items] : items));
 }
@@ -86,7 +87,7 @@ export function RoomsSection({ project, job, notes }: { project: Project; job?: 
         typeof item === 'string' ? (
           <FloorHeading project={job?.project ?? project} floor={item} />
         ) : (
-          <CalculationRow saved={item} withProgress />
+          <CalculationRow saved={item} withProgress underRoom={followsSource(project, item)} />
         )
       }
       // A house is several screens long, and the next floor must be there for a flick.

@@ -207,7 +207,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
           ))}
         </ScrollView>
       )}
-      {!replaces && quickLabels(type).length > 0 && (
+      {!replaces && !saving.source && quickLabels(type).length > 0 && (
         <FloorChips
           project={chosen}
           floor={choice.floor}

@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { useSubmit } from '@/components/ui/use-submit';
 import { colour, corner, gap } from '@/constants/tokens';
 import { chooseLogo, saveBranding, useBranding, useLogo } from '@/stores/projects/branding';
+import { offerUndo } from '@/stores/projects/undo';
 
 export function LogoSetting() {
   const { logoHash } = useBranding();
@@ -16,7 +17,11 @@ export function LogoSetting() {
   const { submit, busy, failure } = useSubmit();
 
   const choose = () => submit(async () => setDenied((await chooseLogo()) === 'denied'));
-  const remove = () => submit(() => saveBranding({ logoHash: null }));
+  const remove = () =>
+    submit(async () => {
+      await saveBranding({ logoHash: null });
+      offerUndo('Logo removed', () => saveBranding({ logoHash }));
+    });
 
   const missing = logoHash && logo === null;
   return (

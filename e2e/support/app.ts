@@ -87,3 +87,12 @@ export async function holdIdleTime(page) {
   });
   return () => page.evaluate(() => window.releaseIdleTime());
 }
+
+/** Resolves to how to read the count. */
+export async function countTaps(page) {
+  await page.evaluate(() => {
+    window.taps = 0;
+    addEventListener('pointerdown', () => window.taps++, true);
+  });
+  return () => page.evaluate(() => window.taps);
+}

@@ -11,6 +11,7 @@ import { CalculationSettings } from '@/lib/settings';
 
 import type { Calculation } from './calculation';
 import type { Calculator, Definition, OnSite, Refusal } from './definition';
+import { takeAgain } from './source';
 import { NO_TICKS, sharesMostSides, type Layout, type Ticks } from './ticks';
 
 export function defineCalculator<const F extends Fields>({
@@ -22,7 +23,7 @@ export function defineCalculator<const F extends Fields>({
   ...definition
 }: Definition<F>): Calculator<Values<F>> {
   type Input = Values<F> & Pick<Calculation, 'hung'>;
-  const { fields, version, planning, ticking } = definition;
+  const { fields, version, planning, ticking, takes } = definition;
 
   const migrateForm = (form: Form, fromVersion: number) =>
     fromVersion < version && migrate?.form ? migrate.form(form, fromVersion) : form;
@@ -131,6 +132,7 @@ export function defineCalculator<const F extends Fields>({
 
   return {
     ...definition,
+    ...(takes && { follow: (before, after) => takeAgain(fields, takes, before, after) }),
     calculate,
     withPlan,
     work,

@@ -1,7 +1,9 @@
+import * as v from 'valibot';
+
 import type { Form } from '@/lib/forms/fields';
 import { readForm } from '@/lib/forms/read-form';
 import { sameData } from '@/lib/same-data';
-import type { CalculationSettings } from '@/lib/settings';
+import { CalculationSettings } from '@/lib/settings';
 
 import type { Calculation, Results } from './calculation';
 import type { Calculator } from './definition';
@@ -33,3 +35,24 @@ export const sameCalculation = (calculator: Calculator, one: Calculation, other:
     one.primaryQty === other.primaryQty &&
     sameData(withoutPlan(calculator.resultsOf(one)), withoutPlan(calculator.resultsOf(other))) &&
     hasInputsOf(calculator, one, calculator.formOf(other), other.settings));
+
+/** The calculation worked with other settings. Null when it used none of those that differ. */
+export function underSettings(
+  calculator: Calculator,
+  calculation: Calculation,
+  settings: CalculationSettings,
+): Calculation | null {
+  const { type, settings: own } = calculation;
+  // No setting moves a plan, and finding one twice would stall the screen.
+  if (calculator.planning || sameData(own, v.parse(CalculationSettings, settings))) return null;
+  const [before, after] = [own, settings].map((each) =>
+    calculator.run(type, calculator.formOf(calculation), each),
+  );
+  return before &&
+    after &&
+    'results' in before &&
+    'results' in after &&
+    !sameData(before.results, after.results)
+    ? after
+    : null;
+}

@@ -9,6 +9,7 @@ import type { CalculationSettings } from '@/lib/settings';
 import type { Calculation, MaterialLine, Results, Row, Section } from './calculation';
 import type { FloorRules } from './floor-rules';
 import type { JobFacts } from './job-facts';
+import type { Measurements, Taking } from './source';
 import type { Layout, Ticks } from './ticks';
 
 export type Answer = {
@@ -101,6 +102,10 @@ type Shared<F extends Fields, Room> = {
   ticking?: Ticking<Room>;
   job?: JobFacts<Room>;
   floor?: FloorRules;
+  /** What other trades can take from a saved result. */
+  gives?(input: Room, calculation: Calculation): Measurements | null;
+  /** With it, the form needs a `SOURCE_FIELD` named `source`. */
+  takes?: Taking;
 };
 
 export type Definition<F extends Fields> = Shared<F, Input<F>> & {

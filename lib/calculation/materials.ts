@@ -1,7 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { tidy } from '@/lib/measure/amount';
-import { roundUp, toRatio } from '@/lib/measure/exact';
+import { exact, larger, roundUp, toRatio } from '@/lib/measure/exact';
 import { formatFixed, markThousands } from '@/lib/measure/format';
 import { MAX_WASTE, type CalculationSettings } from '@/lib/settings';
 
@@ -60,8 +60,9 @@ export const cubicYards = (cubicFeet: Fraction): Fraction => cubicFeet.div(27);
 export const formatCubicFeet = (cubicFeet: Fraction): string =>
   `${markThousands(formatFixed(cubicFeet, 2))} ft³`;
 
+/** Never 0.00 for something that takes material. */
 export function yardsToOrder(cubicFeet: Fraction): Answer['gold'] {
-  const text = formatFixed(cubicYards(cubicFeet), 2);
+  const text = formatFixed(larger(cubicYards(cubicFeet), exact(1, 100)), 2);
   return { label: 'Volume', text, quantity: Number(text), unit: 'yd³' };
 }
 

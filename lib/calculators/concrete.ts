@@ -14,9 +14,12 @@ import {
   yardsToOrder,
 } from '@/lib/calculation/materials';
 import { sizeText } from '@/lib/calculation/scope';
+import { areaText, centerLine, SOURCE_FIELD, type Measurements } from '@/lib/calculation/source';
+import { formatArea } from '@/lib/calculation/wall-area';
 import { namingMode } from '@/lib/forms/describe';
-import { inMode, type Values } from '@/lib/forms/fields';
-import { unitSlip } from '@/lib/forms/read-field';
+import { AREA, inMode, type Form, type Values } from '@/lib/forms/fields';
+import { textAt } from '@/lib/forms/form';
+import { readField, unitSlip } from '@/lib/forms/read-field';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
 import {
   formatAmount,
@@ -36,7 +39,13 @@ const SPILLAGE = 5;
 
 const READY_MIX = { id: 'concrete:ready-mix', name: 'Ready-mix concrete', ...BY_THE_YARD };
 
-const FEET = { kind: 'length', bare: 'ft', when: inMode('slab', 'footing') } as const;
+const isByArea = (form: Form) => form.mode === 'slab' && Boolean(textAt(form, 'area').trim());
+const bySides =
+  (...modes: string[]) =>
+  (form: Form) =>
+    inMode(...modes)(form, form) && !isByArea(form);
+
+const FEET = { kind: 'length', bare: 'ft' } as const;
 const INCHES = { kind: 'length', bare: 'in', inchesOnly: true, carry: true } as const;
 
 const FIELDS = {
@@ -48,16 +57,17 @@ const FIELDS = {
       { value: 'slab', label: 'Slab' },
       { value: 'column', label: 'Column' },
       { value: 'footing', label: 'Footing' },
+      { value: 'wall', label: 'Wall' },
     ],
   },
-  length: { ...FEET, label: 'Length', usual: [12, 1000 * 12] },
-  width: { ...FEET, label: 'Width' },
+  length: { ...FEET, label: 'Length', usual: [12, 1000 * 12], when: bySides('slab', 'footing', 'wall') },
+  width: { ...FEET, label: 'Width', when: bySides('slab', 'footing') },
   thickness: {
     ...INCHES,
     label: 'Thickness',
-    quick: ['4"', '5"', '6"'],
+    quick: ['4"', '5"', '6"', '8"'],
     usual: [1, 18],
-    when: inMode('slab'),
+    when: inMode('slab', 'wall'),
   },
   depth: { ...INCHES, label: 'Depth', quick: ['8"', '10"', '12"'], usual: [4, 60], when: inMode('footing') },
   diameter: {
@@ -67,8 +77,32 @@ const FIELDS = {
     usual: [4, 60],
     when: inMode('column'),
   },
-  height: { kind: 'length', label: 'Height', bare: 'ft', usual: [9, 20 * 12], when: inMode('column') },
+  height: {
+    kind: 'length',
+    label: 'Height',
+    bare: 'ft',
+    usual: [9, 20 * 12],
+    when: inMode('column', 'wall'),
+  },
   count: { kind: 'count', label: 'Columns', min: 1, initial: '1', stepper: true, when: inMode('column') },
+  area: {
+    ...AREA,
+    label: 'Slab area',
+    hint: 'In place of length and width',
+    optional: true,
+    quiet: true,
+    when: inMode('slab'),
+  },
+  projection: {
+    ...INCHES,
+    label: 'Past the line',
+    brief: 'out',
+    hint: "How far the footing's outer edge stands outside the layout",
+    initial: '0"',
+    offset: true,
+    quiet: true,
+    when: (form: Form) => form.mode === 'footing' && SOURCE_FIELD.when(form),
+  },
   bag: {
     kind: 'choice',
     label: 'Bag size',
@@ -93,6 +127,7 @@ const FIELDS = {
       { value: 'bags', label: 'Bags' },
     ],
   },
+  source: SOURCE_FIELD,
 } as const;
 
 type Pour = Values<typeof FIELDS>;
@@ -102,12 +137,25 @@ function cubicInches(pour: Pour): Fraction {
     const radius = pour.diameter.div(2);
     return exact(PI).mul(radius).mul(radius).mul(pour.height).mul(pour.count);
   }
-  return pour.length.mul(pour.width).mul(pour.mode === 'slab' ? pour.thickness : pour.depth);
+  if (pour.mode === 'slab') return (pour.area?.mul(144) ?? pour.length.mul(pour.width)).mul(pour.thickness);
+  return pour.length.mul(pour.mode === 'wall' ? pour.height.mul(pour.thickness) : pour.width.mul(pour.depth));
+}
+
+/** The layout is the outer edge of a wall or a footing, which runs along its own center line. */
+function pourOn(source: Measurements, form: Form): Form | null {
+  const inches = (name: 'width' | 'thickness' | 'projection') =>
+    Number(readField(FIELDS[name], textAt(form, name)).value ?? 0);
+  if (source.of !== 'layout') return null;
+  if (form.mode === 'column') return { count: String(source.piers) };
+  if (form.mode === 'wall') return { length: centerLine(source, inches('thickness')) };
+  if (form.mode === 'footing')
+    return { length: centerLine(source, inches('width') - 2 * inches('projection')) };
+  return { area: areaText(source.floorArea ?? 0) };
 }
 
 /** Slabs and footings share the field, but a 16' width is a slip only in a footing. */
-function widthSlips({ mode, width }: Pour): string[] {
-  if (mode === 'column') return [];
+function widthSlips({ mode, width, area }: Pour): string[] {
+  if (mode === 'column' || mode === 'wall' || area) return [];
   const usual = mode === 'slab' ? ([12, 1000 * 12] as const) : ([6, 6 * 12] as const);
   const slip = unitSlip({ ...FIELDS.width, usual }, FIELDS.width.label, width);
   return slip ? [slip] : [];
@@ -117,8 +165,11 @@ const PLACING = { name: 'placing concrete', label: 'Placing concrete', unit: 'yd
 
 const yardsIn = (pour: Pour): Fraction => cubicYards(cubicInches(pour).div(1728));
 
-function pourWords({ mode, length, width, thickness, depth, diameter, height, count }: Pour): string {
-  if (mode === 'slab') return `a slab ${sizeText([length, width])}, ${formatExactInches(thickness)} thick`;
+function pourWords({ mode, area, length, width, thickness, depth, diameter, height, count }: Pour): string {
+  if (mode === 'slab')
+    return `a slab ${area ? `of ${formatArea(area.round())}` : sizeText([length, width])}, ${formatExactInches(thickness)} thick`;
+  if (mode === 'wall')
+    return `a wall ${formatMeasured(length)} long, ${formatMeasured(height)} high and ${formatExactInches(thickness)} thick`;
   if (mode === 'footing')
     return `a footing ${formatMeasured(length)} long, ${formatMeasured(width)} wide and ${formatExactInches(depth)} deep`;
   return `${formatCount(count, 'pier')}, ${formatExactInches(diameter)} across and ${formatMeasured(height)} tall`;
@@ -134,11 +185,12 @@ const JOB: JobFacts<Pour> = {
 };
 
 export const concrete = defineCalculator({
-  version: 1,
-  labels: { names: ['Pour', 'Slab', 'Footing', 'Piers'] },
+  version: 2,
+  labels: { names: ['Pour', 'Slab', 'Footing', 'Wall', 'Piers'] },
   summary: namingMode(FIELDS.mode),
   fields: FIELDS,
   job: JOB,
+  takes: { label: 'Concrete', take: pourOn },
   compute(pour) {
     const { bag, waste } = pour;
     const cubicFeet = withWaste(cubicInches(pour).div(1728), waste);

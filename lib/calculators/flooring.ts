@@ -12,6 +12,7 @@ import {
   WASTE,
 } from '@/lib/calculation/materials';
 import { inBrackets, sizeText } from '@/lib/calculation/scope';
+import { areaText, boxMeasurements, lengthText, SOURCE_FIELD } from '@/lib/calculation/source';
 import { formatArea, ROOM_LABELS } from '@/lib/calculation/wall-area';
 import { AREA, inMode, type Form, type Values } from '@/lib/forms/fields';
 import { textAt } from '@/lib/forms/form';
@@ -61,8 +62,19 @@ const FIELDS = {
   boxArea: { ...AREA, label: 'Area per box', carry: true, when: inMode('box') },
   // After the tile's fields, so that the keypad's Next never lands on it between width and tile.
   area: { ...AREA, label: 'Floor area', hint: 'In place of length and width', optional: true },
+  baseboard: {
+    kind: 'length',
+    label: 'Baseboard',
+    brief: 'base',
+    hint: 'Less the doorways',
+    bare: 'ft',
+    offset: true,
+    optional: true,
+    when: SOURCE_FIELD.when,
+  },
   waste: WASTE,
   product: { ...PRODUCT, label: 'Product', hint: 'Each name gets its own order line.' },
+  source: SOURCE_FIELD,
 } as const;
 
 type Floor = Values<typeof FIELDS>;
@@ -126,11 +138,19 @@ const JOB: JobFacts<Floor> = {
 };
 
 export const flooring = defineCalculator({
-  version: 1,
+  version: 2,
   labels: ROOM_LABELS,
   fields: FIELDS,
   job: JOB,
-  compute(floor) {
+  gives: ({ area, length, width }) => (area ? null : boxMeasurements(length, width)),
+  takes: {
+    label: 'Flooring',
+    take: ({ of, floorArea: area, baseboard }) =>
+      of === 'room' && area
+        ? { area: areaText(area), ...(baseboard !== undefined && { baseboard: lengthText(baseboard) }) }
+        : null,
+  },
+  compute(floor, _settings, shown) {
     const area = floorArea(floor);
     const needed = withWaste(area, floor.waste);
     const answer = (floor.mode === 'tile' ? byTile : byBox)(floor, needed);
@@ -143,6 +163,9 @@ export const flooring = defineCalculator({
         { label: 'With waste', value: formatArea(needed) },
         ...(answer.figures ?? []),
       ],
+      sections: floor.baseboard
+        ? [{ title: 'Trim, not in the order', rows: [{ label: 'Baseboard', value: shown('baseboard') }] }]
+        : [],
     };
   },
 });

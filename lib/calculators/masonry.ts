@@ -2,6 +2,7 @@ import { defineCalculator } from '@/lib/calculation/calculator';
 import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import { BAGS, materialLine, piecesToOrder, PRODUCT, wasteWords, WASTE } from '@/lib/calculation/materials';
 import { inBrackets } from '@/lib/calculation/scope';
+import { centerLine, SOURCE_FIELD } from '@/lib/calculation/source';
 import { formatArea, refuseOpenings } from '@/lib/calculation/wall-area';
 import { namingMode } from '@/lib/forms/describe';
 import { AREA, type Values } from '@/lib/forms/fields';
@@ -12,6 +13,7 @@ const UNITS = {
   block: {
     name: '8×16 block',
     unit: { one: 'block', many: 'blocks' },
+    inchesThick: 8,
     perSquareFoot: '1.125',
     perCementBag: 'blocksPerMortarBag',
     perPreMixBag: 13,
@@ -19,6 +21,7 @@ const UNITS = {
   brick: {
     name: 'Modular brick',
     unit: { one: 'brick', many: 'bricks' },
+    inchesThick: 4,
     perSquareFoot: '6.75',
     perCementBag: 'bricksPerMortarBag',
     perPreMixBag: 37,
@@ -53,6 +56,7 @@ const FIELDS = {
     label: 'Product',
     hint: 'Such as 12" split-face. Each name gets its own order line.',
   },
+  source: SOURCE_FIELD,
 } as const;
 
 type Wall = Values<typeof FIELDS>;
@@ -77,11 +81,18 @@ const JOB: JobFacts<Wall> = {
 };
 
 export const masonry = defineCalculator({
-  version: 1,
+  version: 2,
   labels: { names: ['Wall'] },
   summary: namingMode(MODE),
   fields: FIELDS,
   job: JOB,
+  takes: {
+    label: 'Block',
+    take: (source, { mode }) =>
+      source.of === 'layout'
+        ? { length: centerLine(source, UNITS[mode === 'brick' ? mode : 'block'].inchesThick) }
+        : null,
+  },
   compute({ mode, length, height, openingArea, waste, product }, settings) {
     const wall = squareFeet(length, height);
     const openings = openingArea ?? ZERO;

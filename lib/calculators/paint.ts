@@ -1,11 +1,15 @@
+import type Fraction from 'fraction.js';
+
+import type { MaterialLine } from '@/lib/calculation/calculation';
 import { defineCalculator } from '@/lib/calculation/calculator';
 import { PLAIN_TRADE, type JobFacts } from '@/lib/calculation/job-facts';
 import { materialLine, OPTIONAL_WASTE, PRODUCT, wasteWords } from '@/lib/calculation/materials';
 import { inBrackets, sizeText } from '@/lib/calculation/scope';
+import { areaText, boxMeasurements, lengthText, SOURCE_FIELD, sourceIn } from '@/lib/calculation/source';
 import { formatArea, refuseNoArea, refuseOpenings, ROOM_LABELS } from '@/lib/calculation/wall-area';
-import type { Values } from '@/lib/forms/fields';
-import { joinWithAnd } from '@/lib/lists';
-import { roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
+import type { Form, Values } from '@/lib/forms/fields';
+import { joinWithAnd, total } from '@/lib/lists';
+import { exact, roundUp, squareFeet, withWaste, ZERO } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
 import { countedOpenings } from '@/lib/room/areas';
 import { ROOM_FIELDS } from '@/lib/room/fields';
@@ -29,13 +33,24 @@ function inCans(quarts: number): string {
   return quarts < 4 ? rest : `${gallons} + ${rest}`;
 }
 
+const PRIMER = { ...PAINT, id: 'primer', name: 'Primer' };
+
+/** A room's wall area comes with its openings taken off. */
+const hasOwnOpenings = (form: Form) => form.mode !== 'area' || sourceIn(form)?.wallArea === undefined;
+
 const FIELDS = {
   mode: { ...mode, options: mode.options.filter(({ value }) => value !== 'walls') },
   ...{ length, width, perimeter, height, wallArea, ceilingArea, ceiling },
-  ...{ doors, windows, doorArea, windowArea },
+  doors: { ...doors, when: hasOwnOpenings },
+  windows: { ...windows, when: hasOwnOpenings },
+  doorArea: { ...doorArea, when: hasOwnOpenings },
+  windowArea: { ...windowArea, when: hasOwnOpenings },
   coats: { kind: 'count', label: 'Coats', min: 1, initial: '2', stepper: true, carry: true },
+  primer: { kind: 'count', label: 'Primer coats', initial: '0', stepper: true, carry: true, quiet: true },
   waste: OPTIONAL_WASTE,
   product: { ...PRODUCT, label: 'Color and finish', hint: 'Each name gets its own order line.' },
+  ceilingProduct: { ...PRODUCT, label: 'Ceiling paint', hint: "Left empty, it is the walls'.", quiet: true },
+  source: SOURCE_FIELD,
 } as const;
 
 type Room = Values<typeof FIELDS>;
@@ -55,24 +70,56 @@ const JOB: JobFacts<Room> = {
   ...PLAIN_TRADE,
   labor(room) {
     const { walls, ceiling, openings } = areasToPaint(room);
-    return [{ rate: PAINTING, quantity: walls.add(ceiling).sub(openings).mul(room.coats) }];
+    return [
+      {
+        rate: PAINTING,
+        quantity: walls
+          .add(ceiling)
+          .sub(openings)
+          .mul(room.coats + room.primer),
+      },
+    ];
   },
   scope(room) {
     const { walls, ceiling, openings } = areasToPaint(room);
     const where = joinWithAnd([...(walls.gt(0) ? ['walls'] : []), ...(ceiling.gt(0) ? ['ceiling'] : [])]);
     const area = formatArea(walls.add(ceiling).sub(openings).round());
+    const paints = [room.product, room.ceilingProduct && `ceiling: ${room.ceilingProduct}`].filter(Boolean);
+    const primer = room.primer ? `${formatCount(room.primer, 'coat')} of primer and ` : '';
     return {
       size: room.mode === 'room' ? sizeText([room.length, room.width], room.height) : `${area} to paint`,
-      work: `Supply paint${inBrackets(room.product)}, and give the ${where} ${formatCount(room.coats, 'coat')}.`,
+      work: `Supply paint${inBrackets(paints.join('; '))}, and give the ${where} ${primer}${formatCount(room.coats, 'coat')}${primer && ' of paint'}.`,
     };
   },
 };
 
 export const paint = defineCalculator({
-  version: 1,
+  version: 2,
   labels: ROOM_LABELS,
   fields: FIELDS,
   job: JOB,
+  gives(room) {
+    const { walls, ceiling, openings } = areasToPaint(room);
+    const isBox = room.mode === 'room';
+    return {
+      ...(isBox
+        ? boxMeasurements(room.length, room.width)
+        : { of: 'room', floorArea: room.ceilingArea?.valueOf() }),
+      ...(room.mode === 'perimeter' && { perimeter: room.perimeter.valueOf() }),
+      wallArea: walls.sub(openings).valueOf(),
+      ceilingArea: ceiling.valueOf(),
+      openings: room.doors + room.windows,
+    };
+  },
+  takes: {
+    label: 'Paint',
+    take({ of, wallArea, ceilingArea, floorArea, perimeter }) {
+      const lid = { ceilingArea: areaText(ceilingArea ?? floorArea ?? 0) };
+      if (of !== 'room') return null;
+      if (wallArea !== undefined) return { mode: 'area', wallArea: areaText(wallArea), ...lid };
+      return perimeter ? { mode: 'perimeter', perimeter: lengthText(perimeter), ...lid } : null;
+    },
+  },
   compute(room, { paintCoverage }) {
     const { walls, ceiling, openings } = areasToPaint(room);
     const refusal =
@@ -81,8 +128,24 @@ export const paint = defineCalculator({
 
     const gross = walls.add(ceiling);
     const net = gross.sub(openings);
-    const amount = withWaste(net.mul(room.coats), room.waste).div(paintCoverage);
-    const quarts = roundUp(amount.mul(4));
+    const gallonsFor = (area: Fraction, coats: number) =>
+      withWaste(area.mul(coats), room.waste).div(paintCoverage);
+    const paintFor = (area: Fraction, product: string) =>
+      materialLine(PAINT, gallonsFor(area, room.coats), product);
+    const [onWalls, onCeiling] = [
+      paintFor(net.sub(ceiling), room.product),
+      paintFor(ceiling, room.ceilingProduct || room.product),
+    ];
+    const paints =
+      onWalls.id === onCeiling.id
+        ? [paintFor(net, room.product)]
+        : [onWalls, onCeiling].filter(({ amount }) => amount !== '0');
+    const materials = [
+      ...paints,
+      ...(room.primer ? [materialLine(PRIMER, gallonsFor(net, room.primer))] : []),
+    ];
+    const quartsOf = ({ amount }: MaterialLine) => roundUp(exact(amount).mul(4));
+    const quarts = total(paints, quartsOf);
     const gallons = quarts / 4;
 
     return {
@@ -92,14 +155,23 @@ export const paint = defineCalculator({
         quantity: gallons,
         unit: gallons === 1 ? PAINT.unit.one : PAINT.unit.many,
       },
-      sentence: `${inCans(quarts)} for ${formatCount(room.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(room.waste)}.`,
+      sentence: `${inCans(quarts)} for ${formatCount(room.coats, 'coat')} at ${paintCoverage} sq ft per gallon, ${wasteWords(room.waste)}.${room.primer ? ' Primer is extra.' : ''}`,
       figures: [
         { label: 'Gross', value: formatArea(gross) },
         // Taken between the rounded areas, so that the three agree as shown.
         { label: 'Openings', value: formatArea(gross.round(2).sub(net.round(2))) },
         { label: 'Net', value: formatArea(net) },
       ],
-      materials: [materialLine(PAINT, amount, room.product)],
+      sections:
+        materials.length > 1
+          ? [
+              {
+                title: 'In cans',
+                rows: materials.map((line) => ({ label: line.name, value: inCans(quartsOf(line)) })),
+              },
+            ]
+          : [],
+      materials,
     };
   },
 });

@@ -398,3 +398,35 @@ it.each([
   expect(copyText(stored).split('\n')[0]).toBe(firstLine);
   expect(calculator.run(type, form, changed).results).toEqual(made.results);
 });
+
+it('orders something for the smallest pour', () => {
+  const column = calculate('concrete', { mode: 'column', diameter: 4, height: 1 });
+  expect([column.results.goldText, column.results.sentence]).toEqual([
+    '0.01',
+    expect.stringContaining('order 0.01 yd³ or 1 bag'),
+  ]);
+});
+
+it('warns of risers too low to climb, and gives a tread one figure', () => {
+  // 108 ÷ 41 is 2.63, and 108 ÷ 7.75 is 13.9.
+  expect(calculate('stairs', { rise: 108, risers: 41 }).warnings).toEqual([
+    expect.stringMatching(/^At 2 5\/8".*only 14 risers/),
+  ]);
+  const { warnings } = calculate('stairs', { rise: 108, tread: '9 63/64"', nosing: 2 });
+  expect(warnings).toEqual([
+    expect.stringContaining('9 63/64"'),
+    expect.stringContaining('This one is 9 63/64"'),
+  ]);
+});
+
+it.each([
+  ['common', 6, '26.6°', '63.4°'],
+  ['common', 12, '45.0°', '45.0°'],
+  // A hip rises its pitch in 16.97".
+  ['hip', 12, '35.3°', '54.7°'],
+])('gives the cuts of a %s rafter at %i in 12', (mode, pitch, plumb, seat) => {
+  expect(calculate('rafter', { mode, run: 10, pitch }).results.sections[0].rows).toEqual([
+    { label: 'Plumb cut', value: plumb },
+    { label: 'Seat cut', value: seat },
+  ]);
+});

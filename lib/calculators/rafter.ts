@@ -63,6 +63,9 @@ export const rafter = defineCalculator({
     const total = along(run.add(tail));
     const toWall = along(run);
     const rise = { label: 'Rise', value: show(run.mul(slope)) };
+    const plumb =
+      Math.round((Math.atan(slope.valueOf() / (mode === 'common' ? 1 : Math.SQRT2)) * 1800) / Math.PI) / 10;
+    const cuts = Object.entries({ 'Plumb cut': plumb, 'Seat cut': 90 - plumb });
 
     return {
       gold: {
@@ -81,6 +84,12 @@ export const rafter = defineCalculator({
             { label: 'Tail', value: show(total.sub(toWall)) },
             rise,
           ],
+      sections: [
+        {
+          title: 'Cuts, in degrees off square',
+          rows: cuts.map(([label, angle]) => ({ label, value: `${angle.toFixed(1)}°` })),
+        },
+      ],
       notes: ["The length is to the ridge's center line: shorten it for the ridge board."],
     };
   },

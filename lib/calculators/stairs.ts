@@ -15,6 +15,8 @@ import {
 // The 2021 International Residential Code's limits, in inches.
 const MAX_RISER = '7.75';
 const MIN_TREAD = 10;
+/** The code sets no least riser for a house. Under the commercial code's 4", it is a trip or a slip of the thumb. */
+const LOW_RISER = 4;
 const MAX_FLIGHT = 151;
 const NOSING = { min: '0.75', max: '1.25', underTread: 11 };
 
@@ -67,14 +69,21 @@ export const stairs = defineCalculator({
       return isOnATape(inches) ? formatInches(inches, 64) : decimalBeside(inches, exact(limit));
     };
     const tooSteep = risers < fewest;
-    const riserText = tooSteep ? breaking(riser, MAX_RISER) : formatInches(riser, fractionDenom);
+    const riserText =
+      tooSteep || riser.lt(LOW_RISER)
+        ? breaking(riser, tooSteep ? MAX_RISER : LOW_RISER)
+        : formatInches(riser, fractionDenom);
     const runText = formatLength(run, fractionDenom);
 
     const warnings: string[] = [];
     if (tooSteep)
       warnings.push(`At ${riserText}, the riser is over the 7 3/4" limit. Use at least ${fewest} risers.`);
-    if (tread.lt(MIN_TREAD))
-      warnings.push(`At ${breaking(tread, MIN_TREAD)}, the tread is under the 10" minimum.`);
+    if (risers > fewest && riser.lt(LOW_RISER))
+      warnings.push(
+        `At ${riserText}, the riser is under 4" and easy to trip on. This rise needs only ${formatCount(fewest, 'riser')}.`,
+      );
+    const treadText = breaking(tread, tread.lt(MIN_TREAD) ? MIN_TREAD : NOSING.underTread);
+    if (tread.lt(MIN_TREAD)) warnings.push(`At ${treadText}, the tread is under the 10" minimum.`);
     if (rise.gt(MAX_FLIGHT))
       warnings.push(
         `At ${breaking(rise, MAX_FLIGHT)}, the rise is over 151" (12' 7"), so the stair needs a landing.`,
@@ -82,7 +91,7 @@ export const stairs = defineCalculator({
     if (tread.lt(NOSING.underTread) && (nosing.lt(NOSING.min) || nosing.gt(NOSING.max))) {
       const limit = nosing.lt(NOSING.min) ? NOSING.min : NOSING.max;
       warnings.push(
-        `A tread under 11" needs a nosing of 3/4" to 1 1/4". This one is ${breaking(tread, NOSING.underTread)}, with a nosing of ${breaking(nosing, limit)}.`,
+        `A tread under 11" needs a nosing of 3/4" to 1 1/4". This one is ${treadText}, with a nosing of ${breaking(nosing, limit)}.`,
       );
     }
 

@@ -8,7 +8,10 @@ import {
   wasteWords,
 } from '@/lib/calculation/materials';
 import { inBrackets } from '@/lib/calculation/scope';
-import type { Values } from '@/lib/forms/fields';
+import { lengthText, SOURCE_FIELD, sourceIn, type Measurements } from '@/lib/calculation/source';
+import type { Form, Values } from '@/lib/forms/fields';
+import { textAt } from '@/lib/forms/form';
+import { total } from '@/lib/lists';
 import { exact, roundUp, withWaste } from '@/lib/measure/exact';
 import {
   formatAmount,
@@ -33,7 +36,29 @@ const PLATES = {
   pooling: 'bulk',
 } as const;
 
+/** The ids of the source's walls that are already standing. */
+export const oldWallsIn = (form: Form): string[] => textAt(form, 'oldWalls').split(',').filter(Boolean);
+
+/** A corner counts where two new walls meet. A counted door or window could be in any wall, so each is framed. */
+function wallsToFrame({ of, perimeter, walls, openings = 0 }: Measurements, form: Form): Form | null {
+  if (of !== 'room' || !perimeter) return null;
+  if (!walls) return { length: lengthText(perimeter), openings: String(openings) };
+  const chosen = walls.filter(({ id }) => !oldWallsIn(form).includes(id));
+  return {
+    length: lengthText(total(chosen, ({ length }) => length)),
+    corners: String(chosen.filter(({ next }) => chosen.some(({ id }) => id === next)).length),
+    openings: String(openings + total(chosen, (wall) => wall.openings)),
+  };
+}
+
 const FIELDS = {
+  oldWalls: {
+    kind: 'text',
+    label: 'Walls already standing',
+    maxLength: 400,
+    quiet: true,
+    when: (form: Form) => Boolean(sourceIn(form)?.walls),
+  },
   length: { kind: 'length', label: 'Wall length', bare: 'ft', usual: [18, 1000 * 12] },
   spacing: {
     kind: 'length',
@@ -67,6 +92,7 @@ const FIELDS = {
     label: 'Lumber',
     hint: 'Such as 2×6, 9 ft wall. Each name gets its own order line.',
   },
+  source: SOURCE_FIELD,
 } as const;
 
 type Wall = Values<typeof FIELDS>;
@@ -88,10 +114,12 @@ const JOB: JobFacts<Wall> = {
 };
 
 export const studs = defineCalculator({
-  version: 1,
+  version: 2,
   labels: { names: ['Wall'] },
   fields: FIELDS,
   job: JOB,
+  gives: ({ length, openings }) => ({ of: 'room', perimeter: length.valueOf(), openings }),
+  takes: { label: 'Studs', take: wallsToFrame },
   compute({ length, spacing, corners, tees, openings, product, ...wall }, { fractionDenom }, shown) {
     const bays = length.div(spacing);
     const refusal = refuseTinySize(bays, 'spacing', 'Spacing');
@@ -104,7 +132,7 @@ export const studs = defineCalculator({
       { label: 'King studs', count: 2 * openings },
       { label: 'Jack studs', count: 2 * openings },
     ].filter(({ count }) => count);
-    const framed = extras.reduce((total, { count }) => total + count, field);
+    const framed = field + total(extras, ({ count }) => count);
     const waste = Number(wall.waste);
     const amount = withWaste(exact(framed), waste);
     const plates = length.mul(3);

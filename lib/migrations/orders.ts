@@ -7,10 +7,10 @@ import { boardFromId } from '@/lib/calculators/drywall/order';
 import { PLANNER_VERSION } from '@/lib/calculators/drywall/planning';
 import { readStock, stockText } from '@/lib/calculators/drywall/stock';
 import { groupBy, total } from '@/lib/lists';
-import { catchUp, withEdits, type RoomEdit, type TicksOf } from '@/lib/projects/job/catch-up';
+import { catchUp, withEdits, type TicksOf } from '@/lib/projects/job/catch-up';
 import { jobOf } from '@/lib/projects/job/job';
 import { boardFor, squareFeetIn } from '@/lib/projects/job/sheets';
-import { hasPlan, isInOrder, type Project } from '@/lib/projects/project';
+import { hasPlan, isInOrder, type Project, type RoomEdit } from '@/lib/projects/project';
 import type { Body } from '@/lib/records/bodies';
 
 import { isAsPlanned, shareIn, type Share } from './release-2-plan';

@@ -1,4 +1,5 @@
 import type { Calculation } from '@/lib/calculation/calculation';
+import { sourceIn } from '@/lib/calculation/source';
 import type { Parsed } from '@/lib/measure/parsed';
 import type { Body, NumberedKind } from '@/lib/records/bodies';
 import { NEEDS_UPDATE, RecordError } from '@/lib/records/errors';
@@ -9,11 +10,11 @@ import { sameData } from '@/lib/same-data';
 import { carriedOver, nextPriceTime } from './carried-over';
 import { withFloorEdit, withoutFloorEdit, type FloorEdit } from './floor-choices';
 import { positionOf } from './floors';
-import { partInputs, type RoomEdit } from './job/catch-up';
+import { partInputs } from './job/catch-up';
 import type { Library } from './library';
 import { nextNumber, stands } from './numbered';
 import { pricingOperations } from './pricing-operations';
-import { titleOf, type Project, type SavedCalculation } from './project';
+import { titleOf, type Project, type RoomEdit, type SavedCalculation } from './project';
 import { readText, TEXT_RULES, withSuffix } from './text';
 
 export type Details = Partial<Pick<Project, 'name' | 'client' | 'address' | 'phone' | 'notes'>>;
@@ -73,6 +74,11 @@ export function createOperations(
       now(),
     );
     return { projectId, createdAt, position: undefined };
+  }
+
+  function sourceOf({ inputs }: Calculation, projectId: string) {
+    const source = library.calculation(sourceIn(inputs)?.id ?? '');
+    return source?.projectId === projectId ? { sourceId: source.id, floor: source.floor } : {};
   }
 
   /** A result that has only been worked again since, as in other lengths, is still the same room. */
@@ -152,7 +158,7 @@ export function createOperations(
         batch.remove(...(library.project(id)?.calculations ?? []).map((saved) => saved.id), id),
       ),
 
-    deleteCalculation: (id: string) => records.edit((batch) => batch.remove(id)),
+    deleteCalculation: (...ids: string[]) => records.edit((batch) => batch.remove(...ids)),
 
     undo: (removed: readonly Removed[]) =>
       records.edit((batch) => [...removed].reverse().forEach((each) => batch.undo(each))),
@@ -162,7 +168,12 @@ export function createOperations(
       records.edit((batch) => {
         const id = workId && !batch.get(workId) ? workId : newId();
         const placed = place(batch, to);
-        batch.put('calculation', id, { ...placed, ...cleaned({ label, floor }), calculation });
+        batch.put('calculation', id, {
+          ...placed,
+          ...cleaned({ label, floor }),
+          calculation,
+          ...sourceOf(calculation, placed.projectId),
+        });
         return { id, projectId: placed.projectId };
       }),
 
@@ -183,17 +194,47 @@ export function createOperations(
         }),
       ),
 
-    /** Resolves to the project that it went to, as does a copy. */
-    moveCalculation: (id: string, to: Destination) =>
+    /** `leftOutBy` says why, where it is not as an alternative. */
+    setLeftOut: (ids: readonly string[], excluded: boolean, leftOutBy?: string) =>
+      records.edit((batch) =>
+        ids.forEach((id) => batch.put('calculation', savedAt(id).id, { excluded, leftOutBy })),
+      ),
+
+    /** Resolves to the new ones' ids. `edits` are of the trades that some of the rooms had already. */
+    addTrades: (
+      added: readonly { source: SavedCalculation; calculation: Calculation }[],
+      edits: readonly RoomEdit[],
+    ) =>
+      records.edit((batch) => {
+        for (const { saved, changes } of edits)
+          batch.put('calculation', savedAt(saved.id).id, changes, { manyRooms: true });
+        return added.map(({ source, calculation }) => {
+          const [id, { projectId, label, floor }] = [newId(), savedAt(source.id)];
+          batch.put('calculation', id, {
+            ...place(batch, { projectId }),
+            label,
+            floor,
+            calculation,
+            sourceId: source.id,
+          });
+          return id;
+        });
+      }),
+
+    /** Resolves to the project that it went to, as does a copy. `trades` go with it. */
+    moveCalculation: (id: string, to: Destination, trades: readonly string[] = []) =>
       records.edit((batch) => {
         const placed = place(batch, to);
-        batch.put('calculation', savedAt(id).id, placed);
+        for (const each of [id, ...trades]) batch.put('calculation', savedAt(each).id, placed);
         return placed.projectId;
       }),
 
-    /** Takes a move back. `saved` is the calculation as it was. */
-    putBack: ({ id, projectId, createdAt, position }: SavedCalculation) =>
-      records.edit((batch) => batch.put('calculation', savedAt(id).id, { projectId, createdAt, position })),
+    /** Takes a move back, given the calculations as they were. */
+    putBack: (...moved: SavedCalculation[]) =>
+      records.edit((batch) => {
+        for (const { id, projectId, createdAt, position } of moved)
+          batch.put('calculation', savedAt(id).id, { projectId, createdAt, position });
+      }),
 
     /** The two change places in the list. */
     swapCalculations: (earlierId: string, laterId: string) =>
@@ -227,8 +268,9 @@ export function createOperations(
       }),
 
     /** A room that has been edited or deleted since stays as it now is. */
-    undoRoomEdits: (edits: readonly RoomEdit[], floors?: FloorEdit) =>
+    undoRoomEdits: (edits: readonly RoomEdit[], floors?: FloorEdit, added: readonly string[] = []) =>
       records.edit((batch) => {
+        batch.remove(...added);
         if (floors?.choices.length)
           batch.put('project', floors.projectId, {
             floorChoices: withoutFloorEdit(projectAt(floors.projectId), floors),
@@ -258,12 +300,13 @@ export function createOperations(
         batch.put('project', projectAt(id).id, { orderGrew: undefined }, { automatic: true }),
       ),
 
-    copyCalculation: (id: string, to: Destination) =>
+    copyCalculation: (id: string, to: Destination, trades: readonly string[] = []) =>
       records.edit((batch) => {
         const { label, projectId } = savedAt(id);
         const placed = place(batch, to);
         const renamed = placed.projectId === projectId && label ? { label: withSuffix(label, 'copy') } : {};
-        batch.copy('calculation', id, { ...placed, ...renamed });
+        const sourceId = batch.copy('calculation', id, { ...placed, ...renamed });
+        for (const trade of trades) batch.copy('calculation', savedAt(trade).id, { ...placed, sourceId });
         return placed.projectId;
       }),
 

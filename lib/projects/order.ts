@@ -18,6 +18,7 @@ import {
   type Readable,
   type SavedCalculation,
 } from './project';
+import { isCounted } from './trades';
 import { boardInRooms, isBought, quantityFor, typedLinesOf } from './typed-lines';
 
 export type Source = {
@@ -208,7 +209,7 @@ export function orderFor(project: Project): Order {
   return {
     lines,
     cost: totals.length ? { subtotal, taxRate, tax, total: subtotal + tax, unpriced } : null,
-    leftOut: calculations.filter((saved) => saved.excluded).length,
+    leftOut: calculations.filter((saved) => !isCounted(saved)).length,
     unreadable: calculations.filter((saved) => !saved.calculation).length,
     incomplete,
   };

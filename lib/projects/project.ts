@@ -39,6 +39,17 @@ export type Project = Body<'project'> & {
   incomplete?: boolean;
 };
 
+/** What one action changes in one room, and what it had there before. */
+export type RoomEdit = {
+  saved: SavedCalculation;
+  changes: Partial<
+    Pick<
+      Body<'calculation'>,
+      'calculation' | 'label' | 'beforePlan' | 'ownLengths' | 'floor' | 'excluded' | 'leftOutBy'
+    >
+  >;
+};
+
 export const RECOVERED_ID = 'recovered';
 
 export const calculatorOf = ({ type }: Calculation): Calculator | undefined => findCalculator(type)?.load();

@@ -153,6 +153,8 @@ export const KINDS = {
       /** Where the user has put it in the list, in place of `createdAt`. */
       position: v.optional(v.number()),
       calculation: Calculation,
+      /** The room or layout in the same project that its sizes follow. */
+      sourceId: v.optional(v.string()),
       /** In a planned job, the sheets that it had before, which Order room by room gives back. */
       beforePlan: v.optional(StoredForm),
       /** In a planned job, it was given other sheets on purpose. */
@@ -168,6 +170,7 @@ export const KINDS = {
       floor: { label: 'Floor' },
       position: { label: 'The order of the list', quiet: true },
       calculation: { label: 'Measurements' },
+      sourceId: {},
       beforePlan: {},
       ownLengths: { label: 'Keeps its own sheet size' },
     },

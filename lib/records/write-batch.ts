@@ -101,12 +101,20 @@ export function createWriteBatch(stamper: Tools, { find, children }: Lookup) {
   }
 
   /** Copies what it holds too, where that kind is duplicated. Returns the copy's id. */
-  function copy<K extends Kind>(kind: K, fromId: string, fields: Partial<Body<K>>): string {
-    const id = stamper.newId();
+  function copy<K extends Kind>(
+    kind: K,
+    fromId: string,
+    fields: Partial<Body<K>>,
+    id = stamper.newId(),
+  ): string {
     write(kind, id, { ...withoutBookkeeping(editable(fromId)?.body), ...fields });
-    for (const child of children(fromId))
-      if (isKind(child.kind) && KINDS[child.kind].duplicated)
-        copy(child.kind, child.id, { [`${kind}Id`]: id });
+    const copies = new Map<unknown, string>(children(fromId).map((child) => [child.id, stamper.newId()]));
+    for (const child of children(fromId)) {
+      if (!isKind(child.kind) || !KINDS[child.kind].duplicated) continue;
+      // A copied trade follows the copy of its room.
+      const sourceId = copies.get(asPlain(child.body).sourceId);
+      copy(child.kind, child.id, { [`${kind}Id`]: id, ...(sourceId && { sourceId }) }, copies.get(child.id));
+    }
     return id;
   }
 

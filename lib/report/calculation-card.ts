@@ -2,6 +2,7 @@ import { goldQuantity, type Section } from '@/lib/calculation/calculation';
 import { findCalculator } from '@/lib/calculators/catalogue';
 import { describeInputs } from '@/lib/calculators/describe';
 import { titleOf, typeTitle, type SavedCalculation } from '@/lib/projects/project';
+import { isCounted } from '@/lib/projects/trades';
 
 import { drawingFigure } from './drawing';
 import { html, words, type Markup } from './markup';
@@ -57,7 +58,9 @@ export function calculationCard(
   const caption = [
     label && typeTitle(saved),
     saved.floor,
-    excluded ? 'Alternative, not in the order list' : results.goldLabel,
+    excluded
+      ? `${isCounted(saved) ? 'Measured for other trades' : 'Alternative'}, not in the order list`
+      : results.goldLabel,
   ];
   return html`<article class="calculation${lines > MAX_LINES && overflow}">
     <div class="across">

@@ -128,7 +128,7 @@ it('stops saying "Saved as" when a setting changes the figures but not the gold 
   await phone.changeSettings({ bricksPerMortarBag: 50 });
   await phone.openSaved(wall);
   expect(phone.savedAs().id).toBe(wall);
-  phone.calculate();
+  phone.worksheet().show(phone.worksheet().today());
   expect(phone.savedAs()).toBeNull();
 });
 

@@ -2,17 +2,26 @@ import { create } from 'zustand';
 
 import { goldQuantity, type Calculation } from '@/lib/calculation/calculation';
 import { sameCalculation } from '@/lib/calculation/compare';
+import { sourceIn } from '@/lib/calculation/source';
 import { findCalculator, type CatalogueItem } from '@/lib/calculators/catalogue';
 import { ExplainedError } from '@/lib/failure';
 import type { Form } from '@/lib/forms/fields';
 import { choicesOn, floorEdit, roomForm } from '@/lib/projects/floor-choices';
 import { lastFloor } from '@/lib/projects/floors';
-import { userEdit, type RoomEdit } from '@/lib/projects/job/catch-up';
+import { userEdit } from '@/lib/projects/job/catch-up';
 import { roomWords } from '@/lib/projects/job/sheets';
 import { suggestLabel } from '@/lib/projects/labels';
-import { canReopen, isReadable, titleOf, type Project, type SavedCalculation } from '@/lib/projects/project';
+import {
+  canReopen,
+  isReadable,
+  titleOf,
+  type Project,
+  type SavedCalculation,
+  type RoomEdit,
+} from '@/lib/projects/project';
 import { openProjects } from '@/lib/projects/search';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
+import { MEASURED_ONLY, tradesOf } from '@/lib/projects/trades';
 import { isEmpty, waysOntoFloor, type WayOntoFloor } from '@/lib/projects/ways-onto-floor';
 import { NEEDS_UPDATE } from '@/lib/records/errors';
 import { sameData } from '@/lib/same-data';
@@ -82,6 +91,7 @@ export function startSaving(editing: Editing) {
   const { shown, savedId, base } = worksheet.draft();
   if (!shown || worksheet.isOutOfDate()) return null;
   const found = library.calculation(savedId ?? '');
+  const source = library.calculation(sourceIn(shown.inputs)?.id ?? '');
   const original = found && canReopen(found) ? found : null;
   return {
     editing,
@@ -91,8 +101,14 @@ export function startSaving(editing: Editing) {
     overtaken:
       !!base && !!original?.calculation && !sameData(base, worksheet.calculator.formOf(original.calculation)),
     alreadySaved: isSavedAs(worksheet, original),
-    /** It is still the room that was saved and ticked, whatever has been edited. */
-    isOriginal: worksheet.owner() === savedId && ticksOf(savedId).marks.length > 0,
+    /** It is still the room that was saved and ticked, or the same trade for the same room, whatever has been edited. */
+    isOriginal:
+      (worksheet.owner() === savedId && ticksOf(savedId).marks.length > 0) ||
+      (!!source &&
+        original?.sourceId === source.id &&
+        original.calculation?.inputs.mode === shown.inputs.mode),
+    /** The room or layout that its sizes are from. */
+    source,
     projects: openProjects(library.projects()),
     floorChoices:
       editing.savedId && original
@@ -135,7 +151,7 @@ export function saveChoice(
   typed = useTypedLabels.getState(),
   { projectId, newName, cameFrom, floor } = useDestination.getState(),
 ): SaveChoice {
-  const { editing, original, alreadySaved, isOriginal, projects } = saving;
+  const { editing, original, alreadySaved, isOriginal, source, projects } = saving;
   const typedLabel = typed[labelKey(editing)];
   // Another label means another room. So do new numbers in new work, which are most often the next room's.
   const relabelled = typedLabel !== undefined && typedLabel.trim() !== original?.label;
@@ -158,7 +174,7 @@ export function saveChoice(
     floor: onFloor,
     ways,
     way: ways.find(({ value }) => value === picked.way) ?? ways[0],
-    label: typedLabel ?? replaces?.label ?? suggestLabel(project, editing.item.type),
+    label: typedLabel ?? replaces?.label ?? source?.label ?? suggestLabel(project, editing.item.type),
   };
 }
 
@@ -212,6 +228,8 @@ export async function save(
   if (replaces) await operations.editRooms(edits);
   const workId = owner === editing.item.type ? undefined : owner;
   const { id, projectId } = replaces ?? (await operations.save(to, label, calculation, floor, workId));
+  if (!replaces && useDestination.getState().measureOnly)
+    await operations.setLeftOut([id], true, MEASURED_ONLY);
   await attempt(() => saveTicks(owner, id));
   const home = library.project(projectId);
   if (home && !isEmpty(shared))
@@ -224,7 +242,8 @@ export async function save(
   const markUnsaved = untouched ? worksheet.markSaved(id, projectId) : undefined;
   if (untouched && then === 'next') newWorkFor(editing.item).startNext();
 
-  if (library.project(projectId)?.lengths) await bringUpToDate(projectId);
+  if (library.project(projectId)?.lengths || tradesOf(library.project(projectId), id).length)
+    await bringUpToDate(projectId);
 
   const { title, projectName } = describe(id);
   if (edits.length) {

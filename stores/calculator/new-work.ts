@@ -40,6 +40,8 @@ const Work = v.object({
   tickOwner: v.optional(v.nullable(v.string()), null),
   /** The floor's choices that the form began with. Whatever else it holds was chosen for this room. */
   floorChoices: v.optional(StoredForm, {}),
+  /** The fields that follow Settings, and hold an old result's choices only for as long as that result stands. */
+  borrowed: v.optional(v.array(v.string()), []),
 });
 type Work = v.InferOutput<typeof Work>;
 
@@ -68,6 +70,9 @@ function createNewWork(item: CatalogueItem) {
   }));
   const useDraft = persisted(`draft:${item.type}`, `${item.title} inputs`, v.pipe(StoredWork, migrated));
   const draft = useDraft.getState;
+  const followsSettings = ({ initial }: Field) => typeof initial === 'function';
+  const withoutBorrowed = (form: Form) =>
+    Object.fromEntries(Object.entries(form).filter(([name]) => !draft().borrowed.includes(name)));
   const owner = () => draft().tickOwner ?? item.type;
 
   /** New numbers are most often the next room's. A ticked room stays itself for as long as it keeps most of its sides. */
@@ -101,8 +106,13 @@ function createNewWork(item: CatalogueItem) {
     update(changes, typed) {
       const habits = typed && keepFields(fields, typed, (field) => field.remember);
       if (habits && item.type === 'drywall') void attempt(() => recordCoverage(habits));
+      const isNewInput = typed && !changes.shown && changes.form;
       void useDraft.update({
         ...changes,
+        ...(typed && { borrowed: isNewInput ? [] : draft().borrowed.filter((name) => !(name in typed)) }),
+        ...(isNewInput && {
+          form: { ...withoutBorrowed(isNewInput), ...keepFields(fields, typed, followsSettings) },
+        }),
         ...(typed && { source: 'typed', remembered: { ...draft().remembered, ...habits } }),
       });
     },
@@ -121,6 +131,7 @@ function createNewWork(item: CatalogueItem) {
     projectId: null,
     tickOwner: randomUUID(),
     floorChoices: {},
+    borrowed: [],
     source,
     ...rest,
   });
@@ -166,7 +177,7 @@ function createNewWork(item: CatalogueItem) {
   function startNext(): void {
     const { form, projectId } = draft();
     const carried = {
-      ...keepFields(fields, form, (field) => field.carry),
+      ...keepFields(fields, withoutBorrowed(form), (field) => field.carry),
       ...calculator.carryOver?.(worksheet.filled()),
     };
     replace(nextIn(projectId, carried), 'Started the next one');
@@ -204,7 +215,8 @@ function createNewWork(item: CatalogueItem) {
 
     clear: () => replace(workOn({}, 'fresh'), 'Cleared', true),
 
-    openLink: (form: Form) => replace(workOn(form, 'filled'), 'The link replaced your inputs'),
+    openLink: (form: Form, message = 'The link replaced your inputs') =>
+      replace(workOn(form, 'filled'), message),
 
     applyPreset: (preset: Preset) => replace(presetWork(preset), `${preset.label} replaced your inputs`),
 
@@ -217,7 +229,12 @@ function createNewWork(item: CatalogueItem) {
       const isOnShow = sameData(draft().shown?.inputs, calculation.inputs);
       const tickOwner = saved?.id ?? id ?? (isOnShow ? owner() : randomUUID());
       replace(
-        workOn(calculator.formOf(shown), 'filled', { shown, tickOwner, ...savedAs(saved?.id ?? null) }),
+        workOn(calculator.formOf(shown), 'filled', {
+          shown,
+          tickOwner,
+          borrowed: Object.keys(keepFields(fields, calculator.formOf(shown), followsSettings)),
+          ...savedAs(saved?.id ?? null),
+        }),
         'Recent replaced your inputs',
       );
     },

@@ -124,6 +124,7 @@ function createSavedEdits(item: CatalogueItem) {
       draft,
       update: (changes) => keep(id, edited(changes)),
       owner: () => id,
+      keepsSettings: true,
     });
     return {
       ...worksheet,

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { Calculation } from '@/lib/calculation/calculation';
-import { hasInputsOf } from '@/lib/calculation/compare';
+import { hasInputsOf, underSettings } from '@/lib/calculation/compare';
 import type { Refusal } from '@/lib/calculation/definition';
 import type { CatalogueItem } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
@@ -44,6 +44,8 @@ type DraftStore = {
   owner: () => string;
   /** Whose result a press of Calculate would give. `begin` is called once it has given one. */
   ownerFor?: (form: Form) => { id: string; begin?: () => void };
+  /** It is worked with the rates that its result was made with, and not today's. */
+  keepsSettings?: boolean;
 };
 
 export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
@@ -52,7 +54,10 @@ export type Pressed = 'shown' | 'refused' | 'paywall' | 'dropped';
 const REPEATED_PRESS_MS = 600;
 
 /** What can be done to any draft, whether it is new work or an edit of a saved calculation. */
-export function createWorksheet(item: CatalogueItem, { draft, update, owner, ownerFor }: DraftStore) {
+export function createWorksheet(
+  item: CatalogueItem,
+  { draft, update, owner, ownerFor, keepsSettings }: DraftStore,
+) {
   const { type } = item;
   const calculator = item.load();
   const { fields } = calculator;
@@ -63,7 +68,16 @@ export function createWorksheet(item: CatalogueItem, { draft, update, owner, own
   const isOutOfDate = (
     { form, shown }: Pick<FormDraft, 'form' | 'shown'> = draft(),
     settings: CalculationSettings = useSettings.getState(),
-  ): boolean => shown !== null && !hasInputsOf(calculator, shown, form, settings);
+  ): boolean =>
+    shown !== null &&
+    (!hasInputsOf(calculator, shown, form, settings) ||
+      (!keepsSettings && underSettings(calculator, shown, settings) !== null));
+
+  function settingsNow(): CalculationSettings {
+    const today = useSettings.getState();
+    const kept = keepsSettings && draft().shown?.settings;
+    return kept ? { ...kept, fractionDenom: today.fractionDenom } : today;
+  }
 
   function previous(): Form | null {
     const { shown } = draft();
@@ -143,7 +157,7 @@ export function createWorksheet(item: CatalogueItem, { draft, update, owner, own
 
       const pressed = withChanges(form, calculator.onCalculate?.(filled(), previous()) ?? {});
       const { id, begin } = ownerFor?.(pressed) ?? { id: owner() };
-      return workOut(pressed, useSettings.getState(), id, (outcome) => {
+      return workOut(pressed, settingsNow(), id, (outcome) => {
         if ('errors' in outcome) {
           vibrate('error');
           update({ refused: true });
@@ -158,6 +172,14 @@ export function createWorksheet(item: CatalogueItem, { draft, update, owner, own
         return 'shown';
       });
     },
+
+    /** The result on show, as today's rates would give it. Null when they change nothing. */
+    today(settings: CalculationSettings = useSettings.getState()): Calculation | null {
+      const { shown } = draft();
+      if (!keepsSettings || !shown || isOutOfDate()) return null;
+      return underSettings(calculator, shown, { ...settings, fractionDenom: shown.settings.fractionDenom });
+    },
+    show: (shown: Calculation) => update({ shown }),
 
     /** A choice offered on a result that changes no measurement: free, and under the result's own settings. */
     applyResultChoice(changes: Changes): Pressed | Promise<Pressed> {

@@ -12,6 +12,8 @@ type Destination = {
   floor: string | null;
   /** The project whose screen is under the open calculator. */
   cameFrom: string | null;
+  /** The room being added is only measured, for other trades. */
+  measureOnly: boolean;
 };
 
 export const useDestination = create<Destination>(() => ({
@@ -19,15 +21,16 @@ export const useDestination = create<Destination>(() => ({
   newName: '',
   floor: null,
   cameFrom: null,
+  measureOnly: false,
 }));
 
 export const chooseForSaving = (projectId: string): void =>
   useDestination.setState({ projectId, newName: '' });
 
 export const startVisit = (projectId: string): void =>
-  useDestination.setState({ projectId, newName: '', floor: null, cameFrom: projectId });
+  useDestination.setState({ projectId, newName: '', floor: null, cameFrom: projectId, measureOnly: false });
 
-export const endVisit = (): void => useDestination.setState({ cameFrom: null });
+export const endVisit = (): void => useDestination.setState({ cameFrom: null, measureOnly: false });
 
 /** Goes back to the project's screen when that is still open underneath. */
 export function openProject(id: string): void {

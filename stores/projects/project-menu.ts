@@ -11,7 +11,7 @@ import { askText, confirm, pick } from '@/stores/app/prompts';
 import { addCalculationTo } from '@/stores/calculator/editing';
 
 import { backUpProject } from './backup';
-import { chooseForSaving, openProject } from './destination';
+import { chooseForSaving, openProject, useDestination } from './destination';
 import { library, operations } from './library';
 import { recentlyDeletedItem } from './recently-deleted';
 import { offerUndo } from './undo';
@@ -54,11 +54,18 @@ export async function addCalculation(projectId: string): Promise<void> {
       icon: 'albums-outline',
     } as const,
     ...CATALOGUE.map(({ type, title, icon }) => ({ value: type, label: title, icon })),
+    {
+      value: 'measure',
+      label: 'A room with no drywall',
+      detail: 'Any shape, for paint, flooring or studs',
+      icon: 'grid-outline',
+    } as const,
   ];
   const picked = await pick({ title: 'Add a calculation', options });
-  const item = findCalculator(picked ?? '');
+  const item = findCalculator(picked === 'measure' ? 'drywall' : (picked ?? ''));
   if (item) await addCalculationTo(projectId, item);
   else if (picked) goTo(`/projects/${projectId}/rooms`);
+  useDestination.setState({ measureOnly: picked === 'measure' });
 }
 
 export async function setArchived({ id, name }: Project, archived: boolean): Promise<void> {

@@ -9,6 +9,7 @@ import { checkRoom } from '@/lib/room/check-room';
 import { followingTheRoom } from '@/lib/room/edits';
 import { floorDrawings } from '@/lib/room/floor-sketch';
 import { followWalls } from '@/lib/room/following';
+import { measurementsOf } from '@/lib/room/measurements';
 import { wallsOf } from '@/lib/room/walls';
 
 import { answerFor } from './answer';
@@ -90,4 +91,5 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
     },
   },
   job: JOB_FACTS,
+  gives: measurementsOf,
 });

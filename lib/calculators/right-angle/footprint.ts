@@ -1,10 +1,12 @@
 import type Fraction from 'fraction.js';
 
 import type { Row } from '@/lib/calculation/calculation';
+import type { Measurements } from '@/lib/calculation/source';
 import type { Point } from '@/lib/drawing/scene';
+import { total } from '@/lib/lists';
 import { sum } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
-import { areaOf, cornersOf, type Side } from '@/lib/outline/outline';
+import { areaOf, cornersOf, degreesOf, type Side } from '@/lib/outline/outline';
 
 import type { Ruler } from './ruler';
 
@@ -25,3 +27,16 @@ export const sizeRows = (ruler: Ruler, { perimeter, area }: Footprint): Row[] =>
   { label: 'Perimeter', value: ruler.read(perimeter) },
   { label: 'Area', value: `${formatAmount(area)} sq ft` },
 ];
+
+/** With no rows of piers, there is one at each corner. */
+export function footprintMeasurements({ sides, perimeter, area }: Footprint, piers: number): Measurements {
+  const overlap = Math.abs(total(sides, ({ turn }) => Math.tan((degreesOf(turn) * Math.PI) / 360)));
+  return {
+    of: 'layout',
+    floorArea: area.valueOf(),
+    perimeter: perimeter.valueOf(),
+    // Engines differ in a tangent's last digit, and two phones must give the same figure.
+    overlap: Number(overlap.toFixed(6)),
+    piers: piers || sides.length,
+  };
+}

@@ -1,6 +1,6 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import { defineCalculator } from '@/lib/calculation/calculator';
-import { type Refusal } from '@/lib/calculation/definition';
+import type { Calculator, Refusal } from '@/lib/calculation/definition';
 import { marksIn } from '@/lib/calculation/ticks';
 import { formatCount } from '@/lib/measure/format';
 import { migrateForm, migrateResults } from '@/lib/migrations/right-angle';
@@ -8,7 +8,7 @@ import { onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { FIELDS, type RightAngleInput } from './fields';
-import { footprintAlong, rectangleFootprint, type Footprint } from './footprint';
+import { footprintAlong, footprintMeasurements, rectangleFootprint, type Footprint } from './footprint';
 import { outlineAnswer } from './outline/answer';
 import { stakePlanDrawings } from './outline/drawing/paper';
 import { outlineSummary } from './outline/item-text';
@@ -42,7 +42,7 @@ function solve(
     : solveLayout(input, input.mode, ruler, version > 1);
 }
 
-export const rightAngle = defineCalculator({
+export const rightAngle: Calculator<RightAngleInput> = defineCalculator({
   version: VERSION,
   labels: { names: ['Layout', 'Foundation', 'Slab', 'Deck', 'Addition'] },
   fields: FIELDS,
@@ -57,6 +57,12 @@ export const rightAngle = defineCalculator({
       if (solved.mode === 'outline') return stakePlanDrawings(solved);
       return [solved.mode === 'walls' ? wallsDrawing(solved) : layoutDrawing(solved)];
     },
+  },
+  gives(_input, calculation) {
+    const [footprint, solved] = [footprintOf(calculation), layoutOf(calculation)];
+    const rows = solved?.mode === 'outline' ? solved.rows : [];
+    const piers = new Set(rows.flatMap(({ marks }) => marks.map(({ stake }) => stake))).size;
+    return footprint && footprintMeasurements(footprint, piers);
   },
   ticking: {
     sides: (input) => enteredSides(input).map(({ length }) => length.valueOf()),

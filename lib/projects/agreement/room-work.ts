@@ -71,7 +71,9 @@ const measured = onceEach((calculation: Calculation) => {
 /** Null for what is in no bid. */
 export function workOf(saved: Readable): RoomWork | null {
   const own = measured(saved.calculation);
-  return own && { id: saved.id, sourceId: '', title: titleOf(saved), floor: saved.floor, ...own };
+  return (
+    own && { id: saved.id, sourceId: saved.sourceId ?? '', title: titleOf(saved), floor: saved.floor, ...own }
+  );
 }
 
 /** `other` when it is more in one way and less in another, as with a change of board. */

@@ -1,25 +1,26 @@
 // A room's stored result is its one count. Whatever outdates it (the job's lengths, a tick made on another plan, an
-// earlier planner) is mended here and nowhere else, however it came about.
+// earlier planner, a change to the room that it was measured in) is mended here and nowhere else, however it came about.
 
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Ticks } from '@/lib/calculation/ticks';
 import type { Form } from '@/lib/forms/fields';
 import { mapBetweenTaps } from '@/lib/pace';
-import type { Body } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
 
 import { isOrdered, lengthsFor, orderedFor } from '../orders/ordered';
-import { calculatorOf, hasPlan, type Project, type Readable, type SavedCalculation } from '../project';
+import {
+  calculatorOf,
+  hasPlan,
+  type Project,
+  type Readable,
+  type RoomEdit,
+  type SavedCalculation,
+} from '../project';
+import { followSources } from '../trades';
 import { isHung } from './progress';
 import { boardFor } from './sheets';
 
 export type TicksOf = (calculationId: string) => Ticks;
-
-/** What one action changes in one room, and what it had there before. */
-export type RoomEdit = {
-  saved: SavedCalculation;
-  changes: Partial<Pick<Body<'calculation'>, 'calculation' | 'label' | 'beforePlan' | 'ownLengths'>>;
-};
 
 export function withEdits(project: Project, edits: readonly RoomEdit[]): Project {
   const byId = new Map(edits.map(({ saved, changes }) => [saved.id, changes]));
@@ -84,7 +85,7 @@ const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
     );
 
 export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
-  roomsBehind(project, ticksOf).length > 0;
+  roomsBehind(project, ticksOf).length + followSources(project).length > 0;
 
 async function catchUpRoom(project: Project, saved: Readable, ticks: Ticks): Promise<RoomEdit | null> {
   const was = saved.calculation;
@@ -104,7 +105,7 @@ export async function catchUp(project: Project, ticksOf: TicksOf): Promise<RoomE
   const edits = await mapBetweenTaps(roomsBehind(project, ticksOf), (saved) =>
     catchUpRoom(project, saved, ticksOf(saved.id)),
   );
-  return edits.filter((edit) => edit !== null);
+  return [...edits.filter((edit) => edit !== null), ...followSources(project)];
 }
 
 /** A user's own change to a room. In a planned job, other sheets chosen for it on purpose stay its own. */

@@ -7,8 +7,9 @@ import { mapBetweenTaps } from '@/lib/pace';
 import { agreementOf } from '../agreement/agreement';
 import { gapsText } from '../gaps';
 import { formatMoney, formatMoneyChange } from '../money';
-import { calculatorOf, isReadable, type Project, type Readable } from '../project';
-import { userEdit, withEdits, type RoomEdit, type TicksOf } from './catch-up';
+import { calculatorOf, isReadable, type Project, type Readable, type RoomEdit } from '../project';
+import { followSources } from '../trades';
+import { userEdit, withEdits, type TicksOf } from './catch-up';
 import { jobOf, type Job } from './job';
 
 type RoomMessage = { saved: Readable; message: string };
@@ -48,8 +49,9 @@ export async function reviseRooms(
   }
   const rooms = project.calculations.filter(isReadable).filter(({ id }) => ids.has(id));
   await mapBetweenTaps(rooms, revise, wanted);
+  const changed = withEdits(project, found.edits);
   return wanted()
-    ? { ...found, before: jobOf(project), after: jobOf(withEdits(project, found.edits)) }
+    ? { ...found, before: jobOf(project), after: jobOf(withEdits(changed, followSources(changed))) }
     : null;
 }
 

@@ -1,0 +1,1 @@
+export { ManyRoomsScreen as default } from '@/components/job/ManyRoomsScreen';
