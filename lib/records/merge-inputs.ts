@@ -57,24 +57,27 @@ export function mergeInputs(calculators: Calculators, judge: Judge, mine: unknow
 
   // Where only one side changed an input, the other still holds what both began with.
   let base = own.form;
+  const conflicts: Path[] = [];
   for (const path of paths) {
     const theirValue = contentAt(other.form, path) ?? '';
     const { mineWins, conflict } = judge.weigh(stampAt(path), theirValue, CALCULATION);
     const began = { [path]: judge.replaced[stampAt(path)] ?? UNKNOWN };
+    if (conflict) conflicts.push(path);
     if (conflict && v.is(StoredForm, began)) base = withChanges(base, began);
     else if (mineWins) base = withChanges(base, { [path]: theirValue });
   }
 
-  /** Clashes may depend on each other, so all go to the side that changed one of them last. */
-  function settle(form: Form, clashes: Clash[]) {
-    const stamps = clashes.map(({ path }) => stampAt(path));
+  /** Each clash goes to the side that changed it last. If they depend on each other, all go to the side with the latest. */
+  function settle(form: Form, clashes: Clash[], together: boolean) {
     const latestOf = (path: string) => Math.max(...judge.stampsAt(path));
-    const [last = RESULT] = stamps.sort((a, b) => latestOf(b) - latestOf(a));
-    const mineWins = judge.weigh(last, undefined, CALCULATION).mineWins;
-    const [kept, lost] = [
-      sideOf(clashes, mineWins ? 'mine' : 'theirs'),
-      sideOf(clashes, mineWins ? 'theirs' : 'mine'),
-    ];
+    const [last = RESULT] = clashes
+      .map(({ path }) => stampAt(path))
+      .sort((a, b) => latestOf(b) - latestOf(a));
+    const isWon = ({ path }: Clash) =>
+      judge.weigh(together ? last : stampAt(path), undefined, CALCULATION).mineWins;
+    const [won, conceded] = [clashes.filter(isWon), clashes.filter((clash) => !isWon(clash))];
+    const kept = { ...sideOf(won, 'mine'), ...sideOf(conceded, 'theirs') };
+    const lost = { ...sideOf(won, 'theirs'), ...sideOf(conceded, 'mine') };
     const settled = withoutOutdatedChoices(latest, withChanges(form, kept), Object.values(forms));
     const [isMine, isTheirs] = [sameData(settled, forms.mine), sameData(settled, forms.theirs)];
     const worked = isMine && (mineIsLatest || !isTheirs) ? mine : isTheirs ? theirs : latest.work(settled);
@@ -89,7 +92,11 @@ export function mergeInputs(calculators: Calculators, judge: Judge, mine: unknow
       withChanges(form, Object.fromEntries(byApp.map((path) => [path, contentAt(base, path) ?? ''])));
     merged = mergeForms(fields, { base, mine: unset(own.form), theirs: unset(other.form) });
   }
-  let outcome = settle(merged.form, merged.clashes);
+  // A clash of a mode, of a whole list or of what only one side changed means that one change strands another.
+  const together = merged.clashes.some(
+    ({ path }) => path === 'mode' || fields[path]?.kind === 'list' || !conflicts.includes(path),
+  );
+  let outcome = settle(merged.form, merged.clashes, together);
   if ('errors' in Object(outcome.worked)) {
     // Each side could be built and the two together can't, so one of them stands whole.
     const all = names.map((name) => ({
@@ -98,7 +105,7 @@ export function mergeInputs(calculators: Calculators, judge: Judge, mine: unknow
       mine: own.form[name] ?? '',
       theirs: other.form[name] ?? '',
     }));
-    outcome = settle(own.form, all);
+    outcome = settle(own.form, all, true);
   }
   const { settled, worked, inputs } = outcome;
   for (const path of new Set([...names, ...paths]))

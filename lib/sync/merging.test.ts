@@ -102,6 +102,14 @@ describe.each([
     expect([measured(b), shown(b)]).toEqual([room(25, { height: 9 }), []]);
   });
 
+  test('two inputs that both devices changed each go to the later change', async () => {
+    await measure(a, room(25));
+    await measure(b, room(20, { height: 9 }));
+    await measure(a, room(25, { height: 10 }));
+    await syncBoth();
+    expect(measured(b)).toEqual(room(20, { height: 10 }));
+  });
+
   test("inputs that can't be built together are a conflict", async () => {
     await measure(a, room(12, { doors: 12 }));
     await measure(b, room(3));
