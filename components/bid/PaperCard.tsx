@@ -54,7 +54,7 @@ export function PaperCard({ project, shownGaps }: { project: Project; shownGaps:
         gaps={onceEachGap(options.flatMap(({ gaps }) => gaps)).filter(
           ({ id }) => !shownGaps.some((gap) => gap.id === id),
         )}
-        outcome="The option is printed without one."
+        outcome="Until that is settled, an option prints with no price."
       />
     </Card>
   );

@@ -62,6 +62,27 @@ it("plans a job, changes its rooms and shares the client's bid", async () => {
   );
 });
 
+it('accepts a bid, and prints a change order for a room that grew', async () => {
+  const { projectId } = await startJob('Cedar Road');
+  await operations.setTypedPrice(projectId, 500_000);
+  await openApp(`/projects/${projectId}`);
+  await tap('section-bid');
+  await tap('accept-bid');
+  await shows('agreed-price', '$5,000.00');
+
+  await tap('section-rooms');
+  await tap('change-rooms');
+  await tap('height-9');
+  await shows('apply-change', /Change 2 rooms/);
+  await tap('apply-change');
+  await tap('section-bid');
+  await tap('change-price');
+  await tapKeys(['4', '0', '0', 'done']);
+  await tap('make-change-order');
+  const { html } = (await screen.findByTestId('pdf-preview')).props.source;
+  expect(html.match(/\$[\d,.]+\d/g)).toEqual(['$400.00', '$5,000.00', '$5,400.00']);
+});
+
 it("carries a change into a room's unsaved edit, and takes it back with the Undo", async () => {
   const { projectId, den } = await startJob('Birch Lane');
   await openApp(`/projects/${projectId}`);

@@ -173,6 +173,21 @@ test('a withdrawn change order stays listed, and what built on it is priced agai
   ]);
 });
 
+test('of two bids accepted apart, the first counts, and both are kept under their own numbers', async () => {
+  const { app, job } = await priced();
+  const content = acceptedBid(job.job(), { companyName: '', companyPhone: '', logoHash: null, license: '' });
+  const first = await app.addNumbered('bid', job.id, content, '1');
+  app.clock.time += 1000;
+  await app.addNumbered('bid', job.id, { ...content, paper: { ...content.paper, price: 100 } }, '1-K7F');
+  expect(historyOf(job.project()).map(({ title, uncounted }) => [title.slice(10), !uncounted])).toEqual([
+    ['1', true],
+    ['1-K7F', false],
+  ]);
+  expect(job.total()).toBe(28 * SHEET);
+  await app.setWithdrawn('bid', first, true);
+  expect(job.total()).toBe(100);
+});
+
 test('a backup brings the agreement back, and a duplicate has none', async () => {
   const { app, job } = await agreed();
   await job.add('Basement', walls(16, 24));

@@ -1,5 +1,10 @@
 import fc from 'fast-check';
 
+import { toggled } from '@/lib/calculation/ticks';
+import { markOf } from '@/lib/calculators/drywall/plan/ticks';
+import { canPlan, layoutUnder, planOf } from '@/lib/calculators/drywall/planning';
+import { roomOf } from '@/lib/calculators/drywall/room-plan';
+import { ticksId } from '@/lib/records/bodies';
 import { calculate } from '@/testing/calculate';
 
 import { agreementOf } from './agreement';
@@ -26,6 +31,17 @@ const OWN_AFFAIRS = {
   tax: ({ app, job }, { cents }) => app.setTaxRate(job.id, cents),
   discount: ({ app, job }, { cents }) => app.setDiscount(job.id, cents),
   spares: ({ app, job }, { cents }) => app.setSpares(job.id, cents % 20),
+  async ticks({ app, job }, { label, stock }) {
+    const { id, calculation } = job.room(label);
+    const room = roomOf(calculation);
+    if (!canPlan(room)) return;
+    const plan = planOf(room);
+    const piece = plan.surfacePlans[0]?.pieces[0];
+    if (!piece) return;
+    const ticks = toggled(job.ticksOf(id), markOf(piece), layoutUnder(piece, room, plan));
+    await app.records.edit((batch) => batch.put('ticks', ticksId(id), { calculationId: id, ...ticks }));
+    await job.plan({ stock });
+  },
   short: ({ job }, { label }) => job.edit(label, { extraSheets: '3' }),
   sheet: ({ job }, { label }) => job.edit(label, { sheet: '4x12', waste: '25' }),
   floor: ({ app, job }, { label }) => app.editCalculation(job.room(label).id, { floor: 'Attic' }),
@@ -78,7 +94,7 @@ const anyLife = fc.record({
 });
 
 test('only a change order moves the agreed price, more work never lowers it, and no cost reaches the client', async () => {
-  let changeOrders = 0;
+  let [changeOrders, partHung] = [0, 0];
   await fc.assert(
     fc.asyncProperty(anyLife, async ({ rooms, stock, prices, days }) => {
       const app = await startApp();
@@ -105,6 +121,7 @@ test('only a change order moves the agreed price, more work never lowers it, and
           await OWN_AFFAIRS[step.name]({ app, job }, step);
           expect([job.total(), job.pending()]).toEqual([total, pending]);
         }
+        if (job.project().calculations.some(({ calculation }) => calculation.hung)) partHung++;
         if (!pending.length) continue;
         const now = await job.priced();
         // Goods that the bid never had take today's price, if they have one by now.
@@ -127,7 +144,8 @@ test('only a change order moves the agreed price, more work never lowers it, and
         expect(paper).not.toMatch(/markup|%|sheets|cost|\brate/i);
       }
     }),
-    { seed: 26, numRuns: Number(process.env.RUNS ?? 12), endOnFailure: true },
+    { seed: 26, numRuns: Number(process.env.RUNS ?? 20), endOnFailure: true },
   );
   expect(changeOrders).toBeGreaterThan(8);
+  expect(partHung).toBeGreaterThan(0);
 }, 120_000);
