@@ -50,6 +50,7 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
     await page.getByTestId('calculate').click();
     await saveResult(page, { project: at ? undefined : 'Alder Ct', button: 'save-next' });
     await expect(page.getByTestId('save-done')).toContainText(`Saved Room ${at + 1} to Alder Ct`);
+    if (at === regular.length) await page.getByRole('button', { name: 'Keep it' }).click();
     await expect(page.getByTestId('field-length')).toBeInViewport();
   }
 
@@ -81,7 +82,8 @@ test('acceptance check 8, saving: fourteen rooms and a layout offline make one r
     .poll(() => shownOrder(page))
     .toEqual({
       [REGULAR]: `${sheets(regular, 32)} sheets`,
-      'Drywall, 5/8" Type X 4×12': `${sheets(typeX, 48)} sheets`,
+      // With no butt joint, each of the 7×7 room's eight courses takes a sheet, and its strips a ninth: 3 over its 6.
+      'Drywall, 5/8" Type X 4×12': `${sheets(typeX, 48) + 3} sheets`,
       '1 1/4" drywall screws, in 5 lb boxes': `${5 * Math.ceil((plain * 28) / 32 / 238 / 5)} lb`,
       '1 5/8" drywall screws, in 5 lb boxes': `${5 * Math.ceil((rated * 28) / 32 / 150 / 5)} lb`,
       'Joint tape, 250 ft': `${Math.ceil(((plain + rated) * 370) / 250_000)} rolls`,

@@ -8,6 +8,8 @@ export type WayOntoFloor = {
   label: string;
   /** What the room then has. */
   detail: string;
+  /** How it is then unlike the floor as that stands. */
+  own: string;
   changes: Form;
   shared: Form;
 };
@@ -29,6 +31,7 @@ export function waysOntoFloor(rules: FloorRules, { room, from, to, floorName }: 
     value,
     label,
     detail: rules.roomWords({ ...room, ...changes }),
+    own: rules.departures({ ...room, ...changes }, to),
     changes,
     shared,
   });

@@ -201,10 +201,19 @@ async function toSave(worksheet: Worksheet, shown: Calculation, changes: Form): 
   );
 }
 
+/** Makes these the choices of a saved room's floor. Resolves to all that the floor then has. */
+async function giveToFloor(id: string, changes: Form): Promise<Form> {
+  const { projectId = '', floor = '', calculation } = library.calculation(id) ?? {};
+  const project = library.project(projectId);
+  if (!project || !calculation) throw new ExplainedError('That calculation has been deleted.');
+  await operations.editRooms([], floorEdit(project, [floor], calculation.type, changes));
+  return choicesOn(library.project(projectId), floor, calculation.type);
+}
+
 /** Resolves, once it is stored, to the saved calculation's id. */
 export async function save(
   { editing, calculation: shown, alreadySaved, overtaken }: Saving,
-  { replaces, project, newName, label, floor, way }: SaveChoice,
+  { replaces, project, newName, label, floor, way, ways }: SaveChoice,
   then?: 'next',
 ): Promise<string> {
   const worksheet = worksheetFor(editing);
@@ -231,9 +240,7 @@ export async function save(
   if (!replaces && useDestination.getState().measureOnly)
     await operations.setLeftOut([id], true, MEASURED_ONLY);
   await attempt(() => saveTicks(owner, id));
-  const home = library.project(projectId);
-  if (home && !isEmpty(shared))
-    await attempt(() => operations.editRooms([], floorEdit(home, [floor], editing.item.type, shared)));
+  if (!isEmpty(shared)) await attempt(() => giveToFloor(id, shared));
   useDestination.setState({ floor: null });
   typeLabel(editing, undefined);
   // The sheet can be closed during the write, and what was keyed since is not saved.
@@ -255,7 +262,22 @@ export async function save(
     const message = replaces
       ? `Already saved as ${title} in ${projectName}`
       : `Saved ${title} to ${projectName}${took}`;
-    notify({ testID: 'save-done', message, action: { label: 'Open', run: () => openProject(projectId) } });
+    // A choice that was meant for the rooms to come must not be dropped unseen.
+    const dropped =
+      then === 'next' &&
+      way?.value !== 'take' &&
+      isEmpty(shared) &&
+      ways.find(({ value }) => value === 'share');
+    if (dropped) {
+      const run = () => giveToFloor(id, dropped.shared).then(newWorkFor(editing.item).followFloor);
+      notify({
+        testID: 'save-done',
+        message: `Saved ${title} to ${projectName}. The next won't have its ${dropped.own}`,
+        action: { label: 'Keep it', run },
+      });
+    } else {
+      notify({ testID: 'save-done', message, action: { label: 'Open', run: () => openProject(projectId) } });
+    }
   }
   return id;
 }

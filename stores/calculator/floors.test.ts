@@ -41,6 +41,16 @@ test("a level 0 store and a garage's lid reach no later room, by Save and next, 
   expect(boardOf(await saveRoom({}))).toBe('regular same same 4');
 });
 
+test("Save and next says what the next room won't have, and one tap keeps it for the floor", async () => {
+  await saveRoom({ ...ROOM, ceilingBoard: 'typeX' }, { then: 'next' });
+  expect(phone.notice().message).toMatch(/The next won't have its 5\/8" Type X lid$/);
+  phone.key({ length: "9'" });
+  await phone.notice().action.run();
+  expect(phone.form()).toMatchObject({ length: "9'", ceilingBoard: 'typeX' });
+  await saveRoom(ROOM, { then: 'next' });
+  expect([phone.notice().action.label, phone.form().ceilingBoard]).toEqual(['Open', 'typeX']);
+});
+
 test('a choice made before a preset is for that room', async () => {
   phone.key({ board: 'lightweight' });
   phone.preset('Bath');

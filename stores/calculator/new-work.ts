@@ -239,6 +239,13 @@ function createNewWork(item: CatalogueItem) {
       );
     },
 
+    /** Moves the form from the floor's choices that it began with to these. */
+    followFloor(floorChoices: Form): void {
+      const { form, floorChoices: from } = draft();
+      const changes = calculator.floor?.follow(worksheet.filled(), from, floorChoices);
+      void useDraft.update({ form: { ...form, ...changes }, floorChoices });
+    },
+
     bringBack: (form: Form) => replace(workOn(form, 'typed'), 'Your earlier inputs are back'),
 
     /** Readies the form for a project. Unsaved input stays, and one project's choices never reach another. */
