@@ -71,3 +71,15 @@ test('it names each room once, lists only what the price covers, and ends with l
   );
   expect(paper.match(/Kitchen|Stair|Restored|My fee/g)).toEqual(['Kitchen']);
 });
+
+test("a trade stands with the room that it was worked from, and a room's trades are one option", () => {
+  const paper = paperOf([
+    ['Bedroom', 'drywall', ROOM],
+    ['Bedroom', 'drywall', { ...ROOM, length: 14 }],
+    ['Blue', 'paint', ROOM, { sourceId: '1' }],
+    ['Attic', 'drywall', ROOM, { excluded: true }],
+    ['Attic', 'paint', ROOM, { excluded: true, sourceId: '3' }],
+  ]);
+  expect(paper).toMatch(/Bedroom: 12'[^:]*level 4\. Bedroom: 14'[^:]*level 4\. Supply paint/);
+  expect(paper.match(/Blue|Attic|Ask for a price/g)).toEqual(['Attic', 'Ask for a price']);
+});

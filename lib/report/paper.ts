@@ -135,7 +135,7 @@ tr.floor > :first-child, tr.total > :first-child, .stocking tr > :first-child { 
 .cuts tr > :first-child { width: 0.45in; font-weight: bold; white-space: nowrap; }
 .box { display: inline-block; width: 8pt; height: 8pt; border: 1px solid black; }
 /* Small enough for two rooms to a page. */
-@media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.15; } }
+@media print { dl { font-size: 0.9em; line-height: 1.25; } td { padding-block: 2.5pt; white-space: nowrap; } .fine dl { font-size: 0.65em; line-height: 1.05; } }
 @media screen { .room-pages, .floor-page + .floor-page { margin-top: 24pt; } .floor-page table { min-width: 620px; } .wide { overflow-x: auto; } .wide th { overflow-wrap: normal; } body { max-width: 8.5in; margin: auto; padding: ${MARGIN_POINTS}pt; font-size: 0.92rem; } }
 @media screen and (max-width: 560px) {
   body { padding: 14px; }
