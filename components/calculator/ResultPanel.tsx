@@ -100,8 +100,8 @@ export const ResultPanel = memo(function ResultPanel({
           />
         )}
         <GoldQuantity calculation={calculation} stale={stale} />
-        <UnderGold calculation={calculation} stale={stale} editing={editing} />
         {calculator.ticking && settled && <LostTicks editing={editing} calculation={calculation} />}
+        <UnderGold calculation={calculation} stale={stale} editing={editing} />
         {editing.savedId && <TodaysSettings editing={editing} />}
         {warnings.map((warning) => (
           <Callout key={warning} testID="result-warning" tone="warning" message={warning} />

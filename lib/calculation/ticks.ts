@@ -1,5 +1,7 @@
 import * as v from 'valibot';
 
+import { TAPE_SLACK } from '@/lib/measure/tape';
+
 /** How a surface's pieces were laid out. Only the calculator that made it reads the rest. */
 export const Layout = v.looseObject({ id: v.string() });
 export type Layout = v.InferOutput<typeof Layout>;
@@ -36,9 +38,6 @@ export const toggled = (ticks: Ticks, mark: string, layout?: Layout): Ticks =>
   marksIn(ticks).has(mark)
     ? withoutMarks(ticks, [mark])
     : withTicks(ticks, { layouts: layout ? [layout] : [], marks: [{ id: mark }] });
-
-/** In inches. Two tapings of one wall can differ by this much. */
-const TAPE_SLACK = 2;
 
 /** Whether most of the sides are still there, which tells a room that was edited from the next one keyed over it. */
 export function sharesMostSides(before: readonly number[], after: readonly number[]): boolean {

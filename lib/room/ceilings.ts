@@ -6,6 +6,7 @@ import type { FieldError } from '@/lib/forms/read-form';
 import { total } from '@/lib/lists';
 import { fromFloat, hypotenuse, squareFeet } from '@/lib/measure/exact';
 import { formatLength, roundLength } from '@/lib/measure/format';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 import { onceEach } from '@/lib/once-each';
 import {
   areaInside,
@@ -21,7 +22,7 @@ import {
 import { depthFrom, piecesOf, rectangleOn, without } from './flat-part';
 import type { Room } from './room';
 import { onSlope, slopeOver, type Slope } from './slope';
-import { closedExactly, TAPE_SLACK, walkOf, wallName } from './walk';
+import { closedExactly, walkOf, wallName } from './walk';
 
 /**
  * A ceiling in one plane, in inches and square feet, measured along its `slope` if it has one. One that is not a

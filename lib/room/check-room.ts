@@ -3,13 +3,14 @@ import type Fraction from 'fraction.js';
 import type { FieldError } from '@/lib/forms/read-form';
 import { ZERO } from '@/lib/measure/exact';
 import { formatMeasured, formatLength } from '@/lib/measure/format';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 
 import { ceilingsOf, type Ceilings } from './ceilings';
 import { insideCloset, shared } from './holes';
 import { hasShape, type RoomExtra, type MeasuredOpening, type Room } from './room';
 import { extraName } from './surfaces';
 import { surroundOf, tubWall } from './tub';
-import { TAPE_SLACK, walkFault } from './walk';
+import { walkFault } from './walk';
 import { headroom, levelFace, stairHeight, vaultRiseAt, wallsOf, type Wall } from './walls';
 
 type Misfit = [field: keyof MeasuredOpening, message: string];

@@ -5,11 +5,11 @@ import { itemsAt, textAt, type Changes } from '@/lib/forms/form';
 import { serialsOf } from '@/lib/forms/serials';
 import { larger } from '@/lib/measure/exact';
 import { formatExactLength } from '@/lib/measure/format';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 
 import { ceilingIs } from './conditions';
 import { ROOM_FIELDS } from './fields';
 import { valueAt, vaultsIn, walkIn, wallOf } from './room-form';
-import { TAPE_SLACK } from './walk';
 
 // A ceiling follows the walls that it came from. It is tied to them for as long as their sizes agree.
 

@@ -2,10 +2,10 @@ import type Fraction from 'fraction.js';
 
 import type { Point } from '@/lib/drawing/scene';
 import { hypotenuse } from '@/lib/measure/exact';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 import { cornersOf, directionOf, headingsOf, type Side } from '@/lib/outline/outline';
 
 import type { Room } from './room';
-import { TAPE_SLACK } from './walk';
 
 /** A ceiling in one plane that rises along a raked wall. `stretch` is its length for each inch of floor along `way`. */
 export type Slope = { wall: number; way: Point; stretch: Fraction };

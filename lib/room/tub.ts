@@ -1,10 +1,11 @@
 import type Fraction from 'fraction.js';
 
 import { ZERO } from '@/lib/measure/exact';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 import { headingsOf, turnBetween, windingOf } from '@/lib/outline/outline';
 
 import type { RoomExtra, Room } from './room';
-import { TAPE_SLACK, walkOf } from './walk';
+import { walkOf } from './walk';
 import type { Wall } from './walls';
 
 /** One of a surround's three sides. `wall` is the room's wall that it stands on, and null for a wing wall. */

@@ -1,13 +1,11 @@
 import { fromFloat } from '@/lib/measure/exact';
+import { TAPE_SLACK } from '@/lib/measure/tape';
 import { onceEach } from '@/lib/once-each';
 import { crossingFault, closureFault, type OutlineFault, type OutlineRules } from '@/lib/outline/faults';
 import { isClosed } from '@/lib/outline/fit';
 import { directionOf, headingsOf, outsideCorners, segmentsOf, type Side } from '@/lib/outline/outline';
 
 import type { Room } from './room';
-
-/** In inches. Walls come from a tape, so they only have to meet this nearly. */
-export const TAPE_SLACK = 2;
 
 export const wallName = (name: string, at: number): string => name.trim() || `Wall ${at + 1}`;
 
