@@ -179,7 +179,7 @@ test('with the network off, every calculator, a save and each export works', asy
     ['stairs', 'rise', '93,,,,', '12 risers'],
     ['studs', 'length', '20,,', '18 studs'], // 16 × 1.1 = 17.6
     ['paint', 'length', '12,10,8,', '2.25 gallons'], // 704 ÷ 350 = 2.01
-    ['flooring', 'length', '10,10,12,12,,,', '110 tiles'],
+    ['flooring', 'length', '10,10,12,12,,', '110 tiles'],
     ['masonry', 'length', '10,8,,', '99 blocks'], // 80 × 1.125 × 1.1
     ['area-volume', 'length', '10,10,,', '110 sq ft'],
     ['fraction', 'value', `1'6",`, '18 in'],

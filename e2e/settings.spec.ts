@@ -1,5 +1,5 @@
 import { expectAccessible } from './support/access';
-import { calculate, enlargeText, expect, keyIn, tapKeys, test } from './support/app';
+import { calculate, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
 import { downloadedBy } from './support/projects';
 
 /** A photo-sized picture of noise, the worst case for compression. */
@@ -158,4 +158,25 @@ test('a backup made in Settings brings the company, logo and rates to another de
   await expect(secondDevice.getByTestId('setting-companyName')).toHaveValue('Ridgeline Builders');
   await expect(secondDevice.getByTestId('setting-bagLb-60')).toBeChecked();
   await expect(secondDevice.getByTestId('logo')).toBeVisible();
+});
+
+test('a removed logo comes back with Undo, and stays after a restart', async ({ page }) => {
+  await page.goto('/settings');
+  await chooseLogo(page, await noisyPhoto(page));
+  await page.getByTestId('remove-logo').click();
+  await expect(page.getByTestId('logo')).toBeHidden();
+  await page.getByTestId('notice-action').click();
+  await expect(page.getByTestId('logo')).toBeVisible();
+  await page.reload();
+  await expect(page.getByTestId('logo')).toBeVisible();
+});
+
+test('a Paywall that is open when the plan ends offers to subscribe', async ({ page }) => {
+  await startAsPro(page);
+  await page.goto('/paywall');
+  await expect(page.getByTestId('paywall-buy')).toContainText('Keep my plan');
+  await page.getByTestId('open-sandbox').click();
+  await page.getByTestId('sandbox-expire').click();
+  await page.getByTestId('sheet-close').click();
+  await expect(page.getByTestId('paywall-buy')).toContainText('Subscribe');
 });

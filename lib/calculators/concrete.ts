@@ -89,6 +89,7 @@ const FIELDS = {
     ...AREA,
     label: 'Slab area',
     hint: 'In place of length and width',
+    alternative: true,
     optional: true,
     quiet: true,
     when: inMode('slab'),

@@ -30,6 +30,20 @@ export const verdictOf = (calculation: Calculation): string =>
 
 const line = ({ label, value }: Row) => `${label}: ${value}`;
 
+const rowsOf = (calculation: Calculation): string[] =>
+  [
+    { label: calculation.results.goldLabel, value: markThousands(goldQuantity(calculation)) },
+    ...calculation.results.figures,
+    ...calculation.results.sections.flatMap(({ rows }) => rows),
+  ].map(line);
+
+/** The lines of one result that another lacks, or its sentence when they share them all. */
+export function whatIsNew(result: Calculation, before: Calculation): string {
+  const known = new Set(rowsOf(before));
+  const changed = rowsOf(result).filter((row) => !known.has(row));
+  return changed.join('; ') || result.results.sentence;
+}
+
 /** What Copy puts on the clipboard: the answer first, so that it shows in a message's preview. */
 export function copyText(calculation: Calculation): string {
   const { type, results, warnings } = calculation;

@@ -59,9 +59,15 @@ const FIELDS = {
     carry: true,
     when: inMode('tile'),
   },
-  boxArea: { ...AREA, label: 'Area per box', carry: true, when: inMode('box') },
-  // After the tile's fields, so that the keypad's Next never lands on it between width and tile.
-  area: { ...AREA, label: 'Floor area', hint: 'In place of length and width', optional: true },
+  boxArea: { ...AREA, label: 'Area per box', brief: 'box', carry: true, when: inMode('box') },
+  area: {
+    ...AREA,
+    label: 'Floor area',
+    brief: 'floor',
+    hint: 'In place of length and width',
+    alternative: true,
+    optional: true,
+  },
   baseboard: {
     kind: 'length',
     label: 'Baseboard',

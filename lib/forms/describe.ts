@@ -48,7 +48,7 @@ function briefField(field: Field, form: Form, name: string): string {
   }
   if (field.kind !== 'length' && field.kind !== 'decimal') return '';
   const value = showField(field, textAt(form, name), ownDisplay(field, form));
-  return value && field.kind === 'length' && field.brief ? `${field.brief} ${value}` : value;
+  return value && field.brief ? `${field.brief} ${value}` : value;
 }
 
 /** Enough of a form to tell it from the next: 12' × 10' × 8'. */

@@ -39,6 +39,10 @@ type Keyed = Common & {
   optional?: boolean;
   /** One-tap values. */
   quick?: readonly string[];
+  /** Names it in a one-line summary, where it would otherwise pass for one more side or area: BD 20'. */
+  brief?: string;
+  /** It stands in for other fields, so the keypad's Next passes it by. */
+  alternative?: boolean;
 };
 
 export type LengthField = Keyed & {
@@ -54,8 +58,6 @@ export type LengthField = Keyed & {
   decimalFeet?: (whole: Form) => boolean;
   /** What a sum's result is shown to, in place of the precision in Settings. */
   precision?: (whole: Form) => number | undefined;
-  /** Names it in a one-line summary, where it would otherwise pass for one more side: BD 20'. */
-  brief?: string;
   /** The range in inches outside which feet and inches were probably mixed up. */
   usual?: readonly [min: number, max: number];
 };

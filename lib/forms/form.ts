@@ -107,7 +107,7 @@ export function editedForm(fields: Fields, form: Form, changes: Changes, filled 
 /** The fields that the keypad's Next key runs through from `path`: its neighbours in the same fold or list. */
 export function nextKeyFields(fields: Fields, form: Form, path: Path): Path[] {
   const inRun = ([, field]: [string, Field]) =>
-    isKeyed(field) && !field.hidden && !('stepper' in field && field.stepper);
+    isKeyed(field) && !field.hidden && !field.alternative && !('stepper' in field && field.stepper);
   const [name = ''] = path.split('.');
   const top = fields[name];
   const run =

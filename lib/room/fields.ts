@@ -46,7 +46,7 @@ export const SIZE_FIELDS = {
     initial: "9'",
     when: isStairwell,
   },
-  wallArea: { ...AREA, label: 'Wall area', allowZero: true, when: inMode('area') },
+  wallArea: { ...AREA, label: 'Wall area', brief: 'walls', allowZero: true, when: inMode('area') },
   ceiling: { kind: 'toggle', label: 'Ceiling', carry: true, when: inMode('room') },
   ceilingShape: {
     kind: 'choice',
@@ -78,7 +78,14 @@ export const SIZE_FIELDS = {
     hint: 'From the top of the walls to the ridge, which runs the length',
     when: (form: Form) => ceilingIs(form, 'vaulted'),
   },
-  ceilingArea: { ...AREA, label: 'Ceiling area', allowZero: true, optional: true, when: takesCeilingArea },
+  ceilingArea: {
+    ...AREA,
+    label: 'Ceiling area',
+    brief: 'ceiling',
+    allowZero: true,
+    optional: true,
+    when: takesCeilingArea,
+  },
   doors: { ...COUNTED, label: 'Doors' },
   windows: { ...COUNTED, label: 'Windows' },
   openings: {
