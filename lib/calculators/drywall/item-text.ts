@@ -137,7 +137,7 @@ export function summariseRoom(form: Form, measurements: string): string {
   return [
     form.mode === 'walls'
       ? measurements.replace(/^(\d+ walls?, \d+'[^,]*)/, '$1 high')
-      : measurements.replace(/^0 sq ft$/, ''),
+      : measurements.replace(/^walls 0 sq ft(, |$)/, ''),
     cut && `${cut} flood cut`,
     patches.length > 0 && patchCount(patches),
   ]
