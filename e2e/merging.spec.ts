@@ -10,6 +10,7 @@ import {
   saveResult,
 } from './support/projects';
 import { startWithProject } from './support/saved-project';
+import { outline } from '../lib/calculators/right-angle/testing/site';
 
 // 640 and 320 sq ft with 10% waste are 22 and 11 sheets.
 const ROOMS = [
@@ -319,5 +320,55 @@ test('a room restored on a new phone stays deleted once that signs in', async ({
     await sync(device);
     await device.goto(job);
     await expect(sheets(device)).toHaveText('11');
+  }
+});
+
+test('a slope read on one device and stakes set on the other are both kept', async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  const job = await startApart(a, b, [['House', 'right-angle', outline('32 left 24 left 32 left 24 left')]]);
+  for (const device of [a, b]) await device.getByTestId('calculation-row').click();
+  await a.getByTestId('stake-set').dblclick();
+  await b.getByRole('button', { name: /^Slope/ }).click();
+  await b.getByTestId('rods-corner').click();
+  await tapKeys(
+    b,
+    [...'2262'].flatMap((rod) => [rod, 'next']),
+  );
+  await saveResult(b);
+  for (const device of [b, a, b]) await sync(device);
+
+  for (const device of [a, b]) {
+    await device.goto(job);
+    await device.getByTestId('calculation-row').click();
+    await expect(device.getByTestId('tick-B')).toBeChecked();
+    await expect(device.getByTestId('tick-C')).not.toBeChecked();
+    // C is 4' low: √(40² + 4²) = 40.1995.
+    await expect(device.getByTestId('stake-step')).toContainText(`40' 2 3/8"From A, on the slope`);
+  }
+});
+
+test("a flood cut's room and its patches are changed apart, and both count", async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  const repair = { length: 15, width: 12, cutHeight: 2, 'patches.0.width': `4'`, 'patches.0.height': `4'` };
+  const job = await startApart(a, b, [['Den', 'drywall', repair]]);
+  for (const device of [a, b]) await device.getByTestId('calculation-row').click();
+  await keyIn(a, 'length', '20');
+  await b.getByRole('button', { name: /^Repairs/ }).click();
+  await b.getByTestId('item-patches.0').click();
+  await keyIn(b, 'patches.0.count', '3');
+  for (const device of [a, b]) {
+    await device.getByTestId('calculate').click();
+    await saveResult(device);
+  }
+  for (const device of [a, b, a]) await sync(device);
+
+  for (const device of [a, b]) {
+    await device.goto(job);
+    // 64' of wall by 2', and three patches of 16 sq ft: 176 × 1.1 ÷ 32 = 6.05.
+    await expect(sheets(device)).toHaveText('7');
   }
 });
