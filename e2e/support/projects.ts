@@ -64,3 +64,20 @@ export async function offerBackup(page, contents) {
     buffer: Buffer.from(contents),
   });
 }
+
+export const roomRow = (page, label) =>
+  page.getByTestId('calculation-row').filter({ hasText: label }).first();
+
+/** Opens a saved room at its board, saves the change, and goes back to the project. */
+export async function changeRoom(page, label, change) {
+  await page.getByTestId('section-rooms').click();
+  await roomRow(page, label).click();
+  await page
+    .getByRole('button', { name: /^Board/ })
+    .first()
+    .click();
+  await change();
+  await page.getByTestId('calculate').click();
+  await saveResult(page);
+  await page.goBack();
+}
