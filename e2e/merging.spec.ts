@@ -372,3 +372,29 @@ test("a flood cut's room and its patches are changed apart, and both count", asy
     await expect(sheets(device)).toHaveText('7');
   }
 });
+
+test('a length that lost is taken back, and the room is worked again on both devices', async ({
+  page: a,
+  secondDevice: b,
+}) => {
+  const job = await startApart(a, b, [['Den', 'drywall', { length: 12, width: 10 }]]);
+  for (const [device, length] of [
+    [a, '20'],
+    [b, '15'],
+  ]) {
+    await device.getByTestId('calculation-row').click();
+    await keyIn(device, 'length', length);
+    await device.getByTestId('calculate').click();
+    await saveResult(device);
+  }
+  for (const device of [a, b, a]) await sync(device);
+  await a.goto(job);
+  await expect(a.getByTestId('calculation-row')).toContainText("15' × 10'");
+  await inFront(a, 'conflict-take-back').dblclick();
+  await expect(a.getByTestId('calculation-row')).toContainText("20' × 10'");
+  for (const device of [a, b]) await sync(device);
+  await b.goto(job);
+  // 60' of 8' wall, with 10% waste, is 16.5 sheets.
+  await expect(sheets(b)).toHaveText('17');
+  await expect(b.getByTestId('sync-conflict')).toHaveCount(0);
+});
