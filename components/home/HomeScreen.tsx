@@ -85,7 +85,7 @@ function Calculators() {
         <CreditBadge />
       </View>
       <SignedOutNotice />
-      <JobsInHand hidden={query !== ''} />
+      {query === '' && <JobsInHand />}
       {sections.slice(0, FIRST_GROUPS)}
       <AfterPaint>{sections.slice(FIRST_GROUPS)}</AfterPaint>
       {!groups.length && (

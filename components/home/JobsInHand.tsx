@@ -1,4 +1,3 @@
-import { useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,15 +6,11 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Touch } from '@/components/ui/Touch';
 import { colour, corner, gap, tintedEdge, tintedFill } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
-import { openProjects } from '@/lib/projects/search';
-import { runWhenIdle } from '@/stores/app/idle';
 import { goTo } from '@/stores/app/navigation';
 import { openProject } from '@/stores/projects/destination';
-import { useProjects } from '@/stores/projects/library';
+import { useLatestJobs } from '@/stores/projects/latest-jobs';
 import { createProject } from '@/stores/projects/project-menu';
 import { useRecords } from '@/stores/projects/records';
-
-const MOST_JOBS = 5;
 
 type CardProps = { icon: IconName; title: string; detail: string; onPress: () => unknown; testID: string };
 
@@ -33,9 +28,22 @@ function JobCard({ icon, title, detail, onPress, testID }: CardProps) {
   );
 }
 
+function Unread() {
+  const failed = useRecords(({ status }) => status === 'failed');
+  return (
+    <JobCard
+      testID="jobs-unread"
+      icon={failed ? 'alert-circle-outline' : 'folder-outline'}
+      title="Your jobs"
+      detail={failed ? "Couldn't be read. Tap to try again" : 'Loading…'}
+      onPress={() => goTo('/projects')}
+    />
+  );
+}
+
 function LatestJobs() {
-  const projects = useProjects();
-  const jobs = useMemo(() => openProjects(projects).slice(0, MOST_JOBS), [projects]);
+  const jobs = useLatestJobs((latest) => latest.jobs);
+  if (!jobs) return <Unread />;
   if (!jobs.length) {
     return (
       <JobCard
@@ -61,7 +69,7 @@ function LatestJobs() {
           testID="job-in-hand"
           icon="folder-outline"
           title={name}
-          detail={formatCount(calculations.length, 'calculation')}
+          detail={formatCount(calculations, 'calculation')}
           onPress={() => openProject(id)}
         />
       ))}
@@ -69,37 +77,13 @@ function LatestJobs() {
   );
 }
 
-const Unread = ({ failed }: { failed?: boolean }) => (
-  <JobCard
-    testID="jobs-unread"
-    icon={failed ? 'alert-circle-outline' : 'folder-outline'}
-    title="Your jobs"
-    detail={failed ? "Couldn't be read. Tap to try again" : 'Loading…'}
-    onPress={() => goTo('/projects')}
-  />
+/** The projects last worked on. The row is always one card high, so that no tile moves under a finger. */
+export const JobsInHand = () => (
+  <View style={styles.jobs}>
+    <Heading tint={colour.accent}>Jobs in hand</Heading>
+    <LatestJobs />
+  </View>
 );
-
-function JobsOnceRead() {
-  const status = useRecords((records) => records.status);
-  return status === 'ready' ? <LatestJobs /> : <Unread failed={status === 'failed'} />;
-}
-
-/**
- * The projects last worked on. Home never waits for the records, so the row is one card high before and after
- * they arrive, and no tile moves under a finger.
- */
-export function JobsInHand({ hidden }: { hidden: boolean }) {
-  // Even asking after the records runs their modules, which the first paint does not need.
-  const [idle, setIdle] = useState(false);
-  useEffect(() => runWhenIdle([() => setIdle(true)]), []);
-  if (hidden) return null;
-  return (
-    <View style={styles.jobs}>
-      <Heading tint={colour.accent}>Jobs in hand</Heading>
-      {idle ? <JobsOnceRead /> : <Unread />}
-    </View>
-  );
-}
 
 const styles = StyleSheet.create({
   jobs: { gap: gap.xs + 2 },

@@ -64,6 +64,14 @@ export const openProjects = (projects: readonly Project[]): Project[] =>
     'edited',
   );
 
+const MOST_LATEST = 5;
+
+/** The projects last worked on, with no more of each than Home shows. */
+export const latestJobs = (projects: readonly Project[]) =>
+  openProjects(projects)
+    .slice(0, MOST_LATEST)
+    .map(({ id, name, calculations }) => ({ id, name, calculations: calculations.length }));
+
 export function nameInUse(projects: readonly Project[], name: string, exceptId?: string): boolean {
   const wanted = folded(name);
   return projects.some((project) => project.id !== exceptId && folded(project.name) === wanted);

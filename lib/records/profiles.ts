@@ -85,6 +85,10 @@ export async function readProfiles(storage: KeyValue): Promise<Profiles> {
   return [inUse, ...found.filter((profile) => profile !== inUse)];
 }
 
+/** Whether any profile has a record. */
+export const holdsRecords = async (storage: KeyValue): Promise<boolean> =>
+  (await storage.getAllKeys()).some((key) => key.startsWith('record/'));
+
 const prefixFor = (id: string, plainKeysOwner: string | null): string =>
   id === (plainKeysOwner ?? id) ? '' : `profile/${id}/`;
 

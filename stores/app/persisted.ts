@@ -15,8 +15,11 @@ const MESSAGES: Record<Trouble, (what: string) => string> = {
   unsaved: (what) => `Your ${what} could not be saved. The device's storage may be full.`,
 };
 
-/** A zustand hook over one stored object. `what` is its plural name in messages; `schema` must accept `{}`. */
-export function persisted<T extends object>(key: string, what: string, schema: GenericSchema<unknown, T>) {
+/**
+ * A zustand hook over one stored object. `schema` must accept `{}`.
+ * `what` is its plural name in messages, or null for what can be worked out again, whose loss needs no word.
+ */
+export function persisted<T extends object>(key: string, what: string | null, schema: GenericSchema<unknown, T>) {
   const deviceWide = DEVICE_WIDE.includes(key);
   function open() {
     const opened = savedValue<T>({
@@ -24,7 +27,7 @@ export function persisted<T extends object>(key: string, what: string, schema: G
       key: `calc:${key}`,
       schema,
       onChange: (value): void => void (opened === saved && store.setState(value, true)),
-      onTrouble: (trouble) => notify({ tone: 'problem', message: MESSAGES[trouble](what) }),
+      onTrouble: (trouble) => what && notify({ tone: 'problem', message: MESSAGES[trouble](what) }),
     });
     return opened;
   }

@@ -1,34 +1,33 @@
 // Runs the Android and iOS release bundles against a stand-in for the native side. See docs/phones.md.
 import assert from 'node:assert/strict';
-import { Script } from 'node:vm';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 
-import app from '@/app.json';
+import { CATALOGUE } from '@/lib/calculators/catalogue';
 
 import { exportBundles, type Platform } from './bundles';
-import { createPhone } from './phone';
-import { walk } from './walk';
+import type { Check } from './check-program';
+import { onHermes, onNode } from './engine';
+import type { Outcome } from './host';
+
+const { HERMES } = process.env;
+const PROGRAM = join(__dirname, 'check-program.ts');
+
+const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })
+  .filter((file) => file.endsWith('.tsx') && !file.endsWith('_layout.tsx'))
+  .map((file) => file.replace(/\.tsx$/, ''));
 
 async function check(platform: Platform, source: string) {
-  const phone = createPhone(platform, app.expo);
-  const moves = ['launch'];
-  try {
-    phone.launch(new Script(source, { filename: platform }));
-    await walk(phone, (move) => moves.push(move));
-
-    // A module runs only when it is first used, so this finds a fault in one that the walk does not reach.
-    moves.push('run every module');
-    const ids = [...source.matchAll(/\},(\d+),\[[\w,]*\]\);$/gm)].map(([, id]) => Number(id));
-    assert.equal(ids.length, source.match(/^__d\(/gm)?.length, 'Not every module was found.');
-    phone.runModules(ids);
-    await phone.wait(0);
-    console.log(`${platform}: ${moves.length} moves and ${ids.length} modules passed.`);
-  } catch (fault) {
-    const stack = String((fault as Error).stack ?? fault);
-    const line = Number(new RegExp(`${platform}:(\\d+)`).exec(stack)?.[1]);
-    const code = source.split('\n')[line - 1] ?? '';
-    console.error(`${platform} failed at: ${moves.slice(-3).join(', ')}\n${code.slice(0, 300)}\n${stack}`);
-    process.exitCode = 1;
-  }
+  const modules = [...source.matchAll(/\},(\d+),\[[\w,]*\]\);$/gm)].map(([, id]) => Number(id));
+  assert.equal(modules.length, source.match(/^__d\(/gm)?.length, 'Not every module was found.');
+  const given: Check = { platform, modules, routes, calculators: CATALOGUE.map(({ type }) => type) };
+  const run = HERMES ? onHermes(HERMES, PROGRAM, source) : onNode(PROGRAM, source);
+  const { found: moves, fault } = (await run(given)) as Outcome<number>;
+  const name = `${platform} on ${HERMES ? 'Hermes' : 'Node'}`;
+  if (!fault) return console.log(`${name}: ${moves} moves and ${modules.length} modules passed.`);
+  const code = source.split('\n')[Number(/release:(\d+)/.exec(fault)?.[1]) - 1] ?? '';
+  console.error(`${name} failed.\n${fault}\n${code.slice(0, 300)}`);
+  process.exitCode = 1;
 }
 
 async function main() {

@@ -1,15 +1,17 @@
-import { setImmediate as afterMicrotasks } from 'node:timers/promises';
+import { host } from './host';
 
 type Task = { run: () => unknown; due: number; rank: number };
 
 const FRAME_MS = 1000 / 60;
-const [URGENT, NORMAL, IDLE] = [2, 3, 5];
+const [TOUCH, URGENT, NORMAL, IDLE] = [0, 2, 3, 5];
+const realTime = Date.now;
 
-/** The JavaScript thread's queue, with its timers and React's scheduler. Its clock jumps over every wait. */
+/** The JavaScript thread's queue, with its timers and React's scheduler. Its clock jumps over every wait, and stands between tasks. */
 export function createEventLoop() {
   const tasks = new Map<number, Task>();
-  let [lastId, skipped] = [0, 0];
-  const now = () => performance.now() + skipped;
+  let [lastId, skipped, worked] = [0, 0, 0];
+  let taskBegan: number | null = null;
+  const now = () => skipped + worked + (taskBegan === null ? 0 : realTime() - taskBegan);
 
   function post(run: () => unknown, wait = 0, rank = NORMAL, id = ++lastId) {
     tasks.set(id, { run, due: now() + wait, rank });
@@ -30,18 +32,35 @@ export function createEventLoop() {
     return post(() => (repeat(run, every, id), run()), Math.max(every, FRAME_MS), NORMAL, id);
   }
 
+  /** Runs a task and its microtasks. */
+  function work({ run }: Task) {
+    return new Promise<void>((resolve, reject) => {
+      host.later(() => {
+        worked += realTime() - (taskBegan ?? NaN);
+        taskBegan = null;
+        resolve();
+      });
+      taskBegan = realTime();
+      try {
+        run();
+      } catch (fault) {
+        reject(fault);
+      }
+    });
+  }
+
   /** Runs tasks until `done`, or until `ms` have passed. Resolves to whether it is done. */
   async function runUntil(done: () => unknown, ms: number) {
     const end = now() + ms;
-    for (await afterMicrotasks(); !done(); await afterMicrotasks()) {
+    while (!done()) {
       const time = Math.max(now(), Math.min(end, ...[...tasks.values()].map(({ due }) => due)));
-      skipped += Math.max(0, time - now());
+      skipped += time - now();
       const [next] = [...tasks]
         .filter(([, { due }]) => due <= time)
         .sort(([, a], [, b]) => a.rank - b.rank || a.due - b.due);
       if (!next || time >= end) return false;
       tasks.delete(next[0]);
-      next[1].run();
+      await work(next[1]);
     }
     return true;
   }
@@ -54,7 +73,6 @@ export function createEventLoop() {
     clearTimeout: cancel,
     clearInterval: cancel,
     cancelAnimationFrame: cancel,
-    nativePerformanceNow: now,
     nativeRuntimeScheduler: {
       unstable_ImmediatePriority: 1,
       unstable_UserBlockingPriority: URGENT,
@@ -78,7 +96,19 @@ export function createEventLoop() {
     cancelIdleCallback: cancel,
   };
 
-  return { now, skipped: () => skipped, post, runUntil, globals, idleCallbacks };
+  return {
+    now,
+    /** The ms that tasks have taken so far. */
+    worked: () => worked,
+    /** What the task has done so far is not the app's work. */
+    restartTask: () => void (taskBegan = realTime()),
+    post,
+    /** Ahead of everything that waits. */
+    postFirst: (run: () => unknown) => post(run, 0, TOUCH),
+    runUntil,
+    globals,
+    idleCallbacks,
+  };
 }
 
 export type EventLoop = ReturnType<typeof createEventLoop>;

@@ -1,6 +1,3 @@
-import { randomUUID } from 'node:crypto';
-import { EventEmitter } from 'node:events';
-
 import type { Platform } from './bundles';
 import type { EventLoop } from './event-loop';
 import { SCREEN } from './views';
@@ -26,7 +23,7 @@ export const lenient = <T extends object>(known: T): T =>
 
 const byName = (known: Modules): Modules =>
   new Proxy(known, {
-    get: (own, name: string) => (ABSENT.test(name) ? undefined : lenient(own[name] ?? {})),
+    get: (own, name: string) => (ABSENT.test(name) && !own[name] ? undefined : lenient(own[name] ?? {})),
   });
 
 function asyncStorage(stored: Map<string, string>, { post }: EventLoop) {
@@ -60,24 +57,29 @@ class FileSystemEntry {
   write() {}
 }
 
+/** It has nothing to tell. */
 class Emitter {
-  #events = new EventEmitter();
-  addListener(name: string, listener: () => void) {
-    this.#events.on(name, listener);
-    return { remove: () => this.#events.off(name, listener) };
+  addListener() {
+    return { remove() {} };
   }
 }
 
-type Setup = {
+const randomUUID = () =>
+  'xxxxxxxx-xxxx-4xxx-8xxx-xxxxxxxxxxxx'.replace(/x/g, () => Math.floor(Math.random() * 16).toString(16));
+
+export type Setup = {
   platform: Platform;
+  /** The `expo` of app.json. */
   config: object;
-  stored: Map<string, string>;
-  loop: EventLoop;
-  dom: object;
+  /** More native modules, or other answers, for an app that is not this one. */
+  turbo?: Modules;
+  expo?: Modules;
 };
 
+type Parts = { stored: Map<string, string>; loop: EventLoop; dom: object };
+
 /** React Native's and Expo's native modules, with no more in them than the app's screens ask for. */
-export function nativeModules({ platform, config, stored, loop, dom }: Setup) {
+export function nativeModules({ platform, config, ...more }: Setup, { stored, loop, dom }: Parts) {
   const size = { ...SCREEN, scale: 3, fontScale: 1 };
   const turbo = byName({
     PlatformConstants: {
@@ -93,7 +95,7 @@ export function nativeModules({ platform, config, stored, loop, dom }: Setup) {
     I18nManager: { isRTL: false },
     Appearance: { getColorScheme: () => 'dark' },
     NativeDOMCxx: dom,
-    NativeMicrotasksCxx: { queueMicrotask },
+    NativeMicrotasksCxx: { queueMicrotask: (run: () => void) => void Promise.resolve().then(run) },
     NativeIdleCallbacksCxx: loop.idleCallbacks,
     NativePerformanceCxx: { now: loop.now, timeOrigin: () => 0, getSupportedPerformanceEntryTypes: () => [] },
     IntentAndroid: { getInitialURL: async () => null },
@@ -103,6 +105,7 @@ export function nativeModules({ platform, config, stored, loop, dom }: Setup) {
     RNCAsyncStorage: asyncStorage(stored, loop),
     ReanimatedModule: { installTurboModule: () => true },
     RNGestureHandlerModule: { installUIRuntimeBindings: () => true },
+    ...more.turbo,
   });
   const modules = byName({
     ExponentConstants: { manifest: config, executionEnvironment: 'bare' },
@@ -114,12 +117,16 @@ export function nativeModules({ platform, config, stored, loop, dom }: Setup) {
     ExpoSecureStore: { getValueWithKeyAsync: async () => null },
     FileSystem: {
       FileSystemFile: class extends FileSystemEntry {},
-      FileSystemDirectory: class extends FileSystemEntry {},
+      FileSystemDirectory: class extends FileSystemEntry {
+        exists = true;
+        listAsRecords = () => [];
+      },
       FileSystemUploadTask: Emitter,
       FileSystemDownloadTask: Emitter,
       documentDirectory: 'file:///documents/',
       cacheDirectory: 'file:///cache/',
     },
+    ...more.expo,
   });
   return {
     nativeModuleProxy: turbo,

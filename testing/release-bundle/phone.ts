@@ -1,59 +1,59 @@
-import { constants, createContext, runInContext, type Script } from 'node:vm';
-
-import type { Platform } from './bundles';
 import { createEventLoop } from './event-loop';
-import { lenient, nativeModules } from './native-modules';
+import { fail, host } from './host';
+import { lenient, nativeModules, type Setup } from './native-modules';
 import { changeOfPlaces, routeOf, screensIn } from './screen-order';
-import { createViews, textOf, within, type View } from './views';
+import { createViews, lastShown, textOf, within, type View } from './views';
 
 type App = {
   RN$AppRegistry: { runApplication(name: string, surface: object): void };
+  __r(id: number): unknown;
+  structuredClone: unknown;
 };
 type DeviceEvents = { emit(name: string, event: object): void };
 
+/** A test ID, or a test of a view. */
+export type Wanted = string | ((view: View) => unknown);
+
 const ERROR_LEVEL = 3;
-const LONGEST_WAIT_MS = 30_000;
+const LONGEST_WAIT_MS = 60_000;
+/** How long a finger stays down. */
+const PRESS_MS = 80;
 /** Longer than the shield against a double tap. */
 const PAUSE_MS = 1000;
 
-/** A bare JavaScript engine, with no DOM and no network, and the native side that a release bundle expects. */
-export function createPhone(platform: Platform, config: object) {
-  const stored = new Map<string, string>();
+/** Gives this engine, which has no DOM and no network, the native side that a release bundle expects. */
+export function createPhone(setup: Setup, stored = new Map<string, string>()) {
+  const app = globalThis as unknown as App;
   const faults: unknown[] = [];
-  const fail = (why: unknown) => faults.push(why) > 0;
+  const noteFault = (why: unknown) => faults.push(why) > 0;
   const loop = createEventLoop();
   const routesShown = new Set<string>();
   let stack: View[] = [];
   const screens = () => stack.filter(({ props }) => props.activityState !== 0);
-  const { root, manager, dom, send } = createViews(loop, (committed) => {
+  const { root, manager, dom, send, created } = createViews(loop, (committed) => {
     const before = stack;
     stack = screensIn(committed);
     const change = changeOfPlaces(before, stack);
-    if (change) fail(change);
+    if (change) noteFault(change);
     for (const screen of screens()) routesShown.add(routeOf(screen));
   });
   const callable: Record<string, () => unknown> = {};
 
-  const engine = Object.assign(createContext(constants.DONT_CONTEXTIFY), {
+  Object.assign(globalThis, {
     ...loop.globals,
-    ...nativeModules({ platform, config, stored, loop, dom }),
+    ...nativeModules(setup, { stored, loop, dom }),
     nativeFabricUIManager: lenient(manager),
-    nativeLoggingHook: (message: string, level: number) => level >= ERROR_LEVEL && fail(new Error(message)),
+    nativeLoggingHook: (message: string, level: number) => level >= ERROR_LEVEL && noteFault(new Error(message)),
     RN$Bridgeless: true,
-    RN$handleException: fail,
+    RN$handleException: noteFault,
     RN$registerCallableModule: (name: string, load: () => unknown) => (callable[name] = load),
     __nativeComponentRegistry__hasComponent: () => true,
-    HermesInternal: { hasPromise: () => true },
-    TextEncoder,
-    TextDecoder,
-    atob,
-    btoa,
   });
-  (runInContext('Date', engine) as DateConstructor).now = () => Math.round(Date.now() + loop.skipped());
+  const launchedAt = Date.now();
+  Date.now = () => Math.round(launchedAt + loop.now());
 
-  /** The last one, which is on the screen in front. */
-  const find = (wanted: string | ((view: View) => unknown)) =>
-    within(root).findLast(typeof wanted === 'string' ? ({ props }) => props.testID === wanted : wanted);
+  const find = (wanted: Wanted) =>
+    lastShown(root, typeof wanted === 'string' ? ({ props }) => props.testID === wanted : wanted);
 
   const screenText = () => textOf(screens().at(-1) ?? root);
 
@@ -61,6 +61,11 @@ export function createPhone(platform: Platform, config: object) {
     const finished = await loop.runUntil(() => faults.length || done(), ms);
     if (faults.length) throw faults.splice(0)[0];
     return finished;
+  }
+
+  async function waitUntil<Found>(look: () => Found | false | undefined, what: unknown = look): Promise<Found> {
+    await run(look, LONGEST_WAIT_MS);
+    return look() || fail(`Nothing showed for ${what}. The screen says: ${screenText()}`);
   }
 
   function touch(view: View, type: 'topTouchStart' | 'topTouchEnd') {
@@ -80,11 +85,20 @@ export function createPhone(platform: Platform, config: object) {
     });
   }
 
+  /** Puts a finger on the view, or on the control within it, and lifts it a moment later. */
+  function press(view: View) {
+    const control = within(view).find(({ props }) => props.accessible) ?? view;
+    loop.postFirst(() => touch(control, 'topTouchStart'));
+    loop.post(() => touch(control, 'topTouchEnd'), PRESS_MS);
+  }
+
+  /** Lets a second pass, and then any long work end. */
   async function settle() {
-    await run(() => false, PAUSE_MS);
+    for (let before = -Infinity; loop.worked() - before > PAUSE_MS / 10; await run(() => false, PAUSE_MS))
+      before = loop.worked();
     // The app catches what a screen throws, and shows it there.
     const crash = find('crash');
-    if (crash) throw new Error(`The app shows: ${textOf(crash)}`);
+    if (crash) fail(`The app shows: ${textOf(crash)}`);
   }
 
   return {
@@ -94,36 +108,43 @@ export function createPhone(platform: Platform, config: object) {
     screens,
     screenText,
     settle,
+    press,
+    /** The ms that the thread has worked, and the views that it has made, since the launch. */
+    spent: () => ({ ms: loop.worked(), views: created() }),
     async tap(view: View) {
-      touch(view, 'topTouchStart');
-      await run(() => false, 80);
-      touch(view, 'topTouchEnd');
+      press(view);
       await settle();
     },
     async swipeBack() {
-      send(screens().at(-1) ?? root, 'topDismissed', { dismissCount: 1 });
+      loop.postFirst(() => send(screens().at(-1) ?? root, 'topDismissed', { dismissCount: 1 }));
       await settle();
     },
-    launch(bundle: Script) {
-      bundle.runInContext(engine);
-      (engine as unknown as App).RN$AppRegistry.runApplication('main', {
-        rootTag: 1,
-        initialProps: {},
-        fabric: true,
+    launch() {
+      // A bundle's first line asks the time. Reading its file is left out, since a phone only maps it.
+      function nativePerformanceNow() {
+        loop.restartTask();
+        return Object.assign(globalThis, { nativePerformanceNow: loop.now }).nativePerformanceNow();
+      }
+      Object.assign(globalThis, { nativePerformanceNow });
+      loop.postFirst(() => {
+        host.runApp();
+        app.RN$AppRegistry.runApplication('main', { rootTag: 1, initialProps: {}, fabric: true });
       });
     },
     // Expo's structuredClone can load only through its global.
-    runModules: (ids: number[]) => runInContext(`structuredClone; [${ids}].forEach((id) => __r(id))`, engine),
-    wait: (ms: number) => run(() => false, ms),
-    async waitFor(wanted: Parameters<typeof find>[0]): Promise<View> {
-      await run(() => find(wanted), LONGEST_WAIT_MS);
-      const view = find(wanted);
-      if (!view) throw new Error(`Nothing showed for ${wanted}. The screen says: ${screenText()}`);
-      return view;
-    },
-    type: (view: View, text: string) => send(view, 'topChange', { text, eventCount: Date.now() }),
-    openLink: (url: string) => (callable.RCTDeviceEventEmitter?.() as DeviceEvents).emit('url', { url }),
+    runModules: (ids: number[]) => loop.postFirst(() => [app.structuredClone, ids.map((id) => app.__r(id))]),
+    waitUntil,
+    waitFor: (wanted: Wanted) => waitUntil(() => find(wanted), wanted),
+    type: (view: View, text: string) =>
+      void loop.postFirst(() => send(view, 'topChange', { text, eventCount: Date.now() })),
+    openLink: (url: string) =>
+      void loop.postFirst(() => (callable.RCTDeviceEventEmitter?.() as DeviceEvents).emit('url', { url })),
   };
 }
 
 export type Phone = ReturnType<typeof createPhone>;
+
+export const linkQuery = (fields: object): string =>
+  Object.entries(fields)
+    .map((pair) => pair.map((text) => encodeURIComponent(String(text))).join('='))
+    .join('&');

@@ -7,6 +7,17 @@ export type View = { tag: number; name: string; props: Props; fiber: unknown; ch
 export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 
 export const within = (view: View): View[] => [view, ...view.children.flatMap(within)];
+
+/** The last such view that is on show, which is on the screen in front. */
+export function lastShown(view: View, wanted: (view: View) => unknown): View | undefined {
+  if (view.props.display === 'none' || view.props.activityState === 0) return undefined;
+  for (let at = view.children.length - 1; at >= 0; at--) {
+    const found = lastShown(view.children[at] as View, wanted);
+    if (found) return found;
+  }
+  return wanted(view) ? view : undefined;
+}
+
 export const textOf = (view: View): string =>
   view.name === 'RCTRawText' ? String(view.props.text) : view.children.map(textOf).join('');
 
@@ -15,7 +26,7 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
   const root: View = { tag: 1, name: 'Root', props: {}, fiber: null, children: [] };
   let awaitingLayout: View[] = [];
   let dispatch: (fiber: unknown, type: string, event: object) => void;
-  let priority = 0;
+  let [priority, created] = [0, 0];
   const parentFibers = new Map<number, unknown>();
 
   function send({ fiber, tag }: View, type: string, event: object) {
@@ -33,6 +44,8 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
   const manager = {
     createNode(tag: number, name: string, _root: number, props: Props | null, fiber: unknown) {
       const view = { tag, name, props: props ?? {}, fiber, children: [] };
+      // Runs of text are drawn by the view that holds them.
+      if (name !== 'RCTRawText' && name !== 'RCTVirtualText') created++;
       if (props?.onLayout || name === 'RNCSafeAreaProvider') awaitingLayout.push(view);
       return view;
     },
@@ -69,5 +82,5 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
   // Events bubble by asking the native side for each view's parent.
   const dom = { getParentNode: ({ tag }: View) => parentFibers.get(tag) };
 
-  return { root, manager, dom, send };
+  return { root, manager, dom, send, created: () => created };
 }

@@ -1,0 +1,36 @@
+import * as v from 'valibot';
+
+import { deviceStorage } from '@/lib/device/storage';
+import { latestJobs } from '@/lib/projects/search';
+import { holdsRecords } from '@/lib/records/profiles';
+import { sameData } from '@/lib/same-data';
+import { persisted } from '@/stores/app/persisted';
+
+import { library } from './library';
+import { records } from './records';
+
+const LatestJob = v.object({ id: v.string(), name: v.string(), calculations: v.number() });
+
+/** What Home lists, kept apart so that a start need not read the records. Null until those have once been read. */
+export const useLatestJobs = persisted(
+  'latest-jobs',
+  null,
+  v.object({ jobs: v.optional(v.nullable(v.array(LatestJob)), null) }),
+);
+
+export async function loadLatestJobs(): Promise<void> {
+  await useLatestJobs.load();
+  if (useLatestJobs.getState().jobs || (await holdsRecords(deviceStorage).catch(() => true))) return;
+  useLatestJobs.setState({ jobs: [] });
+}
+
+/** Keeps them in step with the records. Returns how to stop. */
+export function followLatestJobs(): () => void {
+  function follow() {
+    const jobs = latestJobs(library.projects());
+    if (!sameData(jobs, useLatestJobs.getState().jobs)) void useLatestJobs.update({ jobs });
+  }
+  if (records.isLoaded()) follow();
+  // After the other listeners, so that one account's jobs never land in the last one's keys.
+  return records.subscribe(() => queueMicrotask(follow));
+}
