@@ -11,7 +11,6 @@ export type TextVariant = keyof typeof textStyles;
 type Props = TextProps & { variant?: TextVariant; tint?: string; centred?: boolean };
 
 const FRACTION_SCALE = 0.72;
-const HAS_MARKS = /\d['"]|ft|³|×/;
 
 /**
  * A length, kept on one line: by hard spaces on a phone, and by a style where text can be selected and copied.
@@ -52,7 +51,7 @@ function setLengths(text: string, style: StyleProp<TextStyle>) {
 /** All of the app's text. Feet and inches in it are kept whole, and read aloud as words. */
 export function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
   const text = typeof children === 'string' ? children : null;
-  const spoken = text && HAS_MARKS.test(text) ? speak(text) : undefined;
+  const spoken = text ? speak(text) : undefined;
   const styled = [
     textStyles[variant],
     tint !== undefined && { color: tint },

@@ -5,7 +5,8 @@ export const ONE = new Fraction(1);
 
 /** A whole number, a ratio of two, or text such as "1181/8" or "4.5". Floats go through `fromFloat`. */
 export function exact(value: number | string, over = 1): Fraction {
-  return typeof value === 'string' ? new Fraction(value).div(over) : new Fraction(value, over);
+  if (typeof value === 'number') return new Fraction(value, over);
+  return over === 1 ? new Fraction(value) : new Fraction(value).div(over);
 }
 
 const FLOAT_GRID = 2 ** 30;
@@ -18,11 +19,21 @@ export const squareRoot = (value: Fraction): Fraction => fromFloat(Math.sqrt(val
 
 export const hypotenuse = (a: Fraction, b: Fraction): Fraction => squareRoot(a.mul(a).add(b.mul(b)));
 
-export const sum = (values: readonly Fraction[]): Fraction =>
-  values.reduce((total, value) => total.add(value), ZERO);
+/** It is reduced once, at the end, since reducing is most of what an addition costs on a phone. */
+export function sum(values: readonly Fraction[]): Fraction {
+  let [top, bottom] = [0n, 1n];
+  for (const { s, n, d } of values) {
+    if (bottom % d) {
+      const widening = new Fraction(bottom, d).d;
+      [top, bottom] = [top * widening, bottom * widening];
+    }
+    top += s * n * (bottom / d);
+  }
+  return new Fraction(top, bottom);
+}
 
 /** How many whole pieces to buy. */
-export const roundUp = (value: Fraction): number => value.ceil().valueOf();
+export const roundUp = (value: Fraction): number => (value.d === 1n ? value : value.ceil()).valueOf();
 
 export const withWaste = (amount: Fraction, percent: number): Fraction => amount.mul(100 + percent).div(100);
 

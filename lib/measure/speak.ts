@@ -7,6 +7,8 @@ const PARTS: Record<string, [one: string, many: string]> = {
   64: ['sixty-fourth', 'sixty-fourths'],
 };
 
+const HAS_MARKS = /\d['"]|ft|³|×/;
+
 const UNITS: [RegExp, string][] = [
   [/\bsq ft\b/g, 'square feet'],
   [/\byd³/g, 'cubic yards'],
@@ -21,6 +23,7 @@ function speakFraction(numerator: string, denominator: string): string {
 
 /** Spells out the marks in any text for a screen reader, which would skip them or read 5/8 as a date. */
 export function speak(text: string): string {
+  if (!HAS_MARKS.test(text)) return text;
   const lengths = text
     .replace(/(?:(\d+) )?(\d+)\/(\d+)"/g, (_, whole: string | undefined, top: string, bottom: string) =>
       whole && whole !== '0'

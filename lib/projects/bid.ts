@@ -1,3 +1,5 @@
+import { onceEach } from '@/lib/once-each';
+
 import { centsIn, laborLine, typedBidLine, type BidLine } from './bid-lines';
 import { gapsIn, gapsText, pricesMissing, type Gap } from './gaps';
 import { laborFor, pooledLabor } from './labor';
@@ -33,10 +35,14 @@ export type Bid = {
   unread: string;
 };
 
+const laborIn = onceEach((calculations: Project['calculations']) =>
+  pooledLabor(calculations.filter(isInOrder).flatMap(({ calculation }) => laborFor(calculation))),
+);
+
 export function bidFor(project: Project, order: Order): Bid {
   const { rates, notCharged, discountRate, typedPrice } = project;
   const counted = project.calculations.filter(isInOrder);
-  const labor = pooledLabor(counted.flatMap(({ calculation }) => laborFor(calculation))).map((each) =>
+  const labor = laborIn(project.calculations).map((each) =>
     laborLine(each, paidRate(rates, each.rate), isBySheet(rates, each.rate)),
   );
   const typedLines = (wanted: boolean) =>

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { onceEach } from '@/lib/once-each';
 import { KINDS, ticksId, type Body, type Kind } from '@/lib/records/bodies';
 import { parentIdOf } from '@/lib/records/deleted';
 import { dataOf, type StoredRecord } from '@/lib/records/record';
@@ -29,11 +30,22 @@ export function savedFrom(stored: StoredRecord): SavedCalculation {
   return { ...data, id, updatedAt, syncState };
 }
 
-const ofKind = <K extends Kind>(kind: K, children: readonly StoredRecord[]): (Body<K> & { id: string })[] =>
-  children.flatMap((child) => {
-    const data = dataOf(kind, child);
-    return data ? [{ ...data, id: child.id }] : [];
-  });
+const withId = onceEach(({ data, id }: StoredRecord) => ({ ...data, id }));
+
+const ofKind = <K extends Kind>(kind: K, children: readonly StoredRecord[]) =>
+  children.filter((child) => dataOf(kind, child)).map(withId) as (Body<K> & { id: string })[];
+
+const LISTS = ['calculations', 'orders', 'bids', 'changeOrders', 'ownCosts'] as const;
+
+/** A list that is as it was stays the same object, so that what was worked out from it still stands. */
+function keepingLists(project: Project, before?: Project | null): Project {
+  const kept = LISTS.filter(
+    (list) =>
+      before?.[list].length === project[list].length &&
+      project[list].every((item, at) => item === before[list][at]),
+  );
+  return { ...project, ...Object.fromEntries(kept.map((list) => [list, before?.[list]])) };
+}
 
 export function projectFrom(
   stored: StoredRecord | null,
@@ -69,13 +81,14 @@ export function createLibrary(records: RecordStore) {
   const heads = new Map<string, StoredRecord>();
   const saved = new Map<string, SavedCalculation>();
   const built = new Map<string, Project | null>();
+  const outdated = new Set<string>();
   let listed: Project[] | null = null;
   let indexed = false;
 
   function index(id: string) {
     const stored = records.find(id);
     for (const projectId of [id, saved.get(id)?.projectId, stored && parentIdOf(stored)])
-      built.delete(projectId ?? id);
+      if (built.has(projectId ?? id)) outdated.add(projectId ?? id);
     saved.delete(id);
     heads.delete(id);
     if (!stored || stored.deleted) return;
@@ -99,8 +112,9 @@ export function createLibrary(records: RecordStore) {
 
   function build(id: string): Project | null {
     const head = heads.get(id);
-    const members = records.children(id).flatMap((child) => saved.get(child.id) ?? []);
-    if (head) return projectFrom(head, members, records.incomplete().has(id), records.children(id));
+    const children = records.children(id);
+    const members = children.flatMap((child) => saved.get(child.id) ?? []);
+    if (head) return keepingLists(projectFrom(head, members, records.incomplete().has(id), children), built.get(id));
     if (id !== RECOVERED_ID) return null;
     const strays = [...saved.values()].filter(({ projectId }) => !heads.has(projectId));
     return strays.length ? projectFrom(null, strays, records.incomplete().size > 0) : null;
@@ -108,7 +122,7 @@ export function createLibrary(records: RecordStore) {
 
   function project(id: string): Project | null {
     catchUp();
-    if (!built.has(id)) built.set(id, build(id));
+    if (outdated.delete(id) || !built.has(id)) built.set(id, build(id));
     return built.get(id) ?? null;
   }
 

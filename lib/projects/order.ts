@@ -2,9 +2,10 @@ import type Fraction from 'fraction.js';
 
 import type { MaterialLine } from '@/lib/calculation/calculation';
 import type { SheetGoods } from '@/lib/calculation/job-facts';
-import { total } from '@/lib/lists';
-import { exact, ONE, sum, ZERO } from '@/lib/measure/exact';
+import { groupBy, total } from '@/lib/lists';
+import { exact, ONE, sum } from '@/lib/measure/exact';
 import { formatAmount } from '@/lib/measure/format';
+import { onceEach } from '@/lib/once-each';
 import type { TypedLine } from '@/lib/records/bodies';
 
 import { addedByPlan } from './job/sheets';
@@ -95,6 +96,9 @@ type Pool = {
   board: SheetGoods | null;
   sources: Source[];
   needed: Fraction;
+  /** What to buy before spares, and how many sheets of that the plans hang. */
+  taken: Fraction;
+  planned: number;
 };
 
 /** A material's id is its kind, and then its size or product after a colon. */
@@ -112,39 +116,37 @@ function inListOrder(pools: Pool[]): Pool[] {
   );
 }
 
-function poolMaterials(calculations: readonly SavedCalculation[]): Pool[] {
-  const pools = new Map<string, Pool>();
-  for (const saved of calculations.filter(isInOrder)) {
-    const { calculation } = saved;
-    for (const material of calculation.results.materials) {
-      const { id } = material;
-      const amount = amountOf(material);
-      if (!amount.gt(0)) continue;
-      const pool = pools.get(id) ?? {
-        material,
-        trade: calculation.type,
-        board: calculatorOf(calculation)?.job?.sheetGoods(id) ?? null,
-        sources: [],
-        needed: ZERO,
-      };
-      pools.set(id, pool);
-      pool.needed = pool.needed.add(exact(material.amount));
-      pool.sources.push({ saved, title: titleOf(saved), amount, added: addedByPlan(material) });
-    }
-  }
-  return inListOrder([...pools.values()]);
-}
+/** What one calculation brings to each line. */
+const sharesOf = onceEach((saved: Readable) =>
+  saved.calculation.results.materials.flatMap((material) => {
+    const source = { saved, title: titleOf(saved), amount: amountOf(material), added: addedByPlan(material) };
+    return source.amount.gt(0) ? { material, source, needed: exact(material.amount) } : [];
+  }),
+);
+
+const poolMaterials = onceEach((calculations: readonly SavedCalculation[]): Pool[] => {
+  const shares = calculations.filter(isInOrder).flatMap(sharesOf);
+  const pools = [...groupBy(shares, ({ material }) => material.id).values()].map((own) => {
+    const [{ material, source }] = own;
+    const { calculation } = source.saved;
+    const needed = sum(own.map((share) => share.needed));
+    const sources = own.map((share) => share.source);
+    return {
+      material,
+      trade: calculation.type,
+      board: calculatorOf(calculation)?.job?.sheetGoods(material.id) ?? null,
+      sources,
+      needed,
+      taken: material.pooling === 'bulk' ? roundToStep(needed, material) : sum(sources.map(({ amount }) => amount)),
+      planned: total(own, (share) => share.material.planned ?? 0),
+    };
+  });
+  return inListOrder(pools);
+});
 
 /** A planned job has no allowance for waste, so each length gets spares, rounded up. Extra sheets are spares already. */
-function sparesFor(
-  { board, sources }: Pick<Pool, 'board' | 'sources'>,
-  { lengths, spareEvery }: Project,
-): number {
-  if (!board || !lengths || !spareEvery) return 0;
-  const planned = ({ saved }: Source) =>
-    saved.calculation.results.materials.find(({ id }) => id === board.id)?.planned ?? 0;
-  return Math.ceil(total(sources, planned) / spareEvery);
-}
+const sparesFor = (planned: number, { lengths, spareEvery }: Project): number =>
+  lengths && spareEvery ? Math.ceil(planned / spareEvery) : 0;
 
 const carried = ({ createdAt }: Project, at = Infinity) => (at < createdAt ? at : undefined);
 
@@ -173,13 +175,10 @@ export function orderFor(project: Project): Order {
   const { calculations, prices, incomplete = false } = project;
   const taxRate = taxRateOf(project);
 
-  const lines = poolMaterials(calculations).map(({ material, ...pool }): OrderLine => {
+  const lines = poolMaterials(calculations).map(({ material, taken, planned, ...pool }): OrderLine => {
     const { id, name, pooling, unit, holds } = material;
-    const spares = sparesFor(pool, project);
-    const quantity =
-      pooling === 'bulk'
-        ? roundToStep(pool.needed, material)
-        : sum(pool.sources.map(({ amount }) => amount)).add(spares);
+    const spares = pool.board ? sparesFor(planned, project) : 0;
+    const quantity = taken.add(spares);
     const price = priceOf(prices, { id, trade: pool.trade });
     return {
       ...pool,

@@ -119,7 +119,9 @@ export function nativeModules({ platform, config, ...more }: Setup, { stored, lo
       FileSystemFile: class extends FileSystemEntry {},
       FileSystemDirectory: class extends FileSystemEntry {
         exists = true;
-        listAsRecords = () => [];
+        listAsRecords() {
+ return [];
+}
       },
       FileSystemUploadTask: Emitter,
       FileSystemDownloadTask: Emitter,

@@ -108,6 +108,11 @@ export function createPhone(setup: Setup, stored = new Map<string, string>()) {
     screens,
     screenText,
     settle,
+    /** For a walk that does nothing wrong. */
+    expectNoProblem() {
+      const problem = find(({ props }) => props.testID === 'notice' && props.role === 'alert');
+      if (problem) fail(`The app shows: ${textOf(problem)}`);
+    },
     press,
     /** The ms that the thread has worked, and the views that it has made, since the launch. */
     spent: () => ({ ms: loop.worked(), views: created() }),

@@ -3,8 +3,10 @@ import type { EventLoop } from './event-loop';
 type Props = Record<string, unknown>;
 export type View = { tag: number; name: string; props: Props; fiber: unknown; children: View[] };
 
-/** Nothing is laid out: every view is told that it fills the screen. */
+/** Nothing is laid out: every view is told that it fills the screen, but for the rows of a long list. */
 export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const ROW_HEIGHT = 120;
 
 export const within = (view: View): View[] => [view, ...view.children.flatMap(within)];
 
@@ -20,6 +22,23 @@ export function lastShown(view: View, wanted: (view: View) => unknown): View | u
 
 export const textOf = (view: View): string =>
   view.name === 'RCTRawText' ? String(view.props.text) : view.children.map(textOf).join('');
+
+/** The place of each list's column and rows, by tag. A list asks, and draws only the rows near the screen. */
+function placesInLists(root: View): Map<number, { view: View; layout: typeof SCREEN }> {
+  const places = new Map();
+  for (const list of within(root).filter(({ name }) => name === 'RCTScrollView')) {
+    const [column] = list.children;
+    if (!column?.props.onLayout) continue;
+    let y = 0;
+    for (const view of column.children) {
+      const height = Number(view.props.height ?? ROW_HEIGHT);
+      if (view.props.onLayout) places.set(view.tag, { view, layout: { ...SCREEN, y, height } });
+      y += height;
+    }
+    places.set(column.tag, { view: column, layout: { ...SCREEN, height: y } });
+  }
+  return places;
+}
 
 /** Fabric's side of React: it keeps the tree of views that React commits, and sends them events. */
 export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
@@ -63,7 +82,7 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
       onCommit(root);
       const fresh = awaitingLayout;
       awaitingLayout = [];
-      if (fresh.length) loop.post(() => fresh.forEach(layOut));
+      if (fresh.length) loop.post(() => layOut(fresh));
     },
     registerEventHandler: (handler: typeof dispatch) => (dispatch = handler),
     findShadowNodeByTag_DEPRECATED: (tag: number) => within(root).find((view) => view.tag === tag),
@@ -74,9 +93,15 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
     unstable_getCurrentEventPriority: () => priority,
   };
 
-  function layOut(view: View) {
-    if (view.props.onLayout) send(view, 'topLayout', { layout: SCREEN });
-    else send(view, 'topInsetsChange', { frame: SCREEN, insets: { top: 47, right: 0, bottom: 34, left: 0 } });
+  function layOut(fresh: View[]) {
+    const places = placesInLists(root);
+    loop.restartTask();
+    for (const view of fresh) {
+      if (view.name === 'RNCSafeAreaProvider') send(view, 'topInsetsChange', { frame: SCREEN, insets: INSETS });
+      else if (!places.has(view.tag)) send(view, 'topLayout', { layout: SCREEN });
+    }
+    if (fresh.some(({ tag }) => places.has(tag)))
+      for (const { view, layout } of places.values()) send(view, 'topLayout', { layout });
   }
 
   // Events bubble by asking the native side for each view's parent.

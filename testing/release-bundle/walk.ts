@@ -14,22 +14,18 @@ const caseFor = (why: string) => cases.find((each) => each.why === why) ?? fail(
 
 /** Does a job by touch, opens every route by link, and then tries every control. `step` is told of each move before it is made. */
 export async function walk(phone: Phone, { routes, calculators }: Places, step: (move: string) => void) {
-  function expectNoProblem() {
-    const problem = phone.find(({ props }) => props.testID === 'notice' && props.role === 'alert');
-    if (problem) fail(`The app shows: ${textOf(problem)}`);
-  }
   async function tap(...testIDs: string[]) {
     for (const testID of testIDs) {
       step(`tap ${testID}`);
       await phone.tap(await phone.waitFor(testID));
-      expectNoProblem();
+      phone.expectNoProblem();
     }
   }
   async function open(path: string) {
     step(`open ${path}`);
     phone.openLink(`${app.expo.scheme}://${path}`);
     await phone.settle();
-    expectNoProblem();
+    phone.expectNoProblem();
     const text = phone.screenText();
     if (!text) fail('The screen is blank.');
     if (text.includes('nothing at this link') !== path.startsWith('nowhere')) fail(`The screen says: ${text}`);

@@ -1,11 +1,15 @@
+import type Fraction from 'fraction.js';
+
+import type { Calculation } from '@/lib/calculation/calculation';
 import { total } from '@/lib/lists';
 import { roundUp, sum, ZERO } from '@/lib/measure/exact';
 import { onceEach } from '@/lib/once-each';
 
 import { bidFor, type Bid } from '../bid';
+import { tradeOf } from '../labor';
 import { orderFor, type Order } from '../order';
-import { calculatorOf, hasPlan, isInOrder, type Project } from '../project';
-import { sheetsIn, squareFeetIn } from './sheets';
+import { isInOrder, type Project, type Readable } from '../project';
+import { boardFor, sheetsIn, squareFeetIn, type BoardCount } from './sheets';
 import { boardsIn, stockingOf, type Stocking } from './stocking';
 
 /** Everything that follows from a project's records. The screen, the CSV and the documents all read this. */
@@ -17,17 +21,21 @@ export type Job = {
   board: { sheets: number; squareFeet: number; pounds: number; buttJoints: number };
 };
 
+function poundsOf(calculation: Calculation, { board, sheets }: BoardCount): Fraction {
+  const trade = tradeOf(calculation);
+  return trade?.job.poundsEach(trade.input, board).mul(sheets) ?? ZERO;
+}
+
+const poundsIn = onceEach((calculation: Calculation) =>
+  sum(boardFor(calculation).map((count) => poundsOf(calculation, count))),
+);
+
 /** At each room's own weights. A spare weighs what the first room with its board says. */
-function weightOf({ lines }: Order): number {
-  const weights = lines.flatMap(({ board, sources, spares }) =>
-    sources.map(({ saved: { calculation }, amount }, at) => {
-      const calculator = board && calculatorOf(calculation);
-      const input = calculator?.inputOf(calculation);
-      const each = board && input ? calculator?.job?.poundsEach(input, board) : undefined;
-      return each?.mul(amount.add(at ? 0 : spares)) ?? ZERO;
-    }),
+function weightOf(rooms: readonly Readable[], { lines }: Order): number {
+  const spares = lines.flatMap(({ board, sources: [first], spares: sheets }) =>
+    board && first && sheets ? poundsOf(first.saved.calculation, { board, sheets }) : [],
   );
-  return roundUp(sum(weights));
+  return roundUp(sum([...rooms.map(({ calculation }) => poundsIn(calculation)), ...spares]));
 }
 
 /** A project is rebuilt whenever it changes, so its job never goes stale. */
@@ -35,7 +43,7 @@ export const jobOf = onceEach((project: Project): Job => {
   const order = orderFor(project);
   const stocking = stockingOf(project, order.lines);
   const boards = boardsIn(stocking.boards, stocking.sheets);
-  const drawn = project.calculations.filter(isInOrder).filter(hasPlan);
+  const rooms = project.calculations.filter(isInOrder);
   return {
     project,
     order,
@@ -44,8 +52,8 @@ export const jobOf = onceEach((project: Project): Job => {
     board: {
       sheets: sheetsIn(boards),
       squareFeet: squareFeetIn(boards),
-      pounds: weightOf(order),
-      buttJoints: total(drawn, ({ calculation }) => calculation.plan?.buttJoints ?? 0),
+      pounds: weightOf(rooms, order),
+      buttJoints: total(rooms, ({ calculation }) => calculation.plan?.buttJoints ?? 0),
     },
   };
 });

@@ -3,6 +3,7 @@ import type { SheetGoods } from '@/lib/calculation/job-facts';
 import { groupBy, total } from '@/lib/lists';
 import { exact, roundUp } from '@/lib/measure/exact';
 import { formatCount } from '@/lib/measure/format';
+import { onceEach } from '@/lib/once-each';
 
 import { calculatorOf } from '../project';
 
@@ -22,15 +23,17 @@ export const addedByPlan = ({ amount, planned }: MaterialLine): number =>
   planned ? Math.max(0, planned - roundUp(exact(amount))) : 0;
 
 /** The sheets that a project orders for one calculation. They depend on nothing else in it. */
-export const boardFor = (calculation: Calculation): (BoardCount & { added: number })[] =>
+export const boardFor = onceEach((calculation: Calculation): readonly (BoardCount & { added: number })[] =>
   calculation.results.materials
     .flatMap((line) => {
       const board = calculatorOf(calculation)?.job?.sheetGoods(line.id);
+      if (!board) return [];
       const added = addedByPlan(line);
       const sheets = roundUp(exact(line.amount)) + added;
-      return board && sheets ? { board, sheets, added } : [];
+      return sheets ? { board, sheets, added } : [];
     })
-    .sort((a, b) => a.board.rank - b.board.rank);
+    .sort((a, b) => a.board.rank - b.board.rank),
+);
 
 /** `1/2" regular 6 @ 12', 3 @ 10'`, for each kind. */
 export const boardsText = (counts: readonly BoardCount<BoardHeading>[]): string[] =>

@@ -13,7 +13,7 @@ import type { Project, SavedCalculation, SentOrder } from '../project';
 /** An order as a supplier reads it, whether or not it has been marked as ordered. */
 export type SupplierOrder = Pick<SentOrder, 'number' | 'date' | 'withdrawnAt' | 'content'>;
 
-export const roomKey = ({ id }: Pick<SavedCalculation, 'id'>): string => hashOf(id);
+export const roomKey = onceEach(({ id }: Pick<SavedCalculation, 'id'>): string => hashOf(id));
 
 /** Each room of an order, with its sheets by material. */
 export const floorsOf = ({ floors, lines }: OrderContent) =>
