@@ -71,6 +71,17 @@ export const newStamps = (before: unknown, paths: readonly string[], at: number 
     }),
   );
 
+/** For what an edit replaced. A deleted line that is put back is also stamped as wanted in the order. */
+export function editStamps(kind: string, before: unknown, replaced: Plain, at: number | 'automatic'): Plain {
+  const stamps = newStamps(before, Object.keys(replaced), at);
+  for (const [path, was] of Object.entries(replaced)) {
+    const [name = '', , property] = path.split('/');
+    if (ruleFor(kind, name).byProperty && !property && was === null && stampOf(before, path) > 0)
+      Object.assign(stamps, newStamps(before, [`${path}/excluded`], Number(stamps[path])));
+  }
+  return stamps;
+}
+
 /** What `filler` has and `body` leaves empty. */
 export const blanksFilled = (body: unknown, filler: unknown): Plain =>
   Object.fromEntries(

@@ -62,7 +62,9 @@ function mergeLoneItem(judge: Judge, path: string, field: BodyField, isMine: boo
     return undefined;
   }
   for (const each of properties) judge.stamps[each] = judge.stampsAt(each)[side] || undefined;
-  if (stays && !(conflict && deletedAt > 0)) return field;
+  // Release 2 stamped an edit of a line as it did an Undo, so only a stamp on `excluded` says that it was put back.
+  const wasPutBack = !conflict && judge.stampsAt(`${path}/excluded`)[side] >= addedAt;
+  if (stays && (!deletedAt || wasPutBack)) return field;
   const returnedAt = Math.max(addedAt, editedAt, deletedAt) + 1;
   Object.assign(judge.stamps, { [path]: returnedAt, [`${path}/excluded`]: returnedAt });
   judge.losses.push({ path, returned: true });

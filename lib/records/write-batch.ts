@@ -6,7 +6,7 @@ import { NEEDS_UPDATE, RecordError } from './errors';
 import {
   EDITED,
   editedAt,
-  newStamps,
+  editStamps,
   replacedValues,
   UNDELETED,
   withoutBookkeeping,
@@ -176,11 +176,7 @@ export function createWriteBatch(stamper: Tools, { find, children }: Lookup) {
       };
       if (!before?.data && !KINDS[kind].fixedId) return write(kind, id, body, {}, options);
       const replaced = replacedValues(stamper, kind, shown, { ...shown, ...fields });
-      const stamps = newStamps(
-        shown,
-        Object.keys(replaced),
-        options?.automatic ? 'automatic' : stamper.now(),
-      );
+      const stamps = editStamps(kind, shown, replaced, options?.automatic ? 'automatic' : stamper.now());
       write(kind, id, withStamps(body, stamps), KINDS[kind].partOfParent ? {} : replaced, options);
     },
 
@@ -194,11 +190,8 @@ export function createWriteBatch(stamper: Tools, { find, children }: Lookup) {
       if (!current) return stage(fromOutside(portable(record)));
       // The server may still hold the body that was deleted here, and the backup's must win over that.
       const last = current.lastBody ?? record.body;
-      const changed = newStamps(
-        last,
-        Object.keys(replacedValues(stamper, record.kind, last, record.body)),
-        stamper.now(),
-      );
+      const replaced = replacedValues(stamper, record.kind, last, record.body);
+      const changed = editStamps(record.kind, last, replaced, stamper.now());
       const body = withStamps(record.body, { ...asPlain(asPlain(last)[STAMPS]), ...changed });
       undo({ record: { ...record, body }, deletedAt: current.updatedAt });
     },

@@ -179,6 +179,35 @@ describe.each([
     }
   });
 
+  test('a deleted line that release 2 edited returns left out, though the delete went down with its project', async () => {
+    await a.putExtra(smith, DELIVERY);
+    await syncBoth();
+    await a.removeExtra(smith, 'delivery');
+    await a.deleteProject(smith);
+    await a.engine.sync();
+    // Release 2 stamped a line only as a whole.
+    const edited = { extras: [{ ...DELIVERY, quantity: '2' }] };
+    await b.records.edit((batch) =>
+      batch.put('project', smith, { changedAt: { 'extras/delivery': time + 1000 } }),
+    );
+    await b.records.edit((batch) => batch.put('project', smith, edited));
+    await syncBoth();
+    for (const phone of [a, b])
+      expect(phone.library.project(smith).extras).toEqual([{ ...edited.extras[0], excluded: true }]);
+  });
+
+  test('a deleted line that is put back stays in the order, whatever the other device changed', async () => {
+    await a.putExtra(smith, DELIVERY);
+    await a.removeExtra(smith, 'delivery');
+    await syncBoth();
+    a.clock.ahead = -DAY;
+    await a.putExtra(smith, DELIVERY);
+    await b.editProject(smith, { notes: 'Gate code 4' });
+    await syncBoth();
+    for (const phone of [a, b])
+      expect([orderFor(phone.library.project(smith)).cost.total, phone.news]).toEqual([7500, []]);
+  });
+
   test('of two notes the later stands, and the other is shown on both devices', async () => {
     await a.editProject(smith, { notes: 'Dog' });
     await b.editProject(smith, { notes: 'Gate 4412' });
