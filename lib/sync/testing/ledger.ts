@@ -71,6 +71,7 @@ export function createLedger() {
     handOver(from, device, ids) {
       for (const id of ids) {
         Object.assign(historyOf(device, id), histories.get(from).get(id));
+        historyOf(device, id).deeds.add('handed over');
         histories.get(from).delete(id);
       }
     },
@@ -93,7 +94,10 @@ export function createLedger() {
       bodies.forEach((body, id) => this.assertOwned(uid, { id, body }));
       const all = histories.get(uid) ?? new Map();
       for (const [id, history] of all) {
-        assert(wasRestored || bodies.has(id), `lost: ${id} never reached the server`);
+        // What was made and deleted while signed out is offered to no account.
+        const neverOffered =
+          history.deeds.has('handed over') && [...history.deeds].some((deed) => deed.startsWith('deleted'));
+        assert(wasRestored || neverOffered || bodies.has(id), `lost: ${id} never reached the server`);
         if (bodies.get(id)) {
           // A restore or a delete has notices of its own, which name no values.
           const mustTell =
