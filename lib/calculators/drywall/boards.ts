@@ -29,6 +29,9 @@ export const BOARD_TYPES = {
 export type BoardType = keyof typeof BOARD_TYPES;
 
 export const isFiveEighths = (type: BoardType): boolean => type === 'typeX' || type === 'thickMoisture';
+/** One layer of 1/4" board is too thin for bare framing, so its screws also pass through an old surface. */
+export const isOverlay = ({ type, layers }: { type: BoardType; layers: number }): boolean =>
+  type === 'quarter' && layers === 1;
 export const isThin = (type: BoardType): boolean => type === 'threeEighths' || type === 'quarter';
 
 /** The sizes that a type of board is made in. */

@@ -1,4 +1,4 @@
-import { BOARD_TYPES, isFiveEighths, isThin } from './boards';
+import { BOARD_TYPES, isFiveEighths, isOverlay, isThin } from './boards';
 import type { RoomInput } from './fields';
 import type { Takeoff } from './takeoff';
 
@@ -44,9 +44,9 @@ export function codeNotes(room: RoomInput, areas: Takeoff): { notes: string[]; w
       '1/2" board on 24" ceiling framing must run across the joists. Under water-based texture, use 5/8" or sag-resistant 1/2" (IRC R702.3.5).',
     );
   }
-  if (thin.some(({ type }) => type === 'quarter'))
+  if (thin.some(isOverlay))
     notes.push(
-      '1/4" board goes over a solid surface, such as old plaster. Screws for that must be longer by its thickness.',
+      '1/4" board goes over a solid surface, such as old plaster. The 1 5/8" screws reach the framing through 3/4" of that; use longer ones for more.',
     );
   if (thin.some(({ type, spacing }) => type === 'threeEighths' && spacing === '24'))
     warnings.push(

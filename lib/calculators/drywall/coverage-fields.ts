@@ -39,7 +39,11 @@ export const COVERAGE_FIELDS = {
   garageScrews16: screwsPerSheet('Ceiling screws', '63', ceilingOn('16', true)),
   garageScrews24: screwsPerSheet('Ceiling screws', '45', ceilingOn('24', true)),
   shortScrews: screwsPerPound('1 1/4"', '238', () => true),
-  longScrews: screwsPerPound('1 5/8"', '150', (form) => usesFiveEighths(form) || isDoubled(form)),
+  longScrews: screwsPerPound(
+    '1 5/8"',
+    '150',
+    (form) => usesFiveEighths(form) || usesBoard(form, 'quarter') || isDoubled(form),
+  ),
   longestScrews: screwsPerPound('2"', '120', (form) => usesFiveEighths(form) && isDoubled(form)),
   tapeRate: {
     ...RATE,

@@ -3,7 +3,7 @@ import { fromFloat } from '@/lib/measure/exact';
 import { formatCount, formatLength, formatMeasured } from '@/lib/measure/format';
 
 import { beadFor } from './bead';
-import { BOARD_TYPES, isFiveEighths } from './boards';
+import { BOARD_TYPES, isFiveEighths, isOverlay } from './boards';
 import { codeNotes } from './code-notes';
 import { coveredSurfaces, edgesToWrap, type CoveredSurface, type Covering } from './coverings';
 import type { RoomInput } from './fields';
@@ -81,8 +81,10 @@ export function screwNote(rooms: readonly RoomInput[]): string {
   const coverings = rooms.flatMap((room) => measureRoom(room).parts.map(({ covering }) => covering));
   const gypsum = coverings.filter(({ type }) => type !== 'backer');
   const lengths = [
-    gypsum.some(({ type }) => !isFiveEighths(type)) && '1 1/4" for board up to 1/2"',
+    gypsum.some((covering) => !isFiveEighths(covering.type) && !isOverlay(covering)) &&
+      '1 1/4" for board up to 1/2"',
     gypsum.some(({ type }) => isFiveEighths(type)) && '1 5/8" for 5/8" board',
+    gypsum.some(isOverlay) && '1 5/8" for 1/4" board over an old surface',
     gypsum.some(({ layers }) => layers > 1) && 'the next length up for a second layer',
     gypsum.length < coverings.length && 'backer screws every 8" for backer',
   ].filter(Boolean);

@@ -168,7 +168,8 @@ describe('the result', () => {
   });
 
   it.each([
-    ['quarter', '1 1/4"', 538],
+    // 1/4" of board, 1/2" of old wall and 5/8" into the stud are 1 3/8".
+    ['quarter', '1 5/8"', 538],
     ['threeEighths', '1 1/4"', 628],
     ['thickMoisture', '1 5/8"', 986],
   ])('knows the screws and weight of %s board', (board, screw, pounds) => {
@@ -176,6 +177,12 @@ describe('the result', () => {
     const text = shownText(run({ ...ROOM, board, waste: '0' }));
     expect(text).toContain(`Screws, ${screw}`);
     expect(text).toContain(`Weight of the board: ${pounds} lb`);
+  });
+
+  it('takes two layers of 1/4" board to be on bare framing', () => {
+    const text = shownText(run({ ...ROOM, board: 'quarter', layers: '2' }));
+    expect(text.match(/Screws, [^,]+/g)).toEqual(['Screws, 1 1/4"', 'Screws, 1 5/8"']);
+    expect(text).not.toContain('old plaster');
   });
 
   it('warns of 3/8" board on 24" framing, and orders thin board only in sizes that are made', () => {

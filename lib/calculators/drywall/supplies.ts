@@ -6,7 +6,7 @@ import { formatAmount, formatCount } from '@/lib/measure/format';
 import { totalArea } from '@/lib/room/areas';
 
 import { beadFor } from './bead';
-import { isFiveEighths, sheetArea } from './boards';
+import { isFiveEighths, isOverlay, sheetArea } from './boards';
 import type { RoomInput } from './fields';
 import type { BoardCount } from './order';
 import type { Takeoff, CoveredArea } from './takeoff';
@@ -49,8 +49,8 @@ function screws(room: RoomInput, parts: CoveredArea[]): Supply[] {
   return SCREWS.map(({ id, length, perPound }, size) => {
     const count = sum(
       fastened.map(({ type, layers, area, rate }) => {
-        // Thicker board takes the next size up, and so does a second layer.
-        const layer = size - (isFiveEighths(type) ? 1 : 0);
+        // Thicker board takes the next size up, and so do an overlay and a second layer.
+        const layer = size - (isFiveEighths(type) || isOverlay({ type, layers }) ? 1 : 0);
         return layer >= 0 && layer < layers ? area.mul(rate).div(sheetArea('4x8')) : ZERO;
       }),
     );
