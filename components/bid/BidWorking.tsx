@@ -169,7 +169,7 @@ export function BidWorking({ job, agreed }: Props) {
           <MoneyRow
             testID="charge-again"
             label="Not charged unless priced"
-            detail={joinWithAnd(project.notCharged.map(({ name }) => name))}
+            detail={`${joinWithAnd(project.notCharged.map(({ name }) => name))}. The scope still has you supply it all, so name in Terms what the client provides.`}
             cents={null}
             unset="Change"
             onPress={ifEditable(() => askChargedAgain(project))}
