@@ -19,8 +19,8 @@ export function earlierEdit(
     // Release 2 stamped each field that it changed, but a calculation or a typed line only as a whole.
     const sameStart = isBuiltOn(theirs.body, base);
     return {
-      mayConflict: ({ other, coarse, later, ownAround }) =>
-        ownAround > 0 && (!later || (coarse ? !sameStart : other > 0)),
+      mayConflict: ({ other, inside, coarse, later, ownAround }) =>
+        ownAround > 0 && (!later || (inside && !sameStart) || (!coarse && other > 0)),
     };
   }
   // Release 1 stamped nothing. If a later release made the other edit, what differs under one stamp was changed here.

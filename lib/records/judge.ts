@@ -4,8 +4,15 @@ import { isAutomatic, stampOf } from './field-stamps';
 import { asPlain, STAMPS, type Plain } from './fields';
 import type { Overruled } from './overruled';
 
-/** A path whose values differ. The stamps are its own, or with `coarse` those of the calculation or line that it is in. */
-export type Weighed = { own: number; other: number; coarse: boolean; later: boolean; ownAround: number };
+/** A path whose values differ. It may be `inside` a calculation or a line, and with `coarse` the stamps are that one's. */
+export type Weighed = {
+  own: number;
+  other: number;
+  inside: boolean;
+  coarse: boolean;
+  later: boolean;
+  ownAround: number;
+};
 
 export type Versions = {
   mine: unknown;
@@ -45,6 +52,7 @@ export function createJudge({ mine, theirs, tiesToMine = false, replaced = {}, m
           own,
           other,
           later,
+          inside: within !== path,
           coarse: tie && within !== path,
           ownAround: stampOf(mine, within),
         }) ??
