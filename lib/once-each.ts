@@ -6,3 +6,16 @@ export function onceEach<Key extends object, Answer>(work: (key: Key) => Answer)
     return answers.get(key) as Answer;
   };
 }
+
+/** As `onceEach`, for work that depends on more than its key. It is done again when one of the others is new. */
+export function latestEach<Key extends object, Others extends unknown[], Answer>(
+  work: (key: Key, ...others: Others) => Answer,
+): (key: Key, ...others: Others) => Answer {
+  const answers = new WeakMap<Key, { others: Others; answer: Answer }>();
+  return (key, ...others) => {
+    let last = answers.get(key);
+    if (!last?.others.every((other, at) => other === others[at]))
+      answers.set(key, (last = { others, answer: work(key, ...others) }));
+    return last.answer;
+  };
+}

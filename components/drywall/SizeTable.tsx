@@ -6,6 +6,7 @@ import { useAccent } from '@/components/ui/accent';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Touch } from '@/components/ui/Touch';
+import { useNearSight } from '@/components/ui/use-near-sight';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { colour, corner, gap, tintedFill } from '@/constants/tokens';
 import { SHEETS } from '@/lib/calculators/drywall/boards';
@@ -37,10 +38,10 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const { applyResultChoice, currentForm } = useFormActions();
   const accent = useAccent();
   const compared = useMemo(() => withUnusedChoices(room, currentForm()), [currentForm, room]);
-  const options = useWorkedOut(
-    useCallback((wanted: () => boolean) => compareSizes(compared, wanted), [compared]),
-    { keepLast: true },
-  );
+  // It plans the room in every size, which is several times the work of the result above it.
+  const { isNear, place } = useNearSight();
+  const compare = useCallback((wanted: () => boolean) => compareSizes(compared, wanted), [compared]);
+  const options = useWorkedOut(isNear ? compare : null, { keepLast: true });
   const columns = canPlan(room) ? [ORDER, TO_HANG, JOINTS, BOUGHT] : [ORDER, BOUGHT];
   const stocked = sizesText(stockedSizes(compared.stock, compared.board));
   const tips: Partial<Record<RoomInput['sheet'], string>> = {
@@ -52,7 +53,7 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
   const [name, cell] = folded ? [styles.whole, styles.half] : [styles.name, styles.cell];
 
   return (
-    <Card title="In each sheet size" testID="sheet-sizes">
+    <Card {...place} title="In each sheet size" testID="sheet-sizes">
       <View role="radiogroup" aria-label="Sheet size" style={styles.rows}>
         <View aria-hidden style={[styles.row, styles.head]}>
           <AppText variant="small" style={name}>
@@ -91,7 +92,7 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
               <AppText variant="strong" style={name}>
                 {label}
               </AppText>
-              {figures.map((figure, at) => (
+              {isNear && figures.map((figure, at) => (
                 <AppText
                   key={at}
                   variant={at ? 'body' : 'title'}

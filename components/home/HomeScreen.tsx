@@ -1,4 +1,3 @@
-import { useFocusEffect } from 'expo-router';
 import { memo, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -10,6 +9,7 @@ import { Chip } from '@/components/ui/Chip';
 import { EmptyView } from '@/components/ui/EmptyView';
 import { Frame } from '@/components/ui/Frame';
 import { SearchField } from '@/components/ui/TextField';
+import { useWhileInFront } from '@/components/ui/use-while-in-front';
 import { categoryColour, colour, gap, size } from '@/constants/tokens';
 import { FREE_USES } from '@/lib/billing/entitlement';
 import { CATEGORIES } from '@/lib/calculators/catalogue';
@@ -101,7 +101,7 @@ function Calculators() {
 }
 
 export function HomeScreen() {
-  useFocusEffect(warmUpCalculators);
+  useWhileInFront(warmUpCalculators);
   return (
     <Frame title="Home" bar={<HomeBar />}>
       <Calculators />

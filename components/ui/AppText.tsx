@@ -49,7 +49,7 @@ function setLengths(text: string, style: StyleProp<TextStyle>) {
 }
 
 /** All of the app's text. Feet and inches in it are kept whole, and read aloud as words. */
-export function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
+export const AppText = memo(function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
   const text = typeof children === 'string' ? children : null;
   const spoken = text ? speak(text) : undefined;
   const styled = [
@@ -63,7 +63,7 @@ export function AppText({ variant = 'body', tint, centred, style, children, ...r
       {text ? setLengths(text, styled) : children}
     </Text>
   );
-}
+});
 
 const face = (family: string, points: number, color: string, leading = 1.35) => ({
   fontFamily: family,

@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { memo, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { colour, corner, gap } from '@/constants/tokens';
@@ -27,7 +27,7 @@ export function Card({ title, style, children, ...rest }: Props) {
 }
 
 /** A label and its value on one line, or two when they don't fit. */
-export function ValueRow({ label, value }: { label: string; value: string }) {
+export const ValueRow = memo(function ValueRow({ label, value }: { label: string; value: string }) {
   return (
     <View style={styles.row}>
       <AppText style={styles.label}>{label}</AppText>
@@ -36,7 +36,7 @@ export function ValueRow({ label, value }: { label: string; value: string }) {
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

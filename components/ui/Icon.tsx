@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 
 import { GLYPHS, type IconName } from '@/constants/icons';
@@ -8,7 +9,7 @@ export type { IconName };
 type Props = { name: IconName; size?: number; tint?: string };
 
 /** Decoration only: the control around it carries the label. For a name that is new to the app, run `npm run icons`. */
-export function Icon({ name, size = 22, tint = colour.text }: Props) {
+export const Icon = memo(function Icon({ name, size = 22, tint = colour.text }: Props) {
   return (
     <Text
       aria-hidden
@@ -19,7 +20,7 @@ export function Icon({ name, size = 22, tint = colour.text }: Props) {
       {GLYPHS[name]}
     </Text>
   );
-}
+});
 
 /** An icon on a tinted square, as on tiles and list rows. */
 export function IconSquare({ name, tint, size = 44 }: Props & { tint: string }) {

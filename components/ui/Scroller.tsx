@@ -1,4 +1,4 @@
-import { useCallback, useRef, type ReactNode } from 'react';
+import { useCallback, useRef, useState, type ReactNode } from 'react';
 import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 
 import { gap, size } from '@/constants/tokens';
@@ -6,6 +6,7 @@ import { useKeypad } from '@/stores/app/keypad';
 
 import { RevealContext, type Reveal } from './reveal';
 import type { ViewHandle } from './Touch';
+import { ScrollWatchers } from './use-near-sight';
 
 /** Room to scroll the last field above the keypad. */
 function KeypadSpace() {
@@ -18,6 +19,8 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
   const scroll = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const column = useRef<ViewHandle>(null);
   const offset = useRef(0);
+  const [watchers] = useState(() => new Set<() => void>());
+  const tellWatchers = () => watchers.forEach((watcher) => watcher());
   const marginRight = useKeypad((keypad) => keypad.widthTaken);
 
   const reveal = useCallback<Reveal>((view, where) => {
@@ -44,10 +47,12 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => {
           offset.current = nativeEvent.contentOffset.y;
+          tellWatchers();
         }}
+        onContentSizeChange={tellWatchers}
       >
         <View ref={column} collapsable={false} style={[columnStyle, { maxWidth }]}>
-          <RevealContext value={reveal}>{children}</RevealContext>
+          <RevealContext value={reveal}><ScrollWatchers value={watchers}>{children}</ScrollWatchers></RevealContext>
         </View>
         <KeypadSpace />
       </ScrollView>

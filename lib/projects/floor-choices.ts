@@ -3,7 +3,7 @@ import { findCalculator } from '@/lib/calculators/catalogue';
 import type { Form } from '@/lib/forms/fields';
 import { fieldAt, fillForm } from '@/lib/forms/form';
 import { showField } from '@/lib/forms/read-field';
-import { onceEach } from '@/lib/once-each';
+import { latestEach, onceEach } from '@/lib/once-each';
 import type { FloorChoice } from '@/lib/records/bodies';
 import { sameData } from '@/lib/same-data';
 
@@ -74,12 +74,14 @@ export function onItsFloor(project: Project | null, saved: SavedCalculation) {
   return { rules, room: roomForm(calculation), floor: choicesOn(project, saved.floor, calculation.type) };
 }
 
-/** How a room differs from its floor, for its row. Empty when it doesn't. */
-export function departureText(project: Project | null, saved: SavedCalculation): string {
+const departureOf = latestEach((saved: SavedCalculation, project: Project | null) => {
   const found = onItsFloor(project, saved);
   const words = found?.rules.departures(found.room, found.floor);
   return words ? `Unlike the ${saved.floor ? 'floor' : 'job'}: ${words}` : '';
-}
+});
+
+/** How a room differs from its floor, for its row. Empty when it doesn't. */
+export const departureText = (project: Project | null, saved: SavedCalculation): string => departureOf(saved, project);
 
 /** The changes that would leave a room with nothing but its floor's choices. Null when it needs none. */
 export function changesToMatchFloor(project: Project | null, saved: SavedCalculation): Form | null {

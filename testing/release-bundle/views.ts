@@ -28,7 +28,7 @@ function placesInLists(root: View): Map<number, { view: View; layout: typeof SCR
   const places = new Map();
   for (const list of within(root).filter(({ name }) => name === 'RCTScrollView')) {
     const [column] = list.children;
-    if (!column?.props.onLayout) continue;
+    if (!column?.children.some(({ props }) => props.onLayout)) continue;
     let y = 0;
     for (const view of column.children) {
       const height = Number(view.props.height ?? ROW_HEIGHT);

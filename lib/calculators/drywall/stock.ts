@@ -25,8 +25,7 @@ export const stockText = ({ sizes, special }: Stock): string =>
     ...SPECIALTY_BOARDS.flatMap((type) => (special[type] ? `${type}: ${listText(special[type])}` : [])),
   ].join('; ');
 
-/** `unknown` holds the words that name no sheet, or no kind of board. */
-export function readStock(text: string): Stock & { unknown: string[] } {
+function parseStock(text: string): Stock & { unknown: string[] } {
   const unknown: string[] = [];
   function readList(list = '') {
     const words = list
@@ -52,6 +51,14 @@ export function readStock(text: string): Stock & { unknown: string[] } {
     else if (sizes.length) stock.special[type] = sizes;
   }
   return { ...stock, unknown };
+}
+
+let lastRead: { text: string; stock: ReturnType<typeof parseStock> } | undefined;
+
+/** `unknown` holds the words that name no sheet, or no kind of board. Each surface of a job asks about the same text. */
+export function readStock(text: string): ReturnType<typeof parseStock> {
+  if (lastRead?.text !== text) lastRead = { text, stock: parseStock(text) };
+  return lastRead.stock;
 }
 
 /**

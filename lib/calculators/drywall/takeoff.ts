@@ -1,6 +1,7 @@
 import type Fraction from 'fraction.js';
 
 import { exact, sum, ZERO } from '@/lib/measure/exact';
+import { onceEach } from '@/lib/once-each';
 import { areasOf, totalArea, type Areas } from '@/lib/room/areas';
 
 import { sheetArea } from './boards';
@@ -30,7 +31,7 @@ function measureTally({ tally, framing }: RoomInput): Takeoff {
   return { walls: net.sub(ceiling), ceiling, openings: ZERO, deducted: ZERO, net, parts };
 }
 
-export function measureRoom(room: RoomInput): Takeoff {
+export const measureRoom = onceEach((room: RoomInput): Takeoff => {
   if (room.mode === 'tally') return measureTally(room);
   const isDeducted = (area: Fraction) =>
     room.deduct === 'all' || (room.deduct === 'large' && area.gt(LARGE_OPENING));
@@ -43,4 +44,4 @@ export function measureRoom(room: RoomInput): Takeoff {
     ({ covering }) => covering.type === room.board,
   );
   return { ...areas, net: areas.net.add(totalArea(added)), parts: [...areas.parts, ...added] };
-}
+});

@@ -4,10 +4,11 @@
 import type { Calculation } from '@/lib/calculation/calculation';
 import type { Ticks } from '@/lib/calculation/ticks';
 import type { Form } from '@/lib/forms/fields';
+import { latestEach } from '@/lib/once-each';
 import { mapBetweenTaps } from '@/lib/pace';
 import { sameData } from '@/lib/same-data';
 
-import { isOrdered, lengthsFor, orderedFor } from '../orders/ordered';
+import { isOrdered, lengthsFor, orderedFor, type Sheeting } from '../orders/ordered';
 import {
   calculatorOf,
   hasPlan,
@@ -50,7 +51,7 @@ function inLengths(calculation: Calculation, lengths: string): Form | null {
  * The changes that put a room in its job's lengths, or back in its own sheets once the job has none. A hung room takes
  * none, and an ordered one stays as it was ordered.
  */
-function sheetChanges(project: Project, saved: Readable, ticks: Ticks): Form | null {
+function sheetChanges(project: Sheeting, saved: Readable, ticks: Ticks): Form | null {
   if (project.standing !== 'ordinary' || isHung(saved, ticks)) return null;
   const lengths = lengthsFor(project, saved);
   if (!lengths) return saved.beforePlan ?? null;
@@ -58,7 +59,7 @@ function sheetChanges(project: Project, saved: Readable, ticks: Ticks): Form | n
 }
 
 /** An ordered room that has come up short takes its extra sheets in a length that the yard still has. */
-function extraChanges(project: Project, saved: Readable): Form | null {
+function extraChanges(project: Sheeting, saved: Readable): Form | null {
   if (!project.lengths || !isOrdered(project, saved)) return null;
   const lacking = boardFor(saved.calculation).flatMap(({ board: { id }, sheets }) =>
     sheets > orderedFor(project, saved, id) ? id : [],
@@ -68,21 +69,30 @@ function extraChanges(project: Project, saved: Readable): Form | null {
   return (input ? calculator?.planning?.extrasInLengths(input, project.lengths, lacking) : null) ?? null;
 }
 
-const changesDue = (project: Project, saved: Readable, ticks: Ticks) =>
+const changesDue = (project: Sheeting, saved: Readable, ticks: Ticks) =>
   sheetChanges(project, saved, ticks) ?? extraChanges(project, saved);
 
 /** Its board is on its way or on the wall, so the job's lengths no longer move it. */
 export const isSettled = (project: Project, saved: SavedCalculation, ticks: Ticks): boolean =>
   isOrdered(project, saved) || isHung(saved, ticks);
 
-const roomsBehind = (project: Project, ticksOf: TicksOf): Readable[] =>
-  project.calculations
-    .filter(hasPlan)
-    .filter(
-      (saved) =>
-        !calculatorOf(saved.calculation)?.isCurrent(saved.calculation, ticksOf(saved.id)) ||
-        changesDue(project, saved, ticksOf(saved.id)),
-    );
+const isRoomBehind = latestEach(
+  (
+    saved: SavedCalculation,
+    ticks: Ticks,
+    orders: Project['orders'],
+    lengths: Project['lengths'],
+    standing: Project['standing'],
+  ) =>
+    hasPlan(saved) &&
+    (!calculatorOf(saved.calculation)?.isCurrent(saved.calculation, ticks) ||
+      changesDue({ orders, lengths, standing }, saved, ticks) !== null),
+);
+
+const roomsBehind = ({ calculations, orders, lengths, standing }: Project, ticksOf: TicksOf): Readable[] =>
+  calculations.filter((saved): saved is Readable =>
+    isRoomBehind(saved, ticksOf(saved.id), orders, lengths, standing),
+  );
 
 export const isBehind = (project: Project, ticksOf: TicksOf): boolean =>
   roomsBehind(project, ticksOf).length + followSources(project).length > 0;

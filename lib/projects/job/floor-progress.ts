@@ -4,18 +4,15 @@ import { total } from '@/lib/lists';
 import { formatAmount, formatCount } from '@/lib/measure/format';
 import { onceEach } from '@/lib/once-each';
 
-import { calculatorOf, isInOrder, type SavedCalculation } from '../project';
+import { laborFor } from '../labor';
+import { isInOrder, type SavedCalculation } from '../project';
 import type { TicksOf } from './catch-up';
 import { isFinished, isHung } from './progress';
-import { boardFor } from './sheets';
 
 /** The square feet that a crew is paid on at each stage, as the bid has them. A room at level 0 has none to finish. */
 export const stageAreas = onceEach((calculation: Calculation): Record<Stage, number> => {
-  const calculator = calculatorOf(calculation);
-  const input = calculator?.inputOf(calculation);
-  const labor = (input ? calculator?.job?.labor(input, boardFor(calculation)) : undefined) ?? [];
   const areaAt = (stage: Stage) =>
-    total(labor, ({ rate, quantity }) => (rate.stage === stage ? quantity.valueOf() : 0));
+    total(laborFor(calculation), ({ rate, quantity }) => (rate.stage === stage ? quantity.valueOf() : 0));
   return { hung: areaAt('hung'), finished: areaAt('finished') };
 });
 

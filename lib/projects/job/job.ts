@@ -44,11 +44,15 @@ export const jobOf = onceEach((project: Project): Job => {
   const stocking = stockingOf(project, order.lines);
   const boards = boardsIn(stocking.boards, stocking.sheets);
   const rooms = project.calculations.filter(isInOrder);
+  let bid: Bid | undefined;
   return {
     project,
     order,
     stocking,
-    bid: bidFor(project, order),
+    // The rooms and the order are shown without it.
+    get bid() {
+      return (bid ??= bidFor(project, order));
+    },
     board: {
       sheets: sheetsIn(boards),
       squareFeet: squareFeetIn(boards),

@@ -47,12 +47,15 @@ export const orderedSoFar = onceEach((orders: Project['orders']): Ordered => {
   return { quantities, rooms };
 });
 
+/** As much of a project as says which sheets its rooms are to be in. */
+export type Sheeting = Pick<Project, 'orders' | 'lengths' | 'standing'>;
+
 /** The lengths that a room is to be in: those it was ordered in, or else the job's. Empty for its own sheet size. */
-export const lengthsFor = ({ orders, lengths = '' }: Project, saved: SavedCalculation): string =>
+export const lengthsFor = ({ orders, lengths = '' }: Sheeting, saved: SavedCalculation): string =>
   orderedSoFar(orders).rooms.get(roomKey(saved))?.lengths ?? lengths;
 
-export const orderedFor = ({ orders }: Project, saved: SavedCalculation, material: string): number =>
+export const orderedFor = ({ orders }: Sheeting, saved: SavedCalculation, material: string): number =>
   orderedSoFar(orders).rooms.get(roomKey(saved))?.sheets.get(material) ?? 0;
 
-export const isOrdered = ({ orders }: Project, saved: SavedCalculation): boolean =>
+export const isOrdered = ({ orders }: Sheeting, saved: SavedCalculation): boolean =>
   orderedSoFar(orders).rooms.has(roomKey(saved));
