@@ -92,16 +92,17 @@ export const SizeTable = memo(function SizeTable({ room, disabled }: { room: Roo
               <AppText variant="strong" style={name}>
                 {label}
               </AppText>
-              {isNear && figures.map((figure, at) => (
-                <AppText
-                  key={at}
-                  variant={at ? 'body' : 'title'}
-                  tint={!at && chosen && !disabled ? colour.gold : undefined}
-                  style={cell}
-                >
-                  {figure}
-                </AppText>
-              ))}
+              {isNear &&
+                figures.map((figure, at) => (
+                  <AppText
+                    key={at}
+                    variant={at ? 'body' : 'title'}
+                    tint={!at && chosen && !disabled ? colour.gold : undefined}
+                    style={cell}
+                  >
+                    {figure}
+                  </AppText>
+                ))}
               {tip ? (
                 <AppText variant="small" tint={accent} style={styles.whole}>
                   {tip}

@@ -49,7 +49,14 @@ function setLengths(text: string, style: StyleProp<TextStyle>) {
 }
 
 /** All of the app's text. Feet and inches in it are kept whole, and read aloud as words. */
-export const AppText = memo(function AppText({ variant = 'body', tint, centred, style, children, ...rest }: Props) {
+export const AppText = memo(function AppText({
+  variant = 'body',
+  tint,
+  centred,
+  style,
+  children,
+  ...rest
+}: Props) {
   const text = typeof children === 'string' ? children : null;
   const spoken = text ? speak(text) : undefined;
   const styled = [

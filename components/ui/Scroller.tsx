@@ -52,7 +52,9 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
         onContentSizeChange={tellWatchers}
       >
         <View ref={column} collapsable={false} style={[columnStyle, { maxWidth }]}>
-          <RevealContext value={reveal}><ScrollWatchers value={watchers}>{children}</ScrollWatchers></RevealContext>
+          <RevealContext value={reveal}>
+            <ScrollWatchers value={watchers}>{children}</ScrollWatchers>
+          </RevealContext>
         </View>
         <KeypadSpace />
       </ScrollView>

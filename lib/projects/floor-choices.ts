@@ -81,7 +81,8 @@ const departureOf = latestEach((saved: SavedCalculation, project: Project | null
 });
 
 /** How a room differs from its floor, for its row. Empty when it doesn't. */
-export const departureText = (project: Project | null, saved: SavedCalculation): string => departureOf(saved, project);
+export const departureText = (project: Project | null, saved: SavedCalculation): string =>
+  departureOf(saved, project);
 
 /** The changes that would leave a room with nothing but its floor's choices. Null when it needs none. */
 export function changesToMatchFloor(project: Project | null, saved: SavedCalculation): Form | null {

@@ -114,7 +114,8 @@ export function createLibrary(records: RecordStore) {
     const head = heads.get(id);
     const children = records.children(id);
     const members = children.flatMap((child) => saved.get(child.id) ?? []);
-    if (head) return keepingLists(projectFrom(head, members, records.incomplete().has(id), children), built.get(id));
+    if (head)
+      return keepingLists(projectFrom(head, members, records.incomplete().has(id), children), built.get(id));
     if (id !== RECOVERED_ID) return null;
     const strays = [...saved.values()].filter(({ projectId }) => !heads.has(projectId));
     return strays.length ? projectFrom(null, strays, records.incomplete().size > 0) : null;

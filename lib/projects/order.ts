@@ -137,7 +137,10 @@ const poolMaterials = onceEach((calculations: readonly SavedCalculation[]): Pool
       board: calculatorOf(calculation)?.job?.sheetGoods(material.id) ?? null,
       sources,
       needed,
-      taken: material.pooling === 'bulk' ? roundToStep(needed, material) : sum(sources.map(({ amount }) => amount)),
+      taken:
+        material.pooling === 'bulk'
+          ? roundToStep(needed, material)
+          : sum(sources.map(({ amount }) => amount)),
       planned: total(own, (share) => share.material.planned ?? 0),
     };
   });

@@ -19,7 +19,11 @@ const MESSAGES: Record<Trouble, (what: string) => string> = {
  * A zustand hook over one stored object. `schema` must accept `{}`.
  * `what` is its plural name in messages, or null for what can be worked out again, whose loss needs no word.
  */
-export function persisted<T extends object>(key: string, what: string | null, schema: GenericSchema<unknown, T>) {
+export function persisted<T extends object>(
+  key: string,
+  what: string | null,
+  schema: GenericSchema<unknown, T>,
+) {
   const deviceWide = DEVICE_WIDE.includes(key);
   function open() {
     const opened = savedValue<T>({

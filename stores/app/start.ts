@@ -13,7 +13,13 @@ import { useSettings } from './settings';
 
 /** The few small values that the first screen needs. */
 export const loadEssentials = () =>
-  Promise.all([useSettings.load(), useBilling.load(), useFavourites.load(), useDeviceMark.load(), loadLatestJobs()]);
+  Promise.all([
+    useSettings.load(),
+    useBilling.load(),
+    useFavourites.load(),
+    useDeviceMark.load(),
+    loadLatestJobs(),
+  ]);
 
 /** Everything that can wait until the first screen has painted. Returns how to stop it. */
 export function startBackgroundWork(): () => void {

@@ -10,7 +10,7 @@ import type { Check } from './check-program';
 import { onHermes, onNode } from './engine';
 import type { Outcome } from './host';
 
-const { HERMES } = process.env;
+const HERMES = process.env.HERMES;
 const PROGRAM = join(__dirname, 'check-program.ts');
 
 const routes = readdirSync('app', { recursive: true, encoding: 'utf8' })

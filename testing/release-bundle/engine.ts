@@ -40,7 +40,14 @@ export function onNode(program: string, app: string): Run {
         finish: (json) => resolve(JSON.parse(json)),
       };
       // What Hermes has built in.
-      Object.assign(engine, { host, HermesInternal: { hasPromise: () => true }, TextEncoder, TextDecoder, atob, btoa });
+      Object.assign(engine, {
+        host,
+        HermesInternal: { hasPromise: () => true },
+        TextEncoder,
+        TextDecoder,
+        atob,
+        btoa,
+      });
       runInContext(code, engine);
     });
 }

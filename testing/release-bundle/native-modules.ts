@@ -120,8 +120,8 @@ export function nativeModules({ platform, config, ...more }: Setup, { stored, lo
       FileSystemDirectory: class extends FileSystemEntry {
         exists = true;
         listAsRecords() {
- return [];
-}
+          return [];
+        }
       },
       FileSystemUploadTask: Emitter,
       FileSystemDownloadTask: Emitter,

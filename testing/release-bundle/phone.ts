@@ -43,7 +43,8 @@ export function createPhone(setup: Setup, stored = new Map<string, string>()) {
     ...loop.globals,
     ...nativeModules(setup, { stored, loop, dom }),
     nativeFabricUIManager: lenient(manager),
-    nativeLoggingHook: (message: string, level: number) => level >= ERROR_LEVEL && noteFault(new Error(message)),
+    nativeLoggingHook: (message: string, level: number) =>
+      level >= ERROR_LEVEL && noteFault(new Error(message)),
     RN$Bridgeless: true,
     RN$handleException: noteFault,
     RN$registerCallableModule: (name: string, load: () => unknown) => (callable[name] = load),
@@ -63,7 +64,10 @@ export function createPhone(setup: Setup, stored = new Map<string, string>()) {
     return finished;
   }
 
-  async function waitUntil<Found>(look: () => Found | false | undefined, what: unknown = look): Promise<Found> {
+  async function waitUntil<Found>(
+    look: () => Found | false | undefined,
+    what: unknown = look,
+  ): Promise<Found> {
     await run(look, LONGEST_WAIT_MS);
     return look() || fail(`Nothing showed for ${what}. The screen says: ${screenText()}`);
   }

@@ -97,7 +97,8 @@ export function createViews(loop: EventLoop, onCommit: (root: View) => void) {
     const places = placesInLists(root);
     loop.restartTask();
     for (const view of fresh) {
-      if (view.name === 'RNCSafeAreaProvider') send(view, 'topInsetsChange', { frame: SCREEN, insets: INSETS });
+      if (view.name === 'RNCSafeAreaProvider')
+        send(view, 'topInsetsChange', { frame: SCREEN, insets: INSETS });
       else if (!places.has(view.tag)) send(view, 'topLayout', { layout: SCREEN });
     }
     if (fresh.some(({ tag }) => places.has(tag)))

@@ -28,7 +28,8 @@ export async function walk(phone: Phone, { routes, calculators }: Places, step: 
     phone.expectNoProblem();
     const text = phone.screenText();
     if (!text) fail('The screen is blank.');
-    if (text.includes('nothing at this link') !== path.startsWith('nowhere')) fail(`The screen says: ${text}`);
+    if (text.includes('nothing at this link') !== path.startsWith('nowhere'))
+      fail(`The screen says: ${text}`);
   }
   const keyIn = (field: string, feet: unknown) =>
     tap(`field-${field}`, ...[...String(parseInt(String(feet)))].map((digit) => `key-${digit}`), 'key-done');
@@ -38,7 +39,8 @@ export async function walk(phone: Phone, { routes, calculators }: Places, step: 
   }
   async function expectDrawing(testID: string) {
     const parts = within(await phone.waitFor(testID)).map(({ name }) => name);
-    if (!parts.includes('RNSVGText') || !parts.some((name) => /^RNSVG(?:Path|Rect|Line)$/.test(name))) fail('No drawing.');
+    if (!parts.includes('RNSVGText') || !parts.some((name) => /^RNSVG(?:Path|Rect|Line)$/.test(name)))
+      fail('No drawing.');
   }
 
   const corner = caseFor('published, contractortalk.com');

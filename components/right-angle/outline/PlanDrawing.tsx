@@ -39,9 +39,10 @@ export const PlanDrawing = memo(function PlanDrawing({ plan, focus, done }: Prop
   // The work opens on the whole plan, since a close-up of B alone would not say where anything is.
   const isOverview = focus === plan.steps[0] && !whole.hasArrows;
   const close = stake && (chosen?.focus === focus ? chosen.close : crowded && !isOverview);
-  const { scene, hasArrows } = close
-    ? drawPlan(plan, closeView(plan, whole.view, stake), focus, done)
-    : whole;
+  const { scene, hasArrows } = useMemo(
+    () => (close ? drawPlan(plan, closeView(plan, whole.view, stake), focus, done) : whole),
+    [close, done, focus, plan, stake, whole],
+  );
 
   return (
     <DrawingWell

@@ -4,7 +4,7 @@ import type { Calculator, Refusal } from '@/lib/calculation/definition';
 import { marksIn } from '@/lib/calculation/ticks';
 import { formatCount } from '@/lib/measure/format';
 import { migrateForm, migrateResults } from '@/lib/migrations/right-angle';
-import { onceEach } from '@/lib/once-each';
+import { latestEach, onceEach } from '@/lib/once-each';
 import type { CalculationSettings } from '@/lib/settings';
 
 import { FIELDS, type RightAngleInput } from './fields';
@@ -29,18 +29,23 @@ export type Solved = Layout | StakePlan | FixedWalls;
 
 const VERSION = 3;
 
+const solveOnce = latestEach(
+  (
+    input: RightAngleInput,
+    precision: CalculationSettings['fractionDenom'],
+    version: number,
+  ): Solved | Refusal => {
+    const ruler = rulerFor(input.units, precision);
+    if (input.mode === 'outline' || input.mode === 'polygon') return planStakes(input, ruler);
+    return input.mode === 'walls'
+      ? solveWalls(input, ruler, version > 2)
+      : solveLayout(input, input.mode, ruler, version > 1);
+  },
+);
+
 /** A result that an earlier `version` stored keeps the verdict that it had. */
-function solve(
-  input: RightAngleInput,
-  { fractionDenom }: CalculationSettings,
-  version = VERSION,
-): Solved | Refusal {
-  const ruler = rulerFor(input.units, fractionDenom);
-  if (input.mode === 'outline' || input.mode === 'polygon') return planStakes(input, ruler);
-  return input.mode === 'walls'
-    ? solveWalls(input, ruler, version > 2)
-    : solveLayout(input, input.mode, ruler, version > 1);
-}
+const solve = (input: RightAngleInput, { fractionDenom }: CalculationSettings, version = VERSION) =>
+  solveOnce(input, fractionDenom, version);
 
 export const rightAngle: Calculator<RightAngleInput> = defineCalculator({
   version: VERSION,
