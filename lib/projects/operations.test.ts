@@ -175,3 +175,13 @@ test('search finds names, clients and labels, whatever the case and accents; nam
     false,
   ]);
 });
+
+test("a project's rooms stay the same list through a price, and not through a room's change", async () => {
+  const app = await startApp();
+  const projectId = await addJob(app, 'Smith', { Den: room(), Hall: room(20) });
+  const { calculations } = app.library.project(projectId);
+  await app.setTaxRate(projectId, 8000);
+  expect(app.library.project(projectId).calculations).toBe(calculations);
+  await app.editCalculation(calculations[1].id, { label: 'Entry' });
+  expect(contents(app)).toEqual({ Smith: ['Den', 'Entry'] });
+});

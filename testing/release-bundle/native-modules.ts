@@ -76,10 +76,10 @@ export type Setup = {
   expo?: Modules;
 };
 
-type Parts = { stored: Map<string, string>; loop: EventLoop; dom: object };
+type Parts = { stored: Map<string, string>; loop: EventLoop; dom: object; noteFault: (why: unknown) => void };
 
 /** React Native's and Expo's native modules, with no more in them than the app's screens ask for. */
-export function nativeModules({ platform, config, ...more }: Setup, { stored, loop, dom }: Parts) {
+export function nativeModules({ platform, config, ...more }: Setup, { stored, loop, dom, noteFault }: Parts) {
   const size = { ...SCREEN, scale: 3, fontScale: 1 };
   const turbo = byName({
     PlatformConstants: {
@@ -95,7 +95,9 @@ export function nativeModules({ platform, config, ...more }: Setup, { stored, lo
     I18nManager: { isRTL: false },
     Appearance: { getColorScheme: () => 'dark' },
     NativeDOMCxx: dom,
-    NativeMicrotasksCxx: { queueMicrotask: (run: () => void) => void Promise.resolve().then(run) },
+    NativeMicrotasksCxx: {
+      queueMicrotask: (run: () => void) => void Promise.resolve().then(run).catch(noteFault),
+    },
     NativeIdleCallbacksCxx: loop.idleCallbacks,
     NativePerformanceCxx: { now: loop.now, timeOrigin: () => 0, getSupportedPerformanceEntryTypes: () => [] },
     IntentAndroid: { getInitialURL: async () => null },

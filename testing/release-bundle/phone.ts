@@ -41,7 +41,7 @@ export function createPhone(setup: Setup, stored = new Map<string, string>()) {
 
   Object.assign(globalThis, {
     ...loop.globals,
-    ...nativeModules(setup, { stored, loop, dom }),
+    ...nativeModules(setup, { stored, loop, dom, noteFault }),
     nativeFabricUIManager: lenient(manager),
     nativeLoggingHook: (message: string, level: number) =>
       level >= ERROR_LEVEL && noteFault(new Error(message)),

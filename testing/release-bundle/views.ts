@@ -8,7 +8,11 @@ export const SCREEN = { x: 0, y: 0, width: 390, height: 844 };
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
 const ROW_HEIGHT = 120;
 
-export const within = (view: View): View[] => [view, ...view.children.flatMap(within)];
+export function within(view: View, found: View[] = []): View[] {
+  found.push(view);
+  for (const child of view.children) within(child, found);
+  return found;
+}
 
 /** The last such view that is on show, which is on the screen in front. */
 export function lastShown(view: View, wanted: (view: View) => unknown): View | undefined {

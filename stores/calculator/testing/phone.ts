@@ -53,6 +53,7 @@ async function launch() {
       '@/stores/projects/catch-up',
       '@/stores/projects/destination',
       '@/stores/projects/job',
+      '@/stores/projects/latest-jobs',
       '@/stores/projects/library',
       '@/stores/projects/progress',
       '@/stores/projects/records',
@@ -202,7 +203,7 @@ export async function startPhone(stored = {}) {
       await settle();
       if (only) hold(only);
       app = await launch();
-      await show(editing.item.type, editing.savedId);
+      if (editing) await show(editing.item.type, editing.savedId);
     },
 
     form: () => worksheet().filled(),
