@@ -133,11 +133,9 @@ export function createWorksheet(
 
     /** Before Calculate, only what is there and wrong; a field that is merely empty has not been reached yet. */
     errorsIn(form: Form, refused: boolean, settings: CalculationSettings): FieldError[] {
-      if (!refused)
-        return readForm(fields, form, settings).errors.filter(
-          ({ path }) => textAt(form, path) || itemsAt(form, path).length,
-        );
-      return calculator.errorsIn(form, settings);
+      if (refused) return calculator.errorsIn(form, settings);
+      const errors = Object.keys(form).length ? readForm(fields, form, settings).errors : [];
+      return errors.filter(({ path }) => textAt(form, path) || itemsAt(form, path).length);
     },
 
     edit(changes: Changes): void {
