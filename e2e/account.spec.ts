@@ -1,8 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
 import { expectAccessible } from './support/access';
-import { expectSync, inFront, PASSWORD, register, signIn, submitAccountForm } from './support/account';
-import { enlargeText, expect, startAsPro, test } from './support/app';
+import { expectSync, PASSWORD, register, signIn, submitAccountForm } from './support/account';
+import { enlargeText, expect, inFront, startAsPro, test } from './support/app';
 
 const MAIL = 'test-results/data/mail';
 

@@ -1,6 +1,6 @@
 import keypadCases from '../fixtures/keypad.json';
 import { expectAccessible } from './support/access';
-import { calculate, expect, keyIn, linkTo, tapKeys, test } from './support/app';
+import { calculate, copiedBy, expect, keyIn, linkTo, tapKeys, test } from './support/app';
 
 const ROOM = { length: "12'", width: "10'", height: "8'" };
 
@@ -108,8 +108,7 @@ test('an edit puts the result out of date; drafts, Clear and Recent lose nothing
   await context.grantPermissions(['clipboard-read', 'clipboard-write']);
   await page.goto(linkTo('drywall', ROOM));
   await page.getByTestId('calculate').dblclick();
-  await page.getByTestId('copy').click();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toMatch(/^Drywall: 13 sheets/);
+  expect(await copiedBy(page, 'copy')).toMatch(/^Drywall: 13 sheets/);
   await keyIn(page, 'width', '14');
   await expect(page.getByTestId('result-stale')).toBeVisible();
   await expect(page.getByTestId('copy')).toBeDisabled();

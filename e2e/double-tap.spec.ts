@@ -1,5 +1,4 @@
-import { inFront } from './support/account';
-import { expect, linkTo, startAsPro, startWith, test } from './support/app';
+import { expect, inFront, linkTo, startAsPro, startWith, test } from './support/app';
 import { doubleTap, stateOf } from './support/double-tap';
 import { startWithProject } from './support/saved-project';
 import { outline } from '../lib/calculators/right-angle/testing/site';

@@ -1,13 +1,9 @@
 import cases from '../fixtures/drywall-outlines.json';
 import { expectAccessible } from './support/access';
-import { calculate, enlargeText, expect, keyIn, linkTo, tapKeys, test } from './support/app';
+import { calculate, enlargeText, expect, keyIn, linkTo, tap, tapKeys, test } from './support/app';
 
 const gold = (page) => page.getByTestId('result-primary');
 const press = (page, name) => page.getByRole('button', { name }).first().click();
-
-async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
-}
 
 async function addOpening(page, size) {
   await tap(page, 'add-opening');

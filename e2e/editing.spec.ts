@@ -1,6 +1,5 @@
 import released from '../fixtures/drafts-v1.json';
-import { inFront } from './support/account';
-import { calculate, expect, keyIn, linkTo, startAsPro, tapKeys, test } from './support/app';
+import { calculate, expect, keyIn, linkTo, startAsPro, tap, tapKeys, test } from './support/app';
 import { fromMenu, saveResult, startJob } from './support/projects';
 
 // With 10% waste, 12' × 10' × 8' is 13 sheets and 20' × 10' × 8' is 17.
@@ -10,10 +9,6 @@ const walls = (count) =>
     ['mode', 'walls'],
     ...Array.from({ length: count }, (_, at) => [`walls.${at}.length`, at + 5]),
   ]);
-
-async function tap(page, ...ids) {
-  for (const id of ids) await inFront(page, id).click();
-}
 
 async function openSmith(page) {
   await page.goto('/projects');

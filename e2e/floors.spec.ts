@@ -1,12 +1,9 @@
 import { expectAccessible } from './support/access';
-import { expect, startAsPro, tapKeys, test } from './support/app';
+import { expect, startAsPro, tap, tapKeys, test } from './support/app';
 import { startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { fromMenu, shownOrder } from './support/projects';
 
-const tap = async (page, ...ids) => {
-  for (const id of ids) await page.getByTestId(id).last().click();
-};
 const row = (screen, label) =>
   screen.getByTestId('calculation-row').filter({ hasText: new RegExp(`^${label}(?! \\d)`) });
 const heading = (page, floor) => page.getByTestId('floor-heading').filter({ hasText: floor });

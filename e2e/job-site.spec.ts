@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/access';
-import { inFront, PASSWORD, submitAccountForm } from './support/account';
-import { enlargeText, expect, startAsPro, tapKeys, test } from './support/app';
+import { PASSWORD, submitAccountForm } from './support/account';
+import { enlargeText, expect, inFront, startAsPro, tap, tapKeys, test } from './support/app';
 import { catchPrinting, printedByShare } from './support/printing';
 import { downloadedBy, saveResult } from './support/projects';
 import { startWithProject } from './support/saved-project';
@@ -22,10 +22,6 @@ const JOB = [
   ['Gravel', 'area-volume', { length: 24, width: 22, depth: 4 }],
   ['Reveal', 'fraction', { value: `3' 5 3/8"` }],
 ];
-
-async function tap(page, ...ids) {
-  for (const id of ids) await inFront(page, id).click();
-}
 
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
@@ -78,12 +74,11 @@ async function tour(page, check) {
     const row = page.getByTestId('calculation-row').filter({ hasText: label });
     // The list draws its later rows only once it is scrolled towards them.
     await page.mouse.move(160, 250);
-    while (!(await row.count())) {
-      await page.mouse.wheel(0, 200);
-      await page.waitForTimeout(100);
-    }
+    const scrolledTo = async () => (await row.count()) || page.mouse.wheel(0, 200);
+    await expect.poll(scrolledTo, { intervals: [100] }).toBe(1);
     await row.click();
     await expect(page).toHaveURL(new RegExp(`/calc/${type}\\?saved=`));
+    await page.getByTestId('result-panel').waitFor();
     if (type === 'drywall') {
       await visit('hanging-plan', 'plan-drawing');
       await visit('back', 'add-opening', 'prompt');

@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/access';
-import { expectSync, inFront, register, signIn } from './support/account';
-import { expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { expectSync, register, signIn } from './support/account';
+import { expect, inFront, keyIn, startAsPro, tapKeys, test } from './support/app';
 import {
   downloadedBy,
   fromBackupMenu,

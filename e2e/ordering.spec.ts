@@ -1,19 +1,8 @@
 import { expectAccessible } from './support/access';
-import { expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { copiedBy, expect, keyIn, startAsPro, tap, tapKeys, test } from './support/app';
 import { startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { changeRoom, downloadedBy, roomRow, shownOrder } from './support/projects';
-
-async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
-}
-
-async function copiedBy(page, id) {
-  await page.evaluate(() => navigator.clipboard.writeText(''));
-  await tap(page, id);
-  await expect(page.getByTestId('notice')).toContainText('copied');
-  return page.evaluate(() => navigator.clipboard.readText());
-}
 
 /** An order's lines, as the yard reads them. */
 const linesIn = (text) =>
@@ -39,7 +28,6 @@ test('a house is ordered floor by floor through its changes, and the orders add 
   await page.goto(`/projects/${await startWithHouse(page, { address: '418 Alder Court' })}`);
   await tap(page, 'section-order', 'plan-job', 'plan-options', 'field-stock-4x14');
   await expect(page.getByTestId('board-tables')).toContainText("14'");
-  // SHOT order-before
 
   await tap(page, 'share-order', 'order-floor-1st floor', 'deliver-on');
   await page.getByRole('button', { name: /Tomorrow/ }).click();
@@ -47,12 +35,10 @@ test('a house is ordered floor by floor through its changes, and the orders add 
   await page.reload();
   await expect(page.getByTestId('supplier-note')).toHaveValue('Boom to the side door');
   await expectAccessible(page);
-  // SHOT send
   await page.goBack();
   const first = await order(page);
   expect(first).toMatch(/Deliver on: \w+day.*For: 1st floor.*Note: Boom.*4×14.*Stock on 1st floor/s);
   expect(first).not.toMatch(/2nd floor|Bedroom/);
-  // SHOT after-first
 
   await tap(page, 'section-rooms');
   const living = await roomRow(page, 'Living').innerText();
@@ -79,7 +65,6 @@ test('a house is ordered floor by floor through its changes, and the orders add 
     sums[name] = (sums[name] ?? 0) + quantity;
   const job = Object.entries(await shownOrder(page)).map(([name, text]) => [name, parseFloat(text)]);
   expect(sums).toEqual(Object.fromEntries(job));
-  // TEXTS
 
   const sent = page.getByTestId('sent-order');
   await sent.nth(1).click();
@@ -87,11 +72,10 @@ test('a house is ordered floor by floor through its changes, and the orders add 
   await expect(page.getByTestId('still-to-order-total')).toHaveText('3 sheets');
   await expect(sent).toHaveText([/^Order 1\S* · Drywall yard/, /Withdrawn/, /^Order 3/]);
   await expectAccessible(page);
-  // SHOT withdrawn
   await expect(page.getByTestId('notice-action')).toHaveText('Undo');
   await tap(page, 'export-pdf');
   await page.getByTestId('pdf-preview').waitFor();
-  expect(await page.getByTestId('notice-action').count()).toBe(0);
+  await expect(page.getByTestId('notice-action')).toHaveCount(0);
 
   await page.goto('/paywall');
   await tap(page, 'open-sandbox', 'sandbox-expire');

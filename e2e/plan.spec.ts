@@ -1,6 +1,6 @@
 import released from '../fixtures/drafts-v1.json';
 import { expectAccessible } from './support/access';
-import { calculate, enlargeText, expect, keyIn, startAsPro, test } from './support/app';
+import { calculate, enlargeText, expect, keyIn, startAsPro, tap, test } from './support/app';
 import { doubleTap } from './support/double-tap';
 import { saveResult } from './support/projects';
 
@@ -8,13 +8,11 @@ const wallsOf = (lengths) => Object.fromEntries(lengths.map((length, at) => [`wa
 const planScreen = (page) => page.getByRole('main', { name: 'Hanging plan' });
 const drawing = (page) => page.getByTestId('plan-drawing');
 
-async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
-}
-
 /** The pieces listed under the drawing, in inches. Each must be lettered in the drawing too. */
 async function listedPieces(page) {
-  const rows = await page.locator('[data-testid^=surface-piece-]').allInnerTexts();
+  const pieces = page.getByTestId(/^surface-piece-/);
+  for (const part of [pieces, drawing(page).locator('text')]) await part.first().waitFor();
+  const rows = await pieces.allInnerTexts();
   const words = (await drawing(page).locator('text').allTextContents()).map((text) => text.split(' ')[0]);
   return rows.map((row) => {
     const [, letter, length, height] = /^(\w+)\s+(\d+)" × (\d+)"/.exec(row);

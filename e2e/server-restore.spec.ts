@@ -1,7 +1,7 @@
 import { runMain, startServerProcess } from '@/server/src/testing/server-process';
 
 import { expectSync, register, signIn } from './support/account';
-import { test as base, expect, startAsPro } from './support/app';
+import { expect, startAsPro, test as base } from './support/app';
 import { fromMenu } from './support/projects';
 import { startWithProject } from './support/saved-project';
 

@@ -1,7 +1,7 @@
 import lengths from '../fixtures/lengths.json';
 import sums from '../fixtures/sums.json';
 import { expectAccessible } from './support/access';
-import { calculate, expect, keyIn, linkTo, tapKeys, test } from './support/app';
+import { calculate, copiedBy, expect, keyIn, linkTo, tapKeys, test } from './support/app';
 
 const FIELD_FOR = { ft: 'length', in: 'thickness' };
 
@@ -164,8 +164,7 @@ test('no length breaks across lines, and Copy keeps plain spaces', async ({ page
     }),
   );
   expect(linesOfLengths).toEqual(Array(100).fill(1));
-  await page.getByTestId('copy').click();
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(`a run of 16' 4 1/8" at`);
+  expect(await copiedBy(page, 'copy')).toContain(`a run of 16' 4 1/8" at`);
 });
 
 test.describe('on a touch screen', () => {

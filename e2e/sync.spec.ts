@@ -262,6 +262,7 @@ test("a deleted account's work goes only to its owner, with a second device's un
 
   await page.getByTestId('open-register').click();
   await submitAccountForm(page, { email, password: PASSWORD });
+  await expect(page.getByText('Is this work yours?')).toBeVisible();
   await expectAccessible(page);
   await page.getByTestId('prompt-confirm').click();
   await expect(page.getByTestId('notice')).toContainText('Added to');

@@ -1,13 +1,9 @@
 import device from '../fixtures/device-v2.json';
 import { expectAccessible } from './support/access';
 import { expectSync, register, signIn } from './support/account';
-import { calculate, expect, keyIn, startAsPro, test } from './support/app';
+import { calculate, expect, keyIn, startAsPro, tap, test } from './support/app';
 import { fromMenu, saveResult } from './support/projects';
 import { outline } from '../lib/calculators/right-angle/testing/site';
-
-async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
-}
 
 const row = (page, label) => page.getByTestId('calculation-row').filter({ hasText: label }).first();
 

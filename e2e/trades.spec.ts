@@ -1,14 +1,10 @@
 import { expectAccessible } from './support/access';
 import { expectSync, register, signIn } from './support/account';
-import { countTaps, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import { countTaps, enlargeText, expect, keyIn, startAsPro, tap, tapKeys, test } from './support/app';
 import { startWithHouse } from './support/house';
 import { fromMenu, openSection, saveResult, shownOrder } from './support/projects';
 import { startWithProject } from './support/saved-project';
 import { outline } from '../lib/calculators/right-angle/testing/site';
-
-async function tap(page, ...ids) {
-  for (const id of ids) await page.getByTestId(id).click();
-}
 
 const gold = (page) => page.getByTestId('result-primary');
 const rows = (page) => page.getByTestId('calculation-row');

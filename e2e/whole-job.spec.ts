@@ -1,14 +1,21 @@
 import { expectAccessible } from './support/access';
-import { calculate, countTaps, enlargeText, expect, keyIn, startAsPro, tapKeys, test } from './support/app';
+import {
+  calculate,
+  countTaps,
+  enlargeText,
+  expect,
+  keyIn,
+  startAsPro,
+  tap,
+  tapKeys,
+  test,
+} from './support/app';
 import { HOUSE, startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { fromMenu, saveResult, shownOrder } from './support/projects';
 
 const numberIn = async (locator) => Number((await locator.textContent()).replace(/[^\d.]/g, ''));
 const add = (numbers) => numbers.reduce((a, b) => a + b, 0);
-const tap = async (page, ...ids) => {
-  for (const id of ids) await page.getByTestId(id).click();
-};
 const PRICED = {
   client: 'José Ortiz',
   address: '418 Alder Court',

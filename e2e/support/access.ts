@@ -1,6 +1,8 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
+import { untilDrawn } from './navigation';
+
 /** Runs in the page: controls that are too small, and text that is cut off, split or runs past the screen. */
 function layoutFaults() {
   const faults = [];
@@ -45,6 +47,7 @@ function layoutFaults() {
 /** What is in front passes axe, with 7:1 contrast, and has glove-sized controls and no clipped text. */
 export async function expectAccessible(page) {
   await page.evaluate(axe.source);
+  await untilDrawn(page);
   const violations = await page.evaluate(async () => {
     await document.fonts.ready;
     const results = await window.axe.run({

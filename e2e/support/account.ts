@@ -1,9 +1,6 @@
-import { expect } from './app';
+import { expect, inFront } from './app';
 
 export const PASSWORD = 'plumb and level';
-
-/** The one on the screen in front; a screen behind may have the same id. */
-export const inFront = (page, testID) => page.getByTestId(testID).filter({ visible: true }).last();
 
 export async function submitAccountForm(page, fields) {
   for (const [name, text] of Object.entries(fields)) await inFront(page, `account-${name}`).fill(text);

@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 
 import { keepOnLoopback } from './browser';
 import { noteIfFrozen, refuseOtherRetries } from './frozen-browser';
-import { navigateOnlyAtRest } from './navigation';
+import { actOnlyAtRest } from './navigation';
 
 export { expect };
 
@@ -10,7 +10,7 @@ export { expect };
 async function watch(context) {
   const problems = await keepOnLoopback(context);
   context.on('weberror', (error) => problems.push(error.error().stack));
-  await navigateOnlyAtRest(context);
+  await actOnlyAtRest(context);
   return problems;
 }
 
@@ -33,6 +33,22 @@ export const test = base.extend({
     expect(problems).toEqual([]);
   },
 });
+
+/** The one on the screen in front; a screen behind may have the same id. */
+export const inFront = (page, testID) => page.getByTestId(testID).filter({ visible: true }).last();
+
+export async function tap(page, ...testIDs) {
+  for (const testID of testIDs) await inFront(page, testID).click();
+}
+
+/** Taps a control, and resolves to the text that it copies. The context needs the clipboard's permissions. */
+export async function copiedBy(page, testID) {
+  const clipboard = () => page.evaluate(() => navigator.clipboard.readText());
+  await page.evaluate(() => navigator.clipboard.writeText(''));
+  await tap(page, testID);
+  await expect.poll(clipboard).not.toBe('');
+  return clipboard();
+}
 
 export const linkTo = (type, fields = {}) => `/calc/${type}?${new URLSearchParams(fields)}`;
 

@@ -33,17 +33,18 @@ export async function fromMenu(page, kind, text, item) {
 }
 
 /** The order list on show, as quantities by material. */
-export const shownOrder = (page) =>
-  page
-    .getByTestId('order-line')
-    .evaluateAll((lines) =>
-      Object.fromEntries(
-        lines.map((line) => [
-          line.querySelector('[dir=auto]').textContent,
-          line.querySelector('[data-testid=order-quantity]').textContent,
-        ]),
-      ),
-    );
+export async function shownOrder(page) {
+  const shown = page.getByTestId('order-line');
+  await shown.first().waitFor();
+  return shown.evaluateAll((lines) =>
+    Object.fromEntries(
+      lines.map((line) => [
+        line.querySelector('[dir=auto]').textContent,
+        line.querySelector('[data-testid=order-quantity]').textContent,
+      ]),
+    ),
+  );
+}
 
 export async function downloadedBy(page, action) {
   const [download] = await Promise.all([page.waitForEvent('download'), action()]);
