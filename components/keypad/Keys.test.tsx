@@ -11,8 +11,9 @@ jest.mock('@/lib/measure/typeset', () => {
   return { ...actual, splitAtLengths: jest.fn(actual.splitAtLengths) };
 });
 
-// On a pad 356 wide, keys are 60 apart each way. These are their columns and rows, and the readout's above them.
-const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3], readout: [2, -1] };
+// On a pad 356 wide, keys are 60 apart each way. These are their columns and rows, and the places above them.
+const PLACES = { 1: [0, 3], 2: [1, 3], 8: [1, 1], next: [4, 3], readout: [2, -1], left: [1, -1] };
+const TEST_IDS = { readout: 'keypad-expression', left: 'turn-left' };
 
 /** Sends touches as each platform's own dispatcher does: on Android, every finger goes to the first one's view. */
 function thumbs() {
@@ -21,7 +22,7 @@ function thumbs() {
   const send = (handler, touch) =>
     act(() => {
       const event = { nativeEvent: { ...touch, changedTouches: [touch], touches: down } };
-      const testID = touch.target === 'readout' ? 'keypad-expression' : `key-${touch.target}`;
+      const testID = TEST_IDS[touch.target] ?? `key-${touch.target}`;
       for (let view = screen.getByTestId(testID); view; view = view.parent) view.props[handler]?.(event);
     });
   return {
@@ -66,6 +67,27 @@ it('takes overlapping thumbs in the order that they land, Next among them', asyn
   expect(field('length')).toHaveTextContent("12'");
   expect(field('width')).toHaveTextContent("8'");
   expect(screen.getByTestId('keypad-input')).toHaveProp('value', '');
+});
+
+it('takes a turn between two lengths, though the thumbs overlap it on both sides', async () => {
+  await openApp('/calc/right-angle?mode=outline');
+  await tap('add-side');
+  await screen.findByTestId('turn-left');
+  const boxes = { 'keypad-keys': [356, 296, 6, 500], 'turn-left': [56, 48, 66, 446] };
+  View.prototype.measure.mockImplementation(function (answer) {
+    answer(0, 0, ...(boxes[this.props.testID] ?? [0, 0, 0, 0]));
+  });
+  const { press, lift } = thumbs();
+  await press('1');
+  await press('left');
+  await lift('1');
+  await press('2');
+  await lift('left');
+  await lift('2');
+
+  const first = screen.getByTestId('item-sides.0', { includeHiddenElements: true });
+  expect(first).toHaveTextContent(/AB1', then left/);
+  expect(screen.getByTestId('keypad-expression')).toHaveTextContent('2');
 });
 
 it('takes keys while another finger rests on the sheet', async () => {

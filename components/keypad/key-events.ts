@@ -3,8 +3,8 @@ import { Platform, type GestureResponderEvent, type ViewProps } from 'react-nati
 
 import type { ViewHandle } from '@/components/ui/Touch';
 
-import { fingerDown, fingerUp } from './fingers';
-import { KEY_GAP, keyAt, type Cap, type Pad } from './pads';
+import { actionViews, fingerDown, fingerUp, type Key } from './fingers';
+import { KEY_GAP, keyAt, type Pad } from './pads';
 
 const placeOf = ({ pageX, pageY }: { pageX: number; pageY: number }) => ({ x: pageX, y: pageY });
 
@@ -28,13 +28,18 @@ export const useStageEvents = (pad: Pad, padView: RefObject<ViewHandle | null>):
       const cap = keyAt(pad, width, height, { x: at.x - left, y: at.y - top });
       if (cap) fingerDown(id, cap, at);
     });
+    for (const [action, view] of actionViews)
+      view.measure((_x, _y, width, height, left, top) => {
+        const [x, y] = [at.x - left, at.y - top];
+        if (x >= 0 && x < width && y >= 0 && y < height) fingerDown(id, action, at);
+      });
   },
   onTouchEnd: (event) => lift(event, false),
   onTouchCancel: (event) => lift(event, true),
 });
 
 /** What makes a view a key on a phone. `activate` is for a screen reader or a hardware keyboard. */
-export const keyEvents = (cap: Cap, activate: () => void): ViewProps => ({
+export const keyEvents = (cap: Key, activate: () => void): ViewProps => ({
   accessible: true,
   focusable: true,
   hitSlop: KEY_GAP / 2,

@@ -1,7 +1,6 @@
 import type { PointerEvent, ViewProps } from 'react-native';
 
-import { fingerDown, fingerUp } from './fingers';
-import type { Cap } from './pads';
+import { fingerDown, fingerUp, type Key } from './fingers';
 
 /** A click this soon after a pointer lifts is that pointer's, which has already acted. */
 const CLICK_LAG_MS = 350;
@@ -20,7 +19,7 @@ const cancel = ({ nativeEvent }: PointerEvent) => fingerUp(nativeEvent.pointerId
 export const useStageEvents = (): ViewProps => ({});
 
 /** What makes a view a key in a browser. */
-export const keyEvents = (cap: Cap, activate: () => void): ViewProps => ({
+export const keyEvents = (cap: Key, activate: () => void): ViewProps => ({
   onPointerDown(event) {
     if (event.nativeEvent.button === 0) fingerDown(event.nativeEvent.pointerId, cap, placeOf(event));
   },
