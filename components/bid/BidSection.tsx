@@ -39,8 +39,7 @@ function NotYetAgreed({ job }: { job: Job }) {
           <Button
             testID="accept-bid"
             icon="checkmark-circle-outline"
-            label="Bid accepted"
-            caption="keeps this price"
+            label="Mark as accepted"
             busy={busy}
             onPress={() => requirePro() && submit(() => acceptBid(job))}
           />

@@ -8,11 +8,15 @@ import { colour } from '@/constants/tokens';
 import { formatCount } from '@/lib/measure/format';
 import { optionsOf, termsOf } from '@/lib/projects/agreement/offer';
 import { onceEachGap, type Gap } from '@/lib/projects/gaps';
+import { isUnnamedRoom } from '@/lib/projects/labels';
 import { formatMoneyChange } from '@/lib/projects/money';
 import type { Project } from '@/lib/projects/project';
+import { followsSource } from '@/lib/projects/trades';
 import { requirePro } from '@/stores/account/billing';
 import { goTo } from '@/stores/app/navigation';
 import { useBranding } from '@/stores/projects/branding';
+import { renameCalculation } from '@/stores/projects/calculation-menu';
+import { editDetails } from '@/stores/projects/project-menu';
 
 import { GapsNote } from './GapsNote';
 
@@ -26,14 +30,38 @@ export function PaperCard({ project, shownGaps }: { project: Project; shownGaps:
     !payment && 'payment terms',
     !branding.license && 'license number',
   ].filter(Boolean);
+  const unnamed = project.calculations.find(
+    (saved) => isUnnamedRoom(saved.label) && !followsSource(project, saved),
+  );
+  const pencil = <Icon name="create-outline" size={18} tint={colour.muted} />;
   return (
     <Card title="On the client's bid">
+      <ListRow
+        inset
+        testID="edit-client"
+        title="Client"
+        detail={
+          [project.client, project.address].filter(Boolean).join(' · ') || 'Add their name and address.'
+        }
+        mark={pencil}
+        onPress={() => editDetails(project.id)}
+      />
+      {unnamed && (
+        <ListRow
+          inset
+          testID="name-room"
+          title={`Name ${unnamed.label}`}
+          detail="The client won't know which room that is."
+          mark={pencil}
+          onPress={() => requirePro() && renameCalculation(unnamed)}
+        />
+      )}
       <ListRow
         inset
         testID="edit-terms"
         title="Terms"
         detail={`Holds for ${formatCount(days, 'day')}.${lacking.length ? ` Add your ${lacking.join(', ')}.` : ''}`}
-        mark={<Icon name="create-outline" size={18} tint={colour.muted} />}
+        mark={pencil}
         onPress={() => requirePro() && goTo({ pathname: '/bid-terms', params: { project: project.id } })}
       />
       {options.length > 0 && (

@@ -96,15 +96,20 @@ export function BoardTables({ stocking }: { stocking: Stocking }) {
   const [across, setAcross] = useState(NARROWEST);
   if (!isWorthListing(stocking)) return null;
   const digits = Math.max(3, String(Math.max(...stocking.sheets.values())).length);
-  const width = (digits * DIGIT_WIDTH + 5) * textScale();
-  const columns = Math.max(1, Math.floor((across - gap.xs - NAME_WIDTH * textScale()) / width));
+  const narrowest = (digits * DIGIT_WIDTH + 5) * textScale();
+  const room = across - gap.xs - NAME_WIDTH * textScale();
+  const columns = Math.max(1, Math.floor(room / narrowest));
+  const kinds = groupBy(stocking.boards, ({ kind }) => kind);
+  const most = Math.min(columns, Math.max(...[...kinds.values()].map(({ length }) => length)));
+  // Counts that stand close together read as one number, so columns spread where they can.
+  const width = Math.max(narrowest, Math.min(room / most, 1.6 * narrowest));
   return (
     <Card title="Board" testID="board-tables">
       <View
         style={styles.tables}
         onLayout={({ nativeEvent: { layout } }) => layout.width && setAcross(layout.width)}
       >
-        {[...groupBy(stocking.boards, ({ kind }) => kind)].map(([kind, own]) => (
+        {[...kinds].map(([kind, own]) => (
           <View key={kind}>
             <AppText variant="strong" role="heading" aria-level={3}>
               {kind}

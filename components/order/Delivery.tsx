@@ -5,12 +5,17 @@ import { PickerRow } from '@/components/form/PickerRow';
 import { ButtonRow } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Chip } from '@/components/ui/Chip';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
 import { TextField } from '@/components/ui/TextField';
+import { colour } from '@/constants/tokens';
 import { formatFileDate } from '@/lib/dates';
 import { floorTitle } from '@/lib/projects/floors';
 import type { OrderChoices } from '@/lib/projects/orders/draft';
 import { dayText } from '@/lib/projects/orders/wording';
+import type { Project } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
+import { editDetails } from '@/stores/projects/project-menu';
 
 const DAYS_OFFERED = 60;
 
@@ -23,6 +28,7 @@ const daysFromToday = () => [
 ];
 
 type Props = {
+  project: Project;
   floors: string[];
   /** Some of the job has been ordered already. */
   begun: boolean;
@@ -30,7 +36,7 @@ type Props = {
   onChange: (changes: Partial<OrderChoices>) => void;
 };
 
-export function Delivery({ floors, begun, choices, onChange }: Props) {
+export function Delivery({ project, floors, begun, choices, onChange }: Props) {
   const [days] = useState(daysFromToday);
   const toggled = (floor: string) =>
     floors.filter((each) => choices.floors.includes(each) !== (each === floor));
@@ -58,6 +64,16 @@ export function Delivery({ floors, begun, choices, onChange }: Props) {
             />
           ))}
         </ButtonRow>
+      )}
+      {project.standing === 'ordinary' && (
+        <ListRow
+          inset
+          testID="deliver-to"
+          title="Deliver to"
+          detail={project.address || "Add the job's address."}
+          mark={<Icon name="create-outline" size={18} tint={colour.muted} />}
+          onPress={() => editDetails(project.id)}
+        />
       )}
       <PickerRow
         testID="deliver-on"

@@ -89,6 +89,7 @@ function Suppliers({ project }: { project: Project }) {
         />
       )}
       <Delivery
+        project={project}
         floors={floorsFor(job, supplier)}
         begun={earlierOrders(job, supplier).length > 0}
         choices={choices}

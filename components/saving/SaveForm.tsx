@@ -14,7 +14,7 @@ import { useSubmit } from '@/components/ui/use-submit';
 import { categoryColour, corner, gap } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
 import { choicesOn, departureText } from '@/lib/projects/floor-choices';
-import { freeLabel, labelInUse, quickLabels } from '@/lib/projects/labels';
+import { freeLabel, isUnnamedRoom, labelInUse, quickLabels } from '@/lib/projects/labels';
 import { titleOf, type Project } from '@/lib/projects/project';
 import { readText, TEXT_RULES } from '@/lib/projects/text';
 import { isEmpty } from '@/lib/projects/ways-onto-floor';
@@ -88,6 +88,11 @@ export function SaveForm({ saving }: { saving: Saving }) {
   const repeated =
     label !== replaces?.label &&
     labelInUse(replaces ? library.project(replaces.projectId) : chosen, type, label);
+  const labelHint = repeated
+    ? 'This project already has one with this label.'
+    : isUnnamedRoom(label)
+      ? "The client's bid shows this. Tap a name, or type one."
+      : undefined;
   const home = library.project(original?.projectId ?? '')?.name ?? 'Recovered';
 
   const unlike = replaces && departureText(library.project(replaces.projectId), { ...replaces, calculation });
@@ -188,7 +193,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
         onChangeText={(typed) => typeLabel(editing, typed)}
         selectTextOnFocus
         error={labelError}
-        hint={repeated && !busy ? 'This project already has one with this label.' : undefined}
+        hint={busy ? undefined : labelHint}
       />
       {quickLabels(type).length > 0 && (
         <ScrollView

@@ -37,3 +37,6 @@ export function suggestLabel(project: Project | null, type: string): string {
   if (stem && number) return numbered(taken, stem, Number(number) + 1);
   return numbered(taken, namesFor(type)[0] ?? findCalculator(type)?.title ?? 'Item', taken.length + 1);
 }
+
+/** The "Room 3" that was only suggested. Three digits are a number on a door. */
+export const isUnnamedRoom = (label: string): boolean => /^Room \d\d?$/.test(label);

@@ -68,6 +68,18 @@ it.each([undefined, 'next'])(
   },
 );
 
+it("starts a room that is added to a project with the height and ceiling of that project's last", async () => {
+  const { phone, smith } = await withDen();
+  await saveOne(phone, 'drywall', { ...DEN, height: "9'", ceiling: 'yes' }, { newProject: 'Jones' });
+  await phone.addTo(smith, 'drywall');
+  expect(phone.form()).toMatchObject({ height: "8'", ceiling: 'no' });
+  await phone.addTo(phone.projectNamed('Jones').id, 'drywall');
+  phone.key(DEN);
+  phone.calculate();
+  // 396 sq ft of wall and 120 of ceiling, with 10%, is 17.7 sheets.
+  expect(phone.gold()).toBe('18 sheets');
+});
+
 it('saves a room with another label as new, even straight after an update', async () => {
   const { phone, den } = await withDen();
   await phone.openSaved(den);

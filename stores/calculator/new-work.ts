@@ -9,8 +9,9 @@ import type { Field, Form } from '@/lib/forms/fields';
 import { keepFields } from '@/lib/forms/form';
 import { StoredForm } from '@/lib/forms/stored';
 import { choicesOn } from '@/lib/projects/floor-choices';
-import { lastFloor } from '@/lib/projects/floors';
+import { lastFloor, latestFirst } from '@/lib/projects/floors';
 import { partInputs } from '@/lib/projects/job/catch-up';
+import { canReopen } from '@/lib/projects/project';
 import type { Recent } from '@/lib/records/recent';
 import { sameData } from '@/lib/same-data';
 import { attempt } from '@/stores/app/failures';
@@ -162,6 +163,13 @@ function createNewWork(item: CatalogueItem) {
     return workOn(form, 'fresh', { projectId, floorChoices });
   }
 
+  /** The project's last room may have been made elsewhere, as in Room after room. */
+  function carriedFromLastRoom(projectId: string): Form {
+    const last = latestFirst(library.project(projectId), item.type).find(canReopen)?.calculation;
+    const carried = last && calculator.carryOver?.(calculator.formOf(last));
+    return Object.fromEntries(Object.entries(carried ?? {}).filter(([, text]) => text));
+  }
+
   /** Choices that were made before any result are for the room to come. After one, they were the last room's. */
   function presetWork(preset: Preset): Work {
     const { form, shown, floorChoices } = draft();
@@ -251,7 +259,8 @@ function createNewWork(item: CatalogueItem) {
     /** Readies the form for a project. Unsaved input stays, and one project's choices never reach another. */
     startFor(projectId: string): void {
       if (isUnsaved(draft())) return;
-      if (draft().projectId !== projectId) replace(nextIn(projectId, {}), 'Started afresh');
+      if (draft().projectId !== projectId)
+        replace(nextIn(projectId, carriedFromLastRoom(projectId)), 'Started afresh');
       else if (draft().source === 'saved' || calculator.floor) startNext();
     },
 

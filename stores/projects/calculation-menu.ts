@@ -46,20 +46,23 @@ async function toggleLeftOut(saved: SavedCalculation) {
   if (ids) await operations.setLeftOut(ids, !saved.excluded, measuredOnly ? MEASURED_ONLY : undefined);
 }
 
+const editText = (saved: SavedCalculation, field: 'label' | 'note', title: string) =>
+  askText({
+    title,
+    label: TEXT_RULES[field].label,
+    action: 'Save',
+    initial: saved[field],
+    multiline: field === 'note',
+    check: (typed) => ({ error: readText(TEXT_RULES[field], typed).error }),
+    save: (typed) => operations.editCalculation(saved.id, { [field]: typed }),
+  });
+
+export const renameCalculation = (saved: SavedCalculation) => editText(saved, 'label', 'Rename');
+
 export function showCalculationMenu(saved: SavedCalculation): Promise<void> {
   const { id, projectId, excluded, calculation } = saved;
   const editable = calculation !== null;
   const project = library.project(projectId);
-  const edit = (field: 'label' | 'note', title: string) => () =>
-    askText({
-      title,
-      label: TEXT_RULES[field].label,
-      action: 'Save',
-      initial: saved[field],
-      multiline: field === 'note',
-      check: (typed) => ({ error: readText(TEXT_RULES[field], typed).error }),
-      save: (typed) => operations.editCalculation(id, { [field]: typed }),
-    });
   const noteTitle = saved.note ? 'Edit the note' : 'Add a note';
 
   return showMenu(titleOf(saved), [
@@ -86,8 +89,18 @@ export function showCalculationMenu(saved: SavedCalculation): Promise<void> {
         run: () => startTrade(saved, item),
       }),
     ),
-    editable && { value: 'rename', label: 'Rename', icon: 'create-outline', run: edit('label', 'Rename') },
-    editable && { value: 'note', label: noteTitle, icon: 'chatbox-outline', run: edit('note', noteTitle) },
+    editable && {
+      value: 'rename',
+      label: 'Rename',
+      icon: 'create-outline',
+      run: () => renameCalculation(saved),
+    },
+    editable && {
+      value: 'note',
+      label: noteTitle,
+      icon: 'chatbox-outline',
+      run: () => editText(saved, 'note', noteTitle),
+    },
     editable &&
       project?.standing === 'ordinary' && {
         value: 'duplicate',

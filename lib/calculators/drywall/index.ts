@@ -60,7 +60,10 @@ export const drywall: Calculator<RoomInput> = defineCalculator({
   presets: PRESETS,
   follow: followWalls,
   summary: summariseRoom,
-  carryOver: (form) => ({ height: textAt(followingTheRoom(form), 'height') }),
+  carryOver: (form) => ({
+    height: textAt(followingTheRoom(form), 'height'),
+    ceiling: textAt(form, 'ceiling'),
+  }),
   floor: FLOOR_BOARD,
   migrate: { form: migrateForm, results: migrateResults },
   drawings: { sketch: floorDrawings, plan: (room) => (canPlan(room) ? planDrawings(planOf(room)) : []) },
