@@ -1,4 +1,4 @@
-import { expectAccessible } from './support/access';
+import { expectAccessible, expectRoomForContent } from './support/access';
 import { enlargeText, inFront, startAsPro, tap, test } from './support/app';
 import { TOURS } from './support/tours';
 
@@ -20,6 +20,7 @@ for (const [device, { scale, turns, ...size }] of Object.entries(DEVICES))
           await tap(page, ...testIDs.slice(0, -1));
           await inFront(page, testIDs.at(-1)).waitFor();
           await expectAccessible(page);
+          await expectRoomForContent(page);
           if (!turns) return;
           const { width, height } = page.viewportSize();
           await page.setViewportSize({ width: height, height: width });

@@ -131,3 +131,13 @@ test("Home's badge ends with the 7 days, while the app stays open", async ({ pag
   await page.clock.fastForward(9 * DAY);
   await expect(page.getByTestId('credit-badge')).toHaveText('15 of 15 free left');
 });
+
+test('an open Paywall offers a plan again once the clock has ended the last', async ({ page }) => {
+  await page.clock.install();
+  await startAsPro(page, Date.now() + DAY);
+  await page.goto('/paywall');
+  await expect(page.getByTestId('paywall-buy')).toContainText('Keep my plan');
+  await page.clock.fastForward(9 * DAY);
+  await expect(page.getByTestId('paywall-buy')).toContainText('Subscribe');
+  await expect(page.getByTestId('paywall')).toContainText('Your subscription has ended');
+});

@@ -1,6 +1,6 @@
 import { expectAccessible } from './support/access';
 import { expectSync, PASSWORD, register, signIn, submitAccountForm } from './support/account';
-import { calculate, expect, startAsPro, test } from './support/app';
+import { calculate, expect, startAsPro, tap, test } from './support/app';
 import { fromMenu, saveResult } from './support/projects';
 import { startWithProject } from './support/saved-project';
 
@@ -313,4 +313,26 @@ test('a project made after someone signed out goes to its maker, who can erase i
   await signIn(page, first);
   await page.goto('/projects');
   await expect(rows(page)).toHaveText([/Oak Street/]);
+});
+
+test('work that is "Not mine" waits for its owner, who can erase it', async ({ page }) => {
+  const work = page.getByTestId('unclaimed-work');
+  const isStored = () => page.evaluate(() => JSON.stringify(localStorage).includes('Oak Street'));
+  const owner = await startSynced(page);
+  await tap(page, 'open-delete-account', 'after-delete-hand-on');
+  await submitAccountForm(page, { password: PASSWORD });
+  await page.getByTestId('account-deleted').waitFor();
+
+  await register(page);
+  await tap(page, 'prompt-cancel', 'discard-work', 'pick-decline');
+  await expect(work).toHaveCount(0);
+  expect(await isStored()).toBe(true);
+  await tap(page, 'sign-out', 'open-register');
+  await submitAccountForm(page, { email: owner, password: PASSWORD });
+  await tap(page, 'prompt-cancel', 'discard-work', 'pick-erase', 'prompt-cancel');
+  await expect(work).toContainText('1 project');
+
+  await tap(page, 'discard-work', 'pick-erase', 'prompt-confirm');
+  await expect(work).toHaveCount(0);
+  await expect.poll(isStored).toBe(false);
 });

@@ -38,7 +38,7 @@ export function PaperCard({ project, shownGaps }: { project: Project; shownGaps:
     <Card title="On the client's bid">
       <ListRow
         inset
-        testID="edit-client"
+        testID="bid-client"
         title="Client"
         detail={
           [project.client, project.address].filter(Boolean).join(' · ') || 'Add their name and address.'

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Callout } from '@/components/ui/Callout';
 import { Frame } from '@/components/ui/Frame';
 import { useSubmit } from '@/components/ui/use-submit';
+import { gap } from '@/constants/tokens';
 import type { RoomChanges } from '@/lib/calculators/drywall/change-room';
 import { formatCount } from '@/lib/measure/format';
 import type { FloorEdit } from '@/lib/projects/floor-choices';
@@ -57,16 +59,22 @@ export function RevisionFrame({
       : revision && !refused
         ? 'Nothing to change'
         : "Can't be changed";
+  // What is said stays in sight of the button, but must leave room for the choices that it is about.
+  const maxHeight = useWindowDimensions().height / 4;
   const footer = (
     <>
-      {problem && <Callout testID="change-failed" tone="error" message={problem} />}
-      {warnings ? <Callout testID="change-warning" tone="warning" message={warnings} /> : null}
-      {refused && (
-        <Callout
-          testID="change-refused"
-          tone="error"
-          message={`${titleOf(refused.saved)}: ${refused.message}. Uncheck it to go on.`}
-        />
+      {Boolean(problem || warnings || refused) && (
+        <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerStyle={styles.messages}>
+          {problem && <Callout testID="change-failed" tone="error" message={problem} />}
+          {warnings ? <Callout testID="change-warning" tone="warning" message={warnings} /> : null}
+          {refused && (
+            <Callout
+              testID="change-refused"
+              tone="error"
+              message={`${titleOf(refused.saved)}: ${refused.message}. Uncheck it to go on.`}
+            />
+          )}
+        </ScrollView>
       )}
       <Button
         testID="apply-change"
@@ -87,3 +95,5 @@ export function RevisionFrame({
     </Frame>
   );
 }
+
+const styles = StyleSheet.create({ messages: { gap: gap.sm } });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { colour, gap } from '@/constants/tokens';
+import { textScale } from '@/lib/device/text-scale';
 import type { OrderLine } from '@/lib/projects/order';
 import { amountText } from '@/lib/projects/orders/wording';
 
@@ -25,12 +26,15 @@ export const QuantityRows = ({ lines }: { lines: readonly Line[] }) => (
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
-    gap: gap.md,
+    columnGap: gap.md,
     paddingVertical: gap.xs,
     borderTopWidth: 1,
     borderTopColor: colour.edge,
   },
-  name: { flex: 1, minWidth: 0 },
-  quantity: { maxWidth: '45%', textAlign: 'right' },
+  // With large text, the quantity goes under the name.
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 * textScale(), minWidth: 0 },
+  quantity: { textAlign: 'right' },
 });

@@ -8,6 +8,7 @@ import { Callout } from '@/components/ui/Callout';
 import { ChipChoice } from '@/components/ui/Chip';
 import { Frame } from '@/components/ui/Frame';
 import { Spinner } from '@/components/ui/Spinner';
+import { useIsCramped } from '@/components/ui/use-cramped';
 import { useSubmit } from '@/components/ui/use-submit';
 import { floorsFor } from '@/lib/projects/orders/draft';
 import { earlierOrders } from '@/lib/projects/orders/due';
@@ -32,6 +33,7 @@ function Suppliers({ project }: { project: Project }) {
   const next = useNextOrder(job, useLocalSearchParams<{ supplier?: string }>().supplier ?? first);
   if (next && !first) setFirst(next.supplier.id);
   const { submit, busy, failure } = useSubmit({ closes: true });
+  const cramped = useIsCramped();
   if (!job || !next)
     return (
       <Frame title={TITLE}>
@@ -43,28 +45,19 @@ function Suppliers({ project }: { project: Project }) {
   const suppliers = suppliersOf(project, job.order);
   const disabled = !linesOf(order.content).length || !!readText(TEXT_RULES.note, choices.note).error;
   const params = { id: project.id, for: 'supplier', supplier: supplier.id };
-  const footer = (
+  const pdf = (
+    <Button
+      testID="supplier-pdf"
+      icon="document-text-outline"
+      label="PDF"
+      grow={!cramped}
+      disabled={disabled}
+      onPress={() => goTo({ pathname: '/projects/[id]/pdf', params })}
+    />
+  );
+  const mark = (
     <>
       {failure ? <Callout tone="error" message={failure} /> : null}
-      <ButtonRow>
-        <Button
-          testID="supplier-pdf"
-          icon="document-text-outline"
-          label="PDF"
-          grow
-          disabled={disabled}
-          onPress={() => goTo({ pathname: '/projects/[id]/pdf', params })}
-        />
-        <Button
-          testID="supplier-text"
-          look="filled"
-          icon="paper-plane-outline"
-          label="Send as text"
-          grow
-          disabled={disabled}
-          onPress={() => sendAsText(order)}
-        />
-      </ButtonRow>
       {project.standing === 'ordinary' && (
         <Button
           testID="mark-ordered"
@@ -75,6 +68,23 @@ function Suppliers({ project }: { project: Project }) {
           onPress={() => requirePro() && submit(() => markOrdered(job, supplier, order))}
         />
       )}
+    </>
+  );
+  const footer = (
+    <>
+      <ButtonRow>
+        {!cramped && pdf}
+        <Button
+          testID="supplier-text"
+          look="filled"
+          icon="paper-plane-outline"
+          label="Send as text"
+          grow
+          disabled={disabled}
+          onPress={() => sendAsText(order)}
+        />
+      </ButtonRow>
+      {!cramped && mark}
     </>
   );
   return (
@@ -96,6 +106,8 @@ function Suppliers({ project }: { project: Project }) {
         onChange={(changes) => choose(job, supplier, changes)}
       />
       <SupplierLines key={supplier.id} job={job} supplier={supplier} order={order} />
+      {cramped && pdf}
+      {cramped && mark}
     </Frame>
   );
 }

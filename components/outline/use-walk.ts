@@ -120,7 +120,7 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
     });
     const toStart: KeypadAction = {
       label: 'To start',
-      spokenLabel: 'Close with one side, straight to the start',
+      spokenLabel: 'To start: close with one straight side',
       icon: 'triangle-outline',
       testID: 'turn-to-start',
       run: () => closeWith(withSideToStart, "One side can't run straight back to the start from here."),
@@ -149,7 +149,7 @@ export function useWalk({ name, field }: SideList, rules: OutlineRules, newSide:
       ...TURN_KEYS.map(([turn, key]) => ({ ...key, run: () => goOn(turn) })),
       {
         label: 'More',
-        spokenLabel: 'Another angle, or a bay',
+        spokenLabel: 'More: another angle, or a bay',
         icon: 'ellipsis-horizontal',
         testID: 'turn-more',
         run: () => void (items().length && goToStop(moreAfter(items().length - 1), 0)),

@@ -9,6 +9,7 @@ import { Button, ButtonRow, IconButton } from '@/components/ui/Button';
 import { Frame } from '@/components/ui/Frame';
 import { Scroller } from '@/components/ui/Scroller';
 import { Spinner } from '@/components/ui/Spinner';
+import { useIsCramped } from '@/components/ui/use-cramped';
 import { gap, size } from '@/constants/tokens';
 import { textScale } from '@/lib/device/text-scale';
 import type { Job } from '@/lib/projects/job/job';
@@ -56,26 +57,28 @@ function OpenProject({ project }: { project: Project }) {
   const rooms = <RoomsSection project={project} job={job} notes={notes} />;
   const roomsAction = <RoomsAction project={project} />;
   const jobAction = <JobAction section={second} job={job} />;
-  const exportPdf = (
-    <Button
-      testID="export-pdf"
-      label="Export PDF"
-      grow
-      disabled={!hasPaper(project)}
-      onPress={() => goTo(`/projects/${id}/pdf`)}
-    />
-  );
+  const pdfInBar = useIsCramped() && !sideBySide;
+  const pdf = {
+    testID: 'export-pdf',
+    label: 'Export PDF',
+    disabled: !hasPaper(project),
+    onPress: () => goTo(`/projects/${id}/pdf`),
+  };
+  const exportPdf = !pdfInBar && <Button {...pdf} grow />;
   return (
     <Frame
       title={name}
       scroll={false}
       action={
-        <IconButton
-          testID="project-actions"
-          icon="ellipsis-vertical"
-          label="Actions for this project"
-          onPress={() => showProjectMenu(project, toProjectList)}
-        />
+        <>
+          {pdfInBar && <IconButton {...pdf} icon="document-text-outline" />}
+          <IconButton
+            testID="project-actions"
+            icon="ellipsis-vertical"
+            label="Actions for this project"
+            onPress={() => showProjectMenu(project, toProjectList)}
+          />
+        </>
       }
       footer={
         sideBySide ? (

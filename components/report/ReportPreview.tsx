@@ -12,6 +12,7 @@ import { ChipChoice } from '@/components/ui/Chip';
 import { Frame } from '@/components/ui/Frame';
 import { Spinner } from '@/components/ui/Spinner';
 import { Toggle } from '@/components/ui/Toggle';
+import { useIsCramped } from '@/components/ui/use-cramped';
 import { useSubmit } from '@/components/ui/use-submit';
 import { useWorkedOut } from '@/components/ui/use-worked-out';
 import { corner, gap, size } from '@/constants/tokens';
@@ -87,6 +88,7 @@ export function ReportPreview({ project }: { project: Project }) {
   // Off at every opening, so that costs never leave the office by oversight.
   const [withPrices, setWithPrices] = useState(false);
   const { submit, busy, failure } = useSubmit({ explain });
+  const cramped = useIsCramped();
   const job = useJob(project);
   const reader = useReader(job, useDrawnRooms(project), withPrices);
   const logo = useLogo(reader?.for === 'client' ? reader.copy.paper.from.logoHash : logoHash);
@@ -102,13 +104,18 @@ export function ReportPreview({ project }: { project: Project }) {
 
   const share = () => html && reader && submit(() => sharePdf(reportName({ project, date, reader }), html));
 
-  const footer = (
+  const choices = (
     <>
-      {failure ? <Callout tone="error" message={failure} testID="pdf-error" /> : null}
       {job && reader && <ForReader job={job} reader={reader} />}
       {reader?.for === 'file' && job && job.bid.price !== null && (
         <Toggle label="Show prices" value={withPrices} onChange={setWithPrices} testID="pdf-prices" />
       )}
+    </>
+  );
+  const footer = (
+    <>
+      {failure ? <Callout tone="error" message={failure} testID="pdf-error" /> : null}
+      {!cramped && choices}
       <Button
         large
         look="filled"
@@ -124,8 +131,8 @@ export function ReportPreview({ project }: { project: Project }) {
   const action = <IconButton icon="business-outline" label="Company details" onPress={openSettings} />;
 
   return (
-    <Frame title={TITLE} action={action} footer={footer} scroll={false}>
-      <View style={styles.column}>
+    <Frame title={TITLE} action={action} footer={footer} scroll={cramped}>
+      <View style={cramped ? styles.scrolled : styles.column}>
         <ChipChoice
           testID="pdf-for"
           label="Who it is for"
@@ -134,7 +141,8 @@ export function ReportPreview({ project }: { project: Project }) {
           onChange={(value) => router.setParams({ for: value })}
         />
         {!name && !logoHash && <Button icon="add" label="Add your company" onPress={openSettings} />}
-        <View style={styles.sheet}>
+        {cramped && choices}
+        <View style={[styles.sheet, cramped ? styles.short : styles.filling]}>
           {html ? <DocumentView html={html} /> : <Spinner label="Making the document" />}
         </View>
       </View>
@@ -151,5 +159,8 @@ const styles = StyleSheet.create({
     gap: gap.sm,
     padding: gap.sm,
   },
-  sheet: { flex: 1, borderRadius: corner.small, overflow: 'hidden' },
+  scrolled: { gap: gap.sm },
+  sheet: { borderRadius: corner.small, overflow: 'hidden' },
+  filling: { flex: 1 },
+  short: { height: 240 },
 });

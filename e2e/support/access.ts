@@ -76,3 +76,18 @@ export async function expectAccessible(page) {
   });
   expect([...violations, ...(await page.evaluate(layoutFaults))]).toEqual([]);
 }
+
+/** Runs in the page: the share of a screen's height that its bar and footer leave, with a passing notice counted in. */
+function roomLeft() {
+  const front = [...document.querySelectorAll('[role=main], [role=dialog]')].findLast((each) =>
+    each.checkVisibility(),
+  );
+  if (front.role === 'dialog') return 1;
+  const scrolls = (element) => element.matches('iframe') || getComputedStyle(element).overflowY === 'auto';
+  const content = [...front.querySelectorAll('*')].find(scrolls);
+  const notice = front.querySelector('[role=status]:has([aria-label=Dismiss])');
+  return (content.clientHeight + (notice?.clientHeight ?? 0)) / innerHeight;
+}
+
+export const expectRoomForContent = async (page) =>
+  expect(await page.evaluate(roomLeft)).toBeGreaterThan(0.3);

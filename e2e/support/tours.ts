@@ -29,7 +29,9 @@ const JOB = [
 const press = (page, name) => page.getByRole('button', { name }).last().click();
 
 async function openFolds(page) {
-  const closed = page.getByRole('main').getByRole('button', { expanded: false });
+  // A list opens one item at a time, so its items would close each other for ever.
+  const notAnItem = page.locator(':not([data-testid^=item-])');
+  const closed = page.getByRole('main').getByRole('button', { expanded: false }).and(notAnItem);
   while (await closed.count()) await closed.first().dispatchEvent('click');
 }
 
@@ -183,7 +185,9 @@ async function siteAndRepairs(page, visit) {
   await page.goto(linkTo('right-angle', outline('48 left 28 left 48 left 28 left')));
   await page.getByTestId('item-sides.3').waitFor();
   await openFolds(page);
-  await tap(page, 'add-offset', 'field-pins');
+  await tap(page, 'add-offset');
+  await keyIn(page, 'offsets.0.by', '4');
+  await tap(page, 'field-pins');
   await tapKeys(page, [...'100', 'next', ...'20', 'next', ...'15', 'done']);
   await tap(page, 'rods-corner');
   await tapKeys(
