@@ -1,12 +1,6 @@
-import { expectAccessible, expectRoomForContent } from './support/access';
+import { DEVICES, expectAccessible, expectRoomForContent } from './support/access';
 import { enlargeText, inFront, startAsPro, tap, test } from './support/app';
 import { TOURS } from './support/tours';
-
-const DEVICES = {
-  'at 320 px': { width: 320, height: 568 },
-  'at 320 px with 200% text': { width: 320, height: 568, scale: 2 },
-  'on a tablet, either way up': { width: 768, height: 1024, turns: true },
-};
 
 for (const [device, { scale, turns, ...size }] of Object.entries(DEVICES))
   for (const [subject, tour] of Object.entries(TOURS))

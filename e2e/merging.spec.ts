@@ -1,4 +1,4 @@
-import { expectAccessible } from './support/access';
+import { expectAccessibleOnEachDevice } from './support/access';
 import { expectSync, register, signIn } from './support/account';
 import { expect, inFront, keyIn, startAsPro, tapKeys, test } from './support/app';
 import {
@@ -143,13 +143,13 @@ test('two people on one job erase nothing of each other, and are shown what both
     await expect(inFront(device, 'sync-conflict')).toContainText(
       /Now: Gate code 4412\s+Other: Dog in the yard/,
     );
-    await expectAccessible(device);
     // 70' and 50' of 9' wall, with 10% waste, are 22 and 16 sheets.
     await expect(sheets(device)).toHaveText('38');
     await openSection(device, 'order');
     await expect(device.getByTestId('order-total')).toHaveText('$240.00');
   }
 
+  await expectAccessibleOnEachDevice(b, 'sync-conflict');
   await inFront(a, 'conflict-keep-both').dblclick();
   await a.getByTestId('count-line').click();
   await expect(a.getByTestId('order-total')).toHaveText('$310.00');
@@ -194,6 +194,7 @@ test('an Update keeps what synced in under its unsaved changes, and asks where b
   await openDen(a);
   await expect(a.getByTestId('clashes')).toContainText("Length: yours 20', saved 14'");
   await expect(a.getByTestId('save-to-project')).toHaveCount(0);
+  await expectAccessibleOnEachDevice(a, 'clashes');
   await a.getByTestId('keep-mine').dblclick();
   await a.getByTestId('calculate').click();
   await saveResult(a);

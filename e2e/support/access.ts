@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
 
+import { enlargeText, inFront } from './app';
 import { untilDrawn } from './navigation';
 
 /** Runs in the page: controls that are too small, and text that is cut off, split or runs past the screen. */
@@ -91,3 +92,20 @@ function roomLeft() {
 
 export const expectRoomForContent = async (page) =>
   expect(await page.evaluate(roomLeft)).toBeGreaterThan(0.3);
+
+export const DEVICES = {
+  'at 320 px': { width: 320, height: 568 },
+  'at 320 px with 200% text': { width: 320, height: 568, scale: 2 },
+  'on a tablet': { width: 768, height: 1024, turns: true },
+};
+
+/** For a state that takes two devices to reach, and outlasts a restart. The page ends as it began. */
+export async function expectAccessibleOnEachDevice(page, testID) {
+  for (const { width, height, scale = 1 } of [...Object.values(DEVICES), page.viewportSize()]) {
+    await page.setViewportSize({ width, height });
+    await enlargeText(page, scale);
+    await page.reload();
+    await inFront(page, testID).waitFor();
+    await expectAccessible(page);
+  }
+}
