@@ -3,6 +3,7 @@ import { expect, startAsPro, tap, tapKeys, test } from './support/app';
 import { startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { fromMenu, shownOrder } from './support/projects';
+import { startWithProject } from './support/saved-project';
 
 const row = (screen, label) =>
   screen.getByTestId('calculation-row').filter({ hasText: new RegExp(`^${label}(?! \\d)`) });
@@ -135,4 +136,23 @@ test("a floor's board reaches the rooms that it has, and Room hung agrees with t
   await tap(page, 'apply-change');
   await expect(page.getByTestId('rooms-changed')).toContainText('Changed 6 rooms');
   await expect(heading(page, '2nd floor')).toContainText('Type X lids');
+});
+
+test("the next room is like the job's last, in the calculator too, and not like one that is left out", async ({
+  page,
+}) => {
+  await startAsPro(page);
+  const den = { length: 12, width: 10 };
+  const id = await startWithProject(page, 'Smith', [
+    ['Den', 'drywall', den],
+    ['Den in 12s', 'drywall', { ...den, sheet: '4x12' }, { excluded: true }],
+  ]);
+  await page.goto(`/projects/${id}`);
+  await tap(page, 'add-calculation', 'pick-rooms', 'height-9');
+  await addRooms(page, [['Kitchen', 'Kitchen', '14', '12']]);
+  await tap(page, 'rooms-done');
+  await expect(row(page, 'Kitchen')).toContainText('regular 4×8');
+  await tap(page, 'add-calculation', 'pick-drywall');
+  await expect(page.getByTestId('field-height')).toHaveText("9'");
+  await expect(page.getByTestId('field-ceiling')).toBeChecked();
 });

@@ -58,8 +58,9 @@ function Habits({ house, onChange }: { house: Form; onChange: (house: Form) => v
 
 function QuickRooms({ project }: { project: Project }) {
   const rooms = latestFirst(project, 'drywall');
-  // A tally has no height or sheet to pass on to the next room.
-  const last = rooms.find(({ calculation }) => calculation?.inputs.mode !== 'tally') ?? rooms[0];
+  // A tally has no height or sheet to pass on to the next room, and one that is left out has those that lost.
+  const last =
+    rooms.find(({ calculation, excluded }) => !excluded && calculation?.inputs.mode !== 'tally') ?? rooms[0];
   const [house, setHouse] = useState(() => houseForm(last?.calculation, last?.beforePlan));
   const [floor, setFloor] = useState(last?.floor ?? '');
   const [typed, setTyped] = useState('');

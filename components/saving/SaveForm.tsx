@@ -10,6 +10,7 @@ import { Callout } from '@/components/ui/Callout';
 import { Chip } from '@/components/ui/Chip';
 import { Labelled } from '@/components/ui/Labelled';
 import { TextField } from '@/components/ui/TextField';
+import { useIsCramped } from '@/components/ui/use-cramped';
 import { useSubmit } from '@/components/ui/use-submit';
 import { categoryColour, corner, gap } from '@/constants/tokens';
 import { goldQuantity } from '@/lib/calculation/calculation';
@@ -79,6 +80,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
   const { type } = item;
   const { submit, busy, failure } = useSubmit({ closes: true });
   const [picked, setPicked] = useState<Picked>({});
+  const cramped = useIsCramped();
   const [tried, setTried] = useState(false);
   const choice = saveChoice(saving, picked, useTypedLabels(), useDestination());
   const { label, replaces, project: chosen, newName, ways, way } = choice;
@@ -108,7 +110,16 @@ export function SaveForm({ saving }: { saving: Saving }) {
     });
   }
 
-  const offersNext = !editing.savedId && calculation.results.materials.length > 0;
+  const saveAndNext = !editing.savedId && calculation.results.materials.length > 0 && (
+    <Button
+      testID="save-next"
+      label={item.load().labels?.saveAndNext ?? 'Save and next'}
+      grow={!cramped}
+      disabled={busy}
+      style={styles.tall}
+      onPress={() => confirm('next')}
+    />
+  );
   const footer = (
     <>
       {/* It stays in sight however far the sheet is scrolled, so that no board is taken unseen. */}
@@ -117,16 +128,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
       )}
       {failure && <Callout testID="save-failed" tone="error" message={failure} />}
       <ButtonRow>
-        {offersNext && (
-          <Button
-            testID="save-next"
-            label={item.load().labels?.saveAndNext ?? 'Save and next'}
-            grow
-            disabled={busy}
-            style={styles.tall}
-            onPress={() => confirm('next')}
-          />
-        )}
+        {!cramped && saveAndNext}
         <Button
           testID="save-confirm"
           look="filled"
@@ -219,6 +221,7 @@ export function SaveForm({ saving }: { saving: Saving }) {
           onChange={(floor) => useDestination.setState({ floor })}
         />
       )}
+      {cramped && saveAndNext}
     </BottomSheet>
   );
 }

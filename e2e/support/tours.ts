@@ -129,7 +129,10 @@ async function rooms(page, visit) {
     'pick-typeX',
     'change-warning',
   );
-  await visit('back', 'arrange', 'arrange-row', 'move-up');
+  await tap(page, 'apply-change', 'add-calculation', 'pick-drywall');
+  for (const side of ['length', 'width']) await keyIn(page, side, '9');
+  await visit('calculate', 'save-to-project', 'save-board');
+  await visit('sheet-close', 'back', 'arrange', 'arrange-row', 'move-up');
   await visit('back', 'export-pdf', 'pdf-for-crew', 'choose-drawings');
   await visit('choose-drawings', 'drawing-row');
   await tap(page, 'back', 'back');

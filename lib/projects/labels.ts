@@ -34,7 +34,9 @@ export const freeLabel = (project: Project | null, type: string, stem: string): 
 export function suggestLabel(project: Project | null, type: string): string {
   const taken = labelsOf(project, type);
   const [, stem, number] = /^(.+) ([1-9]\d{0,5})$/.exec(taken.at(-1) ?? '') ?? [];
-  if (stem && number) return numbered(taken, stem, Number(number) + 1);
+  // "Closet 2" after "Closet" only tells two closets apart, and says nothing of the next room.
+  if (stem && number && !(quickLabels(type).includes(stem) && taken.includes(stem)))
+    return numbered(taken, stem, Number(number) + 1);
   return numbered(taken, namesFor(type)[0] ?? findCalculator(type)?.title ?? 'Item', taken.length + 1);
 }
 

@@ -128,6 +128,7 @@ test('labels are suggested by counting on', async () => {
   };
   expect(await suggestion()).toEqual(['Room 1', 'Bedroom']);
   expect(await suggestion('Kitchen', 'bedroom')).toEqual(['Room 3', 'Bedroom 2']);
+  expect(await suggestion('Closet', 'Closet 2')).toEqual(['Room 3', 'Bedroom']);
   expect(await suggestion('Unit 102', 'Unit 101')).toEqual(['Unit 103', 'Bedroom']);
 });
 

@@ -165,7 +165,9 @@ function createNewWork(item: CatalogueItem) {
 
   /** The project's last room may have been made elsewhere, as in Room after room. */
   function carriedFromLastRoom(projectId: string): Form {
-    const last = latestFirst(library.project(projectId), item.type).find(canReopen)?.calculation;
+    const last = latestFirst(library.project(projectId), item.type).find(
+      (saved) => !saved.excluded && canReopen(saved),
+    )?.calculation;
     const carried = last && calculator.carryOver?.(calculator.formOf(last));
     return Object.fromEntries(Object.entries(carried ?? {}).filter(([, text]) => text));
   }
