@@ -1,15 +1,4 @@
-import {
-  calculate,
-  copiedBy,
-  countTaps,
-  enlargeText,
-  expect,
-  keyIn,
-  startAsPro,
-  tap,
-  tapKeys,
-  test,
-} from './support/app';
+import { calculate, copiedBy, countTaps, expect, keyIn, startAsPro, tap, tapKeys, test } from './support/app';
 import { HOUSE, startWithHouse } from './support/house';
 import { catchPrinting, sharedPdf } from './support/printing';
 import { fromMenu, saveResult, shownOrder } from './support/projects';
