@@ -98,9 +98,29 @@ test('Home does not wait for the records, and no tile moves when they arrive', a
   const releaseIdleTime = await holdIdleTime(page);
   await page.goto('/', { waitUntil: 'networkidle' });
   await page.getByTestId('jobs-unread').waitFor();
+  await expect(tiles(page)).toHaveCount(11);
   const before = await boxesOf(tiles(page));
-  expect(before).toHaveLength(11);
   await releaseIdleTime();
   await expect(page.getByTestId('job-in-hand')).toContainText('1 calculation');
   expect(await boxesOf(tiles(page))).toEqual(before);
+});
+
+test('the last jobs are there with the tiles, on a new install and before the records are read', async ({
+  page,
+}) => {
+  await startAsPro(page);
+  const releaseIdleTime = await holdIdleTime(page);
+  await page.goto('/');
+  await page.getByTestId('start-project').click();
+  await releaseIdleTime();
+  await page.getByTestId('new-project-name').fill('Alder St');
+  await page.keyboard.press('Enter');
+  await page.getByTestId('section-rooms').waitFor();
+  await page.goBack();
+  await expect(page.getByTestId('job-in-hand')).toHaveText([/Alder St0 calculations/]);
+
+  // Each start holds the idle time back again.
+  await page.goto('/');
+  await page.getByTestId('job-in-hand').click();
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Alder St');
 });

@@ -134,6 +134,11 @@ test('stakes a house with a bay on a hillside from its lot line, through a resta
   await tapKeys(page, [...`55'8"9/16`, 'done']);
 
   await page.reload();
+  await expect(page.getByRole('button', { name: 'Slope: 8 rod readings' })).toBeVisible();
+  await expect(page.getByTestId('stake-check')).toBeInViewport({ ratio: 1 });
+  await page.goto('/');
+  await page.getByTestId('tile-right-angle').click();
+  await expect(page.getByTestId('stake-check')).toBeInViewport({ ratio: 1 });
   await expect(page.getByTestId('half-read')).toContainText(`55' 8 9/16"`);
   await page.getByTestId('stake-check').click();
   await tapKeys(page, [...`28'3"7/16`, 'next']);

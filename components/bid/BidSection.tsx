@@ -39,7 +39,8 @@ function NotYetAgreed({ job }: { job: Job }) {
           <Button
             testID="accept-bid"
             icon="checkmark-circle-outline"
-            label="Mark as accepted"
+            label="Bid accepted"
+            caption="keeps this price"
             busy={busy}
             onPress={() => requirePro() && submit(() => acceptBid(job))}
           />

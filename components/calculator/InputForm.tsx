@@ -64,7 +64,7 @@ function summarise(fields: Named[], form: Form, settings: CalculationSettings): 
 /** The top-level field that a path lies in. */
 const topName = (path: string) => path.split('.')[0] ?? '';
 
-function Folds({ fields, editors }: FieldsProps) {
+function Folds({ fields, editors, notes }: FieldsProps & { notes: DeepViews['foldNotes'] }) {
   const { form, errors } = useFormState();
   return [...new Set(fields.flatMap(([, field]) => field.fold ?? []))].map((fold) => {
     const inside = fields.filter(([, field]) => field.fold === fold);
@@ -72,7 +72,9 @@ function Folds({ fields, editors }: FieldsProps) {
       <Fold
         key={fold}
         title={fold}
-        summary={summarise(inside, form, useSettings.getState())}
+        summary={[notes?.[fold]?.(form), summarise(inside, form, useSettings.getState())]
+          .filter(Boolean)
+          .join(' · ')}
         demandsOpen={errors.some(({ path }) => inside.some(([name]) => name === topName(path)))}
       >
         <Fields fields={inside} editors={editors} />
@@ -107,7 +109,7 @@ export const InputForm = memo(function InputForm({
           ))}
       </Card>
       <AfterPaint>
-        <Folds fields={shown} editors={views.editors} />
+        <Folds fields={shown} editors={views.editors} notes={views.foldNotes} />
       </AfterPaint>
     </>
   );

@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 
 import type { Calculation } from '@/lib/calculation/calculation';
+import type { Form } from '@/lib/forms/fields';
 import type { Editing } from '@/stores/calculator/editing';
 
 export type ResultViewProps = {
@@ -16,6 +17,8 @@ export type DeepViews = {
   AboveInputs?: ComponentType;
   /** In place of a top-level field's own control, by the field's name. */
   editors?: Record<string, ComponentType>;
+  /** What a closed fold holds besides its own fields, by the fold's title. */
+  foldNotes?: Record<string, (form: Form) => string>;
   /** Under the gold quantity, in place of the sentence and the three figures. `Summary` draws those. */
   UnderGold?: ComponentType<ResultViewProps>;
   /** The title of a section that `UnderGold` shows, which the result card then leaves out. */

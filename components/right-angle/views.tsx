@@ -3,6 +3,7 @@ import type { DeepViews, ResultViewProps } from '@/components/calculator/views';
 import { AfterPaint } from '@/components/ui/AfterPaint';
 import { StayAwake } from '@/components/ui/StayAwake';
 import { layoutOf } from '@/lib/calculators/right-angle';
+import { ROD } from '@/lib/calculators/right-angle/fields';
 import { groundSections } from '@/lib/calculators/right-angle/square/answer';
 
 import { ModeChoice, UnitsChoice } from './Choices';
@@ -10,7 +11,7 @@ import { SetbackAtB } from './outline/LotFields';
 import { OffsetList } from './outline/OffsetList';
 import { PierRows } from './outline/PierRows';
 import { SideList } from './outline/SideList';
-import { SlopeFields } from './outline/SlopeFields';
+import { SlopeFields, slopeNote } from './outline/SlopeFields';
 import { StakeDetails } from './outline/StakeDetails';
 import { StakeOutcome } from './outline/StakeOutcome';
 import { SectionCard } from './SectionCard';
@@ -66,6 +67,7 @@ export const rightAngleViews: DeepViews = {
     levelLine: SlopeFields,
     units: UnitsChoice,
   },
+  foldNotes: { [ROD.fold]: slopeNote },
   UnderGold,
   Details,
   drawsSections: true,

@@ -114,8 +114,10 @@ export const paint = defineCalculator({
   takes: {
     label: 'Paint',
     take({ of, wallArea, ceilingArea, floorArea, perimeter }) {
-      const lid = { ceilingArea: areaText(ceilingArea ?? floorArea ?? 0) };
       if (of !== 'room') return null;
+      // The two are rounded up together, or 589 1/3 and 330 2/3 would come to more than 920.
+      const gained = Number(areaText(wallArea ?? 0)) - (wallArea ?? 0);
+      const lid = { ceilingArea: areaText(Math.max(0, (ceilingArea ?? floorArea ?? 0) - gained)) };
       if (wallArea !== undefined) return { mode: 'area', wallArea: areaText(wallArea), ...lid };
       return perimeter ? { mode: 'perimeter', perimeter: lengthText(perimeter), ...lid } : null;
     },

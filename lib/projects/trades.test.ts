@@ -174,3 +174,13 @@ test("a trade takes its room's name and floor, and a copy's trades follow the co
     ['352'],
   ]);
 });
+
+test("a room's walls and ceiling come to their true total, though each is in thirds of a foot", async () => {
+  // 73' 8" around at 8' is 589 1/3 sq ft, and the ceiling is 330 2/3.
+  const { add } = await start(
+    'Living',
+    calculate('drywall', { length: `21' 4"`, width: `15' 6"`, height: 8 }),
+  );
+  const { wallArea, ceilingArea } = (await add('paint'))().calculation.inputs;
+  expect(Number(wallArea) + Number(ceilingArea)).toBeCloseTo(920, 6);
+});

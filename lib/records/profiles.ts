@@ -106,7 +106,15 @@ export async function keepPlainKeys(storage: KeyValue, { id }: Profile): Promise
 }
 
 /** The `calc:` values that are the whole device's. Every other belongs to a profile, so that one account's never shows to the next. */
-export const DEVICE_WIDE = ['settings', 'favourites', 'billing', 'sandbox', 'project-list', 'device-mark'];
+export const DEVICE_WIDE = [
+  'settings',
+  'favourites',
+  'billing',
+  'sandbox',
+  'project-list',
+  'device-mark',
+  'latest-jobs',
+];
 
 /** Where a profile keeps its drafts, unsaved edits and Recent lists: the prefix, and each key without it. */
 export async function sideKeys(

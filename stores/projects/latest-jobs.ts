@@ -11,7 +11,10 @@ import { records } from './records';
 
 const LatestJob = v.object({ id: v.string(), name: v.string(), calculations: v.number() });
 
-/** What Home lists, kept apart so that a start need not read the records. Null until those have once been read. */
+/**
+ * What Home lists, kept apart so that a start need not read the records. Null until those have once been read.
+ * The device has one list, of the profile in use, so that no name stays behind when a project leaves or is erased.
+ */
 export const useLatestJobs = persisted(
   'latest-jobs',
   null,
@@ -31,6 +34,6 @@ export function followLatestJobs(): () => void {
     if (!sameData(jobs, useLatestJobs.getState().jobs)) void useLatestJobs.update({ jobs });
   }
   if (records.isLoaded()) follow();
-  // After the other listeners, so that one account's jobs never land in the last one's keys.
+  // After the other listeners, of which the library is one.
   return records.subscribe(() => queueMicrotask(follow));
 }

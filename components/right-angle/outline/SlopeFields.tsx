@@ -10,7 +10,11 @@ import { gap } from '@/constants/tokens';
 import { FIELDS } from '@/lib/calculators/right-angle/fields';
 import { previewPlot } from '@/lib/calculators/right-angle/outline/drawing/preview';
 import { lengthText } from '@/lib/calculators/right-angle/outline/item-text';
+import type { Plot } from '@/lib/calculators/right-angle/outline/plot';
 import { rodText } from '@/lib/calculators/right-angle/outline/rods';
+import type { Form } from '@/lib/forms/fields';
+import { itemsAt } from '@/lib/forms/form';
+import { formatCount } from '@/lib/measure/format';
 import { useSettings } from '@/stores/app/settings';
 
 import { useRods } from './use-rods';
@@ -22,20 +26,30 @@ const GROUPS = [
   { label: 'At piers', kinds: ['pier'] },
 ];
 
+const readingsIn = (form: Form, { corners, stakes }: Plot): string[] =>
+  stakes.flatMap((stake) => {
+    const text = lengthText(form, rodText(form, corners, stake));
+    return text ? `${stake.name}\u00A0${text}` : [];
+  });
+
+/** An outline's readings are no fields of the fold, and they change every pull. */
+export function slopeNote(form: Form): string {
+  const hasAny = itemsAt(form, 'rods').length > 0 || itemsAt(form, 'sides').some(({ rod }) => rod);
+  const plot = hasAny && FIELDS.rods.when(form, form) && previewPlot(form, useSettings.getState());
+  const count = plot ? readingsIn(form, plot).length : 0;
+  return count ? formatCount(count, 'rod reading') : '';
+}
+
 function RodButtons() {
   const { form } = useFormState();
   const askFor = useRods();
   const plot = useMemo(() => previewPlot(form, useSettings.getState()), [form]);
   if (!plot) return <AppText>Finish the outline first, and then add a rod reading at any stake.</AppText>;
   const { corners, stakes } = plot;
-  const read = stakes.flatMap((stake) => {
-    const text = lengthText(form, rodText(form, corners, stake));
-    return text ? `${stake.name}\u00A0${text}` : [];
-  });
   return (
     <>
       <AppText testID="rod-readings">
-        {read.join(' · ') ||
+        {readingsIn(form, plot).join(' · ') ||
           'Shoot each stake from one setup of the level. The larger reading is the lower stake.'}
       </AppText>
       <ButtonRow>

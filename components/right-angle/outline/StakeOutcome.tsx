@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Figures } from '@/components/calculator/Summary';
@@ -8,13 +8,16 @@ import { Callout } from '@/components/ui/Callout';
 import { useReveal } from '@/components/ui/reveal';
 import type { ViewHandle } from '@/components/ui/Touch';
 import { gap } from '@/constants/tokens';
+import { marksIn } from '@/lib/calculation/ticks';
 import { footprintAlong, sizeRows } from '@/lib/calculators/right-angle/footprint';
 import { layoutVerdict, moveCaution, moveWords } from '@/lib/calculators/right-angle/outline/check-words';
 import { isWrong } from '@/lib/calculators/right-angle/outline/checks';
 import type { Step } from '@/lib/calculators/right-angle/outline/order';
 import type { StakePlan } from '@/lib/calculators/right-angle/outline/plan';
-import { movedBehind } from '@/lib/calculators/right-angle/outline/progress';
+import { movedBehind, standingOf } from '@/lib/calculators/right-angle/outline/progress';
 import { pullAgainWords } from '@/lib/calculators/right-angle/outline/wording';
+import { worksheetFor } from '@/stores/calculator/editing';
+import { loadTicks, ticksOf } from '@/stores/calculator/stored-ticks';
 
 import { HalfRead } from '../HalfRead';
 import { VerdictPanel } from '../Verdict';
@@ -53,6 +56,15 @@ export function StakeOutcome({ plan, stale, editing }: ResultViewProps & { plan:
     () => usePicked.subscribe(({ jumps }, before) => jumps !== before.jumps && reveal(box.current, 'top')),
     [reveal],
   );
+  // A stake-out that is under way opens at its step, which is screens below the sides.
+  const resume = useEffectEvent(async () => {
+    await loadTicks([]);
+    const ticked = marksIn(ticksOf(worksheetFor(editing).owner()));
+    const left = plan.steps.filter((step) => standingOf(plan, ticked, step) !== 'set').length;
+    if (!stale && left > 0 && left < plan.steps.length) reveal(box.current, 'top');
+  });
+  // A failure to read the ticks is shown by `useTicks`.
+  useEffect(() => void resume().catch(() => undefined), []);
 
   return (
     <View ref={box} collapsable={false} style={styles.stack}>
