@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Heading, ValueRow } from '@/components/ui/Card';
 import { colour, gap } from '@/constants/tokens';
-import { floorTitle } from '@/lib/projects/floors';
+import { byFloor, floorTitle } from '@/lib/projects/floors';
 import { progressOf, progressText } from '@/lib/projects/job/floor-progress';
 import type { Project } from '@/lib/projects/project';
 import { folded } from '@/lib/projects/text';
@@ -28,7 +28,9 @@ function StageRow({ rooms, stage }: { rooms: Project['calculations']; stage: key
 
 /** Over a floor's rooms: its board, and the square feet that are hung and finished. */
 export function FloorHeading({ project, floor }: { project: Project; floor: string }) {
-  const rooms = project.calculations.filter((saved) => folded(saved.floor) === folded(floor));
+  const rooms =
+    byFloor(project.calculations, (saved) => saved.floor).find((each) => folded(each.floor) === folded(floor))
+      ?.items ?? [];
   const isNamed = project.calculations.some((saved) => saved.floor);
   const takesBoard = rooms.some(({ calculation }) => calculation?.type === 'drywall');
   return (

@@ -15,7 +15,8 @@ export function byFloor<Item>(
   items: readonly Item[],
   floorOf: (item: Item) => string,
 ): { floor: string; items: Item[] }[] {
-  return [...groupBy(items, (item) => folded(floorOf(item))).values()]
+  const keys = new Map([...new Set(items.map(floorOf))].map((floor) => [floor, folded(floor)]));
+  return [...groupBy(items, (item) => keys.get(floorOf(item))).values()]
     .map((own) => ({ floor: floorOf(own[0]), items: own }))
     .sort((a, b) => lowestFirst(a.floor, b.floor));
 }
