@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, type ReactNode } from 'react';
 import { Dimensions, ScrollView, StyleSheet, View } from 'react-native';
 
 import { gap, size } from '@/constants/tokens';
@@ -6,7 +6,7 @@ import { useKeypad } from '@/stores/app/keypad';
 
 import { RevealContext, type Reveal } from './reveal';
 import type { ViewHandle } from './Touch';
-import { ScrollWatchers } from './use-near-sight';
+import { SightContext, type Sight } from './use-near-sight';
 
 /** Room to scroll the last field above the keypad. */
 function KeypadSpace() {
@@ -19,8 +19,16 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
   const scroll = useRef<React.ComponentRef<typeof ScrollView>>(null);
   const column = useRef<ViewHandle>(null);
   const offset = useRef(0);
-  const [watchers] = useState(() => new Set<() => void>());
-  const tellWatchers = () => watchers.forEach((watcher) => watcher());
+  const sight = useMemo<Sight>(
+    () => ({
+      watchers: new Set(),
+      // It is measured in the column, which does not depend on when the native side notes a scroll.
+      measure: (view, answer) =>
+        column.current && view.measureLayout(column.current, (_left, top) => answer(top - offset.current)),
+    }),
+    [],
+  );
+  const tellWatchers = () => sight.watchers.forEach((watcher) => watcher());
   const marginRight = useKeypad((keypad) => keypad.widthTaken);
 
   const reveal = useCallback<Reveal>((view, where) => {
@@ -53,7 +61,7 @@ export function Scroller({ children, maxWidth = size.content }: { children: Reac
       >
         <View ref={column} collapsable={false} style={[columnStyle, { maxWidth }]}>
           <RevealContext value={reveal}>
-            <ScrollWatchers value={watchers}>{children}</ScrollWatchers>
+            <SightContext value={sight}>{children}</SightContext>
           </RevealContext>
         </View>
         <KeypadSpace />

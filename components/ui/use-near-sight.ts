@@ -3,21 +3,30 @@ import { Dimensions } from 'react-native';
 
 import type { ViewHandle } from './Touch';
 
-/** Called whenever the column scrolls or changes its length. */
-export const ScrollWatchers = createContext(new Set<() => void>());
+export type Sight = {
+  /** Called whenever the column scrolls or changes its length. */
+  watchers: Set<() => void>;
+  /** How far a view's top is below the top of what the column shows. */
+  measure: (view: ViewHandle, answer: (below: number) => void) => void;
+};
+
+export const SightContext = createContext<Sight>({
+  watchers: new Set(),
+  measure: (_view, answer) => answer(0),
+});
 
 /** In screens, so that a flick finds it ready. */
 const AHEAD = 0.5;
 
 /** Whether the view that is given `place` has been scrolled to, or nearly, so that costly figures can wait until then. */
 export function useNearSight() {
-  const watchers = use(ScrollWatchers);
+  const { watchers, measure } = use(SightContext);
   const ref = useRef<ViewHandle>(null);
   const [isNear, setNear] = useState(false);
   const look = useCallback(() => {
     const screen = Dimensions.get('window').height;
-    ref.current?.measureInWindow((_x, top) => setNear(top < (1 + AHEAD) * screen));
-  }, []);
+    if (ref.current) measure(ref.current, (below) => setNear(below < (1 + AHEAD) * screen));
+  }, [measure]);
   useEffect(() => {
     watchers.add(look);
     return () => void watchers.delete(look);
